@@ -1,0 +1,71 @@
+// A date is "YYYY-MM-DD" text. The arithmetic uses dayjs's UTC mode only because
+// that calendar has no daylight saving: no device's zone can shift a date.
+import dayjs from "dayjs";
+import utc from "dayjs/plugin/utc.js";
+
+dayjs.extend(utc);
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const calendarDay = (date) => dayjs.utc(date);
+
+const startMs = (date) => calendarDay(date).valueOf();
+const dateAt = (ms) => dayjs.utc(ms).toISOString().slice(0, 10);
+
+export function isDate(text) {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;
+  const ms = startMs(text);
+  return !Number.isNaN(ms) && dateAt(ms) === text;
+}
+
+export const addDays = (date, days) => dateAt(startMs(date) + days * DAY_MS);
+
+export const nightsBetween = (from, to) =>
+  (startMs(to) - startMs(from)) / DAY_MS;
+
+/** The nights from `from` up to, but not including, `to`. */
+export function nightsOf(from, to) {
+  const first = startMs(from);
+  return Array.from({ length: Math.max(0, nightsBetween(from, to)) }, (_, i) =>
+    dateAt(first + i * DAY_MS),
+  );
+}
+
+/** 0 is Sunday. */
+export const weekdayOf = (date) => calendarDay(date).day();
+
+export const earlierOf = (a, b) => (a < b ? a : b);
+export const laterOf = (a, b) => (a > b ? a : b);
+
+// Building a formatter costs a hundred times more than using one.
+const zoneFormats = new Map();
+
+/** The date that a wall clock in `timeZone` shows at `instant`. */
+export function dateIn(timeZone, instant) {
+  if (!zoneFormats.has(timeZone)) {
+    const digits = { year: "numeric", month: "2-digit", day: "2-digit" };
+    const format = new Intl.DateTimeFormat("en-US", { timeZone, ...digits });
+    zoneFormats.set(timeZone, format);
+  }
+  const [month, day, year] = zoneFormats
+    .get(timeZone)
+    .format(new Date(instant))
+    .split("/");
+  return `${year}-${month}-${day}`;
+}
+
+export const todayIn = (timeZone) => dateIn(timeZone, Date.now());
+
+export function isTimeZone(name) {
+  try {
+    return Boolean(new Intl.DateTimeFormat("en-US", { timeZone: name }));
+  } catch {
+    return false;
+  }
+}
+
+/** An ISO timestamp for now, or for `offsetMs` from now. */
+export const timestamp = (offsetMs = 0) =>
+  new Date(Date.now() + offsetMs).toISOString();

@@ -1,0 +1,21 @@
+// Every bound on input, so that forms, routes and docs quote the same figure.
+export const LIMITS = Object.freeze({
+  bodyBytes: 1024 * 1024,
+  name: 100,
+  phone: 40,
+  email: 254,
+  code: 200,
+  memo: 2000,
+  url: 2000,
+  search: 100,
+  passwordMin: 8,
+  passwordMax: 200,
+  stayNights: 366,
+  calendarNights: 400,
+  units: 200,
+  guests: 200,
+  money: 1_000_000_000_000,
+  page: 500,
+  firstDate: "2000-01-01",
+  lastDate: "2099-12-31",
+});

@@ -1,0 +1,47 @@
+import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
+import { percentOf } from "./money.js";
+
+function discountApplies(discount, { room, nights, today, channelId }) {
+  const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
+  return (
+    discount.active &&
+    (discount.kind === "permanent" ||
+      (startDate <= nights[0] && nights.at(-1) <= endDate)) &&
+    nights.length >= (minNights ?? 1) &&
+    (!weekdays?.length ||
+      nights.every((night) => weekdays.includes(weekdayOf(night)))) &&
+    (!daysBeforeMin || nightsBetween(today, nights[0]) >= daysBeforeMin) &&
+    (!discount.roomIds.length || discount.roomIds.includes(room.id)) &&
+    (!channelId || discount.channelIds.includes(channelId))
+  );
+}
+
+const savingOf = ({ valueType, value }, base) =>
+  valueType === "percent" ? percentOf(base, value) : Math.min(value, base);
+
+/**
+ * The price of a stay with the single largest saving taken off.
+ * `channelId` prices a pushed rate; without it the stay is a direct one.
+ */
+export function priceStay({
+  room,
+  checkIn,
+  checkOut,
+  discounts,
+  today,
+  channelId = null,
+}) {
+  const nights = nightsOf(checkIn, checkOut);
+  const base = nights.length * room.basePrice;
+  let saving = 0;
+  let discountId = null;
+  for (const discount of discounts) {
+    if (!discountApplies(discount, { room, nights, today, channelId }))
+      continue;
+    if (savingOf(discount, base) <= saving) continue;
+    saving = savingOf(discount, base);
+    discountId = discount.id;
+  }
+  const amount = base - saving;
+  return { nights: nights.length, base, saving, discountId, amount };
+}

@@ -1,0 +1,71 @@
+// What can be wrong with a field. The API sends the key and this English text,
+// and the app translates the key.
+export const PROBLEMS = {
+  required: "This is required",
+  invalid: "This value is not valid",
+  not_a_number: "Enter a whole number",
+  not_a_choice: "Choose one of: {{limit}}",
+  too_short: "Use at least {{limit}} characters",
+  too_long: "Use at most {{limit}} characters",
+  too_small: "Enter {{limit}} or more",
+  too_big: "Enter {{limit}} or less",
+  unknown_field: "This field is not known here",
+  not_an_email: "Enter an e-mail address such as name@example.com",
+  not_a_link: "Enter a link that starts with https://",
+  not_a_date: "Enter a real date as YYYY-MM-DD",
+  not_a_month: "Enter a month as YYYY-MM",
+  not_a_time: "Enter a time as HH:mm, such as 15:00",
+  not_a_currency: "Enter a three-letter currency code such as KRW",
+  not_a_time_zone: "Enter a time zone such as Asia/Seoul",
+  date_out_of_range: "Enter a date between the years 2000 and 2099",
+  not_after_start: "The end date must be after the start date",
+  before_start: "The end date must not be before the start date",
+  too_many_nights: "Choose at most {{limit}} nights",
+  too_many_decimals: "Use at most {{limit}} decimal places",
+  above_base_price: "The discount must not be more than the room's base price",
+};
+
+function describe(issue) {
+  if (issue.message in PROBLEMS) {
+    return { problem: issue.message, limit: issue.params?.limit };
+  }
+  const isText = issue.origin === "string";
+  switch (issue.code) {
+    case "invalid_type":
+      if (issue.input === undefined || issue.input === null) {
+        return { problem: "required" };
+      }
+      return ["number", "int"].includes(issue.expected)
+        ? { problem: "not_a_number" }
+        : { problem: "invalid" };
+    case "invalid_value":
+      return { problem: "not_a_choice", limit: issue.values.join(", ") };
+    case "too_small":
+      if (isText && issue.minimum === 1) return { problem: "required" };
+      return {
+        problem: isText ? "too_short" : "too_small",
+        limit: issue.minimum,
+      };
+    case "too_big":
+      return { problem: isText ? "too_long" : "too_big", limit: issue.maximum };
+    case "unrecognized_keys":
+      return { problem: "unknown_field", field: issue.keys[0] };
+    default:
+      return { problem: "invalid" };
+  }
+}
+
+/** `{ value }` if `input` fits `schema`, else `{ problems: [{ field, problem, limit }] }`. */
+export function check(schema, input) {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return { value: result.data };
+  return {
+    problems: result.error.issues.map((issue) => ({
+      field: issue.path.join("."),
+      ...describe(issue),
+    })),
+  };
+}
+
+export const problemText = ({ problem, limit }) =>
+  PROBLEMS[problem].replace("{{limit}}", limit);

@@ -1,0 +1,73 @@
+import { z } from "zod";
+import { date, id, money, name, nightRange, text } from "./fields.js";
+import { LIMITS } from "./limits.js";
+import { STATUSES } from "./status.js";
+
+export const DIRECT_SOURCES = ["phone", "onsite"];
+export const PAYMENT_METHODS = ["cash", "card", "transfer", "channel"];
+
+export const DIRECT_DEFAULTS = {
+  guestPhone: null,
+  adults: 1,
+  children: 0,
+  paidAmount: 0,
+  paymentMethod: "cash",
+  memo: "",
+};
+
+const guests = z.int().min(0).max(LIMITS.guests);
+
+const stay = { roomId: id, checkIn: date, checkOut: date };
+const stayDates = nightRange("checkIn", "checkOut");
+
+const details = z.object({
+  source: z.enum(DIRECT_SOURCES),
+  ...stay,
+  guestName: name,
+  guestPhone: text(LIMITS.phone)
+    .nullable()
+    .transform((phone) => phone || null)
+    .optional(),
+  adults: guests.optional(),
+  children: guests.optional(),
+  amount: money.optional(),
+  paidAmount: money.optional(),
+  paymentMethod: z.enum(PAYMENT_METHODS).optional(),
+  memo: text(LIMITS.memo).optional(),
+});
+
+export const staySchema = z.object(stay).superRefine(stayDates);
+
+export const newReservationSchema = details
+  .extend({ id })
+  .superRefine(stayDates);
+
+export const reservationEditSchema = details.partial().extend({
+  version: z.int().min(1),
+  changeId: text(LIMITS.code).min(1).optional(),
+  status: z.enum(STATUSES).optional(),
+});
+
+export const DETAIL_FIELDS = Object.keys(details.shape);
+
+const CHANNEL_OWNS = ["source", "roomId", "checkIn", "checkOut"];
+
+/** What the channel sent is locked; what it left out may be filled in. */
+export function editableFields(reservation) {
+  if (reservation.source !== "channel") return DETAIL_FIELDS;
+  const locked = [...CHANNEL_OWNS, ...reservation.lockedFields];
+  return DETAIL_FIELDS.filter((field) => !locked.includes(field));
+}
+
+/** Something about a stay that is not over yet wants a person's eye. */
+export const needsAttention = (stay, today) =>
+  (stay.overbooked || stay.missing || stay.pending) &&
+  ["confirmed", "checked_in"].includes(stay.status) &&
+  stay.checkOut >= today;
+
+export function stayWarnings(room, { adults, children }) {
+  const isCrowded = (adults ?? 0) + (children ?? 0) > room.maxGuests;
+  return isCrowded
+    ? [{ code: "too_many_guests", maxGuests: room.maxGuests }]
+    : [];
+}

@@ -1,0 +1,19 @@
+const MOVES = {
+  confirmed: ["checked_in", "cancelled", "no_show"],
+  checked_in: ["checked_out"],
+  checked_out: [],
+  cancelled: [],
+  no_show: [],
+};
+
+export const STATUSES = Object.keys(MOVES);
+
+/** Why an operator may not move `stay` to `status`, as an error code; null if they may. */
+export function statusMoveProblem(stay, status, today) {
+  if (!MOVES[stay.status].includes(status)) return "status_move";
+  if (status === "no_show" && today <= stay.checkIn) return "no_show_too_early";
+  return null;
+}
+
+export const nextStatuses = (stay, today) =>
+  STATUSES.filter((status) => !statusMoveProblem(stay, status, today));
