@@ -1,0 +1,121 @@
+import { EventEmitter } from "node:events";
+import fs from "node:fs";
+import autoload from "@fastify/autoload";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import Fastify from "fastify";
+import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import { LIMITS } from "../rules/limits.js";
+import { guardRoute } from "./accounts/access.js";
+import { migrate } from "./db/migrate.js";
+import { openDatabase } from "./db/open.js";
+import serveDesktop from "./http/desktop.js";
+import { answerError } from "./http/errors.js";
+import { notFound } from "./http/refusal.js";
+import { validatorCompiler } from "./http/schemas.js";
+import { createJobs } from "./jobs.js";
+import { openVault } from "./secrets.js";
+
+const { version } = JSON.parse(
+  fs.readFileSync(new URL("../package.json", import.meta.url)),
+);
+
+// A URL can hold a secret link or a guest's phone, so only the route's pattern is logged.
+const logSerializers = {
+  req: (request) => ({
+    method: request.method,
+    route: request.routeOptions?.url,
+  }),
+  err: ({ name, code, stack }) => ({ name, code, stack }),
+};
+
+async function addStorage(app) {
+  const { dataDir, databaseFile, keyFile } = app.settings;
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const { db, sqlite } = openDatabase(databaseFile);
+  app.decorate("db", db);
+  app.decorate("sqlite", sqlite);
+  app.decorate("vault", openVault(keyFile));
+  app.addHook("onClose", () => db.destroy());
+  await migrate(db, { beforeUpgrade: () => {} });
+}
+
+async function addHttpConventions(app) {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => {
+    throw notFound();
+  });
+
+  // Clients often send the JSON content type with no body, as on "Sync now".
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser(
+    "application/json",
+    { parseAs: "string" },
+    (request, body, done) =>
+      body === "" ? done(null, undefined) : parseJson(request, body, done),
+  );
+
+  // Any origin may call: access rests on the bearer token, never on a cookie.
+  await app.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    exposedHeaders: ["Content-Disposition", "Saved-Version"],
+  });
+  await app.register(helmet, {
+    // A server on the guesthouse's own network has no HTTPS.
+    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  await app.register(rateLimit, { global: false });
+  await app.register(swagger, {
+    openapi: {
+      info: { title: "Guesthouse", version },
+      components: {
+        securitySchemes: { session: { type: "http", scheme: "bearer" } },
+      },
+      security: [{ session: [] }],
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.decorateRequest("caller", null);
+  app.addHook("onRequest", guardRoute);
+}
+
+/** The whole server, not yet listening and with its jobs not yet started. */
+export async function buildApp(settings, { logStream } = {}) {
+  const app = Fastify({
+    logger: {
+      level: settings.logLevel,
+      serializers: logSerializers,
+      stream: logStream,
+    },
+    bodyLimit: LIMITS.bodyBytes,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: answerError,
+  });
+  app.decorate("settings", settings);
+  app.decorate("live", new EventEmitter().setMaxListeners(0));
+  app.decorate("jobs", createJobs(app.log));
+  // Features add to these lists, so that reservations/ and rooms/ need not know them.
+  app.decorate("stayWarnings", []);
+  app.decorate("onRoomRemoved", []);
+
+  await addStorage(app);
+  app.addHook("onClose", () => app.jobs.stop());
+  await addHttpConventions(app);
+
+  const open = { config: { access: "open" }, schema: { security: [] } };
+  app.get("/health", open, () => ({ status: "ok", version }));
+  app.get("/openapi.json", open, () => app.swagger());
+  await app.register(serveDesktop);
+  // Each feature's routes.js is its entry: it declares the routes, jobs and hooks.
+  await app.register(autoload, {
+    dir: import.meta.dirname,
+    matchFilter: /\/routes\.js$/,
+    indexPattern: /^$/,
+    dirNameRoutePrefix: false,
+  });
+  await app.ready();
+  return app;
+}

@@ -1,0 +1,29 @@
+import Database from "better-sqlite3";
+import { Kysely, SqliteDialect } from "kysely";
+
+const KEPT_STATEMENTS = 300;
+
+// Kysely prepares each query afresh, which costs more than running most of them.
+function reusingStatements(sqlite) {
+  const statements = new Map();
+  return {
+    close: () => sqlite.close(),
+    prepare(sql) {
+      if (!statements.has(sql)) {
+        if (statements.size >= KEPT_STATEMENTS) statements.clear();
+        statements.set(sql, sqlite.prepare(sql));
+      }
+      return statements.get(sql);
+    },
+  };
+}
+
+export function openDatabase(file) {
+  const sqlite = new Database(file);
+  sqlite.pragma("journal_mode = WAL");
+  // An acknowledged booking must survive a power cut.
+  sqlite.pragma("synchronous = FULL");
+  sqlite.pragma("foreign_keys = ON");
+  const dialect = new SqliteDialect({ database: reusingStatements(sqlite) });
+  return { db: new Kysely({ dialect }), sqlite };
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from "node:crypto";
+import { URGENT_NOTICE_KINDS } from "../../rules/notices.js";
+import { withRoomAndChannel } from "../reservations/stored.js";
+import { mailUrgentNotice } from "./urgentMail.js";
+
+// More than this many at once is an import, and makes one notice.
+const MOST_SINGLE_NOTICES = 3;
+
+const isUrgent = ({ kind }) => URGENT_NOTICE_KINDS.includes(kind);
+
+function summarise(notices) {
+  const [first] = notices;
+  if (isUrgent(first)) {
+    return { ...first, details: { ...first.details, count: notices.length } };
+  }
+  const details = { booked: 0, changed: 0, cancelled: 0 };
+  for (const { kind } of notices) details[kind]++;
+  return { kind: "bulk", channelId: first.channelId, details };
+}
+
+function collapse(notices) {
+  const groups = new Map();
+  for (const notice of notices) {
+    const key = isUrgent(notice) ? notice.kind : "routine";
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(notice);
+  }
+  return [...groups.values()].flatMap((group) =>
+    group.length > MOST_SINGLE_NOTICES ? [summarise(group)] : group,
+  );
+}
+
+/** A notice keeps the names and dates of its moment. */
+async function factsAbout({ trx, property }, { reservationId, channelId }) {
+  const channelFacts = ["code as channelCode", "displayName as channelName"];
+  if (reservationId) {
+    return withRoomAndChannel(trx, property.id)
+      .select(["guestName", "rooms.name as roomName", "checkIn", "checkOut"])
+      .select(channelFacts)
+      .where("reservations.id", "=", reservationId)
+      .executeTakeFirst();
+  }
+  return trx
+    .selectFrom("channels")
+    .select(channelFacts)
+    .where("id", "=", channelId ?? "")
+    .executeTakeFirst();
+}
+
+async function storeNotices(change, notices) {
+  for (const notice of collapse(notices)) {
+    const { kind, reservationId = null, channelId = null } = notice;
+    const facts = await factsAbout(change, notice);
+    const details = { ...facts, ...notice.details };
+    await change.trx
+      .insertInto("notices")
+      .values({
+        id: randomUUID(),
+        propertyId: change.property.id,
+        position: change.nextPosition(),
+        kind,
+        reservationId,
+        channelId,
+        details: JSON.stringify(details),
+        createdAt: change.now,
+      })
+      .execute();
+    if (isUrgent(notice)) {
+      await mailUrgentNotice(change, { kind, reservationId, details });
+    }
+  }
+  change.touch("notices");
+}
+
+/**
+ * `notice` is `{ kind, reservationId?, channelId?, details? }`; staff read it, so no link or raw text.
+ * Work that spans several transactions sets `change.heldNotices` to one array in each,
+ * and raises what gathered there in the last.
+ */
+export function raiseNotice(change, notice) {
+  if (change.heldNotices) change.heldNotices.push(notice);
+  else change.beforeCommit(storeNotices, notice);
+}
+
+export const raiseStayNotice = (change, kind, stay) =>
+  raiseNotice(change, {
+    kind,
+    reservationId: stay.id,
+    channelId: stay.channelId,
+  });

@@ -1,0 +1,129 @@
+// What the owner and staff do to reservations.
+import {
+  DIRECT_DEFAULTS,
+  editableFields,
+  staySchema,
+} from "../../rules/reservations.js";
+import { statusMoveProblem } from "../../rules/status.js";
+import { findOwned } from "../db/owned.js";
+import { brokenRule, notFound, Refusal } from "../http/refusal.js";
+import { checked } from "../http/schemas.js";
+import { changeProperty } from "../properties/change.js";
+import { memberActor } from "./history.js";
+import { priceDirectStay } from "./quote.js";
+import { shownReservation } from "./stored.js";
+import {
+  findReservation,
+  insertReservation,
+  updateReservation,
+} from "./write.js";
+
+/** An amount other than the computed one was typed: it bears no discount and is never repriced. */
+async function priceFields({ trx, property }, stay, amount) {
+  const room = await findOwned(trx, "rooms", property.id, stay.roomId);
+  const price = await priceDirectStay(trx, property, room, stay);
+  return amount === undefined || amount === price.amount
+    ? {
+        amount: price.amount,
+        discountId: price.discountId,
+        amountIsTyped: false,
+      }
+    : { amount, discountId: null, amountIsTyped: true };
+}
+
+/** Sending the same id again is harmless: it answers with the first record. */
+export async function createReservation(app, caller, input) {
+  const { propertyId } = caller;
+  const isNew = await changeProperty(app, propertyId, async (change) => {
+    const existing = await change.trx
+      .selectFrom("reservations")
+      .select("propertyId")
+      .where("id", "=", input.id)
+      .executeTakeFirst();
+    if (existing?.propertyId === propertyId) return false;
+    if (existing) throw notFound();
+
+    await insertReservation(change, memberActor(caller), {
+      ...DIRECT_DEFAULTS,
+      ...input,
+      ...(await priceFields(change, input, input.amount)),
+    });
+    return true;
+  });
+  const reservation = await shownReservation(app.db, propertyId, input.id);
+  return { isNew, reservation };
+}
+
+function requireAllowed(stay, { status, ...edits }, today) {
+  const editable = editableFields(stay);
+  const field = Object.keys(edits).find((name) => !editable.includes(name));
+  if (field) {
+    throw brokenRule(
+      "set_by_channel",
+      `${field} comes from the channel and cannot be edited here`,
+      { field },
+    );
+  }
+  const problem = status && statusMoveProblem(stay, status, today);
+  if (problem) {
+    const message =
+      problem === "no_show_too_early"
+        ? "A no-show can be marked only after the check-in date"
+        : `A reservation cannot go from ${stay.status} to ${status}`;
+    throw brokenRule(problem, message, { from: stay.status, to: status });
+  }
+}
+
+async function withPrice(change, stay, edits, sentAmount) {
+  if (["roomId", "checkIn", "checkOut"].some((field) => field in edits)) {
+    const moved = checked(staySchema, { ...stay, ...edits });
+    const amount = sentAmount ?? (stay.amountIsTyped ? stay.amount : undefined);
+    return { ...edits, ...(await priceFields(change, moved, amount)) };
+  }
+  if (!("amount" in edits)) return edits;
+  return { ...edits, amountIsTyped: true, discountId: null };
+}
+
+/** Returns the record, and the version that this edit made, also when it is a replay. */
+export async function editReservation(app, caller, id, input) {
+  const { propertyId } = caller;
+  const { version, changeId, ...fields } = input;
+  const savedVersion = await changeProperty(app, propertyId, async (change) => {
+    const { trx } = change;
+    const stay = await findReservation(change, id);
+    const applied =
+      changeId &&
+      (await trx
+        .selectFrom("appliedEdits")
+        .select("version")
+        .where("reservationId", "=", id)
+        .where("changeId", "=", changeId)
+        .executeTakeFirst());
+    if (applied) return applied.version;
+    if (version !== stay.version) {
+      throw new Refusal(409, "changed_elsewhere", "Changed elsewhere", {
+        current: await shownReservation(trx, propertyId, id),
+      });
+    }
+
+    const edits = Object.fromEntries(
+      Object.entries(fields).filter(([field, value]) => value !== stay[field]),
+    );
+    requireAllowed(stay, edits, change.today);
+    const saved = await updateReservation(
+      change,
+      memberActor(caller),
+      stay,
+      await withPrice(change, stay, edits, fields.amount),
+    );
+    if (changeId) {
+      await trx
+        .insertInto("appliedEdits")
+        .values({ reservationId: id, changeId, version: saved.version })
+        .execute();
+    }
+    return saved.version;
+  });
+  const reservation = await shownReservation(app.db, propertyId, id);
+  return { savedVersion, reservation };
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+import { inBatches } from "../db/batches.js";
+
+/** Who did it: `kind` is "member", "channel" or "system". */
+export const memberActor = (caller) => ({
+  kind: "member",
+  id: caller.userId,
+  name: caller.email,
+});
+
+export const channelActor = (channel) => ({
+  kind: "channel",
+  id: channel.id,
+  name: channel.displayName,
+});
+
+export const SYSTEM_ACTOR = { kind: "system", id: "system", name: null };
+
+async function insertEvents({ trx }, events) {
+  for (const batch of inBatches(events)) {
+    await trx.insertInto("reservationEvents").values(batch).execute();
+  }
+}
+
+/** `changed` is `{ field: { from, to } }`; `note` is `{ code, ...facts }`, worded by the app. */
+export function recordEvent(change, actor, reservationId, event) {
+  const { kind = "changed", changed, note } = event;
+  change.beforeCommit(insertEvents, {
+    id: randomUUID(),
+    reservationId,
+    position: change.nextPosition(),
+    at: change.now,
+    kind,
+    actorId: actor.id,
+    actorName: actor.name,
+    change: JSON.stringify(changed),
+    note: note ? JSON.stringify(note) : null,
+  });
+  change.touch("reservations", reservationId);
+}
+
+export async function historyOf(db, reservationId) {
+  const rows = await db
+    .selectFrom("reservationEvents")
+    .select(["id", "reservationId", "at", "kind", "actorId", "actorName"])
+    .select(["change", "note"])
+    .where("reservationId", "=", reservationId)
+    .orderBy("position")
+    .execute();
+  return rows.map((row) => ({ ...row, note: JSON.parse(row.note) }));
+}

@@ -1,0 +1,65 @@
+// Reads what takes a room's nights. The arithmetic is in rules/availability.js.
+import { firstFullNight, holdsOf } from "../../rules/availability.js";
+import { addDays, earlierOf } from "../../rules/dates.js";
+import { LIMITS } from "../../rules/limits.js";
+import { brokenRule } from "../http/refusal.js";
+
+/** Narrows a query on reservations to those with a night from `from` up to `to`. */
+export const withNightsIn = (from, to) => (query) =>
+  query
+    .where("checkOut", ">", from)
+    // Implied by the longest stay; it ends the index scan early.
+    .where(
+      "checkOut",
+      "<",
+      addDays(earlierOf(to, LIMITS.lastDate), LIMITS.stayNights + 1),
+    )
+    .where("checkIn", "<", to);
+
+/** A room's stays that hold a night from `from` up to `to`. */
+export const holdingStays = (db, roomId, from, to) =>
+  db
+    .selectFrom("reservations")
+    .select(["checkIn", "checkOut", "status"])
+    .where("roomId", "=", roomId)
+    .$call(withNightsIn(from, to))
+    .where("status", "!=", "cancelled");
+
+/** A closure stored without units closes the whole room, however many units it has by now. */
+export const closuresQuery = (db) =>
+  db
+    .selectFrom("closures")
+    .innerJoin("rooms", "rooms.id", "closures.roomId")
+    .select(["closures.id", "roomId", "from", "to", "note"])
+    .select((row) =>
+      row.fn.coalesce("closures.units", "rooms.units").as("units"),
+    );
+
+export const closuresIn = (db, roomId, from, to) =>
+  closuresQuery(db)
+    .where("roomId", "=", roomId)
+    .where("to", ">", from)
+    .where("from", "<", to)
+    .execute();
+
+export async function holdsIn(db, roomId, { from, to }, excludedId) {
+  const stays = await holdingStays(db, roomId, from, to)
+    .$if(Boolean(excludedId), (query) => query.where("id", "!=", excludedId))
+    .execute();
+  return holdsOf(stays, await closuresIn(db, roomId, from, to));
+}
+
+/**
+ * The first night on which `wanted` does not fit in `room`, or null.
+ * `editing` is the stay being changed: nights that it already has there are not checked.
+ */
+export async function findFullNight(db, room, wanted, editing = null) {
+  const holds = await holdsIn(db, room.id, wanted, editing?.id);
+  const [alreadyHeld] = editing?.roomId === room.id ? holdsOf([editing]) : [];
+  return firstFullNight(room.units, holds, wanted, alreadyHeld);
+}
+
+export async function requireFreeNights(db, room, wanted, editing) {
+  const date = await findFullNight(db, room, wanted, editing);
+  if (date) throw brokenRule("room_full", `Room full on ${date}`, { date });
+}

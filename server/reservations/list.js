@@ -1,0 +1,58 @@
+import { addDays, todayIn } from "../../rules/dates.js";
+import { LIMITS } from "../../rules/limits.js";
+import { searchTermOf } from "../../rules/search.js";
+import { pageOf, wholeList } from "../http/schemas.js";
+import { shownReservations } from "./stored.js";
+
+// The SQL twin of `needsAttention` in rules/reservations.js.
+const needingAttention = (query, today) =>
+  query
+    .where("checkOut", ">=", today)
+    .where("reservations.status", "in", ["confirmed", "checked_in"])
+    .where((row) =>
+      row.or(["overbooked", "missing", "pending"].map((f) => row(f, "=", 1))),
+    );
+
+// The bound on `checkIn` follows from the longest stay; it lets the scan start late.
+const endingFrom = (query, from) =>
+  query
+    .where("checkOut", ">=", from)
+    .where("checkIn", ">=", addDays(from, -LIMITS.stayNights));
+
+function afterCursor(query, cursor, order) {
+  const [checkIn, id = ""] = cursor.split("_");
+  return query.where(({ eb, refTuple, tuple }) =>
+    eb(
+      refTuple("checkIn", "reservations.id"),
+      order === "asc" ? ">" : "<",
+      tuple(checkIn, id),
+    ),
+  );
+}
+
+export async function listReservations(db, property, filter) {
+  const { to, channel, roomId, status, q, attention } = filter;
+  const { cursor, limit, order } = filter;
+  const today = attention && todayIn(property.timeZone);
+  const from = filter.from ?? today;
+  const term = q && searchTermOf(q);
+  if (q && !term) return wholeList([]);
+
+  const rows = await shownReservations(db, property.id, (all) => {
+    let query = all;
+    if (from) query = endingFrom(query, from);
+    if (to) query = query.where("checkIn", "<=", to);
+    if (attention) query = needingAttention(query, today);
+    if (channel === "direct") query = query.where("source", "!=", "channel");
+    else if (channel) query = query.where("channels.id", "=", channel);
+    if (roomId) query = query.where("rooms.id", "=", roomId);
+    if (status) query = query.where("reservations.status", "=", status);
+    if (term) query = query.where("search", "like", `%${term}%`);
+    if (cursor) query = afterCursor(query, cursor, order);
+    return query
+      .orderBy("checkIn", order)
+      .orderBy("reservations.id", order)
+      .limit(limit + 1);
+  });
+  return pageOf(rows, limit, (last) => `${last.checkIn}_${last.id}`);
+}

@@ -1,0 +1,44 @@
+import { holdOf } from "../../rules/availability.js";
+import { todayIn } from "../../rules/dates.js";
+import { priceStay } from "../../rules/pricing.js";
+import { stayWarnings } from "../../rules/reservations.js";
+import { findOwned } from "../db/owned.js";
+import { listDiscounts } from "../discounts/stored.js";
+import { findFullNight } from "./holds.js";
+
+export async function priceDirectStay(db, property, room, stay) {
+  const discounts = await listDiscounts(db, property.id);
+  const price = priceStay({
+    room,
+    checkIn: stay.checkIn,
+    checkOut: stay.checkOut,
+    discounts,
+    today: todayIn(property.timeZone),
+  });
+  const discount = discounts.find(({ id }) => id === price.discountId);
+  return { ...price, discountName: discount?.name ?? null };
+}
+
+export async function quoteStay(app, property, { excludeId, ...stay }) {
+  const { db } = app;
+  const room = await findOwned(db, "rooms", property.id, stay.roomId);
+  const editing =
+    excludeId &&
+    (await db
+      .selectFrom("reservations")
+      .select(["id", "roomId", "checkIn", "checkOut", "status"])
+      .where("id", "=", excludeId)
+      .where("propertyId", "=", property.id)
+      .executeTakeFirst());
+  const fullOn = await findFullNight(db, room, holdOf(stay), editing);
+  const warnings = stayWarnings(room, stay);
+  for (const warningsFor of app.stayWarnings) {
+    warnings.push(...(await warningsFor(property, stay)));
+  }
+  return {
+    available: fullOn === null,
+    fullOn,
+    ...(await priceDirectStay(db, property, room, stay)),
+    warnings,
+  };
+}

@@ -1,0 +1,97 @@
+import { z } from "zod";
+import { addDays } from "../../rules/dates.js";
+import { date, flag, id, nightRange, text } from "../../rules/fields.js";
+import { LIMITS } from "../../rules/limits.js";
+import {
+  newReservationSchema,
+  reservationEditSchema,
+  staySchema,
+} from "../../rules/reservations.js";
+import { STATUSES } from "../../rules/status.js";
+import { FOR_STAFF } from "../accounts/access.js";
+import { idParams, pageQuery } from "../http/schemas.js";
+import { roomsByNight } from "./calendar.js";
+import { createReservation, editReservation } from "./desk.js";
+import { historyOf } from "./history.js";
+import { listReservations } from "./list.js";
+import { quoteStay } from "./quote.js";
+import { shownReservation } from "./stored.js";
+
+const listQuery = z.object({
+  from: date.optional(),
+  to: date.optional(),
+  channel: text(LIMITS.code).optional(),
+  roomId: id.optional(),
+  status: z.enum(STATUSES).optional(),
+  q: text(LIMITS.search).optional(),
+  attention: flag.optional(),
+  order: z.enum(["asc", "desc"]).default("asc"),
+  ...pageQuery(LIMITS.page),
+});
+
+const guestCount = z.coerce.number().int().min(0).optional();
+const quoteQuery = staySchema.safeExtend({
+  excludeId: id.optional(),
+  adults: guestCount,
+  children: guestCount,
+});
+
+const calendarQuery = z
+  .object({ from: date, to: date })
+  .superRefine(({ from, to }, context) => {
+    const nights = { from, to: addDays(to, 1) };
+    nightRange("from", "to", LIMITS.calendarNights)(nights, context);
+  });
+
+export default async function reservationRoutes(app) {
+  const config = FOR_STAFF;
+
+  app.get(
+    "/reservations",
+    { config, schema: { querystring: listQuery } },
+    ({ caller, query }) => listReservations(app.db, caller.property, query),
+  );
+
+  app.get(
+    "/reservations/:id",
+    { config, schema: { params: idParams } },
+    async ({ caller, params }) => ({
+      ...(await shownReservation(app.db, caller.propertyId, params.id)),
+      events: await historyOf(app.db, params.id),
+    }),
+  );
+
+  // Saved-Version is the version that the write itself made. After a replay the record may be
+  // newer, and a queued edit that built on the newer one would overwrite a change it never saw.
+  app.post(
+    "/reservations",
+    { config, schema: { body: newReservationSchema } },
+    async ({ caller, body }, reply) => {
+      const { isNew, reservation } = await createReservation(app, caller, body);
+      reply.code(isNew ? 201 : 200).header("Saved-Version", 1);
+      return reservation;
+    },
+  );
+
+  app.patch(
+    "/reservations/:id",
+    { config, schema: { params: idParams, body: reservationEditSchema } },
+    async ({ caller, params, body }, reply) => {
+      const saved = await editReservation(app, caller, params.id, body);
+      reply.header("Saved-Version", saved.savedVersion);
+      return saved.reservation;
+    },
+  );
+
+  app.get(
+    "/quote",
+    { config, schema: { querystring: quoteQuery } },
+    ({ caller, query }) => quoteStay(app, caller.property, query),
+  );
+
+  app.get(
+    "/calendar",
+    { config, schema: { querystring: calendarQuery } },
+    ({ caller, query }) => roomsByNight(app.db, caller.propertyId, query),
+  );
+}

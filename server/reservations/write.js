@@ -1,0 +1,157 @@
+// The only code that writes a reservation, for people and channels alike.
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import { holdOf, holdsNights } from "../../rules/availability.js";
+import { searchTextOf } from "../../rules/search.js";
+import { findOwned } from "../db/owned.js";
+import { raiseStayNotice } from "../notices/raise.js";
+import { recordEvent } from "./history.js";
+import { requireFreeNights } from "./holds.js";
+import { nightsChanged } from "./overbooking.js";
+import { reservationFromRow, rowFromFields } from "./stored.js";
+
+const BLANK = {
+  channelId: null,
+  externalId: null,
+  soldVia: null,
+  guestName: null,
+  guestPhone: null,
+  adults: null,
+  children: null,
+  amount: null,
+  amountIsNet: false,
+  amountIsTyped: false,
+  paidAmount: 0,
+  paymentMethod: "channel",
+  discountId: null,
+  status: "confirmed",
+  pending: false,
+  missing: false,
+  overbooked: false,
+  memo: "",
+  lockedFields: [],
+  mappingId: null,
+  intake: {},
+};
+
+// Bookkeeping that nobody sees: changing it makes no history row and no new version.
+const UNSEEN = ["lockedFields", "mappingId", "intake", "amountIsTyped"];
+const PLACE = ["roomId", "checkIn", "checkOut"];
+
+const differences = (before, fields) =>
+  Object.entries(fields).filter(
+    ([field, to]) => to !== undefined && !isDeepStrictEqual(before[field], to),
+  );
+
+const describe = (before, changes) =>
+  Object.fromEntries(
+    changes
+      .filter(([field]) => !UNSEEN.includes(field))
+      .map(([field, to]) => [field, { from: before[field] ?? null, to }]),
+  );
+
+const takesNewNights = (before, after) =>
+  holdsNights(after) &&
+  (!holdsNights(before) ||
+    after.roomId !== before.roomId ||
+    after.checkIn < before.checkIn ||
+    after.checkOut > before.checkOut);
+
+async function requireRoomFor(change, stay, editing) {
+  const { trx, property } = change;
+  const room = await findOwned(trx, "rooms", property.id, stay.roomId);
+  await requireFreeNights(trx, room, holdOf(stay), editing);
+}
+
+const touchNights = (change, stay) =>
+  nightsChanged(change, stay.roomId, stay.checkIn, stay.checkOut);
+
+export const findReservation = async ({ trx, property }, id) =>
+  reservationFromRow(await findOwned(trx, "reservations", property.id, id));
+
+/**
+ * Options, here and for `updateReservation`:
+ * `mayOverbook` stores and flags a clash that would otherwise be refused (channels' default);
+ * `notify` raises a notice (channels' default); `note` explains the history row.
+ */
+export async function insertReservation(change, actor, fields, options = {}) {
+  const byChannel = actor.kind === "channel";
+  const { mayOverbook = byChannel, notify = byChannel, note } = options;
+  const given = differences(BLANK, fields);
+  const stay = { ...BLANK, id: randomUUID(), ...Object.fromEntries(given) };
+  Object.assign(stay, {
+    propertyId: change.property.id,
+    // Of two stays that clash, the one with the later claim is the overbooked one.
+    claim: stay.claim ?? change.nextPosition(),
+    search: searchTextOf(stay),
+    version: 1,
+    createdAt: change.now,
+    updatedAt: change.now,
+  });
+  if (holdsNights(stay)) {
+    if (mayOverbook) touchNights(change, stay);
+    else await requireRoomFor(change, stay);
+  }
+
+  await change.trx
+    .insertInto("reservations")
+    .values(rowFromFields(stay))
+    .execute();
+  const told = given.filter(([field]) => !["id", "claim"].includes(field));
+  const changed = describe({}, told);
+  recordEvent(change, actor, stay.id, { kind: "created", changed, note });
+  if (notify && holdsNights(stay)) raiseStayNotice(change, "booked", stay);
+  return stay;
+}
+
+function noticeKindFor(before, after, changed) {
+  if (holdsNights(before) !== holdsNights(after)) {
+    return holdsNights(after) ? "booked" : "cancelled";
+  }
+  const moved = PLACE.some((field) => field in changed);
+  const repriced = changed.amount && changed.amount.from !== null;
+  return holdsNights(after) && (moved || repriced) ? "changed" : null;
+}
+
+/** Returns the stay as it is now; `version` is unchanged if nothing that people see changed. */
+export async function updateReservation(
+  change,
+  actor,
+  before,
+  fields,
+  options = {},
+) {
+  const byChannel = actor.kind === "channel";
+  const { mayOverbook = byChannel, notify = byChannel, note } = options;
+  const changes = differences(before, fields);
+  if (changes.length === 0) return before;
+
+  const edits = Object.fromEntries(changes);
+  const after = { ...before, ...edits };
+  const changed = describe(before, changes);
+  if (takesNewNights(before, after)) {
+    if (mayOverbook) edits.claim = change.nextPosition();
+    else await requireRoomFor(change, after, before);
+  }
+  if (!holdsNights(after)) edits.overbooked = false;
+  if (Object.keys(changed).length > 0) {
+    edits.search = searchTextOf(after);
+    edits.version = before.version + 1;
+    edits.updatedAt = change.now;
+    recordEvent(change, actor, before.id, { changed, note });
+  }
+  await change.trx
+    .updateTable("reservations")
+    .set(rowFromFields(edits))
+    .where("id", "=", before.id)
+    .execute();
+
+  const moved = PLACE.some((field) => field in changed);
+  if (moved || holdsNights(before) !== holdsNights(after)) {
+    touchNights(change, before);
+    touchNights(change, after);
+  }
+  const noticeKind = notify && noticeKindFor(before, after, changed);
+  if (noticeKind) raiseStayNotice(change, noticeKind, after);
+  return { ...before, ...edits };
+}
