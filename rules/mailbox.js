@@ -1,0 +1,38 @@
+// What the owner gives for the three ways in of messages: paste, forwarding and the mailbox.
+import { z } from "zod";
+import { id, text } from "./fields.js";
+import { LIMITS } from "./limits.js";
+
+export const MESSAGE_LIMITS = Object.freeze({
+  pasteChars: 200_000,
+  messagesInPaste: 500,
+  mailBytes: 5 * 1024 * 1024,
+  lookBackDays: 90,
+});
+
+export const MAILBOX_PRESETS = [
+  { code: "naver", host: "imap.naver.com", port: 993, secure: true },
+  { code: "gmail", host: "imap.gmail.com", port: 993, secure: true },
+  { code: "daum", host: "imap.daum.net", port: 993, secure: true },
+];
+
+export const pasteSchema = z.object({
+  text: text(MESSAGE_LIMITS.pasteChars).min(1),
+  channelId: id.nullish(),
+  receivedAt: z.iso.datetime({ offset: true }).nullish(),
+});
+
+export const mailboxSchema = z.object({
+  host: text(LIMITS.email)
+    .toLowerCase()
+    .min(1)
+    .regex(/^[a-z0-9.:-]*$/, { error: "invalid" }),
+  port: z.int().min(1).max(65535).default(993),
+  secure: z.boolean().default(true),
+  username: text(LIMITS.email).min(1),
+  /** Left out or empty, the saved one is kept. */
+  password: z.string().max(LIMITS.passwordMax).optional(),
+  folder: text(LIMITS.code)
+    .nullish()
+    .transform((folder) => folder || "INBOX"),
+});
