@@ -1,0 +1,13 @@
+// Readers of single values, shared by the message and file readers.
+export { readAmount, readCurrency } from "./amounts.js";
+export { removeCardNumbers } from "./cards.js";
+export {
+  fittingOrders,
+  hasDate,
+  readDate,
+  readNights,
+  readStay,
+} from "./dates.js";
+export { readGuests } from "./guests.js";
+export { findPhone, readPhone } from "./phones.js";
+export { readPaid, readStatus, STATUS_FIELDS } from "./statuses.js";
