@@ -1,0 +1,96 @@
+// How each channel writes its calendar. A dialect has:
+//   lists     "bookings" (one event a booking) or "nights" (ranges that cannot be sold)
+//   prodId    recognises the whole calendar; uid recognises one event
+//   isBlock   (event) => the owner's or the channel's own closure, not a guest
+//   code, guestName, phoneDigits   patterns whose first group is the value
+//   pending   matches a stay that is not confirmed yet
+// Patterns run over the title and the description, one line after the other.
+
+export const OWN_PRODUCT = { company: "Guesthouse", product: "Closed nights" };
+export const OWN_UID_SUFFIX = "@closed-nights.guesthouse";
+
+const titled = (pattern) => (event) => pattern.test(event.summary);
+
+const LAST_FOUR_DIGITS = /Last 4 Digits\): ?(\d{4})\b/i;
+const LONGEST_UNNAMED_STAY = 30;
+
+const SAYS_BLOCKED =
+  /^(airbnb \(not available\)|(owner |manual )?block(ed)?|maintenance|차단됨?|방 ?막기)( ?[-:(].*)?$/i;
+const SAYS_TAKEN =
+  /^(closed - )?(not available|unavailable|closed|busy|indisponible|예약 ?불가|마감)$/i;
+const SAYS_BOOKED =
+  /^(reserved|reservation|booked|booking|confirmed|tentative|예약(됨| ?완료| ?확정)?)( ?[-:/] ?|$)/i;
+
+export const DIALECTS = {
+  airbnb: {
+    lists: "bookings",
+    prodId: /Airbnb Inc/i,
+    uid: /@airbnb\.com$/i,
+    isBlock: titled(/not available/i),
+    code: /(?:\/reservations\/details\/|itinerary\?code=|\((?=HM))([A-Z0-9]{6,20})\b/,
+    guestName: /^(.{1,100}) \(HM[A-Z0-9]{8}\)/,
+    phoneDigits: LAST_FOUR_DIGITS,
+  },
+  booking: {
+    lists: "nights",
+    prodId: /admin\.booking\.com/i,
+    uid: /@booking\.com$/i,
+    guestName: /^CLOSED - (?!Not available)(.+)/i,
+  },
+  agoda: { lists: "nights", prodId: /agoda\.com/i, uid: /@agoda\.com$/i },
+  trip: { lists: "nights", title: /^RoomStatus Fully booked/i },
+  expedia: {
+    lists: "bookings",
+    uid: /@expedia\.com$/i,
+    isBlock: titled(/^unavailable/i),
+    guestName: /^Reserved by (.+)/im,
+    // The digits only look like the reservation id, so they are no `code`:
+    // a mail with another id would then make a second stay.
+  },
+  vrbo: {
+    lists: "bookings",
+    prodId: /HomeAway/i,
+    isBlock: titled(/^(blocked|unavailable|indisponible|bloqué)/i),
+    guestName: /^\p{L}+ - (.+)/u,
+    pending: /^(tentative|provisoire)/i,
+  },
+  hipcamp: {
+    lists: "bookings",
+    uid: /^hipcamp-/,
+    isBlock: ({ uid }) => /^hipcamp-reserved-day-block/.test(uid),
+  },
+  stayfolio: {
+    lists: "bookings",
+    prodId: /Stayfolio/i,
+    isBlock: titled(/not available/i),
+    code: /\/bookings\/(\d+)/,
+    phoneDigits: LAST_FOUR_DIGITS,
+  },
+  liveanywhere: {
+    lists: "bookings",
+    prodId: /LiveAnywhere/i,
+    isBlock: titled(/not available|예약 ?불가/i),
+    guestName: /^LiveAnywhere ?\/ ?([^(\n]+)/i,
+  },
+  standard: {
+    lists: "bookings",
+    // Many sites call a guest's nights "Not available" too, so only a long run of them is a closure.
+    isBlock: ({ summary, nights }) =>
+      SAYS_BLOCKED.test(summary) ||
+      (SAYS_TAKEN.test(summary) && nights > LONGEST_UNNAMED_STAY),
+    nameInTitle: (summary) =>
+      SAYS_TAKEN.test(summary) ? "" : summary.replace(SAYS_BOOKED, ""),
+  },
+};
+
+const findDialect = (fits) =>
+  Object.keys(DIALECTS).find((name) => fits(DIALECTS[name]));
+
+/** The dialect that one event gives away, if any. */
+export const dialectOfEvent = ({ uid, summary }) =>
+  findDialect(
+    (dialect) => dialect.uid?.test(uid) || dialect.title?.test(summary),
+  );
+
+export const dialectOfProduct = (prodId) =>
+  findDialect((dialect) => dialect.prodId?.test(prodId));
