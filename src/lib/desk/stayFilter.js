@@ -1,0 +1,90 @@
+// The list's filters, run on the device so that they answer at once and offline.
+import { addDays, isDate } from "../../../rules/dates.js";
+import { needsAttention } from "../../../rules/reservations.js";
+import { searchTermOf, searchTextOf } from "../../../rules/search.js";
+import { STATUSES } from "../../../rules/status.js";
+import { PAST_DAYS } from "../offline/snapshot.js";
+
+const takesPlace = ({ status }) => !["cancelled", "no_show"].includes(status);
+
+/** For each tile: the server's query that holds its stays, and which of those count. */
+export const TILES = {
+  arrivals: {
+    query: (today) => ({ from: today, to: today }),
+    counts: (stay, today) => stay.checkIn === today && takesPlace(stay),
+    isDue: (stay) => stay.status === "confirmed",
+  },
+  departures: {
+    query: (today) => ({ from: today, to: today }),
+    counts: (stay, today) => stay.checkOut === today && takesPlace(stay),
+    isDue: (stay) => stay.status === "checked_in",
+  },
+  inHouse: {
+    // Reaches back, so that a guest whom nobody checked out still shows.
+    query: (today) => ({
+      from: addDays(today, -PAST_DAYS),
+      status: "checked_in",
+    }),
+    counts: (stay) => stay.status === "checked_in",
+  },
+  attention: {
+    query: (today) => ({ from: today, attention: true }),
+    counts: needsAttention,
+  },
+};
+
+/** The usable part of a link's parameters. */
+export const filterFromParams = ({ from, to, channel, status, tile } = {}) => ({
+  from: isDate(from) ? from : undefined,
+  to: isDate(to) ? to : undefined,
+  channel: channel || undefined,
+  status: STATUSES.includes(status) ? status : undefined,
+  tile: Object.hasOwn(TILES, tile) ? tile : undefined,
+});
+
+/** The query of `GET /reservations` for a filter. A search spans all dates, latest first. */
+export function queryOf({ from, to, channel, status, tile, q }, today) {
+  if (q) return { q, channel, status, order: "desc" };
+  if (!tile)
+    return { from: from ?? (to ? undefined : today), to, channel, status };
+  const query = TILES[tile].query(today);
+  return { ...query, channel, status: status ?? query.status };
+}
+
+// Folding text is the slow part of a search, and records are never changed in place.
+const searchTexts = new WeakMap();
+function searchText(stay) {
+  if (!searchTexts.has(stay)) searchTexts.set(stay, searchTextOf(stay));
+  return searchTexts.get(stay);
+}
+
+const isOfChannel = (stay, channel) =>
+  channel === "direct" ? stay.source !== "channel" : stay.channelId === channel;
+
+/** The server's order: by check-in, then by id. */
+export function comparerOf({ order }) {
+  const sign = order === "desc" ? -1 : 1;
+  return (a, b) => {
+    const [x, y] =
+      a.checkIn === b.checkIn ? [a.id, b.id] : [a.checkIn, b.checkIn];
+    return x === y ? 0 : x < y ? -sign : sign;
+  };
+}
+
+export function filterStays(stays, filter, today) {
+  const query = queryOf(filter, today);
+  const { from, to, channel, status, q } = query;
+  const term = q && searchTermOf(q);
+  const tile = q ? undefined : TILES[filter.tile];
+  return stays
+    .filter(
+      (stay) =>
+        (!from || stay.checkOut >= from) &&
+        (!to || stay.checkIn <= to) &&
+        (!channel || isOfChannel(stay, channel)) &&
+        (!status || stay.status === status) &&
+        (!tile || tile.counts(stay, today)) &&
+        (!q || (term && searchText(stay).includes(term))),
+    )
+    .sort(comparerOf(query));
+}

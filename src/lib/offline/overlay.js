@@ -1,0 +1,70 @@
+// How queued writes are made, and how they show over what the server last said.
+import { nightsBetween } from "../../../rules/dates.js";
+import { DIRECT_DEFAULTS } from "../../../rules/reservations.js";
+
+/** `preview` is what only the server can settle, such as the room's name and an estimate. */
+export const createWrite = (fields, preview) => ({
+  kind: "create",
+  reservationId: fields.id,
+  fields,
+  stay: {
+    ...DIRECT_DEFAULTS,
+    id: fields.id,
+    status: "confirmed",
+    version: 1,
+    lockedFields: [],
+  },
+  preview,
+});
+
+export function editWrite(seen, fields, preview) {
+  const { events, lastWriteId, ...stay } = seen;
+  return {
+    kind: "edit",
+    reservationId: stay.id,
+    version: stay.version,
+    after: lastWriteId,
+    fields,
+    stay,
+    preview,
+  };
+}
+
+function applied(stay, write) {
+  const next = { ...stay, ...write.preview, ...write.fields };
+  return {
+    ...next,
+    nights: nightsBetween(next.checkIn, next.checkOut),
+    lastWriteId: write.id,
+  };
+}
+
+/** `stays` as they will be once `writes` are saved. Those that wait have a `lastWriteId`. */
+export function withWrites(stays, writes) {
+  if (writes.length === 0) return stays;
+  const byId = new Map(stays.map((stay) => [stay.id, stay]));
+  for (const write of writes) {
+    const stay = { ...write.stay, ...byId.get(write.reservationId) };
+    byId.set(write.reservationId, applied(stay, write));
+  }
+  return [...byId.values()];
+}
+
+/** One entry for each reservation with refused writes, holding all that the operator entered. */
+export function notSavedEntries(refused) {
+  const ids = new Set(refused.map((write) => write.reservationId));
+  return [...ids].map((id) => {
+    const writes = refused.filter((write) => write.reservationId === id);
+    const all = writes.map((write) => write.fields);
+    const { id: sameId, status, ...fields } = Object.assign({}, ...all);
+    return {
+      id,
+      writes,
+      isNew: writes[0].kind === "create",
+      refusal: writes[0].refusal,
+      stay: withWrites([], writes)[0],
+      fields,
+      statuses: [...new Set(all.flatMap((each) => each.status ?? []))],
+    };
+  });
+}

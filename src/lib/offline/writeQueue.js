@@ -1,0 +1,136 @@
+// Every reservation write goes through here, online too: it is stored, then sent in order.
+// The server knows a create by its id and an edit by its changeId, so sending twice is harmless.
+import { DAY_MS } from "../../../rules/dates.js";
+
+// An open form may still build on a write that was saved a while ago.
+const RECEIPT_LIFE_MS = 2 * DAY_MS;
+
+// No answer, a signed-out session or a proxy's error says nothing about the write itself.
+const TRY_AGAIN_STATUSES = [401, 408, 429, 502, 503, 504];
+const isVerdict = ({ status }) =>
+  status >= 400 && !TRY_AGAIN_STATUSES.includes(status);
+
+const isReceipt = (write) => "savedVersion" in write;
+const isWaiting = (write) => !isReceipt(write) && !write.refusal;
+
+/**
+ * `send(write, version)` resolves to `{ record, savedVersion }`, or throws `{ status, code, details }`.
+ * `onRecord` is given each record that the server answers with.
+ */
+export function createWriteQueue({ store, send, onRecord, newId }) {
+  const listeners = new Set();
+  // The outcomes of writes whose author is still waiting at the screen.
+  const attended = new Map();
+  let state = { waiting: [], refused: [] };
+  let lastRound = Promise.resolve();
+  let lastOrder = 0;
+
+  async function reload() {
+    const writes = await store.all();
+    lastOrder = Math.max(lastOrder, writes.at(-1)?.order ?? 0);
+    const next = {
+      waiting: writes.filter(isWaiting),
+      refused: writes.filter((write) => write.refusal),
+    };
+    if (JSON.stringify(next) !== JSON.stringify(state)) {
+      state = next;
+      listeners.forEach((listener) => listener());
+    }
+    return writes;
+  }
+
+  async function refuse(write, error) {
+    const { status, code, details } = error;
+    if (details?.current) onRecord(details.current);
+    if (attended.has(write.id)) {
+      attended.set(write.id, { error });
+      return store.remove(write.id);
+    }
+    // Another tab may have settled it meanwhile.
+    const stored = (await store.all()).find(({ id }) => id === write.id);
+    if (!stored || !isWaiting(stored)) return;
+    return store.put({ ...write, refusal: { status, code, details } });
+  }
+
+  /** False if the write has to wait. */
+  async function deliver(write, earlier) {
+    if (earlier?.refusal) {
+      await refuse(write, earlier.refusal);
+      return true;
+    }
+    let reply;
+    try {
+      reply = await send(write, earlier?.savedVersion ?? write.version);
+    } catch (error) {
+      if (!isVerdict(error)) return false;
+      await refuse(write, error);
+      return true;
+    }
+    const { record, savedVersion } = reply;
+    onRecord(record);
+    if (attended.has(write.id)) attended.set(write.id, { record });
+    await store.put({ id: write.id, order: write.order, savedVersion });
+    return true;
+  }
+
+  async function dropOldReceipts(writes) {
+    for (const write of writes.filter(isReceipt)) {
+      const isOld = write.order < Date.now() - RECEIPT_LIFE_MS;
+      const isNeeded = writes.some(({ after }) => after === write.id);
+      if (isOld && !isNeeded) await store.remove(write.id);
+    }
+  }
+
+  async function sendAll() {
+    for (;;) {
+      const writes = await reload();
+      const write = writes.find(isWaiting);
+      if (!write) return dropOldReceipts(writes);
+      const earlier = writes.find(({ id }) => id === write.after);
+      if (!(await deliver(write, earlier))) return;
+    }
+  }
+
+  function flush() {
+    lastRound = lastRound.then(sendAll, sendAll);
+    return lastRound;
+  }
+
+  /**
+   * Stores `draft`, and with `sendNow` waits for the server. Resolves to `{ writeId, record }`,
+   * without `record` while the write waits. A refusal is thrown to the caller, and not kept.
+   */
+  async function submit(draft, { sendNow }) {
+    await reload();
+    // Clocks tie and jump back; the order of writes must not.
+    lastOrder = Math.max(Date.now(), lastOrder + 1);
+    const write = { ...draft, id: newId(), order: lastOrder };
+    if (sendNow) attended.set(write.id, {});
+    try {
+      await store.put(write);
+      await (sendNow ? flush() : reload());
+      const { record, error } = attended.get(write.id) ?? {};
+      if (error) throw error;
+      return { writeId: write.id, record };
+    } finally {
+      attended.delete(write.id);
+    }
+  }
+
+  async function discard(writes) {
+    for (const { id } of writes) await store.remove(id);
+    await reload();
+  }
+
+  return {
+    submit,
+    flush,
+    reload,
+    discard,
+    getState: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,219 @@
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { test } from "node:test";
+import fc from "fast-check";
+import {
+  createWrite,
+  editWrite,
+  notSavedEntries,
+  withWrites,
+} from "../../src/lib/offline/overlay.js";
+import { createWriteQueue } from "../../src/lib/offline/writeQueue.js";
+import { openWriteStore } from "../../src/lib/offline/writeStore.js";
+import { writeRequest } from "../../src/lib/offline/writeRequest.js";
+import { openDesk } from "../support/desk.js";
+
+const LATER = { sendNow: false };
+const NOW = { sendNow: true };
+
+const storageOver = (map) => ({
+  getAllKeys: async () => [...map.keys()],
+  multiGet: async (keys) => keys.map((key) => [key, map.get(key) ?? null]),
+  setItem: async (key, text) => void map.set(key, text),
+  removeItem: async (key) => void map.delete(key),
+});
+
+/** One run of the app. `faults` lists what befalls its next calls: "lost", "replyLost" or a status. */
+function openApp(owner, disk = new Map(), account = "home") {
+  const faults = [];
+  async function send(write, version) {
+    const fault = faults.shift();
+    if (fault && fault !== "replyLost") throw { status: Number(fault) || 0 };
+    const { method, path, body } = writeRequest(write, version);
+    const reply = await owner.send(method, path, body);
+    if (fault) throw { status: 0 };
+    if (reply.status >= 400) {
+      const { code, ...details } = reply.body;
+      throw { status: reply.status, code, details };
+    }
+    const savedVersion = Number(reply.headers["saved-version"]);
+    return { record: reply.body, savedVersion };
+  }
+  const store = openWriteStore(storageOver(disk), account);
+  const queue = createWriteQueue({
+    store,
+    send,
+    onRecord() {},
+    newId: randomUUID,
+  });
+  const shown = (id, stays = []) =>
+    withWrites(stays, queue.getState().waiting).find((stay) => stay.id === id);
+  return { ...queue, faults, shown };
+}
+
+async function setUp(t) {
+  const owner = await openDesk(t);
+  const room = await owner.addRoom();
+  const booking = (day = 10, more) =>
+    owner.bookingFor(room, `2031-07-${day}`, `2031-07-${day + 2}`, more);
+  return { owner, room, booking };
+}
+
+test("a create, an edit and a check-in made offline survive a restart", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const disk = new Map();
+  const app = openApp(owner, disk);
+  const { id, ...fields } = booking();
+  await app.submit(createWrite({ id, ...fields }), LATER);
+  await app.submit(editWrite(app.shown(id), { memo: "Late" }), LATER);
+  await app.submit(editWrite(app.shown(id), { status: "checked_in" }), LATER);
+  assert.equal(app.shown(id).status, "checked_in");
+
+  await openApp(owner, disk, "someone else").flush();
+  assert.deepEqual(await owner.stays(), []);
+
+  const restarted = openApp(owner, disk);
+  await restarted.flush();
+  const [stay] = await owner.stays();
+  assert.deepEqual(
+    [stay.memo, stay.status, stay.amount, stay.version],
+    ["Late", "checked_in", 300000, 3],
+  );
+  assert.deepEqual(restarted.getState(), { waiting: [], refused: [] });
+});
+
+test("after a lost reply, the next edit does not overwrite a change that it never saw", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  const fields = booking();
+  app.faults.push("replyLost");
+  await app.submit(createWrite(fields), NOW);
+  await app.submit(editWrite(app.shown(fields.id), { memo: "Phone" }), LATER);
+  await owner.edit({ id: fields.id, version: 1 }, { memo: "Desktop" });
+
+  await app.flush();
+  assert.deepEqual(
+    (await owner.stays()).map((stay) => stay.memo),
+    ["Desktop"],
+  );
+  const [entry] = notSavedEntries(app.getState().refused);
+  assert.equal(entry.refusal.code, "changed_elsewhere");
+  assert.deepEqual(entry.fields, { memo: "Phone" });
+});
+
+test("a form opened on a waiting write still saves after that write went", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  const stay = await owner.post("/reservations", booking());
+  await app.submit(editWrite(stay, { adults: 2 }), LATER);
+  const seen = app.shown(stay.id, [stay]);
+  await app.flush();
+  const { record } = await app.submit(editWrite(seen, { memo: "Cot" }), NOW);
+  assert.deepEqual([record.adults, record.memo], [2, "Cot"]);
+});
+
+test("a refused create is kept whole with its edits, and holds up no other", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  const lost = booking(10, { guestName: "서지우" });
+  await app.submit(createWrite(lost), LATER);
+  await app.submit(editWrite(app.shown(lost.id), { memo: "Dog" }), LATER);
+  await app.submit(
+    editWrite(app.shown(lost.id), { status: "checked_in" }),
+    LATER,
+  );
+  await app.submit(createWrite(booking(20)), LATER);
+  await owner.post("/reservations", booking(11));
+
+  await app.flush();
+  assert.equal((await owner.stays()).length, 2);
+  const [entry, ...others] = notSavedEntries(app.getState().refused);
+  assert.deepEqual(others, []);
+  assert.deepEqual({ id: entry.id, ...entry.fields }, { ...lost, memo: "Dog" });
+  assert.deepEqual(entry.statuses, ["checked_in"]);
+  assert.equal(entry.refusal.details.date, "2031-07-11");
+
+  await app.discard(entry.writes);
+  assert.deepEqual(app.getState().refused, []);
+});
+
+test("a refusal goes to the operator who is waiting for it, and is not kept", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  await owner.post("/reservations", booking());
+  await assert.rejects(app.submit(createWrite(booking()), NOW), {
+    code: "room_full",
+  });
+  assert.deepEqual(app.getState(), { waiting: [], refused: [] });
+});
+
+test("a full device gives up the cache for a write, and fails loudly if that is not enough", async () => {
+  const storage = storageOver(new Map());
+  let isFull = true;
+  const setItem = (...pair) =>
+    isFull ? Promise.reject(new Error("Full")) : storage.setItem(...pair);
+  const storeThat = (makeRoom) =>
+    openWriteStore({ ...storage, setItem }, "home", makeRoom);
+
+  await assert.rejects(storeThat(() => {}).put({ id: "a" }), /Full/);
+  const store = storeThat(() => (isFull = false));
+  await store.put({ id: "a" });
+  assert.equal((await store.all()).length, 1);
+});
+
+test("format 1 is sent, and a later format is left alone", async (t) => {
+  const { owner, room } = await setUp(t);
+  const id = "0b0f6f0e-3c1d-4a57-9d52-6f1f0c7a2e11";
+  const disk = new Map([
+    [
+      "writes:home:a",
+      `{"format":1,"id":"a","order":1,"kind":"create","reservationId":"${id}","stay":{},"fields":{"id":"${id}","source":"phone","roomId":"${room.id}","checkIn":"2031-07-01","checkOut":"2031-07-02","guestName":"문하람"}}`,
+    ],
+    [
+      "writes:home:b",
+      `{"format":1,"id":"b","order":2,"kind":"edit","reservationId":"${id}","stay":{},"version":1,"after":"a","fields":{"memo":"Cot"}}`,
+    ],
+    ["writes:home:c", '{"format":2,"id":"c","order":3}'],
+  ]);
+  await openApp(owner, disk).flush();
+  const [stay] = await owner.stays();
+  assert.deepEqual([stay.guestName, stay.memo], ["문하람", "Cot"]);
+  assert.deepEqual([...disk.keys()], ["writes:home:c"]);
+});
+
+test("two tabs on a bad line save every write exactly once", async (t) => {
+  const owner = await openDesk(t);
+  const room = await owner.addRoom({ units: 200 });
+  const faults = fc.array(
+    fc.constantFrom(undefined, "lost", "replyLost", 401, 503),
+    { maxLength: 8 },
+  );
+  const tab = fc.record({ faults, edits: fc.nat(3), sendNow: fc.boolean() });
+
+  async function work(app, { faults: planned, edits, sendNow }) {
+    app.faults.push(...planned);
+    const fields = owner.bookingFor(room, "2031-07-01", "2031-07-02");
+    let write = createWrite(fields);
+    for (let count = 0; count <= edits; count++) {
+      const { writeId, record } = await app.submit(write, { sendNow });
+      const seen = record ?? withWrites([], [{ ...write, id: writeId }])[0];
+      write = editWrite(seen, { children: count + 1 });
+    }
+    return { id: fields.id, edits };
+  }
+
+  const property = fc.asyncProperty(tab, tab, async (...plans) => {
+    const disk = new Map();
+    const made = await Promise.all(
+      plans.map((plan) => work(openApp(owner, disk), plan)),
+    );
+    const app = openApp(owner, disk);
+    await app.flush();
+    assert.deepEqual(app.getState(), { waiting: [], refused: [] });
+    for (const { id, edits } of made) {
+      const { children, events } = await owner.get(`/reservations/${id}`);
+      assert.deepEqual([children, events.length], [edits, edits + 1]);
+    }
+  });
+  await fc.assert(property, { seed: 11, numRuns: 40 });
+});
