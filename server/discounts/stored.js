@@ -6,6 +6,14 @@ export const discountFromRow = (row) => ({
   active: Boolean(row.active),
 });
 
+export const rowFromDiscount = (discount) => ({
+  ...discount,
+  weekdays: JSON.stringify(discount.weekdays),
+  roomIds: JSON.stringify(discount.roomIds),
+  channelIds: JSON.stringify(discount.channelIds),
+  active: Number(discount.active),
+});
+
 export async function listDiscounts(db, propertyId) {
   const rows = await db
     .selectFrom("discounts")

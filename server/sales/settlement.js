@@ -1,0 +1,36 @@
+import { settle, UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { spanAround } from "../../rules/statistics.js";
+import {
+  shownReservations,
+  withRoomAndChannel,
+} from "../reservations/stored.js";
+
+/** The one definition of what a month settles, for its lines, their stays and the spreadsheet. */
+function settledIn(month) {
+  const { from, to } = spanAround("month", `${month}-01`);
+  return (query) =>
+    query
+      .where("checkOut", ">=", from)
+      .where("checkOut", "<", to)
+      .where("reservations.status", "not in", UNSOLD_STATUSES)
+      .select("channels.commissionPct")
+      .orderBy("checkOut")
+      .orderBy("checkIn");
+}
+
+export async function settlementOf(db, propertyId, month) {
+  const stays = await withRoomAndChannel(db, propertyId)
+    .select(["channelId", "code as channelCode", "displayName as channelName"])
+    .select(["amount", "amountIsNet"])
+    .$call(settledIn(month))
+    .execute();
+  return { month, ...settle(stays) };
+}
+
+/** `channel` is a channel's id or "direct"; without it, all of the month's stays. */
+export const settledStays = (db, propertyId, { month, channel }) =>
+  shownReservations(db, propertyId, (all) => {
+    const query = all.$call(settledIn(month));
+    if (channel === "direct") return query.where("channelId", "is", null);
+    return channel ? query.where("channelId", "=", channel) : query;
+  });

@@ -1,0 +1,95 @@
+import { sql } from "kysely";
+import { addDays, todayIn } from "../../rules/dates.js";
+import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
+import { withNightsIn } from "../reservations/holds.js";
+import { roomsOnSale } from "./roomsOnSale.js";
+
+const monthOf = (column) => sql`substr(${sql.ref(column)}, 1, 7)`;
+const dayOf = (column) =>
+  sql`cast(substr(${sql.ref(column)}, 9, 2) as integer)`;
+
+const soldStays = (db, propertyId) =>
+  db
+    .selectFrom("reservations")
+    .where("propertyId", "=", propertyId)
+    .where("status", "not in", UNSOLD_STATUSES);
+
+// Most stays begin and end in one month. They need no spreading, so the database adds them up.
+const subtotalsByMonth = (stays) =>
+  stays
+    .select(({ fn }) => [
+      "channelId",
+      fn.min("checkIn").as("date"),
+      fn.countAll().as("bookings"),
+      fn.sum(sql`${dayOf("checkOut")} - ${dayOf("checkIn")}`).as("nights"),
+      sql`coalesce(sum(amount), 0)`.as("revenue"),
+      sql`count(*) - count(amount)`.as("unknownAmounts"),
+    ])
+    .where(monthOf("checkIn"), "=", monthOf("checkOut"))
+    .groupBy([monthOf("checkOut"), "channelId"])
+    .execute();
+
+async function salesIn(db, propertyId, period, span) {
+  const sold = soldStays(db, propertyId).$call(
+    withNightsIn(span.from, span.to),
+  );
+  const each = sold.select(["channelId", "checkIn", "checkOut", "amount"]);
+  if (period === "day") return { stays: await each.execute(), subtotals: [] };
+  const crossing = each.where(monthOf("checkIn"), "!=", monthOf("checkOut"));
+  return {
+    stays: await crossing.execute(),
+    subtotals: await subtotalsByMonth(sold),
+  };
+}
+
+/** Archived channels too. Direct stays have no channel, and null for its code and name. */
+async function withNames(db, propertyId, figures) {
+  const channels = await db
+    .selectFrom("channels")
+    .select(["id", "code", "displayName"])
+    .where("propertyId", "=", propertyId)
+    .execute();
+  return figures.map((row) => {
+    const channel = channels.find(({ id }) => id === row.channelId);
+    return {
+      ...row,
+      channelCode: channel?.code ?? null,
+      channelName: channel?.displayName ?? null,
+    };
+  });
+}
+
+/** The figures for each `period` of `span`, whose `to` is exclusive. */
+export async function figuresFor(db, property, period, span) {
+  const figures = tally({
+    period,
+    span,
+    rooms: await roomsOnSale(db, property, span),
+    ...(await salesIn(db, property.id, period, span)),
+  });
+  const channels = await withNames(db, property.id, figures.channels);
+  return { period, ...span, ...figures, channels };
+}
+
+async function yearsWithSales(db, propertyId, fallbackDate) {
+  const outermost = (column, order) =>
+    soldStays(db, propertyId)
+      .select(column)
+      .orderBy(column, order)
+      .limit(1)
+      .executeTakeFirst();
+  const first = await outermost("checkIn", "asc");
+  const last = await outermost("checkOut", "desc");
+  if (!first) return spanAround("year", fallbackDate);
+  return spanAround("year", first.checkIn, addDays(last.checkOut, -1));
+}
+
+export async function statisticsOf(db, property, query) {
+  const { period, date = todayIn(property.timeZone) } = query;
+  const span =
+    period === "year"
+      ? await yearsWithSales(db, property.id, date)
+      : spanAround(SPAN_OF[period], date);
+  return figuresFor(db, property, period, span);
+}
