@@ -1,2 +1,83 @@
+import { z } from "zod";
+import { flag, text } from "./fields.js";
+import { LIMITS } from "./limits.js";
+
+const MEGABYTE = 1024 * 1024;
+
+export const IMPORT_LIMITS = Object.freeze({
+  fileBytes: 10 * MEGABYTE,
+  unpackedBytes: 100 * MEGABYTE,
+  rows: 50_000,
+  columns: 200,
+  readSeconds: 30,
+  readMegabytes: 768,
+  // A result lists every row but these, which it only counts past the limit.
+  createdRowsListed: 200,
+});
+
+export const inMegabytes = (bytes) => bytes / MEGABYTE;
+
 /** How year, month and day are ordered in a date such as 07/02/27. */
 export const DATE_ORDERS = ["ymd", "mdy", "dmy"];
+
+export const ENCODINGS = ["utf-8", "windows-949"];
+
+/** What the owner can say that an unknown status word means. */
+export const STATUS_MEANINGS = [
+  "booked",
+  "pending",
+  "cancelled",
+  "no_show",
+  "skip",
+];
+
+const STAY_COLUMNS = [
+  "roomCode",
+  "checkIn",
+  "checkOut",
+  "nights",
+  "guestName",
+  "guestPhone",
+  "status",
+  "adults",
+  "children",
+  "amount",
+];
+
+/** The fields that the owner can pick a column for. */
+export const CHANNEL_COLUMNS = [
+  "externalId",
+  ...STAY_COLUMNS,
+  "netAmount",
+  "currency",
+];
+export const LIST_COLUMNS = [...STAY_COLUMNS, "paidAmount", "memo"];
+
+/** The fields without which no row can be read. A check-in cell may hold the whole range. */
+export const missingColumns = (columns) =>
+  ["roomCode", "checkIn"].filter((field) => columns[field] == null);
+
+// A multipart field is text, so an object arrives as JSON.
+const json = (schema) =>
+  z.preprocess((value) => {
+    try {
+      return typeof value === "string" ? JSON.parse(value) : value;
+    } catch {
+      return value;
+    }
+  }, schema);
+
+const pickable = z.enum([...new Set([...CHANNEL_COLUMNS, ...LIST_COLUMNS])]);
+
+export const importOptionsSchema = z
+  .object({
+    password: z.string().max(LIMITS.passwordMax),
+    encoding: text(LIMITS.name).toLowerCase(),
+    columns: json(z.partialRecord(pickable, text(LIMITS.code).nullable())),
+    statuses: json(z.record(text(LIMITS.code), z.enum(STATUS_MEANINGS))),
+    dateOrder: z.enum(DATE_ORDERS),
+    year: z.string().regex(/^(?:20\d\d|upcoming)$/),
+    preview: flag,
+    closedElsewhere: flag,
+  })
+  .partial();

@@ -53,11 +53,12 @@ function withInferredYear([first, second], stays, reference) {
   return fitting.find(endsWithin(hasWeekday ? DAYS_BACK : 1));
 }
 
-function readInOrder(written, order, { reference, nights }) {
+function readInOrder(written, order, { reference, nights, year: assumed }) {
   const [start, end] = written.map((date) => partsOf(date, order));
   if (!start || (written[1] && !end)) return { problem: "bad_dates" };
   const year =
-    start.year ?? (end?.year && end.year - Number(end.month < start.month));
+    start.year ??
+    (end?.year ? end.year - Number(end.month < start.month) : assumed);
   if (year) return stayIn(year, start, end, nights) ?? { problem: "bad_dates" };
   if (!reference) return { problem: "ambiguous_dates" };
 
@@ -142,7 +143,8 @@ function writtenStay(texts, options) {
 /**
  * `{ checkIn, checkOut }` from a range, from `[checkInText, checkOutText]`, or
  * from one date and `nights` (an option, or in the text). Otherwise
- * `{ problem }`, with `checkIn` if only the end is missing. Options as readDate.
+ * `{ problem }`, with `checkIn` if only the end is missing. Options as readDate,
+ * and `year` for a check-in that has none.
  */
 export function readStay(texts, given = {}) {
   const { written, options } = writtenStay(texts, given);

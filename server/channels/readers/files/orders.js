@@ -1,0 +1,116 @@
+// Makes one report of the rows that share a booking number: options, further
+// rooms, single nights, instalments, or the same row twice.
+import { laterOf } from "../../../../rules/dates.js";
+import { textOf } from "./records.js";
+
+// An option's row often leaves out what the order's first row says.
+const INHERITED = ["status", "roomCode", "checkIn", "checkOut", "guestName"];
+
+function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return [...groups.values()];
+}
+
+const distinctBy = (items, keyOf) =>
+  groupBy(items, keyOf).map(([first]) => first);
+
+/** The records of each order, in the file's order. */
+export function groupOrders(records, damagedIds) {
+  const orders = groupBy(records, (record) => {
+    const { externalId } = record.cells;
+    return externalId && !damagedIds.has(externalId) ? externalId : record;
+  });
+  for (const [first, ...others] of orders) {
+    for (const { cells } of others) {
+      for (const field of INHERITED) cells[field] ||= first.cells[field];
+    }
+  }
+  return orders;
+}
+
+const unitOf = ({ rooms, fields }) => `${rooms[0]}|${fields.guestName}`;
+const stayOf = (row) =>
+  `${unitOf(row)}|${row.fields.checkIn}|${row.fields.checkOut}`;
+
+/** The nights that one room's rows cover; null if they leave a gap. */
+function spanOf(rows) {
+  const [first, ...later] = rows
+    .map(({ fields }) => fields)
+    .sort((a, b) => a.checkIn.localeCompare(b.checkIn));
+  let { checkOut } = first;
+  for (const next of later) {
+    if (next.checkIn > checkOut) return null;
+    if (next.checkIn < checkOut && next.checkOut !== checkOut) return null;
+    checkOut = laterOf(checkOut, next.checkOut);
+  }
+  return { checkIn: first.checkIn, checkOut };
+}
+
+function priceOf(rows) {
+  const total = rows.find((row) => row.isOrderTotal);
+  if (total) return total.price;
+  const priced = rows.filter(({ price }) => price.amount !== undefined);
+  const charges = distinctBy(priced, (row) =>
+    row.record.table.layout.addsRows
+      ? row.record.row.cells.join("\t")
+      : `${stayOf(row)}|${row.price.amount}`,
+  );
+  if (!charges.length) return {};
+  const amount = charges.reduce((sum, { price }) => sum + price.amount, 0);
+  return { ...charges[0].price, amount };
+}
+
+function merge(rows) {
+  const [cancelled, live] = [true, false].map((wanted) =>
+    rows.filter(({ fields }) => (fields.kind === "cancelled") === wanted),
+  );
+  if (!live.length) return { kept: rows };
+  // Another room or date may be cancelled alone. The same one both ways is a question.
+  const liveStays = new Set(live.map(stayOf));
+  if (cancelled.some((row) => liveStays.has(stayOf(row)))) {
+    return { kept: live, problem: "unknown_status" };
+  }
+  const spans = groupBy(live, unitOf).map(spanOf);
+  const isOneStay = distinctBy(spans, JSON.stringify).length === 1 && spans[0];
+  return isOneStay
+    ? { kept: live, dates: spans[0] }
+    : { kept: live, problem: "bad_booking" };
+}
+
+const withoutBlanks = (fields) =>
+  Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  );
+
+/** The report for the read rows of one order. */
+export function reportOf(rows) {
+  const rowProblem = rows.find((row) => row.problem)?.problem;
+  const isSettled = rowProblem || rows.length === 1;
+  const {
+    kept,
+    dates,
+    problem = rowProblem,
+  } = isSettled ? { kept: rows } : merge(rows);
+  const [roomCode, ...otherRoomCodes] = distinctBy(kept, unitOf).flatMap(
+    ({ rooms }) => rooms,
+  );
+  const found = withoutBlanks({
+    ...kept[0].fields,
+    ...dates,
+    ...priceOf(kept),
+    roomCode,
+    ...(otherRoomCodes.length > 0 && { otherRoomCodes }),
+  });
+  if (!problem) return found;
+  if (problem === "unknown_status") delete found.kind;
+  const text = rows
+    .slice(0, 5)
+    .map(({ record }) => textOf(record))
+    .join("\n\n");
+  return { kind: "unreadable", reason: problem, text, found };
+}

@@ -1,0 +1,55 @@
+// A record is one row's cells by field: `{ table, row, cells: { externalId, checkIn, ... } }`.
+import { LIMITS } from "../../../../rules/limits.js";
+import { removeCardNumbers } from "../values/index.js";
+import { headerKey } from "./columnNames.js";
+
+// A cell merged over several rows is one charge, not one for each.
+const CHARGES = ["amount", "netAmount", "commission", "paidAmount"];
+const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음)$/i;
+const TOTAL =
+  /^(?:합 ?계|총 ?계|소 ?계|총 ?합계?|(?:grand |sub)?total|sum)(?![\p{L}])/iu;
+const CARD_HEADER = /card|cv[cv]|expir|카드 ?번호|유효 ?기간|보안 ?코드/i;
+const MOST_TEXT = 4000;
+
+export function recordOf(table, row) {
+  const cells = {};
+  for (const [field, index] of Object.entries(table.columns)) {
+    if (index == null) continue;
+    const cell = (row.cells[index] ?? "").slice(0, LIMITS.memo);
+    const isRepeat =
+      row.mergedColumns?.includes(index) && CHARGES.includes(field);
+    cells[field] = isRepeat || NOTHING.test(cell) ? "" : cell;
+  }
+  return { table, row, cells };
+}
+
+/** False for totals, footnotes, repeated headers and the rows that a layout rules out. */
+export function isBooking({ table, row, cells }) {
+  if (table.layout.isStay && !table.layout.isStay(cells)) return false;
+  const filled = row.cells.filter(Boolean);
+  const hasDigits = /\d/.test(cells.checkIn);
+  if (filled.length === 1) return /^[\w-]*\d[\w-]*$/.test(cells.externalId);
+  if (hasDigits) return true;
+  const header = table.names[table.columns.checkIn];
+  if (headerKey(cells.checkIn) === headerKey(header)) return false;
+  const hasSubject = Boolean(cells.externalId || cells.guestName);
+  return hasSubject && !TOTAL.test(filled[0]);
+}
+
+/** An unquoted "150,000" in a CSV pushes every later cell into the wrong column. */
+export const isShifted = ({ table, row }) =>
+  table.isDelimited && row.cells.slice(table.names.length).some(Boolean);
+
+/** The row as "header: value" lines for the owner to read, without card details. */
+export function textOf({ table, row }) {
+  const lines = row.cells.flatMap((cell, i) => {
+    const name = table.names[i] ?? "?";
+    return cell && !CARD_HEADER.test(name) ? [`${name}: ${cell}`] : [];
+  });
+  return removeCardNumbers(lines.join("\n")).slice(0, MOST_TEXT);
+}
+
+export const placeOf = ({ table, row }) => ({
+  row: row.number,
+  sheet: table.label,
+});
