@@ -30,8 +30,9 @@ const WORDING = {
   },
 };
 
-function pageFor({ kind, reservationId }) {
+function pageFor({ kind, reservationId, details }) {
   if (reservationId) return `reservations/${reservationId}`;
+  if (details.mailbox) return "channels/messages";
   return { channel_error: "channels", test: "settings" }[kind] ?? "inbox";
 }
 

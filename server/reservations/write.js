@@ -30,15 +30,25 @@ const BLANK = {
   overbooked: false,
   memo: "",
   lockedFields: [],
+  soldRoomId: null,
   mappingId: null,
   intake: {},
 };
 
 // Bookkeeping that nobody sees: changing it makes no history row and no new version.
-const UNSEEN = ["lockedFields", "mappingId", "intake", "amountIsTyped"];
+const UNSEEN = [
+  "claim",
+  "lockedFields",
+  "soldRoomId",
+  "mappingId",
+  "intake",
+  "amountIsTyped",
+];
+const NO_FLAGS = { overbooked: false, missing: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
 
-const differences = (before, fields) =>
+/** The `[field, value]` pairs of `fields` that `before` does not have already. */
+export const differences = (before, fields) =>
   Object.entries(fields).filter(
     ([field, to]) => to !== undefined && !isDeepStrictEqual(before[field], to),
   );
@@ -97,7 +107,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
     .insertInto("reservations")
     .values(rowFromFields(stay))
     .execute();
-  const told = given.filter(([field]) => !["id", "claim"].includes(field));
+  const told = given.filter(([field]) => field !== "id");
   const changed = describe({}, told);
   recordEvent(change, actor, stay.id, { kind: "created", changed, note });
   if (notify && holdsNights(stay)) raiseStayNotice(change, "booked", stay);
@@ -130,10 +140,13 @@ export async function updateReservation(
   const after = { ...before, ...edits };
   const changed = describe(before, changes);
   if (takesNewNights(before, after)) {
-    if (mayOverbook) edits.claim = change.nextPosition();
+    if (mayOverbook) edits.claim = fields.claim ?? change.nextPosition();
     else await requireRoomFor(change, after, before);
   }
-  if (!holdsNights(after)) edits.overbooked = false;
+  if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
+  if (before.missing || after.missing || before.overbooked) {
+    change.touch("inbox");
+  }
   if (Object.keys(changed).length > 0) {
     edits.search = searchTextOf(after);
     edits.version = before.version + 1;

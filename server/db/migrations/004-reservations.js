@@ -33,6 +33,9 @@ export async function up(db) {
     .addColumn("overbooked", "integer", startsAt(0))
     .addColumn("memo", "text", required)
     .addColumn("lockedFields", "text", required)
+    // The room that the channel sold, which differs from roomId once the owner moves the stay.
+    .addColumn("soldRoomId", "text")
+    // The calendar link that lists the stay.
     .addColumn("mappingId", "text")
     .addColumn("intake", "text", required)
     .addColumn("claim", "bigint", required)
@@ -46,8 +49,14 @@ export async function up(db) {
     createIndex(db, "reservations", name, columns).execute();
   await index("list", ["propertyId", "checkIn", "id", "checkOut", "search"]);
   await index("holds", ["roomId", "checkOut", "checkIn", "status"]);
-  await index("departures", ["propertyId", "checkOut", "checkIn"]);
   await index("identity", ["channelId", "externalId"]);
+  await index("sold", ["channelId", "soldRoomId", "checkOut", "checkIn"]);
+  await index("overbooked", [
+    "propertyId",
+    "overbooked",
+    "missing",
+    "checkOut",
+  ]);
 
   await db.schema
     .createTable("reservationEvents")

@@ -1,0 +1,28 @@
+import { z } from "zod";
+import { id, text } from "../../../rules/fields.js";
+import { completionFields } from "../../../rules/inbox.js";
+import { LIMITS } from "../../../rules/limits.js";
+import { brokenRule, Refusal } from "../../http/refusal.js";
+
+export const answerSchema = completionFields.extend({
+  action: text(LIMITS.name).min(1),
+  reservationId: id.optional(),
+  rangeIds: z.array(text(LIMITS.code)).max(LIMITS.page).optional(),
+});
+
+export const roomAnswer = z.object({ roomId: id });
+export const stayAnswer = z.object({ reservationId: id });
+export const channelAnswer = z.object({ channelId: id });
+
+export const alreadySettled = () =>
+  new Refusal(404, "item_settled", "This item is already settled");
+
+export function requireAction(actions, action) {
+  if (!actions.includes(action)) {
+    throw brokenRule(
+      "action_not_offered",
+      `This item takes one of: ${actions.join(", ")}`,
+      { field: "action" },
+    );
+  }
+}

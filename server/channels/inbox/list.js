@@ -1,0 +1,82 @@
+import { todayIn } from "../../../rules/dates.js";
+import { inBatches } from "../../db/batches.js";
+import { shownReservations } from "../../reservations/stored.js";
+import { listRooms } from "../../rooms/rooms.js";
+import { closeByHandItems } from "../outbound/closeByHand.js";
+import { missingItems, overbookedItems } from "./flagItems.js";
+import { questionItems } from "./questionItems.js";
+
+// What can still cost a double booking comes first.
+const MOST_URGENT_FIRST = [
+  "overbooked",
+  "unmapped_room",
+  "close_by_hand",
+  "held",
+  "still_listed",
+  "ambiguous",
+  "closed_nights",
+  "missing",
+  "unreadable",
+];
+
+async function openItems(db, { property, role }) {
+  const forStaff = await closeByHandItems(db, property);
+  if (role !== "owner") return forStaff;
+  const today = todayIn(property.timeZone);
+  const rank = ({ kind }) => MOST_URGENT_FIRST.indexOf(kind);
+  return [
+    ...forStaff,
+    ...(await overbookedItems(db, property.id, today)),
+    ...(await missingItems(db, property.id, today)),
+    ...(await questionItems(db, property.id, await listRooms(db, property.id))),
+  ].sort((a, b) => rank(a) - rank(b));
+}
+
+async function staysById(db, propertyId, items) {
+  const ids = [...new Set(items.flatMap(({ stayIds = [] }) => stayIds))];
+  const stays = new Map();
+  for (const some of inBatches(ids)) {
+    const narrow = (query) => query.where("reservations.id", "in", some);
+    for (const stay of await shownReservations(db, propertyId, narrow)) {
+      stays.set(stay.id, stay);
+    }
+  }
+  return stays;
+}
+
+export async function listInbox(db, caller, { cursor, limit, ...wanted }) {
+  const open = await openItems(db, caller);
+  const counts = {};
+  for (const { kind } of open) counts[kind] = (counts[kind] ?? 0) + 1;
+  const all = open.filter(
+    ({ kind, id }) =>
+      (wanted.kind ?? kind) === kind && (wanted.id ?? id) === id,
+  );
+  const start = Number(cursor) || 0;
+  const page = [];
+  for (const { describe, ...item } of all.slice(start, start + limit)) {
+    page.push({ ...item, ...(await describe?.()) });
+  }
+
+  const stays = await staysById(db, caller.propertyId, page);
+  const channels = await db
+    .selectFrom("channels")
+    .select(["id", "code", "displayName"])
+    .where("propertyId", "=", caller.propertyId)
+    .execute();
+  const items = page.map(({ stayIds = [], ...item }) => {
+    const channel = channels.find(({ id }) => id === item.channelId);
+    return {
+      report: null,
+      text: null,
+      createdAt: null,
+      ...item,
+      channelCode: channel?.code ?? item.channelCode ?? null,
+      channelName: channel?.displayName ?? null,
+      reservationId: stayIds[0] ?? null,
+      stays: stayIds.map((id) => stays.get(id)),
+    };
+  });
+  const next = start + limit < all.length ? String(start + limit) : null;
+  return { items, next, total: open.length, counts };
+}
