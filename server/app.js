@@ -9,6 +9,7 @@ import Fastify from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { LIMITS } from "../rules/limits.js";
 import { guardRoute } from "./accounts/access.js";
+import { backUp } from "./backups/backups.js";
 import { migrate } from "./db/migrate.js";
 import { openDatabase } from "./db/open.js";
 import serveDesktop from "./http/desktop.js";
@@ -34,12 +35,20 @@ const logSerializers = {
 async function addStorage(app) {
   const { dataDir, databaseFile, keyFile } = app.settings;
   fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  // A new key would open none of the stored links and passwords.
+  if (fs.existsSync(databaseFile) && !fs.existsSync(keyFile)) {
+    throw new Error(
+      `The key ${keyFile} is missing. Copy it back from a backup of this database.`,
+    );
+  }
+  app.decorate("vault", openVault(keyFile));
   const { db, sqlite } = openDatabase(databaseFile);
   app.decorate("db", db);
   app.decorate("sqlite", sqlite);
-  app.decorate("vault", openVault(keyFile));
   app.addHook("onClose", () => db.destroy());
-  await migrate(db, { beforeUpgrade: () => {} });
+  await migrate(db, {
+    beforeUpgrade: () => backUp(sqlite, app.settings, "upgrade"),
+  });
 }
 
 async function addHttpConventions(app) {

@@ -1,32 +1,26 @@
 #!/usr/bin/env node
 import fs from "node:fs";
 import { parseArgs } from "node:util";
-import { resetPassword } from "./accounts/passwords.js";
-import { buildApp } from "./app.js";
+import {
+  backupCommand,
+  resetPasswordCommand,
+  restoreCommand,
+} from "./commands.js";
 import { serve } from "./serve.js";
 import { readSettings } from "./settings.js";
 
 const USAGE = `Usage: guesthouse [command]
 
-  (none)                start the server
-  reset-password EMAIL  give an account a new password and sign it out everywhere`;
-
-async function withApp(settings, work) {
-  const app = await buildApp(settings);
-  try {
-    await work(app);
-  } finally {
-    await app.close();
-  }
-}
+  start                 run the server (the default)
+  reset-password EMAIL  give an account a new password and sign it out everywhere
+  backup [FOLDER]       copy the database and its key; safe while the server runs
+  restore FOLDER        put a backup in place; stop the server first`;
 
 const COMMANDS = {
   start: serve,
-  "reset-password": (settings, email = "") =>
-    withApp(settings, async (app) => {
-      console.log(`New password: ${await resetPassword(app, email)}`);
-      console.log("Sign in with it, then change it in Settings.");
-    }),
+  "reset-password": resetPasswordCommand,
+  backup: backupCommand,
+  restore: restoreCommand,
 };
 
 try {

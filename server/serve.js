@@ -7,7 +7,10 @@ const ALL_INTERFACES = "0.0.0.0";
 export async function serve(settings) {
   const app = await buildApp(settings);
   const host = settings.host ?? ALL_INTERFACES;
-  await app.listen({ port: settings.port, host });
+  await app.listen({ port: settings.port, host }).catch((error) => {
+    if (error.code !== "EADDRINUSE") throw error;
+    throw new Error(`Port ${settings.port} is in use. Set PORT to another.`);
+  });
   app.jobs.start();
   for (const signal of ["SIGINT", "SIGTERM"]) {
     process.once(signal, () => app.close());
@@ -18,10 +21,8 @@ export async function serve(settings) {
   const local = `http://${hostInUrl}:${app.server.address().port}`;
   const base = settings.publicUrl ?? local;
   const setupToken = await issueSetupToken(app);
-  console.log(`Guesthouse is running at ${local}/app/`);
-  if (setupToken) {
-    console.log(
-      `Create the owner's account with this one-time link:\n${base}/app/sign-up?token=${setupToken}`,
-    );
-  }
+  const invitation = setupToken
+    ? `\nCreate the owner's account with this one-time link:\n${base}/app/sign-up?token=${setupToken}`
+    : "";
+  console.log(`Guesthouse is running at ${local}/app/${invitation}`);
 }

@@ -77,8 +77,12 @@ async function signUp(app, email, token) {
 }
 
 /** A new owner with a property, and shortcuts for what most tests need. */
-export async function addOwner(app, { email, property: details } = {}) {
-  const owner = await signUp(app, email ?? `${randomUUID()}@example.com`);
+export async function addOwner(app, { email, token, property: details } = {}) {
+  const owner = await signUp(
+    app,
+    email ?? `${randomUUID()}@example.com`,
+    token,
+  );
   const property = await owner.post("/properties", {
     name: "Sea Pine",
     checkInTime: "15:00",
