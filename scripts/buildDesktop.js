@@ -1,0 +1,101 @@
+// Builds the desktop app into dist/, if that is missing or was built from other sources.
+import { spawnSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+import { promisify } from "node:util";
+import zlib from "node:zlib";
+import { DESKTOP_FOLDER } from "../server/http/desktop.js";
+
+const ROOT = path.join(import.meta.dirname, "..");
+const EXPO = path.join(ROOT, "node_modules/expo/bin/cli");
+const WORK_FOLDER = path.join(ROOT, ".expo/desktop");
+const STAMP = "build.txt";
+const SOURCES = [
+  "App.js",
+  "index.js",
+  "app.json",
+  "babel.config.cjs",
+  "package.json",
+  "package-lock.json",
+  "assets",
+  "public",
+  "rules",
+  "src",
+  "scripts/buildDesktop.js",
+];
+
+function filesIn(entry) {
+  const found = fs.statSync(entry, { throwIfNoEntry: false });
+  if (!found?.isDirectory()) return found ? [entry] : [];
+  return fs
+    .readdirSync(entry)
+    .sort()
+    .flatMap((name) => filesIn(path.join(entry, name)));
+}
+
+function hashSources() {
+  const hash = createHash("sha256");
+  for (const file of SOURCES.flatMap((it) => filesIn(path.join(ROOT, it)))) {
+    hash.update(path.relative(ROOT, file)).update(fs.readFileSync(file));
+  }
+  return hash.digest("hex");
+}
+
+function exportWithExpo() {
+  const { status, stdout, stderr } = spawnSync(
+    process.execPath,
+    [EXPO, "export", "--platform", "web", "--output-dir", WORK_FOLDER],
+    {
+      cwd: ROOT,
+      encoding: "utf8",
+      env: {
+        ...process.env,
+        NODE_ENV: "production",
+        EXPO_OFFLINE: "1",
+        EXPO_NO_TELEMETRY: "1",
+        EXPO_NO_DOTENV: "1",
+      },
+    },
+  );
+  if (status !== 0) {
+    throw new Error(`The desktop app failed to build.\n${stdout}${stderr}`);
+  }
+}
+
+async function precompress(file) {
+  const bytes = fs.readFileSync(file);
+  // Brotli's default level takes ten times as long for a few per cent.
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  const [gzip, brotli] = await Promise.all([
+    promisify(zlib.gzip)(bytes),
+    promisify(zlib.brotliCompress)(bytes, { params }),
+  ]);
+  fs.writeFileSync(`${file}.gz`, gzip);
+  fs.writeFileSync(`${file}.br`, brotli);
+}
+
+async function build(hash) {
+  console.log("Building the desktop app. The first time takes a minute.");
+  exportWithExpo();
+  const files = filesIn(WORK_FOLDER);
+  await Promise.all(
+    files.filter((file) => /\.(js|ttf)$/.test(file)).map(precompress),
+  );
+  fs.writeFileSync(path.join(WORK_FOLDER, STAMP), hash);
+  // Swapped in whole, so that a failed build leaves the last one serving.
+  fs.rmSync(DESKTOP_FOLDER, { recursive: true, force: true });
+  fs.renameSync(WORK_FOLDER, DESKTOP_FOLDER);
+}
+
+// An installed package has the build, but neither its sources nor Expo.
+if (fs.existsSync(EXPO) && fs.existsSync(path.join(ROOT, "src"))) {
+  const hash = hashSources();
+  const stamp = path.join(DESKTOP_FOLDER, STAMP);
+  if (!fs.existsSync(stamp) || fs.readFileSync(stamp, "utf8") !== hash) {
+    await build(hash).catch((error) => {
+      console.error(error.message);
+      process.exitCode = 1;
+    });
+  }
+}

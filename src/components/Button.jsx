@@ -1,0 +1,57 @@
+import { Button as PaperButton } from "react-native-paper";
+import { useOnline } from "../lib/online";
+import styles from "../styles/Button.styles";
+import { colors, tones } from "../styles/theme";
+
+const filled = (buttonColor) => ({
+  mode: "contained",
+  buttonColor,
+  textColor: colors.white,
+});
+
+const KINDS = {
+  primary: filled(colors.navy),
+  accent: filled(colors.accentText),
+  danger: filled(tones.danger.solid),
+  secondary: {
+    mode: "outlined",
+    buttonColor: colors.card,
+    textColor: colors.text,
+  },
+  quiet: { mode: "text", textColor: colors.accentText },
+  onDark: {
+    ...filled(colors.glass),
+    theme: { colors: { onSurfaceDisabled: colors.faint } },
+  },
+};
+
+export default function Button({
+  label,
+  kind = "primary",
+  onPress,
+  loading,
+  disabled,
+  needsServer,
+  accessibilityLabel = label,
+  style,
+  ...props
+}) {
+  const online = useOnline();
+  return (
+    <PaperButton
+      {...KINDS[kind]}
+      {...props}
+      accessibilityLabel={accessibilityLabel}
+      loading={loading}
+      disabled={Boolean(disabled || (needsServer && !online))}
+      // Still enabled while it loads, so that it keeps the keyboard's focus.
+      onPress={() => loading || onPress()}
+      maxFontSizeMultiplier={1.5}
+      style={[styles.button, kind === "secondary" && styles.outlined, style]}
+      contentStyle={styles.content}
+      labelStyle={[styles.label, (props.icon || loading) && styles.besideIcon]}
+    >
+      {label}
+    </PaperButton>
+  );
+}

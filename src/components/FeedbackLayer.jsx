@@ -1,0 +1,57 @@
+import { useEffect, useId } from "react";
+import { useTranslation } from "react-i18next";
+import { openQuestion, openToast } from "../lib/feedback";
+import { createStore, useStore } from "../lib/store";
+import Button from "./Button";
+import DialogFrame from "./DialogFrame";
+import Text from "./Text";
+import Toast from "./Toast";
+
+const layers = createStore([]);
+
+/**
+ * Shows the question and the toast. A modal hides what lies outside it, and iOS
+ * stacks only nested ones, so each dialog has a layer and the newest one draws.
+ */
+export default function FeedbackLayer() {
+  const { t } = useTranslation();
+  const id = useId();
+  const isTop = useStore(layers).at(-1) === id;
+  const question = useStore(openQuestion);
+  const toast = useStore(openToast);
+
+  useEffect(() => {
+    layers.set([...layers.get(), id]);
+    return () => layers.set(layers.get().filter((other) => other !== id));
+  }, [id]);
+
+  if (!isTop) return null;
+  return (
+    <>
+      {toast && <Toast toast={toast} />}
+      {question && (
+        <DialogFrame
+          title={question.title}
+          closeButton={false}
+          onClose={() => question.answer(false)}
+          actions={
+            <>
+              <Button
+                kind="secondary"
+                label={question.cancelLabel ?? t("common.cancel")}
+                onPress={() => question.answer(false)}
+              />
+              <Button
+                kind={question.danger ? "danger" : "primary"}
+                label={question.confirmLabel}
+                onPress={() => question.answer(true)}
+              />
+            </>
+          }
+        >
+          {Boolean(question.message) && <Text>{question.message}</Text>}
+        </DialogFrame>
+      )}
+    </>
+  );
+}

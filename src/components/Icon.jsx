@@ -1,0 +1,17 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { View } from "react-native";
+import { colors } from "../styles/theme";
+
+export default function Icon({ name, size = 20, color = colors.muted, style }) {
+  // The box holds its place while the icon font loads.
+  return (
+    <View aria-hidden style={[{ width: size, height: size }, style]}>
+      <MaterialCommunityIcons
+        name={name}
+        size={size}
+        color={color}
+        style={{ lineHeight: size }}
+      />
+    </View>
+  );
+}

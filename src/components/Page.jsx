@@ -1,0 +1,54 @@
+import { useState } from "react";
+import { RefreshControl, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useListStyle } from "../lib/layout";
+import { useOnline } from "../lib/online";
+import styles from "../styles/Page.styles";
+import { PAGE_WIDTH } from "../styles/theme";
+
+export default function Page({
+  width = PAGE_WIDTH,
+  footer,
+  hasFab,
+  onRefresh,
+  children,
+  ...props
+}) {
+  const column = useListStyle({ width, hasFab });
+  const { bottom } = useSafeAreaInsets();
+  const online = useOnline();
+  const [isRefreshing, setRefreshing] = useState(false);
+
+  async function refresh() {
+    setRefreshing(true);
+    await Promise.allSettled([onRefresh()]);
+    setRefreshing(false);
+  }
+
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={column}
+        refreshControl={
+          onRefresh && (
+            <RefreshControl
+              refreshing={isRefreshing && online}
+              onRefresh={refresh}
+            />
+          )
+        }
+        {...props}
+      >
+        {children}
+      </ScrollView>
+      {Boolean(footer) && (
+        <View style={[styles.footer, { paddingBottom: bottom }]}>
+          <View style={[styles.footerColumn, { maxWidth: width }]}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </>
+  );
+}

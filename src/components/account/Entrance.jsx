@@ -1,0 +1,53 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { chooseLanguage, LANGUAGES } from "../../lib/i18n";
+import styles from "../../styles/account/Entrance.styles";
+import { headerGradient } from "../../styles/theme";
+import Button from "../Button";
+import Card from "../Card";
+import Text from "../Text";
+import Logo from "./Logo";
+
+/** The frame of the screens that come before the desk. */
+export default function Entrance({ title, intro, children }) {
+  const { t, i18n } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const other = LANGUAGES.find(({ value }) => value !== i18n.language);
+  return (
+    <LinearGradient
+      {...headerGradient}
+      style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.column}
+        >
+          <View style={styles.brand}>
+            <Logo size={72} />
+            <Text variant="display" style={styles.name}>
+              {t("common.appName")}
+            </Text>
+            <Text style={styles.tagline}>{t("account.tagline")}</Text>
+          </View>
+          <Card role="main" style={styles.card}>
+            <Text variant="title" role="heading">
+              {title}
+            </Text>
+            {Boolean(intro) && <Text muted>{intro}</Text>}
+            {children}
+          </Card>
+          <Button
+            kind="onDark"
+            icon="translate"
+            label={other.label}
+            onPress={() => chooseLanguage(other.value)}
+            style={styles.language}
+          />
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </LinearGradient>
+  );
+}

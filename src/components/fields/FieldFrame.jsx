@@ -1,0 +1,18 @@
+import { View } from "react-native";
+import styles from "../../styles/fields/FieldFrame.styles";
+import Text from "../Text";
+
+export default function FieldFrame({ label, hint, error, style, children }) {
+  return (
+    <View style={[styles.field, style]}>
+      {Boolean(label) && <Text variant="label">{label}</Text>}
+      {children}
+      {Boolean(error) && (
+        <Text variant="label" tone="danger" role="alert">
+          {error}
+        </Text>
+      )}
+      {Boolean(hint) && <Text variant="caption">{hint}</Text>}
+    </View>
+  );
+}

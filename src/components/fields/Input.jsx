@@ -1,0 +1,36 @@
+import { TextInput } from "react-native-paper";
+import styles from "../../styles/fields/Input.styles";
+import { colors } from "../../styles/theme";
+
+/** The bare box of the text and number fields. */
+export default function Input({
+  label,
+  error,
+  disabled,
+  multiline,
+  style,
+  contentStyle,
+  ...props
+}) {
+  return (
+    <TextInput
+      mode="outlined"
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      aria-disabled={disabled}
+      error={Boolean(error)}
+      editable={!disabled}
+      multiline={multiline}
+      textColor={disabled ? colors.muted : colors.text}
+      placeholderTextColor={colors.placeholder}
+      outlineStyle={[styles.outline, disabled && styles.locked]}
+      style={[styles.input, multiline ? styles.tall : styles.line, style]}
+      contentStyle={[
+        styles.content,
+        multiline && styles.tallContent,
+        contentStyle,
+      ]}
+      {...props}
+    />
+  );
+}

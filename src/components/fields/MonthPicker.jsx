@@ -1,0 +1,81 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Calendar } from "react-native-calendars";
+import { calendarDay, isDate } from "../../../rules/dates.js";
+import { useFormat } from "../../lib/format";
+import { useToday } from "../../lib/today";
+import styles, { calendarTheme } from "../../styles/fields/MonthPicker.styles";
+import IconButton from "../IconButton";
+import Row from "../Row";
+import Text from "../Text";
+import PickerDay, { PickerState } from "./PickerDay";
+
+const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+const firstOfMonth = (date, monthsOn = 0) =>
+  calendarDay(date)
+    .startOf("month")
+    .add(monthsOn, "month")
+    .format("YYYY-MM-DD");
+
+// The library's own header cannot be reached by keyboard or screen reader.
+const NoHeader = () => null;
+
+export default function MonthPicker({
+  from,
+  to,
+  min,
+  max,
+  fullNights,
+  onPick,
+  onMonth,
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const [month, setMonth] = useState(firstOfMonth(isDate(from) ? from : today));
+
+  const announce = useEffectEvent((shown) => onMonth?.(shown));
+  useEffect(() => void announce(month), [month]);
+
+  const full = new Set(fullNights);
+  return (
+    <View>
+      <Row spread>
+        <IconButton
+          onDark
+          icon="chevron-left"
+          label={t("picker.previousMonth")}
+          onPress={() => setMonth(firstOfMonth(month, -1))}
+        />
+        <Text variant="heading" aria-live="polite" style={styles.month}>
+          {format.month(month)}
+        </Text>
+        <IconButton
+          onDark
+          icon="chevron-right"
+          label={t("picker.nextMonth")}
+          onPress={() => setMonth(firstOfMonth(month, 1))}
+        />
+      </Row>
+      <Row gap={0} aria-hidden>
+        {WEEKDAYS.map((weekday) => (
+          <Text key={weekday} variant="label" style={styles.weekday}>
+            {format.weekday(weekday)}
+          </Text>
+        ))}
+      </Row>
+      <PickerState value={{ from, to, min, max, full, today, format, onPick }}>
+        <Calendar
+          initialDate={month}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={PickerDay}
+          theme={calendarTheme}
+          style={styles.calendar}
+        />
+      </PickerState>
+    </View>
+  );
+}

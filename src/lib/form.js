@@ -1,0 +1,110 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { get, set, useForm as useHookForm } from "react-hook-form";
+import { check } from "../../rules/problems.js";
+import { errorText, problemWords } from "./i18n";
+import { confirmDiscard, useLeaveGuard } from "./leaveGuard";
+
+/** An emptied field is null. Where the schema takes no null, it counts as left out. */
+function checkForm(schema, input) {
+  const result = check(schema, input);
+  const emptied = (result.problems ?? []).filter(
+    ({ field }) => input[field] === null,
+  );
+  if (emptied.length === 0) return result;
+  const rest = { ...input };
+  for (const { field } of emptied) delete rest[field];
+  return check(schema, rest);
+}
+
+function resolve(schema, input) {
+  const { value, problems } = checkForm(schema, input);
+  if (!problems) return { values: value, errors: {} };
+  const errors = {};
+  // Reversed, so that a field's first problem is the one that stays.
+  for (const problem of [...problems].reverse()) {
+    const error = { type: problem.problem, message: problemWords(problem) };
+    set(
+      errors,
+      problem.field.split(".").filter(isNaN).join(".") || "form",
+      error,
+    );
+  }
+  return { values: {}, errors };
+}
+
+const firstMessage = (errors) =>
+  Object.values(errors)
+    .map((error) =>
+      typeof error.message === "string" ? error.message : firstMessage(error),
+    )
+    .find(Boolean);
+
+/**
+ * react-hook-form, checked by the schema that the server uses.
+ * `onSubmit` gets the parsed values and throws to fail; `onSaved` may then navigate.
+ */
+export function useForm({
+  schema,
+  defaultValues,
+  toInput = (values) => values,
+  onSubmit,
+  onSaved,
+  guard = true,
+}) {
+  const form = useHookForm({
+    defaultValues,
+    resolver: (values) => resolve(schema, toInput(values)),
+  });
+  const [shownFields] = useState(() => new Set());
+  const [failure, setFailure] = useState(null);
+  const [saved, setSaved] = useState(null);
+  const isSending = useRef(false);
+  const { isDirty, isSubmitting } = form.formState;
+
+  useLeaveGuard(guard && isDirty);
+
+  // After the render in which the form became clean, so that the guard is off.
+  const finish = useEffectEvent((result) => onSaved?.(result));
+  useEffect(() => {
+    if (saved) finish(saved.result);
+  }, [saved]);
+
+  async function send(values) {
+    try {
+      const result = await onSubmit(values);
+      form.reset(form.getValues());
+      setSaved({ result });
+    } catch (error) {
+      const { field } = error.details ?? {};
+      if (!shownFields.has(field)) return setFailure(error);
+      const message = errorText(error);
+      form.setError(field, { type: "server", message }, { shouldFocus: true });
+    }
+  }
+
+  // A problem with no field on screen must not leave Save doing nothing.
+  function refuse(errors) {
+    if ([...shownFields].some((field) => get(errors, field))) return;
+    setFailure({ code: "form", message: firstMessage(errors) });
+  }
+
+  async function submit() {
+    if (isSending.current) return;
+    isSending.current = true;
+    setFailure(null);
+    try {
+      await form.handleSubmit(send, refuse)();
+    } finally {
+      isSending.current = false;
+    }
+  }
+
+  return {
+    ...form,
+    submit,
+    busy: isSubmitting,
+    failure,
+    shownFields,
+    confirmClose: async () => !isDirty || confirmDiscard(),
+  };
+}

@@ -1,0 +1,79 @@
+import { useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  addDays,
+  dateIn,
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from "../../rules/dates.js";
+import { toMajorUnits } from "../../rules/money.js";
+import { formatDate, formatInstant } from "./dateText";
+import { i18n } from "./i18n";
+import { useProperty, useToday } from "./today";
+
+const A_SUNDAY = "2023-01-01";
+
+const numberFormats = new Map();
+
+function formatNumber(value, language, currency) {
+  const key = `${language} ${currency}`;
+  if (!numberFormats.has(key)) {
+    const options = currency && { style: "currency", currency };
+    numberFormats.set(key, new Intl.NumberFormat(language, options));
+  }
+  return numberFormats.get(key).format(value);
+}
+
+export const weekdayName = (weekday, language) =>
+  formatDate(addDays(A_SUNDAY, weekday), language, "weekday");
+
+/** Formatters for one language and property. A date in another year than `today` names its year. */
+export function createFormat(language, { currency, timeZone }, today) {
+  const t = i18n.getFixedT(language);
+  const dated = (style) => (date) => {
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return formatDate(date, language, isThisYear ? style : `${style}WithYear`);
+  };
+  const day = dated("day");
+  const shortDay = dated("shortDay");
+  const number = (value) => formatNumber(value, language);
+
+  return {
+    day,
+    shortDay,
+    number,
+    range: (from, to) => `${day(from)} – ${day(to)}`,
+    month: (month) => formatDate(`${month.slice(0, 7)}-01`, language, "month"),
+    weekday: (weekday) => weekdayName(weekday, language),
+    nights: (count) => t("common.nights", { count }),
+
+    money(amount, code = currency) {
+      if (amount == null) return t("common.unknownAmount");
+      if (code === "KRW" && language === "ko") return `${number(amount)}원`;
+      return formatNumber(toMajorUnits(amount, code), language, code);
+    },
+
+    instant: (instant) =>
+      `${shortDay(dateIn(timeZone, instant))} ${formatInstant(instant, language, "time", timeZone)}`,
+
+    age(instant) {
+      const ms = Date.now() - new Date(instant).getTime();
+      const ago = (unit, unitMs) =>
+        t(`common.${unit}Ago`, { count: Math.floor(ms / unitMs) });
+      if (ms < MINUTE_MS) return t("common.justNow");
+      if (ms < HOUR_MS) return ago("minutes", MINUTE_MS);
+      return ms < DAY_MS ? ago("hours", HOUR_MS) : ago("days", DAY_MS);
+    },
+  };
+}
+
+export function useFormat() {
+  const { language } = useTranslation().i18n;
+  const property = useProperty();
+  const today = useToday();
+  return useMemo(
+    () => createFormat(language, property, today),
+    [language, property, today],
+  );
+}

@@ -1,0 +1,53 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { getLocales } from "expo-localization";
+import { createInstance } from "i18next";
+import { initReactI18next } from "react-i18next";
+import { isDate } from "../../rules/dates.js";
+import { WORDS } from "../locales";
+import { formatDate } from "./dateText";
+
+const KEY = "language";
+
+export const LANGUAGES = [
+  { value: "ko", label: "한국어" },
+  { value: "en", label: "English" },
+];
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { ko: { translation: WORDS.ko }, en: { translation: WORDS.en } },
+  lng: getLocales()[0]?.languageCode === "ko" ? "ko" : "en",
+  fallbackLng: "en",
+  initAsync: false,
+  // React draws text as text, and a guest's name is never a key.
+  interpolation: { escapeValue: false },
+  nsSeparator: false,
+});
+
+i18n.services.formatter.add("day", (date, language) =>
+  isDate(date) ? formatDate(date, language, "day") : date,
+);
+
+export async function restoreLanguage() {
+  const chosen = await AsyncStorage.getItem(KEY);
+  if (chosen) await i18n.changeLanguage(chosen);
+}
+
+export async function chooseLanguage(language) {
+  await i18n.changeLanguage(language);
+  await AsyncStorage.setItem(KEY, language);
+}
+
+/** Words for one entry of what `check` in rules/problems.js finds. */
+export const problemWords = ({ problem, limit }) =>
+  i18n.t([`problems.${problem}`, "problems.invalid"], { replace: { limit } });
+
+/** Words for a failed call: by its code, else in the server's English. */
+export function errorText({ code, message, details = {} }) {
+  if (details.problem) return problemWords(details);
+  const key = `errors.${code}`;
+  const options = { count: details.count, replace: { ...details, message } };
+  if (i18n.exists(key, options)) return i18n.t(key, options);
+  return code ? message : i18n.t("errors.unexpected", options);
+}

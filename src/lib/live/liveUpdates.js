@@ -1,0 +1,50 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useMemo, useState } from "react";
+import { refreshSession } from "../api/account";
+import { useIsAwake } from "../device/awake";
+import { useOnline } from "../online";
+import { createStore } from "../store";
+import { readEvents } from "./eventStream";
+import { createRefetcher, EVERYTHING } from "./refetcher";
+
+const RECONNECT_MS = 2000;
+
+const lastChange = createStore(null);
+
+/** Calls `listener({ topics, reservationIds })` for each change; returns the way to stop. */
+export const onLiveChange = lastChange.subscribe;
+
+/** Keeps every query current while the server can be reached. */
+export function useLiveUpdates({ server, token }) {
+  const queryClient = useQueryClient();
+  const refetch = useMemo(() => createRefetcher(queryClient), [queryClient]);
+  const online = useOnline();
+  const isAwake = useIsAwake();
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    if (!online || !isAwake) return;
+    const controller = new AbortController();
+    let isWanted = true;
+    let reconnect;
+    readEvents({ server, token }, controller, (name, data) => {
+      // Changes made while no stream was open were never announced.
+      if (name === "ready") refetch([EVERYTHING]);
+      if (name !== "change") return;
+      lastChange.set(data);
+      refetch(data.topics);
+    })
+      .catch(() => {})
+      .then(() => {
+        if (!isWanted) return;
+        // An ordinary call tells a lost server from an ended session.
+        refreshSession().catch(() => {});
+        reconnect = setTimeout(() => setAttempt(attempt + 1), RECONNECT_MS);
+      });
+    return () => {
+      isWanted = false;
+      clearTimeout(reconnect);
+      controller.abort();
+    };
+  }, [server, token, online, isAwake, attempt, refetch]);
+}

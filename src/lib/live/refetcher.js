@@ -1,0 +1,49 @@
+const PAUSE_MS = 200;
+
+export const EVERYTHING = "*";
+
+const topicsOf = ({ queryKey, meta }) => [
+  EVERYTHING,
+  queryKey[0],
+  ...(meta?.topics ?? []),
+];
+
+/**
+ * Gives `(topics) => void`, which refetches the queries about those topics.
+ * The first news acts at once, and a burst behind it makes one more round.
+ */
+export function createRefetcher(queryClient) {
+  let waiting = new Set();
+  let isRunning = false;
+
+  async function run() {
+    isRunning = true;
+    while (waiting.size > 0) {
+      const topics = waiting;
+      waiting = new Set();
+      const predicate = (query) =>
+        topicsOf(query).some((topic) => topics.has(topic));
+      // A first fetch in flight may predate the news, and invalidating alone would keep it.
+      const loading = queryClient.getQueryCache().findAll({
+        predicate: (query) =>
+          query.state.data === undefined && predicate(query),
+        fetchStatus: "fetching",
+      });
+      for (const query of loading) {
+        query.promise
+          ?.then(() =>
+            queryClient.invalidateQueries({ predicate: (it) => it === query }),
+          )
+          .catch(() => {});
+      }
+      queryClient.invalidateQueries({ predicate });
+      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+    }
+    isRunning = false;
+  }
+
+  return (topics) => {
+    topics.forEach((topic) => waiting.add(topic));
+    if (!isRunning) run();
+  };
+}

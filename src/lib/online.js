@@ -1,0 +1,11 @@
+// "Online" means that our server answers, whatever the device thinks of its network.
+import { onlineManager } from "@tanstack/react-query";
+import { createStore, useStore } from "./store";
+
+const online = createStore(true);
+onlineManager.setEventListener(online.subscribe);
+
+export const isOnline = online.get;
+export const setOnline = online.set;
+export const onOnlineChange = online.subscribe;
+export const useOnline = () => useStore(online);

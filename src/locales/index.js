@@ -1,0 +1,57 @@
+import enAccount from "./en/account";
+import enAlerts from "./en/alerts";
+import enChannels from "./en/channels";
+import enDesk from "./en/desk";
+import enImports from "./en/imports";
+import enInbox from "./en/inbox";
+import enRooms from "./en/rooms";
+import enSales from "./en/sales";
+import enShared from "./en/shared";
+import koAccount from "./ko/account";
+import koAlerts from "./ko/alerts";
+import koChannels from "./ko/channels";
+import koDesk from "./ko/desk";
+import koImports from "./ko/imports";
+import koInbox from "./ko/inbox";
+import koRooms from "./ko/rooms";
+import koSales from "./ko/sales";
+import koShared from "./ko/shared";
+
+/** Each area's words lie under its name, but `errors` and `problems` are one list each. */
+function combine(shared, areas) {
+  const gathered = (list) =>
+    Object.assign(
+      {},
+      ...Object.values(areas).map((it) => it[list]),
+      shared[list],
+    );
+  return {
+    ...shared,
+    ...areas,
+    errors: gathered("errors"),
+    problems: gathered("problems"),
+  };
+}
+
+export const WORDS = {
+  en: combine(enShared, {
+    account: enAccount,
+    alerts: enAlerts,
+    channels: enChannels,
+    desk: enDesk,
+    imports: enImports,
+    inbox: enInbox,
+    rooms: enRooms,
+    sales: enSales,
+  }),
+  ko: combine(koShared, {
+    account: koAccount,
+    alerts: koAlerts,
+    channels: koChannels,
+    desk: koDesk,
+    imports: koImports,
+    inbox: koInbox,
+    rooms: koRooms,
+    sales: koSales,
+  }),
+};

@@ -1,0 +1,38 @@
+import { createDrawerNavigator } from "@react-navigation/drawer";
+import { useSessionRefresh } from "../lib/api/account";
+import { useConnectionWatch } from "../lib/connection";
+import { useIsWide } from "../lib/layout";
+import { useLiveUpdates } from "../lib/live/liveUpdates";
+import styles from "../styles/navigation/Menu.styles";
+import { colors } from "../styles/theme";
+import Menu from "./Menu";
+import { SCREENS } from "./screens";
+import Stack from "./Stack";
+
+const Drawer = createDrawerNavigator();
+
+/** The signed-in app: one stack of screens inside the drawer. */
+export default function Desk({ session }) {
+  const isWide = useIsWide();
+  useConnectionWatch(session.server);
+  useLiveUpdates(session);
+  useSessionRefresh();
+
+  return (
+    <Drawer.Navigator
+      drawerContent={(props) => <Menu {...props} />}
+      screenOptions={{
+        headerShown: false,
+        drawerType: isWide ? "permanent" : "front",
+        drawerStyle: styles.drawer,
+        overlayColor: colors.backdrop,
+        // The screen's edge belongs to the back gesture.
+        swipeEnabled: false,
+      }}
+    >
+      <Drawer.Screen name="Desk">
+        {() => <Stack screens={SCREENS} />}
+      </Drawer.Screen>
+    </Drawer.Navigator>
+  );
+}

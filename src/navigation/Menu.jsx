@@ -1,0 +1,69 @@
+import { useDrawerStatus } from "@react-navigation/drawer";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Text from "../components/Text";
+import { useInboxCount } from "../lib/api/inboxCount";
+import { useIsWide } from "../lib/layout";
+import { useSession } from "../lib/session";
+import styles from "../styles/navigation/Menu.styles";
+import MenuRow from "./MenuRow";
+import { HOME, navigator, openFromMenu } from "./navigator";
+import { SCREENS } from "./screens";
+
+const section = (name) => SCREENS[name].path.split("/")[0];
+
+export default function Menu({ state, navigation }) {
+  const { t } = useTranslation();
+  const session = useSession();
+  const inboxCount = useInboxCount();
+  const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isOpen = useDrawerStatus() === "open";
+  if (!session) return null;
+
+  const current = state.routes[0].state?.routes.at(-1).name ?? HOME;
+  const entries = Object.entries(SCREENS).filter(
+    ([, { icon, ownerOnly }]) => icon && (session.isOwner || !ownerOnly),
+  );
+
+  function open(name) {
+    navigation.closeDrawer();
+    navigator.dispatch(openFromMenu(name));
+  }
+
+  return (
+    <View
+      role="navigation"
+      // A closed drawer is only moved aside, where the Tab key would still reach it.
+      inert={!isWide && !isOpen}
+      aria-hidden={!isWide && !isOpen}
+      style={[styles.menu, { paddingTop: top, paddingBottom: bottom }]}
+    >
+      <View style={styles.header}>
+        <Text variant="title" numberOfLines={2} style={styles.property}>
+          {session.property.name}
+        </Text>
+        <Text variant="caption" numberOfLines={1} style={styles.account}>
+          <Text variant="label" style={styles.role}>
+            {t(`account.roles.${session.role}`)}
+          </Text>
+          {` · ${session.email}`}
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={styles.rows}>
+        {entries.map(([name, { icon, startsGroup }]) => (
+          <View key={name} style={startsGroup && styles.group}>
+            <MenuRow
+              icon={icon}
+              title={t(`screens.${name}`)}
+              count={name === "Inbox" ? inboxCount : 0}
+              isCurrent={section(name) === section(current)}
+              onPress={() => open(name)}
+            />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,12 @@
+export { default as Assistant } from "../screens/owner/Assistant";
+export { default as Channel } from "../screens/owner/Channel";
+export { default as Channels } from "../screens/owner/Channels";
+export { default as ConnectChannel } from "../screens/owner/ConnectChannel";
+export { default as DiscountForm } from "../screens/owner/DiscountForm";
+export { default as Discounts } from "../screens/owner/Discounts";
+export { default as Import } from "../screens/owner/Import";
+export { default as MessagesSetup } from "../screens/owner/MessagesSetup";
+export { default as Rooms } from "../screens/owner/Rooms";
+export { default as Settlement } from "../screens/owner/Settlement";
+export { default as Staff } from "../screens/owner/Staff";
+export { default as Statistics } from "../screens/owner/Statistics";

@@ -1,0 +1,76 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { signInSchema } from "../../rules/accounts.js";
+import Entrance from "../components/account/Entrance";
+import Banner from "../components/Banner";
+import Button from "../components/Button";
+import FormError from "../components/fields/FormError";
+import TextField from "../components/fields/TextField";
+import Row from "../components/Row";
+import { signIn } from "../lib/api/account";
+import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
+import { useForm } from "../lib/form";
+import { serverAddress } from "../lib/serverAddress";
+
+const schema = signInSchema.extend({ server: serverAddress });
+
+export default function SignIn({ navigation }) {
+  const { t } = useTranslation();
+  const [hasForgotten, setForgotten] = useState(false);
+  const form = useForm({
+    schema,
+    defaultValues: { server: suggestedServer(), email: "", password: "" },
+    onSubmit: signIn,
+    guard: false,
+  });
+
+  return (
+    <Entrance title={t("screens.SignIn")}>
+      {CAN_CHOOSE_SERVER && (
+        <TextField
+          form={form}
+          name="server"
+          kind="url"
+          label={t("account.server")}
+          hint={t("account.serverHint")}
+          placeholder="https://"
+        />
+      )}
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        label={t("account.email")}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("password")}
+      />
+      <TextField
+        form={form}
+        name="password"
+        kind="password"
+        label={t("account.password")}
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <FormError form={form} />
+      <Button
+        label={t("screens.SignIn")}
+        loading={form.busy}
+        onPress={form.submit}
+      />
+      <Row wrap spread gap={0}>
+        <Button
+          kind="quiet"
+          label={t("account.forgot")}
+          onPress={() => setForgotten(!hasForgotten)}
+        />
+        <Button
+          kind="quiet"
+          label={t("screens.SignUp")}
+          onPress={() => navigation.navigate("SignUp")}
+        />
+      </Row>
+      {hasForgotten && <Banner message={t("account.forgotHelp")} />}
+    </Entrance>
+  );
+}

@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+import { colors, radius, space } from "./theme";
+
+export default StyleSheet.create({
+  // Above a form's Save and the floating button.
+  dock: {
+    position: "absolute",
+    left: space.lg,
+    right: space.lg,
+    bottom: 84,
+    flexDirection: "row",
+    justifyContent: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    maxWidth: 520,
+    flexShrink: 1,
+    paddingVertical: space.xs,
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colors.dark,
+    boxShadow: "0 6px 20px rgba(15, 23, 42, 0.35)",
+  },
+  passing: { paddingRight: space.lg, pointerEvents: "none" },
+  text: { paddingVertical: space.sm, color: colors.white, fontWeight: "600" },
+});

@@ -1,0 +1,11 @@
+import { StyleSheet } from "react-native";
+import { space } from "../theme";
+
+export default StyleSheet.create({
+  choices: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 6,
+    marginVertical: -space.xs,
+  },
+});

@@ -1,0 +1,9 @@
+/** Colour never carries a meaning alone. */
+export const TONE_ICONS = {
+  success: "check-circle",
+  warning: "alert",
+  danger: "alert-circle",
+  neutral: "information",
+  info: "information",
+  accent: "information",
+};
