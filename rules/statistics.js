@@ -1,5 +1,5 @@
 import { freeByNight } from "./availability.js";
-import { calendarDay, earlierOf, laterOf, nightsBetween } from "./dates.js";
+import { calendarDay, nightsBetween } from "./dates.js";
 import { splitEvenly } from "./money.js";
 import { sumOf } from "./settlement.js";
 
@@ -65,14 +65,13 @@ function onSaleByNight(room, { from, to }) {
   return freeByNight(units, holds, from, to);
 }
 
-function addNightsOnSale(buckets, rooms, span) {
+/** `edges` are where the buckets begin and the last one ends, in nights from the span's start. */
+function addOccupancy(buckets, edges, rooms, span) {
   const byRoom = rooms.map((room) => onSaleByNight(room, span));
-  for (const bucket of buckets) {
-    const first = nightsBetween(span.from, bucket.from);
-    const end = nightsBetween(span.from, bucket.to);
+  for (const [at, bucket] of buckets.entries()) {
     bucket.nightsOnSale = 0;
     for (const units of byRoom) {
-      for (let night = first; night < end; night++) {
+      for (let night = edges[at]; night < edges[at + 1]; night++) {
         bucket.nightsOnSale += Math.max(0, units[night]);
       }
     }
@@ -80,18 +79,13 @@ function addNightsOnSale(buckets, rooms, span) {
   }
 }
 
-/** The part of a stay that falls in each bucket, starting with the one at `index`. */
-function* partsOf({ checkIn, checkOut, amount }, buckets, index) {
-  const nightly = splitEvenly(amount ?? 0, nightsBetween(checkIn, checkOut));
-  for (let at = index; buckets[at]?.from < checkOut; at++) {
-    const bucket = buckets[at];
-    const amounts = nightly.slice(
-      nightsBetween(checkIn, laterOf(checkIn, bucket.from)),
-      nightsBetween(checkIn, earlierOf(checkOut, bucket.to)),
-    );
-    const revenue = amounts.reduce((sum, it) => sum + it, 0);
-    yield [bucket, { revenue, nights: amounts.length }];
-  }
+/** Gives a date as nights from `origin`. Dates repeat, and reading one costs more than finding it. */
+function nightNumbersFrom(origin) {
+  const known = new Map();
+  return (date) => {
+    if (!known.has(date)) known.set(date, nightsBetween(origin, date));
+    return known.get(date);
+  };
 }
 
 function withShares(channels) {
@@ -105,7 +99,7 @@ function withShares(channels) {
   };
 }
 
-const CHANNEL_FIGURES = ["bookings", "nights", "revenue", "unknownAmounts"];
+const NO_SALES = { bookings: 0, nights: 0, revenue: 0, unknownAmounts: 0 };
 
 /**
  * Revenue and occupancy for each `period` of `span`, and each channel's part of the whole.
@@ -114,33 +108,46 @@ const CHANNEL_FIGURES = ["bookings", "nights", "revenue", "unknownAmounts"];
  */
 export function tally({ period, span, rooms, stays, subtotals }) {
   const buckets = emptyBuckets(period, span);
-  const indexByKey = new Map(buckets.map(({ key }, index) => [key, index]));
-  const indexOf = (date) =>
-    indexByKey.get(laterOf(date, span.from).slice(0, KEY_LENGTH[period]));
+  const numberOf = nightNumbersFrom(span.from);
+  const edges = [0, ...buckets.map((bucket) => numberOf(bucket.to))];
+  const indexOf = (night) =>
+    buckets.findIndex((_, at) => night < edges[at + 1]);
 
   const byChannel = new Map();
-  function count(channelId, figures, bucket) {
+  function countBookings({ channelId }, bookings, unknownAmounts) {
     if (!byChannel.has(channelId)) {
-      const zeros = Object.fromEntries(CHANNEL_FIGURES.map((it) => [it, 0]));
-      byChannel.set(channelId, { channelId, ...zeros });
+      byChannel.set(channelId, { channelId, ...NO_SALES });
     }
     const channel = byChannel.get(channelId);
-    for (const field of CHANNEL_FIGURES) channel[field] += figures[field] ?? 0;
-    if (!bucket) return;
-    bucket.revenue += figures.revenue;
-    bucket.nights += figures.nights;
+    channel.bookings += bookings;
+    channel.unknownAmounts += unknownAmounts;
+    return channel;
+  }
+  function countNights(channel, bucket, nights, revenue) {
+    for (const figures of [channel, bucket]) {
+      figures.nights += nights;
+      figures.revenue += revenue;
+    }
   }
 
-  for (const subtotal of subtotals) {
-    count(subtotal.channelId, subtotal, buckets[indexOf(subtotal.date)]);
+  for (const sum of subtotals) {
+    const channel = countBookings(sum, sum.bookings, sum.unknownAmounts);
+    const bucket = buckets[indexOf(numberOf(sum.date))];
+    countNights(channel, bucket, sum.nights, sum.revenue);
   }
   for (const stay of stays) {
-    const unknownAmounts = Number(stay.amount === null);
-    count(stay.channelId, { bookings: 1, unknownAmounts });
-    const parts = partsOf(stay, buckets, indexOf(stay.checkIn));
-    for (const [bucket, part] of parts) count(stay.channelId, part, bucket);
+    const channel = countBookings(stay, 1, Number(stay.amount === null));
+    const first = numberOf(stay.checkIn);
+    const end = numberOf(stay.checkOut);
+    const nightly = splitEvenly(stay.amount ?? 0, end - first);
+    for (let at = indexOf(first); buckets[at] && edges[at] < end; at++) {
+      const start = Math.max(0, edges[at] - first);
+      const amounts = nightly.slice(start, edges[at + 1] - first);
+      const revenue = amounts.reduce((sum, amount) => sum + amount, 0);
+      countNights(channel, buckets[at], amounts.length, revenue);
+    }
   }
-  addNightsOnSale(buckets, rooms, span);
+  addOccupancy(buckets, edges, rooms, span);
 
   const { channels, shareBy } = withShares([...byChannel.values()]);
   const total = {

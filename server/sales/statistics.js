@@ -5,6 +5,7 @@ import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
 import { withNightsIn } from "../reservations/holds.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
+// The partial indexes of the sales migration serve only this expression, with checkOut on the left.
 const monthOf = (column) => sql`substr(${sql.ref(column)}, 1, 7)`;
 const dayOf = (column) =>
   sql`cast(substr(${sql.ref(column)}, 9, 2) as integer)`;
@@ -16,7 +17,7 @@ const soldStays = (db, propertyId) =>
     .where("status", "not in", UNSOLD_STATUSES);
 
 // Most stays begin and end in one month. They need no spreading, so the database adds them up.
-const subtotalsByMonth = (stays) =>
+const subtotalsByMonth = (stays, { from, to }) =>
   stays
     .select(({ fn }) => [
       "channelId",
@@ -26,20 +27,22 @@ const subtotalsByMonth = (stays) =>
       sql`coalesce(sum(amount), 0)`.as("revenue"),
       sql`count(*) - count(amount)`.as("unknownAmounts"),
     ])
-    .where(monthOf("checkIn"), "=", monthOf("checkOut"))
+    .where(monthOf("checkOut"), "=", monthOf("checkIn"))
+    .where(monthOf("checkOut"), ">=", from.slice(0, 7))
+    .where(monthOf("checkOut"), "<", to.slice(0, 7))
     .groupBy([monthOf("checkOut"), "channelId"])
     .execute();
 
 async function salesIn(db, propertyId, period, span) {
-  const sold = soldStays(db, propertyId).$call(
-    withNightsIn(span.from, span.to),
-  );
-  const each = sold.select(["channelId", "checkIn", "checkOut", "amount"]);
+  const sold = soldStays(db, propertyId);
+  const each = sold
+    .select(["channelId", "checkIn", "checkOut", "amount"])
+    .$call(withNightsIn(span.from, span.to));
   if (period === "day") return { stays: await each.execute(), subtotals: [] };
-  const crossing = each.where(monthOf("checkIn"), "!=", monthOf("checkOut"));
+  const crossing = each.where(monthOf("checkOut"), "!=", monthOf("checkIn"));
   return {
     stays: await crossing.execute(),
-    subtotals: await subtotalsByMonth(sold),
+    subtotals: await subtotalsByMonth(sold, span),
   };
 }
 
