@@ -1,5 +1,13 @@
+import { useTranslation } from "react-i18next";
+import StayDetail from "../components/reservations/StayDetail";
 import Screen from "../components/Screen";
 
-export default function ReservationDetail() {
-  return <Screen title="ReservationDetail" />;
+export default function ReservationDetail({ route }) {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  return (
+    <Screen title={t("screens.ReservationDetail")}>
+      <StayDetail key={id} id={id} />
+    </Screen>
+  );
 }

@@ -1,5 +1,154 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, useWindowDimensions, View } from "react-native";
+import { LIMITS } from "../../rules/limits.js";
+import Button from "../components/Button";
+import Fab from "../components/Fab";
+import TextField from "../components/fields/TextField";
+import IconButton from "../components/IconButton";
+import NotSavedCard from "../components/offline/NotSavedCard";
+import DateStrip from "../components/reservations/DateStrip";
+import DeskTiles from "../components/reservations/DeskTiles";
+import FilterChips from "../components/reservations/FilterChips";
+import StayDetail from "../components/reservations/StayDetail";
+import StayList from "../components/reservations/StayList";
 import Screen from "../components/Screen";
+import { filterFromParams } from "../lib/desk/stayFilter";
+import { useFormat } from "../lib/format";
+import { useNotSaved } from "../lib/offline/useWrites";
+import { useToday } from "../lib/today";
+import styles, { DETAIL_BESIDE_FROM } from "../styles/Reservations.styles";
 
-export default function Reservations() {
-  return <Screen title="Reservations" />;
+const NO_DATES = { from: undefined, to: undefined, tile: undefined };
+const NO_FILTER = { ...NO_DATES, channel: undefined, status: undefined };
+
+export default function Reservations({ navigation, route }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const queryClient = useQueryClient();
+  const notSaved = useNotSaved();
+  const hasPane = useWindowDimensions().width >= DETAIL_BESIDE_FROM;
+  const [search, setSearch] = useState("");
+  const [openId, setOpenId] = useState(null);
+
+  // Filters live in the address, so that other screens can link to them. A guest's name does not.
+  const { from, to, channel, status, tile } = filterFromParams(route.params);
+  const q = search.trim();
+  const filter = useDeferredValue(
+    useMemo(
+      () => ({ from, to, channel, status, tile, q }),
+      [from, to, channel, status, tile, q],
+    ),
+  );
+
+  const open = useCallback(
+    (id) =>
+      hasPane
+        ? setOpenId(id)
+        : navigation.navigate("ReservationDetail", { id }),
+    [hasPane, navigation],
+  );
+  const pickDate = useCallback(
+    (date) => navigation.setParams({ ...NO_DATES, from: date, to: date }),
+    [navigation],
+  );
+  function show(params) {
+    setSearch("");
+    navigation.setParams({ ...NO_FILTER, ...params });
+  }
+
+  const header = (
+    <>
+      {notSaved.map((entry) => (
+        <NotSavedCard key={entry.id} entry={entry} />
+      ))}
+      <TextField
+        kind="search"
+        label={t("desk.list.search")}
+        value={search}
+        onChange={setSearch}
+        maxLength={LIMITS.search}
+      />
+      <View style={q ? styles.hidden : styles.days}>
+        <DeskTiles
+          selected={tile}
+          onSelect={(name) =>
+            navigation.setParams({ ...NO_FILTER, tile: name })
+          }
+        />
+        <DateStrip from={from} to={to} onPick={pickDate} />
+      </View>
+      <FilterChips
+        channel={channel}
+        status={status}
+        onChange={(params) => navigation.setParams(params)}
+      />
+    </>
+  );
+
+  const actions = (
+    <>
+      {/* A browser cannot pull to refresh. */}
+      {Platform.OS === "web" && (
+        <IconButton
+          onDark
+          needsServer
+          icon="refresh"
+          label={t("desk.list.refresh")}
+          onPress={() => queryClient.invalidateQueries()}
+        />
+      )}
+      <Button
+        kind="onDark"
+        icon="content-paste"
+        label={t("screens.Paste")}
+        onPress={() => navigation.navigate("Paste")}
+      />
+    </>
+  );
+  const shownId = hasPane ? openId : null;
+
+  return (
+    <Screen
+      title={t("screens.Reservations")}
+      subtitle={format.day(today)}
+      actions={actions}
+    >
+      <View style={styles.columns}>
+        <View style={styles.list}>
+          <StayList
+            filter={filter}
+            header={header}
+            openId={shownId}
+            onOpen={open}
+            onShow={show}
+          />
+          <Fab
+            label={t("screens.NewReservation")}
+            onPress={() =>
+              navigation.navigate(
+                "NewReservation",
+                from === to && from >= today ? { checkIn: from } : undefined,
+              )
+            }
+          />
+        </View>
+        {shownId && (
+          <View
+            role="region"
+            aria-label={t("screens.ReservationDetail")}
+            style={styles.pane}
+          >
+            <StayDetail
+              key={shownId}
+              id={shownId}
+              onClose={() => setOpenId(null)}
+            />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
 }

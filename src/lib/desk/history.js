@@ -104,7 +104,7 @@ export function tellEvent(event, words) {
   if (event.note) sentences.push(noteSentence(event.note, words));
   if (sentences.length === 0) sentences.push(words.t("desk.note.other"));
   return {
-    who: event.actorName ?? words.t("desk.history.system"),
+    who: event.actorName ?? words.t(`desk.history.by.${event.actorId}`),
     when: words.format.instant(event.at),
     sentences,
   };

@@ -12,12 +12,10 @@ export const TILES = {
   arrivals: {
     query: (today) => ({ from: today, to: today }),
     counts: (stay, today) => stay.checkIn === today && takesPlace(stay),
-    isDue: (stay) => stay.status === "confirmed",
   },
   departures: {
     query: (today) => ({ from: today, to: today }),
     counts: (stay, today) => stay.checkOut === today && takesPlace(stay),
-    isDue: (stay) => stay.status === "checked_in",
   },
   inHouse: {
     // Reaches back, so that a guest whom nobody checked out still shows.
@@ -42,11 +40,11 @@ export const filterFromParams = ({ from, to, channel, status, tile } = {}) => ({
   tile: Object.hasOwn(TILES, tile) ? tile : undefined,
 });
 
-/** The query of `GET /reservations` for a filter. A search spans all dates, latest first. */
+/** The query of `GET /reservations` for a filter. A search spans all dates; with no start, the latest lead. */
 export function queryOf({ from, to, channel, status, tile, q }, today) {
   if (q) return { q, channel, status, order: "desc" };
-  if (!tile)
-    return { from: from ?? (to ? undefined : today), to, channel, status };
+  if (!tile && !from && to) return { to, channel, status, order: "desc" };
+  if (!tile) return { from: from ?? today, to, channel, status };
   const query = TILES[tile].query(today);
   return { ...query, channel, status: status ?? query.status };
 }
@@ -87,4 +85,13 @@ export function filterStays(stays, filter, today) {
         (!q || (term && searchText(stay).includes(term))),
     )
     .sort(comparerOf(query));
+}
+
+/** Date to the number of parties that arrive on it. */
+export function arrivalsByDay(stays) {
+  const counts = new Map();
+  for (const { checkIn } of stays.filter(takesPlace)) {
+    counts.set(checkIn, (counts.get(checkIn) ?? 0) + 1);
+  }
+  return counts;
 }

@@ -1,7 +1,22 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState } from "react";
+import { currentAccount } from "./account";
+import KeptCurrent from "./KeptCurrent";
+import { QueueContext } from "./useWrites";
 
 export default function QueryProvider({ children }) {
-  const [client] = useState(() => new QueryClient());
-  return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
+  const [{ queryClient, persistOptions, queue }] = useState(currentAccount);
+  return (
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      // No live event has reached a restored cache, however young it is.
+      onSuccess={() => void queryClient.invalidateQueries()}
+    >
+      <QueueContext value={queue}>
+        <KeptCurrent queue={queue} />
+        {children}
+      </QueueContext>
+    </PersistQueryClientProvider>
+  );
 }

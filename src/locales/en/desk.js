@@ -1,1 +1,277 @@
-export default {};
+export default {
+  none: "None",
+  channel: "Channel",
+  removedRoom: "a removed room",
+  unnamedGuest: "Name not given",
+  aboutAmount: "About {{amount}}",
+  netAmount: "{{amount}} net",
+  call: "Call {{guest}}",
+  queued: "Kept on this device. It is sent when the server is back.",
+  noRooms: "Add a room first. Reservations go into rooms.",
+  noRoomsForStaff: "There are no rooms yet. Ask the owner to add them.",
+  addRoom: "Add a room",
+  field: {
+    source: "Source",
+    roomId: "Room",
+    checkIn: "Check-in",
+    checkOut: "Check-out",
+    guestName: "Guest name",
+    guestPhone: "Phone",
+    adults: "Adults",
+    children: "Children",
+    amount: "Amount",
+    paidAmount: "Paid amount",
+    paymentMethod: "Payment method",
+    discountId: "Discount",
+    externalId: "Booking number",
+    soldVia: "Sold through",
+    memo: "Memo",
+    status: "Status",
+  },
+  payment: {
+    cash: "Cash",
+    card: "Card",
+    transfer: "Transfer",
+    channel: "Through the channel",
+  },
+  tile: {
+    arrivals: "Arrivals",
+    departures: "Departures",
+    inHouse: "In house",
+    attention: "Attention",
+  },
+  strip: {
+    left: "Previous week",
+    right: "Next week",
+    from: "From {{date}}",
+    until: "Until {{date}}",
+    arrivals_one: "{{count}} arrival",
+    arrivals_other: "{{count}} arrivals",
+  },
+  group: {
+    justAdded: "Just added",
+    today: "Arriving today",
+    day: "{{date}}",
+    earlier: "Staying or leaving",
+  },
+  list: {
+    search: "Search name, phone or booking number",
+    filters: "Channel and status",
+    refresh: "Refresh",
+    removedChannel: "Removed channel",
+    empty: "No reservations yet — add one or connect a channel.",
+    add: "Add a reservation",
+    connect: "Connect a channel",
+    noMatch: "No reservation matches “{{q}}”, on any date.",
+    noneHere: "No reservations match these filters.",
+    noneComing: "No reservations from today on.",
+    clear: "Clear filters",
+    showPast: "Show past stays",
+    notOnDevice:
+      "Nothing on this device matches. The server may have more once it is back.",
+    partial: "This is what is on this device. The server may have more.",
+  },
+  flag: {
+    overbooked: "Overbooked",
+    pending: "Pending",
+    missing: "Missing from channel",
+    unconfirmed: "Not confirmed yet",
+  },
+  flagMeans: {
+    overbooked:
+      "The room has more stays than units on at least one of these nights. One of them has to move or be cancelled.",
+    pending:
+      "{{channel}} has not confirmed this yet, often while it waits for a deposit. The nights are held meanwhile.",
+    missing:
+      "{{channel}} no longer lists this stay. It may be cancelled, or the channel's calendar may be faulty. The nights are held meanwhile.",
+    unconfirmed:
+      "The last change is only on this device. The server checks it as soon as it can be reached.",
+  },
+  move: {
+    checked_in: "Check in",
+    checked_out: "Check out",
+    cancelled: "Cancel reservation",
+    no_show: "Mark no-show",
+  },
+  moved: {
+    checked_in: "Checked in: {{guest}}",
+    checked_out: "Checked out: {{guest}}",
+    cancelled: "Reservation cancelled: {{guest}}",
+    no_show: "Marked as a no-show: {{guest}}",
+  },
+  ask: {
+    keep: "Go back",
+    cancel: {
+      title: "Cancel this reservation?",
+      message:
+        "{{guest}}, {{dates}}. The nights go back on sale. This cannot be undone.",
+    },
+    cancelChannel: {
+      title: "Cancel this reservation?",
+      message:
+        "{{guest}}, {{dates}}. This does not cancel it on {{channel}}: do that there too. The nights go back on sale, and this cannot be undone.",
+    },
+    noShow: {
+      title: "Mark as a no-show?",
+      message:
+        "{{guest}}, {{dates}}. The nights stay taken: to sell them again, cancel instead. This cannot be undone.",
+    },
+    earlyCheckIn: {
+      title: "Check in before the arrival date?",
+      message:
+        "{{guest}} is booked for {{dates}}. A check-in cannot be undone.",
+    },
+    earlyCheckOut: {
+      title: "Check out early?",
+      message:
+        "{{guest}} is booked for {{dates}}. The remaining nights stay taken, and a check-out cannot be undone.",
+    },
+  },
+  detail: {
+    stay: "Stay",
+    payment: "Payment",
+    history: "History",
+    owed: "Still to pay",
+    discounted: "Included in the amount",
+    netMeans:
+      "The channel gave this amount with its commission already taken off.",
+    locked:
+      "The room, the dates and all else that {{channel}} sent change only there. Edit fills in the rest.",
+    addNights: "Add nights",
+    toInbox: "Settle it in the Inbox",
+    tellOwner: "Please tell the owner.",
+  },
+  feed: {
+    title: "Is this one guest's stay?",
+    why: "{{channel}}'s calendar says only which nights are closed. Correct the stay if it was read wrongly.",
+    split: {
+      action: "Split into two stays",
+      date: "The second guest arrives",
+      confirm: "Split",
+      done: "Split into two stays",
+    },
+    join: {
+      before: "Join with the stay before",
+      after: "Join with the stay after",
+      title: "Join these stays?",
+      message: "This stay and the one for {{dates}} become one guest's stay.",
+      confirm: "Join",
+      done: "Joined into one stay",
+    },
+    ownBlock: {
+      action: "This is my own block",
+      title: "No guest on these nights?",
+      message:
+        "{{dates}} no longer counts as a reservation, and these nights go back on sale here.",
+      confirm: "It is my own block",
+      done: "Marked as your own block",
+    },
+  },
+  form: {
+    view: "View",
+    free: "Free",
+    left: "{{count}} left",
+    freeRooms: "{{count}} of {{total}} free",
+    allRooms: "Show all {{count}} rooms",
+    pickRoom: "Choose a room",
+    pickOther: "Choose another room or other dates.",
+    refused: "Not saved. Choose another room or other dates.",
+    roomPrice: "Room price",
+    usePrice: "Use the computed price, {{amount}}",
+    estimate:
+      "This is an estimate. Unless you type an amount, the server sets the price.",
+    checkedOnDevice:
+      "Checked against this device's copy. The server checks again.",
+    notChecked:
+      "These dates are not on this device. The server checks them once it is back.",
+    locked:
+      "The room, the dates and all else that {{channel}} sent are locked. You can fill in what it left out.",
+    yoursKept: "What you entered is still here. Check it and save again.",
+  },
+  warning: {
+    too_many_guests:
+      "This room is for up to {{maxGuests}}. You can still save.",
+    open_question:
+      "A booking from {{channelName}} that waits in the Inbox may need these nights.",
+  },
+  calendar: {
+    goTo: "Go to date",
+    earlier: "{{count}} days earlier",
+    later: "{{count}} days later",
+    closed: "Closed",
+    freeUnits: "Free",
+    dayFree: "{{date}}, {{count}} free",
+    keys: "Rooms by night. The arrow keys move, Enter opens.",
+    partial:
+      "Some of these dates are not on this device, so a night that looks free may be taken.",
+  },
+  offline: {
+    age: "Updated {{age}}",
+    waiting_one: "{{count}} change to send",
+    waiting_other: "{{count}} changes to send",
+  },
+  notSaved: {
+    label: "Not saved",
+    reminder_one: "{{count}} reservation needs saving again",
+    reminder_other: "{{count}} reservations need saving again",
+    rebook: "Rebook",
+    review: "Review and save",
+    applyAgain: "Apply again",
+    discardTitle: "Discard what was not saved?",
+    discardMessage:
+      "What you entered for {{guest}} is removed from this device. The server never took it.",
+  },
+  signOut: {
+    title_one: "{{count}} change has not reached the server",
+    title_other: "{{count}} changes have not reached the server",
+    message:
+      "Nobody else can see it, and the room may be sold meanwhile. It stays on this device until you sign in here again.",
+    confirm: "Sign out anyway",
+    stay: "Stay signed in",
+  },
+  history: {
+    by: { system: "Automatic", import: "Imported list" },
+    created: "Booked: {{facts}}",
+    status: "Status changed from {{from}} to {{to}}",
+    changed: "{{field}} changed from “{{from}}” to “{{to}}”",
+    set: "{{field}} set to “{{to}}”",
+    cleared: "{{field}} “{{from}}” removed",
+    overbooked: { on: "Found to be overbooked", off: "No longer overbooked" },
+    pending: {
+      on: "Waiting for the channel to confirm",
+      off: "No longer waiting for the channel",
+    },
+    missing: {
+      on: "The channel stopped listing it",
+      off: "No longer marked as missing",
+    },
+    amountIsNet: {
+      on: "The amount is now net of commission",
+      off: "The amount now includes commission",
+    },
+  },
+  note: {
+    other: "Details updated",
+    vanished: "It left the channel's calendar.",
+    returned: "It came back in the channel's calendar.",
+    nights_reopened: "The channel opened these nights again.",
+    split: "One stay was split into two.",
+    joined: "Two stays were joined into one.",
+    own_block: "These nights were the owner's own block, not a guest.",
+    taken_over: "A booking with the guest's details took over these nights.",
+    replaced: "Replaced by booking {{externalId}}.",
+    replaces: "Replaces booking {{externalId}}.",
+    restored: "The reservation was restored.",
+    moved: "Moved to settle an overbooking.",
+    foreign_amount:
+      "The channel gave {{amount}}, which is not the property's currency.",
+    imported: "Imported from a file.",
+  },
+  errors: {
+    set_by_channel: "This comes from the channel and cannot be edited here",
+    not_from_closed_nights:
+      "This stay can no longer be split, joined or marked as a block",
+    status_move: "The reservation's status no longer allows this",
+    no_show_too_early: "A no-show can be marked only after the check-in date",
+  },
+};

@@ -1,0 +1,162 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  Animated,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { addDays, nightsOf, weekdayOf } from "../../../rules/dates.js";
+import { movedCursor } from "../../lib/desk/gridCursor";
+import { gridOf } from "../../lib/desk/lanes";
+import { useFormat } from "../../lib/format";
+import { useIsWide } from "../../lib/layout";
+import { useToday } from "../../lib/today";
+import styles, {
+  LANE_HEIGHT,
+  NIGHT_WIDTH,
+} from "../../styles/calendar/NightGrid.styles";
+import Text from "../Text";
+import DateHeader from "./DateHeader";
+import Lane from "./Lane";
+import LaneName from "./LaneName";
+
+// Only the lanes in view are drawn, with this many to spare on either side.
+const SPARE_LANES = 6;
+const LANES_PER_STEP = 3;
+// Friday and Saturday.
+const BUSY_NIGHTS = [5, 6];
+
+/** The names stand outside the sideways scroll; the dates stand above both and follow it. */
+export default function NightGrid({ rooms, from, nights, onOpen }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { height } = useWindowDimensions();
+  const { bottom } = useSafeAreaInsets();
+  const namesStyle = useIsWide() ? styles.wideNames : styles.names;
+  const { rows, freeInAll } = useMemo(
+    () => gridOf(rooms, from, nights),
+    [rooms, from, nights],
+  );
+  const days = useMemo(
+    () =>
+      nightsOf(from, addDays(from, nights)).map((date) => ({
+        date,
+        label: format.day(date),
+      })),
+    [from, nights, format],
+  );
+
+  const [topLane, setTopLane] = useState(0);
+  const [scrollX] = useState(() => new Animated.Value(0));
+  const sideways = useRef(null);
+  useEffect(() => {
+    sideways.current.scrollTo({ x: 0, animated: false });
+  }, [from]);
+
+  // One cell is the grid's tab stop, and the arrow keys move it.
+  const [wanted, setCursor] = useState({ row: 0, night: 1 });
+  const cursor = { ...wanted, row: Math.min(wanted.row, rows.length - 1) };
+  function onKeyDown(event) {
+    const moved = movedCursor(rows, cursor, event.key);
+    if (!moved) return;
+    event.preventDefault();
+    setCursor({ ...moved, takesFocus: true });
+  }
+  const press = useCallback(
+    (row, room, cell) => {
+      setCursor({ row, night: cell.start });
+      onOpen(room, cell);
+    },
+    [onOpen],
+  );
+
+  const lastLane = topLane + height / LANE_HEIGHT + SPARE_LANES;
+  const drawn = [...rows.entries()].filter(
+    ([index]) =>
+      index === cursor.row ||
+      (index >= topLane - SPARE_LANES && index <= lastLane),
+  );
+  const size = {
+    width: nights * NIGHT_WIDTH,
+    height: rows.length * LANE_HEIGHT,
+  };
+
+  function onScroll({ nativeEvent }) {
+    const steps = Math.floor(
+      nativeEvent.contentOffset.y / LANE_HEIGHT / LANES_PER_STEP,
+    );
+    setTopLane(steps * LANES_PER_STEP);
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View style={styles.head}>
+        <View style={[namesStyle, styles.corner]}>
+          <Text variant="caption" muted numberOfLines={1}>
+            {t("desk.calendar.freeUnits")}
+          </Text>
+        </View>
+        <DateHeader
+          days={days}
+          today={today}
+          free={freeInAll}
+          scrollX={scrollX}
+        />
+      </View>
+      <ScrollView
+        onScroll={onScroll}
+        scrollEventThrottle={32}
+        contentContainerStyle={[styles.body, { paddingBottom: bottom }]}
+      >
+        <View style={[namesStyle, { height: size.height }]}>
+          {drawn.map(([index, row]) => (
+            <LaneName key={row.key} row={row} index={index} />
+          ))}
+        </View>
+        <Animated.ScrollView
+          horizontal
+          ref={sideways}
+          scrollEventThrottle={1}
+          onScroll={Animated.event(
+            [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+            {
+              useNativeDriver: Platform.OS !== "web",
+            },
+          )}
+        >
+          <View
+            role="group"
+            aria-label={t("desk.calendar.keys")}
+            onKeyDown={onKeyDown}
+            style={[styles.nights, size]}
+          >
+            {days.map(({ date }) => (
+              <View
+                key={date}
+                style={[
+                  styles.night,
+                  BUSY_NIGHTS.includes(weekdayOf(date)) && styles.weekend,
+                  date === today && styles.today,
+                ]}
+              />
+            ))}
+            {drawn.map(([index, row]) => (
+              <Lane
+                key={row.key}
+                row={row}
+                index={index}
+                days={days}
+                cursor={index === cursor.row ? cursor : null}
+                onPress={press}
+              />
+            ))}
+          </View>
+        </Animated.ScrollView>
+      </ScrollView>
+    </View>
+  );
+}

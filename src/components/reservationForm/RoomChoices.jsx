@@ -1,0 +1,117 @@
+import { useState } from "react";
+import { View } from "react-native";
+import { useOnline } from "../../lib/online";
+import styles from "../../styles/reservationForm/RoomChoices.styles";
+import Button from "../Button";
+import Text from "../Text";
+import Touchable from "../Touchable";
+
+const FOLDED_COUNT = 6;
+
+/** A few rooms, the free ones first, and always the picked one. */
+function folded(choices, pickedId) {
+  const ranked = [...choices].sort(
+    (a, b) => Boolean(a.fullOn) - Boolean(b.fullOn),
+  );
+  return ranked.filter(
+    ({ room }, index) => index < FOLDED_COUNT || room.id === pickedId,
+  );
+}
+
+export default function RoomChoices({
+  field: { value, onChange, error },
+  offer,
+  words: { t, format },
+}) {
+  const isOnline = useOnline();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const { choices, isComplete } = offer;
+  const shown =
+    isUnfolded || choices.length <= FOLDED_COUNT
+      ? choices
+      : folded(choices, value);
+  const knowsVacancy = isComplete && choices[0]?.price;
+  const freeCount = choices.filter(({ fullOn }) => !fullOn).length;
+
+  function vacancyText({ room, fullOn, left }) {
+    if (fullOn) return t("picker.full");
+    if (!knowsVacancy) return null;
+    return room.units > 1 && left > 0
+      ? t("desk.form.left", { count: left })
+      : t("desk.form.free");
+  }
+
+  function option(choice) {
+    const { room, price, fullOn } = choice;
+    const isPicked = room.id === value;
+    const amount = isPicked ? offer.price?.amount : price?.amount;
+    const ink = isPicked && styles.pickedText;
+    return (
+      <View key={room.id} style={styles.slot}>
+        <Touchable
+          role="radio"
+          selected={isPicked}
+          onPress={() => onChange(room.id)}
+          style={[
+            styles.option,
+            fullOn && styles.full,
+            isPicked && styles.picked,
+          ]}
+        >
+          <Text variant="label" numberOfLines={2} style={ink}>
+            {room.name}
+          </Text>
+          <Text variant="caption" muted style={ink}>
+            <Text
+              variant="label"
+              tone={fullOn ? "danger" : "success"}
+              style={ink}
+            >
+              {vacancyText(choice)}
+            </Text>
+            {price &&
+              !fullOn &&
+              `${knowsVacancy ? " · " : ""}${format.money(amount)}`}
+          </Text>
+        </Touchable>
+      </View>
+    );
+  }
+
+  return (
+    <View style={styles.field}>
+      <Text variant="label">
+        {t("desk.field.roomId")}
+        {knowsVacancy && (
+          <Text variant="caption" muted>
+            {` · ${t("desk.form.freeRooms", { count: freeCount, total: choices.length })}`}
+          </Text>
+        )}
+      </Text>
+      <View
+        role="radiogroup"
+        aria-label={t("desk.field.roomId")}
+        style={styles.options}
+      >
+        {shown.map(option)}
+      </View>
+      {shown.length < choices.length && (
+        <Button
+          kind="quiet"
+          label={t("desk.form.allRooms", { count: choices.length })}
+          onPress={() => setIsUnfolded(true)}
+        />
+      )}
+      {!isOnline && (
+        <Text variant="caption" tone="warning">
+          {t(isComplete ? "desk.form.checkedOnDevice" : "desk.form.notChecked")}
+        </Text>
+      )}
+      {error && (
+        <Text variant="caption" tone="danger" role="alert">
+          {t("desk.form.pickRoom")}
+        </Text>
+      )}
+    </View>
+  );
+}

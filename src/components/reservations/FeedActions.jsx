@@ -1,0 +1,82 @@
+import { useState } from "react";
+import { useAction } from "../../lib/action";
+import {
+  joinStays,
+  markOwnBlock,
+  useFeedActions,
+} from "../../lib/api/reservations";
+import { sourceLabel } from "../../lib/desk/stayWords";
+import { confirm, toast } from "../../lib/feedback";
+import { useSession } from "../../lib/session";
+import Button from "../Button";
+import Card from "../Card";
+import Row from "../Row";
+import SplitDialog from "./SplitDialog";
+
+/** Corrections to a stay that was read from a calendar's closed nights. */
+export default function FeedActions({ stay, words }) {
+  const { t, format } = words;
+  const { isOwner } = useSession();
+  const { data: allowed } = useFeedActions(stay.id, isOwner);
+  const [isSplitting, setIsSplitting] = useState(false);
+
+  const { run, busy } = useAction(async (name, other, send) => {
+    const agreed = await confirm({
+      title: t(`desk.feed.${name}.title`),
+      message: t(`desk.feed.${name}.message`, {
+        dates: format.range(other.checkIn, other.checkOut),
+      }),
+      confirmLabel: t(`desk.feed.${name}.confirm`),
+    });
+    if (!agreed) return;
+    await send();
+    toast(t(`desk.feed.${name}.done`));
+  });
+
+  const { canSplit, canMarkOwnBlock, neighbours = [] } = allowed ?? {};
+  if (!canSplit && !canMarkOwnBlock && neighbours.length === 0) return null;
+  const look = { kind: "secondary", needsServer: true, disabled: busy };
+
+  return (
+    <Card
+      title={t("desk.feed.title")}
+      subtitle={t("desk.feed.why", { channel: sourceLabel(stay, words) })}
+    >
+      <Row wrap>
+        {canSplit && (
+          <Button
+            {...look}
+            label={t("desk.feed.split.action")}
+            onPress={() => setIsSplitting(true)}
+          />
+        )}
+        {neighbours.map((other) => (
+          <Button
+            key={other.id}
+            {...look}
+            label={t(
+              `desk.feed.join.${other.checkIn < stay.checkIn ? "before" : "after"}`,
+            )}
+            onPress={() =>
+              run("join", other, () => joinStays(stay.id, other.id))
+            }
+          />
+        ))}
+        {canMarkOwnBlock && (
+          <Button
+            {...look}
+            label={t("desk.feed.ownBlock.action")}
+            onPress={() => run("ownBlock", stay, () => markOwnBlock(stay.id))}
+          />
+        )}
+      </Row>
+      {isSplitting && (
+        <SplitDialog
+          stay={stay}
+          words={words}
+          onClose={() => setIsSplitting(false)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from "react-i18next";
+import { flagsOf } from "../../lib/desk/stayWords";
+import Pill from "../Pill";
+import Row from "../Row";
+
+export default function FlagPills({ stay }) {
+  const { t } = useTranslation();
+  const flags = flagsOf(stay);
+  if (flags.length === 0) return null;
+  return (
+    <Row wrap>
+      {flags.map(({ name, tone, icon }) => (
+        <Pill
+          key={name}
+          soft
+          tone={tone}
+          icon={icon}
+          label={t(`desk.flag.${name}`)}
+        />
+      ))}
+    </Row>
+  );
+}

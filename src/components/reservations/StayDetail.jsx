@@ -1,0 +1,65 @@
+import { useStay } from "../../lib/desk/useStays";
+import { useWords } from "../../lib/desk/useWords";
+import { useNotSaved } from "../../lib/offline/useWrites";
+import Button from "../Button";
+import Card from "../Card";
+import NotSavedCard from "../offline/NotSavedCard";
+import Page from "../Page";
+import QueryState from "../QueryState";
+import Row from "../Row";
+import Text from "../Text";
+import FeedActions from "./FeedActions";
+import FlagNotes from "./FlagNotes";
+import StayActions from "./StayActions";
+import StayFacts from "./StayFacts";
+import StayHeading from "./StayHeading";
+import StayHistory from "./StayHistory";
+
+/** A screen's body, or with `onClose` the pane beside the list. */
+export default function StayDetail({ id, onClose }) {
+  const words = useWords();
+  const { t } = words;
+  const query = useStay(id);
+  const notSaved = useNotSaved().find((entry) => entry.id === id);
+
+  if (notSaved?.isNew) {
+    return (
+      <Page>
+        <NotSavedCard entry={notSaved} />
+      </Page>
+    );
+  }
+  return (
+    <Page onRefresh={query.refetch}>
+      {onClose && (
+        <Row spread>
+          <Text variant="label" muted>
+            {t("screens.ReservationDetail")}
+          </Text>
+          <Button
+            kind="quiet"
+            icon="close"
+            label={t("common.close")}
+            onPress={onClose}
+          />
+        </Row>
+      )}
+      <QueryState query={query}>
+        {(stay) => (
+          <>
+            <Card>
+              <StayHeading stay={stay} words={words} isTitle />
+              <StayActions stay={stay} words={words} />
+            </Card>
+            <FlagNotes stay={stay} words={words} />
+            <StayFacts stay={stay} words={words} />
+            {stay.source === "channel" && (
+              <FeedActions stay={stay} words={words} />
+            )}
+            <StayHistory events={stay.events} query={query} words={words} />
+          </>
+        )}
+      </QueryState>
+    </Page>
+  );
+}

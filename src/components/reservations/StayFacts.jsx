@@ -1,0 +1,73 @@
+import { valueText } from "../../lib/desk/history";
+import { amountLabel, sourceLabel } from "../../lib/desk/stayWords";
+import { useProperty } from "../../lib/today";
+import Card from "../Card";
+import Text from "../Text";
+import CallButton from "./CallButton";
+import Fact from "./Fact";
+
+export default function StayFacts({ stay, words }) {
+  const { t, format } = words;
+  const { checkInTime, checkOutTime } = useProperty();
+  const isFromChannel = stay.source === "channel";
+  const balance = stay.amount - stay.paidAmount;
+  const isOwed =
+    stay.paymentMethod !== "channel" &&
+    stay.status !== "cancelled" &&
+    balance > 0;
+
+  const fact = (field, value, children) => (
+    <Fact
+      label={t(`desk.field.${field}`)}
+      value={
+        value ??
+        (isFromChannel && stay[field] == null
+          ? t("common.unknown")
+          : valueText(field, stay[field], words))
+      }
+      muted={stay[field] == null}
+    >
+      {children}
+    </Fact>
+  );
+
+  return (
+    <>
+      <Card title={t("desk.detail.stay")}>
+        {fact("roomId", stay.roomName)}
+        {fact("checkIn", `${format.day(stay.checkIn)} · ${checkInTime}`)}
+        {fact("checkOut", `${format.day(stay.checkOut)} · ${checkOutTime}`)}
+        {fact("guestPhone", null, <CallButton stay={stay} words={words} />)}
+        {fact("adults")}
+        {fact("children")}
+        {fact("source", sourceLabel(stay, words))}
+        {stay.soldVia && fact("soldVia")}
+        {stay.externalId && fact("externalId")}
+        {stay.memo !== "" && fact("memo")}
+        {isFromChannel && (
+          <Text variant="caption" muted>
+            {t("desk.detail.locked", { channel: sourceLabel(stay, words) })}
+          </Text>
+        )}
+      </Card>
+      <Card title={t("desk.detail.payment")}>
+        {fact("amount", amountLabel(stay, words))}
+        {stay.discountId && fact("discountId", t("desk.detail.discounted"))}
+        {fact("paidAmount")}
+        {isOwed && (
+          <Fact
+            label={t("desk.detail.owed")}
+            value={format.money(balance)}
+            tone="accent"
+          />
+        )}
+        {fact("paymentMethod")}
+        {stay.amountIsNet && (
+          <Text variant="caption" muted>
+            {t("desk.detail.netMeans")}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { View } from "react-native";
+import { guestLabel, placeLabel, STATUS_TONES } from "../../lib/desk/stayWords";
+import styles from "../../styles/reservations/StayHeading.styles";
+import ChannelBadge from "../ChannelBadge";
+import Pill from "../Pill";
+import Row from "../Row";
+import Text from "../Text";
+
+/** Who, where and when, with the channel's badge and the status. */
+export default function StayHeading({ stay, words, isTitle }) {
+  return (
+    <View style={styles.heading}>
+      <ChannelBadge
+        code={stay.channelCode ?? null}
+        name={stay.channelName}
+        source={stay.source}
+        soldVia={stay.soldVia}
+      />
+      <View style={styles.lines}>
+        <Row top>
+          <Text
+            variant={isTitle ? "title" : "heading"}
+            muted={!stay.guestName}
+            numberOfLines={isTitle ? undefined : 1}
+            style={styles.name}
+          >
+            {guestLabel(stay, words)}
+          </Text>
+          <Pill
+            tone={STATUS_TONES[stay.status]}
+            label={words.t(`status.${stay.status}`)}
+          />
+        </Row>
+        <Text variant="caption" muted>
+          {placeLabel(stay, words)}
+        </Text>
+      </View>
+    </View>
+  );
+}

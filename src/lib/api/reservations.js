@@ -1,0 +1,92 @@
+import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { detailKey, snapshotOptions } from "../offline/snapshotCache";
+import { useSession } from "../session";
+import { api } from "./client";
+
+const PAGE_SIZE = 100;
+const NO_DISCOUNTS = [];
+const HOLD_TOPICS = ["reservations", "rooms", "closures"];
+
+export const useSnapshot = () => useQuery(snapshotOptions);
+
+export const useStayPages = (query, enabled) =>
+  useInfiniteQuery({
+    queryKey: ["reservations", "list", query],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      api.get(
+        "/reservations",
+        { ...query, cursor, limit: PAGE_SIZE },
+        { signal },
+      ),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next,
+    meta: { topics: ["rooms"] },
+    enabled,
+  });
+
+export const useStayRecord = (id, enabled) =>
+  useQuery({
+    queryKey: detailKey(id),
+    queryFn: () => api.get(`/reservations/${encodeURIComponent(id)}`),
+    meta: { topics: ["rooms"] },
+    enabled,
+  });
+
+export const useCalendarReply = (range, enabled) =>
+  useQuery({
+    queryKey: ["calendar", range],
+    queryFn: ({ signal }) => api.get("/calendar", range, { signal }),
+    meta: { topics: HOLD_TOPICS },
+    enabled,
+  });
+
+export const useQuote = (stay, enabled) =>
+  useQuery({
+    queryKey: ["quote", stay],
+    queryFn: ({ signal }) => api.get("/quote", stay, { signal }),
+    meta: { topics: [...HOLD_TOPICS, "discounts", "inbox"] },
+    gcTime: 0,
+    enabled,
+  });
+
+export const useFeedActions = (id, enabled) =>
+  useQuery({
+    queryKey: ["reservations", "feedActions", id],
+    queryFn: () => api.get(`/reservations/${id}/feed-actions`),
+    enabled,
+  });
+
+/** Only what a filter chip needs, since this reply is stored on the device. */
+export const useChannelNames = () =>
+  useQuery({
+    queryKey: ["channels", "names"],
+    queryFn: async () => {
+      const { items } = await api.get("/channels");
+      return items.map(({ id, code, displayName }) => ({
+        id,
+        code,
+        displayName,
+      }));
+    },
+  });
+
+/** Staff may not see discounts, so their estimates are at the base price. */
+export function useEstimateDiscounts() {
+  const { isOwner } = useSession();
+  const { data } = useQuery({
+    queryKey: ["discounts", "estimate"],
+    queryFn: async () => (await api.get("/discounts")).items,
+    enabled: isOwner,
+  });
+  return (isOwner && data) || NO_DISCOUNTS;
+}
+
+export const refreshRoom = (id) => api.post(`/rooms/${id}/refresh`);
+
+export const splitStay = (id, date) =>
+  api.post(`/reservations/${id}/split`, { date });
+
+export const joinStays = (id, otherId) =>
+  api.post(`/reservations/${id}/join`, { otherId });
+
+export const markOwnBlock = (id) => api.post(`/reservations/${id}/own-block`);

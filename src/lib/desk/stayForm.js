@@ -1,0 +1,119 @@
+// Between the reservation form's values and what is sent.
+import { z } from "zod";
+import {
+  firstFullNight,
+  freeByNight,
+  holdOf,
+  holdsOf,
+} from "../../../rules/availability.js";
+import { addDays, isDate, nightsOf } from "../../../rules/dates.js";
+import { date, nightRange } from "../../../rules/fields.js";
+import {
+  DETAIL_FIELDS,
+  DIRECT_DEFAULTS,
+  editableFields,
+  reservationEditSchema,
+} from "../../../rules/reservations.js";
+
+export const PLACE_FIELDS = ["roomId", "checkIn", "checkOut"];
+const TEXT_FIELDS = ["guestName", "guestPhone", "memo"];
+
+const stayDates = nightRange("checkIn", "checkOut");
+
+export const stayDatesSchema = z
+  .object({ checkIn: date, checkOut: date })
+  .superRefine(stayDates);
+
+export const editFormSchema = reservationEditSchema
+  .omit({ version: true })
+  .superRefine(stayDates);
+
+export const formValuesOf = (stay) => ({
+  ...Object.fromEntries(
+    DETAIL_FIELDS.map((field) => [
+      field,
+      stay[field] ?? (TEXT_FIELDS.includes(field) ? "" : null),
+    ]),
+  ),
+  amountIsTyped: Boolean(stay.amountIsTyped),
+});
+
+/** A new booking: from a link's `roomId`, `checkIn` and `checkOut`, or as more nights `after` a stay. */
+export function newStayOf({ params = {}, after, rooms, today }) {
+  const checkIn =
+    after?.checkOut ?? (isDate(params.checkIn) ? params.checkIn : today);
+  const hasEnd = isDate(params.checkOut) && params.checkOut > checkIn;
+  const wanted = after?.roomId ?? params.roomId;
+  const room =
+    rooms.length === 1 ? rooms[0] : rooms.find(({ id }) => id === wanted);
+  return {
+    ...DIRECT_DEFAULTS,
+    source: after ? "onsite" : "phone",
+    roomId: room?.id,
+    checkIn,
+    checkOut: hasEnd ? params.checkOut : addDays(checkIn, 1),
+    guestName: after?.guestName,
+    guestPhone: after?.guestPhone,
+    adults: after?.adults ?? DIRECT_DEFAULTS.adults,
+    children: after?.children ?? DIRECT_DEFAULTS.children,
+  };
+}
+
+export const isMoved = (values, stay) =>
+  PLACE_FIELDS.some((field) => values[field] !== stay[field]);
+
+/** The fields of `values` that the operator changed from `stay`. */
+export function changedFields(values, stay) {
+  const opened = formValuesOf(stay);
+  return editableFields(stay).filter(
+    (field) => values[field] !== opened[field],
+  );
+}
+
+/** What `editFormSchema` checks: only the changes, but a move as a whole and with its amount. */
+export function editInputOf(values, stay) {
+  const moved = isMoved(values, stay) ? [...PLACE_FIELDS, "amount"] : [];
+  // An emptied field must be refused, not left out as if it were unchanged.
+  const emptied = (field) => (field === "paidAmount" ? 0 : "");
+  return Object.fromEntries(
+    [...changedFields(values, stay), ...moved].map((field) => [
+      field,
+      values[field] ?? emptied(field),
+    ]),
+  );
+}
+
+/** `{ field: { from, to } }` for what differs between two states of a stay. */
+export const differences = (before, after) =>
+  Object.fromEntries(
+    [...DETAIL_FIELDS, "status"]
+      .filter((field) => (before[field] ?? null) !== (after[field] ?? null))
+      .map((field) => [field, { from: before[field], to: after[field] }]),
+  );
+
+const holdsBeside = (room, editing) =>
+  holdsOf(
+    room.stays.filter(({ id }) => id !== editing?.id),
+    room.closures,
+  );
+
+/** `{ fullOn, left }` for the dates in a room of `useRoomNights`, as the server would judge. */
+export function roomVacancy(room, dates, editing) {
+  const holds = holdsBeside(room, editing);
+  const [alreadyHeld] = editing?.roomId === room.id ? holdsOf([editing]) : [];
+  const free = freeByNight(room.units, holds, dates.checkIn, dates.checkOut);
+  return {
+    fullOn: firstFullNight(room.units, holds, holdOf(dates), alreadyHeld),
+    left: Math.min(...free),
+  };
+}
+
+/** The nights from `from` up to `to` on which none of `rooms` has a unit left. */
+export function fullNights(rooms, from, to, editing) {
+  const free = rooms.map((room) =>
+    freeByNight(room.units, holdsBeside(room, editing), from, to),
+  );
+  return nightsOf(from, to).filter((_, night) =>
+    free.every((left) => left[night] <= 0),
+  );
+}

@@ -1,0 +1,69 @@
+import { useMemo } from "react";
+import { addDays } from "../../../rules/dates.js";
+import { useCalendarReply, useSnapshot } from "../api/reservations";
+import { useClosures, useRooms } from "../api/rooms";
+import { withWrites } from "../offline/overlay";
+import { covers } from "../offline/snapshot";
+import { useWrites } from "../offline/useWrites";
+import { useToday } from "../today";
+
+const byId = (items) => new Map(items.map((item) => [item.id, item]));
+
+/**
+ * Rooms with the stays and closures that hold a night from `from` up to `to`, waiting writes
+ * included. `isComplete` is false while some of those nights are unknown to this device.
+ */
+export function useRoomNights(from, to) {
+  const today = useToday();
+  const roomsQuery = useRooms();
+  const { data: comingClosures } = useClosures();
+  const { data: snapshot } = useSnapshot();
+  const { waiting } = useWrites();
+  const range = { from, to: addDays(to, -1) };
+  const isCovered = covers(snapshot, range) && Boolean(comingClosures);
+  // Closures that are over come only with the server's calendar.
+  const asksServer = !isCovered || from < today;
+  const calendar = useCalendarReply(range, asksServer);
+  const reply = asksServer ? calendar.data : undefined;
+
+  const rooms = useMemo(() => {
+    const fetched = (field) =>
+      reply?.rooms.flatMap((room) => room[field]) ?? [];
+    const stays = byId([...fetched("stays"), ...(snapshot?.items ?? [])]);
+    const closures = byId([
+      ...fetched("closures").filter((closure) => closure.to <= today),
+      ...(comingClosures ?? []),
+    ]);
+    const held = byId(
+      (roomsQuery.data ?? []).map((room) => ({
+        ...room,
+        stays: [],
+        closures: [],
+      })),
+    );
+    for (const stay of withWrites([...stays.values()], waiting)) {
+      if (stay.checkOut <= from || stay.checkIn >= to) continue;
+      held.get(stay.roomId)?.stays.push(stay);
+    }
+    for (const closure of closures.values()) {
+      held.get(closure.roomId)?.closures.push(closure);
+    }
+    return [...held.values()];
+  }, [
+    reply,
+    snapshot,
+    comingClosures,
+    roomsQuery.data,
+    waiting,
+    from,
+    to,
+    today,
+  ]);
+
+  return {
+    rooms,
+    roomsQuery,
+    calendar,
+    isComplete: isCovered || Boolean(reply),
+  };
+}

@@ -1,0 +1,132 @@
+import { useEffect, useState } from "react";
+import { useWatch } from "react-hook-form";
+import {
+  DETAIL_FIELDS,
+  newReservationSchema,
+} from "../../../rules/reservations.js";
+import { ApiError } from "../api/client";
+import { useForm } from "../form";
+import { newId } from "../newId";
+import { createWrite, editWrite } from "../offline/overlay";
+import { useNotSaved, useWriter } from "../offline/useWrites";
+import { isOnline } from "../online";
+import {
+  changedFields,
+  differences,
+  editFormSchema,
+  editInputOf,
+  formValuesOf,
+  isMoved,
+  PLACE_FIELDS,
+} from "./stayForm";
+import { useOffer } from "./useOffer";
+
+const WATCHED = [...PLACE_FIELDS, "adults", "children", "amountIsTyped"];
+
+function startingValues(stay, retry) {
+  const typed = retry?.fields;
+  const amountIsTyped =
+    retry && "amount" in typed ? retry.stay.amountIsTyped : stay.amountIsTyped;
+  return formValuesOf({ ...stay, ...typed, amountIsTyped });
+}
+
+/**
+ * The reservation form's state. `stay` is the one being edited (it has an id) or a new one's
+ * starting values; `retry` is the "Not saved" entry being put right.
+ */
+export function useStayForm({ stay, retry, onSaved }) {
+  const { save, settle } = useWriter();
+  // One id for every try, so that a try whose reply was lost cannot double the booking.
+  const [id] = useState(() => stay.id ?? retry?.id ?? newId());
+  // The edit builds on what the operator has seen, never on a live update behind the form.
+  const [seen, setSeen] = useState(stay.id ? stay : null);
+  const [changedElsewhere, setChangedElsewhere] = useState(
+    retry?.refusal.code === "changed_elsewhere"
+      ? differences(retry.writes[0].stay, stay)
+      : null,
+  );
+  // A waiting create may be refused while it is being edited.
+  const notSaved = useNotSaved().find(
+    (entry) => entry.id === id && (retry || entry.isNew),
+  );
+  const [wasRefused, setWasRefused] = useState(false);
+  if (notSaved?.isNew && !wasRefused) setWasRefused(true);
+  const editing = wasRefused ? null : seen;
+
+  const form = useForm({
+    schema: editing ? editFormSchema : newReservationSchema,
+    defaultValues: startingValues(stay, retry),
+    toInput: (values) =>
+      editing ? editInputOf(values, editing) : { ...values, id },
+    onSubmit: (fields) => send(fields),
+    onSaved,
+  });
+  const watched = useWatch({ control: form.control, name: WATCHED });
+  const values = Object.fromEntries(
+    WATCHED.map((field, index) => [field, watched[index]]),
+  );
+  const offer = useOffer(values, editing);
+  const needsPrice = !editing || isMoved(values, editing);
+
+  const { setValue } = form;
+  const ownAmount = needsPrice ? (offer.price?.amount ?? null) : editing.amount;
+  useEffect(() => {
+    if (!values.amountIsTyped) setValue("amount", ownAmount);
+  }, [values.amountIsTyped, ownAmount, setValue]);
+
+  function writeOf({ amount, ...fields }) {
+    const isTyped = values.amountIsTyped && amount !== undefined;
+    // An estimate is shown but never sent, unless it is to replace a typed amount.
+    const isEstimate =
+      needsPrice &&
+      !isTyped &&
+      !editing?.amountIsTyped &&
+      (amount === undefined || Boolean(offer.price?.isEstimate));
+    const preview = {
+      roomName: offer.room?.name ?? editing?.roomName,
+      ...((needsPrice || amount !== undefined) && {
+        amount: ownAmount,
+        isEstimate,
+        amountIsTyped: isTyped,
+      }),
+    };
+    const sent =
+      isEstimate || amount === undefined ? fields : { ...fields, amount };
+    if (!editing) return createWrite(sent, preview);
+    for (const field of PLACE_FIELDS) {
+      if (sent[field] === editing[field]) delete sent[field];
+    }
+    return Object.keys(sent).length > 0 && editWrite(editing, sent, preview);
+  }
+
+  /** Takes over what changed elsewhere, except in the fields that the operator changed too. */
+  function rebase(current) {
+    const kept = changedFields(form.getValues(), editing);
+    const theirs = formValuesOf(current);
+    const isOwnAmount = values.amountIsTyped && kept.includes("amount");
+    for (const field of DETAIL_FIELDS) {
+      if (!kept.includes(field)) setValue(field, theirs[field]);
+    }
+    if (!isOwnAmount) setValue("amountIsTyped", theirs.amountIsTyped);
+    setChangedElsewhere(differences(editing, current));
+    setSeen(current);
+  }
+
+  async function send(fields) {
+    setChangedElsewhere(null);
+    if (!isOnline() && needsPrice && offer.fullOn) {
+      throw new ApiError(422, { code: "room_full", date: offer.fullOn });
+    }
+    const write = writeOf(fields);
+    let saved = editing;
+    try {
+      if (write) saved = await save(write);
+    } catch (error) {
+      if (error.details?.current) rebase(error.details.current);
+      throw error;
+    }
+    return notSaved ? settle(notSaved, saved) : saved;
+  }
+
+  return { form, values, offer, editing, needsPrice, changedElsewhere };
+}

@@ -1,0 +1,90 @@
+// Stays as screens show them: the snapshot, then the server's newer word, then waiting writes.
+import { useEffect, useMemo, useState } from "react";
+import { useSnapshot, useStayPages, useStayRecord } from "../api/reservations";
+import { withWrites } from "../offline/overlay";
+import { covers, newestOf } from "../offline/snapshot";
+import { useWrites } from "../offline/useWrites";
+import { useOnline } from "../online";
+import { useToday } from "../today";
+import { comparerOf, filterStays, queryOf } from "./stayFilter";
+
+// The snapshot answers each keystroke; the server is asked once typing pauses.
+const TYPING_PAUSE_MS = 150;
+
+function useHasPaused(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return !text || settled === text;
+}
+
+/** Every stay that this device knows of, beside `more` from the server. */
+export function useKnownStays(more) {
+  const { data: snapshot } = useSnapshot();
+  const { waiting } = useWrites();
+  return useMemo(() => {
+    const items = snapshot?.items ?? [];
+    return withWrites(more ? newestOf(items, more) : items, waiting);
+  }, [snapshot, more, waiting]);
+}
+
+/** `filter` must keep its identity between renders. `isPartial`: the server may have more. */
+export function useStayList(filter) {
+  const today = useToday();
+  const isOnline = useOnline();
+  const snapshot = useSnapshot();
+  const query = useMemo(() => queryOf(filter, today), [filter, today]);
+  const isCovered = covers(snapshot.data, query);
+  const hasPaused = useHasPaused(query.q);
+  const asksServer = !isCovered && !snapshot.isPending;
+  const pages = useStayPages(query, asksServer && hasPaused);
+
+  const loaded = asksServer ? pages.data : undefined;
+  const fetched = useMemo(
+    () => loaded?.pages.flatMap((page) => page.items),
+    [loaded],
+  );
+  const known = useKnownStays(fetched);
+  const hasMore = Boolean(fetched && pages.hasNextPage);
+
+  const stays = useMemo(() => {
+    const matching = filterStays(known, filter, today);
+    if (!hasMore || !isOnline) return matching;
+    // Past the last page, the snapshot's stays would show with gaps between them.
+    const compare = comparerOf(query);
+    return matching.filter((stay) => compare(stay, fetched.at(-1)) <= 0);
+  }, [known, filter, today, hasMore, isOnline, query, fetched]);
+
+  const source = isCovered ? snapshot : pages;
+  return {
+    stays,
+    hasMore,
+    isPartial: !isCovered && (!fetched || hasMore),
+    isLoading: isOnline && !isCovered && pages.isPending,
+    error: isOnline ? source.error : null,
+    retry: source.refetch,
+    loadMore: () => hasMore && !pages.isFetching && pages.fetchNextPage(),
+  };
+}
+
+/** One stay, shaped like a query for `QueryState`. `events` is missing until the server sent them. */
+export function useStay(id) {
+  const { data: snapshot } = useSnapshot();
+  const { waiting } = useWrites();
+  const writes = useMemo(
+    () => waiting.filter((write) => write.reservationId === id),
+    [waiting, id],
+  );
+  const isUnsent = writes.some((write) => write.kind === "create");
+  const record = useStayRecord(id, Boolean(id) && !isUnsent);
+
+  const data = useMemo(() => {
+    const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
+    const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
+    return stay && { ...stay, events: record.data?.events };
+  }, [snapshot, id, record.data, writes]);
+
+  return { ...record, data };
+}

@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { useCatalogue } from "../api/catalogue";
+import { useChannelNames, useEstimateDiscounts } from "../api/reservations";
+import { useClosures, useRooms } from "../api/rooms";
+import { onLiveChange } from "../live/liveUpdates";
+import { useOnline } from "../online";
+import { onOtherTabWrite } from "./otherTabs";
+import { followStays, snapshotOptions } from "./snapshotCache";
+import { useWrites } from "./useWrites";
+
+const RETRY_MS = 10_000;
+
+/** Holds what the desk needs offline, whichever screen is open, and sends what waits. */
+export default function KeptCurrent({ queue }) {
+  const queryClient = useQueryClient();
+  const isOnline = useOnline();
+  const hasWaiting = useWrites().waiting.length > 0;
+
+  useQuery(snapshotOptions);
+  useRooms();
+  useClosures();
+  useCatalogue();
+  useChannelNames();
+  useEstimateDiscounts();
+
+  useEffect(
+    () =>
+      onLiveChange(({ topics, reservationIds }) => {
+        if (topics.includes("reservations"))
+          followStays(queryClient, reservationIds);
+      }),
+    [queryClient],
+  );
+
+  useEffect(() => {
+    queue.reload();
+    return onOtherTabWrite(queue.reload);
+  }, [queue]);
+
+  useEffect(() => {
+    if (!isOnline || !hasWaiting) return;
+    queue.flush();
+    const timer = setInterval(queue.flush, RETRY_MS);
+    return () => clearInterval(timer);
+  }, [queue, isOnline, hasWaiting]);
+
+  return null;
+}

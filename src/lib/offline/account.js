@@ -1,0 +1,109 @@
+// What this device keeps for one user of one server: the query cache and the write queue.
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import { DAY_MS } from "../../../rules/dates.js";
+import { request } from "../api/client";
+import { newId } from "../newId";
+import { getSession } from "../session";
+import { boundedCacheText } from "./boundedCache";
+import { keepRecord, SNAPSHOT_KEY } from "./snapshotCache";
+import { createWriteQueue } from "./writeQueue";
+import { writeRequest } from "./writeRequest";
+import { openWriteStore } from "./writeStore";
+
+// Raise this when a cached reply changes shape; the old cache is then dropped.
+const CACHE_FORMAT = "1";
+const EXTRAS_LIFE_MS = 14 * DAY_MS;
+
+// Nothing else is stored: other replies may hold secret links or raw messages.
+const ESSENTIAL_KEYS = [
+  SNAPSHOT_KEY,
+  ["rooms"],
+  ["closures"],
+  ["catalogue"],
+  ["channels", "names"],
+  ["discounts", "estimate"],
+];
+const EXTRA_KEYS = [["reservations", "detail"], ["calendar"]];
+
+const isUnder = (keys, { queryKey }) =>
+  keys.some((key) => key.every((part, index) => queryKey[index] === part));
+
+const isStored = (query) =>
+  query.state.data !== undefined &&
+  (isUnder(ESSENTIAL_KEYS, query) ||
+    (isUnder(EXTRA_KEYS, query) &&
+      query.state.dataUpdatedAt > Date.now() - EXTRAS_LIFE_MS));
+
+function createQueryClient() {
+  const retry = (failures, error) => error.unreachable && failures < 1;
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry } },
+  });
+  for (const key of [...ESSENTIAL_KEYS, ...EXTRA_KEYS]) {
+    queryClient.setQueryDefaults(key, { gcTime: Infinity });
+  }
+  return queryClient;
+}
+
+async function sendAs(scope, write, version) {
+  // A round that outlives its session must not go on under the next user's name.
+  if (getSession()?.scope !== scope) throw new Error("Signed out");
+  const { method, path, body } = writeRequest(write, version);
+  const reply = await request(method, path, { body });
+  const savedVersion = Number(reply.headers.get("Saved-Version"));
+  // A Wi-Fi sign-in page also answers 200.
+  if (!savedVersion) throw new Error("Not the server's answer");
+  return { record: reply.body, savedVersion };
+}
+
+let opened = null;
+
+function createAccount(scope) {
+  const cacheKey = `cache:${scope}`;
+  const dropCache = () => AsyncStorage.removeItem(cacheKey);
+  const queryClient = createQueryClient();
+  let isClosed = false;
+
+  const persister = createAsyncStoragePersister({
+    key: cacheKey,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      // A throttled save may come due after sign-out.
+      setItem: async (key, text) => isClosed || AsyncStorage.setItem(key, text),
+      removeItem: dropCache,
+    },
+    serialize: (saved) =>
+      boundedCacheText(saved, (query) => isUnder(ESSENTIAL_KEYS, query)),
+  });
+
+  return {
+    scope,
+    queryClient,
+    persistOptions: {
+      persister,
+      buster: CACHE_FORMAT,
+      maxAge: Infinity,
+      dehydrateOptions: { shouldDehydrateQuery: isStored },
+    },
+    queue: createWriteQueue({
+      store: openWriteStore(AsyncStorage, scope, dropCache),
+      send: (write, version) => sendAs(scope, write, version),
+      onRecord: (record) => keepRecord(queryClient, record),
+      newId,
+    }),
+    forgetCache() {
+      isClosed = true;
+      opened = null;
+      return dropCache();
+    },
+  };
+}
+
+/** The signed-in user's account. */
+export function currentAccount() {
+  const { scope } = getSession();
+  if (opened?.scope !== scope) opened = createAccount(scope);
+  return opened;
+}

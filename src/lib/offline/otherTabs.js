@@ -1,0 +1,2 @@
+/** A phone runs one copy of the app; see the web twin. */
+export const onOtherTabWrite = () => () => {};

@@ -1,0 +1,63 @@
+// Keeps the snapshot (see snapshot.js) current in the query cache.
+import { MINUTE_MS, todayIn } from "../../../rules/dates.js";
+import { api } from "../api/client";
+import { getSession } from "../session";
+import { fetchSnapshot, newestOf } from "./snapshot";
+
+export const SNAPSHOT_KEY = ["snapshot"];
+export const detailKey = (id) => ["reservations", "detail", id];
+
+// Past this many changed stays, fetching the whole snapshot is cheaper.
+const MOST_FETCHED_SINGLY = 6;
+const REFRESH_MS = 15 * MINUTE_MS;
+
+async function loadSnapshot({ client, signal }) {
+  const held = () => client.getQueryData(SNAPSHOT_KEY)?.items ?? [];
+  const heldAtStart = new Set(held());
+  const snapshot = await fetchSnapshot(
+    (query) => api.get("/reservations", query, { signal }),
+    todayIn(getSession().property.timeZone),
+  );
+  const keptMeanwhile = held().filter((stay) => !heldAtStart.has(stay));
+  return { ...snapshot, items: newestOf(keptMeanwhile, snapshot.items) };
+}
+
+export const snapshotOptions = {
+  queryKey: SNAPSHOT_KEY,
+  queryFn: loadSnapshot,
+  staleTime: REFRESH_MS,
+  refetchInterval: REFRESH_MS,
+  structuralSharing: false,
+  meta: { topics: ["rooms"] },
+};
+
+async function reloadSnapshot(queryClient) {
+  // A first load that is under way would otherwise be kept, although it began too early.
+  await queryClient.cancelQueries({ queryKey: SNAPSHOT_KEY });
+  await queryClient.invalidateQueries({ queryKey: SNAPSHOT_KEY });
+}
+
+/** Shows a record that the server has just sent on every screen at once. */
+export function keepRecord(queryClient, { events, ...record }) {
+  const state = queryClient.getQueryState(SNAPSHOT_KEY);
+  if (!state?.data) return void reloadSnapshot(queryClient);
+  const items = newestOf(state.data.items, [record]);
+  // One new record does not make the others any younger.
+  const age = { updatedAt: state.dataUpdatedAt };
+  queryClient.setQueryData(SNAPSHOT_KEY, { ...state.data, items }, age);
+}
+
+/** Follows a live event that names the stays which changed. */
+export async function followStays(queryClient, ids) {
+  if (ids.length === 0 || ids.length > MOST_FETCHED_SINGLY) {
+    return reloadSnapshot(queryClient);
+  }
+  try {
+    const fetching = ids.map((id) => api.get(`/reservations/${id}`));
+    for (const record of await Promise.all(fetching)) {
+      keepRecord(queryClient, record);
+    }
+  } catch {
+    await reloadSnapshot(queryClient);
+  }
+}

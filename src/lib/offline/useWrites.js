@@ -1,0 +1,55 @@
+import { useQueryClient } from "@tanstack/react-query";
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from "react";
+import { isOnline } from "../online";
+import { editWrite, notSavedEntries, withWrites } from "./overlay";
+
+export const QueueContext = createContext(null);
+
+/** `{ waiting, refused }`: the queued writes, oldest first. */
+export function useWrites() {
+  const queue = useContext(QueueContext);
+  return useSyncExternalStore(queue.subscribe, queue.getState);
+}
+
+export function useNotSaved() {
+  const { refused } = useWrites();
+  return useMemo(() => notSavedEntries(refused), [refused]);
+}
+
+export function useWriter() {
+  const queue = useContext(QueueContext);
+  const queryClient = useQueryClient();
+
+  return useMemo(() => {
+    /** Resolves to the stay as saved, or as it will be; throws if the server refuses. */
+    async function save(write) {
+      try {
+        const sendNow = isOnline();
+        const { writeId, record } = await queue.submit(write, { sendNow });
+        return record ?? withWrites([], [{ ...write, id: writeId }])[0];
+      } finally {
+        queryClient.invalidateQueries({ queryKey: ["reservations"] });
+      }
+    }
+
+    const discard = (entry) => queue.discard(entry.writes);
+
+    /** Ends a "Not saved" entry whose fields are now in `saved`, by making its status moves. */
+    async function settle(entry, saved) {
+      const made = entry.statuses.indexOf(saved.status) + 1;
+      let stay = saved;
+      for (const status of entry.statuses.slice(made)) {
+        stay = await save(editWrite(stay, { status }));
+      }
+      await discard(entry);
+      return stay;
+    }
+
+    return { save, settle, discard };
+  }, [queue, queryClient]);
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from "react-native";
+import { radius, space } from "../theme";
+
+export default StyleSheet.create({
+  bar: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    marginHorizontal: 2,
+    marginVertical: 5,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.sm,
+    overflow: "hidden",
+  },
+  long: { paddingHorizontal: 6 },
+  openStart: {
+    marginLeft: 0,
+    borderTopLeftRadius: 0,
+    borderBottomLeftRadius: 0,
+  },
+  openEnd: {
+    marginRight: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+  },
+  text: { flex: 1, fontSize: 12 },
+  mark: { fontSize: 11, fontWeight: "400" },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import { colors, radius, TOUCH } from "../theme";
+
+export const DAY_HEIGHT = 56;
+
+export default StyleSheet.create({
+  day: {
+    width: "94%",
+    minWidth: TOUCH,
+    maxWidth: 72,
+    height: DAY_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.md,
+  },
+  today: { backgroundColor: colors.accentSoft },
+  todayText: { color: colors.accentText },
+  picked: { backgroundColor: colors.accentText },
+  pickedText: { color: colors.white },
+  dot: { width: 5, height: 5, borderRadius: radius.pill },
+  busyDot: { backgroundColor: colors.accent },
+  pickedDot: { backgroundColor: colors.white },
+});
