@@ -1,0 +1,51 @@
+// What an operator does at the desk, shared by the reservation and offline journeys.
+import { addDays, todayIn } from "../rules/dates.js";
+import { expect } from "./support/test.js";
+
+export const day = (offset) => addDays(todayIn("Asia/Seoul"), offset);
+
+export const button = (page, name) =>
+  page.getByRole("button", { name, exact: true });
+
+export const field = (page, name) =>
+  page.getByRole("textbox", { name, exact: true });
+
+export const shown = (page, text) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+
+export const rows = (page) =>
+  page.getByTestId("stay").filter({ visible: true });
+
+export const rowOf = (page, guest) => rows(page).filter({ hasText: guest });
+
+async function pickDay(page, date) {
+  const cell = page.getByTestId(`day-${date}`);
+  await expect(button(page, "Next month")).toBeVisible();
+  if (!(await cell.isVisible())) await button(page, "Next month").click();
+  await cell.click();
+}
+
+/** Opens the form from the list and fills it, for a property with one room. */
+export async function fillBooking(page, guest, checkIn, checkOut) {
+  await button(page, "New Reservation").click();
+  await page.getByRole("button", { name: /^Check-in:/ }).click();
+  await pickDay(page, checkIn);
+  await pickDay(page, checkOut);
+  await field(page, "Guest name").fill(guest);
+}
+
+export async function openDetail(page, guest) {
+  await rowOf(page, guest).getByRole("button").first().click();
+}
+
+/** From the list, and back to it. */
+export async function editMemo(page, guest, memo) {
+  await openDetail(page, guest);
+  await button(page, "Edit").click();
+  await field(page, "Memo").fill(memo);
+  await button(page, "Save").click();
+  await expect(field(page, "Memo")).toBeHidden();
+  await button(page, page.viewportSize().width < 768 ? "Back" : "Close")
+    .first()
+    .click();
+}

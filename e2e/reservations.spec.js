@@ -1,0 +1,196 @@
+import {
+  button,
+  day,
+  field,
+  fillBooking,
+  openDetail,
+  rowOf,
+  rows,
+  shown,
+} from "./deskSteps.js";
+import { expect, goTo, openAs, test } from "./support/test.js";
+
+test("a phone booking is priced, listed and drawn, and its nights are not sold twice", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await open("reservations");
+  await expect(
+    shown(page, "No reservations yet — add one or connect a channel."),
+  ).toBeVisible();
+
+  await fillBooking(page, "Yoon Seoa", day(2), day(4));
+  await expect(field(page, "Amount")).toHaveValue("300,000");
+  await button(page, "Save").click();
+  await expect(rowOf(page, "Yoon Seoa")).toContainText("₩300,000");
+
+  await fillBooking(page, "Walk-in Guest", day(3), day(5));
+  await page.getByRole("radio", { name: "On-site" }).click();
+  await button(page, "Save").click();
+  await expect(
+    page.getByRole("alert").filter({ hasText: `Room full on ${day(3)}` }),
+  ).toBeVisible();
+  await expect(field(page, "Guest name")).toHaveValue("Walk-in Guest");
+  expect(await owner.stays()).toMatchObject([
+    { source: "phone", amount: 300000, amountIsTyped: false },
+  ]);
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+
+  // The night after the stay is free, and the keyboard alone books it.
+  await goTo(page, "Calendar");
+  await expect(
+    page.getByRole("button", { name: /^Yoon Seoa, Ocean A/ }),
+  ).toBeVisible();
+  await page
+    .getByRole("button", { name: /^Ocean A, .*Free$/ })
+    .nth(1)
+    .focus();
+  for (let step = 0; step < 3; step++) await page.keyboard.press("ArrowRight");
+  await page.keyboard.press("Enter");
+  await field(page, "Guest name").fill("Next Guest");
+  await field(page, "Amount").fill("99000");
+  await button(page, "Save").click();
+  await expect(
+    page.getByRole("button", { name: /^Next Guest, Ocean A/ }),
+  ).toBeVisible();
+  expect((await owner.stays())[1]).toMatchObject({
+    checkIn: day(4),
+    checkOut: day(5),
+    amount: 99000,
+  });
+});
+
+test("tiles, search and links narrow the list, and a row checks its guest in", async ({
+  page,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom({ units: 4 });
+  await owner.book(room, day(-200), day(-199), {
+    guestName: "Long Ago",
+    guestPhone: "010-7311-5520",
+  });
+  await owner.book(room, day(0), day(1), { guestName: "Arrives Today" });
+  await owner.book(room, day(-1), day(0), { guestName: "Leaves Today" });
+  await owner.book(room, day(150), day(151), { guestName: "Far Ahead" });
+
+  await open(
+    `reservations?from=${day(-210)}&to=${day(-190)}&channel=direct&status=confirmed`,
+  );
+  await expect(rows(page)).toHaveText([/Long Ago/]);
+
+  await button(page, "Arrivals 1").click();
+  await expect(rows(page)).toHaveText([/Arrives Today/]);
+  await button(page, "Check in: Arrives Today").click();
+  await expect(button(page, "In house 1")).toBeVisible();
+
+  await page.getByRole("textbox", { name: /^Search/ }).fill("1155");
+  await expect(rows(page)).toHaveText([/Long Ago/]);
+  await expect(button(page, "Call Long Ago")).toBeVisible();
+
+  await openDetail(page, "Long Ago");
+  await button(page, "Mark no-show").click();
+  await expect(page.getByRole("dialog")).toContainText("The nights stay taken");
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: "Mark no-show" })
+    .click();
+  await expect(
+    shown(page, "Status changed from Confirmed to No-show"),
+  ).toBeVisible();
+});
+
+test("two browsers see each other's changes, and the later save keeps both", async ({
+  page,
+  context,
+  server,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom();
+  const { id } = await owner.book(room, day(1), day(3), {
+    guestName: "Han Jiu",
+  });
+  await open(`reservations/${id}/edit`);
+  await field(page, "Memo").fill("Arrives after ten");
+
+  const elsewhere = await context.browser().newContext();
+  const other = await elsewhere.newPage();
+  await openAs(
+    other,
+    server,
+    await owner.addStaff(),
+    `reservations/${id}/edit`,
+  );
+  await field(other, "Guest name").fill("Han Jiwoo");
+  await button(other, "Save").click();
+  await expect(rowOf(other, "Han Jiwoo")).not.toContainText(
+    "Not confirmed yet",
+  );
+
+  await button(page, "Save").click();
+  await expect(shown(page, "Changed elsewhere")).toBeVisible();
+  await expect(field(page, "Guest name")).toHaveValue("Han Jiwoo");
+  await expect(field(page, "Memo")).toHaveValue("Arrives after ten");
+
+  await openDetail(other, "Han Jiwoo");
+  const sending = page.waitForRequest(
+    (request) => request.method() === "PATCH",
+  );
+  await button(page, "Save").click();
+  expect(Object.keys((await sending).postDataJSON())).toEqual([
+    "memo",
+    "version",
+    "changeId",
+  ]);
+  await expect(shown(other, "Memo set to “Arrives after ten”")).toBeVisible();
+  await elsewhere.close();
+});
+
+for (const timezoneId of [
+  "Asia/Seoul",
+  "America/Los_Angeles",
+  "Europe/Berlin",
+]) {
+  test.describe(`with the device in ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test("dates and today are the property's", async ({
+      page,
+      owner,
+      open,
+    }) => {
+      const room = await owner.addRoom();
+      // Berlin's clocks go forward during this night.
+      await owner.book(room, "2032-03-27", "2032-03-28", {
+        guestName: "Lena Vogt",
+      });
+      await page.clock.install({ time: "2032-03-27T08:30:00+09:00" });
+      await open("reservations");
+
+      await expect(button(page, "Arrivals 1")).toBeVisible();
+      await expect(button(page, "Today, Sat, Mar 27, 1 arrival")).toBeVisible();
+      await expect(rowOf(page, "Lena Vogt")).toContainText(
+        "Mar 27 – Mar 28 · 1 night",
+      );
+
+      await fillBooking(page, "Theo Park", "2032-03-28", "2032-03-29");
+      await button(page, "Save").click();
+      await expect(rowOf(page, "Theo Park")).toContainText(
+        "Mar 28 – Mar 29 · 1 night",
+      );
+      await goTo(page, "Calendar");
+      await expect(
+        page.getByRole("button", {
+          name: /^Theo Park, Ocean A, Sun, Mar 28 – Mon, Mar 29/,
+        }),
+      ).toBeVisible();
+      await expect
+        .poll(() => owner.stays())
+        .toMatchObject([{}, { checkIn: "2032-03-28", checkOut: "2032-03-29" }]);
+    });
+  });
+}
