@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { memo, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarProvider, WeekCalendar } from "react-native-calendars";
@@ -33,7 +33,7 @@ function rangeLabel({ from, to }, t, format) {
 }
 
 /** Today and 30 days either way, a week at a time. `onPick` gets a date, or nothing for all coming. */
-export default function DateStrip({ from, to, onPick }) {
+function DateStrip({ from, to, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -48,10 +48,17 @@ export default function DateStrip({ from, to, onPick }) {
   const week = weekOf(shownDay);
   const picked = from === to ? from : undefined;
   const arrivals = useMemo(() => arrivalsByDay(known), [known]);
-  const days = useMemo(
-    () => ({ today, first, last, week, picked, arrivals, onPick, t, format }),
-    [today, first, last, week, picked, arrivals, onPick, t, format],
-  );
+  const days = {
+    today,
+    first,
+    last,
+    week,
+    picked,
+    arrivals,
+    onPick,
+    t,
+    format,
+  };
 
   function showAllComing() {
     setTurnedTo(null);
@@ -117,3 +124,5 @@ export default function DateStrip({ from, to, onPick }) {
     </View>
   );
 }
+
+export default memo(DateStrip);
