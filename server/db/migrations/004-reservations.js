@@ -49,6 +49,7 @@ export async function up(db) {
     createIndex(db, "reservations", name, columns).execute();
   await index("list", ["propertyId", "checkIn", "id", "checkOut", "search"]);
   await index("holds", ["roomId", "checkOut", "checkIn", "status"]);
+  await index("departures", ["propertyId", "checkOut", "checkIn"]);
   await index("identity", ["channelId", "externalId"]);
   await index("sold", ["channelId", "soldRoomId", "checkOut", "checkIn"]);
   await index("overbooked", [
