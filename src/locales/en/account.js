@@ -44,7 +44,6 @@ export default {
     invite: "Invite",
     inviteTitle: "Invite someone",
     role: "Role",
-    roleOf: "Role of {{email}}",
     can: {
       staff:
         "Sees and edits reservations. No settlement, statistics or discounts.",

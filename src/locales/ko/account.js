@@ -43,7 +43,6 @@ export default {
     invite: "초대",
     inviteTitle: "직원 초대",
     role: "권한",
-    roleOf: "{{email}} 권한",
     can: {
       staff: "예약을 보고 수정합니다. 정산·통계·할인은 볼 수 없습니다.",
       owner: "직원과 정산을 포함해 모든 내용을 보고 바꿀 수 있습니다.",
@@ -55,7 +54,7 @@ export default {
     link: "초대 링크",
     linkTitle: "이 링크를 보내 주세요",
     linkHelp:
-      "{{email}} 님께 카카오톡이나 문자로 보내세요. 7일 동안 한 번만 쓸 수 있고, 이 창을 닫으면 다시 볼 수 없습니다.",
+      "{{email}} 님께 카카오톡이나 문자로 보내세요. 7일 동안 한 번만 쓸 수 있고, 이 화면을 나가면 다시 볼 수 없습니다.",
     mailed: "이메일로도 보내고 있습니다.",
     newLink: "링크 다시 만들기",
     makeOwner: "사장님으로 변경",

@@ -1,0 +1,45 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { addDays, nightsBetween } from "../../../rules/dates.js";
+import { useAction } from "../../lib/action";
+import { reopenNights } from "../../lib/api/rooms";
+import { confirm } from "../../lib/feedback";
+import { useFormat } from "../../lib/format";
+import styles from "../../styles/rooms/ClosureRow.styles";
+import Button from "../Button";
+import Icon from "../Icon";
+import Row from "../Row";
+import Text from "../Text";
+
+export default function ClosureRow({ room, closure }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const queryClient = useQueryClient();
+  const { id, from, to, units, note } = closure;
+  const nights = nightsBetween(from, to);
+  const dates = nights === 1 ? format.day(from) : format.range(from, addDays(to, -1));
+  const facts = [
+    t("rooms.closedFor", { nights: format.nights(nights) }),
+    units < room.units && t("rooms.unitCount", { count: units }),
+    note,
+  ];
+
+  const reopen = useAction(async () => {
+    const question = { title: t("rooms.reopenTitle"), message: `${room.name} · ${dates}`, confirmLabel: t("rooms.reopen") };
+    if (!(await confirm(question))) return;
+    await reopenNights(id);
+    await queryClient.invalidateQueries({ queryKey: ["closures"] });
+  });
+
+  return (
+    <Row style={styles.closure}>
+      <Icon name="cancel" />
+      <View style={styles.words}>
+        <Text variant="label">{dates}</Text>
+        <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
+      </View>
+      <Button kind="quiet" needsServer label={t("rooms.reopen")} accessibilityLabel={`${t("rooms.reopen")}: ${dates}`} onPress={reopen.run} />
+    </Row>
+  );
+}
