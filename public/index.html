@@ -9,6 +9,9 @@
     <meta name="color-scheme" content="only light" />
     <meta name="theme-color" content="#0f172a" />
     <title>Guesthouse</title>
+    <link rel="icon" href="/app/icons/192.png" />
+    <link rel="apple-touch-icon" href="/app/icons/maskable.png" />
+    <link rel="manifest" href="/app/manifest.json" />
     <style>
       html,
       body,

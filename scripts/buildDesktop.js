@@ -75,9 +75,20 @@ async function precompress(file) {
   fs.writeFileSync(`${file}.br`, brotli);
 }
 
+/** The list is also what makes each build's worker differ, so that browsers fetch it. */
+function tellServiceWorker(version) {
+  const worker = path.join(WORK_FOLDER, "worker.js");
+  const files = filesIn(WORK_FOLDER)
+    .filter((file) => file !== worker)
+    .map((file) => path.relative(WORK_FOLDER, file).replaceAll(path.sep, "/"));
+  const build = `self.BUILD = ${JSON.stringify({ version, files })};\n`;
+  fs.writeFileSync(worker, build + fs.readFileSync(worker, "utf8"));
+}
+
 async function build(hash) {
   console.log("Building the desktop app. The first time takes a minute.");
   exportWithExpo();
+  tellServiceWorker(hash);
   const files = filesIn(WORK_FOLDER);
   await Promise.all(
     files.filter((file) => /\.(js|ttf)$/.test(file)).map(precompress),

@@ -4,7 +4,13 @@ import Dialog from "./Dialog";
 import FormError from "./fields/FormError";
 
 /** A dialog that saves `form` on the server, and asks before closing loses what was typed. */
-export default function FormDialog({ title, form, submitLabel, onClose, children }) {
+export default function FormDialog({
+  title,
+  form,
+  submitLabel,
+  onClose,
+  children,
+}) {
   const { t } = useTranslation();
   const close = async () => (await form.confirmClose()) && onClose();
   return (
@@ -14,7 +20,12 @@ export default function FormDialog({ title, form, submitLabel, onClose, children
       actions={
         <>
           <Button kind="secondary" label={t("common.cancel")} onPress={close} />
-          <Button needsServer label={submitLabel ?? t("common.save")} loading={form.busy} onPress={form.submit} />
+          <Button
+            needsServer
+            label={submitLabel ?? t("common.save")}
+            loading={form.busy}
+            onPress={form.submit}
+          />
         </>
       }
     >

@@ -1,4 +1,5 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
+import { useAlerts } from "../lib/alerts/useAlerts";
 import { useSessionRefresh } from "../lib/api/account";
 import { useConnectionWatch } from "../lib/connection";
 import { useIsWide } from "../lib/layout";
@@ -17,6 +18,7 @@ export default function Desk({ session }) {
   useConnectionWatch(session.server);
   useLiveUpdates(session);
   useSessionRefresh();
+  useAlerts(session);
 
   return (
     <Drawer.Navigator

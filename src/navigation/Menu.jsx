@@ -9,9 +9,10 @@ import { useSession } from "../lib/session";
 import styles from "../styles/navigation/Menu.styles";
 import MenuRow from "./MenuRow";
 import { HOME, navigator, openFromMenu } from "./navigator";
+import { PATHS } from "./paths";
 import { SCREENS } from "./screens";
 
-const section = (name) => SCREENS[name].path.split("/")[0];
+const section = (name) => PATHS[name].split("/")[0];
 
 export default function Menu({ state, navigation }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { colors } from "../styles/theme";
-import { linkingFor, openNext, wantedState } from "./linking";
+import { linkingFor, onDeskReady, wantedState } from "./linking";
 import { navigator } from "./navigator";
 
 const theme = {
@@ -24,7 +24,7 @@ export default function Stage({ name, children }) {
       ref={navigator}
       {...{ theme, linking, initialState }}
       documentTitle={{ formatter }}
-      onReady={() => name === "desk" && openNext(null)}
+      onReady={() => name === "desk" && onDeskReady()}
     >
       {children}
     </NavigationContainer>

@@ -1,13 +1,11 @@
-import { getStateFromPath } from "@react-navigation/native";
-import { HOME } from "./navigator";
-import { SCREENS } from "./screens";
-
-const paths = Object.entries(SCREENS).map(([name, { path }]) => [name, path]);
+import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
+import { HOME, navigator } from "./navigator";
+import { PATHS } from "./paths";
 
 const DESK = {
   path: "app",
   screens: {
-    Desk: { initialRouteName: HOME, screens: Object.fromEntries(paths) },
+    Desk: { initialRouteName: HOME, screens: PATHS },
   },
 };
 
@@ -19,6 +17,8 @@ const CONFIGS = {
 
 // A link opened while signed out is followed after signing in.
 let wantedPath = null;
+// A notification that starts the app is tapped before there is a screen.
+let openWhenReady = null;
 
 export function openNext(path) {
   wantedPath = path;
@@ -41,3 +41,19 @@ export const linkingFor = (stage) => ({
     return getStateFromPath(path, config);
   },
 });
+
+/** Opens a path under /app/ on top of the screen that is showing. */
+export function openPath(path) {
+  const state = getStateFromPath(underApp(path), DESK);
+  if (!state) return;
+  const { name, params } = findFocusedRoute(state);
+  if (navigator.isReady())
+    navigator.navigate(name, params, { pop: name === HOME });
+  else openWhenReady = () => openPath(path);
+}
+
+export function onDeskReady() {
+  wantedPath = null;
+  openWhenReady?.();
+  openWhenReady = null;
+}

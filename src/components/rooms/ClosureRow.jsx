@@ -18,7 +18,8 @@ export default function ClosureRow({ room, closure }) {
   const queryClient = useQueryClient();
   const { id, from, to, units, note } = closure;
   const nights = nightsBetween(from, to);
-  const dates = nights === 1 ? format.day(from) : format.range(from, addDays(to, -1));
+  const dates =
+    nights === 1 ? format.day(from) : format.range(from, addDays(to, -1));
   const facts = [
     t("rooms.closedFor", { nights: format.nights(nights) }),
     units < room.units && t("rooms.unitCount", { count: units }),
@@ -26,7 +27,11 @@ export default function ClosureRow({ room, closure }) {
   ];
 
   const reopen = useAction(async () => {
-    const question = { title: t("rooms.reopenTitle"), message: `${room.name} · ${dates}`, confirmLabel: t("rooms.reopen") };
+    const question = {
+      title: t("rooms.reopenTitle"),
+      message: `${room.name} · ${dates}`,
+      confirmLabel: t("rooms.reopen"),
+    };
     if (!(await confirm(question))) return;
     await reopenNights(id);
     await queryClient.invalidateQueries({ queryKey: ["closures"] });
@@ -39,7 +44,13 @@ export default function ClosureRow({ room, closure }) {
         <Text variant="label">{dates}</Text>
         <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
       </View>
-      <Button kind="quiet" needsServer label={t("rooms.reopen")} accessibilityLabel={`${t("rooms.reopen")}: ${dates}`} onPress={reopen.run} />
+      <Button
+        kind="quiet"
+        needsServer
+        label={t("rooms.reopen")}
+        accessibilityLabel={`${t("rooms.reopen")}: ${dates}`}
+        onPress={reopen.run}
+      />
     </Row>
   );
 }

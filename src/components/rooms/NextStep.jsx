@@ -14,7 +14,13 @@ export default function NextStep() {
   });
   return (
     count === 0 && (
-      <Banner message={t("rooms.nextStep")} action={{ label: t("rooms.connect"), onPress: () => navigation.navigate("ConnectChannel") }} />
+      <Banner
+        message={t("rooms.nextStep")}
+        action={{
+          label: t("rooms.connect"),
+          onPress: () => navigation.navigate("ConnectChannel"),
+        }}
+      />
     )
   );
 }

@@ -34,7 +34,10 @@ export default function RoomCard({ room, closures, onEdit, onCloseNights }) {
     <Card
       label={name}
       title={name}
-      subtitle={[t("rooms.unitCount", { count: room.units }), t("rooms.guestCount", { count: room.maxGuests })].join(" · ")}
+      subtitle={[
+        t("rooms.unitCount", { count: room.units }),
+        t("rooms.guestCount", { count: room.maxGuests }),
+      ].join(" · ")}
       right={
         <Text variant="heading">
           {format.money(room.basePrice)}
@@ -47,10 +50,25 @@ export default function RoomCard({ room, closures, onEdit, onCloseNights }) {
       ))}
       <Row spread wrap>
         <Row wrap>
-          <Button kind="secondary" needsServer label={t("common.edit")} onPress={onEdit} />
-          <Button kind="secondary" needsServer label={t("rooms.close")} onPress={onCloseNights} />
+          <Button
+            kind="secondary"
+            needsServer
+            label={t("common.edit")}
+            onPress={onEdit}
+          />
+          <Button
+            kind="secondary"
+            needsServer
+            label={t("rooms.close")}
+            onPress={onCloseNights}
+          />
         </Row>
-        <IconButton needsServer icon="trash-can-outline" label={t("rooms.deleteNamed", { name })} onPress={remove.run} />
+        <IconButton
+          needsServer
+          icon="trash-can-outline"
+          label={t("rooms.deleteNamed", { name })}
+          onPress={remove.run}
+        />
       </Row>
     </Card>
   );

@@ -27,7 +27,11 @@ export default function RoomDialog({ room, onClose }) {
     },
   });
   return (
-    <FormDialog title={t(room ? "rooms.edit" : "rooms.add")} form={form} onClose={onClose}>
+    <FormDialog
+      title={t(room ? "rooms.edit" : "rooms.add")}
+      form={form}
+      onClose={onClose}
+    >
       <TextField
         form={form}
         name="name"
@@ -37,10 +41,25 @@ export default function RoomDialog({ room, onClose }) {
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus("basePrice")}
       />
-      <MoneyField form={form} name="basePrice" label={t("rooms.basePrice")} onSubmitEditing={form.submit} />
+      <MoneyField
+        form={form}
+        name="basePrice"
+        label={t("rooms.basePrice")}
+        onSubmitEditing={form.submit}
+      />
       <Row equal gap="md">
-        <NumberField form={form} name="units" label={t("rooms.units")} stepper={{ min: 1, max: LIMITS.units }} />
-        <NumberField form={form} name="maxGuests" label={t("rooms.maxGuests")} stepper={{ min: 1, max: LIMITS.guests }} />
+        <NumberField
+          form={form}
+          name="units"
+          label={t("rooms.units")}
+          stepper={{ min: 1, max: LIMITS.units }}
+        />
+        <NumberField
+          form={form}
+          name="maxGuests"
+          label={t("rooms.maxGuests")}
+          stepper={{ min: 1, max: LIMITS.guests }}
+        />
       </Row>
       <Text variant="caption">{t("rooms.unitsHint")}</Text>
     </FormDialog>

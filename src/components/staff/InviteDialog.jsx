@@ -17,14 +17,30 @@ export default function InviteDialog({ onInvited, onClose }) {
   });
   const role = useWatch({ control: form.control, name: "role" });
   return (
-    <FormDialog title={t("account.staff.inviteTitle")} submitLabel={t("account.staff.invite")} form={form} onClose={onClose}>
-      <TextField form={form} name="email" kind="email" autoComplete="off" autoFocus label={t("account.email")} onSubmitEditing={form.submit} />
+    <FormDialog
+      title={t("account.staff.inviteTitle")}
+      submitLabel={t("account.staff.invite")}
+      form={form}
+      onClose={onClose}
+    >
+      <TextField
+        form={form}
+        name="email"
+        kind="email"
+        autoComplete="off"
+        autoFocus
+        label={t("account.email")}
+        onSubmitEditing={form.submit}
+      />
       <ChoiceField
         form={form}
         name="role"
         label={t("account.staff.role")}
         hint={t(`account.staff.can.${role}`)}
-        options={["staff", "owner"].map((value) => ({ value, label: t(`account.roles.${value}`) }))}
+        options={["staff", "owner"].map((value) => ({
+          value,
+          label: t(`account.roles.${value}`),
+        }))}
       />
     </FormDialog>
   );

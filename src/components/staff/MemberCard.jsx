@@ -10,7 +10,13 @@ import Pill from "../Pill";
 import Row from "../Row";
 import InviteLink from "./InviteLink";
 
-export default function MemberCard({ member, invitation, isLastOwner, onInvited, onChanged }) {
+export default function MemberCard({
+  member,
+  invitation,
+  isLastOwner,
+  onInvited,
+  onChanged,
+}) {
   const { t } = useTranslation(undefined, { keyPrefix: "account" });
   const format = useFormat();
   const session = useSession();
@@ -27,7 +33,10 @@ export default function MemberCard({ member, invitation, isLastOwner, onInvited,
   const switchRole = () =>
     act.run(
       {
-        title: t("staff.changeRoleTitle", { email, role: t(`roles.${otherRole}`) }),
+        title: t("staff.changeRoleTitle", {
+          email,
+          role: t(`roles.${otherRole}`),
+        }),
         message: t(`staff.can.${otherRole}`),
         confirmLabel: t("staff.changeRole"),
       },
@@ -38,7 +47,9 @@ export default function MemberCard({ member, invitation, isLastOwner, onInvited,
     act.run(
       {
         title: t("staff.removeTitle", { email }),
-        message: t(isInvited ? "staff.removeInviteMessage" : "staff.removeMessage"),
+        message: t(
+          isInvited ? "staff.removeInviteMessage" : "staff.removeMessage",
+        ),
         confirmLabel: t("staff.remove"),
         danger: true,
       },
@@ -50,23 +61,48 @@ export default function MemberCard({ member, invitation, isLastOwner, onInvited,
   const facts = [
     t(`roles.${role}`),
     member.userId === session.userId && t("staff.you"),
-    isInvited && !isExpired && t("staff.validUntil", { time: format.instant(member.inviteExpiresAt) }),
+    isInvited &&
+      !isExpired &&
+      t("staff.validUntil", { time: format.instant(member.inviteExpiresAt) }),
   ];
   return (
     <Card
       label={email}
       title={email}
       subtitle={facts.filter(Boolean).join(" · ")}
-      right={isInvited && <Pill tone={isExpired ? "danger" : "warning"} label={t(isExpired ? "staff.expired" : "staff.invited")} />}
+      right={
+        isInvited && (
+          <Pill
+            tone={isExpired ? "danger" : "warning"}
+            label={t(isExpired ? "staff.expired" : "staff.invited")}
+          />
+        )
+      }
     >
       {isInvited && invitation && <InviteLink invitation={invitation} />}
       {!isLastOwner && (
         <Row wrap>
           {isInvited && !invitation && (
-            <Button kind="secondary" needsServer label={t("staff.newLink")} loading={renew.busy} onPress={renew.run} />
+            <Button
+              kind="secondary"
+              needsServer
+              label={t("staff.newLink")}
+              loading={renew.busy}
+              onPress={renew.run}
+            />
           )}
-          <Button kind="secondary" needsServer label={t(role === "owner" ? "staff.makeStaff" : "staff.makeOwner")} onPress={switchRole} />
-          <Button kind="quiet" needsServer label={t("staff.remove")} onPress={remove} />
+          <Button
+            kind="secondary"
+            needsServer
+            label={t(role === "owner" ? "staff.makeStaff" : "staff.makeOwner")}
+            onPress={switchRole}
+          />
+          <Button
+            kind="quiet"
+            needsServer
+            label={t("staff.remove")}
+            onPress={remove}
+          />
         </Row>
       )}
     </Card>

@@ -2,7 +2,10 @@ import { useQuery } from "@tanstack/react-query";
 import { timestamp } from "../../../rules/dates.js";
 import { api } from "./client";
 
-const withExpiry = (member) => ({ ...member, isExpired: member.inviteExpiresAt < timestamp() });
+const withExpiry = (member) => ({
+  ...member,
+  isExpired: member.inviteExpiresAt < timestamp(),
+});
 
 export const useMembers = () =>
   useQuery({
@@ -10,7 +13,8 @@ export const useMembers = () =>
     queryFn: async () => (await api.get("/staff")).items.map(withExpiry),
   });
 
-export const invite = ({ email, role }) => api.post("/staff/invite", { email, role });
+export const invite = ({ email, role }) =>
+  api.post("/staff/invite", { email, role });
 
 export const changeRole = (id, role) => api.patch(`/staff/${id}`, { role });
 

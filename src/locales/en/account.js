@@ -19,7 +19,6 @@ export default {
   setupIntro:
     "Rooms come next. You can change these details later in Settings.",
   property: {
-    title: "Property",
     name: "Property name",
     checkInTime: "Check-in time",
     checkOutTime: "Check-out time",

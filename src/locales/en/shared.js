@@ -20,6 +20,8 @@ export default {
     loading: "Loading",
     failed: "This could not be loaded",
     notCached: "This needs the server, and loads as soon as it is back.",
+    newVersion: "A new version is ready",
+    reload: "Reload",
     offline: "Offline",
     copy: "Copy",
     copyNamed: "Copy: {{name}}",

@@ -18,7 +18,6 @@ export default {
   },
   setupIntro: "저장하면 객실을 등록합니다. 나중에 설정에서 바꿀 수 있습니다.",
   property: {
-    title: "숙소",
     name: "숙소 이름",
     checkInTime: "입실 시간",
     checkOutTime: "퇴실 시간",

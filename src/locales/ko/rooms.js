@@ -1,6 +1,7 @@
 export default {
   emptyTitle: "등록된 객실이 없습니다",
-  empty: "판매하는 객실을 등록해 주세요. 같은 타입의 방이 여러 개면 한 번에 등록할 수 있습니다.",
+  empty:
+    "판매하는 객실을 등록해 주세요. 같은 타입의 방이 여러 개면 한 번에 등록할 수 있습니다.",
   add: "객실 추가",
   edit: "객실 수정",
   name: "객실 이름",
@@ -14,7 +15,8 @@ export default {
   guestCount: "최대 {{count}}명",
   deleteNamed: "{{name}} 삭제",
   deleteTitle: "{{name}} 객실을 삭제할까요?",
-  deleteMessage: "지난 예약과 정산 내역은 남습니다. 채널 연결은 끊어지니 채널에서도 판매를 중지해 주세요.",
+  deleteMessage:
+    "지난 예약과 정산 내역은 남습니다. 채널 연결은 끊어지니 채널에서도 판매를 중지해 주세요.",
   deleted: "객실을 삭제했습니다",
   close: "방 막기",
   closeNamed: "{{name}} 방 막기",
@@ -27,11 +29,13 @@ export default {
   noteExample: "보일러 수리, 가족 방문",
   reopen: "다시 열기",
   reopenTitle: "이 날짜를 다시 판매할까요?",
-  nextStep: "객실을 모두 등록했다면 채널을 연결해 보세요. 채널 예약이 목록에 함께 들어옵니다.",
+  nextStep:
+    "객실을 모두 등록했다면 채널을 연결해 보세요. 채널 예약이 목록에 함께 들어옵니다.",
   connect: "채널 연결하기",
   errors: {
     room_name_taken: "같은 이름의 객실이 이미 있습니다",
     too_few_units: "{{date, day}}에 예약되었거나 막아 둔 방이 이보다 많습니다",
-    room_has_reservations: "남은 예약이 있는 객실입니다. 예약을 먼저 옮기거나 취소해 주세요.",
+    room_has_reservations:
+      "남은 예약이 있는 객실입니다. 예약을 먼저 옮기거나 취소해 주세요.",
   },
 };

@@ -18,6 +18,8 @@ export default {
     loading: "불러오는 중",
     failed: "불러오지 못했습니다",
     notCached: "서버에 다시 연결되면 바로 보여 드립니다.",
+    newVersion: "새 버전이 준비되었습니다",
+    reload: "새로고침",
     offline: "오프라인",
     copy: "복사",
     copyNamed: "{{name}} 복사",

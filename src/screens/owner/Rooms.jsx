@@ -17,7 +17,13 @@ export default function Rooms() {
   const closures = useClosures();
   const [dialog, setDialog] = useState(null);
   const addButton = (kind) => (
-    <Button kind={kind} needsServer icon="plus" label={t("rooms.add")} onPress={() => setDialog({ Form: RoomDialog })} />
+    <Button
+      kind={kind}
+      needsServer
+      icon="plus"
+      label={t("rooms.add")}
+      onPress={() => setDialog({ Form: RoomDialog })}
+    />
   );
 
   const list = (allRooms, allClosures) => (
@@ -36,12 +42,21 @@ export default function Rooms() {
   );
 
   return (
-    <Screen title={t("screens.Rooms")} actions={rooms.data?.length > 0 && addButton("onDark")}>
-      <Page onRefresh={() => Promise.all([rooms.refetch(), closures.refetch()])}>
+    <Screen
+      title={t("screens.Rooms")}
+      actions={rooms.data?.length > 0 && addButton("onDark")}
+    >
+      <Page
+        onRefresh={() => Promise.all([rooms.refetch(), closures.refetch()])}
+      >
         <QueryState query={rooms}>
           {(allRooms) =>
             allRooms.length === 0 ? (
-              <Empty icon="bed" title={t("rooms.emptyTitle")} message={t("rooms.empty")}>
+              <Empty
+                icon="bed"
+                title={t("rooms.emptyTitle")}
+                message={t("rooms.empty")}
+              >
                 {addButton("primary")}
               </Empty>
             ) : (
@@ -49,9 +64,13 @@ export default function Rooms() {
             )
           }
         </QueryState>
-        {closures.isError && !rooms.isError && <QueryState query={closures}>{() => null}</QueryState>}
+        {closures.isError && !rooms.isError && (
+          <QueryState query={closures}>{() => null}</QueryState>
+        )}
       </Page>
-      {dialog && <dialog.Form room={dialog.room} onClose={() => setDialog(null)} />}
+      {dialog && (
+        <dialog.Form room={dialog.room} onClose={() => setDialog(null)} />
+      )}
     </Screen>
   );
 }

@@ -9,7 +9,8 @@ import InviteDialog from "../../components/staff/InviteDialog";
 import MemberCard from "../../components/staff/MemberCard";
 import { useMembers } from "../../lib/api/staff";
 
-const isActiveOwner = ({ role, status }) => role === "owner" && status === "active";
+const isActiveOwner = ({ role, status }) =>
+  role === "owner" && status === "active";
 
 export default function Staff() {
   const { t } = useTranslation();
@@ -27,7 +28,15 @@ export default function Staff() {
   return (
     <Screen
       title={t("screens.Staff")}
-      actions={<Button kind="onDark" needsServer icon="account-plus" label={t("account.staff.invite")} onPress={() => setInviting(true)} />}
+      actions={
+        <Button
+          kind="onDark"
+          needsServer
+          icon="account-plus"
+          label={t("account.staff.invite")}
+          onPress={() => setInviting(true)}
+        />
+      }
     >
       <Page onRefresh={refresh}>
         <QueryState query={members}>
@@ -39,17 +48,30 @@ export default function Staff() {
                   key={member.id}
                   member={member}
                   invitation={invitations[member.id]}
-                  isLastOwner={isActiveOwner(member) && all.filter(isActiveOwner).length === 1}
+                  isLastOwner={
+                    isActiveOwner(member) &&
+                    all.filter(isActiveOwner).length === 1
+                  }
                   onInvited={showInvitation}
                   onChanged={refresh}
                 />
               ))}
-              {all.length === 1 && <Empty icon="account-multiple" message={t("account.staff.alone")} />}
+              {all.length === 1 && (
+                <Empty
+                  icon="account-multiple"
+                  message={t("account.staff.alone")}
+                />
+              )}
             </>
           )}
         </QueryState>
       </Page>
-      {isInviting && <InviteDialog onInvited={showInvitation} onClose={() => setInviting(false)} />}
+      {isInviting && (
+        <InviteDialog
+          onInvited={showInvitation}
+          onClose={() => setInviting(false)}
+        />
+      )}
     </Screen>
   );
 }

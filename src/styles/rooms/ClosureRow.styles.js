@@ -1,7 +1,12 @@
 import { StyleSheet } from "react-native";
-import { radius,space,tones } from "../theme";
+import { radius, space, tones } from "../theme";
 
 export default StyleSheet.create({
-closure: { paddingVertical: space.xs, paddingLeft: space.md, borderRadius: radius.md, backgroundColor: tones.neutral.soft },
-words: { flex: 1 },
+  closure: {
+    paddingVertical: space.xs,
+    paddingLeft: space.md,
+    borderRadius: radius.md,
+    backgroundColor: tones.neutral.soft,
+  },
+  words: { flex: 1 },
 });

@@ -1,0 +1,65 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { todayIn } from "../../../rules/dates.js";
+import { URGENT_NOTICE_KINDS } from "../../../rules/notices.js";
+import { noticesAfter } from "../api/notices";
+import { showNotification } from "../device/notifications";
+import { createFormat } from "../format";
+import { i18n } from "../i18n";
+import { describeNotice } from "./describe";
+
+const MOST_FETCHED = 500;
+// After a long absence, more than this many are summed up rather than shown.
+const MOST_SHOWN = 4;
+
+// Kept in memory as well, so that each open tab tells of every notice.
+const lastPositions = new Map();
+let lastCheck = Promise.resolve();
+
+async function takeFresh({ scope }) {
+  const key = `alerts|${scope}`;
+  const last = lastPositions.get(key) ?? (await AsyncStorage.getItem(key));
+  const notices = await noticesAfter(last, last === null ? 1 : MOST_FETCHED);
+  const newest = String(notices[0]?.position ?? last ?? 0);
+  lastPositions.set(key, newest);
+  // A full disk may repeat an alert after a restart, but must not lose this one.
+  await AsyncStorage.setItem(key, newest).catch(() => {});
+  // What happened before this device first signed in is no news.
+  return last === null ? [] : notices.reverse();
+}
+
+const isUrgent = ({ kind }) => URGENT_NOTICE_KINDS.includes(kind);
+
+/** Oldest first and urgent ones last, so that they end up on top. */
+function alertsFor(notices, { property, isOwner }) {
+  const format = createFormat(
+    i18n.language,
+    property,
+    todayIn(property.timeZone),
+  );
+  const ranked = [...notices].sort((a, b) => isUrgent(a) - isUrgent(b));
+  const alerts = ranked
+    .slice(-MOST_SHOWN)
+    .map((notice) => describeNotice(notice, { format, isOwner }));
+  const count = ranked.length - alerts.length;
+  if (count === 0) return alerts;
+  const title = i18n.t("alerts.moreAlerts", { count });
+  return [{ id: ranked[0].id, title, path: "alerts" }, ...alerts];
+}
+
+async function check(session) {
+  const alerts = alertsFor(await takeFresh(session), session);
+  for (const { id, title, facts, advice, path } of alerts) {
+    const body = [facts, advice].filter(Boolean).join("\n");
+    await showNotification({ id, title, body, path: path ?? "alerts" }).catch(
+      () => {},
+    );
+  }
+  return alerts;
+}
+
+/** Raises a notification for each notice that this device has not told of, and returns them. */
+export function raiseFreshAlerts(session) {
+  // One at a time, or two checks would both find the same notice.
+  lastCheck = lastCheck.catch(() => {}).then(() => check(session));
+  return lastCheck;
+}

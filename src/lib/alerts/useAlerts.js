@@ -1,0 +1,35 @@
+import { useQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+import { openPath } from "../../navigation/linking";
+import { startBackgroundCheck } from "../device/backgroundCheck";
+import { onNotificationOpened } from "../device/notifications";
+import { toast } from "../feedback";
+import { i18n } from "../i18n";
+import { raiseFreshAlerts } from "./fresh";
+
+async function tellOfFresh(session) {
+  const alerts = await raiseFreshAlerts(session);
+  if (alerts.length > 0) {
+    const { title, facts, tone, path } = alerts.at(-1);
+    const target = alerts.length === 1 && path ? path : "alerts";
+    toast([title, facts].filter(Boolean).join("\n"), {
+      tone,
+      action: { label: i18n.t("alerts.open"), onPress: () => openPath(target) },
+    });
+  }
+  return null;
+}
+
+/** Tells of each new notice while the app is open, and opens the one that is tapped. */
+export function useAlerts(session) {
+  useQuery({
+    queryKey: ["notices", "fresh"],
+    queryFn: () => tellOfFresh(session),
+    refetchOnMount: "always",
+  });
+  useEffect(() => {
+    // Settings says when the phone refuses it.
+    startBackgroundCheck().catch(() => {});
+    return onNotificationOpened(openPath);
+  }, []);
+}

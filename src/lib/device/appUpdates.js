@@ -1,0 +1,2 @@
+/** A phone gets new versions from its app store. */
+export function keepAppCurrent() {}
