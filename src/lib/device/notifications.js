@@ -11,7 +11,6 @@ let loaded;
 function notifications() {
   if (Platform.OS === "android" && isRunningInExpoGo()) return null;
   if (!loaded) {
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
     loaded = require("expo-notifications");
     loaded.setNotificationHandler({
       handleNotification: async () => ({

@@ -1,0 +1,113 @@
+import { addDays, todayIn } from "../rules/dates.js";
+import { applyReports } from "../server/channels/intake/index.js";
+import { button, heading } from "./support/find.js";
+import { expect, goTo, test } from "./support/test.js";
+
+const installed = (page) =>
+  page.waitForFunction(() => navigator.serviceWorker.controller);
+
+const notificationsOf = (page) =>
+  page.evaluate(async () => {
+    const shown = await (
+      await navigator.serviceWorker.ready
+    ).getNotifications();
+    return shown.map(({ title, data }) => ({ title, path: data.path }));
+  });
+
+test("a channel's booking is announced in the open app, and the alert opens it", async ({
+  page,
+  context,
+  server,
+  owner,
+  open,
+}) => {
+  await context.grantPermissions(["notifications"]);
+  await owner.addRoom();
+  const { id } = await owner.post("/channels", {
+    code: "agoda",
+    commissionPct: 15,
+  });
+  await open("alerts");
+  await expect(page.getByText("No alerts yet")).toBeVisible();
+  await installed(page);
+
+  const checkIn = addDays(todayIn(owner.property.timeZone), 20);
+  await applyReports(server.app, {
+    propertyId: owner.property.id,
+    channel: await server.app.db
+      .selectFrom("channels")
+      .selectAll()
+      .where("id", "=", id)
+      .executeTakeFirst(),
+    route: "feed",
+    reports: [
+      {
+        kind: "booked",
+        externalId: "A-7",
+        roomCode: "Ocean A",
+        guestName: "Mina Seo",
+        checkIn,
+        checkOut: addDays(checkIn, 2),
+      },
+    ],
+  });
+  const [stay] = await owner.stays();
+  const title = "New booking from Agoda";
+  await expect(
+    page.getByRole("status").filter({ hasText: title }),
+  ).toBeVisible();
+  await expect
+    .poll(() => notificationsOf(page))
+    .toEqual([{ title, path: `reservations/${stay.id}` }]);
+
+  await page.getByRole("button", { name: title }).click();
+  await expect(page).toHaveURL(new RegExp(`/app/reservations/${stay.id}$`));
+  await button(page, "Back").click();
+
+  await goTo(page, "Settings");
+  await page.getByRole("switch", { name: "New bookings" }).click();
+  await expect
+    .poll(async () => (await owner.get("/notices/preferences")).booked)
+    .toBe(false);
+  await button(page, "Send a test alert").click();
+  await expect
+    .poll(() => notificationsOf(page))
+    .toContainEqual({ title: "Test alert", path: "settings" });
+});
+
+test("Settings says when notifications are blocked and no alert can arrive", async ({
+  page,
+  context,
+  open,
+}) => {
+  // Granting none denies all.
+  await context.grantPermissions([]);
+  await open("settings");
+  await expect(page.getByText("Notifications are blocked")).toBeVisible();
+  await expect(page.getByText("No alert can reach you")).toBeVisible();
+});
+
+test("the desktop app opens with no connection, and catches up when it is back", async ({
+  page,
+  context,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await open("rooms");
+  await expect(heading(page, "Ocean A")).toBeVisible();
+  await installed(page);
+  await page.waitForFunction(() =>
+    Object.values(localStorage).some((text) => text.includes("Ocean A")),
+  );
+
+  await context.setOffline(true);
+  await page.reload();
+  await expect(heading(page, "Ocean A")).toBeVisible();
+  await expect(button(page, "Add room")).toBeDisabled();
+
+  await owner.addRoom({ name: "Garden" });
+  await context.setOffline(false);
+  await expect(heading(page, "Garden")).toBeVisible();
+  await expect(button(page, "Add room")).toBeEnabled();
+});
