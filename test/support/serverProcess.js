@@ -6,7 +6,7 @@ import os from "node:os";
 import path from "node:path";
 import { promisify } from "node:util";
 
-const MAIN = path.join(import.meta.dirname, "../../server/main.js");
+export const MAIN = path.join(import.meta.dirname, "../../server/main.js");
 
 export function temporaryFolder(t) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "guesthouse-"));
