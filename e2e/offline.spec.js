@@ -13,9 +13,8 @@ import { expect, goTo, test } from "./support/test.js";
 
 const CACHED = ['["snapshot"]', '["rooms"]', '["closures"]'];
 
-/** Airplane mode, once the app has stored itself and its cache. */
+/** Airplane mode, once the app has stored its cache. */
 async function goOffline(page) {
-  await page.evaluate(() => navigator.serviceWorker.ready);
   await page.waitForFunction(
     (keys) =>
       keys.every((key) => Object.values(localStorage).join().includes(key)),
@@ -105,6 +104,7 @@ test.describe("on the phone", () => {
       guestPhone: "010-4402-9917",
     });
     await open("reservations");
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await goOffline(page);
     await bookOffline(page, "Bae Sion", day(0), day(1));
     await editMemo(page, "Bae Sion", "Barbecue at seven");
@@ -114,7 +114,7 @@ test.describe("on the phone", () => {
     await page.reload();
     await expect(page.getByText(/3 changes to send/)).toBeVisible();
     await expect(rowOf(page, "Bae Sion")).toContainText("Checked in");
-    const search = page.getByRole("textbox", { name: /^Search/ });
+    const search = page.getByRole("searchbox");
     await search.fill("0299");
     await expect(rows(page)).toHaveText([/Cached Guest/]);
     await search.clear();

@@ -87,7 +87,7 @@ test("tiles, search and links narrow the list, and a row checks its guest in", a
   await button(page, "Check in: Arrives Today").click();
   await expect(button(page, "In house 1")).toBeVisible();
 
-  await page.getByRole("textbox", { name: /^Search/ }).fill("1155");
+  await page.getByRole("searchbox").fill("1155");
   await expect(rows(page)).toHaveText([/Long Ago/]);
   await expect(button(page, "Call Long Ago")).toBeVisible();
 

@@ -2,15 +2,14 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions, View } from "react-native";
-import { LIMITS } from "../../rules/limits.js";
 import Button from "../components/Button";
 import Fab from "../components/Fab";
-import TextField from "../components/fields/TextField";
 import IconButton from "../components/IconButton";
 import NotSavedCard from "../components/offline/NotSavedCard";
 import DateStrip from "../components/reservations/DateStrip";
 import DeskTiles from "../components/reservations/DeskTiles";
 import FilterChips from "../components/reservations/FilterChips";
+import SearchBox from "../components/reservations/SearchBox";
 import StayDetail from "../components/reservations/StayDetail";
 import StayList from "../components/reservations/StayList";
 import Screen from "../components/Screen";
@@ -64,13 +63,7 @@ export default function Reservations({ navigation, route }) {
       {notSaved.map((entry) => (
         <NotSavedCard key={entry.id} entry={entry} />
       ))}
-      <TextField
-        kind="search"
-        label={t("desk.list.search")}
-        value={search}
-        onChange={setSearch}
-        maxLength={LIMITS.search}
-      />
+      <SearchBox value={search} onChange={setSearch} />
       <View style={q ? styles.hidden : styles.days}>
         <DeskTiles
           selected={tile}

@@ -46,7 +46,7 @@ export default function PaymentFields({
           )}
         </>
       )}
-      <Row equal top>
+      <Row equal>
         <MoneyField {...field("amount")} onChange={() => setTyped(true)} />
         <MoneyField {...field("paidAmount")} />
       </Row>

@@ -79,7 +79,7 @@ export default function StayForm(props) {
       <Card>
         <TextField {...field("guestName")} />
         <TextField {...field("guestPhone")} kind="phone" />
-        <Row equal top>
+        <Row equal gap="lg">
           <NumberField {...field("adults")} stepper={GUESTS} />
           <NumberField {...field("children")} stepper={GUESTS} />
         </Row>

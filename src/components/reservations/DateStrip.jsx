@@ -115,7 +115,6 @@ function DateStrip({ from, to, onPick }) {
                 calendarWidth={width}
                 dayComponent={StripDay}
                 theme={weekTheme}
-                style={styles.week}
               />
             </CalendarProvider>
           </StripContext>

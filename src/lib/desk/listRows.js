@@ -3,6 +3,9 @@ import { HOUR_MS, timestamp } from "../../../rules/dates.js";
 const JUST_ADDED_MS = HOUR_MS;
 const MOST_JUST_ADDED = 3;
 
+const roomOrder = new Intl.Collator(undefined, { numeric: true });
+const byRoom = (a, b) => roomOrder.compare(a.roomName, b.roomName);
+
 /** Stays that wait to be created, and the few that came in last, for whatever date. */
 export function justAdded(stays) {
   const since = timestamp(-JUST_ADDED_MS);
@@ -14,7 +17,7 @@ export function justAdded(stays) {
 }
 
 /**
- * `stays` under headings, as `{ key, heading?, stay? }`. With `day`, its arrivals come
+ * `stays` under headings and by room, as `{ key, heading?, stay? }`. With `day`, its arrivals come
  * before the guests who arrived earlier. `pinned` stays move to the top.
  */
 export function listRows(stays, { day, pinned = [] }) {
@@ -26,6 +29,9 @@ export function listRows(stays, { day, pinned = [] }) {
     const group = stay.checkIn < day ? "earlier" : stay.checkIn;
     if (!groups.has(group)) groups.set(group, []);
     groups.get(group).push(stay);
+  }
+  for (const [heading, members] of groups) {
+    if (heading !== "justAdded") members.sort(byRoom);
   }
   return [...groups]
     .filter(([, members]) => members.length > 0)

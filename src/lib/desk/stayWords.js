@@ -35,11 +35,15 @@ export const sourceLabel = (stay, { t, channelName }) =>
     ? channelName(stay.channelCode, stay.channelName)
     : t(`source.${stay.source}`);
 
+const unbroken = (text) => text.replaceAll(" ", "\u00a0");
+
 export const placeLabel = (stay, { format }) =>
   [
     stay.roomName,
-    `${format.shortDay(stay.checkIn)} – ${format.shortDay(stay.checkOut)}`,
-    format.nights(stay.nights),
+    unbroken(
+      `${format.shortDay(stay.checkIn)} – ${format.shortDay(stay.checkOut)}`,
+    ),
+    unbroken(format.nights(stay.nights)),
   ].join(" · ");
 
 export function amountLabel(stay, { t, format }) {

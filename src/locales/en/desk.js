@@ -55,7 +55,8 @@ export default {
     earlier: "Staying or leaving",
   },
   list: {
-    search: "Search name, phone or booking number",
+    search: "Search name, phone, booking no.",
+    clearSearch: "Clear search",
     filters: "Channel and status",
     refresh: "Refresh",
     removedChannel: "Removed channel",

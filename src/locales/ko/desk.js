@@ -55,6 +55,7 @@ export default {
   },
   list: {
     search: "이름, 전화번호, 예약번호 검색",
+    clearSearch: "검색어 지우기",
     filters: "채널과 상태",
     refresh: "새로고침",
     removedChannel: "삭제된 채널",

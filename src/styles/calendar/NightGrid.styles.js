@@ -24,7 +24,7 @@ export default StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingBottom: 2,
   },
-  names: { ...names, width: 92 },
+  names: { ...names, width: 98 },
   wideNames: { ...names, width: 168 },
   body: { flexDirection: "row", alignItems: "flex-start" },
   nights: { flexDirection: "row", backgroundColor: colors.card },

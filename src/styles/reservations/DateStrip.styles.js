@@ -2,7 +2,11 @@ import { StyleSheet } from "react-native";
 import { colors, radius, space } from "../theme";
 import { DAY_HEIGHT } from "./StripDay.styles";
 
-export const weekTheme = { calendarBackground: colors.card };
+export const weekTheme = {
+  calendarBackground: colors.card,
+  // The library's week has margins that leave no room for 44 px days on a phone.
+  stylesheet: { expandable: { main: { week: { flexDirection: "row" } } } },
+};
 
 export default StyleSheet.create({
   card: {
@@ -17,5 +21,4 @@ export default StyleSheet.create({
   title: { flex: 1, alignItems: "flex-start", paddingLeft: space.xs },
   month: { paddingLeft: space.sm },
   weeks: { height: DAY_HEIGHT, overflow: "hidden" },
-  week: { marginTop: 0, marginBottom: 0, paddingLeft: 0, paddingRight: 0 },
 });
