@@ -11,8 +11,9 @@ export { openMail } from "./mail.js";
  * `sentOn` (a date) places dates that have no year, and `currency` is the one to assume.
  * A mail also gives its `subject` and `sender`, and `isOneMessage` if it must not be cut.
  *
- * Gives `{ report, channelCode?, isBranded, heading, likeness }` for each:
- * `isBranded` if the layout alone proves the channel, `heading` its first words,
+ * Gives `{ report, channelCode?, isNamed, isBranded, isPassedOn, heading, likeness }` for each:
+ * `isNamed` if its sender or tag names the channel, `isBranded` if its layout proves it,
+ * `isPassedOn` if it quotes a mail's header, `heading` its first words,
  * and `likeness` "booking", "perhaps" or "none".
  */
 export function readMessages(text, { subject, isOneMessage, ...context }) {

@@ -4,6 +4,13 @@ const HEADLINE_CHARS = 300;
 const NOTE =
   /요청 ?사항|전달 ?사항|취소 ?사유|메모|비고|special requests?|remarks?\b|notes? ?:/i;
 
+export const SIGN_IN_CODE =
+  /인증 ?(?:번호|코드)|(?:verification|security|sign-?in|log-?in|one-time) (?:code|pin|password)|\bOTP\b/i;
+
+/** Neither a paragraph nor a "label: value". */
+export const mayBeHeadline = (line) =>
+  line.length < 150 && !/^[^[]{1,20}:/.test(line);
+
 /** What of a line can be a headline: without spaces, which channels vary, and without a guest's note. */
 export const headlineText = (line) =>
   line.slice(0, HEADLINE_CHARS).split(NOTE)[0].replace(/\s/g, "");

@@ -2,7 +2,7 @@
 import { readStatus, STATUS_FIELDS } from "../values/index.js";
 import { channelOfSender, channelOfTag } from "./brands.js";
 import { labelledFields, withoutBlanks } from "./fields.js";
-import { headlineStatus } from "./layout.js";
+import { headlineStatus, mayBeHeadline, SIGN_IN_CODE } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
 
@@ -11,8 +11,6 @@ const MOST_READ_CHARS = 20_000;
 const TOP_LINES = 3;
 
 const LINK = /[<[]?https?:\/\/[^\s<>\]]+[>\]]?/g;
-const SIGN_IN_CODE =
-  /인증 ?(?:번호|코드)|(?:verification|security|sign-?in|log-?in|one-time) (?:code|pin|password)|\bOTP\b/i;
 const BOOKING_WORDS = /예약|숙박|입실|체크인|객실|booking|r[eé]serv|check-?in/i;
 const NOT_A_BOOKING_SUBJECT =
   /\(광고\)|후기|리뷰|정산|문의|reminder|review|invoice|statement|inquiry|message from/i;
@@ -52,8 +50,6 @@ function assemble(allLines, context) {
   };
 }
 
-const isHeadline = (line) => line.length < 150 && !/^[^[]{1,20}:./.test(line);
-
 /** The kind comes from the subject or the headline, never from below the details. */
 function statusOf(layout, { subject, top }) {
   if (subject && layout.subjectDecides) {
@@ -61,7 +57,7 @@ function statusOf(layout, { subject, top }) {
       headlineStatus(layout, [subject]) ?? headlineStatus(general, [subject])
     );
   }
-  const plainTop = top.slice(0, TOP_LINES).filter(isHeadline);
+  const plainTop = top.slice(0, TOP_LINES).filter(mayBeHeadline);
   const own = layout === general ? [] : [subject, ...top];
   return (
     headlineStatus(layout, own.slice(0, 1)) ??
@@ -176,6 +172,8 @@ export function readMessage(lines, context) {
   const text = lines.map((line) => line.raw).join("\n");
   return {
     channelCode,
+    isPassedOn: lines.some((line) => line.sender),
+    isNamed: Boolean(namedCode),
     isBranded: Boolean(layout && !layout.unbranded),
     heading: [message.senderName, message.subject, message.lines[0]].join(" "),
     likeness: isPassedOver

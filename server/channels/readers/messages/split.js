@@ -1,7 +1,12 @@
 // Cuts a paste into its messages.
 import { idIn } from "./fields.js";
 import { labelFinder } from "./labels.js";
-import { headlineStatus, headlineText } from "./layout.js";
+import {
+  headlineStatus,
+  headlineText,
+  mayBeHeadline,
+  SIGN_IN_CODE,
+} from "./layout.js";
 import { CHECK_IN_LABELS, general, ID_LABELS } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
 import { NOL_ID } from "./layouts/yanolja.js";
@@ -51,6 +56,7 @@ function addLine(piece, line) {
   // Naver's change names the new booking, then the old one.
   if (/^신규 ?예약 ?내역/.test(line.text)) piece.idsToCome = 2;
   if (line.idLabel) piece.idsToCome--;
+  piece.isSignInCode ||= !piece.headline && SIGN_IN_CODE.test(line.text);
   piece.headline ??= line.headline;
   piece.id ??= line.id ?? BARE_NOL_ID.exec(line.text)?.[0];
   if (line.headline && !line.isSubject) piece.headlines.add(line.headline);
@@ -68,7 +74,8 @@ function headlineOpens(piece, { headline, id, text }, ahead) {
 }
 
 const looksLikeHeadline = ({ text }) =>
-  headlineStatus(general, [text]) || SCREEN_STATUS.test(text);
+  (mayBeHeadline(text) && headlineStatus(general, [text])) ||
+  SCREEN_STATUS.test(text);
 
 /** Whether a booking number comes before anything else that could start a message. */
 function leadsToId(ahead) {
@@ -84,6 +91,7 @@ function leadsToId(ahead) {
 }
 
 function opensMessage(piece, line, ahead) {
+  if (piece.isSignInCode && line.headline) return true;
   if (line.opens === "text") return piece.hasText;
   if (line.opens === "mail" || line.isSubject) {
     return piece.hasFacts || Boolean(piece.id && piece.hasText);
@@ -100,7 +108,7 @@ function opensMessage(piece, line, ahead) {
   const isTagged = /^\[[^\]]{1,30}\]/.test(line.text);
   return (
     Boolean(piece.hasFacts) &&
-    Boolean(piece.id || piece.headline?.code === "stayfolio") &&
+    Boolean(piece.id || piece.headline) &&
     (isTagged || looksLikeHeadline(line)) &&
     leadsToId(ahead)
   );

@@ -1,0 +1,46 @@
+import { mailboxSchema } from "../../../../rules/mailbox.js";
+import {
+  checkAccount,
+  findMailbox,
+  removeMailbox,
+  saveMailbox,
+  shownMailbox,
+} from "./stored.js";
+import { createWatchers } from "./watch.js";
+
+const WITH_ACCOUNT = { schema: { body: mailboxSchema } };
+
+export default async function mailboxRoutes(app) {
+  const watchers = createWatchers(app);
+  app.jobs.add("mailboxes", { everyMs: 1000, work: watchers.startDue });
+  app.addHook("preClose", () => watchers.close());
+
+  app.get("/mailbox", async ({ caller }) =>
+    shownMailbox(await findMailbox(app.db, caller.propertyId)),
+  );
+
+  app.post("/mailbox/test", WITH_ACCOUNT, async ({ caller, body }) => {
+    const { messages } = await checkAccount(app, caller.propertyId, body);
+    return { ok: true, messages };
+  });
+
+  app.put(
+    "/mailbox",
+    WITH_ACCOUNT,
+    async ({ caller: { propertyId }, body }) => {
+      const { account } = await checkAccount(app, propertyId, body);
+      const mailbox = await watchers.whileStopped(propertyId, () =>
+        saveMailbox(app, propertyId, account),
+      );
+      app.jobs.wake("mailboxes");
+      return shownMailbox(mailbox);
+    },
+  );
+
+  app.delete("/mailbox", async ({ caller: { propertyId } }, reply) => {
+    await watchers.whileStopped(propertyId, () =>
+      removeMailbox(app, propertyId),
+    );
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,117 @@
+// Reads the mail that has come since the last look, and keeps only bookings.
+import { DAY_MS, timestamp, todayIn } from "../../../../rules/dates.js";
+import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
+import { inBatches } from "../../../db/batches.js";
+import { openMail } from "../../readers/messages/index.js";
+import {
+  channelFor,
+  connectedChannels,
+  deliver,
+  fieldsOf,
+} from "../messages/deliver.js";
+import { messagesInMail } from "../messages/read.js";
+import { isFromChannel } from "./sender.js";
+import { noteProgress } from "./stored.js";
+
+const MAILS_PER_STEP = 50;
+// A mail's text comes before its attachments.
+const FETCHED_BYTES = 1024 * 1024;
+const UNDATED_KEPT_DAYS = 30;
+
+/** Old mail about a stay that is over needs neither a reservation nor a question. */
+function isHistory({ report }, sentAt, today) {
+  const { checkIn, checkOut = checkIn } = fieldsOf(report);
+  if (checkOut) return checkOut < today;
+  const isOld = sentAt < timestamp(-UNDATED_KEPT_DAYS * DAY_MS);
+  return report.kind === "unreadable" && isOld;
+}
+
+async function bookingsIn(fetched, { mailbox, property, channels }) {
+  const mail = await openMail(fetched.source);
+  mail.sentAt ??= new Date(fetched.internalDate).toISOString();
+  const wasThere = fetched.uid <= mailbox.lastOldUid;
+  const today = todayIn(property.timeZone);
+  return messagesInMail(property, mail)
+    .filter(({ likeness }) => likeness === "booking")
+    .filter((message) => !(wasThere && isHistory(message, mail.sentAt, today)))
+    .map((message) => ({
+      ...message,
+      channel: channelFor(message, channels),
+      trust: isFromChannel(mail, message.channelCode, mailbox)
+        ? "owner"
+        : "unverified",
+    }));
+}
+
+async function takeSome(app, client, mailbox, uids) {
+  const { propertyId } = mailbox;
+  const fetched = await client.fetchAll(
+    uids,
+    { uid: true, internalDate: true, source: { maxLength: FETCHED_BYTES } },
+    { uid: true },
+  );
+  requireConnected(client);
+  const property = await app.db
+    .selectFrom("properties")
+    .selectAll()
+    .where("id", "=", propertyId)
+    .executeTakeFirstOrThrow();
+  const channels = await connectedChannels(app.db, propertyId);
+  const context = { mailbox, property, channels };
+
+  const bookings = [];
+  const mails = fetched.filter(({ source }) => source);
+  for (const mail of mails.sort((a, b) => a.uid - b.uid)) {
+    // One mail that cannot be parsed must not block all that come after it.
+    const found = await bookingsIn(mail, context).catch((err) =>
+      app.log.warn({ err }, "a mail could not be read"),
+    );
+    bookings.push(...(found ?? []));
+  }
+  await deliver(app, propertyId, bookings);
+  // A crash before this reads the same mail again, which intake knows for a repeat.
+  await noteProgress(app, mailbox, {
+    lastUid: uids.at(-1),
+    channelIds: bookings.flatMap(({ channel }) => channel?.id ?? []),
+    ...(bookings.length > 0 && { lastBookingAt: timestamp() }),
+  });
+}
+
+// On a connection that has dropped, the client answers with nothing instead of failing.
+function requireConnected(client, answer = true) {
+  if (!client.usable || !answer) throw new Error("The connection was lost");
+}
+
+async function takeMatching(app, client, mailbox, query) {
+  const after = mailbox.lastUid;
+  const found = await client.search(
+    { uid: `${after + 1}:*`, ...query },
+    { uid: true },
+  );
+  requireConnected(client, found);
+  // "n:*" gives the last mail even when n is past it.
+  const uids = found.filter((uid) => uid > after).sort((a, b) => a - b);
+  const wanted = uids.filter((uid) => !query || uid <= mailbox.lastOldUid);
+  for (const some of inBatches(wanted, MAILS_PER_STEP)) {
+    await takeSome(app, client, mailbox, some);
+  }
+}
+
+export async function takeNewMail(app, client, mailbox) {
+  const { uidValidity, uidNext = 1 } = client.mailbox;
+  // A server that renumbers its mail makes the old position meaningless.
+  if (String(uidValidity) !== mailbox.uidValidity) {
+    await noteProgress(app, mailbox, {
+      uidValidity: String(uidValidity),
+      lastUid: 0,
+      lastOldUid: uidNext - 1,
+    });
+  }
+  if (mailbox.lastUid < mailbox.lastOldUid) {
+    const since = new Date(Date.now() - MESSAGE_LIMITS.lookBackDays * DAY_MS);
+    await takeMatching(app, client, mailbox, { since });
+    await noteProgress(app, mailbox, { lastUid: mailbox.lastOldUid });
+  }
+  if (client.mailbox.exists !== 0) await takeMatching(app, client, mailbox);
+  await noteProgress(app, mailbox);
+}

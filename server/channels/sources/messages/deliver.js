@@ -1,0 +1,95 @@
+// Hands messages that were read to intake, each under its channel.
+import { setTimeout as sleep } from "node:timers/promises";
+import { catalogueEntry, OTHER } from "../../catalogue/index.js";
+import { applyReports } from "../../intake/index.js";
+import { emptyOutcome } from "../../intake/outcome.js";
+import { syncChannel } from "../index.js";
+
+// A slow link must not keep a booking off the screen. One that gives only
+// an arrival date is nothing without the link, so it waits longer.
+const POLL_WAIT_MS = 700;
+const ARRIVAL_ONLY_WAIT_MS = 10_000;
+
+export const fieldsOf = (report) => report.found ?? report;
+
+export const connectedChannels = (db, propertyId) =>
+  db
+    .selectFrom("channels")
+    .selectAll()
+    .where("propertyId", "=", propertyId)
+    .where("archivedAt", "is", null)
+    .execute();
+
+/** Null if the message's channel is not known or not connected. `chosen` is the owner's pick. */
+export function channelFor(message, channels, chosen) {
+  const { channelCode, isBranded, heading, report } = message;
+  const withCode = (code) => channels.find((it) => it.code === code);
+  const named =
+    withCode(channelCode) ??
+    withCode(fieldsOf(report).soldVia) ??
+    withCode(catalogueEntry(channelCode)?.via);
+  if (isBranded) {
+    const isItsBrand = catalogueEntry(chosen?.code)?.via === channelCode;
+    return named ?? (isItsBrand ? chosen : null);
+  }
+  const ownName = channels.find(
+    ({ code, displayName }) =>
+      code === OTHER.code && heading.includes(displayName),
+  );
+  return (
+    (message.isNamed ? named : (chosen ?? named)) ?? ownName ?? chosen ?? null
+  );
+}
+
+async function pollFirst(app, channel, reports) {
+  const link = await app.db
+    .selectFrom("mappings")
+    .select("id")
+    .where("channelId", "=", channel.id)
+    .where("sealedFeedUrl", "is not", null)
+    .executeTakeFirst();
+  if (!link || channel.status === "paused") return;
+  const isArrivalOnly = reports.some((it) => it.checkIn && !it.checkOut);
+  const waitMs = isArrivalOnly ? ARRIVAL_ONLY_WAIT_MS : POLL_WAIT_MS;
+  await Promise.race([
+    syncChannel(app, channel),
+    sleep(waitMs, undefined, { ref: false }),
+  ]);
+}
+
+function reportOf({ report, channel, channelCode }) {
+  const isBrand = channel && catalogueEntry(channelCode)?.via === channel.code;
+  return isBrand ? { ...report, soldVia: channelCode } : report;
+}
+
+/**
+ * Each of `messages` has its `channel` and `trust` added. Returns the counts,
+ * and in `results` intake's result for each message.
+ */
+export async function deliver(app, propertyId, messages) {
+  const groups = new Map();
+  for (const message of messages) {
+    const key = `${message.channel?.id ?? message.channelCode} ${message.trust}`;
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(message);
+  }
+
+  const counts = emptyOutcome();
+  const results = new Map();
+  for (const group of groups.values()) {
+    const [{ channel, channelCode, trust }] = group;
+    const reports = group.map(reportOf);
+    if (channel) await pollFirst(app, channel, reports);
+    const outcome = await applyReports(app, {
+      propertyId,
+      channel,
+      channelCode,
+      route: "message",
+      reports,
+      trust,
+    });
+    for (const key of Object.keys(counts)) counts[key] += outcome[key];
+    group.forEach((message, i) => results.set(message, outcome.results[i]));
+  }
+  return { counts, results };
+}

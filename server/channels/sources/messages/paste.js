@@ -1,0 +1,67 @@
+import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
+import { findOwned } from "../../../db/owned.js";
+import { brokenRule } from "../../../http/refusal.js";
+import { catalogueEntry } from "../../catalogue/index.js";
+import { openMail } from "../../readers/messages/index.js";
+import { channelFor, connectedChannels, deliver, fieldsOf } from "./deliver.js";
+import { messagesInMail, messagesInText } from "./read.js";
+
+const NOT_A_BOOKING = { outcome: "ignored", reason: "not_a_booking" };
+
+/** What "Show original" gives: headers, then an encoded body. */
+function isMailSource(text) {
+  const [header] = text.split(/\r?\n\r?\n/, 1);
+  return /^[\w-]+: /.test(header) && /^content-type: /im.test(header);
+}
+
+export function requireFewEnough(messages) {
+  const limit = MESSAGE_LIMITS.messagesInPaste;
+  if (messages.length <= limit) return;
+  throw brokenRule(
+    "too_many_messages",
+    `Send at most ${limit} messages at a time`,
+    { limit },
+  );
+}
+
+function shown({ report, channel, channelCode }, result = NOT_A_BOOKING) {
+  const { text, ...fields } = fieldsOf(report);
+  return {
+    outcome: result.outcome,
+    reason: result.reason ?? null,
+    channelId: channel?.id ?? null,
+    channelCode: channel?.code ?? channelCode ?? null,
+    channelName:
+      channel?.displayName ?? catalogueEntry(channelCode)?.name ?? null,
+    reservationIds: result.reservationIds ?? [],
+    inboxId: result.inboxId ?? null,
+    changed: result.changed ?? [],
+    report: result === NOT_A_BOOKING ? {} : fields,
+  };
+}
+
+/** Takes `text` or the bytes of a `mail`. Whatever might be a booking is kept, since a person chose it. */
+export async function paste(app, property, input) {
+  const { text, mail, channelId, receivedAt } = input;
+  const chosen =
+    channelId && (await findOwned(app.db, "channels", property.id, channelId));
+  const read =
+    mail || isMailSource(text)
+      ? messagesInMail(property, await openMail(mail ?? text))
+      : messagesInText(property, text, { sentAt: receivedAt });
+  requireFewEnough(read);
+
+  const channels = await connectedChannels(app.db, property.id);
+  const messages = read.map((message) => ({
+    ...message,
+    channel: channelFor(message, channels, chosen || undefined),
+    trust: "owner",
+  }));
+  const kept = messages.filter(({ likeness }) => likeness !== "none");
+  const { counts, results } = await deliver(app, property.id, kept);
+  return {
+    ...counts,
+    ignored: counts.ignored + messages.length - kept.length,
+    messages: messages.map((message) => shown(message, results.get(message))),
+  };
+}

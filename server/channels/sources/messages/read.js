@@ -1,0 +1,30 @@
+import { dateIn } from "../../../../rules/dates.js";
+import { channelOfSender, readMessages } from "../../readers/messages/index.js";
+
+const reportedAt = (instant) => (message) => {
+  const { report } = message;
+  // A message that was passed on by hand is older than the mail that carries it.
+  if (!instant || message.isPassedOn || report.kind === "unreadable") {
+    return message;
+  }
+  const stamp = new Date(instant).toISOString();
+  return { ...message, report: { ...report, reportedAt: stamp } };
+};
+
+/** `sentAt` is the input's own time. Without one, its reports cannot outrank newer ones. */
+export function messagesInText(property, text, { sentAt, ...mail } = {}) {
+  return readMessages(text, {
+    ...mail,
+    sentOn: dateIn(property.timeZone, sentAt ?? Date.now()),
+    currency: property.currency,
+  }).map(reportedAt(sentAt));
+}
+
+/** `mail` is what openMail gives. A channel's own mail is one message, whatever a guest wrote in it. */
+export const messagesInMail = (property, { text, subject, sender, sentAt }) =>
+  messagesInText(property, text, {
+    subject,
+    sender,
+    sentAt,
+    isOneMessage: Boolean(channelOfSender(sender)),
+  });
