@@ -91,7 +91,8 @@ function leadsToId(ahead) {
 }
 
 function opensMessage(piece, line, ahead) {
-  if (piece.isSignInCode && line.headline) return true;
+  const isHeadline = () => line.headline || looksLikeHeadline(line);
+  if (piece.isSignInCode && isHeadline()) return true;
   if (line.opens === "text") return piece.hasText;
   if (line.opens === "mail" || line.isSubject) {
     return piece.hasFacts || Boolean(piece.id && piece.hasText);

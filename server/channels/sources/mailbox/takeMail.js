@@ -98,13 +98,15 @@ async function takeMatching(app, client, mailbox, query) {
 }
 
 export async function takeNewMail(app, client, mailbox) {
-  const { uidValidity, uidNext = 1 } = client.mailbox;
+  const { uidValidity, exists } = client.mailbox;
   // A server that renumbers its mail makes the old position meaningless.
   if (String(uidValidity) !== mailbox.uidValidity) {
+    const newest = exists ? await client.fetchOne("*", { uid: true }) : { uid: 0 };
+    requireConnected(client, newest);
     await noteProgress(app, mailbox, {
       uidValidity: String(uidValidity),
       lastUid: 0,
-      lastOldUid: uidNext - 1,
+      lastOldUid: newest.uid,
     });
   }
   if (mailbox.lastUid < mailbox.lastOldUid) {
