@@ -44,7 +44,7 @@ const UNSEEN = [
   "intake",
   "amountIsTyped",
 ];
-const NO_FLAGS = { overbooked: false, missing: false };
+const NO_FLAGS = { overbooked: false, missing: false, pending: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
 
 /** The `[field, value]` pairs of `fields` that `before` does not have already. */
