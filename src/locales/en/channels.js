@@ -1,1 +1,222 @@
-export default {};
+import { SYNC_PROBLEMS } from "../../../rules/channels.js";
+import guides from "./channelGuides";
+import { forwarding, mailbox, mailboxErrors } from "./channelMessages";
+
+export default {
+  guides,
+  forwarding,
+  mailbox,
+  syncProblems: SYNC_PROBLEMS,
+  connect: "Connect",
+  connectNamed: "Connect {{channel}}",
+  chooseFirst: "Choose a channel",
+  manage: "Manage",
+  added: "Added",
+  seeReservations: "See reservations",
+  emptyTitle: "No channels yet",
+  empty:
+    "Connect Naver, NOL, Airbnb or wherever you sell, and their bookings come into one list.",
+  needsRoom:
+    "Add a room first, so that the channel's bookings have somewhere to go.",
+  gone: "This channel is not connected.",
+  notARoom: "Not a room",
+  commissionOf: "{{percent}}% commission",
+  roomCount_one: "1 room",
+  roomCount_other: "{{count}} rooms",
+  lastSync: "Last synced {{age}}",
+  lastMessage: "Last message {{age}}",
+  closesByHand: "Close dates by hand",
+  closesByLink: "Dates close by link",
+  health: {
+    synced: "Connected",
+    receiving_messages: "Connected",
+    waiting_for_sync: "Waiting",
+    waiting_for_message: "Waiting",
+    needs_link: "No link",
+    error: "Error",
+    paused: "Paused",
+  },
+  healthMeans: {
+    waiting_for_sync: "Waiting for the first sync",
+    waiting_for_message: "Waiting for the first message",
+    needs_link: "Waiting for the first message, or for a calendar link",
+    paused: "Nothing is fetched, and its messages wait in the Inbox",
+  },
+  closing: {
+    byHand: "You close sold dates here by hand. The Inbox tells you which.",
+    pushed: "Sold dates and rates are sent to it at once",
+    linkRead: "It last read our calendar {{age}}",
+    linkUnread:
+      "It has not read our calendar yet, so dates sold elsewhere are still open there",
+  },
+  routes: {
+    calendar: "Calendar link",
+    message: "Messages",
+    file: "Files",
+    feed: "Booking feed",
+  },
+  wayMeans: {
+    calendar:
+      "Dates arrive every 5 minutes. A link has no price and often no name: messages and files fill those in.",
+    message:
+      "Paste its texts and mails, or have them come in by themselves. You set that up next.",
+    feed: "For a site or bridge that offers the open booking feed. It takes stock and rates back, too.",
+  },
+  support: {
+    dedicated: "Layout known",
+    calendar: "Standard calendar",
+    general: "Layout not seen yet",
+    via: "Arrives through {{channel}}",
+  },
+  supportMeans: {
+    dedicated:
+      "We know its layout from public samples. What we cannot read goes to the Inbox.",
+    calendar:
+      "It offers a standard calendar link. It may not list properties in Korea.",
+    general:
+      "We have not seen its layout. Clear messages are read, and you complete the rest in the Inbox.",
+  },
+  via: {
+    title: "{{brand}} sells through {{channel}}",
+    means:
+      "There is nothing to connect here. Its bookings come from {{channel}}, wear the {{brand}} badge when the message names it, and are settled under {{channel}}.",
+    open: "Open {{channel}}",
+  },
+  picker: {
+    search: "Search {{count}} channels",
+    example: "Airbnb, 야놀자, ㅇㄱㅇㄸ",
+    showAll: "Show all {{count}}",
+    notListed: "Not in the list?",
+    noMatch: "No channel has this name. You can still connect it:",
+  },
+  form: {
+    name: "Channel name",
+    way: "Bookings arrive by",
+    terms: "Account and commission",
+    account: "Account code",
+    accountHint:
+      "The property or partner number that the channel gave you, if any.",
+    commission: "Commission",
+    commissionHint:
+      "For settlement. Check it against your contract; enter 0 if there is none.",
+    feedUrl: "Feed address",
+    feedUrlHint: "The site or bridge gives you this.",
+    token: "Access token",
+    tokenHint: "Only if the feed asks for one.",
+    keptIfEmpty: "Leave it empty to keep the saved one.",
+    linkOf: "Calendar link for {{room}}",
+    codeOf: "Channel's code for {{room}}",
+    rooms: {
+      calendar: "Paste each room's link",
+      message: "What the channel calls your rooms",
+      feed: "The feed's room codes",
+    },
+    roomsHint: {
+      calendar:
+        "Skip rooms that you do not sell there. The channel's menus may be worded a little differently.",
+      message:
+        "Not sure? Leave them: the Inbox asks once when a new name arrives. Empty the rooms that you do not sell there.",
+      feed: "Exactly as the feed spells them. Empty the rooms that you do not sell there.",
+    },
+  },
+  link: {
+    reading: "Reading the link…",
+    works: "The link works",
+    failed: "This link could not be read",
+    otherChannel: "This looks like a link of {{channel}}",
+    whereToFind: "Where to find it",
+    none: "No calendar link yet",
+    notReadYet: "The link has not been read yet",
+    retryAt: "Next try {{when}}",
+  },
+  found: {
+    bookings_one: "1 booking",
+    bookings_other: "{{count}} bookings",
+    nights_one: "1 run of closed nights",
+    nights_other: "{{count}} runs of closed nights",
+    blocks_one: "1 block left out",
+    blocks_other: "{{count}} blocks left out",
+    unreadable: "{{count}} not readable",
+  },
+  mapping: {
+    title: "Rooms",
+    unsold: "Not mapped here: {{rooms}}",
+    knownAs: "“{{code}}” on {{channel}}",
+    add: "Map a room",
+    addWithLink: "Add a room or link",
+    edit: "Edit room mapping",
+    editNamed: "Edit {{code}}",
+    code: "Channel's room code",
+    codeHint: "The room's name or code as the channel's bookings spell it.",
+    room: "Your room",
+    remove: "Remove",
+    askRemove: "Remove “{{code}}”?",
+    removeMeans:
+      "Its reservations stay. Its calendar links stop working both ways, and new bookings under this code wait in the Inbox.",
+  },
+  export: {
+    title: "Close sold dates on {{channel}}",
+    delay:
+      "{{channel}} reads our link only every 1 to 3 hours, and can still sell the room in between. For a busy date, close it there yourself too.",
+    linkOf: "Our link for {{room}}",
+    read: "{{channel}} read it {{age}}",
+    unread: "{{channel}} has not read it yet",
+    renewMeans:
+      "The old link stops working at once. Until you give {{channel}} the new one, dates sold elsewhere stay open there.",
+  },
+  local: {
+    title: "The internet cannot reach this address",
+    export:
+      "{{channel}} cannot read it, so close sold dates there by hand. Whoever runs this server must give it a public address (PUBLIC_URL).",
+    forwarding:
+      "Texts arrive only while the phone is on the server's own network. Whoever runs this server must give it a public address (PUBLIC_URL).",
+  },
+  renew: {
+    label: "Renew",
+    ask: "Replace this address?",
+    done: "Renewed. Copy the new address",
+  },
+  sync: {
+    now: "Sync now",
+    done: "Synced: {{changes}}",
+    recent: "Recent syncs",
+    schedule: "Every 5 minutes, and 15 minutes after a failure.",
+    nothingNew: "Nothing new",
+    created: "{{count}} new",
+    updated: "{{count}} changed",
+    cancelled: "{{count}} cancelled",
+    inbox: "{{count}} in the Inbox",
+    times: "{{count}} times in a row",
+  },
+  settings: {
+    title: "Channel settings",
+    edit: "Commission and account",
+    pause: "Pause",
+    pauseAsk: "Pause {{channel}}?",
+    pauseMeans:
+      "Its bookings stop coming into the list until you resume. The channel itself keeps selling.",
+    resume: "Resume",
+    disconnect: "Disconnect",
+    disconnectAsk: "Disconnect {{channel}}?",
+    disconnectMeans:
+      "Its reservations and settlement stay. Its room mappings and links are removed, and the channel itself keeps selling.",
+    disconnected: "{{channel}} is disconnected",
+  },
+  ways: {
+    messages: "Get texts and e-mail automatically",
+    messagesMean:
+      "Connect your mailbox or forward booking texts: names and amounts come in with no retyping.",
+    file: "Import a file",
+    fileMeans:
+      "Bring in the bookings you already have, from an Excel or CSV download.",
+    pasteMeans:
+      "For KakaoTalk messages, which cannot be forwarded this way: copy them and paste.",
+  },
+  errors: {
+    ...mailboxErrors,
+    channel_connected: "This channel is already connected",
+    link_needs_room: "A calendar link needs a room",
+    room_code_taken: "This code is mapped to another room",
+    link_in_use: "This link is already connected, as “{{externalRoomCode}}”",
+  },
+};

@@ -1,1 +1,235 @@
-export default {};
+export default {
+  kinds: {
+    overbooked: "중복 예약",
+    close_by_hand: "방막기",
+    unmapped_room: "객실 확인",
+    unreadable: "읽기 실패",
+    held: "보류",
+    missing: "사라진 예약",
+    ambiguous: "같은 예약?",
+    still_listed: "취소 확인",
+    closed_nights: "막힌 날짜",
+  },
+  filter: "종류",
+  emptyTitle: "확인할 일이 없습니다",
+  empty:
+    "중복 예약, 직접 막아야 할 날짜, 읽지 못한 문자가 생기면 여기에 모아 드립니다.",
+  noneOfThese: "이 건은 모두 처리했습니다.",
+  showAll: "남은 {{count}}건 모두 보기",
+  showMore: "더 보기 ({{count}}건 남음)",
+  pasteShort: "붙여넣기",
+  settled: "처리했습니다",
+  oneMoreQuestion: "확인할 일이 하나 더 생겼습니다",
+  noName: "이름 미제공",
+  bookingNumber: "예약번호 {{externalId}}",
+  originalText: "받은 원문",
+  someChannel: "이 채널",
+  cancel: {
+    one: "예약 취소",
+    all: "{{count}}건 모두 취소",
+    ask: "이 예약({{guest}})을 취소할까요?",
+    askMany: "예약 {{count}}건을 모두 취소할까요?",
+    onlyHere:
+      "그 날짜는 다시 판매됩니다. 채널에서는 취소되지 않으니 채널에서도 꼭 확인하세요.",
+    tellGuest: "손님께 자동으로 안내되지 않습니다. 먼저 연락해 주세요.",
+    done: "취소했습니다. 기록은 남아 있습니다",
+  },
+  discard: {
+    label: "버리기",
+    ask: "이 내용을 버릴까요?",
+    means:
+      "예약 목록은 그대로입니다. 실제 예약이라면 목록에서 빠지게 되니 한 번 더 확인하세요.",
+  },
+  overbooked: {
+    title: "{{date}} {{room}} 예약이 겹쳤습니다",
+    message:
+      "객실 수보다 예약이 많습니다. 한 팀을 다른 객실로 옮기거나 취소해 주세요.",
+    cameLater: "나중에 들어온 예약",
+    move: "빈 객실로 옮기기",
+    pickRoom:
+      "숙박 기간 내내 비어 있는 객실입니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",
+    moved: "{{room}} 객실로 옮겼습니다",
+    noFreeRoom: "이 날짜에는 빈 객실이 없습니다",
+    closure: "{{dates}} 판매를 막아 둔 객실입니다",
+    ownBlock: "손님이 아니라 제가 막은 날짜예요",
+  },
+  missing: {
+    title: "{{channel}} 달력에서 예약 {{count}}건이 사라졌습니다",
+    feed_emptied:
+      "채널 달력은 몇 시간씩 비어 보일 때가 있어서, 취소하지 않고 객실도 그대로 잡아 두었습니다. 다시 나타나면 저절로 정리됩니다. 취소하기 전에 {{channel}}에서 확인하세요.",
+    dropped:
+      "손님이 취소했거나 일찍 나갔을 수 있습니다. 객실은 그대로 잡아 두었으니 {{channel}}에서 확인하세요.",
+    cancelsAt: "계속 보이지 않으면 {{when}}에 자동 취소됩니다",
+    keep: "예약 유지",
+    keepAll: "모두 유지",
+  },
+  unmapped: {
+    title: "‘{{code}}’ 상품은 어느 객실인가요?",
+    message:
+      "{{channel}} 예약 {{count}}건이 아직 객실을 잡지 못했습니다. 한 번만 골라 주시면 다음부터는 자동으로 들어갑니다.",
+    mapped: "‘{{code}}’ 상품을 {{room}} 객실에 연결했습니다",
+    addRoom: "객실 추가",
+    askNotARoom: "‘{{code}}’ 상품은 객실이 아닌가요?",
+    notARoomMeans:
+      "바비큐나 대여 물품일 때 골라 주세요. 앞으로 이 상품의 예약은 목록에 넣지 않습니다. 채널 화면에서 되돌릴 수 있습니다.",
+  },
+  stillListed: {
+    title: "취소한 예약이 {{channel}}에는 남아 있습니다",
+    message:
+      "{{channel}} 달력에는 이 날짜가 아직 예약으로 나옵니다. 어느 손님인지 채널에서 확인하세요.",
+    restore: "같은 손님, 예약 되살리기",
+    newGuest: "새 손님이에요",
+    dismiss: "취소로 두기",
+  },
+  closedNights: {
+    title: "{{dates}} {{room}}에 손님이 오나요?",
+    message:
+      "{{channel}}에서 이 날짜가 막혔습니다. 달력만으로는 팔린 것인지 직접 막으신 것인지 알 수 없습니다.",
+    book: "네, 예약으로 넣기",
+    dismiss: "아니요, 막아 둔 날짜예요",
+  },
+  ambiguous: {
+    title: "어느 예약의 내용인가요?",
+    message:
+      "{{channel}}에서 온 내용에 맞는 예약이 여러 건입니다. 두 번 들어가지 않게 맞는 예약을 골라 주세요.",
+    join: "이 예약이에요",
+    newStay: "모두 아니에요, 새 예약으로 넣기",
+  },
+  ambiguousCancel: {
+    title: "어느 예약이 취소됐나요?",
+    message:
+      "{{channel}}에서 온 취소에 맞는 예약이 여러 건입니다. 고르시기 전에는 취소하지 않습니다.",
+    join: "이 예약이 취소됐어요",
+  },
+  held: {
+    unverified_sender: {
+      title: "{{channel}}에서 보낸 메일이 맞나요?",
+      message:
+        "보낸 곳을 확인할 수 없어 아직 반영하지 않았습니다. 채널에서 예약을 먼저 확인하세요.",
+    },
+    channel_paused: {
+      title: "{{channel}} 연동이 일시 중지 중입니다",
+      message:
+        "중지한 동안 들어온 내용입니다. 연동을 다시 시작하면 반영됩니다.",
+    },
+    channel_not_connected: {
+      title: "{{channel}} 연결이 필요합니다",
+      message:
+        "아직 연결하지 않은 채널의 예약입니다. 연결하면 바로 반영됩니다.",
+    },
+    cancel_unsure: {
+      title: "이 예약이 취소된 게 맞나요?",
+      message:
+        "{{channel}}에서 취소가 왔지만 예약번호가 확실히 맞지 않습니다. 채널에서 먼저 확인하세요.",
+    },
+    cancel_checked_in: {
+      title: "이미 입실한 손님의 취소가 들어왔습니다",
+      message:
+        "아직 취소하지 않았습니다. 손님이나 {{channel}}에 확인해 보세요.",
+    },
+    apply: "맞아요, 반영하기",
+    applyCancellation: "취소 반영하기",
+    openChannel: "채널 열기",
+  },
+  byHand: {
+    close: "{{channel}}에서 방을 막아 주세요",
+    reopen: "{{channel}}에서 방을 다시 열어 주세요",
+    mixed: "{{channel}}에서 방을 막고 열어 주세요",
+    message:
+      "{{channel}}에는 자동으로 전달되지 않습니다. 파트너센터나 사장님 앱에서 바꾼 뒤 완료를 눌러 주세요.",
+    closeRoom: "{{room}} 막기",
+    reopenRoom: "{{room}} 다시 열기",
+    onSale: "잔여 {{available}}실",
+    done: "완료",
+    allDone: "{{count}}건 모두 완료",
+  },
+  unreadable: {
+    title: "예약 내용을 다 읽지 못했습니다",
+    dayUse: "대실 예약이 들어왔습니다",
+    fillIn: "채워서 등록하기",
+    channelId: "채널",
+    kind: "구분",
+    booked: "예약",
+    cancelled: "취소",
+    externalId: "예약번호",
+    externalIdHint: "적어 두면 나중에 오는 변경·취소가 이 예약에 반영됩니다.",
+    roomId: "객실",
+    roomHint: "원문의 객실: {{code}}",
+    checkIn: "입실일",
+    checkOut: "퇴실일",
+    guestName: "예약자",
+    guestPhone: "연락처",
+    adults: "성인",
+    children: "아동",
+    amount: "금액",
+    save: "예약 등록",
+    needsChannel:
+      "이 내용을 보낸 채널을 먼저 연결해 주세요. 예약은 그 채널 이름으로 들어갑니다.",
+  },
+  reasons: {
+    no_layout: "처음 보는 형식입니다.",
+    no_kind: "예약인지 취소인지 분명하지 않습니다.",
+    no_id: "예약번호를 찾지 못했습니다.",
+    damaged_id: "엑셀에서 예약번호 뒷자리가 잘렸습니다.",
+    no_room: "객실을 찾지 못했습니다.",
+    unknown_room: "등록되지 않은 객실입니다.",
+    no_dates: "입실일이나 퇴실일을 찾지 못했습니다.",
+    bad_dates: "입실일과 퇴실일이 맞지 않습니다.",
+    ambiguous_dates: "날짜가 두 가지로 읽힙니다.",
+    bad_amount: "금액을 읽지 못했습니다.",
+    unknown_status: "예약 상태에 처음 보는 말이 적혀 있습니다.",
+    bad_event: "채널 달력의 일정 하나가 깨져 있습니다.",
+    repeating_event: "반복 일정이라 예약 한 건으로 볼 수 없습니다.",
+    bad_booking: "예약 피드에서 온 내용에 잘못된 값이 있습니다.",
+    day_use:
+      "숙박이 없어 목록에 넣지 않았습니다. 확인 후 버리시거나, 객실을 잡아 두려면 1박으로 등록하세요.",
+  },
+  paste: {
+    title: "예약 문자를 붙여 넣으세요",
+    intro:
+      "채널에서 온 문자, 알림톡, 메일을 복사해 오세요. 여러 건을 한꺼번에 넣어도 되고, 같은 문자를 또 넣어도 중복되지 않습니다.",
+    fromClipboard: "복사한 내용 가져오기",
+    noClipboard:
+      "복사한 내용을 가져오지 못했습니다. 입력 칸에 직접 붙여 넣어 주세요.",
+    messages: "문자 내용",
+    channel: "채널",
+    channelHint: "문자에 채널 이름이 없을 때만 고르세요.",
+    automatic: "자동으로 찾기",
+    read: "예약 읽어 오기",
+    again: "더 붙여넣기",
+    foundNothing:
+      "예약 내용을 찾지 못했습니다. 문자를 첫 줄부터 끝까지 모두 복사해 주세요.",
+    total: "문자 {{count}}건을 읽었습니다",
+    noChannel: "채널 모름",
+    open: "예약 보기",
+    openRoom: "{{number}}번째 객실 예약 보기",
+    settle: "지금 처리하기",
+    ownerSettles: "사장님께 확인을 요청해 두었습니다.",
+    outcomes: {
+      created: "새 예약",
+      updated: "변경",
+      cancelled: "취소",
+      unchanged: "이미 반영됨",
+      inbox: "확인 필요",
+      ignored: "건너뜀",
+    },
+    reasons: {
+      inbox: "아직 목록에 넣지 않았습니다.",
+      unmapped_room: "어느 객실인지 골라야 목록에 들어갑니다.",
+      channel_not_connected: "채널을 연결해야 목록에 들어갑니다.",
+      channel_paused: "채널 연동이 일시 중지 중이라 보류했습니다.",
+      ambiguous: "맞는 예약이 여러 건입니다.",
+      cancel_unsure: "어느 예약의 취소인지 확실하지 않습니다.",
+      cancel_checked_in: "이미 입실한 손님의 취소입니다.",
+      not_a_booking: "예약 내용이 아니라서 저장하지 않았습니다.",
+      not_a_room: "객실이 아닌 상품으로 지정돼 있습니다.",
+    },
+  },
+  errors: {
+    item_settled: "이미 처리된 건입니다",
+    action_not_offered: "지금은 그렇게 처리할 수 없습니다",
+    guest_has_arrived: "이미 입실한 손님입니다",
+    already_cancelled: "채널에서 이미 취소된 예약입니다",
+    too_many_messages: "한 번에 {{limit}}건까지 붙여 넣을 수 있습니다",
+  },
+};

@@ -1,0 +1,94 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { MESSAGE_LIMITS } from "../../../rules/mailbox.js";
+import { useAction } from "../../lib/action";
+import { useMailbox, useMessageWrites } from "../../lib/api/messages";
+import { syncProblemText } from "../../lib/channels/words";
+import { confirm } from "../../lib/feedback";
+import { useFormat } from "../../lib/format";
+import Banner from "../Banner";
+import Button from "../Button";
+import Card from "../Card";
+import QueryState from "../QueryState";
+import Row from "../Row";
+import MailboxDialog from "./MailboxDialog";
+
+const TONES = { connected: "success", connecting: "neutral", error: "danger" };
+
+export default function MailboxCard() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const query = useMailbox();
+  const { removeMailbox } = useMessageWrites();
+  const [isEditing, setEditing] = useState(false);
+  const days = MESSAGE_LIMITS.lookBackDays;
+  const disconnect = useAction(async () => {
+    const isAgreed = await confirm({
+      title: t("channels.mailbox.askDisconnect"),
+      message: t("channels.mailbox.disconnectMeans"),
+      confirmLabel: t("channels.settings.disconnect"),
+      danger: true,
+    });
+    if (isAgreed) await removeMailbox();
+  });
+
+  function stateOf({
+    status,
+    errorCode,
+    lastError,
+    lookingBack,
+    lastBookingAt,
+  }) {
+    if (status === "error") return syncProblemText(errorCode, lastError);
+    if (lookingBack) return t("channels.mailbox.lookingBack", { days });
+    return lastBookingAt
+      ? t("channels.mailbox.lastBooking", { age: format.age(lastBookingAt) })
+      : t("channels.mailbox.noBookingYet");
+  }
+
+  const account = (mailbox) =>
+    mailbox.status === "none" ? (
+      <Row>
+        <Button
+          icon="email-outline"
+          label={t("channels.mailbox.connect")}
+          onPress={() => setEditing(true)}
+        />
+      </Row>
+    ) : (
+      <>
+        <Banner
+          tone={TONES[mailbox.status]}
+          title={`${t(`channels.mailbox.status.${mailbox.status}`)} · ${mailbox.username}`}
+          message={stateOf(mailbox)}
+        />
+        <Row wrap>
+          <Button
+            kind="secondary"
+            icon="pencil-outline"
+            label={t("common.edit")}
+            onPress={() => setEditing(true)}
+          />
+          <Button
+            kind="quiet"
+            label={t("channels.settings.disconnect")}
+            needsServer
+            loading={disconnect.busy}
+            onPress={disconnect.run}
+          />
+        </Row>
+      </>
+    );
+
+  return (
+    <Card
+      title={t("channels.mailbox.title")}
+      subtitle={t("channels.mailbox.intro", { days })}
+    >
+      <QueryState query={query}>{account}</QueryState>
+      {isEditing && (
+        <MailboxDialog mailbox={query.data} onClose={() => setEditing(false)} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,99 @@
+import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { mappingSchema } from "../../../rules/channels.js";
+import { useAction } from "../../lib/action";
+import { useChannelWrites } from "../../lib/api/channels";
+import { guideSteps } from "../../lib/channels/words";
+import { confirm } from "../../lib/feedback";
+import { useForm } from "../../lib/form";
+import Button from "../Button";
+import ChoiceField from "../fields/ChoiceField";
+import TextField from "../fields/TextField";
+import FormDialog from "./FormDialog";
+import LinkField from "./LinkField";
+import Steps from "./Steps";
+
+/** Adds or edits a mapping; a `mapping` without an id holds the starting values. */
+export default function MappingDialog({
+  channel,
+  name,
+  takesLinks,
+  mapping,
+  rooms,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const { saveMapping, removeMapping } = useChannelWrites();
+  const { id, externalRoomCode, roomId, feedUrl } = mapping;
+  const form = useForm({
+    schema: mappingSchema,
+    defaultValues: { externalRoomCode, roomId, feedUrl },
+    toInput: (values) =>
+      values.roomId ? values : { ...values, feedUrl: null },
+    onSubmit: (details) => saveMapping(channel.id, id, details),
+    onSaved: onClose,
+  });
+  const isRoom = useWatch({ control: form.control, name: "roomId" }) !== null;
+  const remove = useAction(async () => {
+    const isAgreed = await confirm({
+      title: t("channels.mapping.askRemove", { code: externalRoomCode }),
+      message: t("channels.mapping.removeMeans"),
+      confirmLabel: t("channels.mapping.remove"),
+      danger: true,
+    });
+    if (!isAgreed) return;
+    await removeMapping(id);
+    onClose();
+  });
+
+  return (
+    <FormDialog
+      title={t(id ? "channels.mapping.edit" : "channels.mapping.add")}
+      form={form}
+      onClose={onClose}
+      otherAction={
+        id && (
+          <Button
+            kind="quiet"
+            label={t("channels.mapping.remove")}
+            needsServer
+            loading={remove.busy}
+            onPress={remove.run}
+          />
+        )
+      }
+    >
+      <TextField
+        form={form}
+        name="externalRoomCode"
+        kind="code"
+        label={t("channels.mapping.code")}
+        hint={t("channels.mapping.codeHint")}
+      />
+      <ChoiceField
+        form={form}
+        name="roomId"
+        label={t("channels.mapping.room")}
+        options={[
+          ...rooms.map((room) => ({ value: room.id, label: room.name })),
+          { value: null, label: t("channels.notARoom"), icon: "cancel" },
+        ]}
+      />
+      {isRoom && takesLinks && (
+        <>
+          <LinkField
+            form={form}
+            name="feedUrl"
+            code={channel.code}
+            savedUrl={feedUrl}
+            label={t("channels.routes.calendar")}
+          />
+          <Steps
+            title={t("channels.link.whereToFind")}
+            steps={guideSteps(channel.code, "find", name)}
+          />
+        </>
+      )}
+    </FormDialog>
+  );
+}

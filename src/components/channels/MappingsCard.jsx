@@ -1,0 +1,98 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import styles from "../../styles/channels/Section.styles";
+import Button from "../Button";
+import Card from "../Card";
+import IconButton from "../IconButton";
+import Row from "../Row";
+import Text from "../Text";
+import Fact from "./Fact";
+import MappingDialog from "./MappingDialog";
+import SourceState from "./SourceState";
+
+/** Which of the channel's products is which room, with each one's calendar link. */
+export default function MappingsCard({
+  channel,
+  name,
+  takesLinks,
+  mappings,
+  rooms,
+}) {
+  const { t } = useTranslation();
+  const [editing, setEditing] = useState(null);
+  const unsold = rooms.filter(
+    ({ id }) => !mappings.some((it) => it.roomId === id),
+  );
+
+  function add() {
+    const [room] = unsold;
+    setEditing({
+      externalRoomCode: room?.name ?? "",
+      roomId: room?.id,
+      feedUrl: "",
+    });
+  }
+
+  function rowOf(mapping) {
+    const { id, roomId, externalRoomCode: code, link } = mapping;
+    const title =
+      rooms.find((room) => room.id === roomId)?.name ?? t("channels.notARoom");
+    return (
+      <Row key={id} top style={styles.section}>
+        <View style={styles.words}>
+          <Text variant="heading" muted={!roomId}>
+            {title}
+          </Text>
+          <Text variant="caption">
+            {t("channels.mapping.knownAs", { channel: name, code })}
+          </Text>
+          {link ? <SourceState source={link} /> : null}
+          {roomId && channel.health === "needs_link" ? (
+            <Fact icon="link-variant-off" tone="warning">
+              {t("channels.link.none")}
+            </Fact>
+          ) : null}
+        </View>
+        <IconButton
+          icon="pencil-outline"
+          label={t("channels.mapping.editNamed", { code })}
+          onPress={() => setEditing(mapping)}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <Card
+      title={t("channels.mapping.title")}
+      subtitle={
+        unsold.length > 0 &&
+        t("channels.mapping.unsold", {
+          rooms: unsold.map((room) => room.name).join(", "),
+        })
+      }
+    >
+      {mappings.map(rowOf)}
+      <Row>
+        <Button
+          kind={channel.health === "needs_link" ? "primary" : "secondary"}
+          icon="plus"
+          label={t(
+            takesLinks
+              ? "channels.mapping.addWithLink"
+              : "channels.mapping.add",
+          )}
+          onPress={add}
+        />
+      </Row>
+      {editing && (
+        <MappingDialog
+          {...{ channel, name, takesLinks, rooms }}
+          mapping={editing}
+          onClose={() => setEditing(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from "react-i18next";
+import Answer from "./Answer";
+
+/** Cancels `stay`, or every stay of the item. */
+export default function CancelAnswer({ item, stay, ...button }) {
+  const { t } = useTranslation();
+  const stays = stay ? [stay] : item.stays;
+  const [{ guestName, channelId }] = stays;
+  const count = stays.length;
+  const label = t(count > 1 ? "inbox.cancel.all" : "inbox.cancel.one", {
+    count,
+  });
+  return (
+    <Answer
+      item={item}
+      action="cancel"
+      fields={{ reservationId: stay?.id }}
+      label={label}
+      done={t("inbox.cancel.done")}
+      question={{
+        title:
+          count > 1
+            ? t("inbox.cancel.askMany", { count })
+            : t("inbox.cancel.ask", { guest: guestName || t("inbox.noName") }),
+        message: t(
+          channelId ? "inbox.cancel.onlyHere" : "inbox.cancel.tellGuest",
+        ),
+        confirmLabel: label,
+        cancelLabel: t("common.back"),
+      }}
+      {...button}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { nightsBetween } from "../../../rules/dates.js";
+import { LIMITS } from "../../../rules/limits.js";
+import { useFormat } from "../../lib/format";
+import styles from "../../styles/inbox/CloseByHandItem.styles";
+import Row from "../Row";
+import Text from "../Text";
+import Answer from "./Answer";
+import ItemCard from "./ItemCard";
+import ShortList from "./ShortList";
+
+export default function CloseByHandItem({ item, channel }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { ranges } = item.details;
+  const listed = ranges.slice(0, LIMITS.page);
+  const changes = new Set(ranges.map((range) => range.change));
+
+  function rowOf({ id, roomName: room, from, to, available, change }) {
+    const task = t(`inbox.byHand.${change}Room`, { room });
+    const dates = format.range(from, to);
+    return (
+      <Row key={id} style={styles.range}>
+        <View style={styles.words}>
+          <Text
+            variant="heading"
+            tone={change === "reopen" ? "success" : undefined}
+          >
+            {task}
+          </Text>
+          <Text variant="caption" muted>
+            {[
+              dates,
+              format.nights(nightsBetween(from, to)),
+              change === "reopen" && t("inbox.byHand.onSale", { available }),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+          </Text>
+        </View>
+        <Answer
+          item={item}
+          action="done"
+          fields={{ rangeIds: [id] }}
+          icon="check"
+          label={t("inbox.byHand.done")}
+          accessibilityLabel={`${t("inbox.byHand.done")}: ${task}, ${dates}`}
+        />
+      </Row>
+    );
+  }
+
+  return (
+    <ItemCard
+      item={item}
+      title={t(
+        `inbox.byHand.${changes.size > 1 ? "mixed" : ranges[0].change}`,
+        { channel },
+      )}
+      message={t("inbox.byHand.message", { channel })}
+    >
+      <View>
+        <ShortList items={ranges} first={5}>
+          {rowOf}
+        </ShortList>
+      </View>
+      {ranges.length > 1 && (
+        <Answer
+          item={item}
+          action="done"
+          // By id, so that a range which arrives just now is not ticked off unseen.
+          fields={{ rangeIds: listed.map((range) => range.id) }}
+          kind="primary"
+          icon="check-all"
+          label={t("inbox.byHand.allDone", { count: listed.length })}
+        />
+      )}
+    </ItemCard>
+  );
+}

@@ -1,0 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+import { toast } from "../feedback";
+import { PATIENTLY } from "./channels";
+import { api } from "./client";
+
+const PAGE_SIZE = 20;
+
+/** Open items, most urgent first; `filter` may name a `kind` or one item's `id`. */
+export const useInbox = (filter) =>
+  useInfiniteQuery({
+    queryKey: ["inbox", "list", filter],
+    queryFn: ({ pageParam }) =>
+      api.get("/inbox", { ...filter, limit: PAGE_SIZE, cursor: pageParam }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.next ?? undefined,
+    placeholderData: keepPreviousData,
+    // Clashes and nights to close follow from these, with no write to the Inbox itself.
+    meta: { topics: ["reservations", "rooms", "closures", "channels"] },
+  });
+
+/** Gives `(action, fields, doneText) => promise`, which says how the answer went. */
+export function useResolve(item) {
+  const client = useQueryClient();
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  return async (action, fields, doneText = t("inbox.settled")) => {
+    try {
+      const path = `/inbox/${encodeURIComponent(item.id)}/resolve`;
+      const {
+        outcome,
+        reservationIds: [id],
+      } = await api.post(path, { action, ...fields });
+      if (outcome === "inbox")
+        return toast(t("inbox.oneMoreQuestion"), { tone: "warning" });
+      const open = () => navigation.navigate("ReservationDetail", { id });
+      toast(doneText, {
+        action: id && { label: t("inbox.paste.open"), onPress: open },
+      });
+    } finally {
+      // After a refusal too, which mostly means that the item is out of date.
+      client.invalidateQueries({ queryKey: ["inbox"] });
+    }
+  };
+}
+
+export const pasteMessages = (paste) =>
+  api.post("/intake/messages", paste, PATIENTLY);

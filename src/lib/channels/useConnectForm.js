@@ -1,0 +1,73 @@
+import { useRef } from "react";
+import { z } from "zod";
+import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
+import { useChannelWrites } from "../api/channels";
+import { useForm } from "../form";
+
+const connectSchema = newChannelSchema
+  .required({ commissionPct: true })
+  .extend({ mappings: z.record(z.string(), mappingSchema) });
+
+/** A room whose link or code is left empty is not sold on the channel. */
+function mappingsOf(way, typed, rooms) {
+  const filled = rooms.flatMap(({ id: roomId, name }) => {
+    const { feedUrl = "", externalRoomCode = "" } = typed[roomId] ?? {};
+    const [text, mapping] =
+      way === "calendar"
+        ? [feedUrl, { externalRoomCode: name, feedUrl }]
+        : [externalRoomCode, { externalRoomCode }];
+    return text.trim() ? [[roomId, { roomId, ...mapping }]] : [];
+  });
+  return Object.fromEntries(filled);
+}
+
+/** Connects a channel and maps its rooms. `way` is "calendar", "message" or "feed". */
+export function useConnectForm({ entry, rooms, onConnected }) {
+  const { saveChannel, saveMapping, queueSync } = useChannelWrites();
+  // After a refusal halfway, the next try edits what was saved instead of adding it again.
+  const saved = useRef({ channelId: null, mappingIds: {} });
+
+  async function connect({ mappings, ...details }) {
+    const { mappingIds } = saved.current;
+    const { id } = await saveChannel(saved.current.channelId, details);
+    saved.current.channelId = id;
+    for (const [roomId, mapping] of Object.entries(mappings)) {
+      try {
+        mappingIds[roomId] = (
+          await saveMapping(id, mappingIds[roomId], mapping)
+        ).id;
+      } catch (error) {
+        if (error.details?.field) {
+          error.details.field = `mappings.${roomId}.${error.details.field}`;
+        }
+        throw error;
+      }
+    }
+    return queueSync(id);
+  }
+
+  return useForm({
+    schema: connectSchema,
+    defaultValues: {
+      way: entry.routes.includes("calendar") ? "calendar" : "message",
+      displayName: entry.code === "other" ? "" : undefined,
+      externalAccount: "",
+      commissionPct: entry.commissionPct,
+      bookingFeed: { url: "", token: "" },
+      mappings: Object.fromEntries(
+        rooms.map(({ id, name }) => [
+          id,
+          { externalRoomCode: name, feedUrl: "" },
+        ]),
+      ),
+    },
+    toInput: ({ way, mappings, bookingFeed, ...details }) => ({
+      ...details,
+      code: entry.code,
+      bookingFeed: way === "feed" ? bookingFeed : null,
+      mappings: mappingsOf(way, mappings, rooms),
+    }),
+    onSubmit: connect,
+    onSaved: onConnected,
+  });
+}

@@ -1,0 +1,6 @@
+import { StyleSheet } from "react-native";
+
+export default StyleSheet.create({
+  origin: { flex: 1 },
+  words: { gap: 2 },
+});
