@@ -3,6 +3,7 @@ import { z } from "zod";
 import { isDate } from "../../../rules/dates.js";
 import { toMinorUnits } from "../../../rules/money.js";
 import { SyncProblem } from "../../net/problem.js";
+import { removeCardNumbers } from "./values/index.js";
 
 // A number past 2^53 has lost digits by now, and would name another booking.
 const identifier = z.union([
@@ -84,7 +85,7 @@ function readBooking(booking, propertyCurrency) {
   if (report.kind === "cancelled" && id) return report;
   const reason = reasons[0] ?? whatIsMissing(report);
   if (!reason) return report;
-  const text = JSON.stringify(booking, null, 2);
+  const text = removeCardNumbers(JSON.stringify(booking, null, 2));
   return { kind: "unreadable", reason, text, found: report };
 }
 

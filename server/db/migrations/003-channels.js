@@ -49,7 +49,7 @@ export async function up(db) {
   await createIndex(db, "mappings", "export", ["exportTokenHash"]).execute();
 
   // How each of a channel's connections last went. `source` is a mapping's id
-  // for its calendar link, or "feed", "inventory" or "mailbox".
+  // for its calendar link, or "feed" or "inventory".
   await db.schema
     .createTable("sourceStates")
     .addColumn("channelId", "text", partOf("channels"))

@@ -1,5 +1,6 @@
 import { nightsBetween } from "../../../../rules/dates.js";
 import { SyncProblem } from "../../../net/problem.js";
+import { removeCardNumbers } from "../values/index.js";
 import { stayDatesReader } from "./dates.js";
 import {
   DIALECTS,
@@ -110,7 +111,7 @@ export function readCalendar(
       .map(({ raw, reason }) => ({
         uid: raw.uid || null,
         reason,
-        text: raw.lines.join("\n"),
+        text: removeCardNumbers(raw.lines.join("\n")),
       })),
   };
 }

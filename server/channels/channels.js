@@ -1,0 +1,146 @@
+import { randomUUID } from "node:crypto";
+import { MINUTE_MS, timestamp } from "../../rules/dates.js";
+import { findOwned } from "../db/owned.js";
+import { brokenRule, invalidInput } from "../http/refusal.js";
+import { changeProperty } from "../properties/change.js";
+import { catalogueEntry, OTHER } from "./catalogue/index.js";
+import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
+import { applyWaiting, forgetChannel } from "./intake/index.js";
+import { dropMapping } from "./mappings.js";
+import { forgetPushes } from "./outbound/inventory.js";
+import {
+  bookingFeedOf,
+  inChannelTurn,
+  mappingsOf,
+  setChannelColumns,
+} from "./stored.js";
+
+// Time to map the rooms, so that a new feed's first bookings do not all land in the Inbox.
+const FIRST_FEED_POLL_MS = 2 * MINUTE_MS;
+
+export function requireCatalogueEntry(code) {
+  const entry = catalogueEntry(code);
+  if (!entry) throw invalidInput({ field: "code", problem: "invalid" });
+  return entry;
+}
+
+/** A token that is left out is kept, but never for another site. */
+function feedAfter(before, given) {
+  if (given === undefined) return before;
+  if (given === null) return null;
+  const isSameSite =
+    before && new URL(before.url).origin === new URL(given.url).origin;
+  const kept = isSameSite ? before.token : null;
+  return {
+    url: given.url,
+    token: given.token === undefined ? kept : given.token,
+  };
+}
+
+async function saveFeed(change, channel, { bookingFeed, externalAccount }) {
+  const { app, trx } = change;
+  const before = bookingFeedOf(app, channel);
+  const feed = feedAfter(before, bookingFeed);
+  const isSameFeed =
+    feed?.url === before?.url && externalAccount === channel.externalAccount;
+  if (!(feed || before) || (isSameFeed && feed.token === before.token)) return;
+
+  await setChannelColumns(trx, channel.id, {
+    sealedBookingFeed: feed && app.vault.seal(JSON.stringify(feed)),
+    feedCursor: isSameFeed ? channel.feedCursor : null,
+    refusesInventory: 0,
+    syncDueAt: timestamp(before ? 0 : FIRST_FEED_POLL_MS),
+  });
+  await forgetPushes(trx, channel.id);
+  await forgetSource(change, channel.id, FEED);
+  await forgetSource(change, channel.id, INVENTORY);
+}
+
+async function saveDetails(change, channel, { bookingFeed, status, ...given }) {
+  const { trx, property } = change;
+  const { externalAccount: account = channel.externalAccount } = given;
+  const externalAccount = account ?? "";
+  await setChannelColumns(trx, channel.id, { ...given, externalAccount });
+  await saveFeed(change, channel, { bookingFeed, externalAccount });
+  if (status && (status === "paused") !== (channel.status === "paused")) {
+    await setChannelColumns(trx, channel.id, { status, syncDueAt: change.now });
+    // An outage from before the pause has had its notice.
+    await settleStatus(change, channel.id, { notify: false });
+  }
+  change.touch("channels");
+  return findOwned(trx, "channels", property.id, channel.id);
+}
+
+/** The row that this code had before, so that its stays and ids are the same channel's again. */
+async function findEarlier({ trx, property }, { code, displayName }) {
+  const rows = await trx
+    .selectFrom("channels")
+    .selectAll()
+    .where("propertyId", "=", property.id)
+    .where("code", "=", code)
+    .execute();
+  if (code === OTHER.code) {
+    return rows.find((it) => it.archivedAt && it.displayName === displayName);
+  }
+  if (rows[0] && !rows[0].archivedAt) {
+    throw brokenRule("channel_connected", "This channel is already connected", {
+      field: "code",
+      channelId: rows[0].id,
+    });
+  }
+  return rows[0];
+}
+
+export async function connectChannel(app, propertyId, { code, ...details }) {
+  const entry = requireCatalogueEntry(code);
+  const identity = { code, displayName: details.displayName ?? entry.name };
+  const channel = await changeProperty(app, propertyId, async (change) => {
+    const { trx, now } = change;
+    const earlier = await findEarlier(change, identity);
+    const id = earlier?.id ?? randomUUID();
+    if (earlier) {
+      await setChannelColumns(trx, id, {
+        archivedAt: null,
+        status: "connected",
+      });
+    } else {
+      const commissionPct = entry.commissionPct ?? 0;
+      await trx
+        .insertInto("channels")
+        .values({ id, propertyId, ...identity, commissionPct, createdAt: now })
+        .execute();
+    }
+    const row = await findOwned(trx, "channels", propertyId, id);
+    return saveDetails(change, row, details);
+  });
+  await applyWaiting(app, channel);
+  return channel.id;
+}
+
+const changeChannel = (app, propertyId, id, work) =>
+  inChannelTurn(app, id, () =>
+    changeProperty(app, propertyId, async (change) =>
+      work(change, await findOwned(change.trx, "channels", propertyId, id)),
+    ),
+  );
+
+export async function updateChannel(app, propertyId, id, details) {
+  const channel = await changeChannel(app, propertyId, id, (change, before) =>
+    saveDetails(change, before, details),
+  );
+  if (details.status === "connected") await applyWaiting(app, channel);
+}
+
+/** The channel is archived, so that its stays and their settlement remain. Its secrets go. */
+export const removeChannel = (app, propertyId, id) =>
+  changeChannel(app, propertyId, id, async (change, channel) => {
+    for (const mapping of await mappingsOf(change.trx, id).execute()) {
+      await dropMapping(change, mapping);
+    }
+    await saveDetails(change, channel, { bookingFeed: null });
+    await forgetChannel(change, id);
+    await setChannelColumns(change.trx, id, {
+      archivedAt: change.now,
+      syncDueAt: null,
+    });
+  });

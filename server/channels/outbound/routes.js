@@ -1,0 +1,58 @@
+import { z } from "zod";
+import { FOR_ANYONE } from "../../accounts/access.js";
+import { failureThrottle } from "../../http/throttle.js";
+import { stopCalls } from "../../net/call.js";
+import { serveExport } from "./exportCalendar.js";
+import { findExportedMapping } from "./exportLink.js";
+import { notePropertyChanged, pushesInHand, startDuePushes } from "./push.js";
+import { reviewAgain, reviewByHand } from "./reminders.js";
+
+const STOCK_TOPICS = [
+  "reservations",
+  "rooms",
+  "closures",
+  "channels",
+  "discounts",
+  "property",
+];
+
+export default async function outboundRoutes(app) {
+  app.live.on("change", ({ propertyId, topics }) => {
+    if (!topics.some((topic) => STOCK_TOPICS.includes(topic))) return;
+    notePropertyChanged(app, propertyId);
+    reviewAgain(app, propertyId);
+  });
+  // Changes within one tick share a push.
+  app.jobs.add("pushes", { everyMs: 400, work: () => startDuePushes(app) });
+  app.jobs.add("byHand", { everyMs: 1000, work: () => reviewByHand(app) });
+  app.addHook("preClose", async () => {
+    await stopCalls(app);
+    await pushesInHand(app);
+  });
+
+  const throttled = failureThrottle(app, { max: 30 });
+
+  app.get(
+    "/calendars/:token.ics",
+    {
+      config: FOR_ANYONE,
+      schema: { security: [], params: z.object({ token: z.string() }) },
+    },
+    async (request, reply) => {
+      // Only misses are counted and refused: a channel that keeps asking for
+      // a renewed link must still be able to read the other rooms.
+      const mapping = await findExportedMapping(
+        app.db,
+        request.params.token,
+      ).catch((error) => throttled(request, () => Promise.reject(error)));
+      const isChannel =
+        request.method === "GET" &&
+        !request.headers.accept?.includes("text/html");
+      const text = await serveExport(app, mapping, { isChannel });
+      return reply
+        .type("text/calendar; charset=utf-8")
+        .header("Cache-Control", "no-store")
+        .send(text);
+    },
+  );
+}

@@ -1,0 +1,136 @@
+// Channels and mappings as the API gives them.
+import { linkBase } from "../http/links.js";
+import { notFound } from "../http/refusal.js";
+import { isLocalHostname } from "../net/guard.js";
+import { catalogueEntry } from "./catalogue/index.js";
+import { FEED, INVENTORY, sourceStatesOf } from "./health.js";
+import { isClosedByHand } from "./outbound/byHand.js";
+import { exportPath, withExportToken } from "./outbound/exportLink.js";
+import {
+  bookingFeedOf,
+  liveChannels,
+  mappingsOf,
+  takesInventory,
+} from "./stored.js";
+
+function shownState(state) {
+  const { checkedAt = null, goodAt = null, problem = null } = state ?? {};
+  const good = state ? "ok" : "unread";
+  return {
+    state: problem ? "error" : good,
+    checkedAt,
+    goodAt,
+    problem,
+    retryAt: state?.retryAt ?? null,
+    found: state?.found ?? null,
+  };
+}
+
+/** One word for the channel's row, so that it is never a bare "connected". */
+function healthOf(channel, links) {
+  if (channel.status !== "connected") return channel.status;
+  if (channel.sealedBookingFeed || links.length > 0) {
+    return channel.lastSyncAt ? "synced" : "waiting_for_sync";
+  }
+  if (channel.lastMessageAt) return "receiving_messages";
+  const { routes } = catalogueEntry(channel.code);
+  return routes.includes("calendar") ? "needs_link" : "waiting_for_message";
+}
+
+async function ownersView(app, channel) {
+  const mappings = await mappingsOf(app.db, channel.id).execute();
+  const states = await sourceStatesOf(app.db, channel.id);
+  const links = mappings.filter((mapping) => mapping.sealedFeedUrl);
+  const rooms = mappings.filter((mapping) => mapping.roomId);
+  const feed = bookingFeedOf(app, channel);
+  const problems = [...states.values()].flatMap((it) => it.problem ?? []);
+  const readTimes = mappings.flatMap((mapping) => mapping.exportReadAt ?? []);
+  const errorCode =
+    channel.errorCode ??
+    problems.find(({ message }) => message === channel.lastError)?.code;
+  return {
+    id: channel.id,
+    propertyId: channel.propertyId,
+    code: channel.code,
+    displayName: channel.displayName,
+    externalAccount: channel.externalAccount,
+    commissionPct: channel.commissionPct,
+    status: channel.status,
+    health: healthOf(channel, links),
+    lastSyncAt: channel.lastSyncAt,
+    lastMessageAt: channel.lastMessageAt,
+    lastError: channel.lastError,
+    errorCode: errorCode ?? null,
+    mappingCount: rooms.length,
+    linkCount: links.length,
+    failingLinkCount: links.filter(({ id }) => states.get(id)?.problem).length,
+    exportReadAt: readTimes.sort().at(-1) ?? null,
+    closesByHand: (rooms.length > 0 ? rooms : [{}]).some((mapping) =>
+      isClosedByHand(channel, mapping),
+    ),
+    takesRates: takesInventory(channel),
+    bookingFeed: feed && {
+      url: feed.url,
+      hasToken: Boolean(feed.token),
+      bookings: shownState(states.get(FEED)),
+      inventory: shownState(states.get(INVENTORY)),
+    },
+    recentSyncs: JSON.parse(channel.recentSyncs),
+    createdAt: channel.createdAt,
+  };
+}
+
+/** The property's channels, or the one with `id`. Staff get no commission, link or health. */
+export async function shownChannels(app, { propertyId, role }, id) {
+  const channels = await liveChannels(app.db)
+    .where("propertyId", "=", propertyId)
+    .$if(Boolean(id), (query) => query.where("id", "=", id))
+    .orderBy("createdAt")
+    .orderBy("code")
+    .execute();
+  if (role === "owner") {
+    return Promise.all(channels.map((channel) => ownersView(app, channel)));
+  }
+  return channels.map(({ id, code, displayName, status }) => ({
+    id,
+    code,
+    displayName,
+    status,
+  }));
+}
+
+export async function shownChannel(app, caller, id) {
+  const [channel] = await shownChannels(app, caller, id);
+  if (!channel) throw notFound();
+  return channel;
+}
+
+/** `mappings` are all of one channel. */
+export async function shownMappings(request, mappings) {
+  if (mappings.length === 0) return [];
+  const app = request.server;
+  const { channelId } = mappings[0];
+  const channel = await liveChannels(app.db)
+    .where("id", "=", channelId)
+    .executeTakeFirstOrThrow();
+  const states = await sourceStatesOf(app.db, channelId);
+  const base = linkBase(request);
+  const exportIsLocal = isLocalHostname(new URL(base).hostname);
+  const shown = async (stored) => {
+    const mapping = await withExportToken(app, stored);
+    const { id, externalRoomCode, roomId, sealedFeedUrl } = mapping;
+    return {
+      id,
+      channelId,
+      externalRoomCode,
+      roomId,
+      feedUrl: sealedFeedUrl && app.vault.open(sealedFeedUrl),
+      link: sealedFeedUrl && shownState(states.get(id)),
+      exportUrl: roomId && base + exportPath(app, mapping),
+      exportReadAt: mapping.exportReadAt,
+      exportIsLocal,
+      closesByHand: Boolean(roomId) && isClosedByHand(channel, mapping),
+    };
+  };
+  return Promise.all(mappings.map(shown));
+}
