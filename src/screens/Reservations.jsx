@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button";
@@ -35,11 +35,9 @@ export default function Reservations({ navigation, route }) {
   // Filters live in the address, so that other screens can link to them. A guest's name does not.
   const { from, to, channel, status, tile } = filterFromParams(route.params);
   const q = search.trim();
-  const filter = useDeferredValue(
-    useMemo(
-      () => ({ from, to, channel, status, tile, q }),
-      [from, to, channel, status, tile, q],
-    ),
+  const filter = useMemo(
+    () => ({ from, to, channel, status, tile, q }),
+    [from, to, channel, status, tile, q],
   );
 
   const open = useCallback(

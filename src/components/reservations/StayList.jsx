@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, RefreshControl, View } from "react-native";
 import { isDate } from "../../../rules/dates.js";
@@ -17,6 +17,9 @@ import Loading from "../Loading";
 import Text from "../Text";
 import ListEmpty from "./ListEmpty";
 import StayRow from "./StayRow";
+
+const FIRST_ROWS = 8;
+const MORE_ROWS = 30;
 
 function headingText(heading, today, t, format) {
   if (!isDate(heading)) return t(`desk.group.${heading}`);
@@ -45,6 +48,17 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
     });
   }, [list.stays, known, filter, isNarrowed, today]);
 
+  // A new filter draws one screenful at once, and the rest as the end comes near.
+  const [drawn, setDrawn] = useState({ filter, count: FIRST_ROWS });
+  if (drawn.filter !== filter) setDrawn({ filter, count: FIRST_ROWS });
+  const data = useMemo(() => rows.slice(0, drawn.count), [rows, drawn.count]);
+  const hasUndrawn = data.length < rows.length;
+  function showMore() {
+    if (hasUndrawn || list.hasMore)
+      setDrawn({ filter, count: data.length + MORE_ROWS });
+    if (data.length + MORE_ROWS > rows.length) list.loadMore();
+  }
+
   const renderItem = useCallback(
     ({ item: { stay, heading } }) =>
       stay ? (
@@ -70,7 +84,7 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
         />
       );
     }
-    if (!isOnline && list.isPartial) {
+    if (!isOnline && list.isPartial && !hasUndrawn) {
       return (
         <Text variant="caption" muted style={styles.note}>
           {t("desk.list.partial")}
@@ -78,11 +92,11 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
       );
     }
     return (
-      list.hasMore && (
+      (hasUndrawn || list.hasMore) && (
         <Button
           kind="secondary"
           label={t("common.showMore")}
-          onPress={list.loadMore}
+          onPress={showMore}
         />
       )
     );
@@ -90,14 +104,14 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
 
   return (
     <FlatList
-      data={rows}
+      data={data}
       renderItem={renderItem}
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={<View>{footer()}</View>}
       contentContainerStyle={[contentStyle, styles.content]}
-      onEndReached={list.loadMore}
+      onEndReached={showMore}
       onEndReachedThreshold={2}
-      initialNumToRender={10}
+      initialNumToRender={FIRST_ROWS}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -60,6 +60,21 @@ async function sendAs(scope, write, version) {
 
 let opened = null;
 
+/** The persister is called for any event in the cache, and most change nothing that is stored. */
+function skippingRepeats(persister) {
+  let last;
+  return {
+    ...persister,
+    persistClient(saved) {
+      const stamp = saved.clientState.queries
+        .map(({ queryHash, state }) => queryHash + state.dataUpdateCount)
+        .join();
+      if (stamp !== last) persister.persistClient(saved);
+      last = stamp;
+    },
+  };
+}
+
 function createAccount(scope) {
   const cacheKey = `cache:${scope}`;
   const dropCache = () => AsyncStorage.removeItem(cacheKey);
@@ -82,7 +97,7 @@ function createAccount(scope) {
     scope,
     queryClient,
     persistOptions: {
-      persister,
+      persister: skippingRepeats(persister),
       buster: CACHE_FORMAT,
       maxAge: Infinity,
       dehydrateOptions: { shouldDehydrateQuery: isStored },
