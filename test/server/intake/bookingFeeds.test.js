@@ -65,6 +65,10 @@ test("a dropped stay is cancelled at once, and comes back when it is listed agai
   ]);
   await link.list([A, B]);
   assert.deepEqual(await desk.brief(), ["07-10/07-12", "07-12/07-15"]);
+
+  await link.list([B]);
+  await link.list([B, { ...A, ...on("09-10/09-12") }]);
+  assert.deepEqual(await desk.brief(), ["07-12/07-15", "09-10/09-12"]);
 });
 
 test("a feed's only stay is held when it goes, and cancelled after 12 hours", async (t) => {

@@ -55,7 +55,9 @@ export const stayFromEvent = (link, event, now, fields) =>
 function datesFor(event, stay, today) {
   const { checkIn, checkOut } = event;
   const isPostponed = checkIn > today && stay.status === "confirmed";
-  if (!hasBegun(stay, today) || isPostponed) return { checkIn, checkOut };
+  if (!isLive(stay) || !hasBegun(stay, today) || isPostponed) {
+    return { checkIn, checkOut };
+  }
   const passedUntil = earlierOf(today, stay.checkOut);
   const end = checkOut < today ? passedUntil : laterOf(checkOut, passedUntil);
   return end > stay.checkIn ? { checkIn: stay.checkIn, checkOut: end } : {};
