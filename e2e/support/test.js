@@ -38,6 +38,9 @@ export const test = base.extend({
     const url = await app.listen({ port: 0, host: "127.0.0.1" });
     app.jobs.start();
     await use({ app, url, after });
+    // The browser outlives the server, and its spare connections would hold the close up.
+    app.server.on("connection", (socket) => socket.destroy());
+    app.server.closeAllConnections();
     for (const cleanUp of cleanUps) await cleanUp();
   },
 
