@@ -56,11 +56,8 @@ async function carryOut(change, actor, mappingId, plan, outcome) {
   if (plan.memory) await saveLinkMemory(change.trx, mappingId, plan.memory);
 }
 
-/**
- * Applies a channel's good polls of one round: `[{ mappingId, calendar }]`.
- * With `partial`, its other links were not read, so a booking that is not listed may only have moved.
- */
-export async function applyPolls(app, channel, readPolls, { partial } = {}) {
+/** Applies a channel's good polls of one round: `[{ mappingId, calendar }]`. */
+export async function applyPolls(app, channel, readPolls) {
   const { timeZone } = await findProperty(app.db, channel.propertyId);
   const today = todayIn(timeZone);
   const outcome = emptyOutcome();
@@ -73,7 +70,6 @@ export async function applyPolls(app, channel, readPolls, { partial } = {}) {
   const round = {
     today,
     now: timestamp(),
-    isPartial: Boolean(partial),
     keysByLink: new Map(polls.map((it) => [it.mappingId, keysOf(it.calendar)])),
     movedAway: new Set(),
   };

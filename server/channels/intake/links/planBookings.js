@@ -188,7 +188,7 @@ export function planBookings(plan, poll) {
   }
 
   const hasNamelessFault = calendar.unreadable.some(({ uid }) => !uid);
-  if (!poll.isPartial && !hasNamelessFault) {
+  if (!hasNamelessFault) {
     planUnlisted(plan, poll, new Set(matches.values()), listedCount);
   }
   plan.memory = { echoes: echoes.toMemory(echoed) };

@@ -32,7 +32,7 @@ export function sortEvents(calendar, today) {
 /**
  * Decides what one good poll means, apart from fetching and storing.
  * `poll` has the `link`, its sorted `calendar`, its `memory`, the `stays` it may concern, `today` and
- * `now`; and for the whole round `keysByLink`, `movedAway`, `cancelledEarly` and `isPartial`.
+ * `now`; and for the whole round `keysByLink`, `movedAway` and `cancelledEarly`.
  */
 export function planPoll(poll) {
   const { link, calendar, memory } = poll;
