@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { flag, text } from "./fields.js";
+import { flag, id, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
 const MEGABYTE = 1024 * 1024;
@@ -20,7 +20,14 @@ export const inMegabytes = (bytes) => bytes / MEGABYTE;
 /** How year, month and day are ordered in a date such as 07/02/27. */
 export const DATE_ORDERS = ["ymd", "mdy", "dmy"];
 
-export const ENCODINGS = ["utf-8", "windows-949"];
+export const ENCODINGS = ["utf-8", "windows-949", "windows-1252"];
+
+const OTHER_LABELS = new Map([
+  ["utf8", "utf-8"],
+  ["cp949", "windows-949"],
+  ["euc-kr", "windows-949"],
+  ["cp1252", "windows-1252"],
+]);
 
 /** What the owner can say that an unknown status word means. */
 export const STATUS_MEANINGS = [
@@ -72,9 +79,13 @@ const pickable = z.enum([...new Set([...CHANNEL_COLUMNS, ...LIST_COLUMNS])]);
 export const importOptionsSchema = z
   .object({
     password: z.string().max(LIMITS.passwordMax),
-    encoding: text(LIMITS.name).toLowerCase(),
+    encoding: text(LIMITS.name)
+      .toLowerCase()
+      .transform((label) => OTHER_LABELS.get(label) ?? label)
+      .pipe(z.enum(ENCODINGS)),
     columns: json(z.partialRecord(pickable, text(LIMITS.code).nullable())),
     statuses: json(z.record(text(LIMITS.code), z.enum(STATUS_MEANINGS))),
+    rooms: json(z.record(text(LIMITS.code), id)),
     dateOrder: z.enum(DATE_ORDERS),
     year: z.string().regex(/^(?:20\d\d|upcoming)$/),
     preview: flag,

@@ -58,7 +58,7 @@ function statusQuestions(rows) {
 }
 
 function readOrders(tables, records, options) {
-  const orders = groupOrders(records, options.damagedIds);
+  const orders = groupOrders(records, options);
   const dates = new Map(
     tables.map((table) => {
       const own = records.filter((record) => record.table === table);

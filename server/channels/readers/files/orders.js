@@ -20,10 +20,12 @@ const distinctBy = (items, keyOf) =>
   groupBy(items, keyOf).map(([first]) => first);
 
 /** The records of each order, in the file's order. */
-export function groupOrders(records, damagedIds) {
+export function groupOrders(records, { damagedIds, isList }) {
   const orders = groupBy(records, (record) => {
     const { externalId } = record.cells;
-    return externalId && !damagedIds.has(externalId) ? externalId : record;
+    if (!externalId || damagedIds.has(externalId)) return record;
+    // The owner's own numbers may start again on each sheet.
+    return isList ? `${record.table.label}|${externalId}` : externalId;
   });
   for (const [first, ...others] of orders) {
     for (const { cells } of others) {

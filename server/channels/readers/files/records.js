@@ -1,13 +1,13 @@
 // A record is one row's cells by field: `{ table, row, cells: { externalId, checkIn, ... } }`.
 import { LIMITS } from "../../../../rules/limits.js";
-import { removeCardNumbers } from "../values/index.js";
+import { hasDate, removeCardNumbers } from "../values/index.js";
 import { headerKey } from "./columnNames.js";
 
 // A cell merged over several rows is one charge, not one for each.
 const CHARGES = ["amount", "netAmount", "commission", "paidAmount"];
 const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음)$/i;
 const TOTAL =
-  /^(?:합 ?계|총 ?계|소 ?계|총 ?합계?|(?:grand |sub)?total|sum)(?![\p{L}])/iu;
+  /^(?:[합총소] ?계|총 ?합계?|(?:grand |sub)?totals?|sum)[\s\d:(),건]*$/i;
 const CARD_HEADER = /card|cv[cv]|expir|카드 ?번호|유효 ?기간|보안 ?코드/i;
 const MOST_TEXT = 4000;
 
@@ -27,13 +27,12 @@ export function recordOf(table, row) {
 export function isBooking({ table, row, cells }) {
   if (table.layout.isStay && !table.layout.isStay(cells)) return false;
   const filled = row.cells.filter(Boolean);
-  const hasDigits = /\d/.test(cells.checkIn);
   if (filled.length === 1) return /^[\w-]*\d[\w-]*$/.test(cells.externalId);
-  if (hasDigits) return true;
+  if (filled.some((cell) => TOTAL.test(cell))) return hasDate(cells.checkIn);
+  if (/\d/.test(cells.checkIn)) return true;
   const header = table.names[table.columns.checkIn];
   if (headerKey(cells.checkIn) === headerKey(header)) return false;
-  const hasSubject = Boolean(cells.externalId || cells.guestName);
-  return hasSubject && !TOTAL.test(filled[0]);
+  return Boolean(cells.externalId || cells.guestName);
 }
 
 /** An unquoted "150,000" in a CSV pushes every later cell into the wrong column. */

@@ -1,0 +1,11 @@
+import { parentPort, workerData } from "node:worker_threads";
+import { readFile } from "../../readers/files/index.js";
+import { FileProblem } from "../../readers/files/problems.js";
+
+try {
+  const { bytes, options } = workerData;
+  parentPort.postMessage({ file: await readFile(Buffer.from(bytes), options) });
+} catch (error) {
+  if (!(error instanceof FileProblem)) throw error;
+  parentPort.postMessage({ code: error.code, details: error.details });
+}
