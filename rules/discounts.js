@@ -47,12 +47,21 @@ export const mostFixedValue = (rooms, roomIds = []) =>
       .map((room) => room.basePrice),
   );
 
-function* problemsOf(discount, rooms) {
+const priceOf = ({ valueType, value, roomIds }) =>
+  `${valueType} ${value} ${roomIds}`;
+
+function* problemsOf(discount, rooms, saved) {
   const { kind, startDate, endDate, valueType, value, roomIds } = discount;
   if (valueType === "percent" && value > DISCOUNT_LIMITS.percent) {
     yield ["value", "too_big", DISCOUNT_LIMITS.percent];
   }
-  if (valueType === "fixed" && value > mostFixedValue(rooms, roomIds)) {
+  // A saved discount can still be renamed or switched off after its room became cheaper.
+  const isNewPrice = !saved || priceOf(saved) !== priceOf(discount);
+  if (
+    valueType === "fixed" &&
+    isNewPrice &&
+    value > mostFixedValue(rooms, roomIds)
+  ) {
     yield ["value", "above_base_price"];
   }
   if (kind !== "period") return;
@@ -61,11 +70,15 @@ function* problemsOf(discount, rooms) {
   if (endDate < startDate) yield ["endDate", "before_start"];
 }
 
-/** A whole discount for a property with these rooms: the form's, the API's and the assistant's. */
-export const discountSchema = (rooms) =>
+/** A whole discount for a property with these rooms: the form's, the API's and the assistant's. `saved` is the one being edited. */
+export const discountSchema = (rooms, saved) =>
   discountFields
     .superRefine((discount, context) => {
-      for (const [field, message, limit] of problemsOf(discount, rooms)) {
+      for (const [field, message, limit] of problemsOf(
+        discount,
+        rooms,
+        saved,
+      )) {
         const params = { limit };
         context.addIssue({ code: "custom", path: [field], message, params });
       }

@@ -1,11 +1,12 @@
 // What the model is told before the owner's question.
 import { DISCOUNT_LIMITS, mostFixedValue } from "../../rules/discounts.js";
 import { toMajorUnits } from "../../rules/money.js";
+import { sellerName } from "../sales/sellerName.js";
 
 const LANGUAGE_NAMES = { en: "English", ko: "Korean" };
 
 // Each figure is named here, so that nothing added to a record later can reach the model unseen.
-function totalsOf(figures) {
+function totalsOf(figures, language) {
   const { today, currency, rooms, thisWeek, lastWeek, coming, months } =
     figures;
   const money = (amount) => toMajorUnits(amount, currency);
@@ -22,7 +23,7 @@ function totalsOf(figures) {
     bookings: total.bookings,
     bookingsWithUnknownAmount: total.unknownAmounts,
     channels: channels.map((channel) => ({
-      name: channel.channelName ?? "Phone and on-site",
+      name: sellerName(channel, language),
       nightsSold: channel.nights,
       revenue: money(channel.revenue),
     })),
@@ -49,4 +50,4 @@ To suggest a discount, give this in place of null:
 {"name": "...", "kind": "period" or "permanent", "startDate": "YYYY-MM-DD", "endDate": "YYYY-MM-DD", "valueType": "percent" or "fixed", "value": number, "minNights": number or null, "weekdays": [0 to 6, where 0 is Sunday] or null, "daysBeforeMin": number or null}
 A percent is a whole number from 1 to ${DISCOUNT_LIMITS.percent}. A fixed value is taken off once for a stay, and is at most lowestBasePrice. A period's dates are its first and last night, and are not in the past.
 
-Figures: ${JSON.stringify(totalsOf(figures))}`;
+Figures: ${JSON.stringify(totalsOf(figures, language))}`;

@@ -14,7 +14,6 @@ export const ASSISTANT_WORDS = {
     revenueDown: (amount) => `Revenue is ${amount} less than last week.`,
     revenueSame: "Revenue is the same as last week.",
     topChannel: (name, share) => `${name} leads this week, with ${share}%.`,
-    direct: "Phone and on-site",
     unknownAmounts: (count) =>
       `Revenue leaves out ${counted(count, "booking")} with no amount this week.`,
     emptiest: ({ dates, nights, nightsOnSale, occupancy }) =>
@@ -26,26 +25,25 @@ export const ASSISTANT_WORDS = {
       "No room is on sale in the next four weeks, so there is nothing to discount.",
   },
   ko: {
-    workedOut: "AI 모델이 연결되어 있지 않아 예약 수치로 계산했어요.",
+    workedOut: "AI 모델이 연결되어 있지 않아 예약 수치로 계산했습니다.",
     noModel:
-      "AI 모델이 연결되어 있지 않아 준비된 질문 두 가지에만 답할 수 있어요. 자유롭게 질문하려면 서버의 ASSISTANT_URL과 ASSISTANT_MODEL(필요하면 ASSISTANT_KEY)에 OpenAI 호환 주소와 모델을 적고 서버를 다시 시작하세요. 예: Ollama는 http://localhost:11434/v1",
+      "AI 모델이 연결되어 있지 않아 준비된 질문 두 가지에만 답할 수 있습니다. 자유롭게 질문하려면 서버의 ASSISTANT_URL과 ASSISTANT_MODEL(필요하면 ASSISTANT_KEY)에 OpenAI 호환 주소와 모델을 적고 서버를 다시 시작하세요. 예: Ollama는 http://localhost:11434/v1",
     thisWeek: "이번 주",
     lastWeek: "지난주",
     week: ({ name, dates, bookings, nights, occupancy, revenue }) =>
       `${name}(${dates}): 예약 ${bookings}건, ${nights}박, 가동률 ${occupancy}%, 매출 ${revenue}`,
-    revenueUp: (amount) => `매출이 지난주보다 ${amount} 많아요.`,
-    revenueDown: (amount) => `매출이 지난주보다 ${amount} 적어요.`,
-    revenueSame: "매출이 지난주와 같아요.",
+    revenueUp: (amount) => `매출이 지난주보다 ${amount} 많습니다.`,
+    revenueDown: (amount) => `매출이 지난주보다 ${amount} 적습니다.`,
+    revenueSame: "매출이 지난주와 같습니다.",
     topChannel: (name, share) => `이번 주 1위 채널은 ${name}(${share}%)입니다.`,
-    direct: "전화·현장",
     unknownAmounts: (count) =>
-      `이번 주 예약 중 금액을 모르는 ${count}건은 매출에서 빠져 있어요.`,
+      `이번 주 예약 중 금액을 모르는 ${count}건은 매출에서 빠져 있습니다.`,
     emptiest: ({ dates, nights, nightsOnSale, occupancy }) =>
-      `앞으로 4주 중 가장 한산한 때는 ${dates}입니다. ${nightsOnSale}박 중 ${nights}박(${occupancy}%)이 예약됐어요.`,
+      `앞으로 4주 중 가장 한산한 때는 ${dates}입니다. ${nightsOnSale}박 중 ${nights}박(${occupancy}%)이 예약되었습니다.`,
     suggestion: (percent) => `이 기간에 ${percent}% 할인을 걸어 보세요.`,
     discountName: (dates, percent) => `${dates} ${percent}% 할인`,
-    fullEnough: "충분히 차 있어서 할인하지 않아도 되겠어요.",
+    fullEnough: "충분히 차 있어서 할인하지 않아도 되겠습니다.",
     nothingOnSale:
-      "앞으로 4주 동안 판매 중인 객실이 없어 할인할 날짜가 없어요.",
+      "앞으로 4주 동안 판매 중인 객실이 없어 할인할 날짜가 없습니다.",
   },
 };

@@ -1,6 +1,7 @@
 // The two presets, answered by arithmetic when no model is set up.
 import { calendarDay } from "../../rules/dates.js";
 import { moneyText } from "../sales/moneyText.js";
+import { sellerName } from "../sales/sellerName.js";
 import { ASSISTANT_WORDS } from "./words.js";
 
 const PERCENT_OFF = [
@@ -35,7 +36,7 @@ function summarizeWeek({ thisWeek, lastWeek, currency }, language) {
       describe(words.thisWeek, thisWeek),
       describe(words.lastWeek, lastWeek),
       rise === 0 ? words.revenueSame : changed(money(Math.abs(rise))),
-      top && words.topChannel(top.channelName ?? words.direct, top.share),
+      top && words.topChannel(sellerName(top, language), top.share),
       unknownAmounts && words.unknownAmounts(unknownAmounts),
     ].filter(Boolean),
   };

@@ -1,6 +1,5 @@
 // A stay keeps the amount that it was saved with, so nothing here touches a reservation.
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 import { DISCOUNT_DEFAULTS, discountSchema } from "../../rules/discounts.js";
 import { findOwned } from "../db/owned.js";
 import { checked } from "../http/schemas.js";
@@ -8,12 +7,8 @@ import { listRooms } from "../rooms/rooms.js";
 import { discountFromRow, rowFromDiscount } from "./stored.js";
 
 const TABLE_OF = { roomIds: "rooms", channelIds: "channels" };
-const PRICE_FIELDS = ["valueType", "value", "roomIds"];
 
-/**
- * Only what the edit changes is held against today's rooms and channels. A discount can still
- * be renamed or switched off after its room was removed or became cheaper.
- */
+/** A removed room stays on a discount that had it: with none listed, it would cover them all. */
 async function checkedEdit({ trx, property }, before, edits) {
   const after = { ...before, ...edits };
   for (const [field, table] of Object.entries(TABLE_OF)) {
@@ -22,11 +17,8 @@ async function checkedEdit({ trx, property }, before, edits) {
       await findOwned(trx, table, property.id, id);
     }
   }
-  const keepsPrice = PRICE_FIELDS.every((field) =>
-    isDeepStrictEqual(before[field], after[field]),
-  );
-  const rooms = keepsPrice ? [] : await listRooms(trx, property.id);
-  return checked(discountSchema(rooms), after);
+  const rooms = await listRooms(trx, property.id);
+  return checked(discountSchema(rooms, before), after);
 }
 
 const findDiscount = async ({ trx, property }, id) =>

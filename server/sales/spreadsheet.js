@@ -1,6 +1,7 @@
 import { calendarDay } from "../../rules/dates.js";
 import { currencyDigits, toMajorUnits } from "../../rules/money.js";
 import { moneyText } from "./moneyText.js";
+import { sellerName } from "./sellerName.js";
 import { SETTLEMENT_WORDS } from "./words.js";
 
 // Every cell names its type, so that a guest called "=1+1" stays text.
@@ -52,7 +53,7 @@ function summarySheet({ lines, total }, { currency, language }) {
       .filter(Boolean)
       .join("; ");
   const columns = [
-    [words.channel, 24, (it) => textCell(it.channelName ?? words.direct)],
+    [words.channel, 24, (it) => textCell(sellerName(it, language))],
     [words.bookings, 10, (it) => numberCell(it.bookings)],
     [words.gross, 16, (it) => moneyCell(it.gross)],
     [words.rate, 16, rateCell],
@@ -72,7 +73,7 @@ function staysSheet(stays, { currency, language }) {
     return amountIsNet ? words.alreadyNet : null;
   }
   const columns = [
-    [words.channel, 24, (it) => textCell(it.channelName ?? words.direct)],
+    [words.channel, 24, (it) => textCell(sellerName(it, language))],
     [words.bookingNumber, 22, (it) => textCell(it.externalId)],
     [words.guest, 20, (it) => textCell(it.guestName)],
     [words.room, 20, (it) => textCell(it.roomName)],

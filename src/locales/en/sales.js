@@ -1,1 +1,140 @@
-export default {};
+export default {
+  noData: "No data for this period.",
+  bookingCount_one: "{{count}} booking",
+  bookingCount_other: "{{count}} bookings",
+  year: "{{year}}",
+  previous: { month: "Previous month", year: "Previous year" },
+  next: { month: "Next month", year: "Next year" },
+  settlement: {
+    gross: "Gross",
+    commission: "Commission",
+    net: "Net",
+    total: {
+      gross: "Total gross",
+      commission: "Total commission",
+      net: "Total net",
+    },
+    rate: "{{percent}}% commission",
+    basis:
+      "A stay is settled in the month of its check-out. Cancellations and no-shows are left out.",
+    incomplete: "Incomplete: {{count}} with no amount",
+    totalIncomplete_one:
+      "One stay has no amount, so the total is incomplete. Open its line to fill it in.",
+    totalIncomplete_other:
+      "{{count}} stays have no amount, so the total is incomplete. Open their lines to fill them in.",
+    alreadyNet: "{{amount}} came already net, and bears no commission.",
+    payout: "Already net",
+    noName: "Name unknown",
+    export: "Export spreadsheet",
+    mail: "E-mail",
+    mailTitle: "E-mail the settlement for {{month}}",
+    recipient: "Recipient",
+    recipientHint: "The spreadsheet is attached. It names your guests.",
+    send: "Send",
+    sent: "Sent to {{to}}",
+  },
+  statistics: {
+    period: "Period",
+    tabs: { day: "Day", month: "Month", year: "Year" },
+    allYears: "All years",
+    revenue: "Revenue",
+    occupancy: "Occupancy",
+    bookings: "Bookings",
+    nights: "Nights",
+    channel: "Channel",
+    share: "Share",
+    revenueBy: {
+      day: "Revenue by day",
+      month: "Revenue by month",
+      year: "Revenue by year",
+    },
+    occupancyBy: {
+      day: "Occupancy by day",
+      month: "Occupancy by month",
+      year: "Occupancy by year",
+    },
+    table: "Revenue and occupancy",
+    showTable: "Show the figures",
+    hideTable: "Hide the figures",
+    byChannel: "By channel",
+    shareBy: {
+      revenue: "Share of revenue",
+      nights: "Share of nights, as there is no revenue to divide",
+    },
+    unknownAmounts_one:
+      "One booking has no amount. Its nights count, but it adds no revenue.",
+    unknownAmounts_other:
+      "{{count}} bookings have no amount. Their nights count, but they add no revenue.",
+    basis:
+      "A stay's amount is spread over its nights. Occupancy is the nights sold out of those on sale, so closed nights do not lower it.",
+    emptyHint: "Figures appear once a stay has a night in it.",
+  },
+  discounts: {
+    add: "Add a discount",
+    empty: "No discounts yet",
+    emptyHint:
+      "Add one with the + button, for long stays, weekdays or early bookings.",
+    largestOnly:
+      "When several discounts match, only the largest saving applies.",
+    keepsPrices: "Reservations already saved keep their price.",
+    active: "Active",
+    inactive: "Inactive",
+    ended: "Ended",
+    off: "{{amount}} off",
+    fromNights: "{{count}} nights or more",
+    daysAhead_one: "Booked {{count}} day or more ahead",
+    daysAhead_other: "Booked {{count}} days or more ahead",
+    removedRoom: "Removed room",
+    name: "Name",
+    kind: "Type",
+    permanent: "Permanent",
+    period: "Period",
+    startDate: "Start date",
+    endDate: "End date",
+    periodHint: "Every night of the stay must lie between these dates.",
+    valueType: "Value type",
+    percent: "Percent",
+    fixed: "Fixed amount",
+    value: "Value",
+    percentHint: "From 1 to {{most}}",
+    fixedHint: "Taken off once for a stay. At most {{most}}.",
+    activeHint: "Prices new reservations while it is on.",
+    conditions: "Conditions",
+    conditionsHint: "All are optional. A stay must meet each one that you set.",
+    minNights: "Minimum nights",
+    daysBeforeMin: "Days before arrival",
+    weekdays: "Weekdays",
+    weekdaysHint:
+      "Every night must fall on a chosen day. Choose none for any day.",
+    roomIds: "Rooms",
+    roomsHint: "Choose none for all rooms.",
+    channelIds: "Channels",
+    channelsHint:
+      "A chosen channel gets the discount in its nightly rates, priced as one-night stays.",
+    noChannelsHint:
+      "None of your channels takes rates from here. Set their discounts on their own sites.",
+    draftNote:
+      "This is the assistant's draft. Check it, and switch on Active when it should apply.",
+    deleteTitle: "Delete {{name}}?",
+    deleted: "Discount deleted",
+  },
+  assistant: {
+    question: "Your question",
+    example: "Which month was my best?",
+    privacy: "The model sees totals only, never a guest's name or phone.",
+    offline: "The Assistant needs a connection.",
+    ask: "Ask",
+    thinking: "Working on it. This can take up to 30 seconds.",
+    saveDraft: "Save as draft",
+    empty:
+      "Pick a question above, or write your own. The answers are kept here.",
+  },
+  errors: {
+    assistant_timeout: "The AI model took too long to answer.",
+    assistant_failed:
+      "The AI model did not answer ({{reason}}). If this goes on, check ASSISTANT_URL, ASSISTANT_MODEL and ASSISTANT_KEY on the server.",
+    assistant_unreadable: "The AI model's answer could not be read.",
+    assistant_bad_discount:
+      "The AI model suggested a discount that is not allowed, so nothing was saved.",
+  },
+};

@@ -1,5 +1,103 @@
+import { useMutation } from "@tanstack/react-query";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import {
+  ASSISTANT_LIMITS,
+  PRESET_PROMPTS,
+  PRESETS,
+} from "../../../rules/assistant.js";
+import Banner from "../../components/Banner";
+import Button from "../../components/Button";
+import Card from "../../components/Card";
+import Chip from "../../components/Chip";
+import TextField from "../../components/fields/TextField";
+import Loading from "../../components/Loading";
+import Page from "../../components/Page";
+import Row from "../../components/Row";
+import AssistantAnswers from "../../components/sales/AssistantAnswers";
 import Screen from "../../components/Screen";
+import { askAssistant, useAssistantRequests } from "../../lib/api/sales";
+import { errorText, problemWords } from "../../lib/i18n";
+import { useOnline } from "../../lib/online";
+
+const PRESET_ICONS = { week: "calendar-week", discount: "sale" };
+
+function failureText(error) {
+  const { suggested } = error.details ?? {};
+  return suggested
+    ? `${errorText(error)} (${problemWords(suggested)})`
+    : errorText(error);
+}
 
 export default function Assistant() {
-  return <Screen title="Assistant" />;
+  const { t, i18n } = useTranslation();
+  const online = useOnline();
+  const [text, setText] = useState("");
+  const requests = useAssistantRequests();
+  const asking = useMutation({
+    mutationFn: askAssistant,
+    // A question fails at once offline, rather than being asked whenever the connection returns.
+    networkMode: "always",
+    async onSuccess(_, { preset }) {
+      await requests.refetch();
+      if (!preset) setText("");
+    },
+  });
+  const canAsk = online && !asking.isPending;
+  const prompts = PRESET_PROMPTS[i18n.language];
+  const word = (key) => t(`sales.assistant.${key}`);
+
+  return (
+    <Screen title={t("screens.Assistant")}>
+      <Page>
+        <Card>
+          <Row wrap gap="xs">
+            {PRESETS.map((preset) => (
+              <Chip
+                key={preset}
+                label={prompts[preset]}
+                icon={PRESET_ICONS[preset]}
+                disabled={!canAsk}
+                onPress={() =>
+                  asking.mutate({ prompt: prompts[preset], preset })
+                }
+              />
+            ))}
+          </Row>
+          <TextField
+            label={word("question")}
+            placeholder={word("example")}
+            hint={word(online ? "privacy" : "offline")}
+            multiline
+            maxLength={ASSISTANT_LIMITS.prompt}
+            value={text}
+            onChange={setText}
+            disabled={!canAsk}
+          />
+          <Button
+            label={word("ask")}
+            disabled={!canAsk || !text.trim()}
+            onPress={() => asking.mutate({ prompt: text })}
+          />
+        </Card>
+        {asking.isPending && (
+          <Card title={asking.variables.prompt} subtitle={word("thinking")}>
+            <Loading />
+          </Card>
+        )}
+        {asking.isError && (
+          <Banner
+            tone="danger"
+            message={failureText(asking.error)}
+            action={{
+              label: t("common.retry"),
+              needsServer: true,
+              onPress: () => asking.mutate(asking.variables),
+            }}
+          />
+        )}
+        <AssistantAnswers query={requests} />
+      </Page>
+    </Screen>
+  );
 }

@@ -1,0 +1,12 @@
+import { StyleSheet } from "react-native";
+import { colors, space } from "../theme";
+
+export default StyleSheet.create({
+  head: { paddingBottom: space.sm },
+  row: {
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+  figure: { fontSize: 13, textAlign: "right", fontVariant: ["tabular-nums"] },
+});
