@@ -90,7 +90,7 @@ export default function Paste({ route }) {
             name="text"
             label={t("inbox.paste.messages")}
             multiline
-            style={styles.messages}
+            contentStyle={styles.messages}
           />
           <ChannelChoice
             form={form}

@@ -22,8 +22,12 @@ const TONES = {
 
 /** How the channel learns that a night is sold, as `[words, icon, tone]`. */
 function closingOf(channel, readsLink) {
-  if (channel.closesByHand)
-    return ["byHand", "hand-back-right-outline", "accent"];
+  if (channel.closesByHand) {
+    const icon = "hand-back-right-outline";
+    return channel.mappingCount > 0
+      ? ["byHand", icon]
+      : ["byHandUnmapped", icon, "warning"];
+  }
   if (channel.takesRates) return ["pushed", "lock-outline"];
   if (channel.exportReadAt) return ["linkRead", "lock-outline"];
   return readsLink && ["linkUnread", "lock-open-variant-outline", "warning"];

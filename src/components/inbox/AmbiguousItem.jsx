@@ -22,6 +22,10 @@ export default function AmbiguousItem({ item, channel }) {
           <Answer
             item={item}
             action="join"
+            question={
+              isCancellation &&
+              t("inbox.cancel.askReported", { returnObjects: true })
+            }
             fields={{ reservationId: stay.id }}
             label={t(`${words}.join`)}
           />

@@ -7,7 +7,10 @@ function datesOf({ checkIn, checkOut }, format) {
   if (!isDate(checkIn)) return null;
   if (!isDate(checkOut) || checkOut <= checkIn) return format.day(checkIn);
   const nights = format.nights(nightsBetween(checkIn, checkOut));
-  return `${format.range(checkIn, checkOut)} · ${nights}`;
+  // In a narrow column the line breaks between the dates, never inside one.
+  return [`${format.day(checkIn)} –`, `${format.day(checkOut)} ·`, nights]
+    .map((part) => part.replaceAll(" ", "\u00a0"))
+    .join(" ");
 }
 
 /** Whatever is known of a reservation, or of a channel's report of one. */

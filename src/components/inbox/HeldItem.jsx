@@ -45,6 +45,10 @@ export default function HeldItem({ item, channel }) {
         <Answer
           item={item}
           action="apply"
+          question={
+            isCancellation &&
+            t("inbox.cancel.askReported", { returnObjects: true })
+          }
           kind={isCancellation ? "danger" : "primary"}
           label={t(
             isCancellation

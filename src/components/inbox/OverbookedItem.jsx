@@ -62,6 +62,7 @@ export default function OverbookedItem({ item }) {
       <Answer
         item={item}
         action="own_block"
+        question={t("inbox.overbooked.askOwnBlock", { returnObjects: true })}
         label={t("inbox.overbooked.ownBlock")}
       />
     </ItemCard>

@@ -16,7 +16,9 @@ export default function UnreadableItem({ item, isFirst }) {
   const isWide = useIsWide();
   const { reason } = item.details;
   const isDayUse = reason === "day_use";
-  const [isOpen, setOpen] = useState(isFirst && !isDayUse);
+  const [isOpen, setOpen] = useState(false);
+  // It stays open if a more urgent item arrives above it, so that nothing typed is lost.
+  if (isFirst && !isDayUse && !isOpen) setOpen(true);
   const original = item.text ? (
     <RawText text={item.text} tall={isOpen} />
   ) : (

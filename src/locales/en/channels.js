@@ -44,6 +44,8 @@ export default {
   },
   closing: {
     byHand: "You close sold dates here by hand. The Inbox tells you which.",
+    byHandUnmapped:
+      "You close sold dates here by hand. Map its rooms to be told which.",
     pushed: "Sold dates and rates are sent to it at once",
     linkRead: "It last read our calendar {{age}}",
     linkUnread:

@@ -29,6 +29,12 @@ export default {
     all: "Cancel all {{count}}",
     ask: "Cancel this booking ({{guest}})?",
     askMany: "Cancel all {{count}} bookings?",
+    askReported: {
+      title: "Cancel this booking?",
+      message: "Its nights go back on sale. The record is kept.",
+      confirmLabel: "Cancel booking",
+      cancelLabel: "Go back",
+    },
     onlyHere:
       "The nights go back on sale. This does not cancel anything on the channel: check there too.",
     tellGuest: "The guest is not told automatically, so call them first.",
@@ -51,6 +57,11 @@ export default {
     moved: "Moved to {{room}}",
     noFreeRoom: "No other room is free for these nights",
     closure: "You closed this room {{dates}}",
+    askOwnBlock: {
+      title: "No guest on these nights?",
+      message: "The channel's stay no longer counts as a reservation.",
+      confirmLabel: "It is my own block",
+    },
     ownBlock: "Not a guest: I blocked these nights myself",
   },
   missing: {

@@ -66,6 +66,8 @@ export default {
   closing: {
     byHand:
       "방막기는 직접 하셔야 합니다. 막을 날짜는 ‘확인할 일’에서 알려 드립니다.",
+    byHandUnmapped:
+      "방막기는 직접 하셔야 합니다. 객실을 연결해야 막을 날짜를 알려 드릴 수 있습니다.",
     pushed: "팔린 날짜와 요금을 채널에 바로 보냅니다",
     linkRead: "채널이 우리 달력을 {{age}} 읽어 갔습니다",
     linkUnread:

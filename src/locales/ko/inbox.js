@@ -29,6 +29,12 @@ export default {
     all: "{{count}}건 모두 취소",
     ask: "이 예약({{guest}})을 취소할까요?",
     askMany: "예약 {{count}}건을 모두 취소할까요?",
+    askReported: {
+      title: "이 예약을 취소할까요?",
+      message: "그 날짜는 다시 판매됩니다. 기록은 남습니다.",
+      confirmLabel: "예약 취소",
+      cancelLabel: "돌아가기",
+    },
     onlyHere:
       "그 날짜는 다시 판매됩니다. 채널에서는 취소되지 않으니 채널에서도 꼭 확인하세요.",
     tellGuest: "손님께 자동으로 안내되지 않습니다. 먼저 연락해 주세요.",
@@ -51,6 +57,11 @@ export default {
     moved: "{{room}} 객실로 옮겼습니다",
     noFreeRoom: "이 날짜에는 빈 객실이 없습니다",
     closure: "{{dates}} 판매를 막아 둔 객실입니다",
+    askOwnBlock: {
+      title: "이 날짜에 오는 손님이 없나요?",
+      message: "채널에서 들어온 이 건을 예약에서 뺍니다.",
+      confirmLabel: "제가 막은 날짜예요",
+    },
     ownBlock: "손님이 아니라 제가 막은 날짜예요",
   },
   missing: {
@@ -66,7 +77,7 @@ export default {
   unmapped: {
     title: "‘{{code}}’ 상품은 어느 객실인가요?",
     message:
-      "{{channel}} 예약 {{count}}건이 아직 객실을 잡지 못했습니다. 한 번만 골라 주시면 다음부터는 자동으로 들어갑니다.",
+      "{{channel}}에서 온 예약 {{count}}건이 아직 객실을 잡지 못했습니다. 한 번만 골라 주시면 다음부터는 자동으로 들어갑니다.",
     mapped: "‘{{code}}’ 상품을 {{room}} 객실에 연결했습니다",
     addRoom: "객실 추가",
     askNotARoom: "‘{{code}}’ 상품은 객실이 아닌가요?",

@@ -1,0 +1,143 @@
+import { startStandInChannel } from "../test/support/standInChannel.js";
+import {
+  button,
+  day,
+  field,
+  openDetail,
+  rowOf,
+  rows,
+  shown,
+} from "./deskSteps.js";
+import { expect, test } from "./support/test.js";
+
+async function pickChannel(page, query, name) {
+  await button(page, "Connect").click();
+  await page.getByLabel("Search 73 channels").fill(query);
+  await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
+}
+
+test("a feed's booking arrives with its dates locked, and its cancellation keeps the record", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  const feed = (await startStandInChannel(server)).addFeed();
+  await open("channels");
+
+  await pickChannel(page, "ㄸㄴㅇ", "Ddnayo");
+  await page.getByRole("radio", { name: "Booking feed" }).click();
+  await field(page, "Feed address").fill(feed.url);
+  await field(page, "Channel's code for Ocean A").fill("OCEAN");
+  await field(page, "Account code").fill("PINE-7");
+  await button(page, "Connect").click();
+  await expect(shown(page, "Last synced just now")).toBeVisible();
+  expect(feed.bookings.requests[0].query.account).toBe("PINE-7");
+
+  feed.publish({
+    id: "D-501",
+    status: "confirmed",
+    roomCode: "OCEAN",
+    checkIn: day(3),
+    checkOut: day(5),
+    guestName: "Seo Minji",
+    amount: 280000,
+  });
+  await button(page, "Sync now").click();
+  await expect(shown(page, "Synced: 1 new")).toBeVisible();
+  await button(page, "See reservations").click();
+  await expect(rowOf(page, "Seo Minji")).toContainText("Ddnayo");
+  await openDetail(page, "Seo Minji");
+  await button(page, "Edit").click();
+  await expect(field(page, "Amount")).toBeDisabled();
+  await expect(
+    page.getByRole("button", { name: /^Check-(in|out):/ }),
+  ).toHaveCount(0);
+
+  feed.publish({ id: "D-501", status: "cancelled" });
+  await open("channels");
+  await button(page, "Sync now").click();
+  await expect(shown(page, "Synced: 1 cancelled")).toBeVisible();
+  await open("reservations");
+  await expect(rowOf(page, "Seo Minji")).toContainText("Cancelled");
+});
+
+test("a pasted Airbnb link says what it holds, and its stays reach the list", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  const airbnb = await startStandInChannel(server);
+  const signInPage = airbnb.addCalendar("airbnb");
+  signInPage.misbehave("login");
+  const calendar = airbnb.addCalendar("airbnb", [
+    { code: "HMQ4T7ZK2A", checkIn: day(1), checkOut: day(3) },
+    { code: "HMB8W3XN5C", checkIn: day(3), checkOut: day(6) },
+    { isBlock: true, checkIn: day(8), checkOut: day(10) },
+  ]);
+  await open("channels");
+
+  await pickChannel(page, "air", "Airbnb");
+  const link = field(page, "Calendar link for Ocean A");
+  await link.fill(signInPage.url);
+  await expect(page.getByRole("alert")).toContainText(
+    "This is a web page, not a calendar",
+  );
+  await link.fill(` ${calendar.url} `);
+  await expect(shown(page, "2 bookings · 1 block left out")).toBeVisible();
+  await button(page, "Connect").click();
+
+  await expect(shown(page, "Last synced just now")).toBeVisible();
+  await expect(
+    shown(page, "The internet cannot reach this address"),
+  ).toBeVisible();
+  const ourLink = page.getByRole("group", { name: "Our link for Ocean A" });
+  const exportUrl = await ourLink.getByText(/\.ics$/).textContent();
+  await fetch(exportUrl);
+  await expect(shown(page, "Airbnb read it just now")).toBeVisible();
+
+  await button(page, "See reservations").click();
+  await expect(rows(page)).toHaveCount(2);
+  await expect(rows(page).first()).toContainText("Airbnb");
+});
+
+test("a channel's mapping and commission are edited, and it is paused and disconnected", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await open("channels");
+  await pickChannel(page, "gmarket", "Gmarket");
+  await button(page, "Connect NOL (Yanolja)").click();
+  await button(page, "Connect").click();
+  const dialog = page.getByRole("dialog");
+
+  await button(page, "Map a room").click();
+  await field(page, "Channel's room code").fill("바비큐 세트");
+  await page.getByRole("radio", { name: "Not a room" }).click();
+  await button(dialog, "Save").click();
+  await expect(shown(page, "“바비큐 세트” on NOL (Yanolja)")).toBeVisible();
+  await button(page, "Edit Ocean A").click();
+  await field(page, "Channel's room code").fill("바비큐 세트");
+  await button(dialog, "Save").click();
+  await expect(dialog).toContainText("This code is mapped to another room");
+  await field(page, "Channel's room code").fill("오션 스위트");
+  await button(dialog, "Save").click();
+  await expect(shown(page, "“오션 스위트” on NOL (Yanolja)")).toBeVisible();
+
+  await button(page, "Commission and account").click();
+  await field(page, "Commission").fill("9.7");
+  await button(dialog, "Save").click();
+  await expect(shown(page, "9.7% commission · 1 room")).toBeVisible();
+
+  await button(page, "Pause").click();
+  await button(dialog, "Pause").click();
+  await expect(shown(page, "Paused")).toBeVisible();
+  await button(page, "Disconnect").click();
+  await button(dialog, "Disconnect").click();
+  await expect(shown(page, "No channels yet")).toBeVisible();
+});
