@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../lib/format";
+import { useProperty } from "../../lib/today";
 import styles from "../../styles/imports/RowLine.styles";
 import Row from "../Row";
 import Text from "../Text";
@@ -18,6 +19,8 @@ export default function RowLine({ row }) {
   const changed = (row.changed ?? []).map((field) =>
     t(`imports.changed.${field}`, field),
   );
+  const { currency } = useProperty();
+  const isForeign = amount > 0 && (row.currency ?? currency) !== currency;
   const isHeld = outcome === "inbox";
   const isTaken = !isHeld && outcome !== "ignored" && outcome !== "skipped";
 
@@ -43,6 +46,9 @@ export default function RowLine({ row }) {
         <Text variant="label" tone="info">
           {t("imports.changes", { fields: [...new Set(changed)].join(", ") })}
         </Text>
+      )}
+      {isTaken && isForeign && (
+        <Text variant="caption">{t("imports.foreign")}</Text>
       )}
       {!isTaken && (
         <Text variant="label" tone={isHeld ? "warning" : "neutral"}>

@@ -111,6 +111,7 @@ export default {
   inboxHint: "Not in the list until you settle them.",
   row: "Row {{number}}",
   listedOf: "{{rows}} rows shown, of {{total}} stays",
+  foreign: "Another currency: the figure goes into the history, not the price.",
   changes: "Changed: {{fields}}",
   changed: {
     roomId: "room",

@@ -109,6 +109,7 @@ export default {
   inboxHint: "확인하시기 전에는 예약 목록에 올라가지 않습니다.",
   row: "{{number}}행",
   listedOf: "모두 {{total}}건 가운데 {{rows}}행을 보여 드립니다",
+  foreign: "다른 통화라서 금액에는 넣지 않고 기록에만 남깁니다.",
   changes: "바뀐 내용: {{fields}}",
   changed: {
     roomId: "객실",

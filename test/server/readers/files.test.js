@@ -290,6 +290,11 @@ test("cancellations under an unknown header are still found", async () => {
   assert.equal(reports[0].kind, "cancelled");
 });
 
+test("line breaks and no-break spaces in a name are plain spaces", async () => {
+  const { reports } = await readRows([{ guest: "Noa\u00a0de\n Vries" }]);
+  assert.equal(reports[0].guestName, "Noa de Vries");
+});
+
 test("a held row keeps no card details", async () => {
   const rows = [
     [...HEADER, "Note", "CVC"],

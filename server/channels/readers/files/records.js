@@ -9,13 +9,15 @@ const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음)$/i;
 const TOTAL =
   /^(?:[합총소] ?계|총 ?합계?|(?:grand |sub)?totals?|sum)[\s\d:(),건]*$/i;
 const CARD_HEADER = /card|cv[cv]|expir|카드 ?번호|유효 ?기간|보안 ?코드/i;
+const GAPS = /[\s\p{Cc}]+/gu;
 const MOST_TEXT = 4000;
 
 export function recordOf(table, row) {
   const cells = {};
   for (const [field, index] of Object.entries(table.columns)) {
     if (index == null) continue;
-    const cell = (row.cells[index] ?? "").slice(0, LIMITS.memo);
+    const written = (row.cells[index] ?? "").slice(0, LIMITS.memo);
+    const cell = field === "memo" ? written : written.replace(GAPS, " ").trim();
     const isRepeat =
       row.mergedColumns?.includes(index) && CHARGES.includes(field);
     cells[field] = isRepeat || NOTHING.test(cell) ? "" : cell;

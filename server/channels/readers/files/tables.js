@@ -56,15 +56,21 @@ function columnsOf(names, layout, picks) {
   return columns;
 }
 
-const hasAll = (keys, picks) =>
-  Object.values(picks).every((name) => !name || keys.includes(headerKey(name)));
+/** Picks made `among` one file's headers say nothing about a file that lacks the picked ones. */
+function picksThatFit(names, { columns = {}, among = [] } = {}) {
+  const keys = names.map(headerKey);
+  const chosen = Object.entries(columns).filter(([, name]) => name);
+  if (!chosen.every(([, name]) => keys.includes(headerKey(name)))) return {};
+  // A field that had no column then may have one among the new headers.
+  const isAsBefore = names.every((name) => among.includes(name));
+  return isAsBefore ? columns : Object.fromEntries(chosen);
+}
 
-function readHeader(cells, { reader, columns: picked, remembered = {} }) {
+function readHeader(cells, { reader, columns: picked, remembered }) {
   const names = namesOf(cells);
   const keys = names.map(headerKey);
   const layout = layoutOf(keys, reader);
-  // Picks made for one export say nothing about a file with other columns.
-  const picks = picked ?? (hasAll(keys, remembered) ? remembered : {});
+  const picks = picked ?? picksThatFit(names, remembered);
   const columns = columnsOf(names, layout, picks);
   const found = Object.values(columns).filter((index) => index !== null);
   return { names, layout, picks, columns, score: found.length };

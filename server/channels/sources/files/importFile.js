@@ -1,4 +1,5 @@
 import { todayIn } from "../../../../rules/dates.js";
+import { changeProperty } from "../../../properties/change.js";
 import { listRooms } from "../../../rooms/rooms.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { applyReports } from "../../intake/index.js";
@@ -7,13 +8,14 @@ import { applyClosedElsewhere } from "../../outbound/reminders.js";
 import { mappingsOf } from "../../stored.js";
 import { rememberChoices, rememberedChoices } from "./choices.js";
 import { idsCutShort } from "./cutIds.js";
+import { releaseHeldRows } from "./heldRows.js";
 import { listRows } from "./listing.js";
 import { readInWorker } from "./readInWorker.js";
 import { roomQuestions, withRoomNames } from "./rooms.js";
 
 /** This import's answers over the earlier ones. A channel keeps its rooms as mappings. */
 const choicesOf = (earlier, options, channel) => ({
-  columns: options.columns ?? earlier.columns,
+  picked: earlier.picked,
   statuses: { ...earlier.statuses, ...options.statuses },
   rooms: channel ? {} : { ...earlier.rooms, ...options.rooms },
 });
@@ -28,7 +30,7 @@ async function read(app, { property, channel, bytes, options }, choices) {
     isList: !channel,
     currency: property.currency,
     today: todayIn(property.timeZone),
-    remembered: choices.columns,
+    remembered: choices.picked,
     statuses: choices.statuses,
   };
   const file = await readInWorker(bytes, settings);
@@ -64,6 +66,10 @@ export async function importFile(app, upload) {
   const earlier = await rememberedChoices(app.db, property.id, channel);
   const choices = choicesOf(earlier, options, channel);
   const file = await read(app, upload, choices);
+  if (options.columns) {
+    const among = file.headers.map(({ name }) => name);
+    choices.picked = { columns: options.columns, among };
+  }
 
   const rooms = await listRooms(app.db, property.id);
   const unsaved = await settleRooms(app, upload, choices);
@@ -82,6 +88,13 @@ export async function importFile(app, upload) {
   !options.preview
     ? applyClosedElsewhere(app, property.id, apply)
     : apply());
+
+  if (channel && !options.preview) {
+    const taken = { reports, results, statuses: choices.statuses };
+    await changeProperty(app, property.id, (change) =>
+      releaseHeldRows(change, channel, taken),
+    );
+  }
 
   const { headers, columns, skippedSheets, looksLike, questions } = file;
   const known = await knownRoomCodes(app.db, channel, rooms);
