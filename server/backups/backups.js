@@ -1,7 +1,7 @@
 // A backup is a folder with the database and the key that opens its links and passwords.
 import fs from "node:fs";
 import path from "node:path";
-import { DAY_MS, timestamp } from "../../rules/dates.js";
+import { timestamp } from "../../rules/dates.js";
 
 const KEPT = { daily: 14, upgrade: 5 };
 
@@ -51,6 +51,6 @@ export async function backUp(sqlite, settings, kind, parent) {
 
 export async function backUpIfDue({ sqlite, settings }) {
   const newest = backupsOfKind(settings, "daily").at(-1) ?? "";
-  if (sqlite.memory || newest > stampOf(timestamp(-DAY_MS))) return;
+  if (sqlite.memory || newest.startsWith(timestamp().slice(0, 10))) return;
   await backUp(sqlite, settings, "daily");
 }

@@ -13,7 +13,9 @@ const WITH_ACCOUNT = { schema: { body: mailboxSchema } };
 export default async function mailboxRoutes(app) {
   const watchers = createWatchers(app);
   app.jobs.add("mailboxes", { everyMs: 1000, work: watchers.startDue });
-  app.addHook("preClose", async () => watchers.close());
+  app.addHook("preClose", async () => {
+    await watchers.close();
+  });
 
   app.get("/mailbox", async ({ caller }) =>
     shownMailbox(await findMailbox(app.db, caller.propertyId)),
