@@ -1,7 +1,8 @@
 import { toMajorUnits } from "../../rules/money.js";
 
-export const moneyText = (amount, currency, language) =>
-  toMajorUnits(amount, currency).toLocaleString(language, {
-    style: "currency",
-    currency,
-  });
+export function moneyText(amount, currency, language) {
+  const isWon = currency === "KRW" && language === "ko";
+  if (isWon) return `${amount.toLocaleString(language)}원`;
+  const style = { style: "currency", currency };
+  return toMajorUnits(amount, currency).toLocaleString(language, style);
+}

@@ -3,21 +3,22 @@ import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { axisFor } from "../../lib/sales/axis";
 import styles from "../../styles/sales/BarCard.styles";
-import { colors } from "../../styles/theme";
+import { colors, space } from "../../styles/theme";
 import Card from "../Card";
 
 const HEIGHT = 150;
 const AXIS_WIDTH = 48;
 const LABEL_WIDTH = 40;
+const DIGIT_WIDTH = 10;
 const WIDEST_BAR = 44;
 
 /** `bars` are `{ label, value }`. The scale reaches `least` at least, and `axisText` words its steps. */
 export default function BarCard({ title, bars, least, axisText }) {
   const [width, setWidth] = useState(0);
   const plotWidth = width - AXIS_WIDTH;
-  const slot = plotWidth / bars.length;
+  const slot = (plotWidth - space.xs) / bars.length;
   const barWidth = Math.min(slot * 0.65, WIDEST_BAR);
-  const labelEvery = Math.ceil(24 / slot);
+  const labelEvery = Math.ceil((bars.at(-1).label.length * DIGIT_WIDTH) / slot);
   const steps = axisFor(Math.max(least, ...bars.map((bar) => bar.value)));
   const labelShift = (slot - LABEL_WIDTH) / 2;
 
@@ -40,7 +41,8 @@ export default function BarCard({ title, bars, least, axisText }) {
             height={HEIGHT}
             barWidth={barWidth}
             spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            // The chart applies this twice.
+            initialSpacing={(slot - barWidth) / 4}
             endSpacing={0}
             maxValue={steps.at(-1)}
             noOfSections={steps.length - 1}

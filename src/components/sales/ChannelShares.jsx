@@ -12,7 +12,7 @@ export default function ChannelShares({ channels, shareBy }) {
   const revenueOf = ({ revenue, bookings, unknownAmounts }) =>
     unknownAmounts === bookings ? t("common.unknown") : format.money(revenue);
   const columns = [
-    { title: word("channel"), flex: 4, text: useSellerName() },
+    { title: word("channel"), flex: 4.6, text: useSellerName() },
     {
       title: word("bookings"),
       flex: 2.8,
@@ -20,11 +20,11 @@ export default function ChannelShares({ channels, shareBy }) {
     },
     {
       title: word("nights"),
-      flex: 2.1,
+      flex: 2,
       text: (it) => format.number(it.nights),
     },
-    { title: word("revenue"), flex: 4.8, text: revenueOf },
-    { title: word("share"), flex: 2.4, text: (it) => percentText(it.share) },
+    { title: word("revenue"), flex: 4.5, text: revenueOf },
+    { title: word("share"), flex: 2.3, text: (it) => percentText(it.share) },
   ];
   return (
     <Card title={word("byChannel")} subtitle={word(`shareBy.${shareBy}`)}>

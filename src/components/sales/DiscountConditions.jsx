@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useChannelName } from "../../lib/api/catalogue";
-import { useRateChannels } from "../../lib/api/sales";
+import { useChannels } from "../../lib/api/channels";
 import { useFormat } from "../../lib/format";
 import { WEEKDAYS } from "../../lib/sales/discountTerms";
 import Card from "../Card";
@@ -16,7 +16,7 @@ export default function DiscountConditions({ form, rooms, saved }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useChannelName();
-  const { data: channels = [] } = useRateChannels();
+  const { data: channels = [] } = useChannels();
   const channelIds = useWatch({ control: form.control, name: "channelIds" });
   const word = (key) => t(`sales.discounts.${key}`);
   const field = (name) => ({ form, name, label: word(name) });
@@ -30,10 +30,12 @@ export default function DiscountConditions({ form, rooms, saved }) {
   ];
   const channelOptions = [
     { value: DIRECT, label: t("common.direct"), icon: "lock", disabled: true },
-    ...channels.map((it) => ({
-      value: it.id,
-      label: nameOf(it.code, it.displayName),
-    })),
+    ...channels
+      .filter((it) => it.takesRates)
+      .map((it) => ({
+        value: it.id,
+        label: nameOf(it.code, it.displayName),
+      })),
   ];
   const chooseChannels = (chosen) =>
     form.setValue(

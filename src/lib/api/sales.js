@@ -43,13 +43,6 @@ export const useDiscounts = () =>
     queryFn: async () => (await api.get("/discounts")).items,
   });
 
-export const useRateChannels = () =>
-  useQuery({
-    queryKey: ["channels", "rates"],
-    queryFn: async () =>
-      (await api.get("/channels")).items.filter((it) => it.takesRates),
-  });
-
 export const saveDiscount = (id, details) =>
   id ? api.patch(`/discounts/${id}`, details) : api.post("/discounts", details);
 

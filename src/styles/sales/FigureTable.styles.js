@@ -8,5 +8,5 @@ export default StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  figure: { fontSize: 13, textAlign: "right", fontVariant: ["tabular-nums"] },
+  figure: { fontSize: 12, textAlign: "right", fontVariant: ["tabular-nums"] },
 });
