@@ -1,5 +1,5 @@
 import { addDays, todayIn } from "../rules/dates.js";
-import { applyReports } from "../server/channels/intake/index.js";
+import { startStandInChannel } from "../test/support/standInChannel.js";
 import { button, heading } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
@@ -23,34 +23,27 @@ test("a channel's booking is announced in the open app, and the alert opens it",
 }) => {
   await context.grantPermissions(["notifications"]);
   await owner.addRoom();
+  const feed = (await startStandInChannel(server)).addFeed();
   const { id } = await owner.post("/channels", {
     code: "agoda",
+    externalAccount: "A1",
     commissionPct: 15,
+    bookingFeed: { url: feed.url },
   });
   await open("alerts");
   await expect(page.getByText("No alerts yet")).toBeVisible();
   await installed(page);
 
   const checkIn = addDays(todayIn(owner.property.timeZone), 20);
-  await applyReports(server.app, {
-    propertyId: owner.property.id,
-    channel: await server.app.db
-      .selectFrom("channels")
-      .selectAll()
-      .where("id", "=", id)
-      .executeTakeFirst(),
-    route: "feed",
-    reports: [
-      {
-        kind: "booked",
-        externalId: "A-7",
-        roomCode: "Ocean A",
-        guestName: "Mina Seo",
-        checkIn,
-        checkOut: addDays(checkIn, 2),
-      },
-    ],
+  feed.publish({
+    id: "A-7",
+    status: "confirmed",
+    roomCode: "Ocean A",
+    guestName: "Mina Seo",
+    checkIn,
+    checkOut: addDays(checkIn, 2),
   });
+  await owner.post(`/channels/${id}/sync?wait=true`);
   const [stay] = await owner.stays();
   const title = "New booking from Agoda";
   await expect(

@@ -7,12 +7,13 @@ import ReservationDetail from "../screens/ReservationDetail";
 import ReservationForm from "../screens/ReservationForm";
 import Reservations from "../screens/Reservations";
 import Settings from "../screens/Settings";
+import { loadOwnerScreens } from "./loadOwnerScreens";
 
 // The owner's screens, with their charts, are fetched after the list is on screen.
 const forOwner = (name) => ({
   ownerOnly: true,
   component: lazy(async () => ({
-    default: (await import("./ownerScreens"))[name],
+    default: (await loadOwnerScreens())[name],
   })),
 });
 

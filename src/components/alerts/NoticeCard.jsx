@@ -13,11 +13,10 @@ export default function NoticeCard({ notice, onOpen }) {
   const format = useFormat();
   const { isOwner } = useSession();
   const nameOf = useChannelName();
-  const { channelCode, channelName } = notice.details;
   const { title, facts, advice, tone, icon, path } = describeNotice(notice, {
     format,
     isOwner,
-    channelName: channelCode && nameOf(channelCode, channelName),
+    nameOf,
   });
   return (
     <Card onPress={path && (() => onOpen(path))} style={styles.card}>

@@ -1,3 +1,4 @@
+import { syncProblemText } from "../channels/words";
 import { i18n } from "../i18n";
 
 const LOOKS = {
@@ -11,6 +12,8 @@ const LOOKS = {
   close_by_hand: { tone: "warning", icon: "hand-back-right" },
 };
 
+const joined = (parts, between) => parts.filter(Boolean).join(between);
+
 /** The path under /app/ that settles the notice; null where staff can do nothing. */
 function pathOf({ kind, reservationId, channelId, details }, isOwner) {
   if (kind === "bulk") return "reservations";
@@ -23,30 +26,32 @@ function pathOf({ kind, reservationId, channelId, details }, isOwner) {
 }
 
 /** A notice in the reader's language: `{ id, title, facts, advice, tone, icon, path }`. */
-export function describeNotice(notice, { format, isOwner, channelName }) {
+export function describeNotice(notice, { format, isOwner, nameOf }) {
   const { id, kind, details } = notice;
-  const { guestName, roomName, checkIn, checkOut, count } = details;
+  const { guestName, roomName, checkIn, checkOut, count, errorCode } = details;
   const t = (key, options) => i18n.t(`alerts.${key}`, options);
-  const channel = channelName ?? details.channelName;
+  const channel =
+    details.channelCode && nameOf(details.channelCode, details.channelName);
   const counts = ["booked", "changed", "cancelled"].map(
     (counted) =>
       kind === "bulk" &&
       details[counted] > 0 &&
       t(`counts.${counted}`, { count: details[counted] }),
   );
-  const facts = [
-    guestName,
-    roomName,
+  const dates =
     checkIn &&
-      (checkOut ? format.range(checkIn, checkOut) : format.day(checkIn)),
-    count > 1 && t("andMore", { count: count - 1 }),
-    ...counts,
+    (checkOut ? format.range(checkIn, checkOut) : format.day(checkIn));
+  const more = count > 1 && t("andMore", { count: count - 1 });
+  const lines = [
+    joined([guestName, roomName, ...counts], " · "),
+    joined([dates, more], " · "),
+    errorCode && syncProblemText(errorCode, details.message),
   ];
   return {
     id,
     ...LOOKS[kind],
     title: channel ? t(`from.${kind}`, { channel }) : t(`titles.${kind}`),
-    facts: facts.filter(Boolean).join(" · "),
+    facts: joined(lines, "\n"),
     advice: t(`advice.${kind}`, { defaultValue: "" }),
     path: pathOf(notice, isOwner),
   };

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { todayIn } from "../../../rules/dates.js";
 import { URGENT_NOTICE_KINDS } from "../../../rules/notices.js";
+import { channelNamer, fetchCatalogue } from "../api/catalogue";
 import { noticesAfter } from "../api/notices";
 import { showNotification } from "../device/notifications";
 import { createFormat } from "../format";
@@ -30,7 +31,13 @@ async function takeFresh({ scope }) {
 const isUrgent = ({ kind }) => URGENT_NOTICE_KINDS.includes(kind);
 
 /** Oldest first and urgent ones last, so that they end up on top. */
-function alertsFor(notices, { property, isOwner }) {
+async function alertsFor(notices, { property, isOwner }) {
+  if (notices.length === 0) return [];
+  // Without the catalogue a channel keeps its stored name, and the alert still goes out.
+  const nameOf = channelNamer(
+    await fetchCatalogue().catch(() => []),
+    i18n.language,
+  );
   const format = createFormat(
     i18n.language,
     property,
@@ -39,7 +46,7 @@ function alertsFor(notices, { property, isOwner }) {
   const ranked = [...notices].sort((a, b) => isUrgent(a) - isUrgent(b));
   const alerts = ranked
     .slice(-MOST_SHOWN)
-    .map((notice) => describeNotice(notice, { format, isOwner }));
+    .map((notice) => describeNotice(notice, { format, isOwner, nameOf }));
   const count = ranked.length - alerts.length;
   if (count === 0) return alerts;
   const title = i18n.t("alerts.moreAlerts", { count });
@@ -47,7 +54,7 @@ function alertsFor(notices, { property, isOwner }) {
 }
 
 async function check(session) {
-  const alerts = alertsFor(await takeFresh(session), session);
+  const alerts = await alertsFor(await takeFresh(session), session);
   for (const { id, title, facts, advice, path } of alerts) {
     const body = [facts, advice].filter(Boolean).join("\n");
     await showNotification({ id, title, body, path: path ?? "alerts" }).catch(

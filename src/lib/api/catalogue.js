@@ -3,10 +3,12 @@ import { useTranslation } from "react-i18next";
 import { HOUR_MS } from "../../../rules/dates.js";
 import { api } from "./client";
 
+export const fetchCatalogue = async () => (await api.get("/catalogue")).items;
+
 export const useCatalogue = () =>
   useQuery({
     queryKey: ["catalogue"],
-    queryFn: async () => (await api.get("/catalogue")).items,
+    queryFn: fetchCatalogue,
     staleTime: HOUR_MS,
   });
 
@@ -16,14 +18,13 @@ export function useCatalogueEntry() {
   return (code) => entries?.find((entry) => entry.code === code);
 }
 
-/** Gives `(code, displayName?) => name`: the owner's own name for it, else the catalogue's in the language. */
-export function useChannelName() {
-  const entryOf = useCatalogueEntry();
-  const { i18n } = useTranslation();
-  return (code, displayName) => {
-    const entry = entryOf(code);
-    const isOwnName = ![entry?.name, entry?.nameKo].includes(displayName);
-    if (!entry || (displayName && isOwnName)) return displayName ?? code;
-    return (i18n.language === "ko" && entry.nameKo) || entry.name;
-  };
-}
+/** Gives `(code, displayName?) => name`: the owner's own name for it, else the catalogue's in `language`. */
+export const channelNamer = (entries, language) => (code, displayName) => {
+  const entry = entries?.find((it) => it.code === code);
+  const isOwnName = ![entry?.name, entry?.nameKo].includes(displayName);
+  if (!entry || (displayName && isOwnName)) return displayName ?? code;
+  return (language === "ko" && entry.nameKo) || entry.name;
+};
+
+export const useChannelName = () =>
+  channelNamer(useCatalogue().data, useTranslation().i18n.language);

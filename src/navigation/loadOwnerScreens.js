@@ -1,0 +1,2 @@
+// A phone has one bundle, so only running these modules is put off.
+export const loadOwnerScreens = async () => require("./ownerScreens");
