@@ -8,6 +8,8 @@ test("a locked file with unknown columns is opened, explained, previewed and imp
   open,
   owner,
 }) => {
+  // The file is read again after each answer, five times in all.
+  test.slow();
   await owner.addRoom();
   const channel = await owner.post("/channels", {
     code: "ddnayo",
