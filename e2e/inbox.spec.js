@@ -91,6 +91,8 @@ ${day(2)} 15:00
   await expect(field(page, "Guest name")).toHaveValue("배도윤");
   await page.getByRole("radio", { name: "Ocean A" }).click();
   await field(page, "Amount").fill("240000");
+  await page.getByRole("button", { name: /^Show the whole Inbox/ }).click();
+  await button(page, "Keep editing").click();
   await button(page, "Save booking").click();
 
   // Each channel has yet to be told of the other's sale.

@@ -9,18 +9,22 @@ import Page from "../components/Page";
 import QueryState from "../components/QueryState";
 import Screen from "../components/Screen";
 import { useInbox } from "../lib/api/inbox";
+import { UnsavedItems } from "../lib/channels/unsavedItems";
+import { confirmDiscard } from "../lib/leaveGuard";
 
 export default function Inbox({ navigation, route }) {
   const { t } = useTranslation();
   const id = route.params?.item;
   const [kind, setKind] = useState();
+  const [unsaved] = useState(() => new Set());
   const inbox = useInbox({ kind, id });
   const pages = inbox.data?.pages ?? [];
   const items = pages.flatMap((page) => page.items);
   const counts = Object.entries(pages[0]?.counts ?? {});
   const total = pages[0]?.total ?? 0;
 
-  function show(chosenKind) {
+  async function show(chosenKind) {
+    if (unsaved.size > 0 && !(await confirmDiscard())) return;
     setKind(chosenKind);
     navigation.setParams({ item: undefined });
   }
@@ -73,15 +77,21 @@ export default function Inbox({ navigation, route }) {
             ))}
           </ChipTray>
         )}
-        <QueryState query={inbox}>
-          {() =>
-            items.length === 0
-              ? empty
-              : items.map((item, index) => (
-                  <InboxItem key={item.id} item={item} isFirst={index === 0} />
-                ))
-          }
-        </QueryState>
+        <UnsavedItems value={unsaved}>
+          <QueryState query={inbox}>
+            {() =>
+              items.length === 0
+                ? empty
+                : items.map((item, index) => (
+                    <InboxItem
+                      key={item.id}
+                      item={item}
+                      isFirst={index === 0}
+                    />
+                  ))
+            }
+          </QueryState>
+        </UnsavedItems>
         {id && items.length > 0 && total > 1 ? showAll : null}
         {inbox.hasNextPage && (
           <Button

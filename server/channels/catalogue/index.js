@@ -102,8 +102,8 @@ export const CATALOGUE = [
   ...withCalendar,
 ];
 
-/** Any channel that the owner names. It can be connected more than once. */
-export const OTHER = entryOf(["other", "Another channel", "기타 채널", "+"], {
+/** Any channel that the owner names, whose badge takes its letters from that name. It can be connected more than once. */
+export const OTHER = entryOf(["other", "Another channel", "기타 채널", null], {
   support: "general",
   routes: ["calendar", "message", "file"],
   readers: { calendar: "standard" },

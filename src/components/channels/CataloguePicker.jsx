@@ -18,6 +18,11 @@ export default function CataloguePicker({ entries, channels }) {
   const found = searchChannels(named, query);
   const shown = showsAll ? found : found.slice(0, COMMON);
 
+  function search(text) {
+    setQuery(text);
+    setShowsAll(false);
+  }
+
   const connectedAs = useCallback(
     ({ code }) => code !== "other" && channels.find((it) => it.code === code),
     [channels],
@@ -46,7 +51,7 @@ export default function CataloguePicker({ entries, channels }) {
         label={t("channels.picker.search", { count: named.length })}
         placeholder={t("channels.picker.example")}
         value={query}
-        onChange={setQuery}
+        onChange={search}
       />
       {shown.map(rowOf)}
       {found.length > shown.length && (

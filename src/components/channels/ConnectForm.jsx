@@ -102,9 +102,7 @@ export default function ConnectForm({ entry, rooms }) {
         title={t(`channels.form.rooms.${way}`)}
         subtitle={t(`channels.form.roomsHint.${way}`)}
       >
-        {way === "calendar" && (
-          <Steps steps={guideSteps(entry.code, "find", channel)} />
-        )}
+        {way === "calendar" && <Steps steps={guideSteps(entry.code, "find")} />}
         {rooms.map(roomField)}
       </Card>
       <Card title={t("channels.form.terms")}>

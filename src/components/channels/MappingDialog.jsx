@@ -16,7 +16,6 @@ import Steps from "./Steps";
 /** Adds or edits a mapping; a `mapping` without an id holds the starting values. */
 export default function MappingDialog({
   channel,
-  name,
   takesLinks,
   mapping,
   rooms,
@@ -90,7 +89,7 @@ export default function MappingDialog({
           />
           <Steps
             title={t("channels.link.whereToFind")}
-            steps={guideSteps(channel.code, "find", name)}
+            steps={guideSteps(channel.code, "find")}
           />
         </>
       )}

@@ -88,7 +88,7 @@ export default function MappingsCard({
       </Row>
       {editing && (
         <MappingDialog
-          {...{ channel, name, takesLinks, rooms }}
+          {...{ channel, takesLinks, rooms }}
           mapping={editing}
           onClose={() => setEditing(null)}
         />

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { useContext, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { isDate } from "../../../rules/dates.js";
@@ -6,6 +7,7 @@ import { completionSchema } from "../../../rules/inbox.js";
 import { useChannels } from "../../lib/api/channels";
 import { useResolve } from "../../lib/api/inbox";
 import { useRooms } from "../../lib/api/rooms";
+import { UnsavedItems } from "../../lib/channels/unsavedItems";
 import { useForm } from "../../lib/form";
 import { useProperty } from "../../lib/today";
 import Banner from "../Banner";
@@ -52,6 +54,13 @@ export default function CompletionForm({ item }) {
     defaultValues: valuesFound(item, currency),
     onSubmit: (values) => resolve("complete", values, t("common.saved")),
   });
+  const unsaved = useContext(UnsavedItems);
+  const { isDirty } = form.formState;
+  useEffect(() => {
+    if (isDirty) unsaved.add(item.id);
+    return () => void unsaved.delete(item.id);
+  }, [unsaved, isDirty, item.id]);
+
   const isBooking =
     useWatch({ control: form.control, name: "kind" }) === "booked";
   const asksChannel = !item.channelId && !item.details.isOwnList;

@@ -2,7 +2,7 @@
 export default {
   usual: {
     find: [
-      "On the {{channel}} host site, open the room's calendar.",
+      "On the channel's host site, open the room's calendar.",
       "Look for “Sync calendars”, “Export calendar” or “iCal”.",
       "Copy the link and paste it here.",
     ],
