@@ -3,7 +3,9 @@ import { onlineManager } from "@tanstack/react-query";
 import { createStore, useStore } from "./store";
 
 const online = createStore(true);
-onlineManager.setEventListener(online.subscribe);
+// Told directly: its own listener is dropped while nobody is signed in, and would miss a change.
+onlineManager.setEventListener(() => {});
+online.subscribe((isUp) => onlineManager.setOnline(isUp));
 
 export const isOnline = online.get;
 export const setOnline = online.set;

@@ -1,0 +1,121 @@
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import * as SecureStore from "expo-secure-store";
+import * as TaskManager from "expo-task-manager";
+import { Platform } from "react-native";
+import App from "../../App";
+import { addDays, todayIn } from "../../rules/dates.js";
+import { signIn } from "../../src/lib/api/account";
+import { api } from "../../src/lib/api/client";
+import { currentAccount } from "../../src/lib/offline/account";
+import { forgetSession } from "../../src/lib/session";
+import { loadOwnerScreens } from "../../src/navigation/loadOwnerScreens";
+import { openPath } from "../../src/navigation/linking";
+
+const { url, [Platform.OS]: desk } = JSON.parse(process.env.TEST_SERVER);
+const { email, password } = desk;
+
+configure({ asyncUtilTimeout: 30_000 });
+// Compiling them mid-test would stall the calls in flight past their timeout.
+beforeAll(loadOwnerScreens);
+// Answers from a real server arrive outside act().
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false));
+
+// The testing library has unmounted the app by now.
+afterEach(async () => {
+  const { queryClient, forgetCache } = currentAccount();
+  await forgetCache();
+  queryClient.clear();
+  await forgetSession();
+});
+
+async function openSignedIn() {
+  await signIn({ server: url, email, password });
+  render(<App />);
+  await screen.findByText("Mina Seo");
+}
+
+test("signing in takes a pasted link as the server, and keeps the token in secure storage", async () => {
+  render(<App />);
+  fireEvent.changeText(
+    await screen.findByLabelText("Server address"),
+    ` ${url}/app/settings `,
+  );
+  fireEvent.changeText(screen.getByLabelText("E-mail"), email);
+  fireEvent.changeText(screen.getByLabelText("Password"), password);
+  fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+
+  await screen.findByText("Mina Seo");
+  expect(JSON.parse(await SecureStore.getItemAsync("session"))).toMatchObject({
+    server: url,
+    token: expect.any(String),
+  });
+});
+
+// Each screen with something that only its loaded content shows.
+test.each(
+  [
+    [`reservations/${desk.stayId}`, /History/],
+    ["reservations/new", /Guest name/],
+    ["calendar", /Ocean A/],
+    ["inbox", /Attic/],
+    ["paste", /Paste/],
+    ["alerts", /needs a look/],
+    ["rooms", /₩150,000/],
+    ["channels", /Sync now/],
+    ["channels/connect", /Airbnb/],
+    ["import", /file/i],
+    ["settlement", /Export spreadsheet/],
+    ["discounts/new", /Minimum nights/],
+    ["statistics", /Occupancy/],
+    ["assistant", /Summarize this week/],
+    ["staff", /Owner · You/],
+    ["settings", /Overbookings/],
+  ].map(([path, text]) => [path.replace(desk.stayId, ":id"), path, text]),
+)("%s renders", async (name, path, text) => {
+  await openSignedIn();
+  await act(async () => openPath(path));
+  await screen.findAllByText(text);
+  expect(screen.queryByText("This screen could not be shown")).toBeNull();
+});
+
+test("the background check raises a booking once, and a tap opens it", async () => {
+  const [[, checkInBackground]] = TaskManager.defineTask.mock.calls;
+  await signIn({ server: url, email, password });
+  await checkInBackground();
+
+  const [room] = (await api.get("/rooms")).items;
+  await api.post(`/channels/${desk.channelId}/mappings`, {
+    externalRoomCode: "Attic",
+    roomId: room.id,
+  });
+  const [stay] = (
+    await api.get("/reservations", { from: addDays(todayIn("Asia/Seoul"), 3) })
+  ).items;
+  await checkInBackground();
+  await checkInBackground();
+  const shown = Notifications.scheduleNotificationAsync.mock.calls.map(
+    ([request]) => request,
+  );
+  expect(shown).toMatchObject([
+    {
+      content: {
+        body: expect.stringContaining("Jun Park · Ocean A"),
+        data: { path: `reservations/${stay.id}` },
+      },
+    },
+  ]);
+
+  Notifications.getLastNotificationResponse.mockReturnValueOnce({
+    notification: { request: shown[0] },
+  });
+  render(<App />);
+  await waitFor(() => expect(screen.getByText(/F-1/)).toBeTruthy());
+});

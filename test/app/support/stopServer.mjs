@@ -1,0 +1,3 @@
+export default async function stop() {
+  for (const cleanUp of globalThis.cleanUps) await cleanUp();
+}
