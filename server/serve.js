@@ -2,6 +2,15 @@ import { issueSetupToken } from "./accounts/signUp.js";
 import { buildApp } from "./app.js";
 
 const ALL_INTERFACES = "0.0.0.0";
+const PATIENCE_MS = 30_000;
+
+async function stop(app) {
+  const { server } = app;
+  // A connection is kept alive after its last answer, and would hold the process for a minute.
+  setInterval(() => server.closeIdleConnections(), 50).unref();
+  setTimeout(() => server.closeAllConnections(), PATIENCE_MS).unref();
+  await app.close();
+}
 
 /** Runs the server until it is told to stop, then finishes what is in hand. */
 export async function serve(settings) {
@@ -13,7 +22,7 @@ export async function serve(settings) {
   });
   app.jobs.start();
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => app.close());
+    process.once(signal, () => stop(app));
   }
 
   const localName = host === ALL_INTERFACES ? "localhost" : host;

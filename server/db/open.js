@@ -2,6 +2,7 @@ import Database from "better-sqlite3";
 import { Kysely, SqliteDialect } from "kysely";
 
 const KEPT_STATEMENTS = 300;
+const NOTHING_TO_DO = { reader: false, run: () => ({}) };
 
 // Kysely prepares each query afresh, which costs more than running most of them.
 function reusingStatements(sqlite) {
@@ -9,6 +10,8 @@ function reusingStatements(sqlite) {
   return {
     close: () => sqlite.close(),
     prepare(sql) {
+      // On a full disk SQLite has rolled back by itself, and a second try would hide that error.
+      if (sql === "rollback" && !sqlite.inTransaction) return NOTHING_TO_DO;
       if (!statements.has(sql)) {
         if (statements.size >= KEPT_STATEMENTS) statements.clear();
         statements.set(sql, sqlite.prepare(sql));
