@@ -1,3 +1,4 @@
+import { startStandInChannel } from "../test/support/standInChannel.js";
 import {
   button,
   day,
@@ -148,6 +149,75 @@ test("two browsers see each other's changes, and the later save keeps both", asy
   ]);
   await expect(shown(other, "Memo set to “Arrives after ten”")).toBeVisible();
   await elsewhere.close();
+});
+
+test("a calendar's stay is split, filled in and extended, but never moved", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom();
+  const calendar = (await startStandInChannel(server)).addCalendar("booking");
+  calendar.events = [{ uid: "closed-1", checkIn: day(3), checkOut: day(6) }];
+  const channel = await owner.post("/channels", { code: "booking" });
+  await owner.post(`/channels/${channel.id}/mappings`, {
+    externalRoomCode: "ocean",
+    roomId: room.id,
+    feedUrl: calendar.url,
+  });
+  await owner.post(`/channels/${channel.id}/sync?wait=true`);
+  const [stay] = await owner.stays();
+  await open(`reservations/${stay.id}`);
+  await expect(shown(page, "Amount unknown")).toBeVisible();
+
+  await button(page, "Split into two stays").click();
+  await button(page, "Split").click();
+  await button(page, "Join with the stay after").click();
+  await button(page, "Join").click();
+  await expect(shown(page, "Two stays were joined into one.")).toBeVisible();
+
+  await button(page, "Edit").click();
+  await field(page, "Guest name").fill("Noa Berg");
+  await expect(page.getByRole("button", { name: /^Check-in:/ })).toBeHidden();
+  await field(page, "Amount").fill("410000");
+  await button(page, "Save").click();
+
+  await button(page, "Add nights").click();
+  await expect(field(page, "Guest name")).toHaveValue("Noa Berg");
+  await button(page, "Save").click();
+  await expect
+    .poll(() => owner.stays("status=confirmed"))
+    .toMatchObject([
+      { source: "channel", checkIn: day(3), checkOut: day(6), amount: 410000 },
+      { source: "onsite", checkIn: day(6), checkOut: day(7), amount: 150000 },
+    ]);
+});
+
+test("moving a stay reprices it, unless its amount was typed", async ({
+  page,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom();
+  await owner.addRoom({ name: "Garden B", basePrice: 90000 });
+  const { id } = await owner.book(room, day(1), day(3), {
+    guestName: "Ryu Hana",
+  });
+  await open(`reservations/${id}`);
+
+  async function moveTo(roomName, typedAmount) {
+    await button(page, "Edit").click();
+    if (typedAmount) await field(page, "Amount").fill(typedAmount);
+    await page.getByRole("radio", { name: new RegExp(`^${roomName}`) }).click();
+    await button(page, "Save").click();
+    await expect(field(page, "Amount")).toBeHidden();
+    const saved = await owner.get(`/reservations/${id}`);
+    return [saved.roomName, saved.amount];
+  }
+  expect(await moveTo("Garden B")).toEqual(["Garden B", 180000]);
+  expect(await moveTo("Ocean A", "200000")).toEqual(["Ocean A", 200000]);
+  expect(await moveTo("Garden B")).toEqual(["Garden B", 200000]);
 });
 
 for (const timezoneId of [

@@ -1,7 +1,8 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, TOUCH } from "../theme";
 
-export const DAY_HEIGHT = 56;
+// The library clips a week at this height.
+export const DAY_HEIGHT = 48;
 
 export default StyleSheet.create({
   day: {
