@@ -53,3 +53,8 @@ jest.mock("expo-background-task", () => ({
   getStatusAsync: async () => 2,
   registerTaskAsync: jest.fn(async () => {}),
 }));
+
+// jest-expo poses as Expo Go, which has no notifications on Android.
+jest.mock("expo/src/environment/ExpoGo", () => ({
+  isRunningInExpoGo: () => false,
+}));
