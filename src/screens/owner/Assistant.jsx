@@ -9,16 +9,19 @@ import {
 import Banner from "../../components/Banner";
 import Button from "../../components/Button";
 import Card from "../../components/Card";
-import Chip from "../../components/Chip";
 import TextField from "../../components/fields/TextField";
+import Icon from "../../components/Icon";
 import Loading from "../../components/Loading";
 import Page from "../../components/Page";
 import Row from "../../components/Row";
 import AssistantAnswers from "../../components/sales/AssistantAnswers";
 import Screen from "../../components/Screen";
+import Text from "../../components/Text";
+import Touchable from "../../components/Touchable";
 import { askAssistant, useAssistantRequests } from "../../lib/api/sales";
 import { errorText, problemWords } from "../../lib/i18n";
 import { useOnline } from "../../lib/online";
+import styles from "../../styles/sales/Assistant.styles";
 
 const PRESET_ICONS = { week: "calendar-week", discount: "sale" };
 
@@ -51,17 +54,22 @@ export default function Assistant() {
     <Screen title={t("screens.Assistant")}>
       <Page>
         <Card>
-          <Row wrap gap="xs">
+          <Row wrap>
             {PRESETS.map((preset) => (
-              <Chip
+              <Touchable
                 key={preset}
                 label={prompts[preset]}
-                icon={PRESET_ICONS[preset]}
                 disabled={!canAsk}
                 onPress={() =>
                   asking.mutate({ prompt: prompts[preset], preset })
                 }
-              />
+                style={styles.preset}
+              >
+                <Icon name={PRESET_ICONS[preset]} size={18} />
+                <Text variant="label" style={styles.presetWords}>
+                  {prompts[preset]}
+                </Text>
+              </Touchable>
             ))}
           </Row>
           <TextField
