@@ -78,9 +78,9 @@ export function createWatchers(app) {
         changing.delete(propertyId);
       }
     },
-    close() {
+    async close() {
       isClosed = true;
-      return Promise.all([...watchers.keys()].map(stop));
+      await Promise.all([...watchers.keys()].map(stop));
     },
   };
 }

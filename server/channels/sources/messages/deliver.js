@@ -3,6 +3,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { catalogueEntry, OTHER } from "../../catalogue/index.js";
 import { applyReports } from "../../intake/index.js";
 import { emptyOutcome } from "../../intake/outcome.js";
+import { syncChannel } from "../index.js";
 
 // A slow link must not keep a booking off the screen. One that gives only
 // an arrival date is nothing without the link, so it waits longer.
@@ -51,7 +52,7 @@ async function pollFirst(app, channel, reports) {
   const isArrivalOnly = reports.some((it) => it.checkIn && !it.checkOut);
   const waitMs = isArrivalOnly ? ARRIVAL_ONLY_WAIT_MS : POLL_WAIT_MS;
   await Promise.race([
-    (await import("../index.js")).syncChannel(app, channel),
+    syncChannel(app, channel),
     sleep(waitMs, undefined, { ref: false }),
   ]);
 }
