@@ -8,7 +8,7 @@ import swagger from "@fastify/swagger";
 import Fastify from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { LIMITS } from "../rules/limits.js";
-import { guardRoute } from "./accounts/access.js";
+import { FOR_ANYONE, guardRoute } from "./accounts/access.js";
 import { backUp } from "./backups/backups.js";
 import { migrate } from "./db/migrate.js";
 import { openDatabase } from "./db/open.js";
@@ -85,7 +85,12 @@ async function addHttpConventions(app) {
       },
       security: [{ session: [] }],
     },
-    transform: jsonSchemaTransform,
+    transform(input) {
+      const { url, schema } = jsonSchemaTransform(input);
+      const { access = "owner" } = input.route.config ?? {};
+      const security = access === "open" ? [] : undefined;
+      return { url, schema: { ...schema, security, "x-access": access } };
+    },
   });
   app.decorateRequest("caller", null);
   app.addHook("onRequest", guardRoute);
@@ -114,7 +119,7 @@ export async function buildApp(settings, { logStream } = {}) {
   app.addHook("onClose", () => app.jobs.stop());
   await addHttpConventions(app);
 
-  const open = { config: { access: "open" }, schema: { security: [] } };
+  const open = { config: FOR_ANYONE };
   app.get("/health", open, () => ({ status: "ok", version }));
   app.get("/openapi.json", open, () => app.swagger());
   await app.register(serveDesktop);

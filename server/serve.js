@@ -4,26 +4,36 @@ import { buildApp } from "./app.js";
 const ALL_INTERFACES = "0.0.0.0";
 const PATIENCE_MS = 30_000;
 
-async function stop(app) {
+/** Connections with no request in hand would hold the process: kept-alive ones, and a browser's spares. */
+function stopOnSignals(app) {
   const { server } = app;
-  // A connection is kept alive after its last answer, and would hold the process for a minute.
-  setInterval(() => server.closeIdleConnections(), 50).unref();
-  setTimeout(() => server.closeAllConnections(), PATIENCE_MS).unref();
-  await app.close();
+  const sockets = new Set();
+  server.on("connection", (socket) => {
+    sockets.add(socket.once("close", () => sockets.delete(socket)));
+  });
+  function dropIdle() {
+    server.closeIdleConnections();
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+  for (const signal of ["SIGINT", "SIGTERM"]) {
+    process.once(signal, () => {
+      setInterval(dropIdle, 50).unref();
+      setTimeout(() => server.closeAllConnections(), PATIENCE_MS).unref();
+      app.close();
+    });
+  }
 }
 
 /** Runs the server until it is told to stop, then finishes what is in hand. */
 export async function serve(settings) {
   const app = await buildApp(settings);
+  stopOnSignals(app);
   const host = settings.host ?? ALL_INTERFACES;
   await app.listen({ port: settings.port, host }).catch((error) => {
     if (error.code !== "EADDRINUSE") throw error;
     throw new Error(`Port ${settings.port} is in use. Set PORT to another.`);
   });
   app.jobs.start();
-  for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.once(signal, () => stop(app));
-  }
 
   const localName = host === ALL_INTERFACES ? "localhost" : host;
   const hostInUrl = localName.includes(":") ? `[${localName}]` : localName;

@@ -1,0 +1,64 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { MINUTE_MS } from "../../rules/dates.js";
+import { on, openChannelDesk } from "../support/channelDesk.js";
+import { startMailRelay } from "../support/mailRelay.js";
+
+const BOOKING = on("07-10/07-12", {
+  id: "A",
+  guestName: "김하늘\r\nBcc: x@example.com",
+});
+
+async function mailingDesk(t) {
+  const relay = await startMailRelay(t);
+  const environment = { SMTP_URL: relay.url, MAIL_FROM: "desk@example.com" };
+  const desk = await openChannelDesk(t, { environment });
+  const kinds = async (query = "") =>
+    (await desk.get(`/notices?${query}`)).items.map(({ kind }) => kind);
+  return { desk, relay, kinds, feed: await desk.feed() };
+}
+
+test("an overbooking is mailed to the owner once, after the relay recovers", async (t) => {
+  const { desk, relay, feed } = await mailingDesk(t);
+  await desk.addStaff();
+  await desk.book(desk.room, "2027-07-11", "2027-07-13");
+  relay.refusing = true;
+  await feed.send(BOOKING);
+  await desk.app.jobs.run("mail");
+  relay.refusing = false;
+  for (const waitMs of [0, MINUTE_MS, 10 * MINUTE_MS]) {
+    desk.clock.advance(waitMs);
+    await feed.send(BOOKING);
+    await desk.app.jobs.run("mail");
+    assert.equal(relay.received.length, waitMs === 0 ? 0 : 1);
+  }
+  const [{ to, bcc, subject, text }] = relay.received;
+  assert.deepEqual([to.text, bcc], ["owner@example.com", undefined]);
+  assert.match(subject, /Overbooked/);
+  assert.match(text, /Ocean A · 김하늘[^]*2027-07-10 ~ 2027-07-12/);
+});
+
+test("a channel's new, changed and cancelled bookings make notices; the desk's own do not", async (t) => {
+  const { desk, relay, feed, kinds } = await mailingDesk(t);
+  await desk.book(desk.room, "2027-08-01", "2027-08-02");
+  await feed.send(BOOKING);
+  const [{ position, details }] = (await desk.get("/notices")).items;
+  assert.equal(details.roomName, "Ocean A");
+  await feed.send({ ...BOOKING, checkOut: "2027-07-13" });
+  await feed.send({ id: "A", status: "cancelled" });
+  assert.deepEqual(await kinds(), ["cancelled", "changed", "booked"]);
+  assert.deepEqual(await kinds(`after=${position}`), ["cancelled", "changed"]);
+  await desk.app.jobs.run("mail");
+  assert.deepEqual(relay.received, []);
+});
+
+test("toggles hide a kind and stop its mail", async (t) => {
+  const { desk, relay, feed, kinds } = await mailingDesk(t);
+  await desk.put("/notices/preferences", { booked: false, mail: false });
+  await feed.send(BOOKING, { ...BOOKING, id: "B", roomCode: "R9" });
+  await desk.app.jobs.run("mail");
+  assert.deepEqual([await kinds(), relay.received], [["unplaced"], []]);
+
+  await desk.post("/notices/mail/test");
+  assert.match(relay.received[0].subject, /Test alert/);
+});
