@@ -3,5 +3,5 @@ import FeedbackLayer from "./FeedbackLayer";
 
 /** Open while it is mounted. */
 export default function Dialog(props) {
-  return <DialogFrame {...props} above={<FeedbackLayer />} />;
+  return <DialogFrame {...props} above={<FeedbackLayer inDialog />} />;
 }

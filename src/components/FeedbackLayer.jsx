@@ -13,7 +13,7 @@ const layers = createStore([]);
  * Shows the question and the toast. A modal hides what lies outside it, and iOS
  * stacks only nested ones, so each dialog has a layer and the newest one draws.
  */
-export default function FeedbackLayer() {
+export default function FeedbackLayer({ inDialog }) {
   const { t } = useTranslation();
   const id = useId();
   const isTop = useStore(layers).at(-1) === id;
@@ -28,7 +28,7 @@ export default function FeedbackLayer() {
   if (!isTop) return null;
   return (
     <>
-      {toast && <Toast toast={toast} />}
+      {toast && <Toast toast={toast} atTop={inDialog} />}
       {question && (
         <DialogFrame
           title={question.title}

@@ -16,9 +16,9 @@ const LONG_MS = 9000;
 
 const dismiss = () => openToast.set(null);
 
-export default function Toast({ toast }) {
+export default function Toast({ toast, atTop }) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { text, tone, action } = toast;
   const isLong = tone !== "success" || Boolean(action);
 
@@ -34,7 +34,13 @@ export default function Toast({ toast }) {
   }
 
   return (
-    <View style={[styles.dock, { marginBottom: bottom }]}>
+    <View
+      style={[
+        styles.dock,
+        atTop ? styles.top : styles.bottom,
+        { marginTop: top, marginBottom: bottom },
+      ]}
+    >
       <View
         role={tone === "danger" ? "alert" : "status"}
         style={[

@@ -3,11 +3,13 @@ import { colors, radius, space } from "./theme";
 
 export default StyleSheet.create({
   // Above a form's Save and the floating button.
+  bottom: { bottom: 84 },
+  // Clear of a tall dialog's buttons.
+  top: { top: space.sm },
   dock: {
     position: "absolute",
     left: space.lg,
     right: space.lg,
-    bottom: 84,
     flexDirection: "row",
     justifyContent: "center",
     pointerEvents: "box-none",
