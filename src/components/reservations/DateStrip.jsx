@@ -15,6 +15,7 @@ import { useKnownStays } from "../../lib/desk/useStays";
 import { useFormat } from "../../lib/format";
 import { useToday } from "../../lib/today";
 import styles, { weekTheme } from "../../styles/reservations/DateStrip.styles";
+import { DAY_HEIGHT } from "../../styles/reservations/StripDay.styles";
 import Chip from "../Chip";
 import IconButton from "../IconButton";
 import Text from "../Text";
@@ -48,6 +49,11 @@ function DateStrip({ from, to, onPick }) {
   const week = weekOf(shownDay);
   const picked = from === to ? from : undefined;
   const arrivals = useMemo(() => arrivalsByDay(known), [known]);
+  // A browser does not report a swipe, so a tap is the first news of the week in view.
+  function pick(date) {
+    if (date) setTurnedTo(date);
+    onPick(date);
+  }
   const days = {
     today,
     first,
@@ -55,7 +61,7 @@ function DateStrip({ from, to, onPick }) {
     week,
     picked,
     arrivals,
-    onPick,
+    pick,
     t,
     format,
   };
@@ -113,6 +119,7 @@ function DateStrip({ from, to, onPick }) {
                 hideDayNames
                 allowShadow={false}
                 calendarWidth={width}
+                calendarHeight={DAY_HEIGHT}
                 dayComponent={StripDay}
                 theme={weekTheme}
               />

@@ -6,31 +6,40 @@ import styles from "../../styles/reservations/StripDay.styles";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
+const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
 export default function StripDay({ date: { dateString: date, day } }) {
   const strip = useContext(StripContext);
   const { t, format } = strip;
-  const offset = nightsBetween(strip.week, date);
-  // Only the weeks on either side can be swiped into view.
-  if (offset < -7 || offset >= 14 || date < strip.first || date > strip.last) {
-    return <View style={styles.day} />;
-  }
-
   const isToday = date === strip.today;
   const isPicked = date === strip.picked;
   const count = strip.arrivals.get(date) ?? 0;
   const ink = isPicked ? styles.pickedText : isToday && styles.todayText;
-  const face = (
-    <>
-      <Text
-        variant="caption"
-        muted
-        style={ink}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-      >
+  const name = [
+    isToday && t("picker.today"),
+    format.day(date),
+    t("desk.strip.arrivals", { count }),
+  ];
+  // The weeks on either side can be swiped to and tapped, but are not in the keyboard's way.
+  const offset = nightsBetween(strip.week, date);
+  const aside = (offset < 0 || offset >= 7) && {
+    "aria-hidden": true,
+    tabIndex: -1,
+  };
+
+  return (
+    <Touchable
+      {...aside}
+      label={name.filter(Boolean).join(", ")}
+      selected={isPicked}
+      disabled={date < strip.first || date > strip.last}
+      onPress={() => strip.pick(isPicked ? undefined : date)}
+      style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
+    >
+      <Text {...FIXED_SIZE} variant="caption" style={ink}>
         {isToday ? t("picker.today") : format.weekday(weekdayOf(date))}
       </Text>
-      <Text variant="heading" style={ink} maxFontSizeMultiplier={1.2}>
+      <Text {...FIXED_SIZE} variant="heading" style={ink}>
         {day}
       </Text>
       <View
@@ -39,30 +48,6 @@ export default function StripDay({ date: { dateString: date, day } }) {
           count > 0 && (isPicked ? styles.pickedDot : styles.busyDot),
         ]}
       />
-    </>
-  );
-
-  if (offset < 0 || offset >= 7) {
-    return (
-      <View aria-hidden style={styles.day}>
-        {face}
-      </View>
-    );
-  }
-  return (
-    <Touchable
-      label={[
-        isToday && t("picker.today"),
-        format.day(date),
-        t("desk.strip.arrivals", { count }),
-      ]
-        .filter(Boolean)
-        .join(", ")}
-      selected={isPicked}
-      onPress={() => strip.onPick(isPicked ? undefined : date)}
-      style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
-    >
-      {face}
     </Touchable>
   );
 }

@@ -6,9 +6,9 @@ export default {
   aboutAmount: "약 {{amount}}",
   netAmount: "{{amount}} (입금가)",
   call: "{{guest}}에게 전화",
-  queued: "이 기기에 보관했어요. 연결되면 바로 보낼게요.",
+  queued: "이 기기에 보관했습니다. 연결되면 바로 보냅니다.",
   noRooms: "예약을 받으려면 객실부터 등록해 주세요.",
-  noRoomsForStaff: "아직 등록된 객실이 없어요. 사장님께 요청해 주세요.",
+  noRoomsForStaff: "아직 등록된 객실이 없습니다. 사장님께 요청해 주세요.",
   addRoom: "객실 등록",
   field: {
     source: "예약 경로",
@@ -59,16 +59,17 @@ export default {
     filters: "채널과 상태",
     refresh: "새로고침",
     removedChannel: "삭제된 채널",
-    empty: "아직 예약이 없어요. 직접 등록하거나 채널을 연결해 보세요.",
+    empty: "아직 예약이 없습니다. 직접 등록하거나 채널을 연결해 보세요.",
     add: "예약 등록",
     connect: "채널 연결",
-    noMatch: "전체 기간에서 ‘{{q}}’ 예약을 찾지 못했어요.",
-    noneHere: "조건에 맞는 예약이 없어요.",
-    noneComing: "오늘 이후 예약이 없어요.",
+    noMatch: "전체 기간에서 ‘{{q}}’ 예약을 찾지 못했습니다.",
+    noneHere: "조건에 맞는 예약이 없습니다.",
+    noneComing: "오늘 이후 예약이 없습니다.",
     clear: "조건 지우기",
     showPast: "지난 예약 보기",
-    notOnDevice: "이 기기에 보관된 예약 중에는 없어요. 연결되면 더 찾아볼게요.",
-    partial: "이 기기에 보관된 예약만 보여요. 연결되면 더 나올 수 있어요.",
+    notOnDevice:
+      "이 기기에 보관된 예약 중에는 없습니다. 연결되면 더 찾아봅니다.",
+    partial: "이 기기에 보관된 예약만 보입니다. 연결되면 더 나올 수 있습니다.",
   },
   flag: {
     overbooked: "중복 예약",
@@ -78,13 +79,13 @@ export default {
   },
   flagMeans: {
     overbooked:
-      "객실 수보다 예약이 많은 날이 있어요. 한 팀은 객실을 옮기거나 취소해야 해요.",
+      "객실 수보다 예약이 많은 날이 있습니다. 한 팀은 객실을 옮기거나 취소해야 합니다.",
     pending:
-      "{{channel}}에서 아직 확정되지 않았어요. 입금을 기다리는 경우가 많아요. 그동안 객실은 잡아 둘게요.",
+      "{{channel}}에서 아직 확정되지 않았습니다. 입금을 기다리는 경우가 많습니다. 그동안 객실은 잡아 둡니다.",
     missing:
-      "{{channel}} 달력에서 이 예약이 사라졌어요. 취소됐을 수도, 채널 오류일 수도 있어요. 그동안 객실은 잡아 둘게요.",
+      "{{channel}} 달력에서 이 예약이 사라졌습니다. 취소됐을 수도, 채널 오류일 수도 있습니다. 그동안 객실은 잡아 둡니다.",
     unconfirmed:
-      "마지막으로 바꾼 내용이 아직 이 기기에만 있어요. 연결되면 서버에서 확인한 뒤 저장해요.",
+      "마지막으로 바꾼 내용이 아직 이 기기에만 있습니다. 연결되면 서버에서 확인한 뒤 저장합니다.",
   },
   move: {
     checked_in: "체크인",
@@ -93,35 +94,36 @@ export default {
     no_show: "노쇼 처리",
   },
   moved: {
-    checked_in: "체크인했어요: {{guest}}",
-    checked_out: "체크아웃했어요: {{guest}}",
-    cancelled: "예약을 취소했어요: {{guest}}",
-    no_show: "노쇼로 처리했어요: {{guest}}",
+    checked_in: "체크인했습니다: {{guest}}",
+    checked_out: "체크아웃했습니다: {{guest}}",
+    cancelled: "예약을 취소했습니다: {{guest}}",
+    no_show: "노쇼로 처리했습니다: {{guest}}",
   },
   ask: {
     keep: "돌아가기",
     cancel: {
       title: "예약을 취소할까요?",
-      message: "{{guest}}, {{dates}}. 객실은 다시 판매되고, 되돌릴 수 없어요.",
+      message:
+        "{{guest}}, {{dates}}. 객실은 다시 판매되고, 되돌릴 수 없습니다.",
     },
     cancelChannel: {
       title: "예약을 취소할까요?",
       message:
-        "{{guest}}, {{dates}}. {{channel}}에서는 취소되지 않으니 그쪽에서도 꼭 취소해 주세요. 객실은 다시 판매되고, 되돌릴 수 없어요.",
+        "{{guest}}, {{dates}}. {{channel}}에서는 취소되지 않으니 그쪽에서도 꼭 취소해 주세요. 객실은 다시 판매되고, 되돌릴 수 없습니다.",
     },
     noShow: {
       title: "노쇼로 처리할까요?",
       message:
-        "{{guest}}, {{dates}}. 노쇼로 처리해도 객실은 잡혀 있어요. 다시 판매하려면 예약을 취소해 주세요. 되돌릴 수 없어요.",
+        "{{guest}}, {{dates}}. 노쇼로 처리해도 객실은 잡혀 있습니다. 다시 판매하려면 예약을 취소해 주세요. 되돌릴 수 없습니다.",
     },
     earlyCheckIn: {
       title: "입실일 전인데 체크인할까요?",
-      message: "{{guest}}, {{dates}} 예약이에요. 체크인은 되돌릴 수 없어요.",
+      message: "{{guest}}, {{dates}} 예약입니다. 체크인은 되돌릴 수 없습니다.",
     },
     earlyCheckOut: {
       title: "퇴실일 전인데 체크아웃할까요?",
       message:
-        "{{guest}}, {{dates}} 예약이에요. 남은 날짜의 객실은 그대로 잡혀 있고, 체크아웃은 되돌릴 수 없어요.",
+        "{{guest}}, {{dates}} 예약입니다. 남은 날짜의 객실은 그대로 잡혀 있고, 체크아웃은 되돌릴 수 없습니다.",
     },
   },
   detail: {
@@ -130,37 +132,37 @@ export default {
     history: "변경 내역",
     owed: "받을 금액",
     discounted: "금액에 반영됨",
-    netMeans: "채널 수수료를 이미 뺀 금액이에요.",
+    netMeans: "채널 수수료를 이미 뺀 금액입니다.",
     locked:
-      "객실과 날짜처럼 {{channel}}에서 받은 내용은 그쪽에서만 바꿀 수 있어요. 빠진 내용은 ‘수정’에서 채울 수 있어요.",
+      "객실과 날짜처럼 {{channel}}에서 받은 내용은 그쪽에서만 바꿀 수 있습니다. 빠진 내용은 ‘수정’에서 채울 수 있습니다.",
     addNights: "숙박 연장",
     toInbox: "확인하러 가기",
     tellOwner: "사장님께 알려 주세요.",
   },
   feed: {
     title: "한 팀의 예약이 맞나요?",
-    why: "{{channel}} 달력은 마감된 날짜만 알려 줘요. 실제와 다르면 바로잡아 주세요.",
+    why: "{{channel}} 달력은 마감된 날짜만 알려 줍니다. 실제와 다르면 바로잡아 주세요.",
     split: {
       action: "두 팀으로 나누기",
       date: "두 번째 팀 입실일",
       confirm: "나누기",
-      done: "두 예약으로 나눴어요",
+      done: "두 예약으로 나눴습니다",
     },
     join: {
       before: "앞 예약과 합치기",
       after: "뒤 예약과 합치기",
       title: "예약을 합칠까요?",
-      message: "{{dates}} 예약과 합쳐 한 팀의 예약으로 만들어요.",
+      message: "{{dates}} 예약과 합쳐 한 팀의 예약으로 만듭니다.",
       confirm: "합치기",
-      done: "한 예약으로 합쳤어요",
+      done: "한 예약으로 합쳤습니다",
     },
     ownBlock: {
-      action: "내가 막은 날이에요",
+      action: "내가 막은 날",
       title: "손님이 없는 날인가요?",
       message:
-        "{{dates}}, 이 기간을 더는 예약으로 세지 않고, 여기서는 빈방으로 바뀌어요.",
+        "{{dates}}, 이 기간을 더는 예약으로 세지 않고, 여기서는 빈방으로 바뀝니다.",
       confirm: "내가 막은 날로 처리",
-      done: "직접 막은 날로 처리했어요",
+      done: "직접 막은 날로 처리했습니다",
     },
   },
   form: {
@@ -171,22 +173,24 @@ export default {
     allRooms: "객실 {{count}}개 모두 보기",
     pickRoom: "객실을 골라 주세요",
     pickOther: "다른 객실이나 날짜를 골라 주세요.",
-    refused: "저장하지 못했어요. 다른 객실이나 날짜를 골라 주세요.",
+    refused: "저장하지 못했습니다. 다른 객실이나 날짜를 골라 주세요.",
     roomPrice: "객실 요금",
     usePrice: "계산된 요금 {{amount}} 적용",
-    estimate: "예상 금액이에요. 직접 입력하지 않으면 연결된 뒤 다시 계산해요.",
+    estimate:
+      "예상 금액입니다. 직접 입력하지 않으면 연결된 뒤 다시 계산합니다.",
     checkedOnDevice:
-      "이 기기에 보관된 예약으로 확인했어요. 연결되면 다시 확인해요.",
-    notChecked: "이 날짜의 예약은 기기에 없어요. 연결되면 빈방인지 확인해요.",
+      "이 기기에 보관된 예약으로 확인했습니다. 연결되면 다시 확인합니다.",
+    notChecked:
+      "이 날짜의 예약은 기기에 없습니다. 연결되면 빈방인지 확인합니다.",
     locked:
-      "객실과 날짜처럼 {{channel}}에서 받은 내용은 바꿀 수 없어요. 빠진 내용만 채워 주세요.",
-    yoursKept: "입력한 내용은 그대로 있어요. 확인하고 다시 저장해 주세요.",
+      "객실과 날짜처럼 {{channel}}에서 받은 내용은 바꿀 수 없습니다. 빠진 내용만 채워 주세요.",
+    yoursKept: "입력한 내용은 그대로 있습니다. 확인하고 다시 저장해 주세요.",
   },
   warning: {
     too_many_guests:
-      "최대 {{maxGuests}}명 객실이에요. 그대로 저장할 수는 있어요.",
+      "최대 {{maxGuests}}명 객실입니다. 그대로 저장할 수는 있습니다.",
     open_question:
-      "아직 확인하지 않은 {{channelName}} 예약이 이 날짜와 겹칠 수 있어요.",
+      "아직 확인하지 않은 {{channelName}} 예약이 이 날짜와 겹칠 수 있습니다.",
   },
   calendar: {
     goTo: "날짜 이동",
@@ -195,66 +199,67 @@ export default {
     closed: "방막기",
     freeUnits: "빈방",
     dayFree: "{{date}}, 빈방 {{count}}실",
-    keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 열어요.",
-    partial: "이 기기에 없는 날짜가 있어요. 비어 보여도 예약이 있을 수 있어요.",
+    keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 엽니다.",
+    partial:
+      "이 기기에 없는 날짜가 있습니다. 비어 보여도 예약이 있을 수 있습니다.",
   },
   offline: { age: "{{age}} 기준", waiting: "보낼 변경 {{count}}건" },
   notSaved: {
     label: "저장 안 됨",
-    reminder: "다시 저장해야 할 예약이 {{count}}건 있어요",
+    reminder: "다시 저장해야 할 예약이 {{count}}건 있습니다",
     rebook: "다시 예약",
     review: "확인하고 저장",
     applyAgain: "다시 적용",
     discardTitle: "저장 안 된 내용을 버릴까요?",
     discardMessage:
-      "{{guest}} 예약에 입력한 내용을 이 기기에서 지워요. 서버에는 저장된 적이 없어요.",
+      "{{guest}} 예약에 입력한 내용을 이 기기에서 지웁니다. 서버에는 저장된 적이 없습니다.",
   },
   signOut: {
-    title: "아직 보내지 못한 변경이 {{count}}건 있어요",
+    title: "아직 보내지 못한 변경이 {{count}}건 있습니다",
     message:
-      "다른 기기에서는 보이지 않고, 그사이 객실이 팔릴 수 있어요. 이 기기에서 다시 로그인할 때까지 보관해 둘게요.",
+      "다른 기기에서는 보이지 않고, 그사이 객실이 팔릴 수 있습니다. 이 기기에서 다시 로그인할 때까지 보관해 둡니다.",
     confirm: "그래도 로그아웃",
     stay: "로그인 유지",
   },
   history: {
     by: { system: "자동", import: "예약 장부 가져오기" },
     created: "예약 접수: {{facts}}",
-    status: "상태를 ‘{{from}}’에서 ‘{{to}}’ 상태로 바꿨어요",
+    status: "상태를 ‘{{from}}’에서 ‘{{to}}’ 상태로 바꿨습니다",
     changed: "{{field}} 변경: {{from}} → {{to}}",
     set: "{{field}} 입력: {{to}}",
     cleared: "{{field}} 삭제: {{from}}",
-    overbooked: { on: "다른 예약과 겹쳤어요", off: "중복 예약이 풀렸어요" },
-    pending: { on: "채널의 확정을 기다려요", off: "확정 대기가 끝났어요" },
+    overbooked: { on: "다른 예약과 겹쳤습니다", off: "중복 예약이 풀렸습니다" },
+    pending: { on: "채널의 확정을 기다립니다", off: "확정 대기가 끝났습니다" },
     missing: {
-      on: "채널 달력에서 사라졌어요",
-      off: "사라짐 표시를 해제했어요",
+      on: "채널 달력에서 사라졌습니다",
+      off: "사라짐 표시를 해제했습니다",
     },
     amountIsNet: {
-      on: "수수료를 뺀 금액으로 바뀌었어요",
-      off: "수수료를 포함한 금액으로 바뀌었어요",
+      on: "수수료를 뺀 금액으로 바뀌었습니다",
+      off: "수수료를 포함한 금액으로 바뀌었습니다",
     },
   },
   note: {
-    other: "예약 정보가 바뀌었어요",
-    vanished: "채널 달력에서 빠진 예약이에요.",
-    returned: "채널 달력에 다시 나타났어요.",
-    nights_reopened: "채널에서 이 날짜를 다시 열었어요.",
-    split: "한 예약을 둘로 나눴어요.",
-    joined: "두 예약을 하나로 합쳤어요.",
-    own_block: "손님이 아니라 직접 막은 날이었어요.",
-    taken_over: "손님 정보가 담긴 예약이 이 날짜를 넘겨받았어요.",
-    replaced: "예약 {{externalId}} 건으로 바뀌었어요.",
-    replaces: "예약 {{externalId}} 건을 대신해요.",
-    restored: "예약을 되살렸어요.",
-    moved: "중복 예약을 풀려고 객실을 옮겼어요.",
-    foreign_amount: "채널이 다른 통화로 금액을 보냈어요: {{amount}}",
-    imported: "파일에서 가져왔어요.",
+    other: "예약 정보가 바뀌었습니다",
+    vanished: "채널 달력에서 빠진 예약입니다.",
+    returned: "채널 달력에 다시 나타났습니다.",
+    nights_reopened: "채널에서 이 날짜를 다시 열었습니다.",
+    split: "한 예약을 둘로 나눴습니다.",
+    joined: "두 예약을 하나로 합쳤습니다.",
+    own_block: "손님이 아니라 직접 막은 날이었습니다.",
+    taken_over: "손님 정보가 담긴 예약이 이 날짜를 넘겨받았습니다.",
+    replaced: "예약 {{externalId}} 건으로 바뀌었습니다.",
+    replaces: "예약 {{externalId}} 건을 대신합니다.",
+    restored: "예약을 되살렸습니다.",
+    moved: "중복 예약을 풀려고 객실을 옮겼습니다.",
+    foreign_amount: "채널이 다른 통화로 금액을 보냈습니다: {{amount}}",
+    imported: "파일에서 가져왔습니다.",
   },
   errors: {
-    set_by_channel: "채널에서 받은 내용이라 여기서는 바꿀 수 없어요",
+    set_by_channel: "채널에서 받은 내용이라 여기서는 바꿀 수 없습니다",
     not_from_closed_nights:
-      "이제는 나누거나 합치거나 막은 날로 바꿀 수 없는 예약이에요",
-    status_move: "지금 예약 상태에서는 할 수 없어요",
-    no_show_too_early: "노쇼는 입실일이 지난 뒤에 처리할 수 있어요",
+      "이제는 나누거나 합치거나 막은 날로 바꿀 수 없는 예약입니다",
+    status_move: "지금 예약 상태에서는 할 수 없습니다",
+    no_show_too_early: "노쇼는 입실일이 지난 뒤에 처리할 수 있습니다",
   },
 };

@@ -1,8 +1,7 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, TOUCH } from "../theme";
 
-// The library clips a week at this height.
-export const DAY_HEIGHT = 48;
+export const DAY_HEIGHT = 56;
 
 export default StyleSheet.create({
   day: {
