@@ -6,6 +6,7 @@ import { LIMITS } from "./limits.js";
 export const MESSAGE_LIMITS = Object.freeze({
   pasteChars: 200_000,
   messagesInPaste: 500,
+  linesInPaste: 10_000,
   mailBytes: 5 * 1024 * 1024,
   lookBackDays: 90,
 });

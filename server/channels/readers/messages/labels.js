@@ -83,7 +83,7 @@ export function labelFinder(spellings, { flowing } = {}) {
   const fieldOf = new Map(pairs.map(([label, field]) => [fold(label), field]));
   const any = pairs.map(([label]) => sourceOf(label)).join("|");
   const pattern = new RegExp(
-    String.raw`(?<![\p{L}\p{N}(])(?<label>${any})(?:[\]*]?(?<colon> ?:\*?|\])|\*?(?=[\s#]|$))`,
+    String.raw`(?<![\p{L}\p{N}(])(?<label>${any})(?:\([^)\n]{1,20}\))?(?:[\]*]?(?<colon> ?:\*?|\])|\*?(?=[\s#]|$))`,
     "giu",
   );
   const rank = (label) => 2 * label.hasColon + label.startsCell;

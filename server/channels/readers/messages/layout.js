@@ -26,7 +26,7 @@ const withoutSpaces = ({ source }) =>
  * - `labels`, `flowing`: see labelFinder. The fields are those of fields.js.
  * - `read(message, fields)`: what labels cannot give. It may name the `status`.
  * - `lacks`: fields that this form never has. `notBookings`: subjects to pass over.
- * - `subjectDecides`: the body never gives the kind. `hasGuestTotal`: "Total" is not the host's.
+ * - `subjectDecides`: a guest writes near the top, so plain words there give no kind. `hasGuestTotal`: "Total" is not the host's.
  * - `unbranded`: the text does not name the channel, so the owner's choice comes first.
  */
 export function defineLayout({ headlines = {}, labels, flowing, ...rest }) {

@@ -52,7 +52,8 @@ function assemble(allLines, context) {
 
 /** The kind comes from the subject or the headline, never from below the details. */
 function statusOf(layout, { subject, top }) {
-  if (subject && layout.subjectDecides) {
+  if (layout.subjectDecides) {
+    if (!subject) return headlineStatus(layout, top.slice(0, TOP_LINES));
     return (
       headlineStatus(layout, [subject]) ?? headlineStatus(general, [subject])
     );

@@ -90,6 +90,10 @@ function leadsToId(ahead) {
   return Boolean(next?.idLabel);
 }
 
+/** A copied screen ends in buttons such as "예약완료", just above the next message's headline. */
+const isButton = ({ text }, [next]) =>
+  text === "예약완료" && next && looksLikeHeadline(next);
+
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
   if (piece.isSignInCode && isHeadline()) return true;
@@ -110,7 +114,7 @@ function opensMessage(piece, line, ahead) {
   return (
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&
-    (isTagged || looksLikeHeadline(line)) &&
+    (isTagged || (looksLikeHeadline(line) && !isButton(line, ahead))) &&
     leadsToId(ahead)
   );
 }

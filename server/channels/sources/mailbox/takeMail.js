@@ -101,7 +101,9 @@ export async function takeNewMail(app, client, mailbox) {
   const { uidValidity, exists } = client.mailbox;
   // A server that renumbers its mail makes the old position meaningless.
   if (String(uidValidity) !== mailbox.uidValidity) {
-    const newest = exists ? await client.fetchOne("*", { uid: true }) : { uid: 0 };
+    const newest = exists
+      ? await client.fetchOne("*", { uid: true })
+      : { uid: 0 };
     requireConnected(client, newest);
     await noteProgress(app, mailbox, {
       uidValidity: String(uidValidity),

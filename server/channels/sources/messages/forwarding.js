@@ -7,7 +7,6 @@ import { isLocalHostname } from "../../../net/guard.js";
 import { changeProperty } from "../../../properties/change.js";
 import { hashToken, newToken } from "../../../secrets.js";
 import { channelFor, connectedChannels, deliver } from "./deliver.js";
-import { requireFewEnough } from "./paste.js";
 import { messagesInText } from "./read.js";
 
 const addressOf = (db, propertyId) =>
@@ -68,7 +67,6 @@ export async function propertyOfAddress(db, token) {
 export async function takeForwarded(app, property, { text, receivedAt }) {
   const sentAt = receivedAt ?? timestamp();
   const read = messagesInText(property, text, { sentAt });
-  requireFewEnough(read);
   const channels = await connectedChannels(app.db, property.id);
   const bookings = read
     .filter(({ likeness }) => likeness === "booking")

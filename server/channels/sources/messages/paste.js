@@ -1,6 +1,4 @@
-import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
 import { findOwned } from "../../../db/owned.js";
-import { brokenRule } from "../../../http/refusal.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { openMail } from "../../readers/messages/index.js";
 import { channelFor, connectedChannels, deliver, fieldsOf } from "./deliver.js";
@@ -12,16 +10,6 @@ const NOT_A_BOOKING = { outcome: "ignored", reason: "not_a_booking" };
 function isMailSource(text) {
   const [header] = text.split(/\r?\n\r?\n/, 1);
   return /^[\w-]+: /.test(header) && /^content-type: /im.test(header);
-}
-
-export function requireFewEnough(messages) {
-  const limit = MESSAGE_LIMITS.messagesInPaste;
-  if (messages.length <= limit) return;
-  throw brokenRule(
-    "too_many_messages",
-    `Send at most ${limit} messages at a time`,
-    { limit },
-  );
 }
 
 function shown({ report, channel, channelCode }, result = NOT_A_BOOKING) {
@@ -49,7 +37,6 @@ export async function paste(app, property, input) {
     mail || isMailSource(text)
       ? messagesInMail(property, await openMail(mail ?? text))
       : messagesInText(property, text, { sentAt: receivedAt });
-  requireFewEnough(read);
 
   const channels = await connectedChannels(app.db, property.id);
   const messages = read.map((message) => ({

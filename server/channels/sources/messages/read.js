@@ -1,5 +1,16 @@
 import { dateIn } from "../../../../rules/dates.js";
+import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
+import { brokenRule } from "../../../http/refusal.js";
 import { channelOfSender, readMessages } from "../../readers/messages/index.js";
+
+const { messagesInPaste: limit, linesInPaste } = MESSAGE_LIMITS;
+
+const tooMany = () =>
+  brokenRule(
+    "too_many_messages",
+    `Send at most ${limit} messages, or ${linesInPaste} lines, at a time`,
+    { limit },
+  );
 
 const reportedAt = (instant) => (message) => {
   const { report } = message;
@@ -13,11 +24,14 @@ const reportedAt = (instant) => (message) => {
 
 /** `sentAt` is the input's own time. Without one, its reports cannot outrank newer ones. */
 export function messagesInText(property, text, { sentAt, ...mail } = {}) {
-  return readMessages(text, {
+  if (text.split(/\n+/).length > linesInPaste) throw tooMany();
+  const messages = readMessages(text, {
     ...mail,
     sentOn: dateIn(property.timeZone, sentAt ?? Date.now()),
     currency: property.currency,
-  }).map(reportedAt(sentAt));
+  });
+  if (messages.length > limit) throw tooMany();
+  return messages.map(reportedAt(sentAt));
 }
 
 /** `mail` is what openMail gives. A channel's own mail is one message, whatever a guest wrote in it. */

@@ -1,0 +1,187 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import fc from "fast-check";
+import { readMessages } from "../../../server/channels/readers/messages/index.js";
+import { FORMS, messageText, STAY } from "../../support/channelMessages.js";
+
+const read = (text, sentOn = "2027-06-30") =>
+  readMessages(text, { sentOn, currency: "KRW" });
+
+function readOne(text, sentOn) {
+  const messages = read(text, sentOn);
+  assert.equal(messages.length, 1);
+  return messages[0];
+}
+
+const pick = (object, keys) =>
+  Object.fromEntries(keys.map((key) => [key, object[key]]));
+
+const escaped = (text) => text.replaceAll("&", "&amp;").replaceAll("<", "&lt;");
+
+const JOURNEYS = {
+  "as written": (text) => text,
+  "with CRLF and blank lines": (text) => text.replaceAll("\n", "\r\n\r\n"),
+  "in decomposed Hangul": (text) => text.normalize("NFD"),
+  quoted: (text) => text.replace(/^/gm, "> "),
+  "with entities": escaped,
+  "as HTML": (text) =>
+    `<p>${escaped(text).replaceAll("\t", "</td><td>").replaceAll("\n", "<br>")}</p>`,
+  "from KakaoTalk": (text) =>
+    text.startsWith("Subject") ? text : `[알림톡] [오후 1:05] ${text}`,
+  "from a forwarder": (text) => `[발신번호] 15440000\n[Web발신]\n${text}`,
+  "forwarded by hand": (text) =>
+    `예약 취소된 건가요?\n----- Original Message -----\nFrom: Inn <inn@example.com>\nTo: me@example.com\n${text}`,
+};
+const ROOMS = ["Ocean A", "별채 (2~4인, 복층) 2호", "Standard Room 101"];
+
+for (const [name, form] of Object.entries(FORMS)) {
+  test(`${name} reads the same however it travelled`, () => {
+    for (const room of ROOMS) {
+      const expected = {
+        kind: "booked",
+        externalId: form.id,
+        roomCode: room,
+        ...STAY,
+        guestName: "한예린",
+        amount: 320000,
+        amountIsNet: undefined,
+        ...form.gives,
+      };
+      for (const [journey, carry] of Object.entries(JOURNEYS)) {
+        const { report, channelCode } = readOne(
+          carry(messageText(form, { room })),
+        );
+        assert.deepEqual(
+          { journey, channelCode, ...pick(report, Object.keys(expected)) },
+          { journey, channelCode: form.code, ...expected },
+        );
+      }
+    }
+  });
+
+  if (form.neverCancels) continue;
+  test(`${name} cancels its own number`, () => {
+    const { report } = readOne(messageText(form, { cancels: true }));
+    assert.deepEqual([report.kind, report.externalId], ["cancelled", form.id]);
+  });
+}
+
+test("any two messages pasted together read as they do apart", () => {
+  const texts = Object.values(FORMS).flatMap((form) => [
+    messageText(form),
+    ...(form.neverCancels ? [] : [messageText(form, { cancels: true })]),
+  ]);
+  const gist = ({ channelCode, report: { text, ...report } }) => [
+    channelCode,
+    report,
+  ];
+  for (const first of texts) {
+    for (const second of texts.filter((text) => text !== first)) {
+      assert.deepEqual(
+        read(`${first}\n${second}`).map(gist),
+        [readOne(first), readOne(second)].map(gist),
+        `${first}\n${second}`,
+      );
+    }
+  }
+});
+
+test("NOL's message is read without its first line, tag, won sign and tilde", () => {
+  const bare = messageText(FORMS.nol).split("\n").slice(2).join("\n");
+  const { report } = readOne(bare.replace(/[원~]/g, ""));
+  assert.deepEqual(pick(report, ["kind", "amount", "checkOut"]), {
+    kind: "booked",
+    amount: 320000,
+    checkOut: STAY.checkOut,
+  });
+});
+
+test("Yeogi's dates take their year from the number, even when pasted a year late", () => {
+  const { report } = readOne(messageText(FORMS.yeogi), "2028-07-01");
+  assert.equal(report.checkIn, STAY.checkIn);
+});
+
+test("a request waits as pending, and two of a room are two rooms", () => {
+  const text = messageText(FORMS.naver)
+    .replace("확정되었습니다", "접수되었습니다")
+    .replace("Ocean A(1)", "Ocean A(2)");
+  assert.deepEqual(pick(readOne(text).report, ["pending", "otherRoomCodes"]), {
+    pending: true,
+    otherRoomCodes: ["Ocean A"],
+  });
+});
+
+test("the general reader asks rather than guess", () => {
+  const korean = messageText(FORMS.generalKorean);
+  const english = messageText(FORMS.generalEnglish);
+  const headed = (words) => korean.replace("예약이 완료되었습니다", words);
+  const cases = [
+    [headed("예약 취소 요청이 접수되었습니다"), "no_kind"],
+    [headed("예약 취소 규정 안내"), "no_kind"],
+    [`${korean}\n예약상태: 취소요청`, "no_kind"],
+    [english.replace("confirmed", "cancellation request"), "no_kind"],
+    [english.replace("confirmed", "could not be cancelled"), "no_kind"],
+    [korean.replace(/.*예약번호.*/, ""), "no_id"],
+    [korean.replace(/.*객실.*/, ""), "no_room"],
+    [`${korean}\n객실 : 다락방`, "no_room"],
+    [korean.replace(" ~ 2027.08.22", ""), "no_dates"],
+    [korean.replace("08.22", "08.32"), "bad_dates"],
+    [
+      english.replace("20 Aug ", "08/09/").replace("22 Aug ", "09/09/"),
+      "ambiguous_dates",
+    ],
+  ];
+  for (const [text, reason] of cases) {
+    assert.equal(readOne(text).report.reason, reason, text);
+  }
+});
+
+test("the general reader takes a table with its values in the row below", () => {
+  const row = (cells) => `<tr><td>${cells.join("</td><td>")}</td></tr>`;
+  const { report } = readOne(`<p>신규 예약</p><table>
+    ${row(["예약번호", "객실명", "입실일", "퇴실일", "예약자"])}
+    ${row(["A-771", "솔방", "2027-08-20", "2027-08-22", "한예린"])}</table>`);
+  const expected = { externalId: "A-771", roomCode: "솔방", ...STAY };
+  assert.deepEqual(pick(report, Object.keys(expected)), expected);
+});
+
+test("sign-in codes, chatter, requests and reminders are no bookings", () => {
+  const airbnb = FORMS.airbnb.write({ id: "HMQ4T7ZK2B", room: "Ocean A" });
+  for (const text of [
+    "[여기어때] 파트너 예약 관리 인증번호는 482913 입니다",
+    "엄마 오늘 늦어요",
+    `Subject: Reservation reminder: Nora is coming soon\n${airbnb}`,
+    `Subject: RE: Reservation for Ocean A\n${airbnb}`,
+    `Subject: 대기 중: 예약 요청\n${airbnb}`,
+  ]) {
+    assert.equal(readOne(text).likeness, "none", text);
+  }
+});
+
+test("card details are gone from the text that is kept", () => {
+  const { text } = readOne(messageText(FORMS.expedia)).report;
+  assert.doesNotMatch(text, /5555|09\/30|737/);
+});
+
+test("a mangled booking never throws, and never reads as a cancellation", () => {
+  const texts = Object.values(FORMS).map((form) => messageText(form));
+  const edit = fc.tuple(
+    fc.nat(600),
+    fc.nat(40),
+    fc.string({ unit: "binary", maxLength: 6 }),
+  );
+  fc.assert(
+    fc.property(
+      fc.constantFrom(...texts),
+      fc.array(edit, { maxLength: 4 }),
+      (text, edits) => {
+        const mangled = edits.reduce(
+          (it, [at, cut, put]) => it.slice(0, at) + put + it.slice(at + cut),
+          text,
+        );
+        return read(mangled).every(({ report }) => report.kind !== "cancelled");
+      },
+    ),
+    { seed: 27, numRuns: 1500 },
+  );
+});
