@@ -96,7 +96,7 @@ const isButton = ({ text }, [next]) =>
 
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
-  if (piece.isSignInCode && isHeadline()) return true;
+  if (piece.isSignInCode && !piece.id && isHeadline()) return true;
   if (line.opens === "text") return piece.hasText;
   if (line.opens === "mail" || line.isSubject) {
     return piece.hasFacts || Boolean(piece.id && piece.hasText);
