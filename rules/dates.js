@@ -1,5 +1,5 @@
-// A date is "YYYY-MM-DD" text. The arithmetic uses dayjs's UTC mode only because
-// that calendar has no daylight saving: no device's zone can shift a date.
+// A date is "YYYY-MM-DD" text. The arithmetic uses the UTC calendar only because
+// it has no daylight saving: no device's zone can shift a date.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc.js";
 
@@ -11,8 +11,9 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const calendarDay = (date) => dayjs.utc(date);
 
-const startMs = (date) => calendarDay(date).valueOf();
-const dateAt = (ms) => dayjs.utc(ms).toISOString().slice(0, 10);
+// Lists count nights by the thousand, which dayjs does five times slower.
+const startMs = (date) => Date.parse(date);
+const dateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
 
 export function isDate(text) {
   if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;

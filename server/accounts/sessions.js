@@ -1,4 +1,5 @@
 import { DAY_MS, timestamp } from "../../rules/dates.js";
+import { precompiled } from "../db/precompiled.js";
 import { PROPERTY_FIELDS } from "../properties/properties.js";
 import { hashToken, newToken } from "../secrets.js";
 
@@ -22,18 +23,21 @@ export async function startSession(db, userId) {
   return { token, role, property, userId, email };
 }
 
-/** The caller behind a bearer token, or null. */
-export async function findSession(db, token) {
-  const tokenHash = hashToken(token);
-  const row = await db
+const readSession = precompiled((db, { tokenHash }) =>
+  db
     .selectFrom("sessions")
     .innerJoin("users", "users.id", "sessions.userId")
     .leftJoin("members", "members.userId", "users.id")
     .leftJoin("properties", "properties.id", "members.propertyId")
     .select(["expiresAt", "sessions.userId", "users.email", "role"])
     .select(PROPERTY_FIELDS.map((field) => `properties.${field}`))
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+    .where("tokenHash", "=", tokenHash),
+);
+
+/** The caller behind a bearer token, or null. */
+export async function findSession(db, token) {
+  const tokenHash = hashToken(token);
+  const [row] = await readSession(db, { tokenHash });
   if (!row || row.expiresAt <= timestamp()) return null;
 
   const { expiresAt, userId, email, role, ...property } = row;

@@ -4,6 +4,18 @@ import { Kysely, SqliteDialect } from "kysely";
 const KEPT_STATEMENTS = 300;
 const NOTHING_TO_DO = { reader: false, run: () => ({}) };
 
+// The driver's own row objects take twice as long to make and to serialise as object literals.
+// The generated code holds only the statement's column names, quoted.
+function withFastRows(statement) {
+  if (!statement.reader) return statement;
+  const fields = statement
+    .columns()
+    .map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  const toRow = new Function("values", `return { ${fields} };`);
+  statement.raw();
+  return { reader: true, all: (values) => statement.all(values).map(toRow) };
+}
+
 // Kysely prepares each query afresh, which costs more than running most of them.
 function reusingStatements(sqlite) {
   const statements = new Map();
@@ -14,7 +26,7 @@ function reusingStatements(sqlite) {
       if (sql === "rollback" && !sqlite.inTransaction) return NOTHING_TO_DO;
       if (!statements.has(sql)) {
         if (statements.size >= KEPT_STATEMENTS) statements.clear();
-        statements.set(sql, sqlite.prepare(sql));
+        statements.set(sql, withFastRows(sqlite.prepare(sql)));
       }
       return statements.get(sql);
     },

@@ -2,7 +2,7 @@ import { freeByNight, holdsOf } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
 import { listClosures } from "../rooms/closures.js";
 import { listRooms } from "../rooms/rooms.js";
-import { withNightsIn } from "./holds.js";
+import { nightSpan, withNightsIn } from "./holds.js";
 import { reservationFromRow } from "./stored.js";
 
 /** Each room's stays, closures and free units, for the nights `from` to `to`, both included. */
@@ -15,7 +15,7 @@ export async function roomsByNight(db, propertyId, { from, to }) {
     .select(["source", "channelId", "code as channelCode", "soldVia"])
     .select(["reservations.status", "overbooked", "pending", "missing"])
     .where("reservations.propertyId", "=", propertyId)
-    .$call(withNightsIn(from, end))
+    .$call(withNightsIn(nightSpan(from, end)))
     .where("reservations.status", "!=", "cancelled")
     .execute();
 

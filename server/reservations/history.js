@@ -1,5 +1,5 @@
-import { randomUUID } from "node:crypto";
 import { inBatches } from "../db/batches.js";
+import { newId } from "../db/ids.js";
 
 /** Who did it: `kind` is "member", "channel" or "system". */
 export const memberActor = (caller) => ({
@@ -26,7 +26,7 @@ async function insertEvents({ trx }, events) {
 export function recordEvent(change, actor, reservationId, event) {
   const { kind = "changed", changed, note } = event;
   change.beforeCommit(insertEvents, {
-    id: randomUUID(),
+    id: newId(),
     reservationId,
     position: change.nextPosition(),
     at: change.now,

@@ -4,17 +4,21 @@ import { addDays, earlierOf } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { brokenRule } from "../http/refusal.js";
 
-/** Narrows a query on reservations to those with a night from `from` up to `to`. */
-export const withNightsIn = (from, to) => (query) =>
-  query
-    .where("checkOut", ">", from)
-    // Implied by the longest stay; it ends the index scan early.
-    .where(
-      "checkOut",
-      "<",
-      addDays(earlierOf(to, LIMITS.lastDate), LIMITS.stayNights + 1),
-    )
-    .where("checkIn", "<", to);
+/** The longest stay bounds the check-outs, which ends the index scan early. */
+export const nightSpan = (from, to) => ({
+  from,
+  to,
+  lastCheckOut: addDays(earlierOf(to, LIMITS.lastDate), LIMITS.stayNights),
+});
+
+/** Narrows a query on reservations to those with a night in a `nightSpan`. */
+export const withNightsIn =
+  ({ from, to, lastCheckOut }) =>
+  (query) =>
+    query
+      .where("checkOut", ">", from)
+      .where("checkOut", "<=", lastCheckOut)
+      .where("checkIn", "<", to);
 
 /** A room's stays that hold a night from `from` up to `to`. */
 export const holdingStays = (db, roomId, from, to) =>
@@ -22,7 +26,7 @@ export const holdingStays = (db, roomId, from, to) =>
     .selectFrom("reservations")
     .select(["checkIn", "checkOut", "status"])
     .where("roomId", "=", roomId)
-    .$call(withNightsIn(from, to))
+    .$call(withNightsIn(nightSpan(from, to)))
     .where("status", "!=", "cancelled");
 
 /** A closure stored without units closes the whole room, however many units it has by now. */

@@ -1,9 +1,10 @@
 // The only code that writes a reservation, for people and channels alike.
-import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import { holdOf, holdsNights } from "../../rules/availability.js";
 import { searchTextOf } from "../../rules/search.js";
+import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
+import { precompiled } from "../db/precompiled.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./holds.js";
@@ -11,6 +12,12 @@ import { nightsChanged } from "./overbooking.js";
 import { reservationFromRow, rowFromFields } from "./stored.js";
 
 const BLANK = {
+  id: null,
+  propertyId: null,
+  source: null,
+  roomId: null,
+  checkIn: null,
+  checkOut: null,
   channelId: null,
   externalId: null,
   soldVia: null,
@@ -33,7 +40,18 @@ const BLANK = {
   soldRoomId: null,
   mappingId: null,
   intake: {},
+  claim: null,
+  search: "",
+  version: 1,
+  createdAt: null,
+  updatedAt: null,
 };
+
+const insertRow = precompiled((db, row) =>
+  db
+    .insertInto("reservations")
+    .values(Object.fromEntries(Object.keys(BLANK).map((it) => [it, row[it]]))),
+);
 
 // Bookkeeping that nobody sees: changing it makes no history row and no new version.
 const UNSEEN = [
@@ -88,25 +106,20 @@ export async function insertReservation(change, actor, fields, options = {}) {
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
   const given = differences(BLANK, fields);
-  const stay = { ...BLANK, id: randomUUID(), ...Object.fromEntries(given) };
-  Object.assign(stay, {
-    propertyId: change.property.id,
-    // Of two stays that clash, the one with the later claim is the overbooked one.
-    claim: stay.claim ?? change.nextPosition(),
-    search: searchTextOf(stay),
-    version: 1,
-    createdAt: change.now,
-    updatedAt: change.now,
-  });
+  const stay = { ...BLANK };
+  for (const [field, value] of given) stay[field] = value;
+  stay.id ??= newId();
+  stay.propertyId = change.property.id;
+  // Of two stays that clash, the one with the later claim is the overbooked one.
+  stay.claim ??= change.nextPosition();
+  stay.search = searchTextOf(stay);
+  stay.createdAt = stay.updatedAt = change.now;
   if (holdsNights(stay)) {
     if (mayOverbook) touchNights(change, stay);
     else await requireRoomFor(change, stay);
   }
 
-  await change.trx
-    .insertInto("reservations")
-    .values(rowFromFields(stay))
-    .execute();
+  await insertRow(change.trx, rowFromFields(stay));
   const told = given.filter(([field]) => field !== "id");
   const changed = describe({}, told);
   recordEvent(change, actor, stay.id, { kind: "created", changed, note });

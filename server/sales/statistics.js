@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
-import { withNightsIn } from "../reservations/holds.js";
+import { nightSpan, withNightsIn } from "../reservations/holds.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
 // The partial indexes of the sales migration serve only this expression, with checkOut on the left.
@@ -37,7 +37,7 @@ async function salesIn(db, propertyId, period, span) {
   const sold = soldStays(db, propertyId);
   const each = sold
     .select(["channelId", "checkIn", "checkOut", "amount"])
-    .$call(withNightsIn(span.from, span.to));
+    .$call(withNightsIn(nightSpan(span.from, span.to)));
   if (period === "day") return { stays: await each.execute(), subtotals: [] };
   const crossing = each.where(monthOf("checkOut"), "!=", monthOf("checkIn"));
   return {

@@ -25,7 +25,7 @@ export async function applyReports(app, input) {
   const code = channel?.code ?? channelCode ?? null;
   // By code, so that what waited for a channel to be connected is still a repeat afterwards.
   const scope = [propertyId, code === "other" ? channel?.id : code];
-  const entries = entriesOf(reports, { scope, route, trust, text });
+  const entries = await entriesOf(reports, { scope, route, trust, text });
 
   const alsoSave = async (change) => {
     if (channel && route === "message") await noteMessage(change, channel);

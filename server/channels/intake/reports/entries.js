@@ -1,6 +1,9 @@
 // An entry is a report with how it came: { id, report, route, trust, text, heardAt, problem }.
 // Its id is the same whenever the same input comes again.
+import { createHash } from "node:crypto";
+import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { timestamp } from "../../../../rules/dates.js";
+import { inBatches } from "../../../db/batches.js";
 import { fingerprint } from "../fingerprint.js";
 import { datesProblem, tidyReport } from "./tidy.js";
 
@@ -41,28 +44,43 @@ function markSuperseded(entries) {
   }
 }
 
-export function entriesOf(reports, { scope, route, trust, text }) {
+/** A large file takes long enough to let other requests in between. */
+async function forEachInTurns(items, work) {
+  for (const some of inBatches(items, 500)) {
+    some.forEach(work);
+    if (some.length < items.length) await yieldToOthers();
+  }
+}
+
+export async function entriesOf(reports, { scope, route, trust, text }) {
   const heardAt = timestamp();
-  const entries = reports.map((raw) => ({
-    report: tidyReport(raw.kind === "unreadable" ? (raw.found ?? {}) : raw),
-    problem: problemOf(raw),
-    text: (raw.text ?? text)?.slice(0, LONGEST_KEPT_TEXT),
-    route,
-    trust,
-    heardAt,
-  }));
-  const wholeInput =
-    route === "file" && fingerprint(entries.map(({ report }) => report));
+  const entries = [];
+  const hash = createHash("sha256");
+  await forEachInTurns(reports, (raw) => {
+    const report = tidyReport(
+      raw.kind === "unreadable" ? (raw.found ?? {}) : raw,
+    );
+    hash.update(JSON.stringify(report));
+    entries.push({
+      report,
+      problem: problemOf(raw),
+      text: (raw.text ?? text)?.slice(0, LONGEST_KEPT_TEXT),
+      route,
+      trust,
+      heardAt,
+    });
+  });
+  const wholeInput = hash.digest("hex");
 
   const times = new Map();
-  for (const entry of entries) {
+  // Two equal rows of a file are two bookings; two equal messages are one.
+  const areRows = route === "file" || route === "list";
+  await forEachInTurns(entries, (entry) => {
     const sameness = fingerprint(scope, route, samenessOf(entry, wholeInput));
-    // Two equal rows of a file are two bookings; two equal messages are one.
-    const isRow = route === "file" || route === "list";
-    const nth = isRow ? (times.get(sameness) ?? 0) : 0;
+    const nth = areRows ? (times.get(sameness) ?? 0) : 0;
     times.set(sameness, nth + 1);
     entry.id = nth === 0 ? sameness : `${sameness}-${nth}`;
-  }
+  });
   if (route === "feed") markSuperseded(entries);
   return entries;
 }

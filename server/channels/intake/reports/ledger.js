@@ -1,8 +1,10 @@
 // One channel's stays, rooms and memory of reports, for the length of one transaction.
 import { randomUUID } from "node:crypto";
 import { roomNameKey } from "../../../../rules/rooms.js";
+import { precompiled } from "../../../db/precompiled.js";
 import { channelActor } from "../../../reservations/history.js";
-import { withNightsIn } from "../../../reservations/holds.js";
+import { nightSpan, withNightsIn } from "../../../reservations/holds.js";
+import { reservationFromRow } from "../../../reservations/stored.js";
 import {
   differences,
   insertReservation,
@@ -15,6 +17,15 @@ import { outcomeOfWrite } from "../outcome.js";
 import { readStays, remembering } from "../stays.js";
 
 const OWN_LIST = { kind: "system", id: "import", name: null };
+
+const readSold = precompiled((db, values) =>
+  db
+    .selectFrom("reservations")
+    .selectAll()
+    .where("channelId", "=", values.channelId)
+    .where("soldRoomId", "=", values.roomId)
+    .$call(withNightsIn(values)),
+);
 
 const payerOf = (code) => catalogueEntry(code)?.via ?? code;
 
@@ -107,9 +118,12 @@ export class Ledger {
     }
   }
 
-  /** One object for each stay, so that every holder sees a write. */
   async #read(narrow) {
-    const stays = await readStays(this.change.trx, narrow);
+    return this.#keep(await readStays(this.change.trx, narrow));
+  }
+
+  /** One object for each stay, so that every holder sees a write. */
+  #keep(stays) {
     return stays.map((stay) => {
       if (!this.#stays.has(stay.id)) this.#stays.set(stay.id, stay);
       return this.#stays.get(stay.id);
@@ -156,15 +170,14 @@ export class Ledger {
   }
 
   /** The channel's stays, cancelled ones too, that were sold as one of `rooms` on these nights. */
-  staysSoldIn(rooms, from, to) {
-    if (rooms.length === 0) return [];
-    const roomIds = rooms.map(({ id }) => id);
-    return this.#read((query) =>
-      query
-        .where("channelId", "=", this.channel.id)
-        .where("soldRoomId", "in", roomIds)
-        .$call(withNightsIn(from, to)),
-    );
+  async staysSoldIn(rooms, from, to) {
+    const span = { ...nightSpan(from, to), channelId: this.channel.id };
+    const stays = [];
+    for (const { id: roomId } of rooms) {
+      const rows = await readSold(this.change.trx, { ...span, roomId });
+      stays.push(...this.#keep(rows.map(reservationFromRow)));
+    }
+    return stays;
   }
 
   staysOnDates(room, { checkIn, checkOut }) {
