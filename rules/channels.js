@@ -16,6 +16,7 @@ export const SYNC_LIMITS = Object.freeze({
   feedPages: 100,
   daysAhead: 365,
   nightsPerPush: 1000,
+  listedRanges: 200,
   remindWithinDays: 7,
   recentSyncs: 20,
 });

@@ -6,6 +6,7 @@ import { catalogueEntry } from "./catalogue/index.js";
 import { FEED, INVENTORY, sourceStatesOf } from "./health.js";
 import { isClosedByHand } from "./outbound/byHand.js";
 import { exportPath, withExportToken } from "./outbound/exportLink.js";
+import { mailboxFailures } from "./sources/mailbox/failures.js";
 import {
   bookingFeedOf,
   liveChannels,
@@ -36,6 +37,12 @@ function healthOf(channel, links) {
   const { routes } = catalogueEntry(channel.code);
   return routes.includes("calendar") ? "needs_link" : "waiting_for_message";
 }
+
+/** A channel whose mail cannot be read is in error too, unless it has a fault of its own or is paused. */
+const withMailboxFailure = (channel, failures) =>
+  channel.status === "connected" && failures.has(channel.id)
+    ? { ...channel, ...failures.get(channel.id), status: "error" }
+    : channel;
 
 async function ownersView(app, channel) {
   const mappings = await mappingsOf(app.db, channel.id).execute();
@@ -89,7 +96,12 @@ export async function shownChannels(app, { propertyId, role }, id) {
     .orderBy("code")
     .execute();
   if (role === "owner") {
-    return Promise.all(channels.map((channel) => ownersView(app, channel)));
+    const failures = await mailboxFailures(app.db, propertyId);
+    return Promise.all(
+      channels.map((channel) =>
+        ownersView(app, withMailboxFailure(channel, failures)),
+      ),
+    );
   }
   return channels.map(({ id, code, displayName, status }) => ({
     id,

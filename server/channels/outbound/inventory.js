@@ -1,71 +1,110 @@
 // What an open feed should show, against what it has taken.
-import { setImmediate } from "node:timers/promises";
-import { addDays } from "../../../rules/dates.js";
+import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { toMajorUnits } from "../../../rules/money.js";
 import { priceStay } from "../../../rules/pricing.js";
 import { listDiscounts } from "../../discounts/stored.js";
 import { listRooms } from "../../rooms/rooms.js";
-import { mappingsOf } from "../stored.js";
-import { nightsAhead, stockOf } from "./stock.js";
+import { stockReader } from "./stock.js";
 
 export const nightKey = ({ available, rate }) => `${available} ${rate}`;
 
 /** Each night is priced as a stay of its own. */
-function rateOf(room, date, pricing) {
-  if (pricing.discounts.length === 0) return room.basePrice;
-  const checkOut = addDays(date, 1);
-  return priceStay({ room, checkIn: date, checkOut, ...pricing }).amount;
+function ratesOf(room, ahead, { currency, ...pricing }) {
+  return ahead.dates.map((checkIn, night) => {
+    const checkOut = ahead.dates[night + 1] ?? ahead.to;
+    const amount =
+      pricing.discounts.length === 0
+        ? room.basePrice
+        : priceStay({ room, checkIn, checkOut, ...pricing }).amount;
+    return toMajorUnits(amount, currency);
+  });
 }
 
-/** `[{ roomCode, date, available, rate }]` for every mapped room and night ahead. */
-export async function wantedNights(db, channel, property, today) {
-  const mappings = await mappingsOf(db, channel.id).execute();
+/** A Map from each of the channel's room codes to its room. */
+async function roomsByCode(db, channel) {
+  const rooms = await listRooms(db, channel.propertyId);
+  const mappings = await db
+    .selectFrom("mappings")
+    .select(["externalRoomCode", "roomId"])
+    .where("channelId", "=", channel.id)
+    .execute();
+  return new Map(
+    rooms.flatMap((room) =>
+      mappings
+        .filter(({ roomId }) => roomId === room.id)
+        .map((it) => [it.externalRoomCode, room]),
+    ),
+  );
+}
+
+/** `{ [date]: nightKey }`, without the days that have passed. */
+async function takenNights(db, channelId, roomCode, today) {
+  const row = await db
+    .selectFrom("pushedRooms")
+    .select("nights")
+    .where("channelId", "=", channelId)
+    .where("roomCode", "=", roomCode)
+    .executeTakeFirst();
+  const nights = Object.entries(JSON.parse(row?.nights ?? "{}"));
+  return Object.fromEntries(nights.filter(([date]) => date >= today));
+}
+
+/**
+ * Yields what the feed is owed, a push at a time: `[{ roomCode, nights, taken, basis }]`.
+ * `settled` maps a room code to the `basis` on which the feed is known to be right, and
+ * saves comparing it again; the caller adds the rooms that it has pushed.
+ */
+export async function* owedPushes(db, channel, property, settled) {
+  const { ahead, stockOf } = stockReader(db, property);
   const discounts = (await listDiscounts(db, property.id)).filter(
     ({ active, channelIds }) => active && channelIds.includes(channel.id),
   );
-  const pricing = { discounts, today, channelId: channel.id };
-  const ahead = nightsAhead(today);
-  const nights = [];
-  for (const room of await listRooms(db, property.id)) {
-    const mapped = mappings.filter(({ roomId }) => roomId === room.id);
-    if (mapped.length === 0) continue;
-    const { free } = await stockOf(db, room, ahead);
-    const stock = ahead.dates.map((date, night) => ({
-      date,
-      available: Math.max(0, free[night]),
-      rate: toMajorUnits(rateOf(room, date, pricing), property.currency),
-    }));
-    for (const roomCode of new Set(mapped.map((it) => it.externalRoomCode))) {
-      nights.push(...stock.map((night) => ({ roomCode, ...night })));
+  const { id: channelId, sealedBookingFeed, externalAccount } = channel;
+  const { currency } = property;
+  const pricing = { discounts, today: ahead.from, channelId, currency };
+  const terms = JSON.stringify([pricing, sealedBookingFeed, externalAccount]);
+
+  let push = [];
+  for (const [roomCode, room] of await roomsByCode(db, channel)) {
+    const basis = { stock: await stockOf(room), price: room.basePrice, terms };
+    const before = settled.get(roomCode);
+    if (Object.keys(basis).every((part) => before?.[part] === basis[part]))
+      continue;
+    settled.delete(roomCode);
+    const taken = await takenNights(db, channelId, roomCode, ahead.from);
+    const rates = ratesOf(room, ahead, pricing);
+    const nights = ahead.dates
+      .map((date, night) => ({
+        roomCode,
+        date,
+        available: Math.max(0, basis.stock.free[night]),
+        rate: rates[night],
+      }))
+      .filter((night) => taken[night.date] !== nightKey(night));
+    const size = push.reduce(
+      (sum, it) => sum + it.nights.length,
+      nights.length,
+    );
+    if (size > SYNC_LIMITS.nightsPerPush) {
+      yield push;
+      push = [];
     }
-    // Requests get their turn between rooms.
-    await setImmediate();
+    if (nights.length > 0) push.push({ roomCode, nights, taken, basis });
+    else settled.set(roomCode, basis);
+    await yieldToOthers();
   }
-  return nights;
+  if (push.length > 0) yield push;
 }
 
-/** A Map from a room code to `{ [date]: nightKey }`. */
-export async function takenNights(db, channelId) {
-  const rows = await db
-    .selectFrom("pushedRooms")
-    .select(["roomCode", "nights"])
-    .where("channelId", "=", channelId)
-    .execute();
-  return new Map(rows.map((row) => [row.roomCode, JSON.parse(row.nights)]));
-}
-
-/** Stores `taken` for the room codes among `nights`, without the days that have passed. */
-export async function saveTaken(db, channelId, taken, { nights, today }) {
-  const rows = [...new Set(nights.map((night) => night.roomCode))].map(
-    (roomCode) => {
-      const coming = Object.entries(taken.get(roomCode)).filter(
-        ([date]) => date >= today,
-      );
-      const json = JSON.stringify(Object.fromEntries(coming));
-      return { channelId, roomCode, nights: json };
-    },
-  );
-  await db
+/** Stores a push's nights as `keyOf(night)`; an undefined key makes a night unknown. */
+export function saveTaken(db, channelId, push, keyOf) {
+  const rows = push.map(({ roomCode, nights, taken }) => {
+    const keys = Object.fromEntries(nights.map((it) => [it.date, keyOf(it)]));
+    const json = JSON.stringify({ ...taken, ...keys });
+    return { channelId, roomCode, nights: json };
+  });
+  return db
     .insertInto("pushedRooms")
     .values(rows)
     .onConflict((conflict) =>

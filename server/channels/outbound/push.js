@@ -2,7 +2,6 @@
 // what was taken, so a restart loses nothing: it only compares again.
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { todayIn } from "../../../rules/dates.js";
-import { inBatches } from "../../db/batches.js";
 import { callOut, callsAreStopped } from "../../net/call.js";
 import { perServer } from "../../net/perServer.js";
 import { changeProperty } from "../../properties/change.js";
@@ -21,7 +20,7 @@ import {
   inChannelTurn,
   setChannelColumns,
 } from "../stored.js";
-import { nightKey, saveTaken, takenNights, wantedNights } from "./inventory.js";
+import { nightKey, owedPushes, saveTaken } from "./inventory.js";
 
 const FIRST_RETRY_MS = 1000;
 // A hiccup is retried in silence; by this many in a row the owner must know.
@@ -44,33 +43,25 @@ const record = (app, channel, work) =>
   );
 
 /** True if the feed took something. */
-async function sendDifference(app, channel) {
+async function sendDifference(app, channel, { settled }) {
   const property = await findProperty(app.db, channel.propertyId);
-  const today = todayIn(property.timeZone);
-  const wanted = await wantedNights(app.db, channel, property, today);
-  const taken = await takenNights(app.db, channel.id);
-  const owed = wanted.filter(
-    (night) => taken.get(night.roomCode)?.[night.date] !== nightKey(night),
-  );
   const { url, ...request } = feedAddress(app, channel, "inventory");
-
-  function mark(nights, keyOf) {
-    for (const night of nights) {
-      if (!taken.has(night.roomCode)) taken.set(night.roomCode, {});
-      taken.get(night.roomCode)[night.date] = keyOf(night);
-    }
-    return whileSameFeed(app, channel, () =>
-      saveTaken(app.db, channel.id, taken, { nights, today }),
-    );
-  }
-  for (const nights of inBatches(owed, SYNC_LIMITS.nightsPerPush)) {
+  let wasTaken = false;
+  for await (const push of owedPushes(app.db, channel, property, settled)) {
+    const mark = (keyOf) =>
+      whileSameFeed(app, channel, () =>
+        saveTaken(app.db, channel.id, push, keyOf),
+      );
     // A push whose answer is lost may have been taken, so until then its nights are unknown.
-    if (!(await mark(nights, () => undefined))) return false;
+    if (!(await mark(() => undefined))) return false;
+    const nights = push.flatMap((room) => room.nights);
     const json = { account: channel.externalAccount, nights };
     await callOut(app, url, { ...request, json, isUrgent: true });
-    await mark(nights, nightKey);
+    if (!(await mark(nightKey))) return false;
+    for (const { roomCode, basis } of push) settled.set(roomCode, basis);
+    wasTaken = true;
   }
-  return owed.length > 0;
+  return wasTaken;
 }
 
 async function setRefusal(change, channel, refuses) {
@@ -108,7 +99,7 @@ async function push(app, channelId, feed, { triesAnyway }) {
     return;
   }
   try {
-    const wasTaken = await sendDifference(app, channel);
+    const wasTaken = await sendDifference(app, channel, feed);
     feed.failures = 0;
     if (!wasTaken && !state?.problem) return;
     await record(app, channel, async (change) => {
@@ -131,7 +122,8 @@ export async function startDuePushes(app) {
     .where("sealedBookingFeed", "is not", null)
     .execute();
   for (const { id, propertyId, timeZone } of channels) {
-    if (!feeds.has(id)) feeds.set(id, { propertyId, failures: 0 });
+    if (!feeds.has(id))
+      feeds.set(id, { propertyId, failures: 0, settled: new Map() });
     const feed = feeds.get(id);
     const today = todayIn(timeZone);
     // A feed that took no inventory is asked again once a day.

@@ -1,12 +1,14 @@
 // Tells the owner, once for a range, of near nights that are still on sale by hand.
+import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { holdsOf } from "../../../rules/availability.js";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
 import { inBatches } from "../../db/batches.js";
 import { perServer } from "../../net/perServer.js";
 import { raiseNotice } from "../../notices/raise.js";
 import { announce, changeProperty } from "../../properties/change.js";
-import { rangesOf } from "./byHand.js";
-import { markNights, pendingByHand } from "./closeByHand.js";
+import { covers } from "./byHand.js";
+import { itemOf, markNights, pendingByHand } from "./closeByHand.js";
 
 const watchesOf = perServer(() => new Map());
 
@@ -16,73 +18,82 @@ function watchOf(app, propertyId) {
   return watches.get(propertyId);
 }
 
-const keyOf = ({ channelId, roomId, date }) => `${channelId} ${roomId} ${date}`;
+const placeOf = ({ channelId, roomId }) => `${channelId} ${roomId}`;
+const keyOf = (range) => `${placeOf(range)} ${range.from} ${range.to}`;
 
-const remindedNights = (db, propertyId) =>
+const remindedRanges = (db, propertyId) =>
   db
-    .selectFrom("remindedNights")
-    .innerJoin("channels", "channels.id", "remindedNights.channelId")
-    .select(["channelId", "roomId", "date"])
+    .selectFrom("remindedRanges")
+    .innerJoin("channels", "channels.id", "remindedRanges.channelId")
+    .select(["channelId", "roomId", "from", "to"])
     .where("propertyId", "=", propertyId)
     .execute();
 
-/** The near ranges to close that have a night with no reminder yet, and every night that then has one. */
+/** The near ranges to close that are `added` or `gone`. Those with a near night that had no reminder are `news`. */
 function planReminders(pending, reminded, today) {
-  const soon = addDays(today, SYNC_LIMITS.remindWithinDays);
-  const known = new Set(reminded.map(keyOf));
+  const nearDates = nightsOf(
+    today,
+    addDays(today, SYNC_LIMITS.remindWithinDays + 1),
+  );
+  const soon = nearDates.at(-1);
   const near = pending.flatMap(({ channel, ranges }) =>
     ranges
       .filter(({ change, from }) => change === "close" && from <= soon)
-      .map(({ roomId, roomName, from, to }) => ({
-        channelId: channel.id,
-        details: { roomName, checkIn: from, checkOut: to },
-        nights: nightsOf(from, to).map((date) => ({
-          channelId: channel.id,
-          roomId,
-          date,
-        })),
-      })),
+      .map((range) => ({ channelId: channel.id, ...range })),
   );
-  return {
-    news: near.filter(({ nights }) =>
-      nights.some((night) => night.date <= soon && !known.has(keyOf(night))),
-    ),
-    nights: near.flatMap(({ nights }) => nights),
+  const without = (ranges, others) => {
+    const keys = new Set(others.map(keyOf));
+    return ranges.filter((range) => !keys.has(keyOf(range)));
   };
+  const [added, gone] = [without(near, reminded), without(reminded, near)];
+  const nearNightsOf = (range) =>
+    nearDates
+      .filter((date) => covers(range, date))
+      .map((date) => `${placeOf(range)} ${date}`);
+  const known = new Set(gone.flatMap(nearNightsOf));
+  const news = added.filter((range) =>
+    nearNightsOf(range).some((night) => !known.has(night)),
+  );
+  return { added, gone, news };
 }
 
-async function remind(change, reminded, { news, nights }) {
+async function remind(change, { added, gone, news }) {
   const { trx } = change;
-  for (const channelId of new Set(reminded.map((night) => night.channelId))) {
+  for (const range of gone) {
     await trx
-      .deleteFrom("remindedNights")
-      .where("channelId", "=", channelId)
+      .deleteFrom("remindedRanges")
+      .where((row) => row.and(range))
       .execute();
   }
-  for (const batch of inBatches(nights)) {
-    await trx.insertInto("remindedNights").values(batch).execute();
+  const rows = added.map(({ channelId, roomId, from, to }) => ({
+    channelId,
+    roomId,
+    from,
+    to,
+  }));
+  for (const batch of inBatches(rows)) {
+    await trx.insertInto("remindedRanges").values(batch).execute();
   }
-  for (const { channelId, details } of news) {
+  for (const { channelId, roomName, from, to } of news) {
+    const details = { roomName, checkIn: from, checkOut: to };
     raiseNotice(change, { kind: "close_by_hand", channelId, details });
   }
 }
 
 async function review(app, property, watch) {
-  const pending = (await pendingByHand(app.db, property)).map(
-    ({ channel, nights }) => ({ channel, ranges: rangesOf(nights) }),
-  );
-  const shown = JSON.stringify(pending.map((it) => [it.channel.id, it.ranges]));
+  const today = todayIn(property.timeZone);
+  const pending = await pendingByHand(app.db, property);
+  const shown = JSON.stringify(pending.map(itemOf));
   if (shown !== (watch.shown ?? "[]")) {
     announce(app, property.id, { topics: ["inbox"] });
   }
   watch.shown = shown;
 
-  const reminded = await remindedNights(app.db, property.id);
-  const plan = planReminders(pending, reminded, watch.reviewedOn);
-  if (plan.news.length > 0 || plan.nights.length !== reminded.length) {
-    await changeProperty(app, property.id, (change) =>
-      remind(change, reminded, plan),
-    );
+  await yieldToOthers();
+  const reminded = await remindedRanges(app.db, property.id);
+  const plan = planReminders(pending, reminded, today);
+  if (plan.added.length + plan.gone.length > 0) {
+    await changeProperty(app, property.id, (change) => remind(change, plan));
   }
 }
 
@@ -105,20 +116,6 @@ export function reviewAgain(app, propertyId) {
   watchOf(app, propertyId).reviewedOn = null;
 }
 
-async function rangesOfStays(db, ids) {
-  const ranges = [];
-  for (const batch of inBatches(ids)) {
-    const stays = await db
-      .selectFrom("reservations")
-      .select(["roomId", "checkIn as from", "checkOut as to"])
-      .where("id", "in", batch)
-      .where("status", "!=", "cancelled")
-      .execute();
-    ranges.push(...stays);
-  }
-  return ranges;
-}
-
 /**
  * Runs `apply`, which gives intake's outcome, for stays that the owner has already
  * closed on every other channel: they raise no close-by-hand item and no reminder.
@@ -128,19 +125,18 @@ export async function applyClosedElsewhere(app, propertyId, apply) {
   watch.imports++;
   try {
     const outcome = await apply();
-    const ids = outcome.results.flatMap((it) => it.reservationIds ?? []);
-    const closed = new Set(
-      (await rangesOfStays(app.db, ids)).flatMap(({ roomId, from, to }) =>
-        nightsOf(from, to).map((date) => `${roomId} ${date}`),
-      ),
+    const ids = new Set(
+      outcome.results.flatMap((it) => it.reservationIds ?? []),
     );
     await changeProperty(app, propertyId, (change) =>
-      markNights(
-        change,
-        (night) =>
+      markNights(change, (_place, { stays }) => {
+        const holds = holdsOf(
+          [...stays.values()].filter(({ id }) => ids.has(id)),
+        );
+        return (night) =>
           night.change === "close" &&
-          closed.has(`${night.roomId} ${night.date}`),
-      ),
+          holds.some((hold) => covers(hold, night.date));
+      }),
     );
     return outcome;
   } finally {

@@ -6,6 +6,7 @@ import { serveExport } from "./exportCalendar.js";
 import { findExportedMapping } from "./exportLink.js";
 import { notePropertyChanged, pushesInHand, startDuePushes } from "./push.js";
 import { reviewAgain, reviewByHand } from "./reminders.js";
+import { noteStockChange } from "./stock.js";
 
 const STOCK_TOPICS = [
   "reservations",
@@ -17,7 +18,9 @@ const STOCK_TOPICS = [
 ];
 
 export default async function outboundRoutes(app) {
-  app.live.on("change", ({ propertyId, topics }) => {
+  app.live.on("change", (announced) => {
+    const { propertyId, topics } = announced;
+    noteStockChange(app.db, announced);
     if (!topics.some((topic) => STOCK_TOPICS.includes(topic))) return;
     notePropertyChanged(app, propertyId);
     reviewAgain(app, propertyId);

@@ -1,19 +1,122 @@
+// Each room's stock for the year ahead. It is kept between changes, since most touch one room.
+import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { freeByNight, holdsOf } from "../../../rules/availability.js";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
-import { addDays, nightsOf } from "../../../rules/dates.js";
-import { closuresIn, holdingStays } from "../../reservations/holds.js";
+import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
+import {
+  closuresIn,
+  holdingStays,
+  withNightsIn,
+} from "../../reservations/holds.js";
 
-/** The nights that channels are told about: tonight and a year on. */
-export function nightsAhead(today) {
+// An announcement of more stays may not name them all, so every room is read again.
+const MOST_FOLLOWED_STAYS = 20;
+
+const boardsByDatabase = new WeakMap();
+
+/** `ahead` is the nights that channels are told about: tonight and a year on. */
+function newBoard(today) {
   const to = addDays(today, SYNC_LIMITS.daysAhead);
-  return { from: today, to, dates: nightsOf(today, to) };
+  return {
+    ahead: { from: today, to, dates: nightsOf(today, to) },
+    stocks: new Map(),
+    changedIds: new Set(),
+    changes: 0,
+  };
 }
 
-/** A room's stays in those nights, and its units left on each: negative where overbooked. */
-export async function stockOf(db, room, { from, to }) {
-  const stays = await holdingStays(db, room.id, from, to)
-    .select(["channelId", "intake"])
+function boardOf(db, { id, timeZone }) {
+  if (!boardsByDatabase.has(db)) boardsByDatabase.set(db, new Map());
+  const boards = boardsByDatabase.get(db);
+  const today = todayIn(timeZone);
+  if (boards.get(id)?.ahead.from !== today) boards.set(id, newBoard(today));
+  return boards.get(id);
+}
+
+/** Takes every announced change. */
+export function noteStockChange(db, { propertyId, topics, reservationIds }) {
+  const board = boardsByDatabase.get(db)?.get(propertyId);
+  const hasClosures = topics.includes("closures");
+  if (!board || !(hasClosures || topics.includes("reservations"))) return;
+  board.changes++;
+  for (const id of reservationIds) board.changedIds.add(id);
+  if (hasClosures || board.changedIds.size > MOST_FOLLOWED_STAYS) {
+    board.stocks.clear();
+    board.changedIds.clear();
+  }
+}
+
+/** Drops the rooms that the changed stays were in, and those that they are in now. */
+async function dropChangedRooms(db, board) {
+  const { changes, stocks } = board;
+  const ids = [...board.changedIds];
+  const stays = await db
+    .selectFrom("reservations")
+    .select(["roomId", "soldRoomId"])
+    .where("id", "in", ids)
     .execute();
-  const holds = holdsOf(stays, await closuresIn(db, room.id, from, to));
-  return { stays, free: freeByNight(room.units, holds, from, to) };
+  for (const roomId of stays.flatMap(Object.values)) stocks.delete(roomId);
+  for (const [roomId, stock] of stocks) {
+    if (ids.some((id) => stock.stays.has(id) || stock.sales.has(id)))
+      stocks.delete(roomId);
+  }
+  if (board.changes === changes) board.changedIds.clear();
+}
+
+const byId = (stays) => new Map(stays.map((stay) => [stay.id, stay]));
+
+/** Stays that a channel sold as this room, and the owner moved to another. */
+const movedOutOf = (db, propertyId, roomId, { from, to }) =>
+  db
+    .selectFrom("reservations")
+    .select(["id", "channelId", "checkIn", "checkOut", "status"])
+    .where(
+      "channelId",
+      "in",
+      db
+        .selectFrom("channels")
+        .select("id")
+        .where("propertyId", "=", propertyId),
+    )
+    .where("soldRoomId", "=", roomId)
+    .where("roomId", "!=", roomId)
+    .$call(withNightsIn(from, to))
+    .execute();
+
+async function readStock(db, propertyId, { id, units }, ahead) {
+  const { from, to } = ahead;
+  const stays = await holdingStays(db, id, from, to)
+    .select(["id", "channelId", "soldRoomId"])
+    .execute();
+  const holds = holdsOf(stays, await closuresIn(db, id, from, to));
+  return {
+    units,
+    stays: byId(stays),
+    sales: byId([
+      ...stays.filter(({ soldRoomId }) => soldRoomId === id),
+      ...(await movedOutOf(db, propertyId, id, ahead)),
+    ]),
+    free: freeByNight(units, holds, from, to),
+  };
+}
+
+/**
+ * `stockOf(room)` gives `{ units, stays, sales, free }`: by id, the stays in the room and those
+ * that channels sold as it, and its units left on each night, negative where overbooked.
+ * It is the same object for as long as the room is unchanged.
+ * Inside a change, which must not have moved any stay, pass its `trx` too.
+ */
+export function stockReader(db, property, trx = db) {
+  const board = boardOf(db, property);
+  async function stockOf(room) {
+    if (board.changedIds.size > 0) await dropChangedRooms(trx, board);
+    const kept = board.stocks.get(room.id);
+    if (kept?.units === room.units) return kept;
+    const { changes } = board;
+    const stock = await readStock(trx, property.id, room, board.ahead);
+    if (board.changes === changes) board.stocks.set(room.id, stock);
+    await yieldToOthers();
+    return stock;
+  }
+  return { ahead: board.ahead, stockOf };
 }

@@ -1,12 +1,10 @@
 import { partOf, required } from "../columns.js";
 
-const createNightTable = (db, table) =>
+const createRoomTable = (db, table) =>
   db.schema
     .createTable(table)
     .addColumn("channelId", "text", partOf("channels"))
-    .addColumn("roomId", "text", partOf("rooms"))
-    .addColumn("date", "text", required)
-    .addPrimaryKeyConstraint(`${table}_key`, ["channelId", "roomId", "date"]);
+    .addColumn("roomId", "text", partOf("rooms"));
 
 export async function up(db) {
   // What an open feed has taken, as JSON: { [date]: "available rate" }.
@@ -18,10 +16,19 @@ export async function up(db) {
     .addPrimaryKeyConstraint("pushedRooms_key", ["channelId", "roomCode"])
     .execute();
 
-  // Units that the owner left a channel to sell, its own sales included. No row: all of them.
-  await createNightTable(db, "handSetNights")
-    .addColumn("offered", "integer", required)
+  // Units that the owner left a channel to sell, its own sales included, as JSON: { [date]: units }.
+  await createRoomTable(db, "handSetRooms")
+    .addColumn("offered", "text", required)
+    .addPrimaryKeyConstraint("handSetRooms_key", ["channelId", "roomId"])
     .execute();
 
-  await createNightTable(db, "remindedNights").execute();
+  await createRoomTable(db, "remindedRanges")
+    .addColumn("from", "text", required)
+    .addColumn("to", "text", required)
+    .addPrimaryKeyConstraint("remindedRanges_key", [
+      "channelId",
+      "roomId",
+      "from",
+    ])
+    .execute();
 }
