@@ -1,6 +1,5 @@
 // Every call to an address that an owner typed goes through here.
 import { isIP } from "node:net";
-import { Agent, buildConnector, fetch } from "undici";
 import { SYNC_LIMITS } from "../../rules/channels.js";
 import { allowedAddresses } from "./guard.js";
 import { perServer } from "./perServer.js";
@@ -17,13 +16,15 @@ const PROBLEM_BY_STATUS = {
   429: "rate_limited",
 };
 
-function guardedAgent(settings) {
+// undici would add a tenth to the server's start, so it is loaded by the first call.
+async function guardedClient(settings) {
+  const { Agent, buildConnector, fetch } = await import("undici");
   const connect = buildConnector({
     autoSelectFamily: true,
     lookup: (hostname, _options, done) =>
       allowedAddresses(settings, hostname).then((all) => done(null, all), done),
   });
-  return new Agent({
+  const dispatcher = new Agent({
     connect(target, done) {
       if (!isIP(target.hostname)) return connect(target, done);
       // A literal is never looked up, so it is checked here.
@@ -33,18 +34,24 @@ function guardedAgent(settings) {
       );
     },
   });
+  return { dispatcher, fetch };
 }
 
-const networkOf = perServer(({ settings }) => ({
-  agent: guardedAgent(settings),
+const networkOf = perServer(() => ({
+  client: null,
+  isStopped: false,
   inHostQueue: queuesByKey(SYNC_LIMITS.callsPerHost),
 }));
 
 /** Ends the calls in hand, and fails all later ones. */
-export const stopCalls = (app) => networkOf(app).agent.destroy();
+export async function stopCalls(app) {
+  const network = networkOf(app);
+  network.isStopped = true;
+  await (await network.client)?.dispatcher.destroy();
+}
 
 /** A call that failed by now says nothing about the channel. */
-export const callsAreStopped = (app) => networkOf(app).agent.destroyed;
+export const callsAreStopped = (app) => networkOf(app).isStopped;
 
 /** Retry-After is a number of seconds or a date. */
 function waitAskedBy({ headers }) {
@@ -77,7 +84,7 @@ function redirectTarget(response, from, isPost) {
   return target;
 }
 
-async function follow(first, { accept, token, json }, options) {
+async function follow(first, { accept, token, json }, { fetch, ...options }) {
   let url = first;
   for (let hops = 0; hops <= SYNC_LIMITS.redirects; hops++) {
     const sendsToken = token && url.origin === first.origin;
@@ -122,15 +129,17 @@ function problemFor(error) {
  * `isUrgent` puts it ahead of scheduled calls that wait for the same host.
  */
 export function callOut(app, url, { isUrgent, timeoutMs, ...request }) {
-  const { agent, inHostQueue } = networkOf(app);
+  const network = networkOf(app);
   const first = new URL(url);
   async function call() {
+    if (network.isStopped) throw new SyncProblem("unreachable");
+    const client = await (network.client ??= guardedClient(app.settings));
     try {
       const signal = AbortSignal.timeout(timeoutMs ?? SYNC_LIMITS.callMs);
-      return await follow(first, request, { dispatcher: agent, signal });
+      return await follow(first, request, { ...client, signal });
     } catch (error) {
       throw problemFor(error);
     }
   }
-  return inHostQueue(first.host, call, { priority: isUrgent ? 1 : 0 });
+  return network.inHostQueue(first.host, call, { priority: isUrgent ? 1 : 0 });
 }

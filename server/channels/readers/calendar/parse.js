@@ -42,7 +42,8 @@ function propertiesOf(lines) {
     return new Map(
       properties.map(([name, parameters, , value]) => [
         name,
-        { parameters, value },
+        // VALUE= can make any property a period or a rule, which none that is read may be.
+        { parameters, value: typeof value === "object" ? "" : value },
       ]),
     );
   } catch {
