@@ -1,4 +1,3 @@
-import nodemailer from "nodemailer";
 import { brokenRule, Refusal } from "../http/refusal.js";
 
 const TIME_LIMIT_MS = 10_000;
@@ -13,6 +12,7 @@ export async function sendMail(app, message) {
       "Mail is not set up on this server: set SMTP_URL and MAIL_FROM",
     );
   }
+  const { default: nodemailer } = await import("nodemailer");
   const transport = nodemailer.createTransport({
     url: app.settings.smtpUrl,
     connectionTimeout: TIME_LIMIT_MS,

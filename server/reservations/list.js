@@ -5,10 +5,13 @@ import { pageOf, wholeList } from "../http/schemas.js";
 import { shownReservations } from "./stored.js";
 
 // The SQL twin of `needsAttention` in rules/reservations.js.
-const needingAttention = (query, today) =>
-  query
-    .where("checkOut", ">=", today)
-    .where("reservations.status", "in", ["confirmed", "checked_in"])
+const needingAttention = (db, { id, timeZone }) =>
+  db
+    .selectFrom("reservations")
+    .select("id")
+    .where("propertyId", "=", id)
+    .where("checkOut", ">=", todayIn(timeZone))
+    .where("status", "in", ["confirmed", "checked_in"])
     .where((row) =>
       row.or(["overbooked", "missing", "pending"].map((f) => row(f, "=", 1))),
     );
@@ -33,8 +36,7 @@ function afterCursor(query, cursor, order) {
 export async function listReservations(db, property, filter) {
   const { to, channel, roomId, status, q, attention } = filter;
   const { cursor, limit, order } = filter;
-  const today = attention && todayIn(property.timeZone);
-  const from = filter.from ?? today;
+  const from = filter.from ?? (attention && todayIn(property.timeZone));
   const term = q && searchTermOf(q);
   if (q && !term) return wholeList([]);
 
@@ -42,7 +44,13 @@ export async function listReservations(db, property, filter) {
     let query = all;
     if (from) query = endingFrom(query, from);
     if (to) query = query.where("checkIn", "<=", to);
-    if (attention) query = needingAttention(query, today);
+    if (attention) {
+      query = query.where(
+        "reservations.id",
+        "in",
+        needingAttention(db, property),
+      );
+    }
     if (channel === "direct") query = query.where("source", "!=", "channel");
     else if (channel) query = query.where("channels.id", "=", channel);
     if (roomId) query = query.where("rooms.id", "=", roomId);

@@ -12,17 +12,17 @@ import { readStays } from "../intake/stays.js";
 
 const MOST_STAYS_SIDE_BY_SIDE = 4;
 
-const flagged = (db, propertyId, today, flags) =>
-  readStays(db, (query) =>
+async function flagged(db, propertyId, today, flag) {
+  const stays = await readStays(db, (query) =>
     query
       .where("propertyId", "=", propertyId)
-      .where("overbooked", "in", flags.overbooked)
-      .where("missing", "in", flags.missing)
       .where("checkOut", ">", today)
-      .where("status", "!=", "cancelled")
-      .orderBy("checkIn")
-      .orderBy("id"),
+      .where(flag, "=", 1),
   );
+  return stays.sort(
+    (a, b) => a.checkIn.localeCompare(b.checkIn) || a.claim - b.claim,
+  );
+}
 
 async function freeRoomsFor(db, rooms, stay) {
   const free = [];
@@ -65,10 +65,7 @@ async function describeClash(db, stay) {
 }
 
 export async function overbookedItems(db, propertyId, today) {
-  const stays = await flagged(db, propertyId, today, {
-    overbooked: [1],
-    missing: [0, 1],
-  });
+  const stays = await flagged(db, propertyId, today, "overbooked");
   return stays.map((stay) => ({
     id: `overbooked:${stay.id}`,
     kind: "overbooked",
@@ -85,10 +82,7 @@ export async function overbookedItems(db, propertyId, today) {
 
 /** Stays that went together are one item; one that went alone is its own. */
 export async function missingItems(db, propertyId, today) {
-  const stays = await flagged(db, propertyId, today, {
-    overbooked: [0, 1],
-    missing: [1],
-  });
+  const stays = await flagged(db, propertyId, today, "missing");
   const items = new Map();
   for (const { id: stayId, channelId, mappingId, intake } of stays) {
     const id = `missing:${intake.emptied ? mappingId : stayId}`;

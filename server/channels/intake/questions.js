@@ -10,7 +10,7 @@ const ABOUT_A_NEW_BOOKING = [
   "ambiguous",
 ];
 
-export function questionFromRow({ content, ...row }) {
+function questionFromRow({ content, ...row }) {
   return { ...row, ...JSON.parse(content) };
 }
 
@@ -20,7 +20,7 @@ export async function readQuestions(db, narrow) {
 }
 
 /** The columns say what the question is about, so that the form can warn of it on its dates. */
-export function rowFromQuestion(question) {
+function rowFromQuestion(question) {
   const { id, kind, channelId, channelCode, mappingId, roomId, ...content } =
     question;
   const { externalId, checkIn, checkOut } = content.report ?? {};
@@ -40,12 +40,19 @@ export function rowFromQuestion(question) {
   };
 }
 
-/** Opens `question`, or brings the open one with its id up to date. */
-export async function ask(change, question, { isOpen }) {
+const gistOf = ({ kind, channelId, details, report, stayIds }) =>
+  JSON.stringify([kind, channelId ?? null, details, report, stayIds]);
+
+export const isAskedAlready = (question, open) =>
+  Boolean(open) && gistOf(question) === gistOf(open);
+
+/** Opens `question`, or brings up to date the `open` one with its id. */
+export async function ask(change, question, open) {
+  if (isAskedAlready(question, open)) return;
   const { trx, property, today } = change;
   const row = rowFromQuestion(question);
   change.touch("inbox");
-  if (isOpen) {
+  if (open) {
     await trx
       .updateTable("questions")
       .set(row)

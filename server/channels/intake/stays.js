@@ -3,6 +3,7 @@
 //   idIsUid      `externalId` is a calendar UID, not the channel's booking number
 //   listed       its calendar event as last applied, and `listedAt`, when that changed
 //   reportedAt   the newest time that a report about it carried; `heardAt`, when one last arrived
+//   wasChanged   a message has amended it
 //   roomCode     the room's code in that report; `feedPrint`, the open feed's last report
 //   vanished     cancelled only because its link stopped listing it
 //   emptied      missing in a mass disappearance; `cancelsAt`, when it is given up

@@ -47,17 +47,25 @@ export async function up(db) {
 
   const index = (name, columns) =>
     createIndex(db, "reservations", name, columns).execute();
-  await index("list", ["propertyId", "checkIn", "id", "checkOut", "search"]);
-  await index("holds", ["roomId", "checkOut", "checkIn", "status"]);
-  await index("departures", ["propertyId", "checkOut", "checkIn"]);
-  await index("identity", ["channelId", "externalId"]);
-  await index("sold", ["channelId", "soldRoomId", "checkOut", "checkIn"]);
-  await index("overbooked", [
+  await index("list", [
     "propertyId",
+    "checkIn",
+    "id",
+    "checkOut",
+    "status",
+    "search",
+  ]);
+  await index("holds", ["roomId", "checkOut", "checkIn", "status"]);
+  await index("departures", [
+    "propertyId",
+    "checkOut",
+    "checkIn",
     "overbooked",
     "missing",
-    "checkOut",
+    "pending",
   ]);
+  await index("identity", ["channelId", "externalId"]);
+  await index("sold", ["channelId", "soldRoomId", "checkOut", "checkIn"]);
 
   await db.schema
     .createTable("reservationEvents")

@@ -142,6 +142,31 @@ test("an older or repeated report undoes nothing", async (t) => {
   assert.deepEqual([nights, amount, adults], [3, 450000, 3]);
 });
 
+test("undated messages keep their order: a change beats the first message, and may be changed back", async (t) => {
+  const desk = await openChannelDesk(t);
+  await desk.report("agoda", {
+    ...KIM,
+    checkOut: "2027-07-13",
+    isChange: true,
+  });
+  await desk.report("agoda", KIM);
+  assert.deepEqual(await desk.brief(), ["07-10/07-13"]);
+  await desk.report("agoda", { ...KIM, isChange: true });
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
+});
+
+test("a mail that was pasted before it arrived is a repeat", async (t) => {
+  const desk = await openChannelDesk(t);
+  await desk.report("naver", KIM);
+  await desk.report("naver", { ...KIM, checkOut: "2027-07-13" });
+  await desk.report(
+    "naver",
+    { ...KIM, reportedAt: at(10) },
+    { text: "the mail" },
+  );
+  assert.deepEqual(await desk.brief(), ["07-10/07-13"]);
+});
+
 test("a cancellation keeps the record and amount, also when it comes first", async (t) => {
   const desk = await openChannelDesk(t);
   await desk.report("naver", KIM);

@@ -79,6 +79,14 @@ export async function entriesOf(reports, { scope, route, trust, text }) {
     const sameness = fingerprint(scope, route, samenessOf(entry, wholeInput));
     const nth = areRows ? (times.get(sameness) ?? 0) : 0;
     times.set(sameness, nth + 1);
+    if (route === "message" && !entry.problem) {
+      // The id that it has when it is pasted, which loses its date.
+      const undated = {
+        ...entry,
+        report: { ...entry.report, reportedAt: undefined },
+      };
+      entry.pastedId = fingerprint(scope, route, samenessOf(undated));
+    }
     entry.id = nth === 0 ? sameness : `${sameness}-${nth}`;
   });
   if (route === "feed") markSuperseded(entries);

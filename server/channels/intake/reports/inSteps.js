@@ -13,6 +13,7 @@ async function raiseHeldNotices(change, notices) {
     .selectFrom("reservations")
     .select("id")
     .where("propertyId", "=", change.property.id)
+    .where("checkOut", ">", change.today)
     .where("overbooked", "=", 1)
     .execute();
   const stillOverbooked = new Set(flagged.map(({ id }) => id));

@@ -84,7 +84,7 @@ export class Ledger {
       .selectFrom("seenReports")
       .selectAll()
       .where("id", "in", [
-        ...entries.map(({ id }) => id),
+        ...entries.flatMap(({ id, pastedId = id }) => [id, pastedId]),
         ...externalIds.map((id) => cancellationId(this.channel?.id, id)),
       ])
       .execute();
@@ -189,11 +189,18 @@ export class Ledger {
     );
   }
 
-  hasSeen(id) {
-    return this.#seen.has(id);
+  /** Other words that say the same are a repeat too, unless they were written since. */
+  hasSeen({ id, pastedId, report }) {
+    const saidAt = this.#seen.get(pastedId)?.reportedAt;
+    return this.#seen.has(id) || report.reportedAt <= saidAt;
   }
 
-  markSeen(id, reportedAt = null) {
+  markSeen({ id, pastedId, report, heardAt }) {
+    if (pastedId) this.#remember(pastedId, report.reportedAt ?? heardAt);
+    if (id !== pastedId) this.#remember(id);
+  }
+
+  #remember(id, reportedAt = null) {
     this.#seen.set(id, { reportedAt });
     markSeen(this.change, id, reportedAt);
   }
@@ -204,7 +211,7 @@ export class Ledger {
   }
 
   rememberCancellation(externalId, reportedAt) {
-    this.markSeen(cancellationId(this.channel.id, externalId), reportedAt);
+    this.#remember(cancellationId(this.channel.id, externalId), reportedAt);
   }
 
   /** A write that `isAside` is a side effect, and not part of the entry's outcome. */

@@ -49,7 +49,7 @@ function resultOf(writes) {
 }
 
 function questionAbout(ledger, entry, channelCode, { details, ...question }) {
-  const { id, report, route, trust, text, heardAt, problem } = entry;
+  const { id, report, route, trust, text, heardAt, problem, pastedId } = entry;
   return {
     id,
     ...question,
@@ -59,7 +59,7 @@ function questionAbout(ledger, entry, channelCode, { details, ...question }) {
     details,
     report,
     text,
-    arrival: { route, trust, heardAt, problem },
+    arrival: { route, trust, heardAt, problem, pastedId },
   };
 }
 
@@ -87,7 +87,7 @@ export async function placeEntries(change, source, entries) {
   async function place(entry) {
     // The owner may have answered while this one waited for the lock.
     if (entry.isRetry && !open.has(entry.id)) return { outcome: "unchanged" };
-    if (entry.isSuperseded || ledger.hasSeen(entry.id)) {
+    if (entry.isSuperseded || ledger.hasSeen(entry)) {
       if (open.delete(entry.id)) await withdrawOne(change, entry.id);
       const known = ledger.staysWithId(entry.report.externalId);
       return {
@@ -100,27 +100,17 @@ export async function placeEntries(change, source, entries) {
     if (verdict.isDeferred) return verdict;
     if (verdict.question) {
       const { kind, details } = verdict.question;
-      const earlier = open.get(entry.id);
-      const reason = details.reason ?? kind;
       const question = questionAbout(
         ledger,
         entry,
         channelCode,
         verdict.question,
       );
-      const isSame =
-        earlier?.kind === kind &&
-        earlier.channelId === (question.channelId ?? null) &&
-        JSON.stringify([earlier.details, earlier.stayIds]) ===
-          JSON.stringify([details, question.stayIds]);
-      if (!isSame) await ask(change, question, { isOpen: Boolean(earlier) });
-      open.set(entry.id, {
-        ...question,
-        channelId: question.channelId ?? null,
-      });
+      await ask(change, question, open.get(entry.id));
+      open.set(entry.id, question);
       return {
         outcome: "inbox",
-        reason,
+        reason: details.reason ?? kind,
         inboxId: entry.id,
         reservationIds: [],
       };
@@ -129,7 +119,7 @@ export async function placeEntries(change, source, entries) {
     if (open.delete(entry.id)) await withdrawOne(change, entry.id);
     // A feed's repeats are told by the stay itself, so that it can go back to an earlier state.
     if (entry.route !== "feed" && verdict.ignored !== "not_a_room") {
-      ledger.markSeen(entry.id);
+      ledger.markSeen(entry);
     }
     if (verdict.ignored) {
       return {

@@ -39,6 +39,7 @@ export function tidyReport(raw) {
     amountIsNet: raw.amountIsNet || undefined,
     paid: raw.paid || undefined,
     pending: raw.pending || undefined,
+    isChange: raw.isChange || undefined,
     noShow: raw.noShow || undefined,
     soldVia: textOf(raw.soldVia, LIMITS.code),
     reportedAt: instantOf(raw.reportedAt),
