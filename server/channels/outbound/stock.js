@@ -6,6 +6,7 @@ import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
 import {
   closuresIn,
   holdingStays,
+  nightSpan,
   withNightsIn,
 } from "../../reservations/holds.js";
 
@@ -80,7 +81,7 @@ const movedOutOf = (db, propertyId, roomId, { from, to }) =>
     )
     .where("soldRoomId", "=", roomId)
     .where("roomId", "!=", roomId)
-    .$call(withNightsIn(from, to))
+    .$call(withNightsIn(nightSpan(from, to)))
     .execute();
 
 async function readStock(db, propertyId, { id, units }, ahead) {

@@ -211,7 +211,6 @@ describe("a mailbox on a real IMAP server", () => {
   imapTest(
     "a mailbox that cannot be reached is its channels' error",
     async (t) => {
-      t.todo("GET /channels does not show mailbox failures yet");
       const desk = await openMailDesk(t);
       await desk.deliver(naverMail(1));
       await desk.connectMailbox();

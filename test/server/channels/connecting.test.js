@@ -1,0 +1,180 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { addOwner } from "../../support/desk.js";
+
+const STAY = on("07-10/07-12", { code: "HMAAAA1111" });
+
+async function refusalOf(client, ...request) {
+  const { status, body } = await client.send(...request);
+  return [status, body.code, body.field].filter(Boolean).join(" ");
+}
+
+test("a channel starts with its usual commission, says what it waits for, and connects once", async (t) => {
+  const desk = await openChannelDesk(t);
+  const [naver, airbnb] = [
+    await desk.connect("naver"),
+    await desk.connect("airbnb"),
+  ];
+  assert.deepEqual(
+    [naver.commissionPct, naver.health, naver.closesByHand],
+    [3, "waiting_for_message", true],
+  );
+  assert.deepEqual([airbnb.health, airbnb.closesByHand], ["needs_link", false]);
+  for (const [body, refusal] of [
+    [{ code: "NAVER" }, /^422 channel_connected/],
+    [{ code: "nowhere" }, /^400 .* code$/],
+    [{ code: "agoda", commissionPct: 101 }, /^400 .* commissionPct$/],
+    [{ code: "agoda", bookingFeed: { url: "ftp://a.example" } }, /^400 /],
+  ]) {
+    assert.match(await refusalOf(desk, "POST", "/channels", body), refusal);
+  }
+});
+
+test("a removed channel keeps its stays, and connecting it again doubles none", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { channel, calendar, list, sync } = await desk.link("airbnb");
+  await list([STAY]);
+  await desk.delete(`/channels/${channel.id}`);
+  assert.deepEqual((await desk.get("/channels")).items, []);
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
+
+  const again = await desk.post("/channels", { code: "airbnb" });
+  await desk.post(`/channels/${again.id}/mappings`, {
+    externalRoomCode: "Ocean",
+    roomId: desk.room.id,
+    feedUrl: calendar.url,
+  });
+  assert.equal((await sync()).health, "synced");
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
+});
+
+test("a code names one room, and a link serves one mapping", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { channel, calendar } = await desk.link("airbnb");
+  const pine = await desk.addRoom({ name: "Pine" });
+  const path = `/channels/${channel.id}/mappings`;
+  const mapping = { externalRoomCode: "Pine 1", roomId: pine.id };
+  const first = await desk.post(path, mapping);
+  assert.equal((await desk.post(path, mapping)).id, first.id);
+  for (const [more, refusal] of [
+    [
+      { externalRoomCode: "pine1", roomId: desk.room.id },
+      /^422 room_code_taken/,
+    ],
+    [{ feedUrl: calendar.url.replace("http:", "webcal:") }, /^422 link_in_use/],
+    [{ roomId: null, feedUrl: `${calendar.url}?2` }, /^422 link_needs_room/],
+    [{ feedUrl: "my calendar" }, /^400 .* feedUrl$/],
+  ]) {
+    assert.match(
+      await refusalOf(desk, "POST", path, { ...mapping, ...more }),
+      refusal,
+    );
+  }
+  assert.equal((await desk.get(path)).items.length, 2);
+});
+
+test("removing a failing link clears the error and cancels nothing", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { mapping, calendar, list, sync } = await desk.link("airbnb");
+  await list([STAY]);
+  calendar.misbehave("gone");
+  assert.equal((await sync()).status, "error");
+  await desk.delete(`/mappings/${mapping.id}`);
+  assert.equal((await sync()).status, "connected");
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
+});
+
+test("staff see only names, and another property sees nothing", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { channel, mapping } = await desk.link("airbnb");
+  const [staff, stranger] = [await desk.addStaff(), await addOwner(desk.app)];
+  const [seen] = (await staff.get("/channels")).items;
+  assert.deepEqual(Object.keys(seen), ["id", "code", "displayName", "status"]);
+  for (const request of [
+    ["GET", `/channels/${channel.id}/mappings`],
+    ["POST", `/channels/${channel.id}/sync`],
+    ["PATCH", `/channels/${channel.id}`, { status: "paused" }],
+    ["DELETE", `/channels/${channel.id}`],
+    ["DELETE", `/mappings/${mapping.id}`],
+    ["POST", `/mappings/${mapping.id}/renew-export`],
+  ]) {
+    assert.equal((await staff.send(...request)).status, 403);
+    assert.equal((await stranger.send(...request)).status, 404);
+  }
+  const { id: roomId } = await stranger.addRoom();
+  assert.match(
+    await refusalOf(desk, "PATCH", `/mappings/${mapping.id}`, { roomId }),
+    /^404/,
+  );
+});
+
+const exportedSpans = (text) =>
+  [
+    ...text.matchAll(
+      /DTSTART;VALUE=DATE:2027(\d+)\s+DTEND;VALUE=DATE:2027(\d+)/g,
+    ),
+  ].map(([, from, to]) => `${from}/${to}`);
+
+test("an exported stay ends on its check-out day, which stays on sale", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { readExport } = await desk.link("booking");
+  await desk.book(desk.room, "2027-07-10", "2027-07-12");
+  assert.deepEqual(exportedSpans(await readExport()), ["0710/0712"]);
+  await desk.book(desk.room, "2027-07-12", "2027-07-14");
+  assert.deepEqual(exportedSpans(await readExport()), ["0710/0714"]);
+});
+
+test("an export has no guest, none of its link's own stays, and no night with a unit left", async (t) => {
+  const desk = await openChannelDesk(t, { units: 2 });
+  const { list, readExport } = await desk.link("airbnb");
+  await list([STAY]);
+  const guest = {
+    guestName: "Ida Berg",
+    guestPhone: "010-0123-4567",
+    memo: "late",
+  };
+  const stay = await desk.book(desk.room, "2027-07-10", "2027-07-16", guest);
+  await desk.book(desk.room, "2027-07-15", "2027-07-18", guest);
+  const text = await readExport();
+  assert.deepEqual(exportedSpans(text), ["0715/0716"]);
+  for (const secret of [...Object.values(guest), stay.id, "Ocean"])
+    assert.ok(!text.includes(secret));
+});
+
+test("only a channel's visit counts as reading the export", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { channel, mapping, readExport } = await desk.link("booking");
+  const readAt = async () =>
+    (await desk.get(`/channels/${channel.id}/mappings`)).items[0].exportReadAt;
+  const url = new URL(mapping.exportUrl).pathname;
+  const visit = await desk.app.inject({
+    url,
+    headers: { accept: "text/html,*/*" },
+  });
+  assert.match(visit.headers["content-type"], /^text\/calendar/);
+  await desk.app.inject({ url, method: "HEAD" });
+  assert.equal(await readAt(), null);
+  await readExport();
+  assert.equal(await readAt(), "2027-07-01T03:00:00.000Z");
+});
+
+test("a renewed export link replaces the old one at once", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { mapping } = await desk.link("booking");
+  const renewed = await desk.post(`/mappings/${mapping.id}/renew-export`);
+  const statusOf = async ({ exportUrl }) =>
+    (await desk.app.inject(new URL(exportUrl).pathname)).statusCode;
+  assert.match(renewed.exportUrl, /\.ics$/);
+  assert.deepEqual(
+    [await statusOf(mapping), await statusOf(renewed)],
+    [404, 200],
+  );
+});
+
+test("the server's own export is refused as a channel's link", async (t) => {
+  const desk = await openChannelDesk(t);
+  const { calendar, readExport, sync } = await desk.link("other");
+  calendar.text = await readExport();
+  assert.equal((await sync()).errorCode, "own_calendar");
+});
