@@ -1,5 +1,4 @@
 // A lived-in guesthouse to look around in. It listens on loopback only, and nothing of it is kept.
-import { once } from "node:events";
 import { PASSWORD, startServer } from "../test/support/desk.js";
 import { withScope } from "../test/support/scope.js";
 import { buildDemoProperty } from "./demo/property.js";
@@ -9,9 +8,11 @@ const HOST = "127.0.0.1";
 // Node calls the clock that the past is played with experimental.
 process.removeAllListeners("warning");
 
-const stopped = Promise.race(
-  ["SIGINT", "SIGTERM", "SIGHUP"].map((signal) => once(process, signal)),
-);
+// npm passes Ctrl-C on, so it comes twice: the second must not cut the clean-up short.
+const stopped = new Promise((stop) => {
+  for (const signal of ["SIGINT", "SIGTERM", "SIGHUP"])
+    process.on(signal, stop);
+});
 
 async function runDemo(scope) {
   const app = await startServer(scope, {
