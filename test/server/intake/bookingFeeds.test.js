@@ -273,3 +273,31 @@ test("a changed link address cancels nothing and doubles nothing", async (t) => 
   await link.sync();
   assert.equal((await desk.brief())[1], "07-12/07-15 cancelled");
 });
+
+test("a link that is removed and added again doubles no stay, past ones included", async (t) => {
+  const events = [
+    on("06-01/06-03", { uid: "past" }),
+    on("07-10/07-12", { uid: "coming" }),
+  ];
+  const { desk, link } = await listing(t, events, "vrbo");
+  await desk.delete(`/mappings/${link.mapping.id}`);
+  await (await desk.link("vrbo")).list(events);
+  assert.deepEqual(await desk.brief(), ["06-01/06-03", "07-10/07-12"]);
+});
+
+for (const code of ["vrbo", "booking"]) {
+  test(`a ${code} link that was on the wrong room takes its guests along`, async (t) => {
+    const { desk, link } = await listing(
+      t,
+      [on("07-10/07-12", { uid: "u1" })],
+      code,
+    );
+    const right = await desk.addRoom({ name: "Forest B" });
+    await desk.patch(`/mappings/${link.mapping.id}`, { roomId: right.id });
+    await link.sync();
+    assert.deepEqual(
+      (await desk.stays()).map((it) => it.roomName),
+      ["Forest B"],
+    );
+  });
+}

@@ -2,7 +2,7 @@
 import { updateReservation } from "../../../reservations/write.js";
 import { SYSTEM_ACTOR } from "../../../reservations/history.js";
 import { withdraw } from "../questions.js";
-import { NOT_MISSING, readStays, remembering } from "../stays.js";
+import { NOT_MISSING, readStays, remembering, soldAs } from "../stays.js";
 
 export async function readLinkMemory(db, mappingId) {
   const row = await db
@@ -24,32 +24,48 @@ export async function saveLinkMemory(db, mappingId, value) {
     .execute();
 }
 
+async function staysOfLink({ trx }, mappingId) {
+  const { channelId, roomId } = await trx
+    .selectFrom("mappings")
+    .select(["channelId", "roomId"])
+    .where("id", "=", mappingId)
+    .executeTakeFirstOrThrow();
+  return readStays(trx, (query) =>
+    query
+      .where("channelId", "=", channelId)
+      .where("soldRoomId", "=", roomId)
+      .where("mappingId", "=", mappingId),
+  );
+}
+
+const withdrawQuestionsOf = (change, mappingId) =>
+  withdraw(change, (all) => all.where("mappingId", "=", mappingId));
+
 /**
- * A link with a new address or room starts afresh. Its stays remain, and join whichever link
+ * Call before a link's address changes or goes. Its stays remain, and join whichever link
  * lists them next. What the channel has read from our export is still true, so that is kept.
  */
 export async function resetLink(change, mappingId) {
-  const { trx, property, today } = change;
-  const { exported } = await readLinkMemory(trx, mappingId);
-  await trx
-    .deleteFrom("linkMemories")
-    .where("mappingId", "=", mappingId)
-    .execute();
-  if (exported) await saveLinkMemory(trx, mappingId, { exported });
-  await withdraw(change, (all) => all.where("mappingId", "=", mappingId));
-
-  const itsStays = (query) =>
-    query
-      .where("propertyId", "=", property.id)
-      .where("mappingId", "=", mappingId);
-  const coming = await readStays(trx, (query) =>
-    itsStays(query).where("checkOut", ">=", today),
-  );
-  for (const stay of coming) {
+  const { exported } = await readLinkMemory(change.trx, mappingId);
+  await saveLinkMemory(change.trx, mappingId, { exported });
+  await withdrawQuestionsOf(change, mappingId);
+  for (const stay of await staysOfLink(change, mappingId)) {
     const intake = remembering(stay.intake, NOT_MISSING);
     await updateReservation(change, SYSTEM_ACTOR, stay, {
       mappingId: null,
       intake,
+    });
+  }
+}
+
+/** Call before a link is mapped to another room: the guests still to leave go with it. */
+export async function moveLink(change, mappingId, roomId) {
+  await withdrawQuestionsOf(change, mappingId);
+  for (const stay of await staysOfLink(change, mappingId)) {
+    const isOver = stay.checkOut <= change.today;
+    const fields = isOver ? { soldRoomId: roomId } : soldAs(stay, roomId);
+    await updateReservation(change, SYSTEM_ACTOR, stay, fields, {
+      mayOverbook: true,
     });
   }
 }
