@@ -5,7 +5,7 @@ import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { hashToken } from "../secrets.js";
 import { forgetSource } from "./health.js";
-import { applyWaiting, resetLink } from "./intake/index.js";
+import { applyWaiting, moveLink, resetLink } from "./intake/index.js";
 import {
   inChannelTurn,
   setChannelColumns,
@@ -76,9 +76,12 @@ async function saveMapping(change, before, { feedUrl: givenUrl, ...details }) {
   await requireSoundMapping(change, after, feedUrl);
 
   const feedUrlHash = feedUrl && linkHash(feedUrl);
-  const isSameLink =
-    feedUrlHash === before.feedUrlHash && after.roomId === before.roomId;
-  if (oldUrl && !isSameLink) await forgetLink(change, before);
+  const isSameAddress = feedUrlHash === before.feedUrlHash;
+  const isSameLink = isSameAddress && after.roomId === before.roomId;
+  if (oldUrl && !isSameLink) {
+    if (isSameAddress) await moveLink(change, before.id, after.roomId);
+    else await forgetLink(change, before);
+  }
   if (feedUrl && (!isSameLink || feedUrl !== oldUrl)) {
     await setChannelColumns(trx, before.channelId, { syncDueAt: change.now });
   }
