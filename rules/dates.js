@@ -11,9 +11,21 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const calendarDay = (date) => dayjs.utc(date);
 
-// Lists count nights by the thousand, which dayjs does five times slower.
-const startMs = (date) => Date.parse(date);
-const dateAt = (ms) => new Date(ms).toISOString().slice(0, 10);
+/** Lists and imports convert the same few thousand dates over and over. */
+function remembered(convert) {
+  const results = new Map();
+  return (input) => {
+    let result = results.get(input);
+    if (result === undefined) {
+      if (results.size >= 20_000) results.clear();
+      results.set(input, (result = convert(input)));
+    }
+    return result;
+  };
+}
+
+const startMs = remembered((date) => Date.parse(date));
+const dateAt = remembered((ms) => new Date(ms).toISOString().slice(0, 10));
 
 export function isDate(text) {
   if (!/^\d{4}-\d\d-\d\d$/.test(text)) return false;

@@ -53,6 +53,8 @@ async function addStorage(app) {
 
 async function addHttpConventions(app) {
   app.setValidatorCompiler(validatorCompiler);
+  // As bytes, so that Korean text is not encoded once for its length and again to be sent.
+  app.setReplySerializer((payload) => Buffer.from(JSON.stringify(payload)));
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound();

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { URGENT_NOTICE_KINDS } from "../../rules/notices.js";
-import { withRoomAndChannel } from "../reservations/stored.js";
+import { channelsById, shownReservation } from "../reservations/stored.js";
 import { mailUrgentNotice } from "./urgentMail.js";
 
 // More than this many at once is an import, and makes one notice.
@@ -32,19 +32,14 @@ function collapse(notices) {
 
 /** A notice keeps the names and dates of its moment. */
 async function factsAbout({ trx, property }, { reservationId, channelId }) {
-  const channelFacts = ["code as channelCode", "displayName as channelName"];
   if (reservationId) {
-    return withRoomAndChannel(trx, property.id)
-      .select(["guestName", "rooms.name as roomName", "checkIn", "checkOut"])
-      .select(channelFacts)
-      .where("reservations.id", "=", reservationId)
-      .executeTakeFirst();
+    const stay = await shownReservation(trx, property.id, reservationId);
+    const { guestName, roomName, checkIn, checkOut, channelCode, channelName } =
+      stay;
+    return { guestName, roomName, checkIn, checkOut, channelCode, channelName };
   }
-  return trx
-    .selectFrom("channels")
-    .select(channelFacts)
-    .where("id", "=", channelId ?? "")
-    .executeTakeFirst();
+  const channel = (await channelsById(trx, property.id)).get(channelId);
+  return { channelCode: channel?.code, channelName: channel?.displayName };
 }
 
 async function storeNotices(change, notices) {

@@ -1,30 +1,44 @@
 import { freeByNight, holdsOf } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
+import { precompiled } from "../db/precompiled.js";
 import { listClosures } from "../rooms/closures.js";
 import { listRooms } from "../rooms/rooms.js";
 import { nightSpan, withNightsIn } from "./holds.js";
-import { reservationFromRow } from "./stored.js";
+import { channelsById } from "./stored.js";
+
+const readBars = precompiled((db, values) =>
+  db
+    .selectFrom("reservations")
+    .select(["id", "roomId", "checkIn", "checkOut", "guestName", "source"])
+    .select([
+      "channelId",
+      "soldVia",
+      "status",
+      "overbooked",
+      "pending",
+      "missing",
+    ])
+    .where("propertyId", "=", values.propertyId)
+    .$call(withNightsIn(values))
+    .where("status", "!=", "cancelled"),
+);
 
 /** Each room's stays, closures and free units, for the nights `from` to `to`, both included. */
 export async function roomsByNight(db, propertyId, { from, to }) {
   const end = addDays(to, 1);
-  const rows = await db
-    .selectFrom("reservations")
-    .leftJoin("channels", "channels.id", "reservations.channelId")
-    .select(["reservations.id", "roomId", "checkIn", "checkOut", "guestName"])
-    .select(["source", "channelId", "code as channelCode", "soldVia"])
-    .select(["reservations.status", "overbooked", "pending", "missing"])
-    .where("reservations.propertyId", "=", propertyId)
-    .$call(withNightsIn(nightSpan(from, end)))
-    .where("reservations.status", "!=", "cancelled")
-    .execute();
+  const rows = await readBars(db, { propertyId, ...nightSpan(from, end) });
+  const channels = await channelsById(db, propertyId);
 
   const rooms = new Map();
   for (const room of await listRooms(db, propertyId)) {
     rooms.set(room.id, { ...room, stays: [], closures: [] });
   }
   for (const row of rows) {
-    rooms.get(row.roomId)?.stays.push(reservationFromRow(row));
+    row.channelCode = channels.get(row.channelId)?.code ?? null;
+    row.overbooked = row.overbooked === 1;
+    row.pending = row.pending === 1;
+    row.missing = row.missing === 1;
+    rooms.get(row.roomId)?.stays.push(row);
   }
   for (const closure of await listClosures(db, propertyId, { from, to })) {
     rooms.get(closure.roomId)?.closures.push(closure);

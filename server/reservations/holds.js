@@ -2,6 +2,7 @@
 import { firstFullNight, holdsOf } from "../../rules/availability.js";
 import { addDays, earlierOf } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
+import { precompiled } from "../db/precompiled.js";
 import { brokenRule } from "../http/refusal.js";
 
 /** The longest stay bounds the check-outs, which ends the index scan early. */
@@ -20,14 +21,17 @@ export const withNightsIn =
       .where("checkOut", "<=", lastCheckOut)
       .where("checkIn", "<", to);
 
-/** A room's stays that hold a night from `from` up to `to`. */
-export const holdingStays = (db, roomId, from, to) =>
+export const stayingIn = (db, roomId, span) =>
   db
     .selectFrom("reservations")
     .select(["checkIn", "checkOut", "status"])
     .where("roomId", "=", roomId)
-    .$call(withNightsIn(nightSpan(from, to)))
+    .$call(withNightsIn(span))
     .where("status", "!=", "cancelled");
+
+/** A query for a room's stays that hold a night from `from` up to `to`. */
+export const holdingStays = (db, roomId, from, to) =>
+  stayingIn(db, roomId, nightSpan(from, to));
 
 /** A closure stored without units closes the whole room, however many units it has by now. */
 export const closuresQuery = (db) =>
@@ -39,14 +43,17 @@ export const closuresQuery = (db) =>
       row.fn.coalesce("closures.units", "rooms.units").as("units"),
     );
 
-export const closuresIn = (db, roomId, from, to) =>
+const readClosures = precompiled((db, { roomId, from, to }) =>
   closuresQuery(db)
     .where("roomId", "=", roomId)
     .where("to", ">", from)
-    .where("from", "<", to)
-    .execute();
+    .where("from", "<", to),
+);
 
-export async function holdsIn(db, roomId, { from, to }, excludedId) {
+export const closuresIn = (db, roomId, from, to) =>
+  readClosures(db, { roomId, from, to });
+
+async function holdsIn(db, roomId, { from, to }, excludedId) {
   const stays = await holdingStays(db, roomId, from, to)
     .$if(Boolean(excludedId), (query) => query.where("id", "!=", excludedId))
     .execute();

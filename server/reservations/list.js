@@ -1,8 +1,12 @@
+import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { searchTermOf } from "../../rules/search.js";
 import { pageOf, wholeList } from "../http/schemas.js";
 import { shownReservations } from "./stored.js";
+
+// An index by channel would have all its stays read and sorted to give one page.
+const UNINDEXED_CHANNEL = sql`"channelId" || ''`;
 
 // The SQL twin of `needsAttention` in rules/reservations.js.
 const needingAttention = (db, { id, timeZone }) =>
@@ -26,7 +30,7 @@ function afterCursor(query, cursor, order) {
   const [checkIn, id = ""] = cursor.split("_");
   return query.where(({ eb, refTuple, tuple }) =>
     eb(
-      refTuple("checkIn", "reservations.id"),
+      refTuple("checkIn", "id"),
       order === "asc" ? ">" : "<",
       tuple(checkIn, id),
     ),
@@ -45,21 +49,17 @@ export async function listReservations(db, property, filter) {
     if (from) query = endingFrom(query, from);
     if (to) query = query.where("checkIn", "<=", to);
     if (attention) {
-      query = query.where(
-        "reservations.id",
-        "in",
-        needingAttention(db, property),
-      );
+      query = query.where("id", "in", needingAttention(db, property));
     }
     if (channel === "direct") query = query.where("source", "!=", "channel");
-    else if (channel) query = query.where("channels.id", "=", channel);
-    if (roomId) query = query.where("rooms.id", "=", roomId);
-    if (status) query = query.where("reservations.status", "=", status);
+    else if (channel) query = query.where(UNINDEXED_CHANNEL, "=", channel);
+    if (roomId) query = query.where("roomId", "=", roomId);
+    if (status) query = query.where("status", "=", status);
     if (term) query = query.where("search", "like", `%${term}%`);
     if (cursor) query = afterCursor(query, cursor, order);
     return query
       .orderBy("checkIn", order)
-      .orderBy("reservations.id", order)
+      .orderBy("id", order)
       .limit(limit + 1);
   });
   return pageOf(rows, limit, (last) => `${last.checkIn}_${last.id}`);

@@ -1,8 +1,9 @@
 import { overbookedIds } from "../../rules/availability.js";
 import { earlierOf, laterOf } from "../../rules/dates.js";
+import { precompiled } from "../db/precompiled.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent, SYSTEM_ACTOR } from "./history.js";
-import { closuresIn, holdingStays } from "./holds.js";
+import { closuresIn, nightSpan, stayingIn } from "./holds.js";
 
 const widen = (range, from, to) => ({
   from: earlierOf(range?.from ?? from, from),
@@ -25,11 +26,21 @@ async function setFlag(change, stay, overbooked) {
   }
 }
 
+const readInClaimOrder = precompiled((db, values) =>
+  stayingIn(db, values.roomId, values)
+    .select(["id", "channelId", "overbooked"])
+    .orderBy("claim"),
+);
+
+const readUnits = precompiled((db, { roomId }) =>
+  db.selectFrom("rooms").select("units").where("id", "=", roomId),
+);
+
 async function settleRoom(change, roomId, touched) {
   const { trx } = change;
-  const affected = await holdingStays(trx, roomId, touched.from, touched.to)
-    .select(["id", "channelId", "overbooked"])
-    .execute();
+  const staysIn = ({ from, to }) =>
+    readInClaimOrder(trx, { roomId, ...nightSpan(from, to) });
+  const affected = await staysIn(touched);
   if (affected.length === 0) return;
 
   // An affected stay may clash on a night outside the touched range.
@@ -37,15 +48,9 @@ async function settleRoom(change, roomId, touched) {
     (range, stay) => widen(range, stay.checkIn, stay.checkOut),
     touched,
   );
-  const { units } = await trx
-    .selectFrom("rooms")
-    .select("units")
-    .where("id", "=", roomId)
-    .executeTakeFirstOrThrow();
-  const stays = await holdingStays(trx, roomId, from, to)
-    .select("id")
-    .orderBy("claim")
-    .execute();
+  const isWider = from < touched.from || to > touched.to;
+  const stays = isWider ? await staysIn({ from, to }) : affected;
+  const [{ units }] = await readUnits(trx, { roomId });
   const closures = await closuresIn(trx, roomId, from, to);
   const over = overbookedIds(units, stays, closures, from, to);
   for (const stay of affected) {

@@ -1,5 +1,6 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
 import { nightsBetween } from "../../rules/dates.js";
+import { precompiled } from "../db/precompiled.js";
 import { notFound } from "../http/refusal.js";
 
 const FLAGS = [
@@ -11,12 +12,10 @@ const FLAGS = [
 ];
 const JSON_FIELDS = ["lockedFields", "intake"];
 
-/** Works on any subset of the columns, and in place: lists convert hundreds of rows. */
+/** A whole row, converted in place. */
 export function reservationFromRow(row) {
-  for (const flag of FLAGS) if (flag in row) row[flag] = row[flag] === 1;
-  for (const field of JSON_FIELDS) {
-    if (field in row) row[field] = JSON.parse(row[field]);
-  }
+  for (const flag of FLAGS) row[flag] = row[flag] === 1;
+  for (const field of JSON_FIELDS) row[field] = JSON.parse(row[field]);
   return row;
 }
 
@@ -30,57 +29,82 @@ export function rowFromFields(fields) {
 }
 
 const SHOWN_COLUMNS = [
-  "reservations.id",
-  "reservations.propertyId",
-  "roomId",
-  "rooms.name as roomName",
-  "channelId",
-  "channels.code as channelCode",
-  "channels.displayName as channelName",
-  "source",
-  "externalId",
-  "soldVia",
-  "checkIn",
-  "checkOut",
-  "guestName",
-  "guestPhone",
-  "adults",
-  "children",
-  "amount",
-  "paidAmount",
-  "paymentMethod",
-  "discountId",
-  "reservations.status",
-  "memo",
-  "lockedFields",
-  "version",
-  "reservations.createdAt",
-  "updatedAt",
-  ...FLAGS,
+  ...["id", "roomId", "channelId", "source", "externalId", "soldVia"],
+  ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
+  ...["amount", "paidAmount", "paymentMethod", "discountId", "status", "memo"],
+  ...["lockedFields", "version", "createdAt", "updatedAt", ...FLAGS],
 ];
 
-export const withRoomAndChannel = (db, propertyId) =>
+const readRooms = precompiled((db, { propertyId }) =>
   db
-    .selectFrom("reservations")
-    .leftJoin("rooms", "rooms.id", "reservations.roomId")
-    .leftJoin("channels", "channels.id", "reservations.channelId")
-    .where("reservations.propertyId", "=", propertyId);
+    .selectFrom("rooms")
+    .select(["id", "name"])
+    .where("propertyId", "=", propertyId),
+);
+
+const readChannels = precompiled((db, { propertyId }) =>
+  db
+    .selectFrom("channels")
+    .select(["id", "code", "displayName", "commissionPct"])
+    .where("propertyId", "=", propertyId),
+);
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/** Archived ones too. A join would copy the same few names out of the database for every stay. */
+export const channelsById = async (db, propertyId) =>
+  byId(await readChannels(db, { propertyId }));
 
 /** The API's records for the reservations that `narrow` picks. */
 export async function shownReservations(db, propertyId, narrow) {
-  const rows = await withRoomAndChannel(db, propertyId)
+  const rows = await db
+    .selectFrom("reservations")
     .select(SHOWN_COLUMNS)
+    .where("propertyId", "=", propertyId)
     .$call(narrow)
     .execute();
-  for (const row of rows) {
-    reservationFromRow(row).nights = nightsBetween(row.checkIn, row.checkOut);
-  }
-  return rows;
+  const rooms = byId(await readRooms(db, { propertyId }));
+  const channels = await channelsById(db, propertyId);
+  // Spelled out, because one object literal is far quicker to make and to serialise.
+  return rows.map((row) => ({
+    id: row.id,
+    propertyId,
+    roomId: row.roomId,
+    roomName: rooms.get(row.roomId).name,
+    channelId: row.channelId,
+    channelCode: channels.get(row.channelId)?.code ?? null,
+    channelName: channels.get(row.channelId)?.displayName ?? null,
+    source: row.source,
+    externalId: row.externalId,
+    soldVia: row.soldVia,
+    checkIn: row.checkIn,
+    checkOut: row.checkOut,
+    nights: nightsBetween(row.checkIn, row.checkOut),
+    guestName: row.guestName,
+    guestPhone: row.guestPhone,
+    adults: row.adults,
+    children: row.children,
+    amount: row.amount,
+    paidAmount: row.paidAmount,
+    paymentMethod: row.paymentMethod,
+    discountId: row.discountId,
+    status: row.status,
+    memo: row.memo,
+    amountIsNet: row.amountIsNet === 1,
+    amountIsTyped: row.amountIsTyped === 1,
+    pending: row.pending === 1,
+    missing: row.missing === 1,
+    overbooked: row.overbooked === 1,
+    lockedFields: JSON.parse(row.lockedFields),
+    version: row.version,
+    createdAt: row.createdAt,
+    updatedAt: row.updatedAt,
+  }));
 }
 
 export async function shownReservation(db, propertyId, id) {
   const [reservation] = await shownReservations(db, propertyId, (query) =>
-    query.where("reservations.id", "=", id),
+    query.where("id", "=", id),
   );
   if (!reservation) throw notFound();
   return reservation;

@@ -1,9 +1,6 @@
 import { settle, UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { spanAround } from "../../rules/statistics.js";
-import {
-  shownReservations,
-  withRoomAndChannel,
-} from "../reservations/stored.js";
+import { channelsById, shownReservations } from "../reservations/stored.js";
 
 /** The one definition of what a month settles, for its lines, their stays and the spreadsheet. */
 function settledIn(month) {
@@ -13,24 +10,32 @@ function settledIn(month) {
       .where("checkOut", ">=", from)
       .where("checkOut", "<", to)
       .where("reservations.status", "not in", UNSOLD_STATUSES)
-      .select("channels.commissionPct")
       .orderBy("checkOut")
       .orderBy("checkIn");
 }
 
 export async function settlementOf(db, propertyId, month) {
-  const stays = await withRoomAndChannel(db, propertyId)
+  const stays = await db
+    .selectFrom("reservations")
+    .leftJoin("channels", "channels.id", "reservations.channelId")
     .select(["channelId", "code as channelCode", "displayName as channelName"])
-    .select(["amount", "amountIsNet"])
+    .select(["amount", "amountIsNet", "commissionPct"])
+    .where("reservations.propertyId", "=", propertyId)
     .$call(settledIn(month))
     .execute();
   return { month, ...settle(stays) };
 }
 
 /** `channel` is a channel's id or "direct"; without it, all of the month's stays. */
-export const settledStays = (db, propertyId, { month, channel }) =>
-  shownReservations(db, propertyId, (all) => {
+export async function settledStays(db, propertyId, { month, channel }) {
+  const stays = await shownReservations(db, propertyId, (all) => {
     const query = all.$call(settledIn(month));
     if (channel === "direct") return query.where("channelId", "is", null);
     return channel ? query.where("channelId", "=", channel) : query;
   });
+  const channels = await channelsById(db, propertyId);
+  for (const stay of stays) {
+    stay.commissionPct = channels.get(stay.channelId)?.commissionPct ?? null;
+  }
+  return stays;
+}

@@ -1,6 +1,6 @@
 import { todayIn } from "../../../rules/dates.js";
 import { inBatches } from "../../db/batches.js";
-import { shownReservations } from "../../reservations/stored.js";
+import { channelsById, shownReservations } from "../../reservations/stored.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { closeByHandItems } from "../outbound/closeByHand.js";
 import { missingItems, overbookedItems } from "./flagItems.js";
@@ -36,7 +36,7 @@ async function staysById(db, propertyId, items) {
   const ids = [...new Set(items.flatMap(({ stayIds = [] }) => stayIds))];
   const stays = new Map();
   for (const some of inBatches(ids)) {
-    const narrow = (query) => query.where("reservations.id", "in", some);
+    const narrow = (query) => query.where("id", "in", some);
     for (const stay of await shownReservations(db, propertyId, narrow)) {
       stays.set(stay.id, stay);
     }
@@ -59,13 +59,9 @@ export async function listInbox(db, caller, { cursor, limit, ...wanted }) {
   }
 
   const stays = await staysById(db, caller.propertyId, page);
-  const channels = await db
-    .selectFrom("channels")
-    .select(["id", "code", "displayName"])
-    .where("propertyId", "=", caller.propertyId)
-    .execute();
+  const channels = await channelsById(db, caller.propertyId);
   const items = page.map(({ stayIds = [], ...item }) => {
-    const channel = channels.find(({ id }) => id === item.channelId);
+    const channel = channels.get(item.channelId);
     return {
       report: null,
       text: null,

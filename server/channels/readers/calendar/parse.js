@@ -8,6 +8,7 @@ ICAL.design.strict = false;
 
 const CONTENT_LINE = /^[A-Z][A-Z0-9-]*[;:]/i;
 const LONGEST_LINE = 4000;
+const MOST_LINES = 15 * SYNC_LIMITS.calendarEvents;
 
 export const unfold = (text) => text.replace(/(?:\r\n?|\n)[ \t]/g, "");
 
@@ -85,8 +86,9 @@ function zoneOffsetsIn(lines) {
 
 export function parseCalendar(body) {
   const text = body.trim();
-  const lines = unfold(text)
-    .split(/[\r\n]+/)
+  const written = unfold(text).split(/[\r\n]+/, MOST_LINES);
+  if (written.length === MOST_LINES) throw new SyncProblem("too_many_events");
+  const lines = written
     .map((line) => line.slice(0, LONGEST_LINE).trimEnd())
     .filter((line) => CONTENT_LINE.test(line));
   requireWholeCalendar(text, lines);
