@@ -99,12 +99,21 @@ test("a pasted Airbnb link says what it holds, and its stays reach the list", as
   await fetch(exportUrl);
   await expect(shown(page, "Airbnb read it just now")).toBeVisible();
 
+  await page.getByRole("button", { name: /^Renew/ }).click();
+  await button(page.getByRole("dialog"), "Renew").click();
+  await expect(ourLink).not.toContainText(exportUrl);
+  expect((await fetch(exportUrl)).status).toBe(404);
+  await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
+  await ourLink.getByRole("button").click();
+  const copied = await page.evaluate("navigator.clipboard.readText()");
+  expect((await fetch(copied)).status).toBe(200);
+
   await button(page, "See reservations").click();
   await expect(rows(page)).toHaveCount(2);
   await expect(rows(page).first()).toContainText("Airbnb");
 });
 
-test("a channel's mapping and commission are edited, and it is paused and disconnected", async ({
+test("a channel's mapping and commission are edited, and it is paused, resumed and disconnected", async ({
   page,
   owner,
   open,
@@ -129,6 +138,11 @@ test("a channel's mapping and commission are edited, and it is paused and discon
   await button(dialog, "Save").click();
   await expect(shown(page, "“오션 스위트” on NOL (Yanolja)")).toBeVisible();
 
+  await button(page, "Edit 바비큐 세트").click();
+  await button(dialog, "Remove").click();
+  await button(page.getByRole("dialog", { name: /^Remove/ }), "Remove").click();
+  await expect(button(page, "Edit 바비큐 세트")).toBeHidden();
+
   await button(page, "Commission and account").click();
   await field(page, "Commission").fill("9.7");
   await button(dialog, "Save").click();
@@ -137,6 +151,8 @@ test("a channel's mapping and commission are edited, and it is paused and discon
   await button(page, "Pause").click();
   await button(dialog, "Pause").click();
   await expect(shown(page, "Paused")).toBeVisible();
+  await button(page, "Resume").click();
+  await expect(shown(page, "Waiting for the first message")).toBeVisible();
   await button(page, "Disconnect").click();
   await button(dialog, "Disconnect").click();
   await expect(shown(page, "No channels yet")).toBeVisible();

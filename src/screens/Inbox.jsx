@@ -14,8 +14,7 @@ import { confirmDiscard } from "../lib/leaveGuard";
 
 export default function Inbox({ navigation, route }) {
   const { t } = useTranslation();
-  const id = route.params?.item;
-  const [kind, setKind] = useState();
+  const { item: id, kind } = route.params ?? {};
   const [unsaved] = useState(() => new Set());
   const inbox = useInbox({ kind, id });
   const pages = inbox.data?.pages ?? [];
@@ -25,8 +24,7 @@ export default function Inbox({ navigation, route }) {
 
   async function show(chosenKind) {
     if (unsaved.size > 0 && !(await confirmDiscard())) return;
-    setKind(chosenKind);
-    navigation.setParams({ item: undefined });
+    navigation.setParams({ item: undefined, kind: chosenKind });
   }
 
   const showAll = (

@@ -39,7 +39,7 @@ export default function ChannelDetails({ channel, name }) {
         <ChannelHealth channel={channel} />
         <Row wrap>
           <SyncButton channel={channel} />
-          {!isFetched && (
+          {!isFetched && channel.status !== "paused" && (
             <Button
               icon="content-paste"
               label={t("screens.Paste")}

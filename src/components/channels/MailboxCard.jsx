@@ -1,16 +1,15 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MESSAGE_LIMITS } from "../../../rules/mailbox.js";
-import { useAction } from "../../lib/action";
 import { useMailbox, useMessageWrites } from "../../lib/api/messages";
 import { syncProblemText } from "../../lib/channels/words";
-import { confirm } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
 import Banner from "../Banner";
 import Button from "../Button";
 import Card from "../Card";
 import QueryState from "../QueryState";
 import Row from "../Row";
+import ActionButton from "./ActionButton";
 import MailboxDialog from "./MailboxDialog";
 
 const TONES = { connected: "success", connecting: "neutral", error: "danger" };
@@ -22,15 +21,6 @@ export default function MailboxCard() {
   const { removeMailbox } = useMessageWrites();
   const [isEditing, setEditing] = useState(false);
   const days = MESSAGE_LIMITS.lookBackDays;
-  const disconnect = useAction(async () => {
-    const isAgreed = await confirm({
-      title: t("channels.mailbox.askDisconnect"),
-      message: t("channels.mailbox.disconnectMeans"),
-      confirmLabel: t("channels.settings.disconnect"),
-      danger: true,
-    });
-    if (isAgreed) await removeMailbox();
-  });
 
   function stateOf({
     status,
@@ -69,12 +59,14 @@ export default function MailboxCard() {
             label={t("common.edit")}
             onPress={() => setEditing(true)}
           />
-          <Button
+          <ActionButton
             kind="quiet"
             label={t("channels.settings.disconnect")}
-            needsServer
-            loading={disconnect.busy}
-            onPress={disconnect.run}
+            question={{
+              title: t("channels.mailbox.askDisconnect"),
+              message: t("channels.mailbox.disconnectMeans"),
+            }}
+            act={removeMailbox}
           />
         </Row>
       </>

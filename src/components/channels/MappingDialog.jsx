@@ -1,14 +1,12 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { mappingSchema } from "../../../rules/channels.js";
-import { useAction } from "../../lib/action";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
-import { confirm } from "../../lib/feedback";
 import { useForm } from "../../lib/form";
-import Button from "../Button";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
+import ActionButton from "./ActionButton";
 import FormDialog from "./FormDialog";
 import LinkField from "./LinkField";
 import Steps from "./Steps";
@@ -33,17 +31,6 @@ export default function MappingDialog({
     onSaved: onClose,
   });
   const isRoom = useWatch({ control: form.control, name: "roomId" }) !== null;
-  const remove = useAction(async () => {
-    const isAgreed = await confirm({
-      title: t("channels.mapping.askRemove", { code: externalRoomCode }),
-      message: t("channels.mapping.removeMeans"),
-      confirmLabel: t("channels.mapping.remove"),
-      danger: true,
-    });
-    if (!isAgreed) return;
-    await removeMapping(id);
-    onClose();
-  });
 
   return (
     <FormDialog
@@ -52,12 +39,16 @@ export default function MappingDialog({
       onClose={onClose}
       otherAction={
         id && (
-          <Button
+          <ActionButton
             kind="quiet"
             label={t("channels.mapping.remove")}
-            needsServer
-            loading={remove.busy}
-            onPress={remove.run}
+            question={{
+              title: t("channels.mapping.askRemove", {
+                code: externalRoomCode,
+              }),
+              message: t("channels.mapping.removeMeans"),
+            }}
+            act={() => removeMapping(id).then(onClose)}
           />
         )
       }

@@ -39,14 +39,16 @@ export default function MappingsCard({
     const title =
       rooms.find((room) => room.id === roomId)?.name ?? t("channels.notARoom");
     return (
-      <Row key={id} top style={styles.section}>
+      <Row key={id} style={styles.section}>
         <View style={styles.words}>
           <Text variant="heading" muted={!roomId}>
             {title}
           </Text>
-          <Text variant="caption">
-            {t("channels.mapping.knownAs", { channel: name, code })}
-          </Text>
+          {code !== title && (
+            <Text variant="caption">
+              {t("channels.mapping.knownAs", { channel: name, code })}
+            </Text>
+          )}
           {link ? <SourceState source={link} /> : null}
           {roomId && channel.health === "needs_link" ? (
             <Fact icon="link-variant-off" tone="warning">

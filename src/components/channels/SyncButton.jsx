@@ -1,15 +1,15 @@
 import { useTranslation } from "react-i18next";
-import { useAction } from "../../lib/action";
 import { useChannelWrites } from "../../lib/api/channels";
 import { syncChangesText, syncProblemText } from "../../lib/channels/words";
 import { toast } from "../../lib/feedback";
-import Button from "../Button";
+import ActionButton from "./ActionButton";
 
-/** Nothing for a channel that has nothing to fetch. */
+/** Sync now, or Resume for a paused channel. Nothing for one that has nothing to fetch. */
 export default function SyncButton({ channel, kind }) {
   const { t } = useTranslation();
-  const { sync } = useChannelWrites();
-  const syncNow = useAction(async () => {
+  const { sync, saveChannel } = useChannelWrites();
+
+  async function syncNow() {
     const { status, errorCode, lastError, recentSyncs } = await sync(
       channel.id,
     );
@@ -22,17 +22,25 @@ export default function SyncButton({ channel, kind }) {
         }),
       );
     }
-  });
-  const canFetch = channel.linkCount > 0 || channel.bookingFeed;
-  if (!canFetch || channel.status === "paused") return null;
+  }
+
+  if (channel.status === "paused") {
+    return (
+      <ActionButton
+        kind={kind}
+        icon="play"
+        label={t("channels.settings.resume")}
+        act={() => saveChannel(channel.id, { status: "connected" })}
+      />
+    );
+  }
+  if (!channel.linkCount && !channel.bookingFeed) return null;
   return (
-    <Button
+    <ActionButton
       kind={kind}
       icon="sync"
       label={t("channels.sync.now")}
-      needsServer
-      loading={syncNow.busy}
-      onPress={syncNow.run}
+      act={syncNow}
     />
   );
 }

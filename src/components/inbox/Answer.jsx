@@ -1,32 +1,14 @@
-import { useAction } from "../../lib/action";
 import { useResolve } from "../../lib/api/inbox";
-import { confirm } from "../../lib/feedback";
-import Button from "../Button";
+import ActionButton from "../channels/ActionButton";
 
-/** One way to settle an item, shown only if the server offers it. A `question` is asked first. */
-export default function Answer({
-  item,
-  action,
-  fields,
-  question,
-  done,
-  ...button
-}) {
+/** One way to settle an item, shown only if the server offers it. */
+export default function Answer({ item, action, fields, done, ...button }) {
   const resolve = useResolve(item);
-  const answer = useAction(() => resolve(action, fields, done));
   if (!item.actions.includes(action)) return null;
-
-  async function press() {
-    if (!question || (await confirm({ danger: true, ...question })))
-      answer.run();
-  }
-
   return (
-    <Button
+    <ActionButton
       kind="secondary"
-      needsServer
-      loading={answer.busy}
-      onPress={press}
+      act={() => resolve(action, fields, done)}
       {...button}
     />
   );

@@ -1,10 +1,13 @@
 import { useTranslation } from "react-i18next";
 import Answer from "./Answer";
 
-/** Cancels `stay`, or every stay of the item. */
+/** Cancels `stay`, or every stay of the item. A guest who has checked in cannot be cancelled. */
 export default function CancelAnswer({ item, stay, ...button }) {
   const { t } = useTranslation();
-  const stays = stay ? [stay] : item.stays;
+  const stays = (stay ? [stay] : item.stays).filter(
+    ({ status }) => status === "confirmed",
+  );
+  if (stays.length === 0) return null;
   const [{ guestName, channelId }] = stays;
   const count = stays.length;
   const label = t(count > 1 ? "inbox.cancel.all" : "inbox.cancel.one", {
@@ -25,7 +28,6 @@ export default function CancelAnswer({ item, stay, ...button }) {
         message: t(
           channelId ? "inbox.cancel.onlyHere" : "inbox.cancel.tellGuest",
         ),
-        confirmLabel: label,
         cancelLabel: t("common.back"),
       }}
       {...button}

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { nightsBetween } from "../../../rules/dates.js";
-import { LIMITS } from "../../../rules/limits.js";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/inbox/CloseByHandItem.styles";
 import Row from "../Row";
@@ -10,11 +9,13 @@ import Answer from "./Answer";
 import ItemCard from "./ItemCard";
 import ShortList from "./ShortList";
 
+const FIRST_SHOWN = 5;
+
 export default function CloseByHandItem({ item, channel }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { ranges } = item.details;
-  const listed = ranges.slice(0, LIMITS.page);
+  const { ranges, laterRanges } = item.details;
+  const count = ranges.length + laterRanges;
   const changes = new Set(ranges.map((range) => range.change));
 
   function rowOf({ id, roomName: room, from, to, available, change }) {
@@ -61,19 +62,33 @@ export default function CloseByHandItem({ item, channel }) {
       message={t("inbox.byHand.message", { channel })}
     >
       <View>
-        <ShortList items={ranges} first={5}>
+        <ShortList items={ranges} first={FIRST_SHOWN}>
           {rowOf}
         </ShortList>
       </View>
+      {laterRanges > 0 && (
+        <Text variant="caption" muted>
+          {t("inbox.byHand.later", { count: laterRanges })}
+        </Text>
+      )}
       {ranges.length > 1 && (
         <Answer
           item={item}
           action="done"
-          // By id, so that a range which arrives just now is not ticked off unseen.
-          fields={{ rangeIds: listed.map((range) => range.id) }}
+          // By id where all are listed, so that a range which arrives just now is not ticked off unseen.
+          fields={
+            laterRanges > 0 ? {} : { rangeIds: ranges.map(({ id }) => id) }
+          }
+          question={
+            count > FIRST_SHOWN && {
+              title: t("inbox.byHand.askAll", { channel, count }),
+              message: t("inbox.byHand.allMeans"),
+              danger: false,
+            }
+          }
           kind="primary"
           icon="check-all"
-          label={t("inbox.byHand.allDone", { count: listed.length })}
+          label={t("inbox.byHand.allDone", { count })}
         />
       )}
     </ItemCard>

@@ -4,17 +4,15 @@ import Answer from "./Answer";
 /** Throws away what may be a booking, so it asks first. */
 export default function DiscardAnswer({ item }) {
   const { t } = useTranslation();
-  const label = t("inbox.discard.label");
   return (
     <Answer
       item={item}
       action="dismiss"
       kind="quiet"
-      label={label}
+      label={t("inbox.discard.label")}
       question={{
         title: t("inbox.discard.ask"),
         message: t("inbox.discard.means"),
-        confirmLabel: label,
       }}
     />
   );

@@ -38,9 +38,7 @@ export default function OverbookedItem({ item }) {
               stay={stay}
               kind={stay === flagged ? "primary" : "secondary"}
             />
-            {stay.status === "confirmed" && (
-              <CancelAnswer item={item} stay={stay} kind="quiet" />
-            )}
+            <CancelAnswer item={item} stay={stay} kind="quiet" />
           </StayBox>
         ))}
       </View>

@@ -32,6 +32,9 @@ export default function PasteResult({ message }) {
     ],
     { defaultValue: "" },
   );
+  // The Inbox asks once for all the bookings of one room, under the first one's id.
+  const inInbox =
+    reason === "unmapped_room" ? { kind: reason } : { item: inboxId };
   return (
     <Card
       role="article"
@@ -57,6 +60,11 @@ export default function PasteResult({ message }) {
       </Row>
       {isRead ? (
         <View>
+          {report.kind === "cancelled" && outcome !== "cancelled" && (
+            <Text variant="label" tone="danger">
+              {t("inbox.paste.isCancellation")}
+            </Text>
+          )}
           <BookingFacts booking={report} />
         </View>
       ) : null}
@@ -80,7 +88,7 @@ export default function PasteResult({ message }) {
       {inboxId && isOwner ? (
         <Button
           label={t("inbox.paste.settle")}
-          onPress={() => navigation.navigate("Inbox", { item: inboxId })}
+          onPress={() => navigation.navigate("Inbox", inInbox)}
         />
       ) : null}
     </Card>

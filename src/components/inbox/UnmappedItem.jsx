@@ -47,7 +47,6 @@ export default function UnmappedItem({ item, channel }) {
           question={{
             title: t("inbox.unmapped.askNotARoom", { code }),
             message: t("inbox.unmapped.notARoomMeans"),
-            confirmLabel: t("channels.notARoom"),
           }}
         />
       </Row>

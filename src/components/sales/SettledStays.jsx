@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSettledStays } from "../../lib/api/sales";
+import { formatDate } from "../../lib/dateText";
 import { useFormat } from "../../lib/format";
 import { useSellerName } from "../../lib/sales/sellerName";
 import styles from "../../styles/sales/SettledStays.styles";
@@ -14,14 +15,15 @@ const unknownFirst = (stays) =>
 
 /** The stays that one settlement line counts. */
 export default function SettledStays({ month, line, onOpen, onClose }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const format = useFormat();
   const name = useSellerName()(line);
   const query = useSettledStays(month, line.channelId);
 
   function row(stay) {
+    // The title has the year.
     const dates = [stay.checkIn, stay.checkOut]
-      .map(format.shortDay)
+      .map((date) => formatDate(date, i18n.language, "shortDay"))
       .join(" – ");
     return (
       <Touchable key={stay.id} onPress={() => onOpen(stay)} style={styles.stay}>

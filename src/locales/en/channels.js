@@ -43,9 +43,9 @@ export default {
     paused: "Nothing is fetched, and its messages wait in the Inbox",
   },
   closing: {
-    byHand: "You close sold dates here by hand. The Inbox tells you which.",
+    byHand: "Close sold dates there by hand. The Inbox tells you which.",
     byHandUnmapped:
-      "You close sold dates here by hand. Map its rooms to be told which.",
+      "Close sold dates there by hand. Map its rooms to be told which.",
     pushed: "Sold dates and rates are sent to it at once",
     linkRead: "It last read our calendar {{age}}",
     linkUnread:

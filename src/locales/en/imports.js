@@ -59,7 +59,7 @@ export default {
     memo: "Memo",
   },
   ask: {
-    title: "The file leaves these open",
+    title: "Answer these before you import",
     hint: "Rows that you leave unanswered wait in the Inbox.",
     year: "Which year is “{{example}}” in?",
     upcoming: "All are still to come",
@@ -134,7 +134,7 @@ export default {
     damaged_id: "A spreadsheet has cut digits off its booking number",
     no_room: "No room",
     unknown_room: "Its room is not one of yours",
-    unmapped_room: "It is not known which of your rooms this is",
+    unmapped_room: "Its room is not chosen yet",
     not_a_room: "This product is marked as not a room",
     no_dates: "The check-in or check-out date is missing",
     bad_dates: "Its dates do not make a stay",

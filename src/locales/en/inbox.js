@@ -19,7 +19,7 @@ export default {
   showMore: "Show more ({{count}} left)",
   pasteShort: "Paste",
   settled: "Settled",
-  oneMoreQuestion: "One more question came of it",
+  oneMoreQuestion: "That raised one more question",
   noName: "Name not given",
   bookingNumber: "No. {{externalId}}",
   originalText: "Original message",
@@ -49,7 +49,7 @@ export default {
   overbooked: {
     title: "{{room}} is overbooked on {{date}}",
     message:
-      "It is sold more often than you have it. Move a guest to another room, or cancel a booking.",
+      "There are more bookings than rooms. Move a guest to another room, or cancel a booking.",
     cameLater: "Came in later",
     move: "Move to a free room",
     pickRoom:
@@ -149,12 +149,15 @@ export default {
     close: "Close these dates on {{channel}}",
     reopen: "Reopen these dates on {{channel}}",
     mixed: "Close and reopen these dates on {{channel}}",
-    message:
-      "{{channel}} cannot be told automatically. Change the dates on its partner site or app, then tap Done.",
+    message: "Change them yourself on its partner site or app, then tap Done.",
     closeRoom: "Close {{room}}",
     reopenRoom: "Reopen {{room}}",
     onSale: "{{available}} free",
     done: "Done",
+    later: "{{count}} more follow as you finish these.",
+    askAll: "Have you changed all {{count}} on {{channel}}?",
+    allMeans:
+      "Dates that are not on screen are ticked off too, and you are not reminded of them again.",
     allDone: "All {{count}} done",
   },
   unreadable: {
@@ -216,6 +219,7 @@ export default {
       "No booking was found in this text. Copy the whole message, from its first line to its last.",
     total_one: "1 message read",
     total_other: "{{count}} messages read",
+    isCancellation: "Cancellation",
     noChannel: "Channel unknown",
     open: "Open reservation",
     openRoom: "Open reservation {{number}}",
@@ -231,12 +235,16 @@ export default {
     },
     reasons: {
       inbox: "It is not in the list yet.",
-      unmapped_room: "It is waiting to be told which of your rooms this is.",
-      channel_not_connected: "It is waiting for its channel to be connected.",
+      unmapped_room: "Pick its room to add it to the list.",
+      channel_not_connected: "Connect its channel to add it to the list.",
       channel_paused: "It is waiting, as its channel is paused.",
       ambiguous: "It fits more than one booking.",
       cancel_unsure: "It is not certain which booking this cancels.",
       cancel_checked_in: "It cancels a guest who has checked in.",
+      cancelled_before:
+        "It is not in your list, so there is nothing to cancel.",
+      cancelled_since: "Another of these messages cancels it.",
+      older: "Newer word of this booking is already in.",
       not_a_booking: "This is not about a booking, and was not kept.",
       not_a_room: "This product is marked as not a room.",
     },

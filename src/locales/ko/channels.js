@@ -46,8 +46,8 @@ export default {
   roomCount: "객실 {{count}}개",
   lastSync: "마지막 동기화 {{age}}",
   lastMessage: "마지막 문자·메일 {{age}}",
-  closesByHand: "방막기 직접",
-  closesByLink: "방막기 자동",
+  closesByHand: "직접 방막기",
+  closesByLink: "자동 방막기",
   health: {
     synced: "연결됨",
     receiving_messages: "연결됨",
@@ -64,10 +64,9 @@ export default {
     paused: "예약을 가져오지 않고, 들어온 문자는 ‘확인할 일’에 보관합니다",
   },
   closing: {
-    byHand:
-      "방막기는 직접 하셔야 합니다. 막을 날짜는 ‘확인할 일’에서 알려 드립니다.",
+    byHand: "방막기는 직접 해 주세요. 막을 날짜는 그때그때 알려 드립니다.",
     byHandUnmapped:
-      "방막기는 직접 하셔야 합니다. 객실을 연결해야 막을 날짜를 알려 드릴 수 있습니다.",
+      "방막기는 직접 해 주세요. 객실을 연결해야 막을 날짜를 알려 드릴 수 있습니다.",
     pushed: "팔린 날짜와 요금을 채널에 바로 보냅니다",
     linkRead: "채널이 우리 달력을 {{age}} 읽어 갔습니다",
     linkUnread:
@@ -87,8 +86,8 @@ export default {
     feed: "공개 예약 피드를 지원하는 사이트나 중계 서비스용입니다. 잔여 객실과 요금도 보냅니다.",
   },
   support: {
-    dedicated: "전용 양식 지원",
-    calendar: "표준 달력 지원",
+    dedicated: "자동 인식",
+    calendar: "달력 연동",
     general: "양식 미확인",
     via: "{{channel}} 예약으로 들어옴",
   },

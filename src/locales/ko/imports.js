@@ -60,7 +60,7 @@ export default {
     memo: "메모",
   },
   ask: {
-    title: "파일만으로는 알 수 없습니다",
+    title: "가져오기 전에 골라 주세요",
     hint: "답하지 않은 예약은 ‘확인할 일’에 넣어 둡니다.",
     year: "‘{{example}}’, 어느 해인가요?",
     upcoming: "모두 앞으로 올 예약",

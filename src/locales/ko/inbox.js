@@ -14,7 +14,7 @@ export default {
   emptyTitle: "확인할 일이 없습니다",
   empty:
     "중복 예약, 직접 막아야 할 날짜, 읽지 못한 문자가 생기면 여기에 모아 드립니다.",
-  noneOfThese: "이 건은 모두 처리했습니다.",
+  noneOfThese: "여기는 모두 처리했습니다.",
   showAll: "남은 {{count}}건 모두 보기",
   showMore: "더 보기 ({{count}}건 남음)",
   pasteShort: "붙여넣기",
@@ -77,7 +77,7 @@ export default {
   unmapped: {
     title: "‘{{code}}’ 상품은 어느 객실인가요?",
     message:
-      "{{channel}}에서 온 예약 {{count}}건이 아직 객실을 잡지 못했습니다. 한 번만 골라 주시면 다음부터는 자동으로 들어갑니다.",
+      "{{channel}}에서 온 {{count}}건이 객실을 기다립니다. 한 번 고르면 다음부터는 자동으로 들어갑니다.",
     mapped: "‘{{code}}’ 상품을 {{room}} 객실에 연결했습니다",
     addRoom: "객실 추가",
     askNotARoom: "‘{{code}}’ 상품은 객실이 아닌가요?",
@@ -119,7 +119,7 @@ export default {
         "보낸 곳을 확인할 수 없어 아직 반영하지 않았습니다. 채널에서 예약을 먼저 확인하세요.",
     },
     channel_paused: {
-      title: "{{channel}} 연동이 일시 중지 중입니다",
+      title: "{{channel}} 연동이 멈춰 있습니다",
       message:
         "중지한 동안 들어온 내용입니다. 연동을 다시 시작하면 반영됩니다.",
     },
@@ -146,12 +146,15 @@ export default {
     close: "{{channel}}에서 방을 막아 주세요",
     reopen: "{{channel}}에서 방을 다시 열어 주세요",
     mixed: "{{channel}}에서 방을 막고 열어 주세요",
-    message:
-      "{{channel}}에는 자동으로 전달되지 않습니다. 파트너센터나 사장님 앱에서 바꾼 뒤 완료를 눌러 주세요.",
+    message: "파트너센터나 사장님 앱에서 직접 바꾼 뒤 완료를 눌러 주세요.",
     closeRoom: "{{room}} 막기",
     reopenRoom: "{{room}} 다시 열기",
     onSale: "잔여 {{available}}실",
     done: "완료",
+    later: "그 뒤 날짜 {{count}}건은 앞의 날짜를 마치면 이어서 나옵니다.",
+    askAll: "{{channel}}에서 {{count}}건을 모두 바꾸셨나요?",
+    allMeans:
+      "화면에 보이지 않는 날짜까지 완료로 바뀌고, 다시 알려 드리지 않습니다.",
     allDone: "{{count}}건 모두 완료",
   },
   unreadable: {
@@ -211,6 +214,7 @@ export default {
     foundNothing:
       "예약 내용을 찾지 못했습니다. 문자를 첫 줄부터 끝까지 모두 복사해 주세요.",
     total: "문자 {{count}}건을 읽었습니다",
+    isCancellation: "취소 문자",
     noChannel: "채널 모름",
     open: "예약 보기",
     openRoom: "{{number}}번째 객실 예약 보기",
@@ -228,10 +232,13 @@ export default {
       inbox: "아직 목록에 넣지 않았습니다.",
       unmapped_room: "어느 객실인지 골라야 목록에 들어갑니다.",
       channel_not_connected: "채널을 연결해야 목록에 들어갑니다.",
-      channel_paused: "채널 연동이 일시 중지 중이라 보류했습니다.",
+      channel_paused: "채널 연동이 멈춰 있어 보류했습니다.",
       ambiguous: "맞는 예약이 여러 건입니다.",
       cancel_unsure: "어느 예약의 취소인지 확실하지 않습니다.",
       cancel_checked_in: "이미 입실한 손님의 취소입니다.",
+      cancelled_before: "목록에 없는 예약이라 취소할 것이 없습니다.",
+      cancelled_since: "함께 붙여 넣은 문자로 취소된 예약입니다.",
+      older: "더 최근 내용이 이미 반영돼 있습니다.",
       not_a_booking: "예약 내용이 아니라서 저장하지 않았습니다.",
       not_a_room: "객실이 아닌 상품으로 지정돼 있습니다.",
     },

@@ -82,14 +82,14 @@ export default {
     valueType: "할인 방식",
     percent: "비율(%)",
     fixed: "금액",
-    value: "할인 폭",
+    value: "할인율·금액",
     percentHint: "1%부터 {{most}}%까지",
     fixedHint: "예약 한 건에 한 번만 뺍니다. 최대 {{most}}",
     activeHint: "켜 두면 새 예약에 적용됩니다.",
     conditions: "조건",
     conditionsHint: "필요한 것만 정하세요. 정한 조건이 모두 맞아야 할인됩니다.",
     minNights: "최소 박수",
-    daysBeforeMin: "입실 며칠 전까지",
+    daysBeforeMin: "입실 며칠 전 예약",
     weekdays: "요일",
     weekdaysHint:
       "묵는 날이 모두 고른 요일이어야 합니다. 고르지 않으면 모든 요일입니다.",
@@ -100,8 +100,8 @@ export default {
     noChannelsHint:
       "요금을 보낼 수 있는 채널이 없습니다. 채널 할인은 각 채널 사이트에서 설정해 주세요.",
     draftNote:
-      "AI 도우미가 만든 초안입니다. 내용을 확인하고, 적용하려면 '사용'을 켜 주세요.",
-    deleteTitle: "'{{name}}' 할인을 삭제할까요?",
+      "AI 도우미가 만든 초안입니다. 내용을 확인하고, 적용하려면 ‘사용’을 켜 주세요.",
+    deleteTitle: "‘{{name}}’ 할인을 삭제할까요?",
     deleted: "할인을 삭제했습니다",
   },
   assistant: {
