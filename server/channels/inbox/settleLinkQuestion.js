@@ -51,7 +51,7 @@ export async function settleLinkQuestion(
   const { mappingId, event, stayIds } = question;
   const { action } = answer;
   if (action === "dismiss") return dismissLinkQuestion(change, question);
-  if (action === "book" || action === "new_stay") {
+  if (action === "new_stay" || stayIds.length === 0) {
     return addGuest(change, channel, question);
   }
 
@@ -78,6 +78,7 @@ export async function settleLinkQuestion(
     return save({ mappingId }, { listed });
   }
   const dates = event && { checkIn: event.checkIn, checkOut: event.checkOut };
+  if (action === "book") return save(dates, {}, { mayOverbook: true });
   const options = { note: { code: "restored" }, mayOverbook: true };
   return save(
     { status: "confirmed", mappingId, ...dates },

@@ -50,6 +50,7 @@ export async function completeReport(change, question, answer) {
     ...found,
     ...given,
     kind: given.kind ?? found.kind ?? "booked",
+    isChange: true,
     reportedAt: undefined,
     otherRoomCodes: undefined,
     // A typed amount is the gross price in the property's currency.

@@ -3,9 +3,10 @@
 //   idIsUid      `externalId` is a calendar UID, not the channel's booking number
 //   listed       its calendar event as last applied, and `listedAt`, when that changed
 //   reportedAt   the newest time that a report about it carried; `heardAt`, when one last arrived
-//   wasChanged   a message has amended it
+//   wasChanged   a message or its link has amended it
 //   roomCode     the room's code in that report; `feedPrint`, the open feed's last report
-//   vanished     cancelled only because its link stopped listing it
+//   idIsGuess    its number was joined by arrival alone, and may be another stay's
+//   vanished     the id of the link, if it is cancelled only because that stopped listing it
 //   emptied      missing in a mass disappearance; `cancelsAt`, when it is given up
 //   kept         the owner keeps it although its link does not list it
 //   released     cancelled, and no link has a claim on its nights any more
@@ -46,6 +47,14 @@ export function remembering(memory, facts = {}) {
 
 /** The facts to forget once a stay is no longer in doubt. */
 export const NOT_MISSING = { emptied: null, cancelsAt: null, kept: null };
+
+export const RELEASED = { mappingId: null, facts: { released: true } };
+
+export const REVIVED = {
+  status: "confirmed",
+  facts: { vanished: null, released: null },
+  note: { code: "returned" },
+};
 
 /** The channel sold `stay` as `roomId`. A room that the owner moved it to stays. */
 export const soldAs = (stay, roomId) => ({

@@ -301,3 +301,24 @@ for (const code of ["vrbo", "booking"]) {
     );
   });
 }
+
+test("pasting the first mail does not undo dates that the link has changed since", async (t) => {
+  const { desk, link } = await listing(t, [A]);
+  await link.list([{ ...A, checkOut: "2027-07-13" }]);
+  await desk.report("airbnb", on("07-10/07-12", { externalId: A.code }));
+  assert.deepEqual(await desk.brief(), ["07-10/07-13"]);
+});
+
+test("nights that a message took off, but the link still lists an hour later, are asked about", async (t) => {
+  const { desk, link } = await listing(t, [B]);
+  await desk.report("airbnb", on("07-12/07-13", { externalId: B.code }));
+  desk.clock.advance(HOUR_MS);
+  await link.sync();
+  assert.deepEqual(await desk.brief(), ["07-12/07-13"]);
+  await desk.answer("book");
+  await link.sync();
+  assert.deepEqual(
+    [await desk.brief(), await desk.asked()],
+    [["07-12/07-15"], []],
+  );
+});

@@ -20,7 +20,7 @@ export const markMissing = (plan, stay) =>
 export const cancelVanished = (plan, stay, note = "vanished") =>
   plan.update(stay, {
     status: "cancelled",
-    facts: { ...NOT_MISSING, vanished: true },
+    facts: { ...NOT_MISSING, vanished: plan.link.id },
     note,
   });
 

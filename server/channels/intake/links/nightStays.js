@@ -1,5 +1,13 @@
 // What a closed-nights poll means for the stays that its link already has. Pure.
-import { hasBegun, isLive, isWithin, LINK_LAG_MS, pieceOf } from "../stays.js";
+import {
+  hasBegun,
+  hasSameDates,
+  RELEASED,
+  isLive,
+  isWithin,
+  LINK_LAG_MS,
+  pieceOf,
+} from "../stays.js";
 import {
   cancelVanished,
   markListed,
@@ -33,6 +41,18 @@ function reshape(plan, stay, { closed, today }) {
   }
 }
 
+/** Of two units with the same dates, the one that reopens is the guest's who cancelled, however we paired them. */
+const cancelledOnAnotherLink = (stay, { stays, now }) =>
+  stays.find(
+    (other) =>
+      !isLive(other) &&
+      !other.intake.vanished &&
+      other.mappingId &&
+      other.mappingId !== stay.mappingId &&
+      hasSameDates(other, stay) &&
+      isWithin(LINK_LAG_MS, other.updatedAt, now),
+  );
+
 export function planOwnStay(plan, stay, poll) {
   const { closed, closedBefore, today } = poll;
   const coming = comingNights(stay, today);
@@ -40,6 +60,12 @@ export function planOwnStay(plan, stay, poll) {
   const open = coming.filter((night) => !closed.has(night));
   if (open.length === 0) return markListed(plan, stay);
   if (stay.intake.kept || poll.isUncertain) return;
+  const twin =
+    open.length === coming.length && cancelledOnAnotherLink(stay, poll);
+  if (twin) {
+    plan.update(stay, { mappingId: twin.mappingId });
+    return plan.update(twin, RELEASED);
+  }
   if (stay.intake.fromNights) return reshape(plan, stay, poll);
 
   // A message gave its dates. Nights that the link has not caught up with did not reopen.
@@ -60,8 +86,7 @@ const NO_NIGHTS = { checkIn: "2000-01-01", checkOut: "2000-01-01" };
 export function planGivenUp(plan, stay, isUnexplained, { today, now }) {
   const nights = givenUpBy(stay, today).filter(isUnexplained);
   if (nights.length === 0) {
-    const released = { mappingId: null, facts: { released: true } };
-    plan.update(stay, isLive(stay) ? { facts: { vacated: null } } : released);
+    plan.update(stay, isLive(stay) ? { facts: { vacated: null } } : RELEASED);
   } else if (!isWithin(LINK_LAG_MS, stay.updatedAt, now)) {
     for (const range of rangesOf(nights)) {
       const report = asDates(range);

@@ -19,7 +19,7 @@ import {
 } from "./absence.js";
 import { readEchoes } from "./echoes.js";
 import { keyOf, matchEvents } from "./matchEvents.js";
-import { comingNights } from "./nightSets.js";
+import { asDates, comingNights, nightsOfStays, rangesOf } from "./nightSets.js";
 import { linkedStay } from "./plan.js";
 
 const FEWEST_IN_A_MASS_LOSS = 3;
@@ -63,6 +63,21 @@ function datesFor(event, stay, today) {
   return end > stay.checkIn ? { checkIn: stay.checkIn, checkOut: end } : {};
 }
 
+/** A message moved the stay, and the link has had time to agree but does not. */
+function askAboutUnheldNights(plan, event, stay, today) {
+  if (hasSameDates(event, stay)) return;
+  const held = nightsOfStays([stay], today);
+  const [range] = rangesOf(
+    comingNights(event, today).filter((it) => !held.has(it)),
+  );
+  if (!range) return;
+  plan.ask("closed_nights", [stay.id, range.to], {
+    stays: [stay],
+    report: asDates(range),
+    event,
+  });
+}
+
 function followEvent(plan, event, stay, { link, today, now }) {
   const { listed, heardAt } = stay.intake;
   const isNewToLink = !listed || stay.mappingId !== link.id;
@@ -77,8 +92,11 @@ function followEvent(plan, event, stay, { link, today, now }) {
   }
   const hasMoved = isNewToLink ? !agrees : !hasSameDates(event, listed);
   if (hasMoved) {
-    const facts = { listedAt: now };
+    const facts = { listedAt: now, wasChanged: true };
     plan.update(stay, { ...datesFor(event, stay, today), facts });
+  }
+  if (!hasMoved && !isWithin(LINK_LAG_MS, heardAt, now)) {
+    askAboutUnheldNights(plan, event, stay, today);
   }
   if (!hasOwnId(stay) && (event.code || hasMoved)) {
     const externalId = event.code ?? event.uid;

@@ -1,6 +1,7 @@
 import { emptyOutcome } from "../outcome.js";
 import { entriesOf } from "./entries.js";
 import { placeInSteps } from "./inSteps.js";
+import { applyWaiting } from "./waiting.js";
 
 async function noteMessage({ trx, now, touch }, channel) {
   await trx
@@ -51,5 +52,16 @@ export async function applyReports(app, input) {
     }
     return result;
   });
+  if (channel && !preview && counts.created + counts.updated > 0) {
+    // This input may have told what an earlier one about the same booking lacked.
+    const placedIds = new Set(
+      entries
+        .filter((it, i) => results[i].outcome !== "inbox")
+        .map(({ report }) => report.externalId),
+    );
+    await applyWaiting(app, channel, ({ externalId }) =>
+      placedIds.has(externalId),
+    );
+  }
   return { ...counts, results };
 }

@@ -3,6 +3,11 @@ import { withdraw } from "../questions.js";
 import { isLive, NOT_MISSING } from "../stays.js";
 import { isInDoubt, twinsOf } from "./joining.js";
 import { staysNear } from "./nearby.js";
+import {
+  handLinkToTwin,
+  takeNumberFrom,
+  vanishedNamesake,
+} from "./numberless.js";
 import { factsOf, isOlderThan } from "./order.js";
 import { partsOf, sharedAmong } from "./parts.js";
 import { createStay, updateStay } from "./placing.js";
@@ -35,6 +40,15 @@ export async function cancelKnownBooking(ledger, entry, stays, note) {
         ? ignore("older")
         : hold("cancel_unsure", live);
     }
+    const guessed = live.find(
+      (stay) => stay.intake.idIsGuess && stay.mappingId,
+    );
+    if (guessed) {
+      const namesake = await vanishedNamesake(ledger, guessed);
+      if (!namesake) return hold("cancel_unsure", live);
+      await takeNumberFrom(ledger, guessed);
+      return cancelKnownBooking(ledger, entry, [namesake], note);
+    }
     if (live.some(hasArrived)) return hold("cancel_checked_in", live);
   }
   // A refund is often written as a price of nothing.
@@ -44,6 +58,7 @@ export async function cancelKnownBooking(ledger, entry, stays, note) {
     stays.map(() => ({})),
   );
   for (const [index, stay] of stays.entries()) {
+    await handLinkToTwin(ledger, stay);
     const facts = isOlderThan(entry, stay) ? {} : factsOf(entry);
     if (!isLive(stay)) delete facts.heardAt;
     await updateStay(ledger, entry, parts[index], stay, {
@@ -59,6 +74,7 @@ export async function cancelKnownBooking(ledger, entry, stays, note) {
 const isUnsure = (entry, stay) =>
   entry.trust === "forwarded" ||
   entry.route === "file" ||
+  (stay.mappingId && !entry.report.checkOut) ||
   entry.report.reportedAt < stay.createdAt ||
   isInDoubt(entry.report, stay);
 
@@ -78,10 +94,15 @@ async function cancelUnknownBooking(ledger, entry) {
   if (parts.length === 0) return ignore("not_a_room");
 
   const twins = await twinsOfParts(ledger, parts);
+  // If a link has already let such a stay go, that is the one. Should it not be, the link will tell.
+  const gone = twins.filter(({ intake }) => intake.vanished);
+  const isExplained =
+    gone.length >= parts.length &&
+    twins.every((it) => !isLive(it) || it.mappingId);
   const live = twins.filter(
     (stay) => isLive(stay) && (!entry.joinId || stay.id === entry.joinId),
   );
-  if (live.length > 0) {
+  if (live.length > 0 && (entry.joinId || !isExplained)) {
     if (entry.mayDefer) return { isDeferred: true };
     if (externalId) ledger.rememberCancellation(externalId, reportedAt);
     if (live.length > parts.length) return askOwner("ambiguous", {}, live);
@@ -95,9 +116,9 @@ async function cancelUnknownBooking(ledger, entry) {
     return cancelKnownBooking(ledger, entry, live);
   }
 
-  const gone = twins.filter((stay) => stay.intake.vanished || !externalId);
-  if (gone.length > 0) {
-    return cancelKnownBooking(ledger, entry, gone.slice(-parts.length));
+  const cancelled = externalId || gone.length > 0 ? gone : twins;
+  if (cancelled.length > 0) {
+    return cancelKnownBooking(ledger, entry, cancelled.slice(-parts.length));
   }
   if (!externalId && entry.route === "message") return unreadable("no_id");
 

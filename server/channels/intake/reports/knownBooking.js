@@ -1,18 +1,13 @@
 // A "booked" report about stays that already have its number.
-import { isLive } from "../stays.js";
+import { isLive, REVIVED } from "../stays.js";
 import { twinsOf } from "./joining.js";
 import { completedByLink, staysNear } from "./nearby.js";
-import { placeParts } from "./newBooking.js";
+import { placeNewBooking, placeParts } from "./newBooking.js";
+import { takeNumberFrom } from "./numberless.js";
 import { feedPrintOf, isNewerThan, isOlderThan } from "./order.js";
 import { isUnmapped, sharedAmong } from "./parts.js";
 import { updateStay } from "./placing.js";
 import { askForRoom, askOwner, unreadable } from "./verdicts.js";
-
-const REVIVED = {
-  status: "confirmed",
-  facts: { vanished: null, released: null },
-  note: { code: "returned" },
-};
 
 /** Each part with the stay that is its room's, or else with any that is left. */
 function pairUp(parts, stays) {
@@ -106,6 +101,15 @@ export async function reportOnKnown(ledger, entry, parts, known) {
           intake.roomCode === part.roomCode || (mappingId && !intake.roomCode),
       ));
   if (parts.some(isNewCode)) return askForRoom(parts.find(isNewCode));
+
+  // The nights that it was joined to are still closed on their link, so they are another guest's.
+  const isElsewhere = parts.every(
+    ({ room }) => room && room.id !== stay.soldRoomId,
+  );
+  if (stay.intake.fromNights && isElsewhere && checkOut) {
+    await takeNumberFrom(ledger, stay);
+    return placeNewBooking(ledger, entry, parts);
+  }
 
   if (checkIn && !checkOut && checkIn !== stay.checkIn) {
     const moved = await movedOnLink(ledger, parts[0], stay);

@@ -108,9 +108,10 @@ export class Ledger {
   async #loadMappings() {
     const mappings = await this.change.trx
       .selectFrom("mappings")
-      .select(["externalRoomCode", "roomId"])
+      .select(["externalRoomCode", "roomId", "feedUrlHash"])
       .where("channelId", "=", this.channel.id)
       .execute();
+    this.linkCount = mappings.filter((it) => it.feedUrlHash).length;
     for (const { externalRoomCode, roomId } of mappings) {
       const room = this.rooms.find(({ id }) => id === roomId);
       if (roomId && !room) continue;

@@ -29,6 +29,22 @@ async function findPlace(ledger, entry, part, alike) {
     return { verdict: askOwner("ambiguous", {}, [gone]) };
   }
 
+  // Cancelled and sold again between two polls, so that the link never showed a change.
+  const [resold, another] = stays.filter(
+    (stay) =>
+      !isLive(stay) &&
+      stay.mappingId &&
+      !stay.intake.vanished &&
+      !stay.intake.listed &&
+      stay.checkIn === part.checkIn,
+  );
+  if (resold && !another && !part.checkOut) {
+    const { soldRoomId: id, checkOut, mappingId } = resold;
+    const room = ledger.rooms.find((it) => it.id === id);
+    const link = { mappingId, facts: { fromNights: true } };
+    return { part: { ...part, room, checkOut }, stays: [], link };
+  }
+
   const whole = isWhole
     ? part
     : !part.checkOut && completedByLink(ledger, part, stays);
@@ -47,11 +63,11 @@ export async function placeParts(ledger, entry, parts, extra) {
   if (doubt) return doubt.verdict;
 
   for (const [index, each] of parts.entries()) {
-    const { part, stay, stays } =
+    const { part, stay, stays, link } =
       index === 0 ? first[0] : await findPlace(ledger, entry, each, Infinity);
     if (stay)
       await updateStay(ledger, entry, part, stay, stay.memo ? {} : extra);
-    else await placeNewStay(ledger, entry, part, stays, extra);
+    else await placeNewStay(ledger, entry, part, stays, { ...extra, ...link });
   }
 }
 

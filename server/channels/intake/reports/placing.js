@@ -1,6 +1,7 @@
 // Writes one room of a booking: onto a stay that exists, or as a new one.
 import { recordEvent } from "../../../reservations/history.js";
 import {
+  hasOwnId,
   hasSameDates,
   isLive,
   NOT_MISSING,
@@ -9,6 +10,7 @@ import {
 } from "../stays.js";
 import { staysHiding } from "./joining.js";
 import { detailsFrom, foreignAmountNote } from "./merge.js";
+import { isNumberAGuess } from "./numberless.js";
 import { factsOf, isOlderThan } from "./order.js";
 import { giveUpNights, keepOtherNights, liesInside } from "./takeOver.js";
 
@@ -37,7 +39,7 @@ export async function createStay(ledger, entry, part, extra = {}) {
         ...facts,
       }),
     },
-    { note, notify: fields.mappingId ? false : undefined },
+    { note, notify: fields.claim ? false : undefined },
   );
 }
 
@@ -139,6 +141,9 @@ export async function updateStay(ledger, entry, part, stay, extra = {}) {
     ...(isFresh && { ...factsOf(entry), roomCode: part.roomCode }),
     foreignAmount: keepForeignAmount(ledger, part, stay),
     idIsUid: part.externalId ? false : undefined,
+    idIsGuess: hasOwnId(stay)
+      ? stay.intake.idIsGuess && !entry.report.checkOut
+      : isNumberAGuess(ledger, entry, stay) && willBeLive,
     ...placeFacts,
     ...extraFacts,
   };

@@ -1,24 +1,17 @@
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
-import { pieceOf } from "../stays.js";
+import { pieceOf, RELEASED } from "../stays.js";
 
 const QUIETLY = { note: { code: "taken_over" }, notify: false, isAside: true };
 
 export const liesInside = (stay, { checkIn, checkOut }) =>
   stay.checkIn >= checkIn && stay.checkOut <= checkOut;
 
-/** What ends a stay whose nights now belong to another record. */
-export const ABSORBED = {
-  status: "cancelled",
-  mappingId: null,
-  facts: { released: true },
-};
-
 /** Takes a real booking's nights out of the stays that a link made from them. */
 export async function giveUpNights(ledger, stays, dates) {
   const { checkIn, checkOut } = dates;
   for (const stay of stays) {
     if (liesInside(stay, dates)) {
-      await ledger.save(stay, ABSORBED, QUIETLY);
+      await ledger.save(stay, { status: "cancelled", ...RELEASED }, QUIETLY);
     } else if (stay.checkIn >= checkIn) {
       await ledger.save(stay, { checkIn: checkOut }, QUIETLY);
     } else {

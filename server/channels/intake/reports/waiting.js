@@ -6,9 +6,9 @@ import { entryOf } from "./placeEntries.js";
  * Tries again every report of `channel` that waits in the Inbox, in the order they came.
  * A new mapping, a resumed channel or a stay from a link may be all that one lacked.
  */
-export async function applyWaiting(app, channel) {
+export async function applyWaiting(app, channel, isWanted = () => true) {
   const { propertyId } = channel;
-  const questions = await readQuestions(app.db, (query) =>
+  const waiting = await readQuestions(app.db, (query) =>
     query
       .where("propertyId", "=", propertyId)
       .where("mappingId", "is", null)
@@ -23,6 +23,7 @@ export async function applyWaiting(app, channel) {
       )
       .orderBy("position"),
   );
+  const questions = waiting.filter(isWanted);
   if (questions.length === 0) return;
   const current = await app.db
     .selectFrom("channels")
