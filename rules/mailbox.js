@@ -8,6 +8,8 @@ export const MESSAGE_LIMITS = Object.freeze({
   messagesInPaste: 500,
   linesInPaste: 10_000,
   mailBytes: 5 * 1024 * 1024,
+  readSeconds: 30,
+  readMegabytes: 512,
   lookBackDays: 90,
 });
 

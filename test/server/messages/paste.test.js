@@ -78,7 +78,6 @@ test("an older mail, uploaded or pasted as source, does not undo a newer one", a
 });
 
 test("pasting the text of an old mail does not undo a newer mail", async (t) => {
-  t.todo("Intake does not yet take a paste for a repeat of a mail");
   const desk = await openPasteDesk(t);
   const old = messageText(FORMS.naver);
   for (const [day, text] of [

@@ -121,6 +121,32 @@ test("the general reader asks rather than guess", () => {
     [`${korean}\n예약상태: 취소요청`, "no_kind"],
     [english.replace("confirmed", "cancellation request"), "no_kind"],
     [english.replace("confirmed", "could not be cancelled"), "no_kind"],
+    ...[
+      "예약 취소(요청)",
+      "예약취소-철회",
+      "예약 취소 완료가 되지 않았습니다",
+      "바베큐 옵션 주문이 취소되었습니다",
+      "예약 확정 실패",
+      "예약 요청이 거절되었습니다",
+    ].map((words) => [headed(words), "no_kind"]),
+    ...[
+      "has not been cancelled",
+      "has not been confirmed",
+      "cancellation declined",
+      "request expired",
+    ].map((words) => [english.replace("confirmed", words), "no_kind"]),
+    [
+      korean.replace("08.22", "08.22 → 2027.09.01 ~ 2027.09.03"),
+      "ambiguous_dates",
+    ],
+    [korean.replace(/08\.22.*/, "08.21 (2박)"), "ambiguous_dates"],
+    [
+      `${english}\nNew dates\n${english
+        .match(/^Check-.*/gim)
+        .join("\n")
+        .replaceAll("Aug", "Sep")}`,
+      "ambiguous_dates",
+    ],
     [korean.replace(/.*예약번호.*/, ""), "no_id"],
     [korean.replace(/.*객실.*/, ""), "no_room"],
     [`${korean}\n객실 : 다락방`, "no_room"],
@@ -133,6 +159,54 @@ test("the general reader asks rather than guess", () => {
   ];
   for (const [text, reason] of cases) {
     assert.equal(readOne(text).report.reason, reason, text);
+  }
+});
+
+test("a headline is believed where its other words do not take it back", () => {
+  const korean = messageText(FORMS.generalKorean);
+  const english = messageText(FORMS.generalEnglish);
+  const headed = (words) => korean.replace("예약이 완료되었습니다", words);
+  for (const [text, kind, isChange] of [
+    [headed("고객 요청으로 예약이 취소되었습니다"), "cancelled"],
+    [headed("입금기한 만료로 예약이 취소되었습니다"), "cancelled"],
+    [headed("예약이 변경되었습니다"), "booked", true],
+    [english.replace("confirmed", "amended"), "booked", true],
+    [
+      english.replace("confirmed", "confirmed, free cancellation of it"),
+      "booked",
+    ],
+    [
+      "Booking.com - Modified booking! (4100000002, 20 August 2027)",
+      "booked",
+      true,
+    ],
+  ]) {
+    const { report } = readOne(text);
+    assert.deepEqual([report.kind, report.isChange], [kind, isChange], text);
+  }
+});
+
+test("a guest's note neither changes the booking nor cancels another", () => {
+  const naver = messageText(FORMS.naver).replace(/\n요청사항.*/, "");
+  const noted = (note) => read(`${naver}\n요청사항${note}`);
+  const [{ report }] = noted(" 결제금액: 10,000원 추가, 이용기간: 9/5~9/6");
+  assert.deepEqual([report.checkIn, report.amount], [STAY.checkIn, 320000]);
+  assert.equal(noted(" 예약번호 1800000099 건은 취소했어요").length, 1);
+  const kinds = noted("\n지난 예약 취소 완료\n예약번호 1800000099").map(
+    (it) => it.report.kind,
+  );
+  assert.deepEqual(kinds, ["booked", "unreadable"]);
+});
+
+test("NOL's room may end in a number or start with a tag of its own", () => {
+  for (const room of ["디럭스 201", "<무료취소> 디럭스"]) {
+    const { report } = readOne(
+      messageText(FORMS.nol, { room }).replace("원", ""),
+    );
+    assert.deepEqual(
+      [report.kind, report.roomCode, report.amount],
+      ["booked", room, 320000],
+    );
   }
 });
 

@@ -3,9 +3,6 @@ import { readMessage } from "./message.js";
 import { plainLines } from "./plainText.js";
 import { splitMessages } from "./split.js";
 
-export { channelOfSender, isWithin } from "./brands.js";
-export { openMail } from "./mail.js";
-
 /**
  * Reads the messages in `text`.
  * `sentOn` (a date) places dates that have no year, and `currency` is the one to assume.

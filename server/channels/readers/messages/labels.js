@@ -5,6 +5,10 @@ const MOST_VALUE_CHARS = 400;
 const BULLET = /^[^\p{L}\p{N}]{0,4}(?:\d[.)] ?)?$/u;
 const UNKNOWN_LABEL = /^[^:\d\n]{1,20}:/;
 
+/** The label of words that a guest wrote. */
+export const NOTE =
+  /요청 ?사항|전달 ?사항|취소 ?사유|메모|비고|special requests?|remarks?\b|notes? ?:/i;
+
 const fold = (label) => label.toLowerCase().replace(/[\s-]/g, "");
 
 const sourceOf = (label) =>
@@ -86,12 +90,15 @@ export function labelFinder(spellings, { flowing } = {}) {
     String.raw`(?<![\p{L}\p{N}(])(?<label>${any})(?:\([^)\n]{1,20}\))?(?:[\]*]?(?<colon> ?:\*?|\])|\*?(?=[\s#]|$))`,
     "giu",
   );
-  const rank = (label) => 2 * label.hasColon + label.startsCell;
 
   return (body) => {
     const labels = findLabels(body, pattern, fieldOf, flowing);
     addValues(labels, body, flowing);
     if (!flowing) addRows(labels);
+    // Flowing text has no colons of its own, so one in a guest's note must not win.
+    const noteAt = flowing ? body.search(NOTE) : -1;
+    const rank = ({ start, hasColon, startsCell }) =>
+      4 * (start < noteAt) + 2 * hasColon + startsCell;
     return (field) =>
       labels
         .filter((label) => label.field === field)

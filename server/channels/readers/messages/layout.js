@@ -1,8 +1,18 @@
-import { labelFinder } from "./labels.js";
+import { labelFinder, NOTE } from "./labels.js";
 
 const HEADLINE_CHARS = 300;
-const NOTE =
-  /요청 ?사항|전달 ?사항|취소 ?사유|메모|비고|special requests?|remarks?\b|notes? ?:/i;
+
+// These are tried on a headline without its spaces.
+const CHANGE = /변경|modified|amended|changed|updated|^change$/i;
+const REFUSED = "declined|rejected|denied|withdrawn|failed|expired";
+const NOT_CANCELLED = new RegExp(
+  `취소.{0,3}(?:요청|철회|실패|거절|거부)|취소.{0,6}않|(?:옵션|부분).{0,4}취소|cancell?ation(?:request(?!accepted|confirmed)|(?:fee)?waiver|${REFUSED})|(?:not(?:yet|been|be){0,2}|wants.{0,20})cancel`,
+  "i",
+);
+const NOT_BOOKED = new RegExp(
+  `(?:예약|확정|요청|신청|결제|변경)[이가]?(?:실패|거절|거부|만료|철회)|(?:확정|완료|변경).{0,3}지않았|(?:booking|reservation|request|payment)(?:was|has|been){0,2}(?:${REFUSED})|not(?:yet|been|be){0,2}confirmed`,
+  "i",
+);
 
 export const SIGN_IN_CODE =
   /인증 ?(?:번호|코드)|(?:verification|security|sign-?in|log-?in|one-time) (?:code|pin|password)|\bOTP\b/i;
@@ -42,13 +52,18 @@ export function defineLayout({ headlines = {}, labels, flowing, ...rest }) {
   };
 }
 
-/** The status that the first headline among `lines` gives. */
-export function headlineStatus(layout, lines) {
+/** The first headline among `lines`, as `{ status, isChange }`. One that is taken back has no status. */
+export function findHeadline(layout, lines) {
   for (const text of lines.map(headlineText)) {
     const headline = layout.headlines.find(
       ({ status, pattern }) => status && pattern.test(text),
     );
-    if (headline) return headline.status;
+    if (!headline) continue;
+    const { status, pattern } = headline;
+    const undoing = status === "cancelled" ? NOT_CANCELLED : NOT_BOOKED;
+    if (undoing.test(text)) return {};
+    const isChange = status === "booked" && CHANGE.test(pattern.exec(text)[0]);
+    return { status, isChange };
   }
   return undefined;
 }

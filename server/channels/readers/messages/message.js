@@ -2,7 +2,7 @@
 import { readStatus, STATUS_FIELDS } from "../values/index.js";
 import { channelOfSender, channelOfTag } from "./brands.js";
 import { labelledFields, withoutBlanks } from "./fields.js";
-import { headlineStatus, mayBeHeadline, SIGN_IN_CODE } from "./layout.js";
+import { findHeadline, mayBeHeadline, SIGN_IN_CODE } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
 
@@ -51,23 +51,18 @@ function assemble(allLines, context) {
 }
 
 /** The kind comes from the subject or the headline, never from below the details. */
-function statusOf(layout, { subject, top }) {
+function headlineOf(layout, { subject, top }) {
   if (layout.subjectDecides) {
-    if (!subject) return headlineStatus(layout, top.slice(0, TOP_LINES));
-    return (
-      headlineStatus(layout, [subject]) ?? headlineStatus(general, [subject])
-    );
+    if (!subject) return findHeadline(layout, top.slice(0, TOP_LINES));
+    return findHeadline(layout, [subject]) ?? findHeadline(general, [subject]);
   }
   const plainTop = top.slice(0, TOP_LINES).filter(mayBeHeadline);
   const own = layout === general ? [] : [subject, ...top];
   return (
-    headlineStatus(layout, own.slice(0, 1)) ??
-    headlineStatus(general, [subject]) ??
-    headlineStatus(layout, own) ??
-    headlineStatus(
-      general,
-      top.length === 1 ? [top[0].split(":")[0]] : plainTop,
-    )
+    findHeadline(layout, own.slice(0, 1)) ??
+    findHeadline(general, [subject]) ??
+    findHeadline(layout, own) ??
+    findHeadline(general, top.length === 1 ? [top[0].split(":")[0]] : plainTop)
   );
 }
 
@@ -90,12 +85,16 @@ function missingFrom(found, lacks, dateProblem = "no_dates") {
   return misses("roomCode") ? "no_room" : undefined;
 }
 
-function readWith(layout, message, status) {
+function readWith(layout, message, { status, isChange } = {}) {
   const text = { ...message, status, find: layout.findLabels(message.body) };
   const labelled = labelledFields(text);
   const read = { status, ...labelled, ...layout.read(text, labelled) };
   const { status: said, statusWord, problem, doubt, ...fields } = read;
-  const found = withoutBlanks({ ...kindFields(said, statusWord), ...fields });
+  const found = withoutBlanks({
+    ...kindFields(said, statusWord),
+    ...(isChange && { isChange }),
+    ...fields,
+  });
   const reason = missingFrom(found, layout.lacks, problem) ?? doubt;
   return { found, reason, isDoubted: Boolean(doubt) };
 }
@@ -156,11 +155,11 @@ function chooseLayout({ whole, sender }) {
 export function readMessage(lines, context) {
   const message = assemble(lines, context);
   const { layout, senderCode, family } = chooseLayout(message);
-  const status = statusOf(layout ?? general, message);
-  const own = readWith(layout ?? general, message, status);
+  const headline = headlineOf(layout ?? general, message);
+  const own = readWith(layout ?? general, message, headline);
   const wantsHelp = layout && own.reason && !own.isDoubted;
   const reading = wantsHelp
-    ? completed(own, readWith(general, message, status), layout)
+    ? completed(own, readWith(general, message, headline), layout)
     : own;
 
   const namedCode = senderCode ?? channelNamedIn(message);
@@ -168,7 +167,7 @@ export function readMessage(lines, context) {
     layout && !(layout.unbranded && namedCode) ? layout.code : namedCode;
   const heading = message.subject || (message.lines[0] ?? "");
   const isPassedOver =
-    family?.notBookings?.test(heading) && !headlineStatus(family, [heading]);
+    family?.notBookings?.test(heading) && !findHeadline(family, [heading]);
   const { found, reason } = reading;
   const text = lines.map((line) => line.raw).join("\n");
   return {

@@ -1,8 +1,8 @@
 // Cuts a paste into its messages.
 import { idIn } from "./fields.js";
-import { labelFinder } from "./labels.js";
+import { labelFinder, NOTE } from "./labels.js";
 import {
-  headlineStatus,
+  findHeadline,
   headlineText,
   mayBeHeadline,
   SIGN_IN_CODE,
@@ -21,6 +21,7 @@ const BARE_NOL_ID = new RegExp(`^${NOL_ID.source}$`);
 const LONG_ID = /\d{8,20}|HM[A-Z\d]{8}/;
 const UNLABELLED_FACT = /^\d{6,20}(?: ?\/|$)|booking! ?\(\d|체크인 \d/i;
 const SCREEN_STATUS = /^(?:예약 ?상태|예약 ?(?:확정|대기|취소)$|이용 ?완료$)/;
+const BARE_NOTE_LABEL = new RegExp(`^(?:${NOTE.source}) ?:?$`, "i");
 const findIds = labelFinder({ id: ID_LABELS }, { flowing: true });
 const findDates = labelFinder({
   stay: `${CHECK_IN_LABELS}|예약 날짜|Staying period`,
@@ -28,7 +29,7 @@ const findDates = labelFinder({
 
 /** Adds what a line tells: a channel's `headline`, an `idLabel` and its `id`, or that the details have begun. */
 function describe(line, i, lines) {
-  const text = line.text.slice(0, FACT_CHARS);
+  const text = line.text.slice(0, FACT_CHARS).split(NOTE)[0];
   const squeezed = headlineText(line.text);
   const [idLabel] = findIds(text)("id");
   const [dateLabel] = findDates(text)("stay");
@@ -74,7 +75,7 @@ function headlineOpens(piece, { headline, id, text }, ahead) {
 }
 
 const looksLikeHeadline = ({ text }) =>
-  (mayBeHeadline(text) && headlineStatus(general, [text])) ||
+  (mayBeHeadline(text) && findHeadline(general, [text])) ||
   SCREEN_STATUS.test(text);
 
 /** Whether a booking number comes before anything else that could start a message. */
@@ -111,6 +112,7 @@ function opensMessage(piece, line, ahead) {
     return previous.id !== line.text && !isOwnId;
   }
   const isTagged = /^\[[^\]]{1,30}\]/.test(line.text);
+  if (!isTagged && BARE_NOTE_LABEL.test(piece.lines.at(-1).text)) return false;
   return (
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&

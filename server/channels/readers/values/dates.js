@@ -117,7 +117,9 @@ export function readNights(text) {
   return match ? Number(match[1] ?? match[2]) : undefined;
 }
 
-export const hasDate = (text) => findDates(text).length > 0;
+export const countDates = (text) => findDates(text).length;
+
+export const hasDate = (text) => countDates(text) > 0;
 
 /**
  * The first date in `text`: `{ date }` or `{ problem }`.

@@ -2,6 +2,7 @@
 export { readAmount, readCurrency } from "./amounts.js";
 export { removeCardNumbers } from "./cards.js";
 export {
+  countDates,
   fittingOrders,
   hasDate,
   readDate,

@@ -1,5 +1,4 @@
 import { isIP } from "node:net";
-import { ImapFlow } from "imapflow";
 import { MINUTE_MS } from "../../../../rules/dates.js";
 import { allowedAddresses, isPublicAddress } from "../../../net/guard.js";
 
@@ -59,6 +58,8 @@ export function clientOptions(account, address) {
 export async function openMailbox(app, account, signal) {
   const addresses = await allowedAddresses(app.settings, account.host);
   const { address } = addresses.find((it) => it.family === 4) ?? addresses[0];
+  // It loads slowly, and many servers have no mailbox.
+  const { ImapFlow } = await import("imapflow");
   signal.throwIfAborted();
   const client = new ImapFlow(clientOptions(account, address));
   const close = () => client.close();

@@ -1,6 +1,6 @@
 // Whether a mail really came from the channel that it speaks for.
 import { catalogueEntry } from "../../catalogue/index.js";
-import { isWithin } from "../../readers/messages/index.js";
+import { isWithin } from "../../readers/messages/brands.js";
 
 const PASSED_DOMAIN = {
   dkim: /\sheader\.[di]=(?:[^\s@]*@)?([a-z\d.-]+)(?:\s|$)/,

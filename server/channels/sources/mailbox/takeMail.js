@@ -2,14 +2,13 @@
 import { DAY_MS, timestamp, todayIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
 import { inBatches } from "../../../db/batches.js";
-import { openMail } from "../../readers/messages/index.js";
 import {
   channelFor,
   connectedChannels,
   deliver,
   fieldsOf,
 } from "../messages/deliver.js";
-import { messagesInMail } from "../messages/read.js";
+import { messagesInMail, openMail } from "../messages/read.js";
 import { isFromChannel } from "./sender.js";
 import { noteProgress } from "./stored.js";
 
@@ -31,7 +30,7 @@ async function bookingsIn(fetched, { mailbox, property, channels }) {
   mail.sentAt ??= new Date(fetched.internalDate).toISOString();
   const wasThere = fetched.uid <= mailbox.lastOldUid;
   const today = todayIn(property.timeZone);
-  return messagesInMail(property, mail)
+  return (await messagesInMail(property, mail))
     .filter(({ likeness }) => likeness === "booking")
     .filter((message) => !(wasThere && isHistory(message, mail.sentAt, today)))
     .map((message) => ({

@@ -66,7 +66,7 @@ export async function propertyOfAddress(db, token) {
 /** A phone forwards everything, so only what reads as a booking is kept. */
 export async function takeForwarded(app, property, { text, receivedAt }) {
   const sentAt = receivedAt ?? timestamp();
-  const read = messagesInText(property, text, { sentAt });
+  const read = await messagesInText(property, text, { sentAt });
   const channels = await connectedChannels(app.db, property.id);
   const bookings = read
     .filter(({ likeness }) => likeness === "booking")

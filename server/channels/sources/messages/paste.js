@@ -1,8 +1,7 @@
 import { findOwned } from "../../../db/owned.js";
 import { catalogueEntry } from "../../catalogue/index.js";
-import { openMail } from "../../readers/messages/index.js";
 import { channelFor, connectedChannels, deliver, fieldsOf } from "./deliver.js";
-import { messagesInMail, messagesInText } from "./read.js";
+import { messagesInMail, messagesInText, openMail } from "./read.js";
 
 const NOT_A_BOOKING = { outcome: "ignored", reason: "not_a_booking" };
 
@@ -35,8 +34,8 @@ export async function paste(app, property, input) {
     channelId && (await findOwned(app.db, "channels", property.id, channelId));
   const read =
     mail || isMailSource(text)
-      ? messagesInMail(property, await openMail(mail ?? text))
-      : messagesInText(property, text, { sentAt: receivedAt });
+      ? await messagesInMail(property, await openMail(mail ?? text))
+      : await messagesInText(property, text, { sentAt: receivedAt });
 
   const channels = await connectedChannels(app.db, property.id);
   const messages = read.map((message) => ({

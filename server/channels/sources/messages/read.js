@@ -1,7 +1,8 @@
 import { dateIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
 import { brokenRule } from "../../../http/refusal.js";
-import { channelOfSender, readMessages } from "../../readers/messages/index.js";
+import { channelOfSender } from "../../readers/messages/brands.js";
+import { boundedWorker } from "../boundedWorker.js";
 
 const { messagesInPaste: limit, linesInPaste } = MESSAGE_LIMITS;
 
@@ -11,6 +12,16 @@ const tooMany = () =>
     `Send at most ${limit} messages, or ${linesInPaste} lines, at a time`,
     { limit },
   );
+
+const ask = boundedWorker(new URL("./worker.js", import.meta.url), {
+  seconds: MESSAGE_LIMITS.readSeconds,
+  megabytes: MESSAGE_LIMITS.readMegabytes,
+  tooHeavy: tooMany,
+  isKept: true,
+});
+
+/** The mail reader's `openMail`, off the server's thread. */
+export const openMail = (mail) => ask({ mail });
 
 const reportedAt = (instant) => (message) => {
   const { report } = message;
@@ -23,13 +34,14 @@ const reportedAt = (instant) => (message) => {
 };
 
 /** `sentAt` is the input's own time. Without one, its reports cannot outrank newer ones. */
-export function messagesInText(property, text, { sentAt, ...mail } = {}) {
+export async function messagesInText(property, text, { sentAt, ...mail } = {}) {
   if (text.split(/\n+/).length > linesInPaste) throw tooMany();
-  const messages = readMessages(text, {
+  const options = {
     ...mail,
     sentOn: dateIn(property.timeZone, sentAt ?? Date.now()),
     currency: property.currency,
-  });
+  };
+  const messages = await ask({ text, options });
   if (messages.length > limit) throw tooMany();
   return messages.map(reportedAt(sentAt));
 }

@@ -1,4 +1,6 @@
 // For any channel whose layout is not known: the usual Korean and English words.
+import { nightsBetween } from "../../../../../rules/dates.js";
+import { countDates, hasDate, readNights } from "../../values/index.js";
 import { firstOf, idIn } from "../fields.js";
 import { defineLayout } from "../layout.js";
 
@@ -11,7 +13,7 @@ export const CHECK_IN_LABELS =
 const KO_CANCELLED =
   /(?:예약|주문|숙박|대기)(?:이|을|가)? 취소 (?:되었|됐|하셨|했|완료|확정|접수완료|됨|처리되었|알림|안내(?!문|:)|[\]>).!(#\d-]|$)|^\[?취소 (?:완료|됨|알림|\])/;
 const EN_CANCELLED =
-  /(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|be|if)cancell?ed|cancell?ed:? (?:booking|reservation)|(?:booking|reservation) cancell?ation(?!polic|request|fee)|cancell?ation (?:confirm|notice|notification|of)/;
+  /(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|be|if)cancell?ed|cancell?ed:? (?:booking|reservation)|(?:booking|reservation) cancell?ation(?!polic|request|fee)|(?<!free)cancell?ation (?:confirm|notice|notification|of)/;
 const KO_PENDING =
   /(?:입금|결제|예약|승인|확정) 대기|예약(?:이)? (?:접수|신청|요청)(?!일|자|사항|내역)/;
 const EN_PENDING =
@@ -24,6 +26,26 @@ const EN_BOOKED =
 const either = (...patterns) => ({
   source: patterns.map(({ source }) => source).join("|"),
 });
+
+const isRepeated = (labels) =>
+  labels.some(
+    ({ name, value }) => name === labels[0].name && value !== labels[0].value,
+  );
+
+/** A change may give the old dates beside the new, and some sites write the last night as the end. */
+function hasRivalDates({ find, status }, { checkIn, checkOut }) {
+  if (!checkOut || status === "cancelled") return false;
+  const [arrivals, departures, stays] = ["checkIn", "checkOut", "stay"].map(
+    (field) => find(field).filter(({ value }) => hasDate(value)),
+  );
+  const nights = stays.length === 1 ? readNights(stays[0].value) : undefined;
+  return (
+    [arrivals, departures, stays].some(isRepeated) ||
+    departures.some(({ value }) => countDates(value) > 1) ||
+    stays.some(({ value }) => countDates(value) > 2) ||
+    (nights > 0 && nights !== nightsBetween(checkIn, checkOut))
+  );
+}
 
 export const general = defineLayout({
   headlines: {
@@ -56,17 +78,13 @@ export const general = defineLayout({
     paid: "결제 상태|Payment status",
     other: "요청 사항|메모|비고|숙소|숙소명|이메일|Email|Special requests",
   },
-  read(text, { roomCode }) {
+  read(text, { roomCode, ...stay }) {
     const ids = text.find("id").filter(({ value }) => idIn(value));
     const rooms = text.find("room").filter((label) => label.hasColon);
-    const isRepeated = (labels) =>
-      labels.some(
-        ({ name, value }) =>
-          name === labels[0].name && value !== labels[0].value,
-      );
     return {
       statusWord: firstOf(text, "status"),
       roomCode: roomCode ?? firstOf(text, "product"),
+      ...(hasRivalDates(text, stay) && { doubt: "ambiguous_dates" }),
       ...(isRepeated(rooms) && { doubt: "no_room" }),
       ...(isRepeated(ids) && { doubt: "no_id" }),
     };

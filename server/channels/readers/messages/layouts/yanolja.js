@@ -9,7 +9,7 @@ const ID = String.raw`(?<![\d#])(?<id>${NOL_ID.source})(?!\d)`;
 
 // Forwarders drop line ends, "원" and "~", so the parts are found by their shape.
 const MESSAGE = new RegExp(
-  String.raw`${ID}\s(?<room>[^]{1,150}?)\s(?<price>\d[\d,]{0,12}) ?원?\s(?<guest>[^/\n]{1,60}/[^\n]{0,30}?)\s(?<dates>20\d\d-\d\d-\d\d[^]{0,80})`,
+  String.raw`${ID}\s(?<room>[^]{1,150}?)\s(?<price>\d[\d,]{0,12})(?: ?원\s|\s(?!\d))(?<guest>[^/\n]{1,60}/[^\n]{0,30}?)\s(?<dates>20\d\d-\d\d-\d\d[^]{0,80})`,
 );
 const SCREEN = new RegExp(
   String.raw`${ID}\n(?<who>[^]{1,200}?)\n(?<room>[^\n]{1,150}?)\s?\(객실 ?타입 ?ID[^\n]{0,30}\n(?<rest>[^]{0,600})`,
@@ -26,7 +26,7 @@ const message = defineLayout({
   headlines: {
     opener: /^(?:NOL|야놀자).{0,20}(?:미리|당일)예약/,
     cancelled:
-      /<[^>]{0,20}취소[^>]{0,10}>|^\[?(?:숙박|연박|대실|데이유즈).{0,10}취소\]?$/,
+      /<[^>]{0,20}(?<!무료)취소(?!불가|가능)[^>]{0,10}>|^\[?(?:숙박|연박|대실|데이유즈).{0,10}취소\]?$/,
     booked: /<(?:숙박|연박|대실|데이유즈)>/,
   },
   read(text) {
