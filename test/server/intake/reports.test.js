@@ -122,8 +122,11 @@ test("the Inbox maps a code, or marks a product as no room", async (t) => {
 
 test("a booking that is cancelled while it waits needs no answer", async (t) => {
   const desk = await openChannelDesk(t);
-  await desk.report("naver", { ...KIM, roomCode: "R9" });
-  await desk.report("naver", CANCEL);
+  const { inbox, results } = await desk.report("naver", [
+    { ...KIM, roomCode: "R9" },
+    CANCEL,
+  ]);
+  assert.deepEqual([inbox, results[0].reason], [0, "cancelled_since"]);
   assert.deepEqual([await desk.brief(), await desk.asked()], [[], []]);
 });
 

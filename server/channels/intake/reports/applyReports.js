@@ -1,4 +1,5 @@
 import { emptyOutcome } from "../outcome.js";
+import { readQuestions } from "../questions.js";
 import { entriesOf } from "./entries.js";
 import { placeInSteps } from "./inSteps.js";
 import { applyWaiting } from "./waiting.js";
@@ -10,6 +11,27 @@ async function noteMessage({ trx, now, touch }, channel) {
     .where("id", "=", channel.id)
     .execute();
   touch("channels");
+}
+
+/** A booking that had to wait may have been cancelled further on in the same input. */
+async function noteWithdrawn(db, entries, results) {
+  const cancelledIds = new Set(
+    entries
+      .filter(({ report }) => report.kind === "cancelled")
+      .map(({ report }) => report.externalId),
+  );
+  for (const [i, { inboxId }] of results.entries()) {
+    if (!inboxId || !cancelledIds.has(entries[i].report.externalId)) continue;
+    const open = await readQuestions(db, (all) =>
+      all.where("id", "=", inboxId),
+    );
+    if (open.length > 0) continue;
+    results[i] = {
+      outcome: "ignored",
+      reason: "cancelled_since",
+      reservationIds: [],
+    };
+  }
 }
 
 /**
@@ -43,6 +65,8 @@ export async function applyReports(app, input) {
       onProgress,
     },
   );
+
+  if (!preview) await noteWithdrawn(app.db, entries, placed);
 
   const counts = emptyOutcome();
   const results = placed.map(({ outcomes, ...result }) => {
