@@ -87,7 +87,17 @@ test("every kind of question is answered in the Inbox", async ({
   const missing = page.getByRole("article", { name: /^2 bookings are gone/ });
   await button(missing, "Still valid, keep").first().click();
   await answer(/^A booking is gone/, "Cancel booking", "Cancel booking");
-  expect(await statusesIn(loft)).toEqual(["cancelled", "confirmed"]);
+  await loftLink.list(
+    [14, 16].map((from) => nights(from, from + 1, { code: `C${from}` })),
+  );
+  await loftLink.list([]);
+  await answer(/^2 bookings are gone/, "Cancel all 2", "Cancel all 2");
+  expect(await statusesIn(loft)).toEqual([
+    "cancelled",
+    "cancelled",
+    "cancelled",
+    "confirmed",
+  ]);
 
   const hanok = await addRoom("Hanok");
   const booking = await desk.link("booking", hanok);
@@ -142,7 +152,13 @@ test("every kind of question is answered in the Inbox", async ({
   await answer(/^Is this mail really/, "It is real, apply it");
   await desk.edit((await desk.stays("q=S-1"))[0], { status: "checked_in" });
   await report({ kind: "cancelled", externalId: "S-1" });
-  await answer(/who has checked in/, "Discard", "Discard");
+  await answer(/who has checked in/, "Do not cancel", "Do not cancel");
+  await report({ kind: "cancelled", externalId: "S-1" });
+  await answer(
+    /who has checked in/,
+    "Apply the cancellation",
+    "Cancel booking",
+  );
   await report(nights(15, 16, { externalId: "S-2", roomCode: "Bunks" }));
   await answer(/“Bunks”/, "Dorm");
   await report({ externalId: "S-3", roomCode: "Barbecue" });
@@ -150,11 +166,11 @@ test("every kind of question is answered in the Inbox", async ({
   const { id } = await desk.connect("stayfolio");
   await desk.patch(`/channels/${id}`, { status: "paused" });
   await report(nights(20, 21, { externalId: "S-4" }));
-  await answer(/is paused/, "It is real, apply it");
+  await answer(/is paused/, "Apply this one");
   expect(await statusesIn(dorm)).toEqual([
     "cancelled",
     "cancelled",
-    "checked_in",
+    "cancelled",
     "confirmed",
     "confirmed",
     "confirmed",

@@ -24,6 +24,7 @@ export default function BookingFacts({ booking }) {
     [roomName ?? roomCode, amount != null && format.money(amount, currency)]
       .filter(Boolean)
       .join(" · "),
+    booking.guestPhone,
     // A calendar's own ids are long and mean nothing to a person.
     externalId?.length <= 24 && t("inbox.bookingNumber", { externalId }),
   ];

@@ -1,6 +1,8 @@
 import { useTranslation } from "react-i18next";
+import { nightsBetween } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import Row from "../Row";
+import Text from "../Text";
 import Answer from "./Answer";
 import ItemCard from "./ItemCard";
 
@@ -11,12 +13,10 @@ export default function ClosedNightsItem({ item, channel }) {
   return (
     <ItemCard
       item={item}
-      title={t("inbox.closedNights.title", {
-        room,
-        dates: format.range(from, to),
-      })}
+      title={t("inbox.closedNights.title", { room })}
       message={t("inbox.closedNights.message", { channel })}
     >
+      <Text variant="label">{`${format.range(from, to)} · ${format.nights(nightsBetween(from, to))}`}</Text>
       <Row wrap>
         <Answer
           item={item}

@@ -1,18 +1,22 @@
 import { useTranslation } from "react-i18next";
 import Answer from "./Answer";
 
-/** Throws away what may be a booking, so it asks first. */
+/** Throws away what may be a booking or its cancellation, so it asks first. */
 export default function DiscardAnswer({ item }) {
   const { t } = useTranslation();
+  const words =
+    item.report?.kind === "cancelled"
+      ? "inbox.ignoreCancellation"
+      : "inbox.discard";
   return (
     <Answer
       item={item}
       action="dismiss"
       kind="quiet"
-      label={t("inbox.discard.label")}
+      label={t(`${words}.label`)}
       question={{
-        title: t("inbox.discard.ask"),
-        message: t("inbox.discard.means"),
+        title: t(`${words}.ask`),
+        message: t(`${words}.means`),
       }}
     />
   );

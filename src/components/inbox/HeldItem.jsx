@@ -15,6 +15,7 @@ export default function HeldItem({ item, channel }) {
   const { reason } = item.details;
   const words = `inbox.held.${reason}`;
   const isCancellation = item.report?.kind === "cancelled";
+  const apply = reason === "channel_paused" ? "applyNow" : "apply";
   return (
     <ItemCard
       item={item}
@@ -51,9 +52,7 @@ export default function HeldItem({ item, channel }) {
           }
           kind={isCancellation ? "danger" : "primary"}
           label={t(
-            isCancellation
-              ? "inbox.held.applyCancellation"
-              : "inbox.held.apply",
+            `inbox.held.${isCancellation ? "applyCancellation" : apply}`,
           )}
         />
         {reason === "channel_paused" && (

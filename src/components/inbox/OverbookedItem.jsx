@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useFormat } from "../../lib/format";
+import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/inbox/OverbookedItem.styles";
 import Banner from "../Banner";
 import Answer from "./Answer";
@@ -14,6 +15,7 @@ export default function OverbookedItem({ item }) {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isWide = useIsWide();
   const { date, closures = [] } = item.details;
   const [flagged] = item.stays;
   return (
@@ -31,6 +33,7 @@ export default function OverbookedItem({ item }) {
             key={stay.id}
             stay={stay}
             note={stay === flagged && t("inbox.overbooked.cameLater")}
+            isNarrow={!isWide}
             style={styles.side}
           >
             <MoveAnswer

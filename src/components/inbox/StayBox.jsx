@@ -11,7 +11,7 @@ import Touchable from "../Touchable";
 import BookingFacts from "./BookingFacts";
 
 /** A reservation that an item is about. It opens on a tap; `children` are the answers for it alone. */
-export default function StayBox({ stay, note, style, children }) {
+export default function StayBox({ stay, note, isNarrow, style, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -31,7 +31,7 @@ export default function StayBox({ stay, note, style, children }) {
             name={stay.channelName}
             showName
           />
-          <Icon name="chevron-right" color={colors.muted} />
+          {!isNarrow && <Icon name="chevron-right" color={colors.muted} />}
         </Row>
         <BookingFacts booking={stay} />
         {stay.status !== "confirmed" && (

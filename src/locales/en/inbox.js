@@ -46,12 +46,17 @@ export default {
     means:
       "Your reservations stay as they are. If it is a real booking, it will not be in the list.",
   },
+  ignoreCancellation: {
+    label: "Do not cancel",
+    ask: "Ignore this cancellation?",
+    means: "The booking stays in your list and keeps its nights.",
+  },
   overbooked: {
     title: "{{room}} is overbooked on {{date}}",
     message:
       "There are more bookings than rooms. Move a guest to another room, or cancel a booking.",
     cameLater: "Came in later",
-    move: "Move to a free room",
+    move: "Change room",
     pickRoom:
       "These rooms are free for the whole stay. The channel is not told of the move, so let the guest know.",
     moved: "Moved to {{room}}",
@@ -96,7 +101,7 @@ export default {
     dismiss: "Leave it cancelled",
   },
   closedNights: {
-    title: "Is a guest in {{room}}, {{dates}}?",
+    title: "Is a guest in {{room}} on these nights?",
     message:
       "These nights were closed on {{channel}}, whose calendar does not say whether they were sold or blocked.",
     book: "Yes, add the booking",
@@ -142,6 +147,7 @@ export default {
         "Nothing is cancelled yet. Check with the guest or with {{channel}}.",
     },
     apply: "It is real, apply it",
+    applyNow: "Apply this one",
     applyCancellation: "Apply the cancellation",
     openChannel: "Open the channel",
   },

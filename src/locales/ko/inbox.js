@@ -46,6 +46,11 @@ export default {
     means:
       "예약 목록은 그대로입니다. 실제 예약이라면 목록에서 빠지게 되니 한 번 더 확인하세요.",
   },
+  ignoreCancellation: {
+    label: "취소하지 않기",
+    ask: "이 취소를 무시할까요?",
+    means: "예약은 그대로 남고, 그 날짜도 계속 잡아 둡니다.",
+  },
   overbooked: {
     title: "{{date}} {{room}} 예약이 겹쳤습니다",
     message:
@@ -93,7 +98,7 @@ export default {
     dismiss: "취소로 두기",
   },
   closedNights: {
-    title: "{{dates}} {{room}}에 손님이 오나요?",
+    title: "이 날짜에 {{room}} 손님이 있나요?",
     message:
       "{{channel}}에서 이 날짜가 막혔습니다. 달력만으로는 팔린 것인지 직접 막으신 것인지 알 수 없습니다.",
     book: "네, 예약으로 넣기",
@@ -139,6 +144,7 @@ export default {
         "아직 취소하지 않았습니다. 손님이나 {{channel}}에 확인해 보세요.",
     },
     apply: "맞아요, 반영하기",
+    applyNow: "이 건만 반영하기",
     applyCancellation: "취소 반영하기",
     openChannel: "채널 열기",
   },
