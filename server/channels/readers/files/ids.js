@@ -8,8 +8,8 @@ const ZEROED_BY_CHANCE = 2;
 
 /** Without the grouping or decimals that a number format adds. */
 export const plainId = (cell = "") =>
-  /^\d{1,3}(?:,\d{3})+(?:\.0+)?$|^\d+\.0+$/.test(cell)
-    ? cell.replace(/,|\.0+$/g, "")
+  /^\d{1,3}(?:[, ]\d{3})+(?:\.0+)?$|^\d+\.0+$/.test(cell)
+    ? cell.replace(/[, ]|\.0+$/g, "")
     : cell;
 
 /** Of a file's ids, those that have lost digits, and those that only may have. */

@@ -1,6 +1,7 @@
 // Makes one report of the rows that share a booking number: options, further
 // rooms, single nights, instalments, or the same row twice.
 import { laterOf } from "../../../../rules/dates.js";
+import { withoutBlanks } from "../values/index.js";
 import { textOf } from "./records.js";
 
 // An option's row often leaves out what the order's first row says.
@@ -17,7 +18,7 @@ function groupBy(items, keyOf) {
 }
 
 const distinctBy = (items, keyOf) =>
-  groupBy(items, keyOf).map(([first]) => first);
+  items.length < 2 ? items : groupBy(items, keyOf).map(([first]) => first);
 
 /** The records of each order, in the file's order. */
 export function groupOrders(records, { damagedIds, isList }) {
@@ -83,11 +84,6 @@ function merge(rows) {
     ? { kept: live, dates: spans[0] }
     : { kept: live, problem: "bad_booking" };
 }
-
-const withoutBlanks = (fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  );
 
 /** The report for the read rows of one order. */
 export function reportOf(rows) {

@@ -106,7 +106,6 @@ function idProblem({ externalId }, { damagedIds, isList }) {
 export function readRow(record, stay, options) {
   const { cells } = record;
   const { unknownWord, isSkipped, ...status } = statusOf(cells, options);
-  const { problem: dateProblem, ...dates } = stay;
   const {
     problem: priceProblem,
     isOrderTotal,
@@ -124,7 +123,7 @@ export function readRow(record, stay, options) {
     // Its id is all that a cancellation needs.
     ...(isCancelled && externalId
       ? []
-      : [dateProblem, !rooms.length && "no_room", priceProblem]),
+      : [stay.problem, !rooms.length && "no_room", priceProblem]),
   ];
   return {
     record,
@@ -136,9 +135,10 @@ export function readRow(record, stay, options) {
     // Channels zero the price of a cancelled stay, which keeps what it cost.
     price: isCancelled && !price.amount ? {} : price,
     fields: {
-      ...status,
       externalId,
-      ...dates,
+      checkIn: stay.checkIn,
+      checkOut: stay.checkOut,
+      ...status,
       ...guestOf(cells),
       paid: cells.payment ? readPaid(cells.payment) : undefined,
       ...(options.isList && listFieldsOf(record, options)),

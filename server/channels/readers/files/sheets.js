@@ -51,14 +51,17 @@ async function rawSheets(bytes, { password, encoding }) {
   return isMarkup ? workbookSheets(text) : readDelimited(text, MOST_ROWS);
 }
 
+const CLEAN = /^$|^[\w가-힣](?:[ -~가-힣]*[!-~가-힣])?$/;
+
 // ="0123" and '0123 are how exports keep a spreadsheet from eating zeros.
 const tidy = (cell) =>
-  cell &&
-  cell
-    .normalize("NFC")
-    .replace(/[\u200B\u200E\u200F\uFEFF]/g, "")
-    .trim()
-    .replace(/^="(.*)"$|^'(?=[\d+])/, "$1");
+  CLEAN.test(cell)
+    ? cell
+    : cell
+        .normalize("NFC")
+        .replace(/[\u200B\u200E\u200F\uFEFF]/g, "")
+        .trim()
+        .replace(/^="(.*)"$|^'(?=[\d+])/, "$1");
 
 export async function readSheets(bytes, options) {
   const raw = await rawSheets(bytes, options).catch((error) => {

@@ -8,6 +8,7 @@ import {
   readPaid,
   readPhone,
   readStay,
+  withoutBlanks,
 } from "../values/index.js";
 
 const ID = /^[#\s]{0,3}([A-Za-z\d][\w-]{2,60})/;
@@ -17,11 +18,6 @@ export const oneLine = (text) =>
     ?.replace(/\s+/g, " ")
     .replace(/^[\s/|,]+|(?:\s[-*•▶■/|,]|[/|,])$/g, "")
     .trim() || undefined;
-
-export const withoutBlanks = (fields) =>
-  Object.fromEntries(
-    Object.entries(fields).filter(([, value]) => value !== undefined),
-  );
 
 /** The first answer that `read` gives for the field's values. */
 export function firstOf({ find }, field, read = oneLine) {

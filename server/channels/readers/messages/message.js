@@ -1,7 +1,7 @@
 // Reads one message: picks its layout, and judges whether what was found is enough.
-import { readStatus, STATUS_FIELDS } from "../values/index.js";
+import { readStatus, STATUS_FIELDS, withoutBlanks } from "../values/index.js";
 import { channelOfSender, channelOfTag } from "./brands.js";
-import { labelledFields, withoutBlanks } from "./fields.js";
+import { labelledFields } from "./fields.js";
 import { findHeadline, mayBeHeadline, SIGN_IN_CODE } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";

@@ -86,21 +86,19 @@ function minorUnits(found, currency, decimalMark) {
  */
 export function readAmount(text, { currency, decimalMark, signed } = {}) {
   const total = text.normalize("NFKC").split("=").at(-1).replace(/\s+/g, " ");
-  const figures = Array.from(total.matchAll(AMOUNT), ({ groups }) => ({
-    ...groups,
-    // "$85.24 CAD": a code after the figure says more than a mark before it.
-    named:
-      readCurrency(groups.after, currency) ??
-      readCurrency(groups.before, currency),
-  }));
-  const found = figures.find(({ named }) => named) ?? figures[0];
+  const figures = Array.from(total.matchAll(AMOUNT), ({ groups }) => groups);
+  // "$85.24 CAD": a code after the figure says more than a mark before it.
+  const currencyOf = ({ before, after }) =>
+    readCurrency(after, currency) ?? readCurrency(before, currency);
+  const found = figures.find(currencyOf) ?? figures[0];
   if (!found) return null;
 
-  const unit = found.named ?? currency ?? "KRW";
+  const named = currencyOf(found);
+  const unit = named ?? currency ?? "KRW";
   const size = minorUnits(found, unit, decimalMark);
   const isNegative = Boolean(found.minus ?? found.minusInside) && size > 0;
   if (size === null || (isNegative && !signed))
     return { problem: "bad_amount" };
   const amount = isNegative ? -size : size;
-  return found.named ? { amount, currency: found.named } : { amount };
+  return named ? { amount, currency: named } : { amount };
 }

@@ -74,6 +74,7 @@ const SPELLINGS = [
   ],
 ].map(([source, read]) => ({ pattern: new RegExp(source, "gi"), read }));
 
+const ISO_DATE = /^(20\d\d)-(\d\d)-(\d\d)(?: \d\d:\d\d)?$/;
 const WEEKDAY_AFTER = new RegExp(
   String.raw`^ ?(?:\( ?([${KOREAN_WEEKDAYS}])(?:요일)? ?\)|([${KOREAN_WEEKDAYS}])요일|\((${WEEKDAYS.join("|")})[a-z]{0,6}\.?\))`,
   "i",
@@ -124,6 +125,10 @@ function bareDayAfter(text, { end, orders }) {
 
 /** The dates in `raw`, in order, as `{ orders: { any | ymd | mdy | dmy: { year?, month, day } }, weekday? }`. */
 export function findDates(raw) {
+  // Most cells of an export, which need not be tried against every spelling.
+  const iso = ISO_DATE.exec(raw);
+  if (iso) return [{ orders: certain(...iso.slice(1)) }];
+
   const text = raw.normalize("NFKC").replace(/\s+/g, " ");
   const matches = matchesIn(text);
   // Agoda repeats a date in brackets: "22-Dec-2026 (22-12-2026)".

@@ -1,5 +1,6 @@
 // Readers of single values, shared by the message and file readers.
 export { readAmount, readCurrency } from "./amounts.js";
+export { withoutBlanks } from "./blanks.js";
 export { removeCardNumbers } from "./cards.js";
 export {
   countDates,
