@@ -42,12 +42,14 @@ export default function SalesCharts({ period, buckets }) {
 
   return (
     <>
-      <BarCard
-        title={word(`revenueBy.${period}`)}
-        bars={barsOf((it) => toMajorUnits(it.revenue, currency))}
-        least={4}
-        axisText={(value) => shortNumber(value, i18n.language)}
-      />
+      {buckets.some((it) => it.revenue > 0) && (
+        <BarCard
+          title={word(`revenueBy.${period}`)}
+          bars={barsOf((it) => toMajorUnits(it.revenue, currency))}
+          least={4}
+          axisText={(value) => shortNumber(value, i18n.language)}
+        />
+      )}
       <BarCard
         title={word(`occupancyBy.${period}`)}
         bars={barsOf((it) => it.occupancy)}

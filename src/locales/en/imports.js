@@ -146,6 +146,7 @@ export default {
     ambiguous: "It fits more than one booking",
     cancel_unsure: "It is not certain which booking this cancels",
     cancel_checked_in: "It cancels a guest who has checked in",
+    cancelled_since: "Another row of this file cancels it",
     cancelled_before: "It is cancelled, and is not in your list",
   },
   skippedSheets:

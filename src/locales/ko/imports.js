@@ -143,6 +143,7 @@ export default {
     ambiguous: "들어맞는 예약이 여러 건입니다",
     cancel_unsure: "어느 예약의 취소인지 확실하지 않습니다",
     cancel_checked_in: "이미 입실한 손님의 취소입니다",
+    cancelled_since: "이 파일의 다른 행에서 취소된 예약입니다",
     cancelled_before: "목록에 없는 취소 건입니다",
   },
   skippedSheets: "예약 열을 찾지 못해 건너뛴 시트: {{names}}",
