@@ -2,7 +2,7 @@ import { z } from "zod";
 import { email } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
-export const ROLES = ["owner", "staff"];
+const ROLES = ["owner", "staff"];
 
 const password = z.string().min(1).max(LIMITS.passwordMax);
 const newPassword = password.min(LIMITS.passwordMin);

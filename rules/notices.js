@@ -16,7 +16,7 @@ export const NOTICE_KINDS = [
 ];
 
 /** One toggle for each kind, and one for mail. All start on. */
-export const NOTICE_TOGGLES = [...NOTICE_KINDS, "mail"];
+const NOTICE_TOGGLES = [...NOTICE_KINDS, "mail"];
 
 export const noticePreferencesSchema = z.strictObject(
   Object.fromEntries(

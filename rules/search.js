@@ -20,8 +20,3 @@ export function searchTextOf({ guestName, guestPhone, externalId }) {
 
 /** Letters and digits only, so it is safe inside a LIKE pattern. Empty matches nothing. */
 export const searchTermOf = (query) => fold(domestic(query));
-
-export function matchesSearch(stay, query) {
-  const term = searchTermOf(query);
-  return term !== "" && searchTextOf(stay).includes(term);
-}

@@ -11,7 +11,7 @@ export function on(span, more) {
 }
 
 /** A stay in few words: "07-10/07-12 cancelled missing". A confirmed one is only its dates. */
-export const inBrief = (stay) =>
+const inBrief = (stay) =>
   [
     `${stay.checkIn.slice(5)}/${stay.checkOut.slice(5)}`,
     stay.status !== "confirmed" && stay.status,
