@@ -367,3 +367,14 @@ test("what cannot be read, or is past a limit, is refused by name", async () => 
   for (const [code, bytes] of refusals)
     await assert.rejects(read(bytes), { code });
 });
+
+test("a booking number loses the grouping that a number format gave it", async () => {
+  const ids = ["4,100,000,001", "4 100 000 002", "4100000003.00"];
+  const { reports } = await read(
+    csvOf([HEADER, ...ids.map((id) => rowOf({ id }))]),
+  );
+  assert.deepEqual(
+    reports.map(({ externalId }) => externalId),
+    ["4100000001", "4100000002", "4100000003"],
+  );
+});

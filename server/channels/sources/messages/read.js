@@ -1,6 +1,6 @@
 import { dateIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
-import { brokenRule } from "../../../http/refusal.js";
+import { brokenRule, Refusal } from "../../../http/refusal.js";
 import { channelOfSender } from "../../readers/messages/brands.js";
 import { boundedWorker } from "../boundedWorker.js";
 
@@ -21,7 +21,11 @@ const ask = boundedWorker(new URL("./worker.js", import.meta.url), {
 });
 
 /** The mail reader's `openMail`, off the server's thread. */
-export const openMail = (mail) => ask({ mail });
+export const openMail = (mail) =>
+  ask({ mail }).catch((error) => {
+    if (error.code !== "EMAXLEN") throw error;
+    throw new Refusal(413, "too_large", "The mail has too many parts or headers");
+  });
 
 const reportedAt = (instant) => (message) => {
   const { report } = message;

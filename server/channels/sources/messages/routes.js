@@ -21,6 +21,8 @@ const textIn = (fields) =>
 const fieldsOfBody = (body) =>
   typeof body === "string" ? { text: body } : { ...body, text: textIn(body) };
 
+const asItCame = (request, body, done) => done(null, body);
+
 /** Some senders label plain text as a form. */
 function parseForm(request, body, done) {
   const fields = Object.fromEntries(new URLSearchParams(body));
@@ -31,13 +33,15 @@ export default async function messageRoutes(app) {
   app.addContentTypeParser(
     "message/rfc822",
     { parseAs: "buffer", bodyLimit: MESSAGE_LIMITS.mailBytes },
-    (request, body, done) => done(null, body),
+    asItCame,
   );
   app.addContentTypeParser(
     "application/x-www-form-urlencoded",
     { parseAs: "string" },
     parseForm,
   );
+  // Others give it no label, or a wrong one, and do not send it again.
+  app.addContentTypeParser("*", { parseAs: "string" }, asItCame);
 
   app.post(
     "/intake/messages",
