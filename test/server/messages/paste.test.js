@@ -130,6 +130,14 @@ test("a paste past the limits is refused whole", async (t) => {
   assert.deepEqual(await desk.stays(), []);
 });
 
+test("a mail with thousands of parts is refused, and the next message is read", async (t) => {
+  const desk = await openPasteDesk(t);
+  const mail = `Content-Type: multipart/mixed; boundary=a\n\n${"--a\n\nx\n".repeat(3000)}`;
+  const { status } = await desk.send("POST", "/intake/messages", mail, AS_MAIL);
+  assert.equal(status, 413);
+  assert.equal((await desk.paste(messageText(FORMS.nol))).created, 1);
+});
+
 test("the forwarding address takes JSON, forms and plain text, and keeps only bookings", async (t) => {
   const desk = await openPasteDesk(t);
   const phone = clientOf(desk.app);
@@ -144,7 +152,8 @@ test("the forwarding address takes JSON, forms and plain text, and keeps only bo
   await forward(new URLSearchParams({ message: nol(2) }).toString(), asForm);
   await forward(nol(3), "text/plain; charset=utf-8");
   await forward(nol(4), asForm);
-  assert.equal((await desk.stays()).length, 4);
+  await forward(nol(5));
+  assert.equal((await desk.stays()).length, 5);
 
   for (const text of [
     SIGN_IN_CODE,

@@ -24,7 +24,11 @@ const ask = boundedWorker(new URL("./worker.js", import.meta.url), {
 export const openMail = (mail) =>
   ask({ mail }).catch((error) => {
     if (error.code !== "EMAXLEN") throw error;
-    throw new Refusal(413, "too_large", "The mail has too many parts or headers");
+    throw new Refusal(
+      413,
+      "too_large",
+      "The mail has too many parts or headers",
+    );
   });
 
 const reportedAt = (instant) => (message) => {
