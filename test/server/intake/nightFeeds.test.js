@@ -294,3 +294,47 @@ test("an unknown site's copy of our block is no booking either", async (t) => {
   ]);
   assert.deepEqual(await desk.brief(), ["07-10/07-12", "07-20/07-21"]);
 });
+
+test("a booking that took over an extension's nights is still its link's to cancel", async (t) => {
+  const { desk, close } = await closing(t, ["07-10/07-12"]);
+  await desk.report("booking", on("07-10/07-12", { externalId: "1" }));
+  await close("07-10/07-14");
+  await desk.report("booking", on("07-10/07-14", { externalId: "1" }));
+  await close();
+  assert.deepEqual(await desk.stays("status=confirmed"), []);
+});
+
+test("in a room of two units, a message that is ahead of its link is not doubled", async (t) => {
+  const { desk, close } = await closing(t, ["07-10/07-11"], { units: 2 });
+  await desk.report("booking", on("07-10/07-12", { externalId: "1" }));
+  await close("07-10/07-12");
+  assert.deepEqual(await desk.brief(), [
+    "07-10/07-11 cancelled",
+    "07-10/07-12",
+  ]);
+});
+
+test("a booking that is read after its nights came and went is not held unasked", async (t) => {
+  const { desk, close } = await closing(t, ["07-10/07-12"]);
+  await close();
+  await desk.report("booking", on("07-10/07-12", { externalId: "1" }));
+  assert.deepEqual(
+    [await desk.brief(), await desk.asked()],
+    [["07-10/07-12 cancelled"], ["ambiguous"]],
+  );
+  await close("07-10/07-12");
+  assert.deepEqual(
+    [(await desk.stays("status=confirmed"))[0].externalId, await desk.asked()],
+    ["1", []],
+  );
+});
+
+test("nights that a message added and the link never shows are asked about after an hour", async (t) => {
+  const { desk, link } = await closing(t, ["07-10/07-12"]);
+  await desk.report("booking", on("07-10/07-13", { externalId: "1" }));
+  await link.sync();
+  assert.deepEqual(await desk.brief(), ["07-10/07-13"]);
+  desk.clock.advance(HOUR_MS);
+  await link.sync();
+  assert.deepEqual(await desk.brief(), ["07-10/07-13 missing"]);
+});

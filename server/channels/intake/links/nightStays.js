@@ -10,32 +10,40 @@ import {
 } from "../stays.js";
 import {
   cancelVanished,
+  canGoMissing,
   markListed,
   markMissing,
   settleDropped,
 } from "./absence.js";
+import { isPlaceholder } from "./adoption.js";
 import { asDates, comingNights, nightsFrom, rangesOf } from "./nightSets.js";
 
 const NOTE = "nights_reopened";
 
 /** Its dates are only what the link said, so it follows the link. */
-function reshape(plan, stay, { closed, today }) {
+function reshape(plan, stay, { closed, taken, today }) {
   const coming = comingNights(stay, today);
   const all = nightsFrom(stay.checkIn, stay.checkOut);
-  const left = all.filter((night) => night < coming[0] || closed.has(night));
+  const isTaken = (night) => isPlaceholder(stay) && taken.has(night);
+  const left = all.filter(
+    (night) => !isTaken(night) && (night < coming[0] || closed.has(night)),
+  );
+  const note = all.some(isTaken) ? "taken_over" : NOTE;
   const [first, ...others] = rangesOf(left);
   const isInHouse = stay.status === "checked_in";
   if (isInHouse && !closed.has(coming[0])) {
     markMissing(plan, stay);
   } else if (first) {
-    plan.update(stay, { ...asDates(first), note: NOTE });
+    plan.update(stay, { ...asDates(first), note });
     markListed(plan, stay);
     for (const { from, to } of others) {
       plan.create(pieceOf(stay, from, to), {
-        note: { code: NOTE },
+        note: { code: note },
         notify: false,
       });
     }
+  } else if (all.some(isTaken)) {
+    plan.update(stay, { status: "cancelled", ...RELEASED, note });
   } else if (!hasBegun(stay, today)) {
     cancelVanished(plan, stay, NOTE);
   }
@@ -58,6 +66,9 @@ export function planOwnStay(plan, stay, poll) {
   const coming = comingNights(stay, today);
   if (coming.length === 0) return;
   const open = coming.filter((night) => !closed.has(night));
+  if (isPlaceholder(stay) && coming.some((night) => poll.taken.has(night))) {
+    return reshape(plan, stay, poll);
+  }
   if (open.length === 0) return markListed(plan, stay);
   if (stay.intake.kept || poll.isUncertain) return;
   const twin =
@@ -69,11 +80,16 @@ export function planOwnStay(plan, stay, poll) {
   if (stay.intake.fromNights) return reshape(plan, stay, poll);
 
   // A message gave its dates. Nights that the link has not caught up with did not reopen.
+  if (!canGoMissing(stay, today)) return;
   const hasReopened = open.some((night) => closedBefore.has(night));
-  if (!hasReopened || !["confirmed", "checked_in"].includes(stay.status))
-    return;
-  if (open.length === coming.length) settleDropped(plan, stay, today, NOTE);
-  else markMissing(plan, stay);
+  if (hasReopened && open.length === coming.length) {
+    settleDropped(plan, stay, today, NOTE);
+  } else if (
+    hasReopened ||
+    !isWithin(LINK_LAG_MS, stay.intake.heardAt, poll.now)
+  ) {
+    markMissing(plan, stay);
+  }
 }
 
 /** Nights that a stay gave up, by a cancellation or a move, which the link should reopen. */

@@ -14,6 +14,12 @@ export const linkedStay = (link, fields, facts) => ({
   intake: remembering({}, facts),
 });
 
+// Nights that pass to a real booking's record are no news to the owner.
+const optionsFor = (code) => ({
+  note: { code },
+  notify: code !== "taken_over",
+});
+
 export class Plan {
   #updates = new Map();
   creates = [];
@@ -38,7 +44,7 @@ export class Plan {
     this.#updates.set(stay.id, {
       stay,
       fields: { ...earlier?.fields, ...fields, intake },
-      options: { note: note ? { code: note } : earlier?.options.note },
+      options: note ? optionsFor(note) : (earlier?.options ?? {}),
     });
   }
 

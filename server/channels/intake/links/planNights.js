@@ -7,6 +7,7 @@ import {
   EMPTY_FEED_PATIENCE_MS,
   holdMassLoss,
 } from "./absence.js";
+import { adoptStays } from "./adoption.js";
 import { readEchoes } from "./echoes.js";
 import {
   asDates,
@@ -74,46 +75,6 @@ function askAboutDoubtful(plan, ranges) {
   }
 }
 
-/**
- * Gives the link the stays that a message or file brought on its unexplained nights.
- * Returns the nights for which several stays are in line, until the owner says which.
- */
-function adoptStays(plan, poll, isVacant, held) {
-  const { link, stays, events, closed, today } = poll;
-  const nightsOf = (stay) => comingNights(stay, today);
-  const isListedExactly = (stay) =>
-    events.some((event) => hasSameDates(event, stay));
-  const fits = (stay) =>
-    nightsOf(stay).some(isVacant) &&
-    (link.units === 1 ||
-      nightsOf(stay).every((night) => closed.has(night) && !held.has(night)));
-  const inLine = stays
-    .filter((stay) => !stay.mappingId && isLive(stay) && fits(stay))
-    .sort(
-      (a, b) => isListedExactly(b) - isListedExactly(a) || a.claim - b.claim,
-    );
-
-  const undecided = new Set();
-  for (const stay of inLine) {
-    if (!fits(stay) || nightsOf(stay).some((it) => undecided.has(it))) continue;
-    const twins = inLine.filter((other) => hasSameDates(other, stay));
-    if (twins.length > 1) {
-      const report = {
-        kind: "booked",
-        checkIn: stay.checkIn,
-        checkOut: stay.checkOut,
-      };
-      plan.ask("ambiguous", stay.checkOut, { stays: twins, report });
-    } else {
-      plan.update(stay, { mappingId: link.id });
-    }
-    for (const night of nightsOf(stay)) {
-      (twins.length > 1 ? undecided : held).add(night);
-    }
-  }
-  return undecided;
-}
-
 /** A booking that a message cancelled a moment ago, on a link that has only now caught up. */
 const laggingCancellation = ({ stays, now }, dates) =>
   stays.find(
@@ -162,9 +123,8 @@ export function planNights(plan, given) {
   const closed = nightsOfStays(events, today);
   const closedBefore = nightsOfRanges(memory.closed, today);
   const poll = { ...given, events, closed, closedBefore, isUncertain };
-  for (const stay of own.filter(isLive)) planOwnStay(plan, stay, poll);
-
-  const held = nightsOfStays(own.filter(isLive), today);
+  const live = own.filter(isLive);
+  const held = nightsOfStays(live, today);
   const givenUp = new Set(own.flatMap((stay) => givenUpBy(stay, today)));
   const isNew = (night) =>
     !held.has(night) && (!closedBefore.has(night) || echoes.hasFaded(night));
@@ -172,7 +132,13 @@ export function planNights(plan, given) {
     inShort.has(night) &&
     !held.has(night) &&
     (isNew(night) || givenUp.has(night));
-  const undecided = adoptStays(plan, poll, isVacant, held);
+  const { adopted, undecided } = adoptStays(plan, poll, live, isVacant);
+  for (const night of nightsOfStays(adopted, today)) held.add(night);
+  const taken = nightsOfStays([
+    ...live.filter((it) => !it.intake.fromNights),
+    ...adopted,
+  ]);
+  for (const stay of live) planOwnStay(plan, stay, { ...poll, taken });
 
   const echoed = [...closed].filter(
     (night) =>

@@ -7,11 +7,11 @@ import {
   updateReservation,
 } from "../../../reservations/write.js";
 import { hasOwnId, isLive, pieceOf, readStays, remembering } from "../stays.js";
+import { isPlaceholder } from "./adoption.js";
 
 const isFromNights = (stay) => isLive(stay) && Boolean(stay.intake.fromNights);
 
-export const canMarkOwnBlock = (stay) =>
-  isFromNights(stay) && stay.status === "confirmed" && !hasOwnId(stay);
+export const canMarkOwnBlock = (stay) => Boolean(isPlaceholder(stay));
 
 export const canSplit = (stay, date) =>
   isFromNights(stay) && stay.checkIn < date && date < stay.checkOut;

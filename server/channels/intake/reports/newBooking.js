@@ -22,10 +22,10 @@ async function findPlace(ledger, entry, part, alike) {
   }
   if (live.length > 0) return { part, stay: live[0] };
 
-  // With no number, a late copy of a cancelled booking looks just like a new one.
-  const gone = part.externalId ? undefined : twins.findLast(hasOwnId);
+  // Where one side has no number, a late copy of a cancelled booking looks just like a new one.
+  const gone = twins.findLast((stay) => hasOwnId(stay) || stay.intake.vanished);
   if (gone && part.reportedAt < gone.updatedAt) return { part, stay: gone };
-  if (gone && !part.reportedAt) {
+  if (gone && !part.reportedAt && isWhole) {
     return { verdict: askOwner("ambiguous", {}, [gone]) };
   }
 

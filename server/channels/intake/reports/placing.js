@@ -87,6 +87,7 @@ async function placeFields(ledger, part, stay) {
 
   const own = staysInRoom && isLive(stay) ? stay : undefined;
   const hiding = await hidingStays(ledger, { ...part, room }, own);
+  if (hiding.length > 0) fields.mappingId = hiding[0].mappingId;
   await giveUpNights(ledger, hiding, part);
   if (own?.intake.fromNights) {
     // Its other nights were closed too, so they are other guests'.
@@ -94,7 +95,6 @@ async function placeFields(ledger, part, stay) {
   } else if (own?.mappingId && !own.intake.listed) {
     fields.facts.vacated = { checkIn: stay.checkIn, checkOut: stay.checkOut };
   }
-  if (hiding.length > 0) fields.mappingId = hiding[0].mappingId;
   fields.missing = false;
   Object.assign(fields.facts, NOT_MISSING);
   return fields;
