@@ -33,6 +33,10 @@ test.describe("on a new server", () => {
     await field(page, "E-mail").press("Enter");
     const link = await page.getByText("/app/sign-up?").textContent();
 
+    await page.goto(link);
+    await expect(page.getByText("You are signed in as owner@")).toBeVisible();
+    await goTo(page, "Staff");
+
     const device = await context.browser().newContext();
     const helper = await device.newPage();
     await helper.goto(link);
@@ -84,13 +88,20 @@ test("sign-in says what went wrong, then opens the link that was asked for", asy
   await expect(heading(page, "Rooms")).toBeVisible();
 });
 
-test("a password is changed, the language is kept, and signing out ends the session", async ({
+test("the property and password are changed, the language is kept, and signing out ends the session", async ({
   page,
   server,
   owner,
   open,
 }) => {
   await open("settings");
+  await button(page, "Edit property").click();
+  await field(page, "Property name").fill("Pine Hill");
+  await field(page, "Check-out time").fill("1030");
+  await button(page, "Save").click();
+  await expect(heading(page, "Pine Hill")).toBeVisible();
+  await expect(page.getByText(/Check-out 10:30/)).toBeVisible();
+
   await button(page, "Change password").click();
   await field(page, "Current password").fill("a wrong guess");
   await field(page, "New password").fill("a brand new password");

@@ -1,4 +1,5 @@
 import { addDays, todayIn } from "../rules/dates.js";
+import { startMailRelay } from "../test/support/mailRelay.js";
 import { startStandInChannel } from "../test/support/standInChannel.js";
 import { button, heading } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
@@ -104,3 +105,23 @@ test("the desktop app opens with no connection, and catches up when it is back",
   await expect(heading(page, "Garden")).toBeVisible();
   await expect(button(page, "Add room")).toBeEnabled();
 });
+
+test(
+  "a test e-mail reaches the owner, or Settings says why not",
+  { tag: "@phone-only" },
+  async ({ page, server, owner, open }) => {
+    const relay = await startMailRelay(server);
+    server.app.settings.smtpUrl = relay.url;
+    await open("settings");
+    relay.refusing = true;
+    await button(page, "Send a test e-mail").click();
+    await expect(page.getByText(/Mailbox is full/)).toBeVisible();
+
+    relay.refusing = false;
+    await button(page, "Send a test e-mail").click();
+    await expect(
+      page.getByText(`Test e-mail sent to ${owner.email}`),
+    ).toBeVisible();
+    expect(relay.received.map((mail) => mail.to.text)).toEqual([owner.email]);
+  },
+);

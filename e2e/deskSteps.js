@@ -1,14 +1,9 @@
 // What an operator does at the desk, shared by the reservation and offline journeys.
 import { addDays, todayIn } from "../rules/dates.js";
+import { button, field } from "./support/find.js";
 import { expect } from "./support/test.js";
 
 export const day = (offset) => addDays(todayIn("Asia/Seoul"), offset);
-
-export const button = (page, name) =>
-  page.getByRole("button", { name, exact: true });
-
-export const field = (page, name) =>
-  page.getByRole("textbox", { name, exact: true });
 
 export const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });

@@ -1,14 +1,6 @@
 import { PASSWORD } from "../test/support/desk.js";
-import {
-  button,
-  day,
-  editMemo,
-  field,
-  fillBooking,
-  rowOf,
-  rows,
-  shown,
-} from "./deskSteps.js";
+import { day, editMemo, fillBooking, rowOf, rows, shown } from "./deskSteps.js";
+import { button, field } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
 const CACHED = ['["snapshot"]', '["rooms"]', '["closures"]'];
@@ -65,9 +57,7 @@ test("a booking made in airplane mode is sent once, and the banner clears", asyn
   ]);
 });
 
-test.describe("on the phone", () => {
-  test.skip(({ viewport }) => viewport.width > 768, "One width is enough");
-
+test.describe("on the phone", { tag: "@phone-only" }, () => {
   test("a reply lost after the server saved doubles nothing", async ({
     page,
     context,
@@ -215,7 +205,7 @@ test.describe("on the phone", () => {
     await page.context().setOffline(false);
     await field(page, "E-mail").fill(staff.email);
     expect(await owner.stays()).toEqual([]);
-    await page.getByLabel("Password", { exact: true }).fill(PASSWORD);
+    await field(page, "Password").fill(PASSWORD);
     await button(page, "Sign in").click();
     await expect
       .poll(() => owner.stays())

@@ -1,14 +1,13 @@
 import { startStandInChannel } from "../test/support/standInChannel.js";
 import {
-  button,
   day,
-  field,
   fillBooking,
   openDetail,
   rowOf,
   rows,
   shown,
 } from "./deskSteps.js";
+import { button, field } from "./support/find.js";
 import { expect, goTo, openAs, test } from "./support/test.js";
 
 test("a phone booking is priced, listed and drawn, and its nights are not sold twice", async ({
