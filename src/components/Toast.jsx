@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { openToast } from "../lib/feedback";
+import { dismissToast } from "../lib/feedback";
 import { colors, tones } from "../styles/theme";
 import styles from "../styles/Toast.styles";
 import { TONE_ICONS } from "../styles/toneIcons";
@@ -14,8 +14,6 @@ import Text from "./Text";
 const BRIEF_MS = 3500;
 const LONG_MS = 9000;
 
-const dismiss = () => openToast.set(null);
-
 export default function Toast({ toast, atTop }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -24,12 +22,12 @@ export default function Toast({ toast, atTop }) {
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismiss, isLong ? LONG_MS : BRIEF_MS);
+    const timer = setTimeout(dismissToast, isLong ? LONG_MS : BRIEF_MS);
     return () => clearTimeout(timer);
   }, [toast, isLong]);
 
   function act() {
-    dismiss();
+    dismissToast();
     action.onPress();
   }
 
@@ -59,7 +57,7 @@ export default function Toast({ toast, atTop }) {
             onDark
             icon="close"
             label={t("common.close")}
-            onPress={dismiss}
+            onPress={dismissToast}
           />
         )}
       </View>

@@ -19,5 +19,7 @@ export function confirm(question) {
 export const toast = (text, { tone = "success", action } = {}) =>
   openToast.set({ text, tone, action });
 
+export const dismissToast = () => openToast.set(null);
+
 export const toastError = (error) =>
   toast(errorText(error), { tone: "danger" });

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { get, set, useForm as useHookForm } from "react-hook-form";
 import { check } from "../../rules/problems.js";
+import { dismissToast } from "./feedback";
 import { errorText, problemWords } from "./i18n";
 import { confirmDiscard, useLeaveGuard } from "./leaveGuard";
 
@@ -92,6 +93,8 @@ export function useForm({
     if (isSending.current) return;
     isSending.current = true;
     setFailure(null);
+    // The last save's "Saved" must not stand over this one's refusal.
+    dismissToast();
     try {
       await form.handleSubmit(send, refuse)();
     } finally {

@@ -1,4 +1,7 @@
 import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
+import { toast } from "../lib/feedback";
+import { i18n } from "../lib/i18n";
+import { getSession } from "../lib/session";
 import { HOME, navigator } from "./navigator";
 import { PATHS } from "./paths";
 
@@ -32,12 +35,22 @@ export const wantedState = (stage) =>
     ? getStateFromPath(underApp(wantedPath), DESK)
     : undefined;
 
+const isInvitation = (path) =>
+  Boolean(getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params?.token);
+
+function explainUnusedLink() {
+  const { email } = getSession();
+  toast(i18n.t("account.alreadySignedIn", { email }), { tone: "info" });
+}
+
 export const linkingFor = (stage) => ({
   prefixes: ["guesthouse://"],
   config: CONFIGS[stage],
   getStateFromPath(link, config) {
     const path = underApp(link);
     if (stage !== "desk" && getStateFromPath(path, DESK)) openNext(path);
+    // Links are read during a render, where no toast may be opened.
+    if (stage === "desk" && isInvitation(path)) setTimeout(explainUnusedLink);
     return getStateFromPath(path, config);
   },
 });

@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+import fs from "node:fs";
 import { test } from "node:test";
 import fc from "fast-check";
 import {
@@ -137,6 +138,18 @@ test("a refused create is kept whole with its edits, and holds up no other", asy
   assert.deepEqual(app.getState().refused, []);
 });
 
+test("a create that was saved, and failed only when sent again, is not offered as a new booking", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  app.faults.push("replyLost", 500);
+  await app.submit(createWrite(booking()), NOW);
+  await app.flush();
+
+  const { refused } = app.getState();
+  assert.equal(notSavedEntries(refused, [])[0].isNew, true);
+  assert.equal(notSavedEntries(refused, await owner.stays())[0].isNew, false);
+});
+
 test("a refusal goes to the operator who is waiting for it, and is not kept", async (t) => {
   const { owner, booking } = await setUp(t);
   const app = openApp(owner);
@@ -161,24 +174,67 @@ test("a full device gives up the cache for a write, and fails loudly if that is 
   assert.equal((await store.all()).length, 1);
 });
 
-test("format 1 is sent, and a later format is left alone", async (t) => {
+test("a queue stored in format 1 opens whole, and a later format is left alone", async (t) => {
   const { owner, room } = await setUp(t);
-  const id = "0b0f6f0e-3c1d-4a57-9d52-6f1f0c7a2e11";
-  const disk = new Map([
+  const stored = fs.readFileSync(
+    new URL("queueFormat1.json", import.meta.url),
+    "utf8",
+  );
+  const disk = new Map(
+    Object.entries(JSON.parse(stored.replaceAll("ROOM_ID", room.id))).map(
+      ([key, write]) => [key, JSON.stringify(write)],
+    ),
+  );
+  // The stay that the receipt stands for, at the version that the receipt names.
+  const sent = await owner.book(room, "2031-07-20", "2031-07-21", {
+    id: "5d1c2b7a-90e4-4f0b-8a36-1e7c44d0b922",
+  });
+  await owner.edit(sent, { adults: 2 });
+
+  const app = openApp(owner, disk);
+  await app.reload();
+  assert.deepEqual(
+    withWrites([], app.getState().waiting).map((stay) => [
+      stay.guestName,
+      stay.roomName,
+      stay.amount,
+      stay.status,
+    ]),
     [
-      "writes:home:a",
-      `{"format":1,"id":"a","order":1,"kind":"create","reservationId":"${id}","stay":{},"fields":{"id":"${id}","source":"phone","roomId":"${room.id}","checkIn":"2031-07-01","checkOut":"2031-07-02","guestName":"문하람"}}`,
+      ["문하람", "Ocean A", 150000, "checked_in"],
+      ["배시온", "Ocean A", 150000, "confirmed"],
     ],
+  );
+
+  await app.flush();
+  assert.deepEqual(
+    (await owner.stays()).map((stay) => [
+      stay.checkIn,
+      stay.guestPhone,
+      stay.memo,
+      stay.status,
+      stay.version,
+    ]),
     [
-      "writes:home:b",
-      `{"format":1,"id":"b","order":2,"kind":"edit","reservationId":"${id}","stay":{},"version":1,"after":"a","fields":{"memo":"Cot"}}`,
+      ["2031-07-01", "010-4402-9917", "아기 침대", "checked_in", 3],
+      ["2031-07-20", sent.guestPhone, "늦은 입실", "confirmed", 3],
     ],
-    ["writes:home:c", '{"format":2,"id":"c","order":3}'],
-  ]);
-  await openApp(owner, disk).flush();
-  const [stay] = await owner.stays();
-  assert.deepEqual([stay.guestName, stay.memo], ["문하람", "Cot"]);
-  assert.deepEqual([...disk.keys()], ["writes:home:c"]);
+  );
+  const [entry, ...others] = notSavedEntries(app.getState().refused);
+  assert.deepEqual(
+    [
+      entry.isNew,
+      entry.fields.guestName,
+      entry.fields.amount,
+      entry.refusal.code,
+      others,
+    ],
+    [true, "임하린", 120000, "room_full", []],
+  );
+  assert.deepEqual(
+    [...disk.keys()],
+    ["writes:home:refused", "writes:home:later"],
+  );
 });
 
 test("two tabs on a bad line save every write exactly once", async (t) => {

@@ -42,7 +42,7 @@ export default function NotSavedCard({ entry }) {
     const agreed = await confirm({
       title: t("desk.notSaved.discardTitle"),
       message: t("desk.notSaved.discardMessage", { guest }),
-      confirmLabel: t("form.discard"),
+      confirmLabel: t("desk.notSaved.discard"),
       danger: true,
     });
     if (agreed) await discard(entry);
@@ -77,7 +77,11 @@ export default function NotSavedCard({ entry }) {
           loading={moveAgain.busy}
           disabled={onlyMoves && !current}
         />
-        <Button kind="secondary" label={t("form.discard")} onPress={drop.run} />
+        <Button
+          kind="secondary"
+          label={t("desk.notSaved.discard")}
+          onPress={drop.run}
+        />
       </Row>
     </Card>
   );

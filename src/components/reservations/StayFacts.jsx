@@ -1,3 +1,4 @@
+import { useEstimateDiscounts } from "../../lib/api/reservations";
 import { valueText } from "../../lib/desk/history";
 import { amountLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useProperty } from "../../lib/today";
@@ -9,6 +10,10 @@ import Fact from "./Fact";
 export default function StayFacts({ stay, words }) {
   const { t, format } = words;
   const { checkInTime, checkOutTime } = useProperty();
+  // Staff, and a discount since deleted, get no name.
+  const discount = useEstimateDiscounts().find(
+    ({ id }) => id === stay.discountId,
+  );
   const isFromChannel = stay.source === "channel";
   const balance = stay.amount - stay.paidAmount;
   const isOwed =
@@ -52,7 +57,13 @@ export default function StayFacts({ stay, words }) {
       </Card>
       <Card title={t("desk.detail.payment")}>
         {fact("amount", amountLabel(stay, words))}
-        {stay.discountId && fact("discountId", t("desk.detail.discounted"))}
+        {stay.discountId &&
+          fact(
+            "discountId",
+            [discount?.name, t("desk.detail.discounted")]
+              .filter(Boolean)
+              .join(" · "),
+          )}
         {fact("paidAmount")}
         {isOwed && (
           <Fact

@@ -50,8 +50,12 @@ export function withWrites(stays, writes) {
   return [...byId.values()];
 }
 
-/** One entry for each reservation with refused writes, holding all that the operator entered. */
-export function notSavedEntries(refused) {
+/**
+ * One entry for each reservation with refused writes, holding all that the operator entered.
+ * A create that was saved, lost its reply and failed on the second try is among `saved`. It is
+ * put right as an edit, since the server would answer another create with the first record.
+ */
+export function notSavedEntries(refused, saved = []) {
   const ids = new Set(refused.map((write) => write.reservationId));
   return [...ids].map((id) => {
     const writes = refused.filter((write) => write.reservationId === id);
@@ -60,7 +64,8 @@ export function notSavedEntries(refused) {
     return {
       id,
       writes,
-      isNew: writes[0].kind === "create",
+      isNew:
+        writes[0].kind === "create" && !saved.some((stay) => stay.id === id),
       refusal: writes[0].refusal,
       stay: withWrites([], writes)[0],
       fields,

@@ -5,6 +5,7 @@ import {
   useMemo,
   useSyncExternalStore,
 } from "react";
+import { useSnapshot } from "../api/reservations";
 import { isOnline } from "../online";
 import { editWrite, notSavedEntries, withWrites } from "./overlay";
 
@@ -18,7 +19,10 @@ export function useWrites() {
 
 export function useNotSaved() {
   const { refused } = useWrites();
-  return useMemo(() => notSavedEntries(refused), [refused]);
+  const snapshot = useSnapshot();
+  // Reading `data` subscribes to it, which is worth a render only while something was refused.
+  const saved = refused.length > 0 ? snapshot.data?.items : undefined;
+  return useMemo(() => notSavedEntries(refused, saved), [refused, saved]);
 }
 
 export function useWriter() {

@@ -9,6 +9,8 @@ export default {
   forgotHelp:
     "Staff: ask the owner to remove you and invite you again. Owners: on the server, run “guesthouse reset-password” followed by your e-mail address.",
   haveAccount: "I already have an account",
+  alreadySignedIn:
+    "You are signed in as {{email}}. To make a new account with this link, sign out in Settings and open it again.",
   signUpLink: "Invite or set-up link",
   signUpIntro: {
     firstOwner: "This is the owner's account. You can invite staff later.",

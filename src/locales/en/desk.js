@@ -218,9 +218,10 @@ export default {
     rebook: "Rebook",
     review: "Review and save",
     applyAgain: "Apply again",
+    discard: "Discard",
     discardTitle: "Discard what was not saved?",
     discardMessage:
-      "What you entered for {{guest}} is removed from this device. The server never took it.",
+      "What you entered for {{guest}} is removed from this device. Nothing changes on the server.",
   },
   signOut: {
     title_one: "{{count}} change has not reached the server",

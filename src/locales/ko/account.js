@@ -9,6 +9,8 @@ export default {
   forgotHelp:
     "직원은 사장님께 삭제 후 다시 초대해 달라고 요청해 주세요. 사장님은 서버에서 “guesthouse reset-password 이메일주소”를 실행하면 새 비밀번호를 받습니다.",
   haveAccount: "이미 계정이 있습니다",
+  alreadySignedIn:
+    "지금 {{email}} 계정으로 로그인되어 있습니다. 이 링크로 새 계정을 만들려면 설정에서 로그아웃한 뒤 다시 열어 주세요.",
   signUpLink: "초대 링크 또는 첫 설정 링크",
   signUpIntro: {
     firstOwner: "사장님 계정을 만듭니다. 직원은 나중에 초대할 수 있습니다.",

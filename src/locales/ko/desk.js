@@ -210,9 +210,10 @@ export default {
     rebook: "다시 예약",
     review: "확인하고 저장",
     applyAgain: "다시 적용",
+    discard: "버리기",
     discardTitle: "저장 안 된 내용을 버릴까요?",
     discardMessage:
-      "{{guest}} 예약에 입력한 내용을 이 기기에서 지웁니다. 서버에는 저장된 적이 없습니다.",
+      "{{guest}} 예약에 입력한 내용을 이 기기에서 지웁니다. 서버에 있는 내용은 그대로입니다.",
   },
   signOut: {
     title: "아직 보내지 못한 변경이 {{count}}건 있습니다",
@@ -224,7 +225,7 @@ export default {
   history: {
     by: { system: "자동", import: "예약 장부 가져오기" },
     created: "예약 접수: {{facts}}",
-    status: "상태를 ‘{{from}}’에서 ‘{{to}}’ 상태로 바꿨습니다",
+    status: "상태 변경: {{from}} → {{to}}",
     changed: "{{field}} 변경: {{from}} → {{to}}",
     set: "{{field}} 입력: {{to}}",
     cleared: "{{field}} 삭제: {{from}}",
