@@ -10,7 +10,7 @@ import ChoiceField from "../fields/ChoiceField";
 import NumberField from "../fields/NumberField";
 import SwitchField from "../fields/SwitchField";
 import TextField from "../fields/TextField";
-import FormDialog from "./FormDialog";
+import FormDialog from "../FormDialog";
 import Steps from "./Steps";
 
 const OWN_SERVER = { code: "other", host: "", port: 993, secure: true };
@@ -60,15 +60,6 @@ export default function MailboxDialog({ mailbox, onClose }) {
       title={t("channels.mailbox.connect")}
       form={form}
       onClose={onClose}
-      otherAction={
-        <Button
-          kind="secondary"
-          label={t("channels.mailbox.test")}
-          needsServer
-          loading={test.busy}
-          onPress={test.run}
-        />
-      }
     >
       <ChoiceField
         label={t("channels.mailbox.provider")}
@@ -106,6 +97,13 @@ export default function MailboxDialog({ mailbox, onClose }) {
         {...field("folder")}
         kind="code"
         hint={t("channels.mailbox.folderHint")}
+      />
+      <Button
+        kind="secondary"
+        label={t("channels.mailbox.test")}
+        needsServer
+        loading={test.busy}
+        onPress={test.run}
       />
     </FormDialog>
   );

@@ -6,8 +6,8 @@ import { guideSteps } from "../../lib/channels/words";
 import { useForm } from "../../lib/form";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
+import FormDialog from "../FormDialog";
 import ActionButton from "./ActionButton";
-import FormDialog from "./FormDialog";
 import LinkField from "./LinkField";
 import Steps from "./Steps";
 
@@ -37,21 +37,6 @@ export default function MappingDialog({
       title={t(id ? "channels.mapping.edit" : "channels.mapping.add")}
       form={form}
       onClose={onClose}
-      otherAction={
-        id && (
-          <ActionButton
-            kind="quiet"
-            label={t("channels.mapping.remove")}
-            question={{
-              title: t("channels.mapping.askRemove", {
-                code: externalRoomCode,
-              }),
-              message: t("channels.mapping.removeMeans"),
-            }}
-            act={() => removeMapping(id).then(onClose)}
-          />
-        )
-      }
     >
       <TextField
         form={form}
@@ -84,6 +69,17 @@ export default function MappingDialog({
           />
         </>
       )}
+      {id ? (
+        <ActionButton
+          kind="quiet"
+          label={t("channels.mapping.remove")}
+          question={{
+            title: t("channels.mapping.askRemove", { code: externalRoomCode }),
+            message: t("channels.mapping.removeMeans"),
+          }}
+          act={() => removeMapping(id).then(onClose)}
+        />
+      ) : null}
     </FormDialog>
   );
 }

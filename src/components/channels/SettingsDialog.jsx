@@ -6,7 +6,7 @@ import { useForm } from "../../lib/form";
 import SwitchField from "../fields/SwitchField";
 import TextField from "../fields/TextField";
 import FeedFields from "./FeedFields";
-import FormDialog from "./FormDialog";
+import FormDialog from "../FormDialog";
 import TermsFields from "./TermsFields";
 
 const settingsSchema = channelEditSchema.required({ commissionPct: true });
