@@ -42,7 +42,7 @@ test("a clash shows up in the open Inbox and is settled by a move", async ({
   const clash = page.getByRole("article", { name: /^Ocean A is overbooked/ });
   await expect(clash.getByRole("link")).toHaveText([/Oh Taemin/, /Han Jiwoo/]);
 
-  await button(clash, "Change room").first().click();
+  await button(clash, "Move to a free room").first().click();
   await button(page.getByRole("dialog"), "Garden B").click();
   await expect(shown(page, "Nothing needs you")).toBeVisible();
   expect(await owner.stays()).toMatchObject([

@@ -68,7 +68,7 @@ async function ownersView(app, channel) {
     lastMessageAt: channel.lastMessageAt,
     lastError: channel.lastError,
     errorCode: errorCode ?? null,
-    mappingCount: rooms.length,
+    roomCount: new Set(rooms.map((it) => it.roomId)).size,
     linkCount: links.length,
     failingLinkCount: links.filter(({ id }) => states.get(id)?.problem).length,
     exportReadAt: readTimes.sort().at(-1) ?? null,

@@ -24,7 +24,7 @@ const TONES = {
 function closingOf(channel, readsLink) {
   if (channel.closesByHand) {
     const icon = "hand-back-right-outline";
-    return channel.mappingCount > 0
+    return channel.roomCount > 0
       ? ["byHand", icon]
       : ["byHandUnmapped", icon, "warning"];
   }
@@ -50,7 +50,7 @@ export default function ChannelHealth({ channel }) {
   const terms = [
     channel.externalAccount,
     t("channels.commissionOf", { percent: channel.commissionPct }),
-    t("channels.roomCount", { count: channel.mappingCount }),
+    t("channels.roomCount", { count: channel.roomCount }),
   ];
   return (
     <>

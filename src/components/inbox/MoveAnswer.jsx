@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { useIsWide } from "../../lib/layout";
 import Button from "../Button";
 import Dialog from "../Dialog";
 import Text from "../Text";
@@ -9,6 +10,7 @@ import ReportBox from "./ReportBox";
 /** Offers the rooms that are free on all of a clashing stay's nights. */
 export default function MoveAnswer({ item, stay, kind }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [isChoosing, setChoosing] = useState(false);
   const rooms = item.details.freeRooms?.[stay.id] ?? [];
   if (rooms.length === 0) {
@@ -23,7 +25,8 @@ export default function MoveAnswer({ item, stay, kind }) {
     <>
       <Button
         kind={kind}
-        label={label}
+        label={isWide ? label : t("inbox.overbooked.moveShort")}
+        accessibilityLabel={label}
         needsServer
         onPress={() => setChoosing(true)}
       />

@@ -56,7 +56,8 @@ export default {
     message:
       "There are more bookings than rooms. Move a guest to another room, or cancel a booking.",
     cameLater: "Came in later",
-    move: "Change room",
+    move: "Move to a free room",
+    moveShort: "Move",
     pickRoom:
       "These rooms are free for the whole stay. The channel is not told of the move, so let the guest know.",
     moved: "Moved to {{room}}",
