@@ -150,3 +150,16 @@ test("a question about which stay a mail means goes when a file says", async (t)
   });
   assert.deepEqual(await desk.asked(), []);
 });
+
+test("a number that split another room's stay frees none of its nights", async (t) => {
+  const { desk, closers, mail } = await twoLinks(t);
+  await closers[0]("07-08/07-12");
+  desk.clock.advance(DAY_MS);
+  await mail("booked", "1");
+  await mail("cancelled", "1");
+  assert.deepEqual((await desk.brief()).slice(0, 2), [
+    "07-08/07-10",
+    "07-10/07-12",
+  ]);
+  assert.deepEqual(await desk.asked(), ["held"]);
+});

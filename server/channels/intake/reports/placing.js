@@ -59,7 +59,10 @@ export async function placeNewStay(ledger, entry, part, stays, extra) {
   if (reusable) return updateStay(ledger, entry, part, reusable, extra);
   const [{ mappingId, claim }] = hiding;
   await giveUpNights(ledger, hiding, part);
-  const facts = { fromNights: part.endIsGuessed };
+  const facts = {
+    fromNights: part.endIsGuessed,
+    idIsGuess: isNumberAGuess(ledger, entry, hiding[0]),
+  };
   return createStay(ledger, entry, part, { ...extra, mappingId, claim, facts });
 }
 
