@@ -39,7 +39,7 @@ export default async function outboundRoutes(app) {
     "/calendars/:token.ics",
     {
       config: FOR_ANYONE,
-      schema: { security: [], params: z.object({ token: z.string() }) },
+      schema: { params: z.object({ token: z.string() }) },
     },
     async (request, reply) => {
       // Only misses are counted and refused: a channel that keeps asking for

@@ -61,11 +61,11 @@ export class Ledger {
   writes = [];
 
   /** Loads, in a few queries, what `entries` will ask about. `channel` is null for the owner's own list. */
-  static async open(change, channel, entries, { actor, claimed } = {}) {
+  static async open(change, channel, entries, { claimed } = {}) {
     const ledger = Object.assign(new Ledger(), {
       change,
       channel,
-      actor: actor ?? (channel ? channelActor(channel) : OWN_LIST),
+      actor: channel ? channelActor(channel) : OWN_LIST,
       /** Stays that rows of the file in hand have taken, since matching is one to one. */
       claimed: claimed ?? new Set(),
       rooms: await listRooms(change.trx, change.property.id),
@@ -100,6 +100,7 @@ export class Ledger {
         .where("channelId", channel ? "in" : "is", channelIds)
         .where("externalId", "in", externalIds),
     );
+    // Not in the query, where it would make SQLite read the whole property.
     for (const { id, propertyId } of stays) {
       if (propertyId !== change.property.id) this.#stays.delete(id);
     }

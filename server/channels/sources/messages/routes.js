@@ -68,7 +68,7 @@ export default async function messageRoutes(app) {
     "/forward/:token",
     {
       config: FOR_ANYONE,
-      schema: { params: z.object({ token: z.string() }), security: [] },
+      schema: { params: z.object({ token: z.string() }) },
     },
     async (request) => {
       // Only a wrong address is throttled: a phone that comes back online sends many texts at once.
