@@ -89,6 +89,12 @@ test("tiles, search and links narrow the list, and a row checks its guest in", a
   await busyDay.click();
   await expect(rows(page)).toHaveText([/Far Ahead/]);
 
+  // A swipe back brings today's week into the keyboard's reach.
+  await busyDay.hover();
+  const { width } = await busyDay.boundingBox();
+  await page.mouse.wheel(-21 * width, 0);
+  await expect(page.getByRole("button", { name: /^Today, / })).toBeInViewport();
+
   await button(page, "Arrivals 1").click();
   await expect(rows(page)).toHaveText([/Arrives Today/]);
   await button(page, "Check in: Arrives Today").click();

@@ -9,7 +9,6 @@ export default StyleSheet.create({
     minHeight: 60,
     justifyContent: "center",
     paddingVertical: space.sm,
-    paddingHorizontal: space.xs,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.md,

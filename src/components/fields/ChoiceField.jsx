@@ -27,7 +27,7 @@ export default function ChoiceField({
             <View
               role={multiple ? "group" : "radiogroup"}
               aria-label={label}
-              style={styles.choices}
+              style={[styles.choices, options.length === 7 && styles.tight]}
             >
               {options.map((option) => (
                 <Chip

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from "react";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarProvider, WeekCalendar } from "react-native-calendars";
@@ -11,6 +11,7 @@ import {
 import { useCalendarLocale } from "../../lib/calendarLocale";
 import { arrivalsByDay } from "../../lib/desk/stayFilter";
 import { StripContext } from "../../lib/desk/stripContext";
+import { onStripSwipe } from "../../lib/desk/stripSwipe";
 import { useKnownStays } from "../../lib/desk/useStays";
 import { useFormat } from "../../lib/format";
 import { useToday } from "../../lib/today";
@@ -49,7 +50,16 @@ function DateStrip({ from, to, onPick }) {
   const week = weekOf(shownDay);
   const picked = from === to ? from : undefined;
   const arrivals = useMemo(() => arrivalsByDay(known), [known]);
-  // A browser does not report a swipe, so a tap is the first news of the week in view.
+
+  const weeks = useRef(null);
+  useEffect(
+    () =>
+      onStripSwipe(weeks.current, (date) => {
+        if (weekOf(date) !== week) setTurnedTo(date);
+      }),
+    [week],
+  );
+
   function pick(date) {
     if (date) setTurnedTo(date);
     onPick(date);
@@ -102,6 +112,7 @@ function DateStrip({ from, to, onPick }) {
         {arrow("right", 7, last)}
       </View>
       <View
+        ref={weeks}
         style={styles.weeks}
         onLayout={({ nativeEvent }) =>
           setWidth(Math.floor(nativeEvent.layout.width))

@@ -30,6 +30,7 @@ export default function StripDay({ date: { dateString: date, day } }) {
   return (
     <Touchable
       {...aside}
+      dataSet={{ date }}
       label={name.filter(Boolean).join(", ")}
       selected={isPicked}
       disabled={date < strip.first || date > strip.last}

@@ -190,7 +190,7 @@ export default {
     too_many_guests:
       "최대 {{maxGuests}}명 객실입니다. 그대로 저장할 수는 있습니다.",
     open_question:
-      "아직 확인하지 않은 {{channelName}} 예약이 이 날짜와 겹칠 수 있습니다.",
+      "{{channelName}}에서 온 확인 전 예약이 이 날짜와 겹칠 수 있습니다.",
   },
   calendar: {
     goTo: "날짜 이동",

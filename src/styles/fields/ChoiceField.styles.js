@@ -8,4 +8,6 @@ export default StyleSheet.create({
     columnGap: 6,
     marginVertical: -space.xs,
   },
+  // A week of 44 px chips just fits a phone.
+  tight: { columnGap: 2 },
 });
