@@ -91,8 +91,9 @@ test("tiles, search and links narrow the list, and a row checks its guest in", a
 
   // A swipe back brings today's week into the keyboard's reach.
   await busyDay.hover();
-  const { width } = await busyDay.boundingBox();
-  await page.mouse.wheel(-21 * width, 0);
+  const leftOf = async (offset) =>
+    (await page.locator(`[data-date="${day(offset)}"]`).boundingBox()).x;
+  await page.mouse.wheel(21 * ((await leftOf(20)) - (await leftOf(21))), 0);
   await expect(page.getByRole("button", { name: /^Today, / })).toBeInViewport();
 
   await button(page, "Arrivals 1").click();
