@@ -1,12 +1,9 @@
-import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { searchTermOf } from "../../rules/search.js";
+import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";
 import { shownReservations } from "./stored.js";
-
-// An index by channel would have all its stays read and sorted to give one page.
-const UNINDEXED_CHANNEL = sql`"channelId" || ''`;
 
 // The SQL twin of `needsAttention` in rules/reservations.js.
 const needingAttention = (db, { id, timeZone }) =>
@@ -52,7 +49,7 @@ export async function listReservations(db, property, filter) {
       query = query.where("id", "in", needingAttention(db, property));
     }
     if (channel === "direct") query = query.where("source", "!=", "channel");
-    else if (channel) query = query.where(UNINDEXED_CHANNEL, "=", channel);
+    else if (channel) query = query.where(unindexed("channelId"), "=", channel);
     if (roomId) query = query.where("roomId", "=", roomId);
     if (status) query = query.where("status", "=", status);
     if (term) query = query.where("search", "like", `%${term}%`);

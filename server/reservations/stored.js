@@ -1,6 +1,7 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
 import { nightsBetween } from "../../rules/dates.js";
 import { precompiled } from "../db/precompiled.js";
+import { unindexed } from "../db/unindexed.js";
 import { notFound } from "../http/refusal.js";
 
 const FLAGS = [
@@ -55,14 +56,9 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 export const channelsById = async (db, propertyId) =>
   byId(await readChannels(db, { propertyId }));
 
-/** The API's records for the reservations that `narrow` picks. */
-export async function shownReservations(db, propertyId, narrow) {
-  const rows = await db
-    .selectFrom("reservations")
-    .select(SHOWN_COLUMNS)
-    .where("propertyId", "=", propertyId)
-    .$call(narrow)
-    .execute();
+async function shown(db, propertyId, narrow) {
+  const all = db.selectFrom("reservations").select(SHOWN_COLUMNS);
+  const rows = await narrow(all).execute();
   const rooms = byId(await readRooms(db, { propertyId }));
   const channels = await channelsById(db, propertyId);
   // Spelled out, because one object literal is far quicker to make and to serialise.
@@ -102,10 +98,19 @@ export async function shownReservations(db, propertyId, narrow) {
   }));
 }
 
-export async function shownReservation(db, propertyId, id) {
-  const [reservation] = await shownReservations(db, propertyId, (query) =>
-    query.where("id", "=", id),
+/** The API's records for those of the property's reservations that `narrow` picks. */
+export const shownReservations = (db, propertyId, narrow) =>
+  shown(db, propertyId, (all) =>
+    narrow(all.where("propertyId", "=", propertyId)),
   );
+
+export const shownReservationsById = (db, propertyId, ids) =>
+  shown(db, propertyId, (all) =>
+    all.where("id", "in", ids).where(unindexed("propertyId"), "=", propertyId),
+  );
+
+export async function shownReservation(db, propertyId, id) {
+  const [reservation] = await shownReservationsById(db, propertyId, [id]);
   if (!reservation) throw notFound();
   return reservation;
 }

@@ -1,6 +1,9 @@
 import { todayIn } from "../../../rules/dates.js";
 import { inBatches } from "../../db/batches.js";
-import { channelsById, shownReservations } from "../../reservations/stored.js";
+import {
+  channelsById,
+  shownReservationsById,
+} from "../../reservations/stored.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { closeByHandItems } from "../outbound/closeByHand.js";
 import { missingItems, overbookedItems } from "./flagItems.js";
@@ -36,8 +39,7 @@ async function staysById(db, propertyId, items) {
   const ids = [...new Set(items.flatMap(({ stayIds = [] }) => stayIds))];
   const stays = new Map();
   for (const some of inBatches(ids)) {
-    const narrow = (query) => query.where("id", "in", some);
-    for (const stay of await shownReservations(db, propertyId, narrow)) {
+    for (const stay of await shownReservationsById(db, propertyId, some)) {
       stays.set(stay.id, stay);
     }
   }

@@ -2,6 +2,7 @@
 import { randomUUID } from "node:crypto";
 import { roomNameKey } from "../../../../rules/rooms.js";
 import { precompiled } from "../../../db/precompiled.js";
+import { unindexed } from "../../../db/unindexed.js";
 import { channelActor } from "../../../reservations/history.js";
 import { nightSpan, withNightsIn } from "../../../reservations/holds.js";
 import { reservationFromRow } from "../../../reservations/stored.js";
@@ -95,15 +96,12 @@ export class Ledger {
     if (externalIds.length === 0) return;
     const { change, channel } = this;
     const channelIds = channel && (await idsSharingNumbers(change, channel));
-    const stays = await this.#read((query) =>
+    await this.#read((query) =>
       query
         .where("channelId", channel ? "in" : "is", channelIds)
-        .where("externalId", "in", externalIds),
+        .where("externalId", "in", externalIds)
+        .where(unindexed("propertyId"), "=", change.property.id),
     );
-    // Not in the query, where it would make SQLite read the whole property.
-    for (const { id, propertyId } of stays) {
-      if (propertyId !== change.property.id) this.#stays.delete(id);
-    }
   }
 
   async #loadMappings() {
