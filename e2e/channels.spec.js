@@ -1,14 +1,7 @@
 import { startDovecot, WITHOUT_DOVECOT } from "../test/support/dovecot.js";
 import { startStandInChannel } from "../test/support/standInChannel.js";
-import {
-  button,
-  day,
-  field,
-  openDetail,
-  rowOf,
-  rows,
-  shown,
-} from "./deskSteps.js";
+import { day, openDetail, rowOf, rows, shown } from "./deskSteps.js";
+import { button, field } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
 async function pickChannel(page, query, name) {

@@ -1,5 +1,6 @@
 import { startStandInChannel } from "../test/support/standInChannel.js";
-import { button, day, field, rowOf, shown } from "./deskSteps.js";
+import { day, rowOf, shown } from "./deskSteps.js";
+import { button, field } from "./support/find.js";
 import { expect, test } from "./support/test.js";
 
 async function connect(owner, details, externalRoomCode, room) {
