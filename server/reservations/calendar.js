@@ -23,6 +23,21 @@ const readBars = precompiled((db, values) =>
     .where("status", "!=", "cancelled"),
 );
 
+/** Only what a bar shows. What is blank or false is left out. */
+const barOf = (row, channels) => ({
+  id: row.id,
+  checkIn: row.checkIn,
+  checkOut: row.checkOut,
+  status: row.status,
+  source: row.source,
+  guestName: row.guestName ?? undefined,
+  channelCode: channels.get(row.channelId)?.code,
+  soldVia: row.soldVia ?? undefined,
+  overbooked: row.overbooked === 1 || undefined,
+  pending: row.pending === 1 || undefined,
+  missing: row.missing === 1 || undefined,
+});
+
 /** Each room's stays, closures and free units, for the nights `from` to `to`, both included. */
 export async function roomsByNight(db, propertyId, { from, to }) {
   const end = addDays(to, 1);
@@ -34,11 +49,7 @@ export async function roomsByNight(db, propertyId, { from, to }) {
     rooms.set(room.id, { ...room, stays: [], closures: [] });
   }
   for (const row of rows) {
-    row.channelCode = channels.get(row.channelId)?.code ?? null;
-    row.overbooked = row.overbooked === 1;
-    row.pending = row.pending === 1;
-    row.missing = row.missing === 1;
-    rooms.get(row.roomId)?.stays.push(row);
+    rooms.get(row.roomId)?.stays.push(barOf(row, channels));
   }
   for (const closure of await listClosures(db, propertyId, { from, to })) {
     rooms.get(closure.roomId)?.closures.push(closure);

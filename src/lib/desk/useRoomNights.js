@@ -28,7 +28,9 @@ export function useRoomNights(from, to) {
 
   const rooms = useMemo(() => {
     const fetched = (field) =>
-      reply?.rooms.flatMap((room) => room[field]) ?? [];
+      reply?.rooms.flatMap((room) =>
+        room[field].map((hold) => ({ ...hold, roomId: room.id })),
+      ) ?? [];
     const stays = byId([...fetched("stays"), ...(snapshot?.items ?? [])]);
     const closures = byId([
       ...fetched("closures").filter((closure) => closure.to <= today),

@@ -5,7 +5,7 @@ import { changeProperty } from "../../../properties/change.js";
 import { placeEntries } from "./placeEntries.js";
 
 // Small enough that the desk never waits noticeably for the lock.
-const ENTRIES_PER_STEP = 200;
+const ENTRIES_PER_STEP = 150;
 
 /** A clash seen in one step may have been cleared by a cancellation in a later one. */
 async function raiseHeldNotices(change, notices) {
