@@ -59,11 +59,13 @@ test("killed a hundred times amid writes and syncs, it loses and doubles nothing
           checkOut,
         });
     }
-    const ended = Promise.allSettled([
-      writing,
-      ...syncUrls.map((url) => client.post(url)),
-    ]);
-    await sleep((kill * 37) % 180);
+    const callsBefore = feed.bookings.requests.length;
+    const syncs = Promise.allSettled(syncUrls.map((url) => client.post(url)));
+    const ended = Promise.allSettled([writing, syncs]);
+    // The kill is timed from the sync's first call. One sync in ten may finish,
+    // so that on a slow machine the backlog stays within one sync's pages.
+    while (feed.bookings.requests.length === callsBefore) await sleep(2);
+    await (kill % 10 === 0 ? syncs : sleep((kill * 37) % 180));
     await server.stop("SIGKILL");
     const [{ reason }] = await ended;
     assert.ok(
