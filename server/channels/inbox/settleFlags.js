@@ -6,7 +6,7 @@ import {
   updateReservation,
 } from "../../reservations/write.js";
 import { markOwnBlock } from "../intake/links/reshaping.js";
-import { NOT_MISSING, remembering } from "../intake/stays.js";
+import { hasArrived, NOT_MISSING, remembering } from "../intake/stays.js";
 import { alreadySettled, requireAction, roomAnswer } from "./answers.js";
 import { missingItems, overbookedItems } from "./flagItems.js";
 
@@ -45,7 +45,7 @@ export async function settleOverbooked(change, actor, id, answer) {
       checked(roomAnswer, answer),
       options,
     );
-  } else if (stay.status.startsWith("checked_")) {
+  } else if (hasArrived(stay)) {
     throw guestIsHere();
   } else {
     await updateReservation(change, actor, stay, { status: "cancelled" });
@@ -63,7 +63,7 @@ export async function settleMissing(change, actor, id, answer) {
   for (const stayId of chosen) {
     const stay = await findReservation(change, stayId);
     const cancels = action === "cancel";
-    if (cancels && stay.status.startsWith("checked_")) continue;
+    if (cancels && hasArrived(stay)) continue;
     const facts = { ...NOT_MISSING, kept: !cancels };
     const fields = { missing: false, intake: remembering(stay.intake, facts) };
     if (cancels) fields.status = "cancelled";

@@ -23,6 +23,8 @@ export const isLive = (stay) => stay.status !== "cancelled";
 export const hasOwnId = (stay) =>
   stay.externalId !== null && !stay.intake.idIsUid;
 
+export const hasArrived = (stay) => stay.status.startsWith("checked_");
+
 export const hasBegun = (stay, today) =>
   stay.checkIn < today || stay.status !== "confirmed";
 

@@ -1,6 +1,12 @@
 // Pairs a booking feed's events with stays, one to one. Pure.
 import { areDifferentGuests } from "../guests.js";
-import { hasOwnId, hasSameDates, isLive, overlaps } from "../stays.js";
+import {
+  hasArrived,
+  hasOwnId,
+  hasSameDates,
+  isLive,
+  overlaps,
+} from "../stays.js";
 
 const datesKey = ({ checkIn, checkOut }) => `${checkIn}/${checkOut}`;
 
@@ -47,8 +53,7 @@ export function matchEvents({ link, events, stays, keysByLink, today }) {
   /** Some sites number each listing's events from 1, or use a UID again. */
   function isSameBooking(event, stay) {
     if (event.code) {
-      const hasStayed = stay.status.startsWith("checked_");
-      if (hasStayed && !overlaps(event, stay)) return false;
+      if (hasArrived(stay) && !overlaps(event, stay)) return false;
       return isOwn(stay) || !isStillListedByItsLink(stay);
     }
     if (isOwn(stay)) return stay.checkIn >= today || overlaps(event, stay);

@@ -1,6 +1,6 @@
 // What a "cancelled" report means.
 import { withdraw } from "../questions.js";
-import { isLive, NOT_MISSING } from "../stays.js";
+import { hasArrived, isLive, NOT_MISSING } from "../stays.js";
 import { isInDoubt, twinsOf } from "./joining.js";
 import { staysNear } from "./nearby.js";
 import {
@@ -13,8 +13,6 @@ import { partsOf, sharedAmong } from "./parts.js";
 import { createStay, updateStay } from "./placing.js";
 import { datesProblem } from "./tidy.js";
 import { askOwner, hold, ignore, unreadable } from "./verdicts.js";
-
-const hasArrived = ({ status }) => status.startsWith("checked_");
 
 /** A booking that still waits in the Inbox needs no answer once it is cancelled. */
 const withdrawWaiting = ({ change, channel }, externalId) =>
