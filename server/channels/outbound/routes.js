@@ -17,6 +17,16 @@ const STOCK_TOPICS = [
   "property",
 ];
 
+// The agents that fetch a link pasted into a chat. iMessage and LINE name themselves as Facebook's too.
+const LINK_PREVIEW =
+  /kakaotalk-scrap|facebookexternalhit|facebot|twitterbot|slackbot|slack-imgproxy|telegrambot|whatsapp|discordbot|line-poker|skypeuripreview|linkedinbot|mattermost-bot|googlemessages|viber/i;
+
+/** Accept tells nothing: Java's default asks for HTML. */
+const isChannelsRead = ({ method, headers }) =>
+  method === "GET" &&
+  headers["sec-fetch-mode"] !== "navigate" &&
+  !LINK_PREVIEW.test(headers["user-agent"] ?? "");
+
 export default async function outboundRoutes(app) {
   app.live.on("change", (announced) => {
     const { propertyId, topics } = announced;
@@ -48,9 +58,7 @@ export default async function outboundRoutes(app) {
         app.db,
         request.params.token,
       ).catch((error) => throttled(request, () => Promise.reject(error)));
-      const isChannel =
-        request.method === "GET" &&
-        !request.headers.accept?.includes("text/html");
+      const isChannel = isChannelsRead(request);
       const text = await serveExport(app, mapping, { isChannel });
       return reply
         .type("text/calendar; charset=utf-8")

@@ -142,21 +142,40 @@ test("an export has no guest, none of its link's own stays, and no night with a 
     assert.ok(!text.includes(secret));
 });
 
-test("only a channel's visit counts as reading the export", async (t) => {
+test("a browser's visit, a chat's preview and HEAD are not reads of the export, and any other fetch is", async (t) => {
   const desk = await openChannelDesk(t);
-  const { channel, mapping, readExport } = await desk.link("booking");
-  const readAt = async () =>
-    (await desk.get(`/channels/${channel.id}/mappings`)).items[0].exportReadAt;
+  const { channel, mapping } = await desk.link("booking");
   const url = new URL(mapping.exportUrl).pathname;
-  const visit = await desk.app.inject({
-    url,
-    headers: { accept: "text/html,*/*" },
-  });
-  assert.match(visit.headers["content-type"], /^text\/calendar/);
-  await desk.app.inject({ url, method: "HEAD" });
-  assert.equal(await readAt(), null);
-  await readExport();
-  assert.equal(await readAt(), "2027-07-01T03:00:00.000Z");
+  async function isRead(headers, method = "GET") {
+    desk.clock.advance(1000);
+    const answer = await desk.app.inject({ url, method, headers });
+    assert.match(answer.headers["content-type"], /^text\/calendar/);
+    const { items } = await desk.get(`/channels/${channel.id}/mappings`);
+    return items[0].exportReadAt === new Date().toISOString();
+  }
+
+  assert.equal(await isRead({ "sec-fetch-mode": "navigate" }), false);
+  assert.equal(await isRead({}, "HEAD"), false);
+  for (const agent of [
+    "facebookexternalhit/1.1; kakaotalk-scrap/1.0; +https://devtalk.kakao.com/t/scrap/33984",
+    "Slackbot-LinkExpanding 1.0 (+https://api.slack.com/robots)",
+    "TelegramBot (like TwitterBot)",
+    "WhatsApp/2.23.20.0 A",
+    "Mozilla/5.0 (compatible; Discordbot/2.0; +https://discordapp.com)",
+    "facebookexternalhit/1.1;line-poker/1.0",
+    "Mozilla/5.0 (Macintosh) Safari/601.2.4 facebookexternalhit/1.1 Facebot Twitterbot/1.0",
+    "Mozilla/5.0 (Windows NT 6.1; WOW64) SkypeUriPreview Preview/0.5",
+  ]) {
+    assert.equal(await isRead({ "user-agent": agent }), false, agent);
+  }
+  for (const headers of [
+    { "user-agent": "Java/17.0.2", accept: "text/html, image/gif, */*; q=.2" },
+    { "user-agent": "node", "sec-fetch-mode": "cors" },
+    { "user-agent": "Mozilla/5.0 (compatible; Online calendar importer)" },
+    { "user-agent": undefined },
+  ]) {
+    assert.equal(await isRead(headers), true, headers["user-agent"]);
+  }
 });
 
 test("a renewed export link replaces the old one at once", async (t) => {
