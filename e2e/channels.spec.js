@@ -106,6 +106,39 @@ test("a pasted Airbnb link says what it holds, and its stays reach the list", as
   await expect(rows(page).first()).toContainText("Airbnb");
 });
 
+test("a refused link is shown beside its room, and nothing is connected until it is put right", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  for (const name of ["Attic", "Ocean A", "Pine"])
+    await owner.addRoom({ name });
+  const airbnb = await startStandInChannel(server);
+  const [ocean, pine] = [
+    airbnb.addCalendar("airbnb"),
+    airbnb.addCalendar("airbnb"),
+  ];
+  const channels = async () => (await owner.get("/channels")).items;
+  await open("channels");
+
+  await pickChannel(page, "air", "Airbnb");
+  await field(page, "Calendar link for Ocean A").fill(ocean.url);
+  const pineLink = field(page, "Calendar link for Pine");
+  await pineLink.fill(ocean.url);
+  await button(page, "Connect").click();
+  await expect(
+    shown(page, "This link is already connected, as “Ocean A”"),
+  ).toBeVisible();
+  await expect(pineLink).toBeFocused();
+  expect(await channels()).toEqual([]);
+
+  await pineLink.fill(pine.url);
+  await button(page, "Connect").click();
+  await expect(shown(page, "Last synced just now")).toBeVisible();
+  expect(await channels()).toMatchObject([{ code: "airbnb", linkCount: 2 }]);
+});
+
 test("a channel's mapping and commission are edited, and it is paused, resumed and disconnected", async ({
   page,
   owner,

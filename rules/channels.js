@@ -105,8 +105,6 @@ const channelDetails = z.object({
 
 const channelCode = text(LIMITS.code).min(1).toLowerCase();
 
-export const newChannelSchema = channelDetails.extend({ code: channelCode });
-
 export const channelEditSchema = channelDetails.extend({
   status: z.enum(["connected", "paused"]).optional(),
 });
@@ -116,6 +114,11 @@ export const mappingSchema = z.object({
   externalRoomCode: text(LIMITS.code).min(1),
   roomId: id.nullable(),
   feedUrl: blankAsNull(calendarLink).optional(),
+});
+
+export const newChannelSchema = channelDetails.extend({
+  code: channelCode,
+  mappings: z.array(mappingSchema).max(LIMITS.mappingsAtOnce).optional(),
 });
 
 export const linkCheckSchema = z.object({

@@ -16,6 +16,7 @@ export const LIMITS = Object.freeze({
   guests: 200,
   money: 1_000_000_000_000,
   page: 500,
+  mappingsAtOnce: 500,
   firstDate: "2000-01-01",
   lastDate: "2099-12-31",
 });

@@ -6,7 +6,7 @@ import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
 import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
 import { applyWaiting, forgetChannel } from "./intake/index.js";
-import { dropMapping } from "./mappings.js";
+import { addFirstMappings, dropMapping } from "./mappings.js";
 import { forgetPushes } from "./outbound/inventory.js";
 import {
   bookingFeedOf,
@@ -91,7 +91,8 @@ async function findEarlier({ trx, property }, { code, displayName }) {
   return rows[0];
 }
 
-export async function connectChannel(app, propertyId, { code, ...details }) {
+export async function connectChannel(app, propertyId, given) {
+  const { code, mappings = [], ...details } = given;
   const entry = requireCatalogueEntry(code);
   const identity = { code, displayName: details.displayName ?? entry.name };
   const channel = await changeProperty(app, propertyId, async (change) => {
@@ -111,7 +112,9 @@ export async function connectChannel(app, propertyId, { code, ...details }) {
         .execute();
     }
     const row = await findOwned(trx, "channels", propertyId, id);
-    return saveDetails(change, row, details);
+    const saved = await saveDetails(change, row, details);
+    if (mappings.length > 0) await addFirstMappings(change, saved, mappings);
+    return saved;
   });
   await applyWaiting(app, channel);
   return channel.id;

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { roomNameKey } from "../../rules/rooms.js";
 import { findOwned } from "../db/owned.js";
-import { brokenRule } from "../http/refusal.js";
+import { brokenRule, Refusal } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { hashToken } from "../secrets.js";
 import { forgetSource } from "./health.js";
@@ -105,25 +105,46 @@ async function changeMappings(app, channel, work) {
 }
 
 /** Mapping a code to its room again gives the mapping that exists, so that nothing doubles. */
-export function addMapping(app, channel, { feedUrl, ...details }) {
+async function putMapping(change, channel, { feedUrl, ...details }) {
   const { id: channelId, propertyId } = channel;
-  return changeMappings(app, channel, async (change) => {
-    const { trx, now: createdAt } = change;
-    await findOwned(trx, "channels", propertyId, channelId);
-    const { externalRoomCode, roomId } = details;
-    const same = (await withSameCode(trx, channelId, externalRoomCode)).find(
-      (it) => it.roomId === roomId && !(feedUrl && it.feedUrlHash),
-    );
-    const id = same?.id ?? randomUUID();
-    if (!same) {
-      await trx
-        .insertInto("mappings")
-        .values({ id, propertyId, channelId, externalRoomCode, createdAt })
-        .execute();
+  const { trx, now: createdAt } = change;
+  await findOwned(trx, "channels", propertyId, channelId);
+  const { externalRoomCode, roomId } = details;
+  const same = (await withSameCode(trx, channelId, externalRoomCode)).find(
+    (it) => it.roomId === roomId && !(feedUrl && it.feedUrlHash),
+  );
+  const id = same?.id ?? randomUUID();
+  if (!same) {
+    await trx
+      .insertInto("mappings")
+      .values({ id, propertyId, channelId, externalRoomCode, createdAt })
+      .execute();
+  }
+  const before = await findOwned(trx, "mappings", propertyId, id);
+  return saveMapping(change, before, { roomId, ...(feedUrl && { feedUrl }) });
+}
+
+export const addMapping = (app, channel, details) =>
+  changeMappings(app, channel, (change) =>
+    putMapping(change, channel, details),
+  );
+
+/** The mappings that a channel is connected with. A refusal names the one at fault. */
+export async function addFirstMappings(change, channel, mappings) {
+  for (const [index, details] of mappings.entries()) {
+    try {
+      await putMapping(change, channel, details);
+    } catch (error) {
+      if (error instanceof Refusal) {
+        // Only a room that is not found comes without a field.
+        const { field = "roomId" } = error.details;
+        error.details.field = `mappings.${index}.${field}`;
+      }
+      throw error;
     }
-    const before = await findOwned(trx, "mappings", propertyId, id);
-    return saveMapping(change, before, { roomId, ...(feedUrl && { feedUrl }) });
-  });
+  }
+  // With its rooms mapped, an open feed need not wait for its first read.
+  await setChannelColumns(change.trx, channel.id, { syncDueAt: change.now });
 }
 
 export async function dropMapping(change, mapping) {

@@ -40,7 +40,6 @@ const WRITES = {
       ? api.patch(`/channels/${id}`, details, PATIENTLY)
       : api.post("/channels", details, PATIENTLY),
   removeChannel: (id) => api.delete(`/channels/${id}`),
-  queueSync: (id) => api.post(`/channels/${id}/sync`),
   sync: (id) =>
     api.post(`/channels/${id}/sync?wait=true`, undefined, PATIENTLY),
   saveMapping: (channelId, id, details) =>

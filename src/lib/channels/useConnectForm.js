@@ -1,4 +1,3 @@
-import { useRef } from "react";
 import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
@@ -23,27 +22,22 @@ function mappingsOf(way, typed, rooms) {
 
 /** Connects a channel and maps its rooms. `way` is "calendar", "message" or "feed". */
 export function useConnectForm({ entry, rooms, onConnected }) {
-  const { saveChannel, saveMapping, queueSync } = useChannelWrites();
-  // After a refusal halfway, the next try edits what was saved instead of adding it again.
-  const saved = useRef({ channelId: null, mappingIds: {} });
+  const { saveChannel } = useChannelWrites();
 
-  async function connect({ mappings, ...details }) {
-    const { mappingIds } = saved.current;
-    const { id } = await saveChannel(saved.current.channelId, details);
-    saved.current.channelId = id;
-    for (const [roomId, mapping] of Object.entries(mappings)) {
-      try {
-        mappingIds[roomId] = (
-          await saveMapping(id, mappingIds[roomId], mapping)
-        ).id;
-      } catch (error) {
-        if (error.details?.field) {
-          error.details.field = `mappings.${roomId}.${error.details.field}`;
-        }
-        throw error;
+  async function connect({ mappings: byRoom, ...details }) {
+    const mappings = Object.values(byRoom);
+    try {
+      return await saveChannel(null, { ...details, mappings });
+    } catch (error) {
+      // The server names a mapping by its place in the list, and the form by its room.
+      if (error.details?.field) {
+        error.details.field = error.details.field.replace(
+          /^mappings\.(\d+)/,
+          (_, index) => `mappings.${mappings[index].roomId}`,
+        );
       }
+      throw error;
     }
-    return queueSync(id);
   }
 
   return useForm({

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { pick } from "es-toolkit";
+import { syncsInHand } from "../../../server/channels/sources/index.js";
 import { on, openChannelDesk } from "../../support/channelDesk.js";
 import { addOwner } from "../../support/desk.js";
 
@@ -29,6 +31,70 @@ test("a channel starts with its usual commission, says what it waits for, and co
   ]) {
     assert.match(await refusalOf(desk, "POST", "/channels", body), refusal);
   }
+});
+
+test("connecting with any refused mapping saves nothing, and sending it again makes one channel", async (t) => {
+  const desk = await openChannelDesk(t);
+  const taken = await desk.link("booking");
+  const pine = await desk.addRoom({ name: "Pine" });
+  const strangers = await (await addOwner(desk.app)).addRoom();
+  const [first, second] = [desk.room, pine].map(({ id, name }) => ({
+    externalRoomCode: name,
+    roomId: id,
+    feedUrl: desk.standIn.addCalendar("airbnb").url,
+  }));
+  const form = (more) => ({
+    code: "airbnb",
+    externalAccount: "A1",
+    mappings: [first, { ...second, ...more }],
+  });
+  const codes = async () =>
+    (await desk.get("/channels")).items.map(({ code }) => code);
+
+  for (const [more, refusal] of [
+    [{ feedUrl: "my calendar" }, "400 invalid_input mappings.1.feedUrl"],
+    [{ feedUrl: taken.calendar.url }, "422 link_in_use mappings.1.feedUrl"],
+    [{ feedUrl: first.feedUrl }, "422 link_in_use mappings.1.feedUrl"],
+    [{ roomId: null }, "422 link_needs_room mappings.1.roomId"],
+    [{ roomId: strangers.id }, "404 not_found mappings.1.roomId"],
+    [
+      { externalRoomCode: first.externalRoomCode },
+      "422 room_code_taken mappings.1.externalRoomCode",
+    ],
+  ]) {
+    assert.equal(
+      await refusalOf(desk, "POST", "/channels", form(more)),
+      refusal,
+    );
+    assert.deepEqual(await codes(), ["booking"]);
+  }
+
+  const { id } = await desk.post("/channels", form());
+  assert.deepEqual(await codes(), ["airbnb", "booking"]);
+  const { items } = await desk.get(`/channels/${id}/mappings`);
+  assert.deepEqual(
+    items.map((it) => pick(it, Object.keys(first))),
+    [first, second],
+  );
+
+  await desk.delete(`/channels/${id}`);
+  await desk.send("POST", "/channels", form({ roomId: null }));
+  assert.deepEqual(await codes(), ["booking"]);
+});
+
+test("an open feed that is connected with its rooms is read at once", async (t) => {
+  const desk = await openChannelDesk(t);
+  const feed = desk.standIn.addFeed();
+  feed.publish(
+    on("07-10/07-12", { id: "1", status: "confirmed", roomCode: "R7" }),
+  );
+  await desk.connect("ddnayo", {
+    bookingFeed: { url: feed.url },
+    mappings: [{ externalRoomCode: "R7", roomId: desk.room.id }],
+  });
+  await desk.app.jobs.run("polls");
+  await syncsInHand(desk.app);
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
 });
 
 test("a removed channel keeps its stays, and connecting it again doubles none", async (t) => {
