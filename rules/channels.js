@@ -13,6 +13,7 @@ export const SYNC_LIMITS = Object.freeze({
   callsPerHost: 8,
   callsPerChannel: 4,
   calendarEvents: 10_000,
+  repeatDays: 400,
   feedPages: 100,
   daysAhead: 365,
   nightsPerPush: 1000,

@@ -204,7 +204,7 @@ export default {
     bad_amount: "Its amount could not be read.",
     unknown_status: "Its status is a word that we do not know.",
     bad_event: "An entry in the channel's calendar is damaged.",
-    repeating_event: "The calendar entry repeats, so it is not a single stay.",
+    repeating_event: "The calendar entry repeats in a way that cannot be read.",
     bad_booking: "The booking feed sent a booking with faulty details.",
     day_use:
       "It has no night, so it is not in the list. Note it, then discard it, or save it with a night to hold the room.",

@@ -200,7 +200,7 @@ export default {
     bad_amount: "금액을 읽지 못했습니다.",
     unknown_status: "예약 상태에 처음 보는 말이 적혀 있습니다.",
     bad_event: "채널 달력의 일정 하나가 깨져 있습니다.",
-    repeating_event: "반복 일정이라 예약 한 건으로 볼 수 없습니다.",
+    repeating_event: "반복 일정의 규칙을 읽을 수 없습니다.",
     bad_booking: "예약 피드에서 온 내용에 잘못된 값이 있습니다.",
     day_use:
       "숙박이 없어 목록에 넣지 않았습니다. 확인 후 버리시거나, 객실을 잡아 두려면 1박으로 등록하세요.",

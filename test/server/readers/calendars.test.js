@@ -10,7 +10,7 @@ import { calendarText } from "../../support/channelCalendars.js";
 import { on, openChannelDesk } from "../../support/channelDesk.js";
 
 const read = (text, dialect) =>
-  readCalendar(text, { dialect, timeZone: "Asia/Seoul" });
+  readCalendar(text, { dialect, timeZone: "Asia/Seoul", today: "2027-07-01" });
 const event = (...lines) => ["BEGIN:VEVENT", ...lines, "END:VEVENT"];
 const calendarOf = (...parts) =>
   ["BEGIN:VCALENDAR", ...parts.flat(), "END:VCALENDAR"].join("\r\n");
@@ -89,6 +89,44 @@ test("on an unknown site, nights that are only unavailable are a stay up to thir
   ]);
 });
 
+test("a closure's title is a block, and one that may be a guest's is a stay", () => {
+  const isBlock = (summary) =>
+    read(calendarText("standard", [{ ...GUEST, summary }])).events[0].isBlock;
+  const closures = [
+    ...[
+      "Closed Period",
+      "closed dates",
+      "Blocked dates (painting)",
+      "Owner stay",
+    ],
+    ...[
+      "Owner’s use - family",
+      "Out of order",
+      "휴무",
+      "정기 휴무",
+      "임시휴업",
+      "공사 중",
+    ],
+  ];
+  const guests = [
+    ...["Anna Block", "Blocker", "Owner", "Owner's friend Kim", "Closed"],
+    ...[
+      "Repairs crew, 3 people",
+      "공사",
+      "한국전력공사 김민수",
+      "휴무일 김민수 예약",
+    ],
+  ];
+  assert.deepEqual([...closures, ...guests].filter(isBlock), closures);
+});
+
+test("only Trip.com is known to close evenings by itself", () => {
+  const closing = Object.keys(DIALECTS).filter(
+    (dialect) => read(calendarText(dialect, []), dialect).closesEvenings,
+  );
+  assert.deepEqual(closing, ["trip"]);
+});
+
 test("times become the property's dates", () => {
   const calendar = read(
     calendarOf(
@@ -146,7 +184,7 @@ test("a broken event is set aside with its reason, and spoils no other", () => {
       event("UID:a", "DTSTART:20270230"),
       event("UID:b", "DTSTART:20270712", "DTEND:20270710"),
       event("UID:c", "SUMMARY:4111 1111 1111 1111"),
-      event("UID:d", ...NIGHT, "RRULE:FREQ=WEEKLY"),
+      event("UID:d", ...NIGHT, "RRULE:FREQ=SOMETIMES"),
       event("UID:e", ...NIGHT).slice(0, -1),
       event("UID:f", ...NIGHT),
     ),
@@ -157,8 +195,8 @@ test("a broken event is set aside with its reason, and spoils no other", () => {
       "a bad_dates",
       "b bad_dates",
       "c no_dates",
-      "d repeating_event",
       "e bad_event",
+      "d repeating_event",
     ],
   );
   assert.doesNotMatch(calendar.unreadable[2].text, /4111/);
@@ -227,6 +265,10 @@ test("a mangled calendar gives sound events or a named problem", () => {
       "DURATION:P99999999999D",
       "DURATION:P",
       "RRULE:FREQ=",
+      "RRULE:FREQ=MONTHLY;UNTIL=99991231",
+      "RDATE:99991231,20270801",
+      "EXDATE;TZID=a:20270710T100000",
+      "RECURRENCE-ID:00000101T000000Z",
       "SEQUENCE:x",
     ],
     ...[

@@ -1,5 +1,6 @@
 import dayjs from "dayjs";
 import timezone from "dayjs/plugin/timezone.js";
+import { memoize } from "es-toolkit";
 import ICAL from "ical.js";
 import {
   addDays,
@@ -15,8 +16,8 @@ const MOMENT =
   /^(\d{4}-\d\d-\d\d)(?:T((?:[01]\d|2[0-4]):[0-5]\d:[0-6]\d)(Z?))?$/;
 const LONGEST_DURATION_S = 100 * 366 * 86400;
 
-/** A DTSTART or DTEND as written; null if it names no real day, such as 30 February. */
-function momentOf({ value, parameters }) {
+/** A date or time as written; null if it names no real day, such as 30 February. */
+export function momentOf({ value, parameters }) {
   const [, date, time, utc] = MOMENT.exec(value) ?? [];
   if (!isDate(date)) return null;
   return { date, time, zone: utc ? "UTC" : parameters.tzid };
@@ -38,40 +39,43 @@ function afterDuration(start, duration) {
   return { ...start, date: end.format("YYYY-MM-DD"), time };
 }
 
-/** Returns `(properties) => { checkIn, checkOut } | { reason }`, with dates in `timeZone`. */
-export function stayDatesReader(timeZone, zoneOffsets) {
-  const knownZones = new Map();
+/** Reads a calendar's moments for a property in `timeZone`. `zoneOffsets` are the calendar's own zones. */
+export function clockFor(timeZone, zoneOffsets) {
+  const isKnownZone = memoize(isTimeZone);
 
-  function instantOf(wallClock, zone) {
+  /** A moment with no zone, or one that nothing explains, is in the property's. */
+  function instantOf({ date, time = "00:00:00", zone = timeZone }) {
+    const wallClock = `${date}T${time}`;
     if (zone === "UTC") return Date.parse(`${wallClock}Z`);
-    if (!knownZones.has(zone)) knownZones.set(zone, isTimeZone(zone));
-    if (knownZones.get(zone)) return dayjs.tz(wallClock, zone).valueOf();
+    if (isKnownZone(zone)) return dayjs.tz(wallClock, zone).valueOf();
     // Outlook's own names, such as "Korea Standard Time".
-    return Date.parse(`${wallClock}${zoneOffsets.get(zone)}`);
+    const offset = zoneOffsets.get(zone);
+    return offset ? Date.parse(wallClock + offset) : instantOf({ date, time });
   }
 
-  function localDate({ date, time, zone }) {
+  function localDate(moment) {
+    const { date, time, zone } = moment;
     if (!time || !zone || zone === timeZone) return date;
-    const instant = instantOf(`${date}T${time}`, zone);
+    const instant = instantOf(moment);
     return Number.isNaN(instant) ? date : dateIn(timeZone, instant);
   }
 
-  function checkOutOf(properties, start) {
-    const [end, duration] = [
-      properties.get("dtend"),
-      properties.get("duration"),
-    ];
-    if (!end && !duration) return addDays(localDate(start), 1);
-    const moment = end ? momentOf(end) : afterDuration(start, duration.value);
-    return moment && localDate(moment);
-  }
+  return { instantOf, localDate };
+}
 
-  return (properties) => {
-    if (!properties.has("dtstart")) return { reason: "no_dates" };
-    const start = momentOf(properties.get("dtstart"));
-    const checkIn = start && localDate(start);
-    const checkOut = start && checkOutOf(properties, start);
-    const areGood = isDate(checkIn) && isDate(checkOut) && checkIn <= checkOut;
-    return areGood ? { checkIn, checkOut } : { reason: "bad_dates" };
-  };
+function checkOutOf({ localDate }, properties, start) {
+  const [end, duration] = [properties.get("dtend"), properties.get("duration")];
+  if (!end && !duration) return addDays(localDate(start), 1);
+  const moment = end ? momentOf(end) : afterDuration(start, duration.value);
+  return moment && localDate(moment);
+}
+
+/** An event's `{ checkIn, checkOut }`, or the `{ reason }` why it has none. */
+export function stayDatesOf(clock, properties) {
+  if (!properties.has("dtstart")) return { reason: "no_dates" };
+  const start = momentOf(properties.get("dtstart"));
+  const checkIn = start && clock.localDate(start);
+  const checkOut = start && checkOutOf(clock, properties, start);
+  const areGood = isDate(checkIn) && isDate(checkOut) && checkIn <= checkOut;
+  return areGood ? { checkIn, checkOut } : { reason: "bad_dates" };
 }

@@ -4,6 +4,7 @@
 //   isBlock   (event) => the owner's or the channel's own closure, not a guest
 //   code, guestName, phoneDigits   patterns whose first group is the value
 //   pending   matches a stay that is not confirmed yet
+//   closesEvenings   the channel may close tonight by itself each evening
 // Patterns run over the title and the description, one line after the other.
 
 export const OWN_PRODUCT = { company: "Guesthouse", product: "Closed nights" };
@@ -14,8 +15,21 @@ const titled = (pattern) => (event) => pattern.test(event.summary);
 const LAST_FOUR_DIGITS = /Last 4 Digits\): ?(\d{4})\b/i;
 const LONGEST_UNNAMED_STAY = 30;
 
-const SAYS_BLOCKED =
-  /^(airbnb \(not available\)|(owner |manual )?block(ed)?|maintenance|차단됨?|방 ?막기)( ?[-:(].*)?$/i;
+// A whole title, or one with a note after it. A lone "Owner" or "공사" could be a guest's.
+const BLOCK_TITLES = [
+  /airbnb \(not available\)/,
+  /(owner |manual )?block(ed)?/,
+  /(closed|blocked) (period|dates?)/,
+  /owner(['’]?s)? (stay|use|block|hold)/,
+  /maintenance|renovations?|repairs?|out of (order|service)/,
+  /차단됨?|(방|예약) ?막기|판매 ?(중지|중단)/,
+  /(정기|임시)? ?(휴무일?|휴업|휴관)/,
+  /(공사|점검|수리) ?중|(보수|내부) ?공사|(시설|객실) ?점검/,
+];
+const SAYS_BLOCKED = new RegExp(
+  `^(${BLOCK_TITLES.map(({ source }) => source).join("|")})( ?[-:(].*)?$`,
+  "i",
+);
 const SAYS_TAKEN =
   /^(closed - )?(not available|unavailable|closed|busy|indisponible|예약 ?불가|마감)$/i;
 const SAYS_BOOKED =
@@ -38,7 +52,11 @@ export const DIALECTS = {
     guestName: /^CLOSED - (?!Not available)(.+)/i,
   },
   agoda: { lists: "nights", prodId: /agoda\.com/i, uid: /@agoda\.com$/i },
-  trip: { lists: "nights", title: /^RoomStatus Fully booked/i },
+  trip: {
+    lists: "nights",
+    title: /^RoomStatus Fully booked/i,
+    closesEvenings: true,
+  },
   expedia: {
     lists: "bookings",
     uid: /@expedia\.com$/i,

@@ -1,7 +1,9 @@
+import { partition } from "es-toolkit";
+import { SYNC_LIMITS } from "../../../../rules/channels.js";
 import { nightsBetween } from "../../../../rules/dates.js";
 import { SyncProblem } from "../../../net/problem.js";
 import { removeCardNumbers } from "../values/index.js";
-import { stayDatesReader } from "./dates.js";
+import { clockFor, stayDatesOf } from "./dates.js";
 import {
   DIALECTS,
   dialectOfEvent,
@@ -10,8 +12,7 @@ import {
   OWN_UID_SUFFIX,
 } from "./dialects.js";
 import { parseCalendar } from "./parse.js";
-
-const REPEATS = ["rrule", "rdate", "recurrence-id"];
+import { isSeries, occurrencesOf, withOverrideUids } from "./repeats.js";
 
 /**
  * An unknown site is read as the channel that its PRODID or all its events name.
@@ -36,15 +37,17 @@ function guestOf(dialect, { summary, description }) {
   };
 }
 
-function readEvent(raw, dialect, readDates) {
+function readEvent(raw, dialect, clock) {
   if (!raw.properties) return { raw, reason: "bad_event" };
-  const { checkIn, checkOut, reason: dateReason } = readDates(raw.properties);
-  const nights = dateReason ? 0 : nightsBetween(checkIn, checkOut);
+  const {
+    checkIn,
+    checkOut,
+    reason = raw.reason,
+  } = stayDatesOf(clock, raw.properties);
+  const nights = reason ? 0 : nightsBetween(checkIn, checkOut);
   const isBlock =
     raw.uid.endsWith(OWN_UID_SUFFIX) ||
     Boolean(dialect.isBlock?.({ ...raw, nights }));
-  const repeats = REPEATS.some((name) => raw.properties.has(name));
-  const reason = dateReason ?? (repeats ? "repeating_event" : undefined);
   if (reason) return { raw, reason, isBlock };
   const event = {
     uid: raw.uid || `${checkIn}/${checkOut}`,
@@ -72,40 +75,71 @@ function withOwnUids(readings) {
     const byDates = new Map(
       versions
         .filter(({ raw }) => raw.sequence === newest)
-        .map(({ event }) => [`${event.checkIn}/${event.checkOut}`, event]),
+        .map((it) => [`${it.event.checkIn}/${it.event.checkOut}`, it]),
     );
-    return [...byDates].map(([dates, event]) =>
-      byDates.size > 1 ? { ...event, uid: `${event.uid}/${dates}` } : event,
-    );
+    if (byDates.size === 1) return [...byDates.values()];
+    return [...byDates].map(([dates, { raw, event }]) => ({
+      raw,
+      event: { ...event, uid: `${event.uid}/${dates}` },
+    }));
+  });
+}
+
+/** Each series becomes its occurrences, but for those that the calendar lists by themselves. */
+function withOccurrences(clock, readings, listedUids, today) {
+  let count = 0;
+  return readings.flatMap((reading) => {
+    const { raw, event } = reading;
+    const events = isSeries(raw)
+      ? occurrencesOf(clock, reading, today)?.filter(
+          ({ uid }) => !listedUids.has(uid),
+        )
+      : [event];
+    if (!events)
+      return { raw, reason: "repeating_event", isBlock: event.isBlock };
+    count += events.length;
+    if (count > SYNC_LIMITS.calendarEvents)
+      throw new SyncProblem("too_many_events");
+    return events.map((it) => ({ raw, event: it }));
   });
 }
 
 /**
- * What a calendar lists, with dates in `timeZone`. `dialect` is a key of DIALECTS;
- * the result's is the one that it was read in. Throws a SyncProblem if `text` is no whole calendar.
+ * What a calendar lists, with dates in `timeZone` and repeating events followed from `today`.
+ * `dialect` is a key of DIALECTS; the result's is the one that it was read in.
+ * Throws a SyncProblem if `text` is no whole calendar.
  */
 export function readCalendar(
   text,
-  { dialect: expected = "standard", timeZone },
+  { dialect: expected = "standard", timeZone, today },
 ) {
   const parsed = parseCalendar(text);
   if (parsed.prodId.includes(Object.values(OWN_PRODUCT).join("//"))) {
     throw new SyncProblem("own_calendar");
   }
   const dialect = recognise(expected, parsed);
-  const readDates = stayDatesReader(timeZone, parsed.zoneOffsets);
-  const readings = parsed.events.map((raw) => {
-    const own = dialect === "standard" ? dialectOfEvent(raw) : undefined;
-    return readEvent(raw, DIALECTS[own ?? dialect], readDates);
-  });
-  const { lists } = DIALECTS[dialect];
+  const clock = clockFor(timeZone, parsed.zoneOffsets);
+  const raws = withOverrideUids(clock, parsed.events);
+  const [readable, broken] = partition(
+    raws.map((raw) => {
+      const own = dialect === "standard" ? dialectOfEvent(raw) : undefined;
+      return readEvent(raw, DIALECTS[own ?? dialect], clock);
+    }),
+    ({ event }) => event,
+  );
+  const listedUids = new Set(raws.map(({ uid }) => uid));
+  const readings = broken.concat(
+    withOccurrences(clock, withOwnUids(readable), listedUids, today),
+  );
+  const { lists, closesEvenings = false } = DIALECTS[dialect];
   const isUnknownSite =
     expected === "standard" && !dialectOfProduct(parsed.prodId);
   return {
     dialect,
     lists,
     mayEcho: lists === "nights" || isUnknownSite,
-    events: withOwnUids(readings.filter(({ event }) => event)),
+    closesEvenings,
+    events: readings.flatMap(({ event }) => event ?? []),
     unreadable: readings
       .filter(({ reason, isBlock }) => reason && !isBlock)
       .map(({ raw, reason }) => ({

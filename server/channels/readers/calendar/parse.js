@@ -1,4 +1,5 @@
 // Cuts a calendar into its events, so that one broken event spoils no other.
+import { partition } from "es-toolkit";
 import ICAL from "ical.js";
 import { SYNC_LIMITS } from "../../../../rules/channels.js";
 import { SyncProblem } from "../../../net/problem.js";
@@ -7,6 +8,7 @@ import { SyncProblem } from "../../../net/problem.js";
 ICAL.design.strict = false;
 
 const CONTENT_LINE = /^[A-Z][A-Z0-9-]*[;:]/i;
+const REPEAT_LINE = /^(RRULE|RDATE|EXRULE|EXDATE)[;:]./i;
 const LONGEST_LINE = 4000;
 const MOST_LINES = 15 * SYNC_LIMITS.calendarEvents;
 
@@ -55,13 +57,16 @@ function propertiesOf(lines) {
 function parseEvent(allLines) {
   // DTSTAMP is the time of the fetch, and would make the same event look new.
   const lines = allLines.filter((line) => !/^DTSTAMP/i.test(line));
-  const properties = propertiesOf(lines);
+  // Kept apart: an event can have several of each, and a broken one has a reason of its own.
+  const [repeatLines, others] = partition(lines, (it) => REPEAT_LINE.test(it));
+  const properties = propertiesOf(others);
   const textOf = (name) =>
     String(properties?.get(name)?.value ?? "")
       .trim()
       .normalize("NFC");
   return {
     lines,
+    repeatLines,
     properties,
     uid: textOf("uid") || valueIn(lines, /^UID:(.+)/i) || "",
     summary: textOf("summary"),
@@ -89,7 +94,11 @@ export function parseCalendar(body) {
   const written = unfold(text).split(/[\r\n]+/, MOST_LINES);
   if (written.length === MOST_LINES) throw new SyncProblem("too_many_events");
   const lines = written
-    .map((line) => line.slice(0, LONGEST_LINE).trimEnd())
+    // A list of dates that was cut would give the wrong nights.
+    .map((line) =>
+      REPEAT_LINE.test(line) ? line : line.slice(0, LONGEST_LINE),
+    )
+    .map((line) => line.trimEnd())
     .filter((line) => CONTENT_LINE.test(line));
   requireWholeCalendar(text, lines);
   const events = linesOfEach("VEVENT", lines);

@@ -1,3 +1,4 @@
+import { todayIn } from "../../../../rules/dates.js";
 import { callOut } from "../../../net/call.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { readCalendar } from "../../readers/calendar/index.js";
@@ -13,7 +14,10 @@ export async function fetchCalendar(app, feedUrl, { isUrgent, ...reading }) {
   const bytes = await callOut(app, url, { accept, isUrgent });
   // A fold can fall between the bytes of one Hangul letter, so lines are joined before decoding.
   const joined = Buffer.from(unfold(bytes.toString("latin1")), "latin1");
-  return readCalendar(joined.toString(), reading);
+  return readCalendar(joined.toString(), {
+    ...reading,
+    today: todayIn(reading.timeZone),
+  });
 }
 
 export const staysIn = ({ events }) =>
