@@ -11,10 +11,17 @@ export const SYNC_LIMITS = Object.freeze({
   answerBytes: 5 * 1024 * 1024,
   redirects: 5,
   callsPerHost: 8,
-  callsPerChannel: 4,
+  hostPlaceMs: 100,
+  linksInBatch: 25,
+  batchWaitMs: 100,
+  movedStayWaitMs: 2000,
+  readSeconds: 30,
+  readMegabytes: 256,
   calendarEvents: 10_000,
   repeatDays: 400,
   feedPages: 100,
+  feedBookings: 20_000,
+  feedBytes: 20 * 1024 * 1024,
   daysAhead: 365,
   nightsPerPush: 1000,
   listedRanges: 200,
@@ -44,10 +51,14 @@ export const SYNC_PROBLEMS = {
   not_a_calendar: "The answer is not a calendar",
   cut_short: "The answer was cut short",
   too_many_events: "The calendar has more than 10,000 events",
+  too_heavy: "The answer takes too long, or too much memory, to read",
   own_calendar:
     "This is this server's own export link. Paste the channel's link here",
   not_a_feed: "The answer is not a list of bookings",
   stuck_cursor: "The feed says that there is more, but gives no new cursor",
+  feed_too_long:
+    "The feed has more than one sync reads: 100 pages, 20,000 bookings or 20 MB. What was read is saved, and the next sync goes on from there",
+  page_too_long: "One page of the feed has more than 20,000 bookings",
   not_applied: "The answer could not be saved. Nothing was lost",
 };
 

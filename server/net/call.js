@@ -1,5 +1,6 @@
 // Every call to an address that an owner typed goes through here.
 import { isIP } from "node:net";
+import { noop } from "es-toolkit";
 import { SYNC_LIMITS } from "../../rules/channels.js";
 import { allowedAddresses } from "./guard.js";
 import { perServer } from "./perServer.js";
@@ -126,14 +127,18 @@ function problemFor(error) {
 
 /**
  * The body of a 2xx answer to `url`, or a SyncProblem. With `json` the call is a POST.
- * `isUrgent` puts it ahead of scheduled calls that wait for the same host.
+ * Of the calls that wait for one host, `isUrgent` ones go first, and then those of the lowest `rank`.
  */
-export function callOut(app, url, { isUrgent, timeoutMs, ...request }) {
+export async function callOut(
+  app,
+  url,
+  { isUrgent, rank = 0, timeoutMs, ...request },
+) {
   const network = networkOf(app);
   const first = new URL(url);
+  if (network.isStopped) throw new SyncProblem("unreachable");
+  const client = await (network.client ??= guardedClient(app.settings));
   async function call() {
-    if (network.isStopped) throw new SyncProblem("unreachable");
-    const client = await (network.client ??= guardedClient(app.settings));
     try {
       const signal = AbortSignal.timeout(timeoutMs ?? SYNC_LIMITS.callMs);
       return await follow(first, request, { ...client, signal });
@@ -141,5 +146,13 @@ export function callOut(app, url, { isUrgent, timeoutMs, ...request }) {
       throw problemFor(error);
     }
   }
-  return network.inHostQueue(first.host, call, { priority: isUrgent ? 1 : 0 });
+  // A slow call gives up its place and goes on, so that those that hang hold up no others.
+  let answer;
+  await network
+    .inHostQueue(first.host, () => (answer = call()), {
+      priority: (isUrgent ? 2 : 0) + 1 / (1 + rank),
+      timeout: SYNC_LIMITS.hostPlaceMs,
+    })
+    .catch(noop);
+  return answer;
 }

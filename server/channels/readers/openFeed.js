@@ -1,5 +1,6 @@
 // One page of the open booking feed. Its amounts are in major units: 85.24 USD, 150000 KRW.
 import { z } from "zod";
+import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { isDate } from "../../../rules/dates.js";
 import { toMinorUnits } from "../../../rules/money.js";
 import { SyncProblem } from "../../net/problem.js";
@@ -89,13 +90,17 @@ function readBooking(booking, propertyCurrency) {
   return { kind: "unreadable", reason, text, found: report };
 }
 
-/** `{ reports, cursor, more }`, or a SyncProblem if `text` is no page of the feed. */
-export function readFeedPage(text, { currency }) {
+/** `{ reports, cursor, more }`, or a SyncProblem if `bytes` are no page of the feed. */
+export function readFeedPage(bytes, { currency }) {
+  const text = new TextDecoder().decode(bytes);
   let page;
   try {
     page = pageSchema.parse(JSON.parse(text));
   } catch {
     throw new SyncProblem(text.trim() ? "not_a_feed" : "empty_answer");
+  }
+  if (page.bookings.length > SYNC_LIMITS.feedBookings) {
+    throw new SyncProblem("page_too_long");
   }
   return {
     reports: page.bookings.map((booking) => readBooking(booking, currency)),

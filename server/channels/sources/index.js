@@ -1,44 +1,49 @@
-// Starts syncs. One channel's never overlap, and channels never wait for each other.
+// Starts syncs. Rounds never wait for each other; only one source's polls do.
+import { groupBy } from "es-toolkit";
+import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { MINUTE_MS, timestamp } from "../../../rules/dates.js";
 import { callsAreStopped } from "../../net/call.js";
 import { perServer } from "../../net/perServer.js";
 import { FEED } from "../health.js";
-import { activeChannels } from "../stored.js";
+import { activeChannels, findActiveChannel } from "../stored.js";
 import { runRound } from "./round.js";
+import { pollsInHand } from "./turns.js";
 
 const REFRESH_GAP_MS = MINUTE_MS / 2;
 // After a round that could not even be recorded, as on a full disk.
 const REST_AFTER_CRASH_MS = MINUTE_MS;
 
 const syncsOf = perServer(() => ({
-  lines: new Map(),
+  rounds: new Set(),
+  wholeRounds: new Map(),
   restsUntil: new Map(),
   refreshedAt: new Map(),
 }));
 
-/** Requests that come during a round share the next one. */
-function requestRound(app, channelId, { sources, isUrgent }) {
-  const { lines, restsUntil } = syncsOf(app);
-  const line = lines.get(channelId) ?? { last: Promise.resolve() };
-  lines.set(channelId, line);
-  if (!line.next) {
-    const wanted = { isWhole: false, sources: new Set(), isUrgent: false };
-    line.next = wanted;
-    line.last = line.last.then(async () => {
-      line.next = null;
-      try {
-        if (!callsAreStopped(app)) await runRound(app, channelId, wanted);
-      } catch (err) {
-        app.log.error({ err }, "sync failed");
-        restsUntil.set(channelId, Date.now() + REST_AFTER_CRASH_MS);
-      }
-      if (!line.next) lines.delete(channelId);
-    });
+async function tryRound(app, channelId, { sources, isUrgent }) {
+  const { wholeRounds, restsUntil } = syncsOf(app);
+  const begun = { at: Date.now() };
+  try {
+    const channel = await findActiveChannel(app.db, channelId);
+    if (!channel || callsAreStopped(app)) return;
+    begun.dueAt = channel.syncDueAt;
+    if (!sources) wholeRounds.set(channelId, begun);
+    await runRound(app, channel, { isWhole: !sources, sources, isUrgent });
+  } catch (err) {
+    app.log.error({ err }, "sync failed");
+    restsUntil.set(channelId, Date.now() + REST_AFTER_CRASH_MS);
+  } finally {
+    if (wholeRounds.get(channelId) === begun) wholeRounds.delete(channelId);
   }
-  line.next.isWhole ||= !sources;
-  line.next.isUrgent ||= isUrgent;
-  for (const source of sources ?? []) line.next.sources.add(source);
-  return line.last;
+}
+
+function startRound(app, channelId, wanted) {
+  const { rounds } = syncsOf(app);
+  const round = tryRound(app, channelId, wanted).then(() => {
+    rounds.delete(round);
+  });
+  rounds.add(round);
+  return round;
 }
 
 /**
@@ -46,24 +51,35 @@ function requestRound(app, channelId, { sources, isUrgent }) {
  * `sources` narrows it to some mappings' links.
  */
 export const syncChannel = (app, channel, sources) =>
-  requestRound(app, channel.id, { sources, isUrgent: true });
+  startRound(app, channel.id, { sources, isUrgent: true });
+
+/** A channel stays due until its round ends. It is due anew after an edit, or if that round outlasts the interval. */
+const isSeenTo = (begun, { syncDueAt }) =>
+  begun?.dueAt === syncDueAt && Date.now() - begun.at < SYNC_LIMITS.pollEveryMs;
 
 /** Starts what is due and returns at once, so that a slow channel holds up no later tick. */
 export async function startDueSyncs(app) {
-  const { lines, restsUntil } = syncsOf(app);
+  const { wholeRounds, restsUntil } = syncsOf(app);
   const due = await activeChannels(app.db)
     .clearSelect()
-    .select("id")
+    .select(["id", "syncDueAt"])
     .where("syncDueAt", "<=", timestamp())
     .execute();
-  for (const { id } of due) {
-    if (lines.has(id) || restsUntil.get(id) > Date.now()) continue;
-    requestRound(app, id, { isUrgent: false });
+  for (const channel of due) {
+    const { id } = channel;
+    if (
+      isSeenTo(wholeRounds.get(id), channel) ||
+      restsUntil.get(id) > Date.now()
+    )
+      continue;
+    startRound(app, id, { isUrgent: false });
   }
 }
 
-export const syncsInHand = (app) =>
-  Promise.all([...syncsOf(app).lines.values()].map((line) => line.last));
+export async function syncsInHand(app) {
+  await Promise.all(syncsOf(app).rounds);
+  await pollsInHand(app);
+}
 
 /** Starts a poll of whatever sells this room, at most twice a minute. */
 export async function refreshRoom(app, roomId) {
@@ -76,8 +92,11 @@ export async function refreshRoom(app, roomId) {
     .select(["mappings.id", "channelId", "sealedFeedUrl", "sealedBookingFeed"])
     .where("roomId", "=", roomId)
     .execute();
-  for (const { id, channelId, sealedFeedUrl, sealedBookingFeed } of sellers) {
-    if (!sealedFeedUrl && !sealedBookingFeed) continue;
-    syncChannel(app, { id: channelId }, [id, FEED]);
+  const polled = sellers.filter(
+    (it) => it.sealedFeedUrl || it.sealedBookingFeed,
+  );
+  const byChannel = groupBy(polled, ({ channelId }) => channelId);
+  for (const [id, mappings] of Object.entries(byChannel)) {
+    syncChannel(app, { id }, [...mappings.map((it) => it.id), FEED]);
   }
 }

@@ -85,6 +85,66 @@ test("a feed that promises more without a new cursor is an error, not a loop", a
   assert.equal((await sync()).errorCode, "stuck_cursor");
 });
 
+for (const [limit, pages, page] of [
+  ["100 pages", 100, { bookings: [] }],
+  [
+    "20,000 bookings",
+    2,
+    { bookings: Array(10_000).fill({ id: "1", status: "cancelled" }) },
+  ],
+  ["20 MB", 5, { bookings: [], padding: " ".repeat(4.5 * 1024 * 1024) }],
+]) {
+  test(`a feed that never ends is stopped at ${limit}, with an error that says so`, async (t) => {
+    const { feed, sync } = await openFeedDesk(t);
+    feed.bookings.misbehave((response) => {
+      const cursor = feed.bookings.requests.length;
+      response.end(JSON.stringify({ ...page, cursor, more: true }));
+    });
+    const { status, errorCode, lastError } = await sync();
+    assert.deepEqual([status, errorCode], ["error", "feed_too_long"]);
+    assert.ok(lastError.includes(limit), lastError);
+    assert.equal(feed.bookings.requests.length, pages);
+  });
+}
+
+test("a backlog past the limit is finished by the next sync, which clears the error", async (t) => {
+  const desk = await openFeedDesk(t, { pageSize: 1, units: 200 });
+  for (let id = 1; id <= 200; id++)
+    desk.feed.publish(booking(id, "07-10/07-11"));
+  const syncAndCount = async () => [
+    (await desk.sync()).errorCode,
+    (await desk.stays("limit=500")).length,
+  ];
+  assert.deepEqual(await syncAndCount(), ["feed_too_long", 100]);
+  assert.deepEqual(await syncAndCount(), [null, 200]);
+});
+
+test("a page past the limit is refused whole, and asked for again", async (t) => {
+  const { feed, sync, brief } = await openFeedDesk(t);
+  feed.publish(booking("1", "07-10/07-12"));
+  const page = { bookings: Array(20_001).fill(null), cursor: "9" };
+  feed.bookings.misbehave((response) => response.end(JSON.stringify(page)));
+  assert.equal((await sync()).errorCode, "page_too_long");
+  feed.bookings.behave();
+  await sync();
+  assert.deepEqual(await brief(), ["07-10/07-12"]);
+});
+
+test("a sync that is asked for during another goes on from that one's cursor", async (t) => {
+  const { feed, sync, post, path, brief } = await openFeedDesk(t);
+  feed.publish(booking("1", "07-10/07-12"));
+  const held = feed.bookings.hold();
+  await post(`${path}/sync`);
+  await held.arrived;
+  feed.publish({ id: "1", status: "cancelled" });
+  const second = sync();
+  await post(`${path}/sync`);
+  held.release();
+  await second;
+  assert.deepEqual(cursorsOf(feed).slice(0, 2), [undefined, "1"]);
+  assert.deepEqual(await brief(), ["07-10/07-12 cancelled"]);
+});
+
 test("another account starts from no cursor, and another site gets no token", async (t) => {
   const { feed, sync, patch, path } = await openFeedDesk(t);
   await sync();

@@ -12,7 +12,15 @@ const REPEAT_LINE = /^(RRULE|RDATE|EXRULE|EXDATE)[;:]./i;
 const LONGEST_LINE = 4000;
 const MOST_LINES = 15 * SYNC_LIMITS.calendarEvents;
 
-export const unfold = (text) => text.replace(/(?:\r\n?|\n)[ \t]/g, "");
+const unfold = (text) => text.replace(/(?:\r\n?|\n)[ \t]/g, "");
+
+/** A fold can fall between the bytes of one Hangul letter, so lines are joined before decoding. */
+export const decodeCalendar = (bytes) =>
+  Buffer.from(unfold(bytes.toString("latin1")), "latin1").toString();
+
+/** A guess without parsing. The rules before the first event are its time zones'. */
+export const mayRepeat = (text) =>
+  /^(RRULE|RDATE)/im.test(text.slice(text.search(/^BEGIN:VEVENT/im)));
 
 function requireWholeCalendar(text, lines) {
   if (text === "") throw new SyncProblem("empty_answer");

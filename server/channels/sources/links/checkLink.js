@@ -2,6 +2,7 @@ import { todayIn } from "../../../../rules/dates.js";
 import { SyncProblem } from "../../../net/problem.js";
 import { requireCatalogueEntry } from "../../channels.js";
 import { findLinkUser } from "../../mappings.js";
+import { readCalendarAnswer } from "../readAnswer.js";
 import {
   dialectOfChannel,
   fetchCalendar,
@@ -31,14 +32,19 @@ export async function checkLink(app, property, { code, feedUrl }) {
   const dialect = dialectOfChannel(code);
   const usedBy = (await findLinkUser(app.db, id, feedUrl)) ?? null;
   try {
-    const options = { dialect, timeZone, isUrgent: true };
-    const calendar = await fetchCalendar(app, feedUrl, options);
+    const bytes = await fetchCalendar(app, feedUrl, { isUrgent: true });
+    const today = todayIn(timeZone);
+    const calendar = await readCalendarAnswer(bytes, {
+      dialect,
+      timeZone,
+      today,
+    });
     return {
       ok: true,
       usedBy,
       found: summaryOf(calendar),
       isOtherChannel: dialect !== "standard" && calendar.dialect !== dialect,
-      upcoming: upcomingIn(calendar, todayIn(timeZone)),
+      upcoming: upcomingIn(calendar, today),
     };
   } catch (problem) {
     if (!(problem instanceof SyncProblem)) throw problem;

@@ -1,24 +1,15 @@
-import { todayIn } from "../../../../rules/dates.js";
 import { callOut } from "../../../net/call.js";
 import { catalogueEntry } from "../../catalogue/index.js";
-import { readCalendar } from "../../readers/calendar/index.js";
-import { unfold } from "../../readers/calendar/parse.js";
 
 export const dialectOfChannel = (code) =>
   catalogueEntry(code).readers.calendar ?? "standard";
 
-/** The calendar at `feedUrl`, or a SyncProblem. */
-export async function fetchCalendar(app, feedUrl, { isUrgent, ...reading }) {
-  const url = feedUrl.replace(/^webcal:/, "https:");
-  const accept = "text/calendar, */*;q=0.5";
-  const bytes = await callOut(app, url, { accept, isUrgent });
-  // A fold can fall between the bytes of one Hangul letter, so lines are joined before decoding.
-  const joined = Buffer.from(unfold(bytes.toString("latin1")), "latin1");
-  return readCalendar(joined.toString(), {
-    ...reading,
-    today: todayIn(reading.timeZone),
+/** The bytes at `feedUrl`, or a SyncProblem. `order` is `callOut`'s `isUrgent` and `rank`. */
+export const fetchCalendar = (app, feedUrl, order) =>
+  callOut(app, feedUrl.replace(/^webcal:/, "https:"), {
+    accept: "text/calendar, */*;q=0.5",
+    ...order,
   });
-}
 
 export const staysIn = ({ events }) =>
   events.filter((event) => !event.isBlock && !event.cancelled);
