@@ -35,12 +35,19 @@ export function freeByNight(units, holds, from, to) {
   return free;
 }
 
+/** `free` once `doubts` hold their nights. Doubt takes only what is left, so it overbooks nothing. */
+export function afterDoubt(free, from, doubts) {
+  if (doubts.length === 0) return free;
+  const left = [...free];
+  for (const doubt of doubts) take(left, from, { ...doubt, units: 1 });
+  return left.map((units, night) => Math.max(units, Math.min(free[night], 0)));
+}
+
 /**
- * The first night on which `wanted` does not fit beside `holds`, or null.
+ * The first night of `wanted` that `free`, which starts with it, has too few units for; or null.
  * Nights in `alreadyHeld` are not checked, so an overbooked stay can be edited.
  */
-export function firstFullNight(units, holds, wanted, alreadyHeld = null) {
-  const free = freeByNight(units, holds, wanted.from, wanted.to);
+export function firstFullNight(free, wanted, alreadyHeld = null) {
   for (const [index, left] of free.entries()) {
     if (left >= wanted.units) continue;
     const night = addDays(wanted.from, index);

@@ -46,6 +46,18 @@ export function nightsOf(from, to) {
   );
 }
 
+/** The unbroken runs in `nights`, each `{ from, to }`. `belongTogether(night, next)` may part them further. */
+export function runsOf(nights, belongTogether = () => true) {
+  const runs = [];
+  for (const night of [...nights].sort()) {
+    const last = runs.at(-1);
+    const to = addDays(night, 1);
+    if (last?.to === night && belongTogether(last.from, night)) last.to = to;
+    else runs.push({ from: night, to });
+  }
+  return runs;
+}
+
 /** 0 is Sunday. */
 export const weekdayOf = (date) => calendarDay(date).day();
 
@@ -70,6 +82,17 @@ export function dateIn(timeZone, instant) {
 }
 
 export const todayIn = (timeZone) => dateIn(timeZone, Date.now());
+
+const hourFormats = new Map();
+
+/** The hour, 0 to 23, that a wall clock in `timeZone` shows now. */
+export function hourIn(timeZone) {
+  if (!hourFormats.has(timeZone)) {
+    const options = { timeZone, hour: "numeric", hourCycle: "h23" };
+    hourFormats.set(timeZone, new Intl.DateTimeFormat("en-US", options));
+  }
+  return Number(hourFormats.get(timeZone).format(Date.now()));
+}
 
 export function isTimeZone(name) {
   try {

@@ -38,14 +38,18 @@ const details = z.object({
 
 export const staySchema = z.object(stay).superRefine(stayDates);
 
+// Not a field of the stay: it books over an open question's hold, this once.
+const despiteDoubt = z.boolean().optional();
+
 export const newReservationSchema = details
-  .extend({ id })
+  .extend({ id, despiteDoubt })
   .superRefine(stayDates);
 
 export const reservationEditSchema = details.partial().extend({
   version: z.int().min(1),
   changeId: text(LIMITS.code).min(1).optional(),
   status: z.enum(STATUSES).optional(),
+  despiteDoubt,
 });
 
 export const DETAIL_FIELDS = Object.keys(details.shape);

@@ -8,6 +8,8 @@ const MOVES = {
 
 export const STATUSES = Object.keys(MOVES);
 
+export const hasArrived = (stay) => stay.status.startsWith("checked_");
+
 /** Why an operator may not move `stay` to `status`, as an error code; null if they may. */
 export function statusMoveProblem(stay, status, today) {
   if (!MOVES[stay.status].includes(status)) return "status_move";

@@ -115,6 +115,7 @@ export async function buildApp(settings, { logStream } = {}) {
   app.decorate("jobs", createJobs(app.log));
   // Features add to these lists, so that reservations/ and rooms/ need not know them.
   app.decorate("stayWarnings", []);
+  app.decorate("stayFacts", []);
   app.decorate("onRoomRemoved", []);
 
   await addStorage(app);

@@ -2,7 +2,7 @@ import { dateIn, DAY_MS } from "../../rules/dates.js";
 import { catalogueEntry } from "../../server/channels/catalogue/index.js";
 import { DIALECTS } from "../../server/channels/readers/calendar/dialects.js";
 import { openChannelDesk } from "../../test/support/channelDesk.js";
-import { bookingsJudge, FAULTS, nightsJudge } from "./faults.js";
+import { bookingsJudge, FAULTS, nightsJudge, remadeJudge } from "./faults.js";
 
 const MONTH_MS = 30.44 * DAY_MS;
 
@@ -14,7 +14,10 @@ export async function replayHistory(t, { channel: code, timeZone }, polls) {
   });
   const link = await desk.link(code);
   const { lists } = DIALECTS[catalogueEntry(code).readers.calendar];
-  const judge = lists === "nights" ? nightsJudge() : bookingsJudge();
+  const judges = [
+    lists === "nights" ? nightsJudge() : bookingsJudge(),
+    remadeJudge(),
+  ];
   const faults = Object.fromEntries(FAULTS.map((fault) => [fault, new Map()]));
   let open = new Set();
   let questions = 0;
@@ -30,7 +33,11 @@ export async function replayHistory(t, { channel: code, timeZone }, polls) {
       })),
     );
     stays = await desk.stays();
-    const found = judge({ events, today: dateIn(timeZone, at) }, stays);
+    const poll = { events, at, today: dateIn(timeZone, at) };
+    const found = Object.assign(
+      {},
+      ...judges.map((judge) => judge(poll, stays)),
+    );
     for (const fault of FAULTS) {
       for (const what of found[fault]) {
         if (!faults[fault].has(what)) faults[fault].set(what, at);

@@ -5,7 +5,7 @@ import { brokenRule, invalidInput } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
 import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
-import { applyWaiting, forgetChannel } from "./intake/index.js";
+import { reviewWaiting } from "./intake/index.js";
 import { addFirstMappings, dropMapping } from "./mappings.js";
 import { forgetPushes } from "./outbound/inventory.js";
 import {
@@ -116,7 +116,7 @@ export async function connectChannel(app, propertyId, given) {
     if (mappings.length > 0) await addFirstMappings(change, saved, mappings);
     return saved;
   });
-  await applyWaiting(app, channel);
+  await reviewWaiting(app, channel);
   return channel.id;
 }
 
@@ -131,7 +131,7 @@ export async function updateChannel(app, propertyId, id, details) {
   const channel = await changeChannel(app, propertyId, id, (change, before) =>
     saveDetails(change, before, details),
   );
-  if (details.status === "connected") await applyWaiting(app, channel);
+  if (details.status === "connected") await reviewWaiting(app, channel);
 }
 
 /** The channel is archived, so that its stays and their settlement remain. Its secrets go. */
@@ -141,7 +141,6 @@ export const removeChannel = (app, propertyId, id) =>
       await dropMapping(change, mapping);
     }
     await saveDetails(change, channel, { bookingFeed: null });
-    await forgetChannel(change, id);
     await setChannelColumns(change.trx, id, {
       archivedAt: change.now,
       syncDueAt: null,

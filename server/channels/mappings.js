@@ -5,7 +5,13 @@ import { brokenRule, Refusal } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { hashToken } from "../secrets.js";
 import { forgetSource } from "./health.js";
-import { applyWaiting, moveLink, resetLink } from "./intake/index.js";
+import {
+  attachLink,
+  detachLink,
+  reviewLink,
+  reviewWaiting,
+  unplaceBookings,
+} from "./intake/index.js";
 import {
   inChannelTurn,
   setChannelColumns,
@@ -63,11 +69,6 @@ async function requireSoundMapping({ trx, property }, mapping, feedUrl) {
   }
 }
 
-async function forgetLink(change, { id, channelId }) {
-  await resetLink(change, id);
-  await forgetSource(change, channelId, id);
-}
-
 async function saveMapping(change, before, { feedUrl: givenUrl, ...details }) {
   const { app, trx } = change;
   const oldUrl = before.sealedFeedUrl && app.vault.open(before.sealedFeedUrl);
@@ -78,10 +79,13 @@ async function saveMapping(change, before, { feedUrl: givenUrl, ...details }) {
   const feedUrlHash = feedUrl && linkHash(feedUrl);
   const isSameAddress = feedUrlHash === before.feedUrlHash;
   const isSameLink = isSameAddress && after.roomId === before.roomId;
-  if (oldUrl && !isSameLink) {
-    if (isSameAddress) await moveLink(change, before.id, after.roomId);
-    else await forgetLink(change, before);
+  if (oldUrl && !isSameAddress) {
+    await forgetSource(change, before.channelId, before.id);
   }
+  if (before.roomId && after.roomId !== before.roomId) {
+    await unplaceBookings(change, before);
+  }
+  if (!isSameLink) await attachLink(change, { ...after, feedUrlHash }, before);
   if (feedUrl && (!isSameLink || feedUrl !== oldUrl)) {
     await setChannelColumns(trx, before.channelId, { syncDueAt: change.now });
   }
@@ -100,7 +104,10 @@ async function changeMappings(app, channel, work) {
   const mapping = await inChannelTurn(app, channel.id, () =>
     changeProperty(app, channel.propertyId, work),
   );
-  if (mapping) await applyWaiting(app, channel);
+  if (mapping) {
+    await reviewLink(app, channel, mapping.id);
+    await reviewWaiting(app, channel);
+  }
   return mapping;
 }
 
@@ -148,7 +155,8 @@ export async function addFirstMappings(change, channel, mappings) {
 }
 
 export async function dropMapping(change, mapping) {
-  await forgetLink(change, mapping);
+  await detachLink(change, mapping.id);
+  await forgetSource(change, mapping.channelId, mapping.id);
   await change.trx
     .deleteFrom("mappings")
     .where("id", "=", mapping.id)

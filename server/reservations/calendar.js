@@ -1,27 +1,7 @@
-import { freeByNight, holdsOf } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
-import { precompiled } from "../db/precompiled.js";
-import { listClosures } from "../rooms/closures.js";
 import { listRooms } from "../rooms/rooms.js";
-import { nightSpan, withNightsIn } from "./holds.js";
+import { freeUnitsIn, occupancyOfRooms } from "./occupancy.js";
 import { channelsById } from "./stored.js";
-
-const readBars = precompiled((db, values) =>
-  db
-    .selectFrom("reservations")
-    .select(["id", "roomId", "checkIn", "checkOut", "guestName", "source"])
-    .select([
-      "channelId",
-      "soldVia",
-      "status",
-      "overbooked",
-      "pending",
-      "missing",
-    ])
-    .where("propertyId", "=", values.propertyId)
-    .$call(withNightsIn(values))
-    .where("status", "!=", "cancelled"),
-);
 
 /** Only what a bar shows. What is blank or false is left out. */
 const barOf = (row, channels) => ({
@@ -38,25 +18,21 @@ const barOf = (row, channels) => ({
   missing: row.missing === 1 || undefined,
 });
 
-/** Each room's stays, closures and free units, for the nights `from` to `to`, both included. */
+/** Each room's stays, closures, doubts and free units, for the nights `from` to `to`, both included. */
 export async function roomsByNight(db, propertyId, { from, to }) {
-  const end = addDays(to, 1);
-  const rows = await readBars(db, { propertyId, ...nightSpan(from, end) });
+  const rooms = await listRooms(db, propertyId);
   const channels = await channelsById(db, propertyId);
-
-  const rooms = new Map();
-  for (const room of await listRooms(db, propertyId)) {
-    rooms.set(room.id, { ...room, stays: [], closures: [] });
-  }
-  for (const row of rows) {
-    rooms.get(row.roomId)?.stays.push(barOf(row, channels));
-  }
-  for (const closure of await listClosures(db, propertyId, { from, to })) {
-    rooms.get(closure.roomId)?.closures.push(closure);
-  }
-  for (const room of rooms.values()) {
-    const holds = holdsOf(room.stays, room.closures);
-    room.free = freeByNight(room.units, holds, from, end);
-  }
-  return { from, to, rooms: [...rooms.values()] };
+  const range = { from, to: addDays(to, 1) };
+  const occupancies = await occupancyOfRooms(db, propertyId, rooms, range);
+  return {
+    from,
+    to,
+    rooms: occupancies.map((occupancy, index) => ({
+      ...rooms[index],
+      stays: occupancy.stays.map((stay) => barOf(stay, channels)),
+      closures: occupancy.closures,
+      doubts: occupancy.doubts,
+      free: freeUnitsIn(occupancy),
+    })),
+  };
 }

@@ -32,8 +32,9 @@ async function priceFields({ trx, property }, stay, amount) {
 }
 
 /** Sending the same id again is harmless: it answers with the first record. */
-export async function createReservation(app, caller, input) {
+export async function createReservation(app, caller, body) {
   const { propertyId } = caller;
+  const { despiteDoubt, ...input } = body;
   const isNew = await changeProperty(app, propertyId, async (change) => {
     const existing = await change.trx
       .selectFrom("reservations")
@@ -43,10 +44,13 @@ export async function createReservation(app, caller, input) {
     if (existing?.propertyId === propertyId) return false;
     if (existing) throw notFound();
 
-    await insertReservation(change, memberActor(caller), {
+    const fields = {
       ...DIRECT_DEFAULTS,
       ...input,
       ...(await priceFields(change, input, input.amount)),
+    };
+    await insertReservation(change, memberActor(caller), fields, {
+      despiteDoubt,
     });
     return true;
   });
@@ -87,7 +91,7 @@ async function withPrice(change, stay, edits, sentAmount) {
 /** Returns the record, and the version that this edit made, also when it is a replay. */
 export async function editReservation(app, caller, id, input) {
   const { propertyId } = caller;
-  const { version, changeId, ...fields } = input;
+  const { version, changeId, despiteDoubt, ...fields } = input;
   const savedVersion = await changeProperty(app, propertyId, async (change) => {
     const { trx } = change;
     const stay = await findReservation(change, id);
@@ -115,6 +119,7 @@ export async function editReservation(app, caller, id, input) {
       memberActor(caller),
       stay,
       await withPrice(change, stay, edits, fields.amount),
+      { despiteDoubt },
     );
     if (changeId) {
       await trx

@@ -53,6 +53,8 @@ export async function listReservations(db, property, filter) {
     if (roomId) query = query.where("roomId", "=", roomId);
     if (status) query = query.where("status", "=", status);
     if (term) query = query.where("search", "like", `%${term}%`);
+    // Nights that the owner blocked on a channel were never a guest.
+    query = query.where("ownBlock", "=", 0);
     if (cursor) query = afterCursor(query, cursor, order);
     return query
       .orderBy("checkIn", order)

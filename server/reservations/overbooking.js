@@ -1,9 +1,8 @@
-import { overbookedIds } from "../../rules/availability.js";
 import { earlierOf, laterOf } from "../../rules/dates.js";
 import { precompiled } from "../db/precompiled.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent, SYSTEM_ACTOR } from "./history.js";
-import { closuresIn, nightSpan, stayingIn } from "./holds.js";
+import { occupancyOf, overbookedIn } from "./occupancy.js";
 
 const widen = (range, from, to) => ({
   from: earlierOf(range?.from ?? from, from),
@@ -26,45 +25,37 @@ async function setFlag(change, stay, overbooked) {
   }
 }
 
-const readInClaimOrder = precompiled((db, values) =>
-  stayingIn(db, values.roomId, values)
-    .select(["id", "channelId", "overbooked"])
-    .orderBy("claim"),
+const readRoom = precompiled((db, { roomId }) =>
+  db.selectFrom("rooms").select(["id", "units"]).where("id", "=", roomId),
 );
 
-const readUnits = precompiled((db, { roomId }) =>
-  db.selectFrom("rooms").select("units").where("id", "=", roomId),
-);
-
-async function settleRoom(change, roomId, touched) {
+async function reviewRoom(change, roomId, touched) {
   const { trx } = change;
-  const staysIn = ({ from, to }) =>
-    readInClaimOrder(trx, { roomId, ...nightSpan(from, to) });
-  const affected = await staysIn(touched);
-  if (affected.length === 0) return;
+  const [room] = await readRoom(trx, { roomId });
+  const near = await occupancyOf(trx, room, touched);
+  const affected = near.stays;
 
   // An affected stay may clash on a night outside the touched range.
-  const { from, to } = affected.reduce(
-    (range, stay) => widen(range, stay.checkIn, stay.checkOut),
+  const range = affected.reduce(
+    (widest, stay) => widen(widest, stay.checkIn, stay.checkOut),
     touched,
   );
-  const isWider = from < touched.from || to > touched.to;
-  const stays = isWider ? await staysIn({ from, to }) : affected;
-  const [{ units }] = await readUnits(trx, { roomId });
-  const closures = await closuresIn(trx, roomId, from, to);
-  const over = overbookedIds(units, stays, closures, from, to);
+  const isWider = range.from < touched.from || range.to > touched.to;
+  const over = overbookedIn(
+    isWider ? await occupancyOf(trx, room, range) : near,
+  );
   for (const stay of affected) {
     if (over.has(stay.id) === Boolean(stay.overbooked)) continue;
     await setFlag(change, stay, over.has(stay.id));
   }
 }
 
-async function settleRooms(change, ranges) {
+async function reviewRooms(change, ranges) {
   const byRoom = new Map();
   for (const { roomId, from, to } of ranges) {
     byRoom.set(roomId, widen(byRoom.get(roomId), from, to));
   }
-  for (const [roomId, range] of byRoom) await settleRoom(change, roomId, range);
+  for (const [roomId, range] of byRoom) await reviewRoom(change, roomId, range);
 }
 
 /**
@@ -72,5 +63,5 @@ async function settleRooms(change, ranges) {
  * commit, so that a sync's cancellations and moves are all in by then.
  */
 export function nightsChanged(change, roomId, from, to) {
-  change.beforeCommit(settleRooms, { roomId, from, to });
+  change.beforeCommit(reviewRooms, { roomId, from, to });
 }

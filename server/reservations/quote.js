@@ -4,7 +4,7 @@ import { priceStay } from "../../rules/pricing.js";
 import { stayWarnings } from "../../rules/reservations.js";
 import { findOwned } from "../db/owned.js";
 import { listDiscounts } from "../discounts/stored.js";
-import { findFullNight } from "./holds.js";
+import { obstaclesTo, occupancyOf } from "./occupancy.js";
 
 export async function priceDirectStay(db, property, room, stay) {
   const discounts = await listDiscounts(db, property.id);
@@ -30,14 +30,16 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
       .where("id", "=", excludeId)
       .where("propertyId", "=", property.id)
       .executeTakeFirst());
-  const fullOn = await findFullNight(db, room, holdOf(stay), editing);
+  const wanted = holdOf(stay);
+  const occupancy = await occupancyOf(db, room, wanted);
+  const obstacles = obstaclesTo(occupancy, wanted, editing);
   const warnings = stayWarnings(room, stay);
   for (const warningsFor of app.stayWarnings) {
     warnings.push(...(await warningsFor(property, stay)));
   }
   return {
-    available: fullOn === null,
-    fullOn,
+    available: !obstacles.fullOn && !obstacles.doubtOn,
+    ...obstacles,
     ...(await priceDirectStay(db, property, room, stay)),
     warnings,
   };

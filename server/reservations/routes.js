@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { addDays } from "../../rules/dates.js";
+import { addDays, todayIn } from "../../rules/dates.js";
 import { date, flag, id, nightRange, text } from "../../rules/fields.js";
 import { LIMITS } from "../../rules/limits.js";
 import {
@@ -9,11 +9,12 @@ import {
 } from "../../rules/reservations.js";
 import { STATUSES } from "../../rules/status.js";
 import { FOR_STAFF } from "../accounts/access.js";
-import { idParams, pageQuery } from "../http/schemas.js";
+import { idParams, pageQuery, wholeList } from "../http/schemas.js";
 import { roomsByNight } from "./calendar.js";
 import { createReservation, editReservation } from "./desk.js";
 import { historyOf } from "./history.js";
 import { listReservations } from "./list.js";
+import { doubtsFrom } from "./occupancy.js";
 import { quoteStay } from "./quote.js";
 import { shownReservation } from "./stored.js";
 
@@ -55,10 +56,14 @@ export default async function reservationRoutes(app) {
   app.get(
     "/reservations/:id",
     { config, schema: { params: idParams } },
-    async ({ caller, params }) => ({
-      ...(await shownReservation(app.db, caller.propertyId, params.id)),
-      events: await historyOf(app.db, params.id),
-    }),
+    async ({ caller, params }) => {
+      const stay = await shownReservation(app.db, caller.propertyId, params.id);
+      stay.events = await historyOf(app.db, params.id);
+      for (const factsOf of app.stayFacts) {
+        Object.assign(stay, await factsOf(caller, stay));
+      }
+      return stay;
+    },
   );
 
   // Saved-Version is the version that the write itself made. After a replay the record may be
@@ -87,6 +92,12 @@ export default async function reservationRoutes(app) {
     "/quote",
     { config, schema: { querystring: quoteQuery } },
     ({ caller, query }) => quoteStay(app, caller.property, query),
+  );
+
+  app.get("/doubts", { config }, async ({ caller: { property } }) =>
+    wholeList(
+      await doubtsFrom(app.db, property.id, todayIn(property.timeZone)),
+    ),
   );
 
   app.get(

@@ -1,5 +1,6 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
-import { nightsBetween } from "../../rules/dates.js";
+import { addDays, earlierOf, nightsBetween } from "../../rules/dates.js";
+import { LIMITS } from "../../rules/limits.js";
 import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
 import { notFound } from "../http/refusal.js";
@@ -10,22 +11,36 @@ const FLAGS = [
   "pending",
   "missing",
   "overbooked",
+  "ownBlock",
 ];
-const JSON_FIELDS = ["lockedFields", "intake"];
+
+/** The longest stay bounds the check-outs, which ends the index scan early. */
+export const nightSpan = (from, to) => ({
+  from,
+  to,
+  lastCheckOut: addDays(earlierOf(to, LIMITS.lastDate), LIMITS.stayNights),
+});
+
+/** Narrows a query on reservations to those with a night in a `nightSpan`. */
+export const withNightsIn =
+  ({ from, to, lastCheckOut }) =>
+  (query) =>
+    query
+      .where("checkOut", ">", from)
+      .where("checkOut", "<=", lastCheckOut)
+      .where("checkIn", "<", to);
 
 /** A whole row, converted in place. */
 export function reservationFromRow(row) {
   for (const flag of FLAGS) row[flag] = row[flag] === 1;
-  for (const field of JSON_FIELDS) row[field] = JSON.parse(row[field]);
+  row.lockedFields = JSON.parse(row.lockedFields);
   return row;
 }
 
 export function rowFromFields(fields) {
   const row = { ...fields };
   for (const flag of FLAGS) if (flag in row) row[flag] = Number(row[flag]);
-  for (const field of JSON_FIELDS) {
-    if (field in row) row[field] = JSON.stringify(row[field]);
-  }
+  if (row.lockedFields) row.lockedFields = JSON.stringify(row.lockedFields);
   return row;
 }
 
@@ -91,6 +106,7 @@ async function shown(db, propertyId, narrow) {
     pending: row.pending === 1,
     missing: row.missing === 1,
     overbooked: row.overbooked === 1,
+    ownBlock: row.ownBlock === 1 || undefined,
     lockedFields: JSON.parse(row.lockedFields),
     version: row.version,
     createdAt: row.createdAt,

@@ -2,16 +2,17 @@
 import { isDeepStrictEqual } from "node:util";
 import { holdOf, holdsNights } from "../../rules/availability.js";
 import { searchTextOf } from "../../rules/search.js";
+import { hasArrived } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent } from "./history.js";
-import { requireFreeNights } from "./holds.js";
+import { requireFreeNights } from "./occupancy.js";
 import { nightsChanged } from "./overbooking.js";
 import { reservationFromRow, rowFromFields } from "./stored.js";
 
-const BLANK = {
+export const BLANK_STAY = {
   id: null,
   propertyId: null,
   source: null,
@@ -35,11 +36,12 @@ const BLANK = {
   pending: false,
   missing: false,
   overbooked: false,
+  ownBlock: false,
   memo: "",
   lockedFields: [],
   soldRoomId: null,
-  mappingId: null,
-  intake: {},
+  bookingId: null,
+  linkId: null,
   claim: null,
   search: "",
   version: 1,
@@ -50,7 +52,9 @@ const BLANK = {
 const insertRow = precompiled((db, row) =>
   db
     .insertInto("reservations")
-    .values(Object.fromEntries(Object.keys(BLANK).map((it) => [it, row[it]]))),
+    .values(
+      Object.fromEntries(Object.keys(BLANK_STAY).map((it) => [it, row[it]])),
+    ),
 );
 
 // Bookkeeping that nobody sees: changing it makes no history row and no new version.
@@ -58,17 +62,20 @@ const UNSEEN = [
   "claim",
   "lockedFields",
   "soldRoomId",
-  "mappingId",
-  "intake",
+  "bookingId",
+  "linkId",
   "amountIsTyped",
 ];
 const NO_FLAGS = { overbooked: false, missing: false, pending: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
 
 /** The `[field, value]` pairs of `fields` that `before` does not have already. */
-export const differences = (before, fields) =>
+const differences = (before, fields) =>
   Object.entries(fields).filter(
-    ([field, to]) => to !== undefined && !isDeepStrictEqual(before[field], to),
+    ([field, to]) =>
+      to !== undefined &&
+      to !== before[field] &&
+      !isDeepStrictEqual(before[field], to),
   );
 
 const describe = (before, changes) =>
@@ -85,10 +92,15 @@ const takesNewNights = (before, after) =>
     after.checkIn < before.checkIn ||
     after.checkOut > before.checkOut);
 
-async function requireRoomFor(change, stay, editing) {
+const givesUpNights = (before, after) =>
+  (holdsNights(before) && !holdsNights(after)) ||
+  after.checkIn > before.checkIn ||
+  after.checkOut < before.checkOut;
+
+async function requireRoomFor(change, stay, options) {
   const { trx, property } = change;
   const room = await findOwned(trx, "rooms", property.id, stay.roomId);
-  await requireFreeNights(trx, room, holdOf(stay), editing);
+  await requireFreeNights(trx, room, holdOf(stay), options);
 }
 
 const touchNights = (change, stay) =>
@@ -100,13 +112,14 @@ export const findReservation = async ({ trx, property }, id) =>
 /**
  * Options, here and for `updateReservation`:
  * `mayOverbook` stores and flags a clash that would otherwise be refused (channels' default);
+ * `despiteDoubt` takes nights that an open question holds;
  * `notify` raises a notice (channels' default); `note` explains the history row.
  */
 export async function insertReservation(change, actor, fields, options = {}) {
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
-  const given = differences(BLANK, fields);
-  const stay = { ...BLANK };
+  const given = differences(BLANK_STAY, fields);
+  const stay = { ...BLANK_STAY };
   for (const [field, value] of given) stay[field] = value;
   stay.id ??= newId();
   stay.propertyId = change.property.id;
@@ -116,7 +129,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
   stay.createdAt = stay.updatedAt = change.now;
   if (holdsNights(stay)) {
     if (mayOverbook) touchNights(change, stay);
-    else await requireRoomFor(change, stay);
+    else await requireRoomFor(change, stay, options);
   }
 
   await insertRow(change.trx, rowFromFields(stay));
@@ -152,9 +165,12 @@ export async function updateReservation(
   const edits = Object.fromEntries(changes);
   const after = { ...before, ...edits };
   const changed = describe(before, changes);
+  if (byChannel && hasArrived(before) && givesUpNights(before, after)) {
+    throw new Error("A channel may not take nights from a guest who arrived");
+  }
   if (takesNewNights(before, after)) {
     if (mayOverbook) edits.claim = fields.claim ?? change.nextPosition();
-    else await requireRoomFor(change, after, before);
+    else await requireRoomFor(change, after, { ...options, editing: before });
   }
   if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
   if (before.missing || after.missing || before.overbooked) {

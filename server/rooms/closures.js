@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { findOwned } from "../db/owned.js";
-import { closuresQuery, requireFreeNights } from "../reservations/holds.js";
+import { closuresQuery, requireFreeNights } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/overbooking.js";
 
 /** Closures with a night from `from` to `to`, both included and both optional. */
@@ -17,7 +17,7 @@ export async function closeNights(change, details) {
   const room = await findOwned(trx, "rooms", property.id, details.roomId);
   const row = { id: randomUUID(), ...details };
   const closure = { ...row, units: details.units ?? room.units };
-  await requireFreeNights(trx, room, closure);
+  await requireFreeNights(trx, room, closure, { despiteDoubt: true });
   await trx
     .insertInto("closures")
     .values({ ...row, propertyId: property.id })

@@ -1,12 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { firstFullNight, holdsOf } from "../../rules/availability.js";
-import { laterOf } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { ROOM_DEFAULTS, roomNameKey } from "../../rules/rooms.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
-import { closuresIn, holdingStays } from "../reservations/holds.js";
+import { comingOccupancyOf, obstaclesTo } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/overbooking.js";
 
 const SHOWN = ["id", "propertyId", "name", "units", "basePrice", "maxGuests"];
@@ -50,16 +48,10 @@ export function createRoom(app, propertyId, details) {
   });
 }
 
-const comingStays = ({ trx, today }, roomId) =>
-  holdingStays(trx, roomId, today, LIMITS.lastDate).execute();
-
-async function requireStaysToFit(change, room) {
-  const { trx, today } = change;
-  const stays = await comingStays(change, room.id);
-  const to = stays.map((stay) => stay.checkOut).reduce(laterOf, today);
-  const holds = holdsOf(stays, await closuresIn(trx, room.id, today, to));
-  const nothingMore = { from: today, to, units: 0 };
-  const date = firstFullNight(room.units, holds, nothingMore);
+async function requireStaysToFit({ trx, today }, room) {
+  const occupancy = await comingOccupancyOf(trx, room, today);
+  const nothingMore = { from: today, to: occupancy.to, units: 0 };
+  const date = obstaclesTo(occupancy, nothingMore).fullOn;
   if (date) {
     throw brokenRule(
       "too_few_units",
@@ -92,8 +84,9 @@ export function updateRoom(app, propertyId, id, details) {
 export function removeRoom(app, propertyId, id) {
   return changeProperty(app, propertyId, async (change) => {
     const { trx } = change;
-    await findOwned(trx, "rooms", propertyId, id);
-    const { length: count } = await comingStays(change, id);
+    const room = await findOwned(trx, "rooms", propertyId, id);
+    const { stays } = await comingOccupancyOf(trx, room, change.today);
+    const count = stays.length;
     if (count > 0) {
       throw brokenRule(
         "room_has_reservations",

@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
-import { nightSpan, withNightsIn } from "../reservations/holds.js";
+import { nightSpan, withNightsIn } from "../reservations/stored.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
 // The partial indexes of the sales migration serve only this expression, with checkOut on the left.

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import {
   firstFullNight,
+  freeByNight,
   holdsOf,
   overbookedIds,
 } from "../../rules/availability.js";
@@ -45,7 +46,10 @@ test("the first full night is the one that plain counting finds", () => {
         );
         const wanted = { from: checkIn, to: checkOut, units: 1 };
         assert.equal(
-          firstFullNight(count, holdsOf(stays), wanted),
+          firstFullNight(
+            freeByNight(count, holdsOf(stays), checkIn, checkOut),
+            wanted,
+          ),
           counted ?? null,
         );
       },

@@ -29,6 +29,8 @@ const STAFF = [
   "PATCH /reservations/{id}",
   "GET /quote",
   "GET /calendar",
+  "GET /doubts",
+  "GET /own-blocks",
   "GET /channels",
   "GET /catalogue",
   "POST /intake/messages",
@@ -70,7 +72,11 @@ async function furnish(t) {
     value: 10,
   };
   const closure = { roomId: room.id, from: "2027-08-01", to: "2027-08-02" };
+  await (await desk.link("booking", room)).list([on("09-01/09-03")]);
+  const [blocked] = await desk.stays("from=2027-09-01");
+  await desk.post(`/reservations/${blocked.id}/own-block`);
   const ids = {
+    "own-blocks": [(await desk.get("/own-blocks")).items[0].id],
     rooms: [room.id],
     reservations: [stay.id],
     channels: [channelId],

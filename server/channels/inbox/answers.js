@@ -7,6 +7,8 @@ import { brokenRule, Refusal } from "../../http/refusal.js";
 export const answerSchema = completionFields.extend({
   action: text(LIMITS.name).min(1),
   reservationId: id.optional(),
+  everyEvening: z.boolean().optional(),
+  despiteDoubt: z.boolean().optional(),
   rangeIds: z.array(text(LIMITS.code)).max(LIMITS.page).optional(),
 });
 
@@ -14,8 +16,8 @@ export const roomAnswer = z.object({ roomId: id });
 export const stayAnswer = z.object({ reservationId: id });
 export const channelAnswer = z.object({ channelId: id });
 
-export const alreadySettled = () =>
-  new Refusal(404, "item_settled", "This item is already settled");
+export const alreadyAnswered = () =>
+  new Refusal(404, "item_settled", "This item is already answered");
 
 export function requireAction(actions, action) {
   if (!actions.includes(action)) {
@@ -26,3 +28,9 @@ export function requireAction(actions, action) {
     );
   }
 }
+
+export const guestIsHere = () =>
+  brokenRule(
+    "guest_has_arrived",
+    "This guest has checked in, so the stay cannot be cancelled. Keep it, or check the guest out",
+  );

@@ -4,10 +4,9 @@ import {
   channelsById,
   shownReservationsById,
 } from "../../reservations/stored.js";
-import { listRooms } from "../../rooms/rooms.js";
 import { closeByHandItems } from "../outbound/closeByHand.js";
-import { missingItems, overbookedItems } from "./flagItems.js";
-import { questionItems } from "./questionItems.js";
+import { overbookedItems } from "./overbooked.js";
+import { hasId, questionItems } from "./questions.js";
 
 // What can still cost a double booking comes first.
 const MOST_URGENT_FIRST = [
@@ -30,8 +29,7 @@ async function openItems(db, { property, role }) {
   return [
     ...forStaff,
     ...(await overbookedItems(db, property.id, today)),
-    ...(await missingItems(db, property.id, today)),
-    ...(await questionItems(db, property.id, await listRooms(db, property.id))),
+    ...(await questionItems(db, property.id, today)),
   ].sort((a, b) => rank(a) - rank(b));
 }
 
@@ -51,12 +49,16 @@ export async function listInbox(db, caller, { cursor, limit, ...wanted }) {
   const counts = {};
   for (const { kind } of open) counts[kind] = (counts[kind] ?? 0) + 1;
   const all = open.filter(
-    ({ kind, id }) =>
-      (wanted.kind ?? kind) === kind && (wanted.id ?? id) === id,
+    (item) =>
+      (wanted.kind ?? item.kind) === item.kind &&
+      (!wanted.id || hasId(item, wanted.id)),
   );
   const start = Number(cursor) || 0;
   const page = [];
-  for (const { describe, ...item } of all.slice(start, start + limit)) {
+  for (const { describe, questionIds, ...item } of all.slice(
+    start,
+    start + limit,
+  )) {
     page.push({ ...item, ...(await describe?.()) });
   }
 

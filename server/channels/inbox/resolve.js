@@ -1,84 +1,116 @@
+// An answer edits no stay. It is one more thing that is known, and intake decides again.
+import { hasArrived } from "../../../rules/status.js";
 import { requireOwner } from "../../accounts/access.js";
 import { findOwned } from "../../db/owned.js";
+import { checked } from "../../http/schemas.js";
 import { changeProperty } from "../../properties/change.js";
 import { memberActor } from "../../reservations/history.js";
-import { applyWaiting } from "../intake/index.js";
-import { readQuestions, withdrawOne } from "../intake/questions.js";
-import { markSeen } from "../intake/reports/ledger.js";
+import { findReservation } from "../../reservations/write.js";
+import { resultsOf } from "../intake/outcome.js";
+import { changeByIntake, run } from "../intake/run.js";
+import { addMapping } from "../mappings.js";
 import { markClosedByHand } from "../outbound/closeByHand.js";
-import { alreadySettled, requireAction } from "./answers.js";
-import { actionsFor } from "./questionItems.js";
-import { settleMissing, settleOverbooked } from "./settleFlags.js";
 import {
-  dismissLinkQuestion,
-  settleLinkQuestion,
-} from "./settleLinkQuestion.js";
-import { completeReport, settleReport } from "./settleReport.js";
+  alreadyAnswered,
+  guestIsHere,
+  requireAction,
+  roomAnswer,
+  stayAnswer,
+} from "./answers.js";
+import { complete } from "./completion.js";
+import { answerOverbooked } from "./overbooked.js";
+import { hasId, questionItems, readQuestion } from "./questions.js";
 
-async function settleQuestion(change, actor, id, answer) {
-  const { trx, property } = change;
-  const [question] = await readQuestions(trx, (all) =>
-    all.where("id", "=", id).where("propertyId", "=", property.id),
+async function findQuestions({ trx, property, today }, id, { action }) {
+  const items = await questionItems(trx, property.id, today);
+  const item = items.find((it) => hasId(it, id));
+  if (!item) throw alreadyAnswered();
+  requireAction((await item.describe()).actions, action);
+  const ids = item.kind === "missing" ? item.questionIds : [id];
+  return Promise.all(ids.map((it) => readQuestion(trx, it)));
+}
+
+/** `reservationId` picks one of several missing stays. "Cancel all" passes over a guest who is in the house. */
+async function chosenAmongMissing(
+  change,
+  questions,
+  { action, reservationId },
+) {
+  const named = questions.filter(
+    ({ stayIds: [id] }) => (reservationId ?? id) === id,
   );
-  if (!question) throw alreadySettled();
-  requireAction(actionsFor(question), answer.action);
-  const channel = await trx
-    .selectFrom("channels")
-    .selectAll()
-    .where("id", "=", question.channelId)
-    .executeTakeFirst();
+  if (named.length === 0) throw alreadyAnswered();
+  const chosen = [];
+  for (const question of named) {
+    const stay = await findReservation(change, question.stayIds[0]);
+    if (action === "keep" || !hasArrived(stay)) chosen.push(question);
+  }
+  if (chosen.length === 0) throw guestIsHere();
+  return chosen;
+}
 
-  if (question.mappingId) {
-    await withdrawOne(change, id);
-    if (answer.action !== "complete") {
-      await settleLinkQuestion(change, actor, channel, question, answer);
-      return {};
-    }
-    await dismissLinkQuestion(change, question);
+async function answerQuestions(change, owner, id, answer) {
+  const all = await findQuestions(change, id, answer);
+  const [question] = all;
+  const { kind, channelId, channelCode, inputId, stayIds } = question;
+  if (kind === "unmapped_room") return { unmapped: question };
+  if (answer.action === "join") {
+    const { reservationId } = checked(stayAnswer, answer);
+    if (!stayIds.includes(reservationId)) throw alreadyAnswered();
   }
-  if (answer.action === "complete") {
-    return { result: await completeReport(change, question, answer) };
-  }
-  if (answer.action === "dismiss") {
-    // A feed would send it again at once. An owner who pastes it again wants another look.
-    if (question.arrival.route === "feed") markSeen(change, id);
-    await withdrawOne(change, id);
-    return {};
-  }
-  const result = await settleReport(change, channel, question, answer);
-  return { result, remapped: question.kind === "unmapped_room" && channel };
+  const questions =
+    kind === "missing" ? await chosenAmongMissing(change, all, answer) : all;
+  const news = {
+    answers: new Map(questions.map((it) => [it.id, answer])),
+    inputIds: questions.flatMap((it) => it.inputId ?? []),
+    linkIds: questions.flatMap((it) => it.linkId ?? []),
+  };
+  const { known, draft, changes } = await run(
+    change,
+    { channelId, channelCode },
+    news,
+    owner,
+  );
+  if (answer.action === "complete")
+    return complete(change, owner, question, answer);
+  if (answer.action === "dismiss" || kind === "missing") return {};
+  if (inputId) return resultsOf(known, draft, changes).get(inputId);
+  const changed = changes.filter(({ outcome }) => outcome !== "unchanged");
+  return { reservationIds: changed.map(({ stay }) => stay.id) };
+}
+
+async function answerCloseByHand(change, channelId, { action, rangeIds }) {
+  await findOwned(change.trx, "channels", change.property.id, channelId);
+  requireAction(["done"], action);
+  await markClosedByHand(change, channelId, rangeIds);
+}
+
+/** The mapping places all the bookings that wait for its code. */
+async function mapRoomCode(app, { propertyId, channelId, roomCode }, answer) {
+  const channel = await findOwned(app.db, "channels", propertyId, channelId);
+  const roomId =
+    answer.action === "map" ? checked(roomAnswer, answer).roomId : null;
+  await addMapping(app, channel, { externalRoomCode: roomCode, roomId });
 }
 
 /** Returns `{ outcome, reservationIds }`; `outcome` is "inbox" if the answer led to another question. */
 export async function resolveItem(app, caller, id, answer) {
-  const [prefix, channelId] = id.split(":");
-  if (prefix !== "close_by_hand") requireOwner(caller);
-  const actor = memberActor(caller);
-
-  const settled = await changeProperty(
-    app,
-    caller.propertyId,
-    async (change) => {
+  const { propertyId } = caller;
+  const [prefix, about = ""] = id.split(":");
+  let result;
+  if (prefix === "close_by_hand") {
+    await changeProperty(app, propertyId, (change) =>
+      answerCloseByHand(change, about, answer),
+    );
+  } else {
+    requireOwner(caller);
+    const work = prefix === "overbooked" ? answerOverbooked : answerQuestions;
+    result = await changeByIntake(app, propertyId, (change) => {
       change.touch("inbox");
-      if (prefix === "close_by_hand") {
-        await findOwned(
-          change.trx,
-          "channels",
-          caller.propertyId,
-          channelId ?? "",
-        );
-        requireAction(["done"], answer.action);
-        await markClosedByHand(change, channelId, answer.rangeIds);
-        return {};
-      }
-      const settle =
-        { overbooked: settleOverbooked, missing: settleMissing }[
-          channelId && prefix
-        ] ?? settleQuestion;
-      return settle(change, actor, id, answer);
-    },
-  );
-  if (settled?.remapped) await applyWaiting(app, settled.remapped);
-  const { outcome = "settled", reservationIds = [] } = settled?.result ?? {};
+      return work(change, memberActor(caller), id, answer);
+    });
+    if (result?.unmapped) await mapRoomCode(app, result.unmapped, answer);
+  }
+  const { outcome = "settled", reservationIds = [] } = result ?? {};
   return { outcome, reservationIds };
 }

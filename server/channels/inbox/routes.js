@@ -3,7 +3,7 @@ import { FOR_STAFF } from "../../accounts/access.js";
 import { idParams, pageQuery } from "../../http/schemas.js";
 import { answerSchema } from "./answers.js";
 import { listInbox } from "./list.js";
-import { openQuestionWarnings } from "./questionItems.js";
+import { openQuestionWarnings } from "./questions.js";
 import { resolveItem } from "./resolve.js";
 
 const listQuery = z.object({

@@ -1,7 +1,6 @@
-// Intake decides what a report or a poll means. Sources come in through here.
-export { applyPolls } from "./links/applyPolls.js";
-export { exportedRanges, noteExportRead } from "./links/exports.js";
-export { moveLink, resetLink } from "./links/linkMemory.js";
-export { forgetChannel } from "./questions.js";
-export { applyReports } from "./reports/applyReports.js";
-export { applyWaiting } from "./reports/waiting.js";
+// Intake keeps what channels said, and decides what it means. Sources come in through here.
+export { unplaceBookings } from "./inputs.js";
+export { attachLink, detachLink, findLink, noteExportRead } from "./links.js";
+export { emptyOutcome } from "./outcome.js";
+export { applyPolls, hasLostAStay, reviewLink } from "./polls.js";
+export { applyReports, reviewWaiting } from "./reports.js";

@@ -1,56 +1,91 @@
 import { z } from "zod";
-import { addDays } from "../../../rules/dates.js";
+import { DAY_MS } from "../../../rules/dates.js";
 import { date, id } from "../../../rules/fields.js";
-import { idParams } from "../../http/schemas.js";
-import { changeProperty } from "../../properties/change.js";
+import { FOR_STAFF } from "../../accounts/access.js";
+import { notFound } from "../../http/refusal.js";
+import { idParams, wholeList } from "../../http/schemas.js";
 import { memberActor } from "../../reservations/history.js";
 import { shownReservation } from "../../reservations/stored.js";
-import { findReservation } from "../../reservations/write.js";
-import {
-  canMarkOwnBlock,
-  canSplit,
-  joinStays,
-  markOwnBlock,
-  neighboursOf,
-  splitStay,
-} from "./links/reshaping.js";
+import { liveChannels } from "../stored.js";
+import { blockWarnings, listOwnBlocks } from "./blocks.js";
+import { correct, correctionsOffered } from "./corrections.js";
+import { forgetOldInputs, inputsOfStay } from "./inputs.js";
+import { reviewWaiting } from "./reports.js";
+import { changeByIntake } from "./run.js";
 
-const RESHAPINGS = [
-  ["split", splitStay, { body: z.object({ date }) }],
-  ["join", joinStays, { body: z.object({ otherId: id }) }],
-  ["own-block", markOwnBlock, {}],
+const CORRECTIONS = [
+  ["split", "split", { body: z.object({ date }) }],
+  ["join", "join", { body: z.object({ otherId: id }) }],
+  ["own-block", "own_block", {}],
 ];
 
-export default async function reshapingRoutes(app) {
+const rangeQuery = z.object({ from: date.optional(), to: date.optional() });
+
+/** At start-up too, since a new release may place what an older one could not. */
+async function goOverInputs(app) {
+  for (const channel of await liveChannels(app.db).execute()) {
+    await reviewWaiting(app, channel);
+  }
+  for (const property of await app.db
+    .selectFrom("properties")
+    .selectAll()
+    .execute()) {
+    await forgetOldInputs(app, property);
+  }
+}
+
+export default async function intakeRoutes(app) {
+  app.jobs.add("inputs", { everyMs: DAY_MS, work: () => goOverInputs(app) });
+  app.stayWarnings.push((_property, stay) => blockWarnings(app.db, stay));
+  app.stayFacts.push(
+    async ({ role }, stay) =>
+      role === "owner" && { inputs: await inputsOfStay(app.db, stay.id) },
+  );
+
+  const correctAs = (caller, correction) =>
+    changeByIntake(app, caller.propertyId, (change) =>
+      correct(change, memberActor(caller), correction),
+    );
+
   app.get(
     "/reservations/:id/feed-actions",
     { schema: { params: idParams } },
-    async ({ caller: { property }, params }) => {
-      const stay = await findReservation({ trx: app.db, property }, params.id);
-      const neighbours = await neighboursOf(app.db, stay);
-      return {
-        canSplit: canSplit(stay, addDays(stay.checkIn, 1)),
-        canMarkOwnBlock: canMarkOwnBlock(stay),
-        neighbours: await Promise.all(
-          neighbours.map((it) => shownReservation(app.db, property.id, it.id)),
-        ),
-      };
-    },
+    ({ caller, params }) => correctionsOffered(app, caller.property, params.id),
   );
 
   // Each answers with the stay that remains.
-  for (const [path, reshape, schema] of RESHAPINGS) {
+  for (const [path, action, schema] of CORRECTIONS) {
     app.post(
       `/reservations/:id/${path}`,
       { schema: { params: idParams, ...schema } },
       async ({ caller, params, body }) => {
-        const { propertyId } = caller;
-        const keptId = await changeProperty(app, propertyId, async (change) => {
-          const stay = await findReservation(change, params.id);
-          return reshape(change, memberActor(caller), stay, body);
+        const fields = schema.body && body;
+        const [keptId] = await correctAs(caller, {
+          ...fields,
+          action,
+          stayId: params.id,
         });
-        return shownReservation(app.db, propertyId, keptId);
+        return shownReservation(app.db, caller.propertyId, keptId);
       },
     );
   }
+
+  app.get(
+    "/own-blocks",
+    { config: FOR_STAFF, schema: { querystring: rangeQuery } },
+    async ({ caller, query }) =>
+      wholeList(await listOwnBlocks(app.db, caller.property, query)),
+  );
+
+  app.delete(
+    "/own-blocks/:id",
+    { schema: { params: idParams } },
+    async ({ caller, params }, reply) => {
+      const blocks = await listOwnBlocks(app.db, caller.property);
+      const [linkId, from, to] = params.id.split("_");
+      if (!blocks.some((block) => block.id === params.id)) throw notFound();
+      await correctAs(caller, { action: "undo_own_block", linkId, from, to });
+      return reply.code(204).send();
+    },
+  );
 }

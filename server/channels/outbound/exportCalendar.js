@@ -1,12 +1,24 @@
 import { setTimeout } from "node:timers/promises";
 import ical from "ical-generator";
-import { MINUTE_MS, timestamp, todayIn } from "../../../rules/dates.js";
+import {
+  addDays,
+  MINUTE_MS,
+  runsOf,
+  timestamp,
+  todayIn,
+} from "../../../rules/dates.js";
+import { findOwned } from "../../db/owned.js";
 import { callsAreStopped } from "../../net/call.js";
 import { announce } from "../../properties/change.js";
 import { findProperty } from "../../properties/properties.js";
+import {
+  comingOccupancyOf,
+  freeUnitsIn,
+  without,
+} from "../../reservations/occupancy.js";
 import { hashToken } from "../../secrets.js";
 import { sourceStatesOf } from "../health.js";
-import { exportedRanges, noteExportRead } from "../intake/index.js";
+import { findLink, noteExportRead } from "../intake/index.js";
 import { OWN_PRODUCT, OWN_UID_SUFFIX } from "../readers/calendar/dialects.js";
 import { syncChannel } from "../sources/index.js";
 import { setMappingColumns } from "../stored.js";
@@ -16,6 +28,17 @@ const BRIEF_POLL_MS = 3000;
 const RECENT_POLL_MS = 20 * MINUTE_MS;
 
 const hashOf = (ranges) => hashToken(JSON.stringify(ranges));
+
+/** The nights from today on which the mapping's room is full without what its own link brought. */
+async function closedRanges(db, { id, propertyId, roomId }, today) {
+  const room = await findOwned(db, "rooms", propertyId, roomId);
+  const link = await findLink(db, id);
+  const all = await comingOccupancyOf(db, room, today);
+  const free = freeUnitsIn(without(all, (it) => link && it.linkId === link.id));
+  return runsOf(
+    free.flatMap((units, night) => (units > 0 ? [] : addDays(today, night))),
+  );
+}
 
 /** All-day events that end on the check-out day, with nothing about any guest. */
 function calendarText(mapping, ranges) {
@@ -31,17 +54,12 @@ function calendarText(mapping, ranges) {
   return `${ical({ prodId, events })}\r\n`;
 }
 
-/**
- * From now on these nights in the channel's calendar count as our own coming back.
- * If its link has not been readable lately, a guest could hide in them, so they do not.
- */
+/** From now on these nights in the channel's calendar may be our own coming back. */
 async function rememberRead(app, mapping, ranges) {
-  if (mapping.sealedFeedUrl) {
-    const states = await sourceStatesOf(app.db, mapping.channelId);
-    const goodAt = states.get(mapping.id)?.goodAt;
-    if (!(goodAt > timestamp(-RECENT_POLL_MS))) return;
-  }
-  await noteExportRead(app, mapping, ranges);
+  if (hashOf(ranges) === mapping.exportReadHash) return;
+  const states = await sourceStatesOf(app.db, mapping.channelId);
+  const isWatched = states.get(mapping.id)?.goodAt > timestamp(-RECENT_POLL_MS);
+  await noteExportRead(app, mapping, ranges, { isBlind: !isWatched });
   await setMappingColumns(app.db, mapping.id, {
     exportReadHash: hashOf(ranges),
   });
@@ -50,7 +68,7 @@ async function rememberRead(app, mapping, ranges) {
 /** The .ics for one mapping. `isChannel` is false for a person who looks at it in a browser. */
 export async function serveExport(app, mapping, { isChannel }) {
   const { timeZone } = await findProperty(app.db, mapping.propertyId);
-  const closedNow = () => exportedRanges(app.db, mapping, todayIn(timeZone));
+  const closedNow = () => closedRanges(app.db, mapping, todayIn(timeZone));
   let ranges = await closedNow();
   if (!isChannel) return calendarText(mapping, ranges);
 

@@ -12,6 +12,7 @@ const STOCK_TOPICS = [
   "reservations",
   "rooms",
   "closures",
+  "doubts",
   "channels",
   "discounts",
   "property",

@@ -1,14 +1,9 @@
 // Each room's stock for the year ahead. It is kept between changes, since most touch one room.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
-import { freeByNight, holdsOf } from "../../../rules/availability.js";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
-import {
-  closuresIn,
-  holdingStays,
-  nightSpan,
-  withNightsIn,
-} from "../../reservations/holds.js";
+import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
+import { nightSpan, withNightsIn } from "../../reservations/stored.js";
 
 // An announcement of more stays may not name them all, so every room is read again.
 const MOST_FOLLOWED_STAYS = 20;
@@ -37,11 +32,12 @@ function boardOf(db, { id, timeZone }) {
 /** Takes every announced change. */
 export function noteStockChange(db, { propertyId, topics, reservationIds }) {
   const board = boardsByDatabase.get(db)?.get(propertyId);
-  const hasClosures = topics.includes("closures");
-  if (!board || !(hasClosures || topics.includes("reservations"))) return;
+  // These do not say which room they are in.
+  const isAnyRoom = topics.includes("closures") || topics.includes("doubts");
+  if (!board || !(isAnyRoom || topics.includes("reservations"))) return;
   board.changes++;
   for (const id of reservationIds) board.changedIds.add(id);
-  if (hasClosures || board.changedIds.size > MOST_FOLLOWED_STAYS) {
+  if (isAnyRoom || board.changedIds.size > MOST_FOLLOWED_STAYS) {
     board.stocks.clear();
     board.changedIds.clear();
   }
@@ -84,12 +80,10 @@ const movedOutOf = (db, propertyId, roomId, { from, to }) =>
     .$call(withNightsIn(nightSpan(from, to)))
     .execute();
 
-async function readStock(db, propertyId, { id, units }, ahead) {
-  const { from, to } = ahead;
-  const stays = await holdingStays(db, id, from, to)
-    .select(["id", "channelId", "soldRoomId"])
-    .execute();
-  const holds = holdsOf(stays, await closuresIn(db, id, from, to));
+async function readStock(db, propertyId, room, ahead) {
+  const { id, units } = room;
+  const occupancy = await occupancyOf(db, room, ahead);
+  const { stays } = occupancy;
   return {
     units,
     stays: byId(stays),
@@ -97,7 +91,7 @@ async function readStock(db, propertyId, { id, units }, ahead) {
       ...stays.filter(({ soldRoomId }) => soldRoomId === id),
       ...(await movedOutOf(db, propertyId, id, ahead)),
     ]),
-    free: freeByNight(units, holds, from, to),
+    free: freeUnitsIn(occupancy),
   };
 }
 

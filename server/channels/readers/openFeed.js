@@ -82,11 +82,11 @@ function readBooking(booking, propertyCurrency) {
     if (minor === null) reasons.push("bad_amount");
     else report.amount = minor;
   }
-  // A cancellation needs only its id.
-  if (report.kind === "cancelled" && id) return report;
-  const reason = reasons[0] ?? whatIsMissing(report);
-  if (!reason) return report;
   const text = removeCardNumbers(JSON.stringify(booking, null, 2));
+  // A cancellation needs only its id.
+  const isWhole = report.kind === "cancelled" && id;
+  const reason = !isWhole && (reasons[0] ?? whatIsMissing(report));
+  if (!reason) return { ...report, text };
   return { kind: "unreadable", reason, text, found: report };
 }
 

@@ -103,7 +103,7 @@ export function roomVacancy(room, dates, editing) {
   const [alreadyHeld] = editing?.roomId === room.id ? holdsOf([editing]) : [];
   const free = freeByNight(room.units, holds, dates.checkIn, dates.checkOut);
   return {
-    fullOn: firstFullNight(room.units, holds, holdOf(dates), alreadyHeld),
+    fullOn: firstFullNight(free, holdOf(dates), alreadyHeld),
     left: Math.min(...free),
   };
 }

@@ -104,11 +104,11 @@ export function reportOf(rows) {
     roomCode,
     ...(otherRoomCodes.length > 0 && { otherRoomCodes }),
   });
-  if (!problem) return found;
-  if (problem === "unknown_status") delete found.kind;
   const text = rows
     .slice(0, 5)
     .map(({ record }) => textOf(record))
     .join("\n\n");
+  if (!problem) return { ...found, text };
+  if (problem === "unknown_status") delete found.kind;
   return { kind: "unreadable", reason: problem, text, found };
 }

@@ -1,5 +1,4 @@
 import { todayIn } from "../../../../rules/dates.js";
-import { changeProperty } from "../../../properties/change.js";
 import { listRooms } from "../../../rooms/rooms.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { applyReports } from "../../intake/index.js";
@@ -8,7 +7,6 @@ import { applyClosedElsewhere } from "../../outbound/reminders.js";
 import { mappingsOf } from "../../stored.js";
 import { rememberChoices, rememberedChoices } from "./choices.js";
 import { idsCutShort } from "./cutIds.js";
-import { releaseHeldRows } from "./heldRows.js";
 import { listRows } from "./listing.js";
 import { readInWorker } from "./readInWorker.js";
 import { roomQuestions, withRoomNames } from "./rooms.js";
@@ -88,13 +86,6 @@ export async function importFile(app, upload) {
   !options.preview
     ? applyClosedElsewhere(app, property.id, apply)
     : apply());
-
-  if (channel && !options.preview) {
-    const taken = { reports, results, statuses: choices.statuses };
-    await changeProperty(app, property.id, (change) =>
-      releaseHeldRows(change, channel, taken),
-    );
-  }
 
   const { headers, columns, skippedSheets, looksLike, questions } = file;
   const known = await knownRoomCodes(app.db, channel, rooms);

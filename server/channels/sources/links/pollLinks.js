@@ -3,11 +3,12 @@ import { memoize, once, partition } from "es-toolkit";
 import { todayIn } from "../../../../rules/dates.js";
 import { perServer } from "../../../net/perServer.js";
 import { asSyncProblem } from "../../health.js";
+import { hasLostAStay } from "../../intake/index.js";
 import { mappingsOf } from "../../stored.js";
 import { inSourceTurn } from "../turns.js";
 import { applyAnswers } from "./applyAnswers.js";
 import { createBatches } from "./batches.js";
-import { dialectOfChannel, fetchCalendar, staysIn } from "./fetchCalendar.js";
+import { dialectOfChannel, fetchCalendar } from "./fetchCalendar.js";
 import { readLink } from "./lastReadings.js";
 
 const batchesOf = perServer((app) =>
@@ -17,22 +18,6 @@ const batchesOf = perServer((app) =>
 );
 
 const hasFailed = ({ states }, link) => Boolean(states.get(link.id)?.problem);
-
-/** A stay that left one listing may have moved to another, which must be read before it is cancelled. */
-async function hasLostAStay(db, { property }, { link, calendar }) {
-  if (calendar.lists !== "bookings") return false;
-  const listed = new Set(staysIn(calendar).map((it) => it.code ?? it.uid));
-  const stays = await db
-    .selectFrom("reservations")
-    .select("externalId")
-    .where("channelId", "=", link.channelId)
-    .where("soldRoomId", "=", link.roomId)
-    .where("checkOut", ">", todayIn(property.timeZone))
-    .where("mappingId", "=", link.id)
-    .where("status", "!=", "cancelled")
-    .execute();
-  return stays.some(({ externalId }) => !listed.has(externalId));
-}
 
 function readingOptions({ channel, property: { timeZone }, states }, link) {
   // An empty calendar shows no dialect, and must not turn a feed of nights into one of bookings.
@@ -56,8 +41,10 @@ async function fetchAnswer(app, round, link, { rank, onLoss }) {
       bytes,
       options,
     );
+    // A stay that left one listing may have moved to another, which must be read before it is cancelled.
     const isLoss =
-      !isUnchanged && (await hasLostAStay(app.db, round, { link, calendar }));
+      !isUnchanged &&
+      (await hasLostAStay(app.db, link.id, calendar, options.today));
     if (isLoss) onLoss?.();
     return { link, calendar, isLoss };
   } catch (error) {

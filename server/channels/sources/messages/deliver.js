@@ -1,8 +1,7 @@
 // Hands messages that were read to intake, each under its channel.
 import { setTimeout as sleep } from "node:timers/promises";
 import { catalogueEntry, OTHER } from "../../catalogue/index.js";
-import { applyReports } from "../../intake/index.js";
-import { emptyOutcome } from "../../intake/outcome.js";
+import { applyReports, emptyOutcome } from "../../intake/index.js";
 import { syncChannel } from "../index.js";
 
 // A slow link must not keep a booking off the screen. One that gives only

@@ -1,6 +1,5 @@
 // The secret address to which a phone forwards its texts.
 import { randomUUID } from "node:crypto";
-import { timestamp } from "../../../../rules/dates.js";
 import { linkBase } from "../../../http/links.js";
 import { notFound } from "../../../http/refusal.js";
 import { isLocalHostname } from "../../../net/guard.js";
@@ -65,8 +64,8 @@ export async function propertyOfAddress(db, token) {
 
 /** A phone forwards everything, so only what reads as a booking is kept. */
 export async function takeForwarded(app, property, { text, receivedAt }) {
-  const sentAt = receivedAt ?? timestamp();
-  const read = await messagesInText(property, text, { sentAt });
+  // A text can reach the forwarder hours late, so the time at which it comes is no date of its own.
+  const read = await messagesInText(property, text, { sentAt: receivedAt });
   const channels = await connectedChannels(app.db, property.id);
   const bookings = read
     .filter(({ likeness }) => likeness === "booking")

@@ -1,0 +1,117 @@
+// A link's row belongs to its channel and room. It outlives the mapping and the address that feed it,
+// so that stays, own blocks and answers are still there when a link is replaced or connected again.
+import { randomUUID } from "node:crypto";
+import { nightsOf } from "../../../rules/dates.js";
+import { precompiled } from "../../db/precompiled.js";
+import { changeProperty } from "../../properties/change.js";
+import { asRuns, byNight, saveRuns } from "./tables.js";
+
+const readLink = precompiled((db, { mappingId }) =>
+  db
+    .selectFrom("links")
+    .select(["id", "polledAt"])
+    .where("mappingId", "=", mappingId),
+);
+
+export const findLink = async (db, mappingId) =>
+  (await readLink(db, { mappingId }))[0];
+
+const setLink = (trx, id, columns) =>
+  trx.updateTable("links").set(columns).where("id", "=", id).execute();
+
+async function addLink(
+  { trx },
+  { id: mappingId, propertyId, channelId, roomId },
+) {
+  const id = randomUUID();
+  await trx
+    .insertInto("links")
+    .values({ id, propertyId, channelId, roomId, mappingId })
+    .execute();
+  return { id };
+}
+
+/** A link of the same channel and room that has no address now; at best the one that had this address. */
+async function findUnfollowed(trx, { channelId, roomId, feedUrlHash }) {
+  const links = await trx
+    .selectFrom("links")
+    .leftJoin("mappings", "mappings.id", "links.mappingId")
+    .select(["links.id", "addressHash"])
+    .where("links.channelId", "=", channelId)
+    .where("links.roomId", "=", roomId)
+    .where("feedUrlHash", "is", null)
+    .where("polledAt", "is not", null)
+    .orderBy("polledAt", "desc")
+    .execute();
+  return (
+    links.find(({ addressHash }) => addressHash === feedUrlHash) ?? links[0]
+  );
+}
+
+/** A link that is not read any more asks only about the stays that it left missing. */
+async function withdrawQuestions({ trx, touch }, linkId) {
+  await trx
+    .deleteFrom("questions")
+    .where("linkId", "=", linkId)
+    .where("kind", "!=", "missing")
+    .where("answer", "is", null)
+    .execute();
+  for (const topic of ["inbox", "doubts", "ownBlocks"]) touch(topic);
+}
+
+export async function detachLink(change, mappingId) {
+  const link = await findLink(change.trx, mappingId);
+  if (!link) return;
+  await setLink(change.trx, link.id, { mappingId: null });
+  await withdrawQuestions(change, link.id);
+}
+
+/** Call after a mapping's address or room has changed. */
+export async function attachLink(change, mapping, before) {
+  const { trx } = change;
+  const { id: mappingId, roomId, feedUrlHash: addressHash } = mapping;
+  // Another room at another address is another listing, and the old one's guests stay where they are.
+  const isSameListing = addressHash && addressHash === before.feedUrlHash;
+  if (roomId !== before.roomId && !isSameListing)
+    await detachLink(change, mappingId);
+  const own = await findLink(trx, mappingId);
+  if (!addressHash) {
+    if (own) await withdrawQuestions(change, own.id);
+    return;
+  }
+  const earlier = !own?.polledAt && (await findUnfollowed(trx, mapping));
+  if (earlier && own) await setLink(trx, own.id, { mappingId: null });
+  const { id } = earlier || own || (await addLink(change, mapping));
+  await setLink(trx, id, { mappingId, roomId, addressHash });
+}
+
+/**
+ * The channel has just read that `ranges` are closed, and that all other nights are free.
+ * `isBlind` says that its link could not be read just before, so a guest may hide in those nights.
+ */
+export function noteExportRead(app, mapping, ranges, { isBlind }) {
+  return changeProperty(app, mapping.propertyId, async (change) => {
+    const { trx, now, today } = change;
+    const link =
+      (await findLink(trx, mapping.id)) ?? (await addLink(change, mapping));
+    const rows = await trx
+      .selectFrom("exportedNights")
+      .selectAll()
+      .where("linkId", "=", link.id)
+      .execute();
+    const nights = byNight(rows, today);
+    const closed = new Set(
+      ranges.flatMap(({ from, to }) => nightsOf(from, to)),
+    );
+    for (const [night, read] of nights) {
+      if (!closed.has(night))
+        nights.set(night, { ...read, freedAt: read.freedAt ?? now });
+    }
+    const justRead = { readAt: now, freedAt: null, isBlind: Number(isBlind) };
+    for (const night of closed) {
+      if (!nights.has(night) || nights.get(night).freedAt)
+        nights.set(night, justRead);
+    }
+    await saveRuns(trx, "exportedNights", link.id, asRuns(nights));
+  });
+}

@@ -1,0 +1,109 @@
+// Takes the calendars that links have just given through intake.
+import { chunk, partition, pick } from "es-toolkit";
+import { changeProperty } from "../../properties/change.js";
+import { apply, saveStays } from "./apply.js";
+import { findLink } from "./links.js";
+import { emptyOutcome } from "./outcome.js";
+import { keyOf } from "./reconcile/match.js";
+import { reviewAsked } from "./reports.js";
+import { changeByIntake, decide, inIntakeTurn, inSteps, run } from "./run.js";
+import { readIn } from "./tables.js";
+
+// Small enough that the desk never waits noticeably for the lock.
+const NEW_STAYS_PER_STEP = 250;
+
+const KEPT_OF_CALENDAR = [
+  "lists",
+  "mayEcho",
+  "closesEvenings",
+  "events",
+  "unreadable",
+];
+
+async function decideOnPolls(change, channel, given) {
+  const { trx } = change;
+  const links = await readIn(
+    given.map((it) => it.mappingId),
+    (some) =>
+      trx
+        .selectFrom("links")
+        .select(["id", "mappingId"])
+        .where("mappingId", "in", some),
+  );
+  const polls = new Map(
+    links.map(({ id, mappingId }) => {
+      const { calendar } = given.find((it) => it.mappingId === mappingId);
+      return [id, pick(calendar, KEPT_OF_CALENDAR)];
+    }),
+  );
+  // A link that shows another link's booking gets it as soon as that one lets it go.
+  const waiting = await trx
+    .selectFrom("questions")
+    .select("linkId")
+    .where("channelId", "=", channel.id)
+    .where("reason", "=", "two_links")
+    .execute();
+  const news = { polls, linkIds: waiting.map(({ linkId }) => linkId) };
+  return { polls, ...(await decide(change, { channelId: channel.id }, news)) };
+}
+
+/** Whether `calendar` lacks a coming stay that the mapping's link listed last time. */
+export async function hasLostAStay(db, mappingId, calendar, today) {
+  if (calendar.lists !== "bookings") return false;
+  const stays = await db
+    .selectFrom("links")
+    .innerJoin("reservations", "reservations.linkId", "links.id")
+    .innerJoin("linkStays", "linkStays.stayId", "reservations.id")
+    .select("key")
+    .where("mappingId", "=", mappingId)
+    .where("reservations.checkOut", ">", today)
+    .where("goneAt", "is", null)
+    .execute();
+  const listed = new Set(
+    calendar.events.filter((it) => !it.cancelled).map(keyOf),
+  );
+  return stays.some(({ key }) => !listed.has(key));
+}
+
+/** Applies some of a channel's good polls together: `[{ mappingId, calendar }]`. Returns the counts. */
+export async function applyPolls(app, channel, given) {
+  const { propertyId } = channel;
+  const counts = emptyOutcome();
+  const steps = [
+    async (change, notices) => {
+      const { polls, changes, ...decided } = await decideOnPolls(
+        change,
+        channel,
+        given,
+      );
+      // Nothing refers to a new event's stay, so a great many of them can follow in later steps.
+      const [added, others] = partition(
+        changes,
+        (it) => !it.before && it.stay.onLink?.key,
+      );
+      const [first = [], ...later] = chunk(added, NEW_STAYS_PER_STEP);
+      for (const some of later)
+        steps.push((next) => saveStays(next, decided.draft, some));
+      if (later.length > 0) change.heldNotices = notices;
+      const now = { ...decided, changes: [...others, ...first] };
+      counts.inbox = await apply(change, now, { polls });
+      for (const { outcome } of changes) counts[outcome]++;
+    },
+  ];
+  await inIntakeTurn(app, propertyId, () =>
+    inSteps((work) => changeProperty(app, propertyId, work), steps),
+  );
+  if (counts.created + counts.updated + counts.cancelled + counts.inbox > 0) {
+    await reviewAsked(app, channel);
+  }
+  return counts;
+}
+
+/** Goes over what a mapping's link last listed, as it may be in another room by now. */
+export async function reviewLink(app, channel, mappingId) {
+  const link = await findLink(app.db, mappingId);
+  if (!link?.polledAt) return;
+  await changeByIntake(app, channel.propertyId, (change) =>
+    run(change, { channelId: channel.id }, { linkIds: [link.id] }),
+  );
+}

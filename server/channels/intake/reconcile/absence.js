@@ -1,0 +1,144 @@
+// What becomes of a stay that its link does not list. `stay.onLink.absence` says why it is held:
+//   feed_emptied     the calendar has no events at all
+//   no_stays, mass   many went at once, and the link lists no other stay, or some
+//   under_export     our export covers its nights, and some channels leave out what they import
+//   blinking         it has vanished and returned before
+//   dropped          the guest may be in the house, or the owner has kept it once
+//   partly_reopened  some nights reopened, and the rest may be only our export coming back
+//   dates_differ     the link does not show all the nights that a report gave
+// or, as "vanished", that it was cancelled for it and may return.
+import { addDays, DAY_MS, HOUR_MS } from "../../../../rules/dates.js";
+import { askOfLink } from "./closedNights.js";
+import { cancel, revive } from "./draft.js";
+import { isUnderExport } from "./echoes.js";
+import { fingerprint } from "../report.js";
+import { comingNights, hasBegun, isLive, isWithin, overlaps } from "./stays.js";
+
+const FEWEST_IN_A_MASS = 3;
+const TOGETHER = ["feed_emptied", "no_stays", "mass"];
+const BLINK_RETURN_MS = 2 * DAY_MS;
+const BLINK_PATIENCE_MS = DAY_MS;
+// Near nights need the time to be sold again.
+const NEAR = { days: 30, patienceMs: 6 * HOUR_MS };
+
+export const canGoMissing = (stay, today) =>
+  ["confirmed", "checked_in"].includes(stay.status) && stay.checkOut > today;
+
+export function noteListed(stay) {
+  stay.missing = false;
+  Object.assign(stay.onLink, { goneAt: null, absence: null });
+}
+
+/** Nights of `stay` that went at `goneAt` are back on its link. */
+export function noteReturn(link, stay, goneAt) {
+  stay.onLink.blinks ||=
+    stay.linkId === link.id && isWithin(BLINK_RETURN_MS, goneAt, link.polledAt);
+  revive(stay, { note: { code: "returned" } });
+}
+
+/** A stay that has come back before gets time to do so again, and so do the many that went with it. */
+function isStillBlinking(draft, link, { onLink, checkIn }, wentWith) {
+  if (![...TOGETHER, "blinking"].includes(onLink.absence)) return false;
+  const isWaited = (ms) => isWithin(ms, onLink.goneAt, link.polledAt);
+  if (wentWith.length >= FEWEST_IN_A_MASS) {
+    return (
+      wentWith.some((it) => it.onLink.blinks) && isWaited(BLINK_PATIENCE_MS)
+    );
+  }
+  const isNear = checkIn <= addDays(draft.today, NEAR.days);
+  return (
+    onLink.blinks && isWaited(isNear ? NEAR.patienceMs : BLINK_PATIENCE_MS)
+  );
+}
+
+/** Marks `stay` as missing and asks about it. True if the owner keeps it. */
+export function holdAbsent(draft, link, stay, reason, wentWith = []) {
+  stay.onLink.goneAt ??= link.polledAt;
+  stay.onLink.absence = reason;
+  stay.missing = true;
+  if (isStillBlinking(draft, link, stay, wentWith)) return false;
+
+  // "Keep" answers one absence. It is another if the link says more, or the channel sells the nights again.
+  const isSoldSince = (at) => (other) =>
+    isLive(other) &&
+    other.linkId &&
+    other.createdAt > at &&
+    other.soldRoomId === stay.soldRoomId &&
+    overlaps(other, stay);
+  const isOutdated = (before) =>
+    before.reason !== reason ||
+    draft.stays.some(isSoldSince(before.answeredAt));
+  const groupId = TOGETHER.includes(reason) ? link.id : stay.id;
+  const question = { reason, groupId, stays: [stay] };
+  const answer = askOfLink(
+    draft,
+    link,
+    "missing",
+    stay.id,
+    question,
+    isOutdated,
+  );
+  stay.missing = !answer;
+  if (answer?.action === "cancel") {
+    cancel(draft, stay, { by: "owner" });
+    stay.onLink.absence = null;
+  }
+  return answer?.action === "keep";
+}
+
+export function cancelVanished(draft, link, stay, code) {
+  cancel(draft, stay, { note: { code } });
+  Object.assign(stay.onLink, { goneAt: link.polledAt, absence: "vanished" });
+}
+
+const wasKept = (draft, link, stay) =>
+  draft.askedBefore.get(fingerprint(link.id, "missing", stay.id))?.answer ||
+  draft.answers.has(fingerprint(link.id, "missing", stay.id));
+
+/** Which of the `gone` stays went in a mass: three or more that were over half of the future ones. */
+function massAmong(draft, { listed, gone, anyReturned }) {
+  const isFuture = (stay) => stay.checkIn >= draft.today;
+  const isIn = (reasons) => (stay) => reasons.includes(stay.onLink.absence);
+  const still = anyReturned ? [] : gone.filter(isIn(["no_stays", "mass"]));
+  const suspects = gone.filter(isIn([null, ...TOGETHER]));
+  const lost = suspects.filter((it) => isFuture(it) && !still.includes(it));
+  const before = [...gone, ...listed.filter((it) => !it.isNew)];
+  const isMass =
+    lost.length >= FEWEST_IN_A_MASS &&
+    lost.length * 2 > before.filter(isFuture).length - still.length;
+  return new Set(isMass ? suspects : still);
+}
+
+function reasonToHold(draft, link, stay, { mass, listed }) {
+  const { absence, blinks } = stay.onLink;
+  if (link.isEmpty) return absence ?? "feed_emptied";
+  if (mass.has(stay)) {
+    return listed.length > 0 || absence === "mass" ? "mass" : "no_stays";
+  }
+  const nights = comingNights(stay, draft.today);
+  if (nights.some((it) => isUnderExport(link, it))) return "under_export";
+  const isAskedAlone = absence && ![...TOGETHER, "blinking"].includes(absence);
+  if (isAskedAlone || wasKept(draft, link, stay)) return "dropped";
+  return blinks ? "blinking" : null;
+}
+
+/**
+ * `listed` and `gone` are the link's stays that it does and does not list.
+ * Gives the gone ones that nothing speaks for holding.
+ */
+export function judgeAbsences(draft, link, listed, gone) {
+  const anyReturned = listed.some((it) => TOGETHER.includes(it.onLink.absence));
+  const mass = massAmong(draft, { listed, gone, anyReturned });
+  return gone.filter((stay) => {
+    const reason = reasonToHold(draft, link, stay, { mass, listed });
+    const wentWith = TOGETHER.includes(reason) ? gone : [];
+    if (reason) holdAbsent(draft, link, stay, reason, wentWith);
+    return !reason;
+  });
+}
+
+/** A link never cancels a guest who may be in the house. */
+export function letGo(draft, link, stay, code) {
+  if (hasBegun(stay, draft.today)) holdAbsent(draft, link, stay, "dropped");
+  else cancelVanished(draft, link, stay, code);
+}

@@ -1,0 +1,110 @@
+// Makes each booking's stays agree with its word.
+import { groupBy, sortBy } from "es-toolkit";
+import { cancelBooking, cancelUnplaced } from "./cancellations.js";
+import { restore } from "./draft.js";
+import { followWord, isMisjoined } from "./following.js";
+import {
+  acceptInputs,
+  askAboutTheRest,
+  bookingFor,
+  isSetAside,
+} from "./inputs.js";
+import { placeBooking, takeNumberFrom } from "./placing.js";
+import { isNews, wordOf } from "./word.js";
+
+const replacedNumberIn = ({ report }) =>
+  report.replacesExternalId !== report.externalId && report.replacesExternalId;
+
+/** Cancellations that are no input of their own: a replacing booking's, and those whose text is gone. */
+function impliedCancellations(draft) {
+  const cancelling = (externalId, reportedAt) => ({
+    bookingId: bookingFor(draft, externalId).id,
+    roomId: null,
+    report: { kind: "cancelled", externalId, reportedAt },
+  });
+  const replaced = draft.inputs
+    .filter((it) => it.bookingId && replacedNumberIn(it) && !isSetAside(it))
+    .map((input) => ({
+      ...input,
+      ...cancelling(replacedNumberIn(input), input.report.reportedAt),
+      replacement: input,
+    }));
+  const forgotten = [...draft.forgottenCancellations].map(([number, at]) => ({
+    ...cancelling(number, at ?? undefined),
+    isForgotten: true,
+    position: 0,
+    receivedAt: draft.now,
+  }));
+  return groupBy([...forgotten, ...replaced], (it) => it.bookingId);
+}
+
+const staysOf = (draft, booking) =>
+  draft.stays.filter((stay) => stay.booking === booking);
+
+/** `{ booking, word, stays }` as they are now. */
+function orderOf(draft, booking, implied) {
+  const own = draft.inputs.filter(
+    (it) => it.bookingId === booking.id && !isSetAside(it),
+  );
+  const stays = staysOf(draft, booking);
+  if (own.some(({ chosen }) => chosen?.action === "restore")) {
+    for (const stay of stays) restore(draft, stay);
+  }
+  const inputs = [...own, ...(implied[booking.id] ?? [])].sort(
+    (a, b) => a.position - b.position,
+  );
+  return { booking, stays, word: wordOf(inputs, booking, draft.currency) };
+}
+
+/** Notes on the booking that its stays now reflect every input. */
+function markApplied(draft, { booking, word, stays }) {
+  const news = word.inputs.filter((input) => isNews(input, booking));
+  if (news.some(({ route }) => route === "file")) {
+    for (const { id } of stays) draft.claimed.add(id);
+  }
+  booking.position = Math.max(booking.position, word.inputs.at(-1).position);
+  booking.heardAt = word.latest?.receivedAt ?? booking.heardAt;
+  booking.state = word.cancellation ? "cancelled" : "booked";
+}
+
+function reconcileBooking(draft, booking, implied) {
+  let order = orderOf(draft, booking, implied);
+  const { latest, cancellation, inputs } = order.word;
+  // A booking that replaces another waits for as long as that one's cancellation does.
+  if (!(latest ?? cancellation) || draft.questions.has(latest?.id)) return;
+  if (isMisjoined(draft, order)) {
+    takeNumberFrom(order.stays[0]);
+    order = orderOf(draft, booking, implied);
+  }
+  if (order.stays.length === 0) {
+    if (!inputs.some((input) => isNews(input, booking))) return;
+    const place = cancellation ? cancelUnplaced : placeBooking;
+    if (!place(draft, order)) return;
+    order = orderOf(draft, booking, implied);
+  }
+  const follow = order.word.cancellation ? cancelBooking : followWord;
+  if (follow(draft, order)) markApplied(draft, order);
+}
+
+export function reconcileBookings(draft) {
+  acceptInputs(draft);
+  const implied = impliedCancellations(draft);
+  const heardOf = new Set(
+    draft.inputs.flatMap((it) => (it.route === "list" ? [] : it.bookingId)),
+  );
+  const bookings = draft.bookings.filter(
+    ({ id }) => heardOf.has(id) || implied[id],
+  );
+  // Nights are freed before they are taken. What would cancel by room and dates alone goes
+  // last, so that the booking which really has those nights takes them first.
+  const turnOf = (booking) => {
+    const { word, stays } = orderOf(draft, booking, implied);
+    if (stays.length > 0) return word.cancellation ? 0 : 1;
+    return word.cancellation ? 3 : 2;
+  };
+  const turns = bookings.map((booking) => ({ booking, turn: turnOf(booking) }));
+  for (const { booking } of sortBy(turns, ["turn"])) {
+    if (!booking.isMerged) reconcileBooking(draft, booking, implied);
+  }
+  askAboutTheRest(draft);
+}

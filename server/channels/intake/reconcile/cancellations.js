@@ -1,0 +1,176 @@
+// What a channel's cancellation means. Each function gives false if it has to wait.
+import { uniq } from "es-toolkit";
+import { hasArrived } from "../../../../rules/status.js";
+import { datesProblem } from "../report.js";
+import { cancel } from "./draft.js";
+import { describe } from "./following.js";
+import { areDifferentGuests } from "./guests.js";
+import { askAbout } from "./inputs.js";
+import { staysLike } from "./match.js";
+import { addRoomOf, join, takeNumberFrom } from "./placing.js";
+import { narrowTo } from "./regroup.js";
+import { partsOf, sharedAmong } from "./rooms.js";
+import {
+  datesOf,
+  hasVanished,
+  isFromNights,
+  isLive,
+  isWithin,
+  LINK_LAG_MS,
+  numberOf,
+} from "./stays.js";
+import { isNews, timeOf } from "./word.js";
+
+const isApproved = ({ answer, chosen }) =>
+  answer === "apply" || chosen?.action === "join";
+
+function hold(draft, { cancellation }, reason, stays) {
+  const input = cancellation.replacement ?? cancellation;
+  askAbout(draft, input, "held", { reason, stays });
+  return false;
+}
+
+function cancelStay(draft, { cancellation }, stay) {
+  const externalId = cancellation.replacement?.report.externalId;
+  if (isLive(stay)) {
+    cancel(draft, stay, {
+      by: isApproved(cancellation) && hasArrived(stay) ? "owner" : undefined,
+      note: externalId && { code: "replaced", externalId },
+    });
+  }
+  // Now it is cancelled outright, and does not return with its nights.
+  if (stay.onLink) stay.onLink.absence = null;
+}
+
+/** A number that was put on a stay by its arrival alone goes to the one whose nights reopened. */
+function correctGuess(draft, booking, stay) {
+  const reopened = draft.stays.findLast(
+    (it) => hasVanished(it) && !numberOf(it) && it.checkIn === stay.checkIn,
+  );
+  if (!reopened) return null;
+  takeNumberFrom(stay);
+  join(draft, booking, reopened);
+  return reopened;
+}
+
+export function cancelBooking(draft, order) {
+  const { booking, word } = order;
+  const { cancellation, report, relisted } = word;
+  let { stays } = order;
+  const live = stays.filter(isLive);
+  if (live.length > 0 && !isApproved(cancellation)) {
+    if (booking.numberIsGuess && !report.checkOut) {
+      const reopened = correctGuess(draft, booking, live[0]);
+      if (!reopened) return hold(draft, word, "cancel_unsure", live);
+      stays = [reopened];
+    } else if (live.some(hasArrived)) {
+      return hold(draft, word, "cancel_checked_in", live);
+    }
+  }
+
+  const hasNews = word.inputs.some((input) => isNews(input, booking));
+  const parts = sharedAmong(
+    report,
+    stays.map(() => ({})),
+  );
+  for (const [index, stay] of stays.entries()) {
+    if (report.checkOut && isLive(stay) && isFromNights(stay)) {
+      if (stay.checkIn === report.checkIn) narrowTo(draft, stay, report);
+    }
+    cancelStay(draft, word, stay);
+    if (!hasNews) continue;
+    if (word.latest && report.checkOut && !stay.linkId && !stay.by) {
+      Object.assign(stay, datesOf(report));
+    }
+    describe(draft, order, parts[index], stay);
+  }
+  if (relisted && stays[0]?.checkOut > draft.today) {
+    askAbout(draft, relisted, "still_listed", { stays });
+  }
+  return true;
+}
+
+/** The same room and dates may have been sold again since, so these are too little to cancel on. */
+const isUnsure = ({ cancellation, report }, stay) =>
+  cancellation.trust === "forwarded" ||
+  cancellation.route === "file" ||
+  (stay.linkId && !report.checkOut) ||
+  timeOf(cancellation) < stay.createdAt ||
+  areDifferentGuests(stay.guestName, report.guestName);
+
+/** A cancellation with no number may be about one room of a larger order, which it does not join. */
+function cancelByRoomAndDates(draft, { booking, word }, stays) {
+  const isWholeOrder = (stay) =>
+    !stay.booking ||
+    draft.stays.every(
+      (it) => it.booking !== stay.booking || stays.includes(it),
+    );
+  for (const stay of stays) {
+    if (isWholeOrder(stay)) join(draft, booking, stay);
+    else cancelStay(draft, word, stay);
+  }
+  return true;
+}
+
+/** For a cancelled booking that has no stay: finds the one that it means, or leaves a record. */
+export function cancelUnplaced(draft, order) {
+  const { booking, word } = order;
+  const { cancellation, report } = word;
+  const parts = partsOf(draft, report);
+  if (parts.length === 0) {
+    booking.ignored = "not_a_room";
+    return false;
+  }
+  const mayBeMeant = (stay) =>
+    !cancellation.isForgotten &&
+    isWithin(LINK_LAG_MS, cancellation.receivedAt, stay.createdAt);
+  const alike = uniq(parts.flatMap((it) => staysLike(draft, it))).filter(
+    mayBeMeant,
+  );
+  const chosenId = cancellation.chosen?.reservationId;
+  const live = alike.filter(
+    (it) => isLive(it) && (chosenId ?? it.id) === it.id,
+  );
+  // If a link has already let such a stay go, that is the one. Should it not be, the link will tell.
+  const vanished = alike.filter(hasVanished);
+  const isExplained =
+    vanished.length >= parts.length && live.every(({ linkId }) => linkId);
+
+  if (live.length > 0 && (chosenId || !isExplained)) {
+    if (live.length > parts.length) {
+      const input = cancellation.replacement ?? cancellation;
+      askAbout(draft, input, "ambiguous", { stays: live });
+      return false;
+    }
+    if (!isApproved(cancellation)) {
+      const isSure =
+        parts.every(({ room, roomCode }) => room || !roomCode) &&
+        !live.some((stay) => isUnsure(word, stay));
+      if (!isSure) return hold(draft, word, "cancel_unsure", live);
+      if (live.some(hasArrived)) {
+        return hold(draft, word, "cancel_checked_in", live);
+      }
+    }
+    return cancelByRoomAndDates(draft, order, live);
+  }
+  const gone = booking.externalId || vanished.length > 0 ? vanished : alike;
+  if (gone.length > 0) {
+    return cancelByRoomAndDates(draft, order, gone.slice(-parts.length));
+  }
+  if (!booking.externalId && cancellation.route === "message") {
+    askAbout(draft, cancellation, "unreadable", { reason: "no_id" });
+    return false;
+  }
+
+  booking.state = "cancelled";
+  const isStay = report.checkOut && !datesProblem(report);
+  if (!isStay || !parts.every(({ room }) => room)) {
+    // It gets its record once its room and dates are known.
+    booking.ignored = "cancelled_before";
+    return false;
+  }
+  for (const part of parts) {
+    addRoomOf(draft, booking, part, { status: "cancelled" });
+  }
+  return true;
+}

@@ -1,0 +1,244 @@
+// What a link's closed nights are taken for. `link.nights` has a mark for each: `{ takenFor, reason, stayId, since }`.
+//   guest      a stay has it
+//   echo       our export coming back, or with the reason "other_channel", another channel's stay
+//   own_block  the owner says that no guest has it
+//   closure    the channel's own block, or dates not yet on sale
+//   given_up   its stay was cancelled or moved, and the link should reopen it soon
+//   doubt      the owner is asked, for `reason`
+import {
+  addDays,
+  MINUTE_MS,
+  nightsOf,
+  runsOf,
+} from "../../../../rules/dates.js";
+import { fingerprint } from "../report.js";
+import { ask, restore } from "./draft.js";
+import {
+  isEchoing,
+  isExported,
+  learnFromUnlistedRanges,
+  learnWhetherItEchoes,
+  lingeringNights,
+  nightsInWholeRanges,
+} from "./echoes.js";
+import {
+  asDates,
+  comingNights,
+  hasNight,
+  hasSameDates,
+  isWithin,
+  LINK_LAG_MS,
+} from "./stays.js";
+
+/** Closed nights further out than this make no stay and no question. */
+export const SIGHT_DAYS = 400;
+/** A longer run of closed nights is more likely a closure than a guest. */
+export const LONGEST_GUEST_RUN = 30;
+const BLINK_MS = 30 * MINUTE_MS;
+
+export function mark(link, nights, takenFor, more) {
+  const value = { takenFor, reason: null, stayId: null, since: null, ...more };
+  for (const night of nights) link.nights.set(night, value);
+}
+
+export const markDoubt = (link, nights, reason, stayId = null) =>
+  mark(link, nights, "doubt", { reason, stayId });
+
+export const nightsTakenFor = (link, takenFor) =>
+  [...link.nights].flatMap(([night, it]) =>
+    it.takenFor === takenFor ? night : [],
+  );
+
+export const unmarked = (link, nights) =>
+  nights.filter((night) => !link.nights.has(night));
+
+/** A link that is no longer read asks only about the stays that it left missing. */
+export function askOfLink(draft, link, kind, about, content, isOutdated) {
+  if (!link.isFollowed && kind !== "missing") return undefined;
+  const { id: linkId, roomId } = link;
+  const { stays = [], holds = true, ...more } = content;
+  const { checkIn: from, checkOut: to } = content.report ?? {};
+  const stayIds = stays.map(({ id }) => id);
+  const doubts =
+    from && to > from ? [{ roomId, from, to, holds, heldBy: stayIds }] : [];
+  const id = fingerprint(linkId, kind, about);
+  const question = { id, kind, linkId, roomId, stayIds, doubts, ...more };
+  return ask(draft, question, isOutdated);
+}
+
+/** An empty calendar may be a blink, so only the nights that were expected to reopen are forgotten. */
+export function noteEmptyCalendar(link) {
+  link.emptiedAt ??= link.polledAt;
+  for (const [night, { takenFor, reason }] of link.nights) {
+    const wasToReopen = ["lingering", "evening", "cancelled"].includes(reason);
+    if (takenFor === "given_up" || wasToReopen) link.nights.delete(night);
+  }
+}
+
+/** An own block counts for its own range only. On a different one, a guest may have come. */
+function reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent) {
+  const { emptiedAt, polledAt } = link;
+  // If it was all that the link listed, an empty calendar may well have been its end.
+  const mayHaveEnded =
+    emptiedAt &&
+    !isWithin(BLINK_MS, emptiedAt, polledAt) &&
+    [...link.nights.values()].every(({ takenFor }) => takenFor === "own_block");
+  const isFresh = (night) => closed.has(night) && !link.nights.has(night);
+  for (const { from, to } of runsOf(wasBlocked)) {
+    const nights = nightsOf(from, to);
+    const left = nights.filter((night) => closed.has(night));
+    const hasGrown = emptiedAt && [addDays(from, -1), to].some(isFresh);
+    if (left.length < nights.length || hasGrown || mayHaveEnded) {
+      markDoubt(link, left.filter(isInShortEvent), "block_changed");
+    }
+  }
+}
+
+/** Forgets the nights that have passed or reopened, and gives the marks that the reopened ones had. */
+export function forgetOpenNights(draft, link, closed, isInShortEvent) {
+  const reopened = new Map();
+  for (const [night, it] of link.nights) {
+    if (night < draft.today) link.nights.delete(night);
+    else if (!closed.has(night) && !link.isUncertain) reopened.set(night, it);
+  }
+  if (!link.isUncertain) {
+    const wasBlocked = nightsTakenFor(link, "own_block");
+    reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent);
+  }
+  for (const night of reopened.keys()) link.nights.delete(night);
+  link.emptiedAt = null;
+  return reopened;
+}
+
+/** At a link's first poll, an exact copy of another channel's stay suggests that the two read each other. */
+function markCopiesOfOtherChannels(draft, link, events) {
+  const others = draft.otherChannelsStays.filter(
+    ({ soldRoomId }) => soldRoomId === link.roomId,
+  );
+  for (const event of link.isFirstPoll ? events : []) {
+    const original = others.find((stay) => hasSameDates(stay, event));
+    if (!original) continue;
+    const nights = unmarked(link, comingNights(event, draft.today));
+    markDoubt(link, nights, "other_channel", original.id);
+  }
+  for (const night of nightsTakenFor(link, "echo")) {
+    const isCopy = link.nights.get(night).reason === "other_channel";
+    if (isCopy && !others.some((stay) => hasNight(stay, night))) {
+      mark(link, [night], "given_up", { since: link.polledAt });
+    }
+  }
+}
+
+/**
+ * Marks the nights of `events`, which no stay explains, that only repeat our export or another
+ * channel. `closed` is all the nights that the link lists, and `reopened` those that it just dropped.
+ */
+export function markCopies(draft, link, { events, closed, reopened }) {
+  markCopiesOfOtherChannels(draft, link, events);
+  if (!link.calendar.mayEcho) return;
+  learnFromUnlistedRanges(draft, link, closed);
+  const isFresh = (night) => closed.has(night) && !link.nights.has(night);
+  const hasChanged = (night) => reopened.has(night) || isFresh(night);
+  markDoubt(link, lingeringNights(link, hasChanged), "lingering");
+
+  const { echoes } = draft.channel;
+  const inWholeRange = nightsInWholeRanges(link, closed);
+  const listed = new Set(events.flatMap((it) => comingNights(it, draft.today)));
+  for (const night of inWholeRange) {
+    if (!listed.has(night)) continue;
+    const { takenFor, reason } = link.nights.get(night) ?? {};
+    const isSure = echoes && !link.exported.get(night).isBlind;
+    if (takenFor === "echo" && !reason && echoes === false) {
+      markDoubt(link, [night], "copy");
+    } else if (!takenFor && echoes !== false && !isSure) {
+      markDoubt(link, [night], "copy");
+    } else if (
+      isSure &&
+      (!takenFor || takenFor === "given_up" || reason === "copy")
+    ) {
+      mark(link, [night], "echo");
+    }
+  }
+}
+
+/** The owner says that no guest has these nights. */
+export function markNoGuest(draft, link, nights, more) {
+  mark(link, nights, "own_block", { since: draft.now, ...more });
+}
+
+function takeDismissal(draft, link, nights, reason, answer) {
+  if (reason === "other_channel") return mark(link, nights, "echo", { reason });
+  if (reason === "evening") {
+    if (answer.everyEvening) draft.channel.closesEvenings = true;
+    return mark(link, nights, "closure");
+  }
+  if (reason === "copy") learnWhetherItEchoes(draft, true);
+  markNoGuest(draft, link, nights);
+  if (!isEchoing(draft, link)) return;
+  const exported = nights.filter((night) => isExported(link, night));
+  mark(link, exported, "echo");
+}
+
+/** The runs of nights in doubt, each with what its question is about. */
+function doubtsOn(draft, link) {
+  const areAlike = (...nights) => {
+    const [a, b] = nights.map((night) => link.nights.get(night));
+    return a.reason === b.reason && a.stayId === b.stayId;
+  };
+  return runsOf(nightsTakenFor(link, "doubt"), areAlike).map((range) => {
+    const { reason, stayId } = link.nights.get(range.from);
+    const stay = draft.stays.find(({ id }) => id === stayId);
+    const [kind, about] =
+      stay && ["cancelled", "returned"].includes(reason)
+        ? ["still_listed", [stayId, range.to]]
+        : ["closed_nights", range.to];
+    return { range, reason, stayId, stay, kind, about };
+  });
+}
+
+/** Nights that the owner says a guest has. They get a stay if they have none. */
+export const markAnsweredGuest = (link, nights) =>
+  mark(link, nights, "guest", { reason: "answered" });
+
+export const needsStay = (link, night) =>
+  !link.nights.has(night) || link.nights.get(night).reason === "answered";
+
+export function takeAnswers(draft, link) {
+  const doubts = doubtsOn(draft, link);
+  for (const { range, reason, stay, kind, about } of doubts) {
+    const id = fingerprint(link.id, kind, about);
+    const answer = draft.answers.get(id);
+    if (!answer) continue;
+    draft.answers.delete(id);
+    const nights = nightsOf(range.from, range.to);
+    if (answer.action === "restore") restore(draft, stay);
+    else if (kind === "still_listed") stay.onLink.absence = null;
+    if (answer.action === "dismiss") {
+      takeDismissal(draft, link, nights, reason, answer);
+      continue;
+    }
+    markAnsweredGuest(link, nights);
+    // One guest among several matches does not show that the others are guests too.
+    const copies = doubts.filter((it) => it.reason === "copy");
+    if (reason === "copy" && copies.length === 1) {
+      learnWhetherItEchoes(draft, false);
+    }
+  }
+}
+
+export function askAboutDoubts(draft, link) {
+  for (const night of nightsTakenFor(link, "given_up")) {
+    const { since, stayId } = link.nights.get(night);
+    // If they stay closed, somebody may have taken them between two polls.
+    if (isWithin(LINK_LAG_MS, since, link.polledAt)) continue;
+    markDoubt(link, [night], stayId ? "cancelled" : "vacated", stayId);
+  }
+  for (const { range, reason, stayId, kind, about } of doubtsOn(draft, link)) {
+    askOfLink(draft, link, kind, about, {
+      reason,
+      stays: stayId ? [{ id: stayId }] : [],
+      report: asDates(range),
+      holds: reason !== "long",
+    });
+  }
+}

@@ -1,0 +1,312 @@
+// A link that lists bookings: each event is one guest.
+import {
+  addDays,
+  earlierOf,
+  laterOf,
+  runsOf,
+} from "../../../../rules/dates.js";
+import { tidyReport } from "../report.js";
+import {
+  canGoMissing,
+  judgeAbsences,
+  letGo,
+  noteListed,
+  noteReturn,
+} from "./absence.js";
+import {
+  askAboutDoubts,
+  askOfLink,
+  forgetOpenNights,
+  mark,
+  markCopies,
+  needsStay,
+  nightsTakenFor,
+  noteEmptyCalendar,
+  SIGHT_DAYS,
+  unmarked,
+} from "./closedNights.js";
+import { addStay, changeDates, restore } from "./draft.js";
+import { isUnderExport } from "./echoes.js";
+import { isSameGuest, takeDetails } from "./guests.js";
+import { isAdrift, keyOf, matchEvents } from "./match.js";
+import { absorb } from "./regroup.js";
+import {
+  asDates,
+  comingNights,
+  datesKey,
+  datesOf,
+  hasBegun,
+  hasNight,
+  hasSameDates,
+  hasVanished,
+  isLive,
+  isSomebody,
+  isWithin,
+  LINK_LAG_MS,
+  numberOf,
+  putOnLink,
+  sellAs,
+} from "./stays.js";
+
+const reportOf = (event) =>
+  tidyReport({ ...event, kind: "booked", externalId: event.code });
+
+/** The stay remembers the event, and when the link last said something new about its dates. */
+function noteEvent(draft, link, stay, event, isNews) {
+  if (stay.linkId !== link.id || !stay.onLink) putOnLink(stay, link.id);
+  const { onLink } = stay;
+  onLink.key = keyOf(event);
+  onLink.uid = event.uid;
+  onLink.isCode = Boolean(event.code);
+  onLink.checkIn = event.checkIn;
+  onLink.checkOut = event.checkOut;
+  onLink.pending = event.pending;
+  if (isNews) {
+    Object.assign(onLink, {
+      listedAt: link.polledAt,
+      position: draft.position,
+    });
+  }
+}
+
+function addGuest(draft, link, event) {
+  const stay = addStay(draft, {
+    roomId: link.roomId,
+    ...datesOf(event),
+    externalId: keyOf(event),
+    pending: event.pending,
+    booking: (event.code && draft.bookingByNumber.get(event.code)) || null,
+  });
+  takeDetails(stay, tidyReport(event), { replaces: false });
+  noteEvent(draft, link, stay, event, true);
+  link.listed.add(stay);
+  return stay;
+}
+
+/** The event's dates, except that nights which have passed stay as they were. */
+function datesFor(event, stay, today) {
+  const isPostponed = event.checkIn > today && stay.status === "confirmed";
+  if (!hasBegun(stay, today) || isPostponed) return event;
+  const passedUntil = earlierOf(today, stay.checkOut);
+  const checkOut =
+    event.checkOut < today ? passedUntil : laterOf(event.checkOut, passedUntil);
+  return checkOut > stay.checkIn ? { checkIn: stay.checkIn, checkOut } : stay;
+}
+
+/** A message moved the stay, and the link has had time to agree but does not. */
+function isLinkRight(draft, link, event, stay) {
+  const isUnheld = (night) => !hasNight(stay, night);
+  const [range] = runsOf(comingNights(event, draft.today).filter(isUnheld));
+  const answer =
+    range &&
+    askOfLink(draft, link, "closed_nights", [stay.id, range.to], {
+      reason: "longer_on_link",
+      stays: [stay],
+      report: asDates(range),
+    });
+  if (answer?.action !== "book") return false;
+  stay.by = "owner";
+  return true;
+}
+
+function followEvent(draft, link, event, stay) {
+  const before = stay.linkId === link.id && stay.onLink.key && stay.onLink;
+  const agrees = hasSameDates(event, stay) && stay.soldRoomId === link.roomId;
+  const mayLag =
+    !agrees && isWithin(LINK_LAG_MS, stay.booking?.heardAt, link.polledAt);
+  if (!before && mayLag) return;
+
+  const hasMoved = before
+    ? !hasSameDates(event, before) ||
+      (!agrees && !mayLag && isLinkRight(draft, link, event, stay))
+    : !agrees;
+  if (before && before.pending !== event.pending) stay.pending = event.pending;
+  if (event.guestName || event.guestPhone) {
+    takeDetails(stay, tidyReport(event), { replaces: false });
+  }
+  if (!numberOf(stay) && (event.code || hasMoved || !before)) {
+    stay.externalId = keyOf(event);
+  }
+  if (!before) sellAs(stay, link.roomId);
+  const dates = hasMoved && datesFor(event, stay, draft.today);
+  const isDone = !dates || changeDates(draft, stay, dates, { linkId: link.id });
+  // While the owner is asked, the change stays news.
+  const remembered = isDone ? event : { ...event, ...datesOf(stay) };
+  noteEvent(draft, link, stay, remembered, !before || (hasMoved && isDone));
+  stay.onLink.wasChanged ||= hasMoved;
+}
+
+function askWhoIsComing(draft, link, event, stay, reason) {
+  if (event.checkOut <= draft.today) return;
+  const question = { reason, stays: [stay], report: reportOf(event) };
+  const answer = askOfLink(draft, link, "still_listed", stay.id, question);
+  if (answer?.action === "restore") {
+    restore(draft, stay);
+    Object.assign(stay, datesOf(event));
+    followEvent(draft, link, event, stay);
+  } else if (answer?.action === "new_guest") {
+    const guest = addGuest(draft, link, event);
+    restore(draft, guest);
+    guest.note = undefined;
+  }
+}
+
+function followListed(draft, link, event, stay) {
+  if (hasVanished(stay)) {
+    const { key, goneAt } = stay.onLink;
+    const isSame =
+      event.code ||
+      key === keyOf(event) ||
+      !isSomebody(stay) ||
+      isSameGuest(stay.guestName, event.guestName) ||
+      isWithin(LINK_LAG_MS, goneAt, link.polledAt);
+    if (!isSame) return askWhoIsComing(draft, link, event, stay, "returned");
+    noteReturn(link, stay, goneAt);
+  }
+  if (isLive(stay)) return followEvent(draft, link, event, stay);
+  if (isAdrift(draft, stay) && stay.soldRoomId === link.roomId) {
+    noteEvent(draft, link, stay, event, true);
+  }
+  if (!isWithin(LINK_LAG_MS, stay.updatedAt, link.polledAt)) {
+    askWhoIsComing(draft, link, event, stay, "cancelled");
+  }
+}
+
+function askWhichStay(draft, link, event, stays) {
+  const content = { stays, report: reportOf(event) };
+  // Its booking may be moving here from a link that has not caught up yet.
+  const answer = stays.some((stay) => event.code && numberOf(stay))
+    ? askOfLink(draft, link, "closed_nights", event.code, {
+        ...content,
+        reason: "two_links",
+      })
+    : askOfLink(
+        draft,
+        link,
+        "ambiguous",
+        event.code ?? datesKey(event),
+        content,
+      );
+  const chosen = stays.find(({ id }) => id === answer?.reservationId);
+  if (answer?.action === "join" && chosen) {
+    followEvent(draft, link, event, chosen);
+    link.listed.add(chosen);
+  } else if (answer && answer.action !== "dismiss") {
+    addGuest(draft, link, event);
+  }
+}
+
+function nightsInSight(draft, events) {
+  const last = addDays(draft.today, SIGHT_DAYS);
+  const nights = new Set();
+  for (const { checkIn, checkOut } of events) {
+    if (checkIn >= last || checkOut <= draft.today) continue;
+    const inSight = { checkIn, checkOut: earlierOf(checkOut, last) };
+    for (const night of comingNights(inSight, draft.today)) nights.add(night);
+  }
+  return nights;
+}
+
+/** An event that no stay has is a new guest, unless it is a copy of nights that are taken elsewhere. */
+function explainUnmatched(draft, link, unmatched) {
+  for (const night of nightsTakenFor(link, "closure"))
+    link.nights.delete(night);
+  if (link.isEmpty) return noteEmptyCalendar(link);
+  const events = link.calendar.mayEcho
+    ? unmatched.filter((it) => !it.code)
+    : [];
+  const unexplained = nightsInSight(draft, events);
+  const reopened = forgetOpenNights(draft, link, unexplained, () => true);
+  if (link.calendar.mayEcho) {
+    const closed = nightsInSight(draft, link.events);
+    markCopies(draft, link, { events, closed, reopened });
+  }
+  const isGuest = (event) => {
+    const nights = event.code ? [] : [...nightsInSight(draft, [event])];
+    return nights.length === 0 || nights.some((it) => needsStay(link, it));
+  };
+  const guests = unmatched.filter(isGuest);
+  for (const event of guests) {
+    const stay = addGuest(draft, link, event);
+    // Its cancellation came first.
+    if (stay.booking?.state === "cancelled") stay.status = "cancelled";
+  }
+  for (const night of nightsInSight(draft, guests)) link.nights.delete(night);
+
+  const blocked = unmarked(link, [...nightsInSight(draft, link.blocks)]);
+  const isOwn = (night) => !isUnderExport(link, night);
+  mark(link, blocked.filter(isOwn), "closure");
+}
+
+export function followEvents(draft, link) {
+  const { stayOf, candidatesOf } = matchEvents(draft, link, link.events);
+  Object.assign(link, { listed: new Set(), calledOff: new Set() });
+  const unmatched = [];
+  for (const event of link.events) {
+    const stay = stayOf.get(event);
+    if (event.cancelled) {
+      if (stay) link.calledOff.add(stay);
+    } else if (stay) {
+      link.listed.add(stay);
+      followListed(draft, link, event, stay);
+    } else if (candidatesOf.has(event)) {
+      askWhichStay(draft, link, event, candidatesOf.get(event));
+    } else {
+      unmatched.push(event);
+    }
+  }
+  explainUnmatched(draft, link, unmatched);
+  askAboutDoubts(draft, link);
+}
+
+/** Another listing showed its UID first, and a second record was made there. They are one stay. */
+function movedToOtherLink(draft, link, stay) {
+  const copy = draft.stays.find(
+    (other) =>
+      other.onLink?.key === stay.onLink.key &&
+      other.linkId !== link.id &&
+      isLive(other) &&
+      hasSameDates(other, stay) &&
+      other.claim > stay.claim &&
+      isWithin(LINK_LAG_MS, other.createdAt, link.polledAt),
+  );
+  if (!copy) return false;
+  const { linkId, onLink, soldRoomId } = copy;
+  absorb(draft, stay, copy);
+  sellAs(stay, soldRoomId);
+  Object.assign(stay, { linkId, onLink, missing: false });
+  return true;
+}
+
+/** Call it once every link's events have their stays, as a stay may have gone to another link. */
+export function judgeUnlistedStays(draft, link) {
+  const own = draft.stays.filter(({ linkId }) => linkId === link.id);
+  const unreadUids = new Set(link.unreadable.map(({ uid }) => uid));
+  const ownUids = new Set(own.map(({ onLink }) => onLink.uid));
+  // Until the owner dismisses it, an event that cannot be read or named may be any stay's.
+  const mayBeUnread = ({ onLink }) =>
+    (onLink.uid && unreadUids.has(onLink.uid)) ||
+    link.unanswered.some(
+      ({ uid }) => !uid || (!onLink.isCode && !ownUids.has(uid)),
+    );
+
+  const listed = [];
+  const gone = [];
+  for (const stay of own) {
+    if (link.listed.has(stay)) {
+      if (isLive(stay)) listed.push(stay);
+    } else if (!isLive(stay)) {
+      if (!link.isEmpty) stay.onLink.goneAt ??= link.polledAt;
+    } else if (!canGoMissing(stay, draft.today)) {
+      stay.missing = false;
+    } else if (link.calledOff.has(stay)) {
+      letGo(draft, link, stay, "vanished");
+    } else if (!mayBeUnread(stay) && !movedToOtherLink(draft, link, stay)) {
+      gone.push(stay);
+    }
+  }
+  for (const stay of judgeAbsences(draft, link, listed, gone)) {
+    letGo(draft, link, stay, "vanished");
+  }
+  for (const stay of listed) noteListed(stay);
+}

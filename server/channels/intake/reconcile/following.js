@@ -1,0 +1,250 @@
+// What a booking's word means for the stays that it has.
+import { fingerprint } from "../report.js";
+import { ask, cancel, changeDates, revive } from "./draft.js";
+import { takeDetails } from "./guests.js";
+import { askAbout } from "./inputs.js";
+import { matchOwnRooms } from "./match.js";
+import { addRoomOf, arrivalOnLink, takeArrival } from "./placing.js";
+import { addPiece, narrowTo, TAKEN_OVER } from "./regroup.js";
+import { isUnmapped, partsOf, roomCodesOf, sharedAmong } from "./rooms.js";
+import {
+  datesOf,
+  hasNight,
+  hasSameDates,
+  hasVanished,
+  isFromNights,
+  isLive,
+  isPlaceholder,
+  overlaps,
+  putOnLink,
+  sellAs,
+} from "./stays.js";
+import { isFirstMessage, isForeign, isNews, timeOf } from "./word.js";
+
+const RETURNED = { note: { code: "returned" } };
+
+/** The number was put on closed nights, which the full booking now shows to be another guest's. */
+export function isMisjoined(draft, { booking, word, stays }) {
+  const [stay] = stays;
+  if (!stay || !isLive(stay) || !isFromNights(stay)) return false;
+  const [part] = word.report.checkOut ? partsOf(draft, word.report) : [];
+  return Boolean(
+    (part?.room && part.room.id !== stay.soldRoomId) ||
+    (part && booking.numberIsGuess && part.checkIn !== stay.checkIn),
+  );
+}
+
+/** Gives `stay` its share of the booking's guest, price and number. */
+export function describe(draft, { booking, word }, part, stay) {
+  takeDetails(stay, part, { replaces: Boolean(word.latest) });
+  stay.externalId = booking.externalId ?? stay.externalId;
+  // Another currency is never converted: the history keeps the figure, once.
+  const foreign = word.inputs.find((it) =>
+    isForeign(it.report, draft.currency),
+  );
+  if (foreign && isNews(foreign, booking)) stay.foreignAmount = foreign.report;
+}
+
+/** An event that changed after the report was written knows the stay better. */
+function isNewerThanLink(input, { onLink }) {
+  if (!onLink?.key) return true;
+  const { reportedAt } = input.report;
+  if (reportedAt) return reportedAt >= onLink.listedAt;
+  return isFirstMessage(input)
+    ? !onLink.wasChanged
+    : input.position > onLink.position;
+}
+
+function moveToRoom(draft, stay, roomId) {
+  // Its link has those nights closed, and until they reopen they are somebody's.
+  if (stay.onLink && !stay.onLink.key && !stay.wasCancelled) {
+    const left = { ...stay, roomId: stay.soldRoomId };
+    addPiece(draft, left, datesOf(stay), TAKEN_OVER);
+  }
+  sellAs(stay, roomId);
+  putOnLink(stay, null);
+  stay.externalId = stay.booking.externalId;
+}
+
+function setDates(draft, stay, dates, input) {
+  // What a link of closed nights showed of the old dates says nothing of the new.
+  if (stay.onLink && !stay.onLink.key && !hasSameDates(stay, dates)) {
+    putOnLink(stay, stay.linkId);
+  }
+  if (!isFromNights(stay) || stay.wasCancelled) {
+    return changeDates(draft, stay, dates, { inputId: input.id });
+  }
+  narrowTo(draft, stay, dates);
+  return true;
+}
+
+/** Booking.com's mail about a change gives only the new arrival. */
+function followArrival(draft, stay, part, input) {
+  const { checkIn } = part;
+  const isHeld = !stay.wasCancelled;
+  if (isHeld && isFromNights(stay) && hasNight(stay, checkIn)) {
+    return setDates(draft, stay, { checkIn, checkOut: stay.checkOut }, input);
+  }
+  const room = part.room ?? { id: stay.soldRoomId };
+  const arrival = arrivalOnLink(draft, { checkIn, room }, stay);
+  if (!arrival) {
+    askAbout(draft, input, "unreadable", { reason: "no_dates" });
+    return false;
+  }
+  const comesEarlier = isHeld && arrival.checkOut === stay.checkIn;
+  const { checkOut } = comesEarlier ? stay : arrival;
+  if (!setDates(draft, stay, { checkIn, checkOut }, input)) return false;
+  takeArrival(draft, stay, arrival);
+  return true;
+}
+
+/** False if the move has to wait for an answer. */
+function move(draft, { booking, word }, part, stay) {
+  const { latest } = word;
+  if (!isNewerThanLink(latest, stay)) return true;
+  if (part.room && part.room.id !== stay.soldRoomId) {
+    moveToRoom(draft, stay, part.room.id);
+  }
+  if (!part.checkOut) {
+    const isSame = !part.checkIn || part.checkIn === stay.checkIn;
+    return isSame || followArrival(draft, stay, part, latest);
+  }
+  const isDone = setDates(draft, stay, part, latest);
+  Object.assign(booking, { datesFrom: "report", numberIsGuess: false });
+  return isDone;
+}
+
+/** A link of closed nights shows a change of dates as one stay gone and another come. */
+function isListedElsewhere(draft, part, stay) {
+  if (!hasVanished(stay) || stay.onLink.key || !part.checkIn) return false;
+  const room = part.room ?? { id: stay.soldRoomId };
+  if (!part.checkOut) {
+    const isMoved = part.checkIn !== stay.checkIn;
+    return isMoved && Boolean(arrivalOnLink(draft, { ...part, room }, stay));
+  }
+  const isMoved = !hasSameDates(part, stay) || room.id !== stay.soldRoomId;
+  const isThere = (it) =>
+    isPlaceholder(it) && it.soldRoomId === room.id && overlaps(it, part);
+  return isMoved && draft.stays.some(isThere);
+}
+
+/** The word says booked, and the stay is cancelled, by the owner or its link. False if that is asked. */
+function followCancelled(draft, { word }, part, stay) {
+  const { latest } = word;
+  const { reportedAt, isChange } = latest.report;
+  const isFromFeed = latest.route === "feed";
+  if (
+    (isFromFeed && reportedAt > stay.updatedAt) ||
+    isListedElsewhere(draft, part, stay)
+  ) {
+    revive(stay, { ...RETURNED, wasCancelled: true });
+    return true;
+  }
+  const mayBeComing =
+    (isFromFeed || isChange) &&
+    timeOf(latest) >= stay.updatedAt &&
+    (part.checkOut ?? stay.checkOut) > draft.today;
+  if (mayBeComing) askAbout(draft, latest, "still_listed", { stays: [stay] });
+  return !mayBeComing;
+}
+
+/** A stay's link knows its room. Otherwise a code that is new to the booking may mean another room. */
+function newCodeAmong(parts, { booking, word, stays }) {
+  const earlierCodes = word.inputs
+    .filter((input) => !isNews(input, booking))
+    .flatMap(({ report }) => roomCodesOf(report))
+    .filter(Boolean);
+  const isKnown = (code) =>
+    parts.length <= stays.length &&
+    (earlierCodes.includes(code) ||
+      (earlierCodes.length === 0 && stays.some(({ linkId }) => linkId)));
+  return parts.find((it) => isUnmapped(it) && !isKnown(it.roomCode))?.roomCode;
+}
+
+/** The order seems to have lost a room, which is too little to cancel on. */
+function askAboutSurplus(draft, stay, input) {
+  const answer = ask(draft, {
+    id: fingerprint(stay.id, "missing"),
+    kind: "missing",
+    reason: "not_in_order",
+    inputId: input.id,
+    groupId: stay.id,
+    stayIds: [stay.id],
+  });
+  stay.missing = !answer;
+  if (answer?.action === "cancel") cancel(draft, stay, { by: "owner" });
+}
+
+function askAboutContradictions(draft, { word, stays }) {
+  const live = stays.filter(isLive);
+  if (live.length === 0) return;
+  const { overruled, unsure } = word;
+  // The open feed's times are the channel's own, while a message's may be a forwarder's.
+  if (overruled?.route === "message" && overruled.report.reportedAt) {
+    const input = overruled.replacement ?? overruled;
+    askAbout(draft, input, "held", { reason: "cancel_unsure", stays: live });
+  }
+  for (const input of unsure) {
+    askAbout(draft, input, "held", { reason: "change_unsure", stays: live });
+  }
+}
+
+/** One room of the order. False if it has to wait for an answer. */
+function followPart(draft, order, part, stay) {
+  const { booking, word } = order;
+  const isFresh = isNews(word.latest, booking) || word.latest.chosen;
+  if (isFresh && !isLive(stay) && !followCancelled(draft, order, part, stay)) {
+    return false;
+  }
+  if (isFresh && isLive(stay) && !move(draft, order, part, stay)) return false;
+  // Taking over closed nights may have left the booking on another record.
+  const kept =
+    stay.booking && draft.stays.includes(stay)
+      ? stay
+      : draft.stays.findLast((it) => it.booking === booking);
+  describe(draft, order, part, kept);
+  if (!isLive(kept)) return true;
+  kept.pending = part.pending && (Boolean(isFresh) || kept.pending);
+  if (isFresh && part.noShow && kept.status === "confirmed") {
+    kept.status = "no_show";
+  }
+  return true;
+}
+
+/** False if the booking has to wait for an answer. */
+export function followWord(draft, order) {
+  const { booking, word, stays } = order;
+  const { latest, report } = word;
+  if (word.overruled && booking.state === "cancelled") {
+    for (const stay of stays) if (!isLive(stay)) revive(stay, RETURNED);
+  }
+  askAboutContradictions(draft, order);
+
+  const named = partsOf(draft, report);
+  const live = stays.filter(isLive);
+  const roomCode =
+    isNews(latest, booking) && live.length > 0 && newCodeAmong(named, order);
+  if (roomCode) {
+    askAbout(draft, latest, "unmapped_room", { roomCode, report, stays: live });
+    return false;
+  }
+  const namesRooms = named.length === 0 || named.some(({ room }) => room);
+  const unnamed = (live.length > 0 ? live : stays).map(() => ({}));
+  const parts = namesRooms ? named : sharedAmong(report, unnamed);
+  const stayOf = matchOwnRooms(parts, stays);
+
+  const inOrder = new Set(stayOf.values());
+  for (const stay of live.filter(({ linkId }) => !linkId)) {
+    if (inOrder.has(stay) || stay.checkOut <= draft.today) stay.missing = false;
+    else askAboutSurplus(draft, stay, latest);
+  }
+  const hasNews = word.inputs.some((it) => isNews(it, booking) || it.chosen);
+  if (!hasNews) return true;
+  const done = parts.map((part) => {
+    const isAdded = isNews(latest, booking) && part.room && part.checkOut;
+    const stay =
+      stayOf.get(part) ?? (isAdded && addRoomOf(draft, booking, part));
+    return !stay || followPart(draft, order, part, stay);
+  });
+  return done.every(Boolean);
+}

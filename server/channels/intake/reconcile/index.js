@@ -1,0 +1,17 @@
+// Decides, from all that is known, which stays and questions there should be. Everything in this
+// folder is pure: it reads no clock and no database, and does not know which route brought the news.
+import { reconcileBookings } from "./bookings.js";
+import { takeCorrection } from "./corrections.js";
+import { draftOf } from "./draft.js";
+import { reconcileLinks } from "./links.js";
+import { reconcileOwnList } from "./ownList.js";
+
+/** `known` is what load.js gives. Returns a copy of it as it should be, with the `questions` that apply. */
+export function reconcile(known) {
+  const draft = draftOf(known);
+  if (draft.correction) takeCorrection(draft);
+  reconcileBookings(draft);
+  reconcileOwnList(draft);
+  reconcileLinks(draft);
+  return draft;
+}

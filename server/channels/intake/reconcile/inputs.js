@@ -1,0 +1,188 @@
+// Sorts inputs into those that count towards a booking and those that must wait, and asks about them.
+import { isEqual } from "es-toolkit";
+import { addDays } from "../../../../rules/dates.js";
+import { roomNameKey } from "../../../../rules/rooms.js";
+import { datesProblem } from "../report.js";
+import { ask } from "./draft.js";
+import { likelyRoomsOf, roomFor } from "./rooms.js";
+import { hasSameDates, isLive, numberOf } from "./stays.js";
+import { isCancellation, isNews } from "./word.js";
+
+/** The owner has dealt with it, so it says nothing more. */
+export const isSetAside = ({ answer }) =>
+  answer === "dismiss" || answer === "complete";
+
+/** Where a waiting input's booking would be. Without `holds`, the form only warns of it. */
+function doubtsAbout(draft, input, report, stays, mayHold) {
+  const { checkIn: from, checkOut, externalId } = report;
+  if (!from) return [];
+  const to = checkOut && !datesProblem(report) ? checkOut : addDays(from, 1);
+  const holds =
+    mayHold &&
+    !isCancellation(input) &&
+    input.problem !== "day_use" &&
+    input.trust !== "unverified";
+  const mayBeIts = (stay) =>
+    externalId && numberOf(stay)
+      ? numberOf(stay) === externalId
+      : stay.linkId && stay.checkIn === from;
+  const heldBy = [...stays, ...draft.stays.filter(mayBeIts)].filter(isLive);
+  return likelyRoomsOf(draft, input, report).map((room) => {
+    const roomId = room?.id ?? stays[0]?.soldRoomId ?? null;
+    return {
+      roomId,
+      from,
+      to,
+      holds: holds && Boolean(roomId),
+      heldBy: [...new Set(heldBy.map(({ id }) => id))],
+    };
+  });
+}
+
+/** An input has one question at a time, under its own id. */
+export function askAbout(draft, input, kind, more = {}) {
+  const { reason, roomCode, stays = [], mayHold = true } = more;
+  const report = more.report ?? input.report;
+  ask(draft, {
+    id: input.id,
+    kind,
+    reason,
+    inputId: input.id,
+    roomCode,
+    // All the bookings that wait for one room code are one Inbox item.
+    groupId: roomCode && `${draft.channel.id} ${roomNameKey(roomCode)}`,
+    stayIds: stays.map(({ id }) => id),
+    report: input.report,
+    doubts: doubtsAbout(draft, input, report, stays, mayHold),
+  });
+}
+
+/** An answer about an input is kept on it, and on those that the same question spoke for. */
+function takeAnswers(draft) {
+  for (const input of draft.inputs) {
+    const answer = draft.answers.get(input.id);
+    if (!answer) continue;
+    draft.answers.delete(input.id);
+    input.chosen = answer;
+    if (answer.action === "apply") input.answer = "apply";
+    if (!isSetAside({ answer: answer.action })) continue;
+    const booking = draft.bookings.find(({ id }) => id === input.bookingId);
+    const isUnplacedLikeIt = (other) =>
+      booking &&
+      other.bookingId === booking.id &&
+      isCancellation(other) === isCancellation(input) &&
+      isNews(other, booking);
+    for (const other of [input, ...draft.inputs.filter(isUnplacedLikeIt)]) {
+      other.answer = answer.action;
+    }
+  }
+}
+
+function reasonToHold({ channel }, { route, trust, answer }) {
+  if (route === "list") return null;
+  if (!channel || channel.archivedAt) return "channel_not_connected";
+  if (answer === "apply") return null;
+  if (trust === "unverified") return "unverified_sender";
+  return channel.status === "paused" && route === "message"
+    ? "channel_paused"
+    : null;
+}
+
+export function addBooking(draft, externalId = null) {
+  const booking = {
+    id: draft.newId(),
+    isNew: true,
+    externalId,
+    state: "waiting",
+    position: null,
+    heardAt: null,
+    datesFrom: null,
+    numberIsGuess: false,
+    restoredPosition: null,
+  };
+  draft.bookings.push(booking);
+  return booking;
+}
+
+/** The booking of a number. A stay that has the number from its link joins it. */
+export function bookingFor(draft, number) {
+  const stays = draft.stays.filter((stay) => numberOf(stay) === number);
+  const booking =
+    draft.bookings.find(({ externalId }) => externalId === number) ??
+    stays.find((stay) => stay.booking)?.booking ??
+    addBooking(draft);
+  booking.externalId = number;
+  for (const stay of stays) stay.booking ??= booking;
+  return booking;
+}
+
+/** Gives each input that can be believed its booking. */
+export function acceptInputs(draft) {
+  takeAnswers(draft);
+  for (const { externalId, id } of draft.bookings) {
+    const isHeardOf = draft.inputs.some(({ bookingId }) => bookingId === id);
+    if (externalId && isHeardOf) bookingFor(draft, externalId);
+  }
+  for (const input of draft.inputs) {
+    input.channelId ??= draft.channel?.id ?? null;
+    if (input.bookingId || input.problem || isSetAside(input)) continue;
+    if (input.route === "list" || reasonToHold(draft, input)) continue;
+    const { externalId } = input.report;
+    const booking = externalId
+      ? bookingFor(draft, externalId)
+      : addBooking(draft);
+    input.bookingId = booking.id;
+  }
+}
+
+/** Why an input that could not be read needs no answer after all. */
+function reasonToIgnore(draft, input, others) {
+  const { roomCode, externalId, kind } = input.report;
+  if (roomCode && roomFor(draft, roomCode) === null) return "not_a_room";
+  const booking = draft.bookings.find(
+    (it) => externalId && it.externalId === externalId,
+  );
+  const accepted = others.filter(({ bookingId }) => bookingId);
+  const later = accepted.filter(({ position }) => position > input.position);
+  // What came after the cancellation and is of no known kind may take it back.
+  if (booking?.state === "cancelled" && (kind || later.some(isCancellation))) {
+    return "cancelled_before";
+  }
+  // An older file that merely lists the booking must not dismiss what may be its cancellation.
+  const readsTheRow = (other) =>
+    other.route === "file" &&
+    (other.text === input.text ||
+      (input.problem !== "unknown_status" && other === accepted[0]));
+  return input.route === "file" && later.some(readsTheRow)
+    ? "read_since"
+    : null;
+}
+
+const saysTheSame = (a, b) =>
+  isEqual({ ...a.report, reportedAt: null }, { ...b.report, reportedAt: null });
+
+/** Asks about the inputs that were not accepted. Call it once the bookings are decided. */
+export function askAboutTheRest(draft) {
+  for (const input of draft.inputs.toReversed()) {
+    if (input.bookingId || isSetAside(input)) continue;
+    const { externalId } = input.report;
+    const others = draft.inputs.filter(
+      (it) => externalId && it.report.externalId === externalId,
+    );
+    // A booking holds one unit, however many of its messages wait.
+    const mayHold = !others.some(
+      ({ id, report }) =>
+        hasSameDates(report, input.report) &&
+        draft.questions.get(id)?.doubts.some(({ holds }) => holds),
+    );
+    const heldFor = reasonToHold(draft, input);
+    if (input.problem) {
+      input.ignored = reasonToIgnore(draft, input, others);
+      if (input.ignored) continue;
+      askAbout(draft, input, "unreadable", { reason: input.problem, mayHold });
+    } else if (heldFor) {
+      if (others.some((it) => it.bookingId && saysTheSame(it, input))) continue;
+      askAbout(draft, input, "held", { reason: heldFor, mayHold });
+    }
+  }
+}

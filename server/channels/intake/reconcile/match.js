@@ -1,0 +1,270 @@
+// Finds the stay that a link's event, a booking's room or a row of the owner's list is about.
+import { groupBy } from "es-toolkit";
+import { DAY_MS } from "../../../../rules/dates.js";
+import { hasArrived } from "../../../../rules/status.js";
+import { areDifferentGuests, isSameGuest, mayBeGuestOf } from "./guests.js";
+import {
+  datesKey,
+  hasSameDates,
+  hasVanished,
+  isLive,
+  isWithin,
+  numberOf,
+  overlaps,
+} from "./stays.js";
+
+/** Nights that a link lists again within this time are the same records. */
+export const RETURN_MS = 7 * DAY_MS;
+
+/**
+ * Pairs `items` with stays one to one, in `passes` from the surest to the loosest. A pass is
+ * `{ find(item), isSure?(found, item) }`. Gives `stayOf` and, where a pass was not sure, `candidatesOf`.
+ */
+function match(items, passes) {
+  const stayOf = new Map();
+  const candidatesOf = new Map();
+  const taken = new Set();
+  const isFree = (stay) => !taken.has(stay);
+  let open = items;
+  for (const { find, isSure = () => true } of passes) {
+    for (const item of open) {
+      const found = (find(item, { open, isFree }) || []).filter(isFree);
+      if (found.length === 0) continue;
+      if (isSure(found, item)) {
+        stayOf.set(item, found[0]);
+        taken.add(found[0]);
+      } else {
+        candidatesOf.set(item, found);
+      }
+    }
+    open = open.filter((it) => !stayOf.has(it) && !candidatesOf.has(it));
+  }
+  return { stayOf, candidatesOf };
+}
+
+function indexBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const keyOf = (event) => event.code ?? event.uid;
+
+/** No link that is still read has it. */
+export const isAdrift = (draft, stay) =>
+  !stay.linkId || draft.unfollowedLinkIds.has(stay.linkId);
+
+function isListedByItsLink(draft, stay) {
+  if (isAdrift(draft, stay) || !stay.onLink.key) return false;
+  const link = draft.links.find(({ id }) => id === stay.linkId);
+  return link?.keys?.has(stay.onLink.key) ?? !stay.onLink.goneAt;
+}
+
+/** For the events of a link that lists bookings. A code that another link lists too is not sure. */
+export function matchEvents(draft, link, events) {
+  const isOwn = (stay) => stay.linkId === link.id;
+  const rank = (stay) =>
+    8 * isLive(stay) +
+    4 * hasVanished(stay) +
+    2 * isOwn(stay) +
+    (stay.soldRoomId === link.roomId);
+  const keys = new Set(events.map(keyOf));
+  const near = draft.stays
+    .filter(
+      (stay) =>
+        isOwn(stay) ||
+        keys.has(stay.externalId) ||
+        (stay.soldRoomId === link.roomId && isAdrift(draft, stay)),
+    )
+    .sort((a, b) => rank(b) - rank(a));
+  const byKey = indexBy(near, (stay) => stay.onLink?.key);
+  const byNumber = indexBy(near, numberOf);
+  const byDates = indexBy(near, datesKey);
+  const withKey = (event) => [
+    ...(byKey.get(keyOf(event)) ?? []),
+    ...((event.code && byNumber.get(event.code)) || []),
+  ];
+
+  /** Some sites number each listing's events from 1, or use a UID again. */
+  function isSameBooking(event, stay) {
+    if (!isOwn(stay) && isListedByItsLink(draft, stay)) return false;
+    if (overlaps(event, stay)) return true;
+    if (event.code) return !hasArrived(stay);
+    return isOwn(stay) && stay.checkIn >= draft.today;
+  }
+
+  // Some sites give every event a new UID at each fetch, and some a new one for new dates.
+  const mayHaveNewUid = (event, stay) =>
+    isOwn(stay) &&
+    !event.cancelled &&
+    !stay.onLink.isCode &&
+    !(event.code && numberOf(stay)) &&
+    mayBeGuestOf(stay, event.guestName);
+  const isStillExpected = (stay) =>
+    isLive(stay) ||
+    !stay.onLink.goneAt ||
+    (hasVanished(stay) && isWithin(RETURN_MS, stay.onLink.goneAt, draft.now));
+  const mayHaveMoved = (event, stay) =>
+    !event.code &&
+    isLive(stay) &&
+    overlaps(event, stay) &&
+    mayHaveNewUid(event, stay);
+
+  return match(events, [
+    {
+      find: (event) =>
+        byKey
+          .get(keyOf(event))
+          ?.filter((it) => isOwn(it) && hasSameDates(event, it.onLink)),
+    },
+    {
+      find: (event) => withKey(event).filter((it) => isSameBooking(event, it)),
+    },
+    {
+      find: (event) =>
+        event.code &&
+        !event.cancelled &&
+        byNumber
+          .get(event.code)
+          ?.filter(
+            (it) => isLive(it) && isListedByItsLink(draft, it) && !isOwn(it),
+          ),
+      isSure: () => false,
+    },
+    {
+      find: (event) =>
+        byDates
+          .get(datesKey(event))
+          ?.filter((it) => mayHaveNewUid(event, it) && isStillExpected(it)),
+    },
+    {
+      find(event, { open, isFree }) {
+        if (event.code) return null;
+        const found = near.filter(
+          (it) => isFree(it) && mayHaveMoved(event, it),
+        );
+        const isOnlyOne =
+          found.length === 1 &&
+          open.filter((it) => mayHaveMoved(it, found[0])).length === 1;
+        return isOnlyOne ? found : null;
+      },
+    },
+    {
+      // A stay that a message or file brought, where one side has no number.
+      find: (event) =>
+        !event.cancelled &&
+        byDates
+          .get(datesKey(event))
+          ?.filter(
+            (stay) =>
+              isLive(stay) &&
+              !isOwn(stay) &&
+              isAdrift(draft, stay) &&
+              stay.soldRoomId === link.roomId &&
+              !(event.code && numberOf(stay)) &&
+              mayBeGuestOf(stay, event.guestName),
+          ),
+      isSure: (found) => found.length === 1,
+    },
+  ]);
+}
+
+/** For the rooms of a booking that has `stays`: each has its own room's, or else any that is left. */
+export function matchOwnRooms(parts, stays) {
+  const liveFirst = stays.toSorted((a, b) => isLive(b) - isLive(a));
+  const inRoom = ({ room }) =>
+    liveFirst.filter((stay) => stay.soldRoomId === room?.id);
+  return match(parts, [
+    { find: (part) => inRoom(part).filter(isLive) },
+    { find: inRoom },
+    { find: () => liveFirst },
+  ]).stayOf;
+}
+
+/** The stays that `part` could be if one side has no number: same dates, or same arrival if it has no more. */
+export function staysLike(draft, part) {
+  const alike = draft.stays.filter(
+    (stay) =>
+      stay.checkIn === part.checkIn &&
+      (!part.checkOut || stay.checkOut === part.checkOut) &&
+      (!part.room || stay.soldRoomId === part.room.id) &&
+      !(part.externalId && numberOf(stay)) &&
+      (isLive(stay) || stay.booking || stay.onLink) &&
+      !stay.ownBlock &&
+      !draft.claimed.has(stay.id) &&
+      mayBeGuestOf(stay, part.guestName),
+  );
+  const named = alike.filter((it) => isSameGuest(it.guestName, part.guestName));
+  return named.some(isLive) ? named : alike;
+}
+
+/** For the rooms of a booking whose number, if it has one, no stay has. `input` is its latest word. */
+export function matchNewRooms(draft, parts, input) {
+  const { chosen, report, trust, receivedAt } = input;
+  const writtenAt =
+    report.reportedAt ?? (trust === "forwarded" ? receivedAt : undefined);
+  const roomsLike = groupBy(parts, ({ room }) => room?.id);
+  const cancelledLike = (part) =>
+    staysLike(draft, part)
+      .filter((stay) => numberOf(stay) || hasVanished(stay))
+      .slice(-1);
+  if (chosen?.action === "new_stay") return match(parts, []);
+  return match(parts, [
+    {
+      find: () => draft.stays.filter(({ id }) => id === chosen?.reservationId),
+    },
+    {
+      find: (part) => staysLike(draft, part).filter(isLive),
+      // A name that the owner typed may be a spelling of the same guest, or somebody else.
+      isSure: (found, part) =>
+        found.length <= roomsLike[part.room?.id].length &&
+        !found.some((it) => areDifferentGuests(it.guestName, part.guestName)),
+    },
+    {
+      find: (part) =>
+        cancelledLike(part).filter(({ updatedAt }) => writtenAt < updatedAt),
+    },
+    {
+      // With no date of its own, a late copy of a cancelled booking looks just like a new one.
+      find: (part) =>
+        !writtenAt && part.room && part.checkOut && cancelledLike(part),
+      isSure: () => false,
+    },
+  ]);
+}
+
+/** For the rooms of a row of the owner's list, whose numbers may be mere row numbers. */
+export function matchListedRooms(draft, parts) {
+  const ofGuest = (part) =>
+    draft.stays.filter(
+      (stay) =>
+        !draft.claimed.has(stay.id) &&
+        (isSameGuest(stay.guestName, part.guestName) ||
+          (!stay.guestName && !part.guestName)),
+    );
+  const inPlace = (part) =>
+    ofGuest(part).filter(
+      (stay) => stay.roomId === part.room.id && hasSameDates(stay, part),
+    );
+  return match(parts, [
+    {
+      find: (part) =>
+        inPlace(part).filter(
+          (it) => isLive(it) === (part.kind !== "cancelled"),
+        ),
+    },
+    { find: inPlace },
+    {
+      find: (part) =>
+        part.externalId &&
+        ofGuest(part).filter(
+          (it) =>
+            it.guestName && !it.channelId && it.externalId === part.externalId,
+        ),
+    },
+  ]).stayOf;
+}

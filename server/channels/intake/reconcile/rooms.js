@@ -1,0 +1,83 @@
+// Which of our rooms a report means.
+import { splitEvenly } from "../../../../rules/money.js";
+import { roomNameKey } from "../../../../rules/rooms.js";
+
+const roomWithId = (draft, id) => draft.rooms.find((room) => room.id === id);
+
+/** The room of a code; null for a product that is not a room; undefined if it is not mapped. */
+export function roomFor(draft, code) {
+  const key = roomNameKey(code);
+  const mapping = draft.mappings.find((it) => it.key === key);
+  if (mapping) return mapping.roomId && roomWithId(draft, mapping.roomId);
+  return draft.rooms.find((room) => room.key === key);
+}
+
+/** A code that is a room's name maps itself. */
+function mapByName(draft, externalRoomCode, room) {
+  const key = roomNameKey(externalRoomCode);
+  if (!draft.channel || draft.mappings.some((it) => it.key === key)) return;
+  draft.mappings.push({ isNew: true, key, externalRoomCode, roomId: room.id });
+}
+
+export const roomCodesOf = ({ roomCode, otherRoomCodes = [] }) => [
+  roomCode,
+  ...otherRoomCodes,
+];
+
+/** `report` once for each of `places`, with the amount shared among them. */
+export function sharedAmong(report, places) {
+  const shares =
+    report.amount === undefined
+      ? []
+      : splitEvenly(report.amount, places.length);
+  return places.map((place, i) => ({ ...report, ...place, amount: shares[i] }));
+}
+
+/**
+ * One part for each room of the order, leaving out products that are not rooms.
+ * A part's `room` is undefined if its code is not mapped, or if the report names none.
+ */
+export function partsOf(draft, report) {
+  if (report.roomId) {
+    const room = roomWithId(draft, report.roomId);
+    return sharedAmong(report, [{ room, roomCode: undefined }]);
+  }
+  const places = roomCodesOf(report).flatMap((roomCode) => {
+    const room = roomCode && roomFor(draft, roomCode);
+    if (room) mapByName(draft, roomCode, room);
+    return room === null ? [] : { room, roomCode };
+  });
+  return sharedAmong(report, places);
+}
+
+export const isUnmapped = (part) => Boolean(part.roomCode) && !part.room;
+
+/** The one room whose name or mapped code `text` contains. "Ocean Suite" does not also name "Ocean". */
+function roomNamedIn(draft, text) {
+  const written = roomNameKey(text ?? "");
+  const named = [
+    ...draft.rooms.map(({ key, id }) => ({ key, roomId: id })),
+    ...draft.mappings.filter(({ roomId }) => roomId),
+  ].filter(({ key }) => written.includes(key));
+  const isPartOfAnother = ({ key }) =>
+    named.some((it) => it.key !== key && it.key.includes(key));
+  const ids = new Set(
+    named.filter((it) => !isPartOfAnother(it)).map(({ roomId }) => roomId),
+  );
+  return ids.size === 1 ? roomWithId(draft, [...ids][0]) : undefined;
+}
+
+/** For each room of an input that waits, the room that it most likely is, or undefined. */
+export function likelyRoomsOf(draft, { roomId, text }, report) {
+  if (roomId) return [roomWithId(draft, roomId)];
+  return roomCodesOf(report).flatMap((code) => {
+    const room = code && roomFor(draft, code);
+    if (room === null) return [];
+    return [
+      room ??
+        roomNamedIn(draft, code) ??
+        roomNamedIn(draft, text) ??
+        (draft.rooms.length === 1 ? draft.rooms[0] : undefined),
+    ];
+  });
+}

@@ -1,0 +1,183 @@
+// Takes what readers made of messages, files and the open feed through intake.
+import { chunk, partition } from "es-toolkit";
+import { setChannelColumns } from "../stored.js";
+import { emptyOutcome, resultsOf } from "./outcome.js";
+import { inputsOf } from "./receive.js";
+import { isCancellation } from "./reconcile/word.js";
+import { changeByIntake, decide, inSteps, run } from "./run.js";
+
+// Small enough that the desk never waits noticeably for the lock.
+const INPUTS_PER_STEP = 150;
+
+const sourceOf = (channel, channelCode) => ({
+  channelId: channel?.id,
+  channelCode: channel?.code ?? channelCode ?? null,
+});
+
+/** Cancellations that may go by room and dates come last, so that the booking which has those nights takes them first. */
+function stepsOf(inputs) {
+  if (inputs.length <= INPUTS_PER_STEP) return [inputs];
+  const booked = new Set(
+    inputs.flatMap((it) =>
+      isCancellation(it) ? [] : (it.report.externalId ?? []),
+    ),
+  );
+  const isAlone = (it) =>
+    isCancellation(it) && !booked.has(it.report.externalId);
+  const [alone, others] = partition(inputs, isAlone);
+  return chunk([...others, ...alone], INPUTS_PER_STEP);
+}
+
+/** Goes over stored inputs again, and gives their results by id. */
+async function reviewInputs(app, propertyId, source, inputIds) {
+  const results = new Map();
+  const steps = chunk(inputIds, INPUTS_PER_STEP).map(
+    (some) => async (change) => {
+      const { known, draft, changes } = await run(change, source, {
+        inputIds: some,
+      });
+      for (const entry of resultsOf(known, draft, changes))
+        results.set(...entry);
+    },
+  );
+  await inSteps((work) => changeByIntake(app, propertyId, work), steps);
+  return results;
+}
+
+const askedInputs = (db, { id, code, propertyId }) =>
+  db
+    .selectFrom("questions")
+    .innerJoin("inputs", "inputs.id", "questions.inputId")
+    .select(["inputs.id", "inputs.position"])
+    .where("questions.propertyId", "=", propertyId)
+    .where("questions.answer", "is", null)
+    .where(({ or, and, eb }) =>
+      or([
+        eb("questions.channelId", "=", id),
+        and([
+          eb("questions.channelId", "is", null),
+          eb("questions.channelCode", "=", code),
+        ]),
+      ]),
+    );
+
+const idsInOrder = (rows) => [
+  ...new Set(rows.sort((a, b) => a.position - b.position).map(({ id }) => id)),
+];
+
+/** A channel's stays have changed, which may be all that an input was waiting for. */
+export async function reviewAsked(app, channel, kinds) {
+  const rows = await askedInputs(app.db, channel)
+    .where("problem", "is", null)
+    .$if(Boolean(kinds), (query) => query.where("kind", "in", kinds))
+    .execute();
+  return reviewInputs(
+    app,
+    channel.propertyId,
+    sourceOf(channel),
+    idsInOrder(rows),
+  );
+}
+
+/** Goes over all that waits, once the channel or its mappings have changed. */
+export async function reviewWaiting(app, channel) {
+  const asked = await askedInputs(app.db, channel).execute();
+  const unplaced = await app.db
+    .selectFrom("bookings")
+    .innerJoin("inputs", "inputs.bookingId", "bookings.id")
+    .select(["inputs.id", "inputs.position"])
+    .where("bookings.channelId", "=", channel.id)
+    .where("bookings.position", "is", null)
+    .execute();
+  const ids = idsInOrder([...asked, ...unplaced]);
+  await reviewInputs(app, channel.propertyId, sourceOf(channel), ids);
+}
+
+function countsOf(results) {
+  const counts = emptyOutcome();
+  for (const { outcome, outcomes } of results) {
+    for (const each of outcomes?.length ? outcomes : [outcome]) counts[each]++;
+  }
+  return counts;
+}
+
+/**
+ * Takes what a reader made of one paste, mail, file or sync. Returns the counts, and one result for each report.
+ *
+ * `channel` is null if it is not connected (then give `channelCode`, if known) or for route "list".
+ * `route` is "feed", "message", "file" or "list". `trust` is "owner", "forwarded" (cancels only by
+ * exact number) or "unverified" (waits for the owner). `text` stands in for a report's own.
+ * `preview` keeps nothing. `alsoSave(change)` runs in the last transaction.
+ */
+export async function applyReports(app, given) {
+  const { propertyId, channel = null, route, reports, preview } = given;
+  const { trust = "owner", text, onProgress, alsoSave } = given;
+  const source = sourceOf(channel, given.channelCode);
+  const { channelCode } = source;
+  // By code, so that what waited for a channel to be connected is still a repeat afterwards.
+  const scope = [
+    propertyId,
+    channelCode === "other" ? channel?.id : channelCode,
+  ];
+  const inputs = await inputsOf(reports, {
+    scope,
+    route,
+    trust,
+    text,
+    channelCode,
+  });
+
+  const results = new Map();
+  let claimed;
+  let done = 0;
+  const steps = stepsOf(inputs).map((arriving) => async (change) => {
+    const { known, draft, changes } = await (preview ? decide : run)(
+      change,
+      source,
+      { arriving, claimed },
+    );
+    claimed = draft.claimed;
+    const ofStep = resultsOf(known, draft, changes);
+    for (const { id } of arriving)
+      if (!results.has(id)) results.set(id, ofStep.get(id));
+    done += arriving.length;
+    onProgress?.(done);
+    if (done < inputs.length) return;
+    if (channel && route === "message") {
+      await setChannelColumns(change.trx, channel.id, {
+        lastMessageAt: change.now,
+      });
+      change.touch("channels");
+    }
+    await alsoSave?.(change);
+  });
+  await inSteps(
+    (work) => changeByIntake(app, propertyId, work, { dryRun: preview }),
+    steps,
+  );
+
+  const hasChanged = [...results.values()].some((it) => it?.outcomes?.length);
+  if (channel && hasChanged && !preview) {
+    const kinds = ["ambiguous", "held", "unreadable"];
+    for (const [id, result] of await reviewAsked(app, channel, kinds)) {
+      if (results.get(id)?.outcome === "inbox") results.set(id, result);
+    }
+  }
+
+  const told = new Set();
+  const inOrder = inputs.map(({ id }) => {
+    const result = results.get(id) ?? {
+      outcome: "unchanged",
+      reservationIds: [],
+    };
+    const isRepeat = told.has(id) && result.outcomes;
+    told.add(id);
+    return isRepeat
+      ? { outcome: "unchanged", reservationIds: result.reservationIds }
+      : result;
+  });
+  return {
+    ...countsOf(inOrder),
+    results: inOrder.map(({ outcomes, ...result }) => result),
+  };
+}

@@ -1,0 +1,81 @@
+// One run of intake: load, reconcile, apply. Large news is taken in several, so that the desk never waits.
+import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { perServer } from "../../net/perServer.js";
+import { queuesByKey } from "../../net/queues.js";
+import { raiseNotice } from "../../notices/raise.js";
+import { changeProperty } from "../../properties/change.js";
+import { apply } from "./apply.js";
+import { load } from "./load.js";
+import { changesIn } from "./outcome.js";
+import { reconcile } from "./reconcile/index.js";
+import { readIn } from "./tables.js";
+
+const turnsOf = perServer(() => queuesByKey(1));
+
+/** A run may be written in several transactions, and no other run of the property comes between them. */
+export const inIntakeTurn = (app, propertyId, work) =>
+  turnsOf(app)(propertyId, work);
+
+/** `changeProperty` for work that runs intake. */
+export const changeByIntake = (app, propertyId, work, options) =>
+  inIntakeTurn(app, propertyId, () =>
+    changeProperty(app, propertyId, work, options),
+  );
+
+/** See `load` for `source` and `news`. Writes nothing. */
+export async function decide(change, source, news) {
+  const known = await load(change, source, news);
+  const draft = reconcile(known);
+  return { known, draft, changes: changesIn(known, draft) };
+}
+
+/** `owner` is the actor for what the owner answered or corrected. */
+export async function run(change, source, news, owner) {
+  const decided = await decide(change, source, news);
+  await apply(change, decided, { ...source, polls: news.polls, owner });
+  return decided;
+}
+
+/** What one step raised, a later one may have put right. */
+async function raiseStillTrue(change, notices) {
+  const { trx } = change;
+  const clashes = notices.filter(({ kind }) => kind === "overbooked");
+  const questionIds = notices.flatMap(({ questionId }) => questionId ?? []);
+  const standing = [
+    ...(await readIn(
+      clashes.map((it) => it.reservationId),
+      (some) =>
+        trx
+          .selectFrom("reservations")
+          .select("id")
+          .where("id", "in", some)
+          .where("overbooked", "=", 1),
+    )),
+    ...(await readIn(questionIds, (some) =>
+      trx.selectFrom("questions").select("id").where("id", "in", some),
+    )),
+  ];
+  const ids = new Set(standing.map(({ id }) => id));
+  for (const notice of notices) {
+    const about =
+      notice.kind === "overbooked" ? notice.reservationId : notice.questionId;
+    if (!about || ids.has(about)) raiseNotice(change, notice);
+  }
+}
+
+/**
+ * Runs each of `steps` in a transaction of its own, which `transact(work)` opens. A step may add
+ * more. The notices of several steps are raised together at the end, so that an import makes one.
+ */
+export async function inSteps(transact, steps) {
+  const notices = [];
+  for (const step of steps) {
+    await transact(async (change) => {
+      if (steps.length > 1) change.heldNotices = notices;
+      await step(change, notices);
+    });
+    if (steps.length > 1) await yieldToOthers();
+  }
+  if (notices.length > 0)
+    await transact((change) => raiseStillTrue(change, notices));
+}

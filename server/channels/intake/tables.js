@@ -1,0 +1,71 @@
+// Intake's rows as the database has them and as reconciling works with them.
+import { nightsOf, laterOf, runsOf } from "../../../rules/dates.js";
+import { inBatches } from "../../db/batches.js";
+import { fingerprint } from "./report.js";
+
+const IN_LIST = 500;
+
+/** The rows that `query(some)` gives for all of `values`, which may be too many for one statement. */
+export async function readIn(values, query) {
+  const rows = [];
+  for (const some of inBatches([...new Set(values)], IN_LIST)) {
+    rows.push(...(await query(some).execute()));
+  }
+  return rows;
+}
+
+export const inputFromRow = (row) => ({
+  ...row,
+  report: JSON.parse(row.report),
+});
+
+export const questionFromRow = (row) => ({
+  ...row,
+  stayIds: JSON.parse(row.stayIds),
+  report: JSON.parse(row.report),
+});
+
+export const BOOKING_FIELDS = [
+  ...["externalId", "state", "position", "heardAt"],
+  ...["datesFrom", "numberIsGuess", "restoredPosition"],
+];
+
+export const ON_LINK_FIELDS = [
+  ...["key", "uid", "isCode", "checkIn", "checkOut", "pending", "listedAt"],
+  ...["position", "wasChanged", "goneAt", "absence", "shortenedAt", "blinks"],
+];
+
+/** The id in `forgottenInputs` that says that this booking number was cancelled. */
+export const cancellationId = (channelId, externalId) =>
+  fingerprint("cancelled", channelId, externalId);
+
+/** Rows of `{ from, to, ...facts }` as a Map from each night from `today` on to its facts. */
+export function byNight(rows, today) {
+  const nights = new Map();
+  for (const { linkId, from, to, ...facts } of rows) {
+    for (const night of nightsOf(laterOf(from, today), to))
+      nights.set(night, facts);
+  }
+  return nights;
+}
+
+/** The reverse of `byNight`. */
+export function asRuns(nights) {
+  const haveSameFacts = (...pair) => {
+    const [a, b] = pair.map((night) => nights.get(night));
+    return a === b || Object.keys(a).every((fact) => a[fact] === b[fact]);
+  };
+  return runsOf(nights.keys(), haveSameFacts).map((run) => ({
+    ...run,
+    ...nights.get(run.from),
+  }));
+}
+
+/** Replaces a link's rows in `linkNights` or `exportedNights`. */
+export async function saveRuns(trx, table, linkId, runs) {
+  await trx.deleteFrom(table).where("linkId", "=", linkId).execute();
+  for (const some of inBatches(runs)) {
+    const rows = some.map((run) => ({ linkId, ...run }));
+    await trx.insertInto(table).values(rows).execute();
+  }
+}
