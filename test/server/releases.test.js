@@ -3,6 +3,9 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
+import { HOUR_MS } from "../../rules/dates.js";
+import { applyReports } from "../../server/channels/intake/index.js";
+import { on } from "../support/channelDesk.js";
 import {
   clientOf,
   freezeClock,
@@ -10,6 +13,7 @@ import {
   startServer,
 } from "../support/desk.js";
 import { temporaryFolder } from "../support/serverProcess.js";
+import { startStandInChannel } from "../support/standInChannel.js";
 
 const RELEASES = path.join(import.meta.dirname, "../fixtures/releases");
 
@@ -26,23 +30,27 @@ function asKnownTo(expected, actual) {
   );
 }
 
+async function openRelease(t, format) {
+  const dataDir = temporaryFolder(t);
+  fs.cpSync(path.join(RELEASES, format), dataDir, { recursive: true });
+  const release = JSON.parse(
+    fs.readFileSync(path.join(dataDir, "answers.json")),
+  );
+  const clock = freezeClock(t, release.now);
+  const app = await startServer(t, {
+    onDisk: true,
+    environment: { DATA_DIR: dataDir },
+  });
+  const { token } = await clientOf(app).post("/auth/sign-in", {
+    email: "owner@example.com",
+    password: PASSWORD,
+  });
+  return { ...release, app, clock, owner: clientOf(app, token) };
+}
+
 for (const format of fs.readdirSync(RELEASES)) {
   test(`a database of ${format} opens whole, and takes a booking`, async (t) => {
-    const dataDir = temporaryFolder(t);
-    fs.cpSync(path.join(RELEASES, format), dataDir, { recursive: true });
-    const { now, answers } = JSON.parse(
-      fs.readFileSync(path.join(dataDir, "answers.json")),
-    );
-    freezeClock(t, now);
-    const app = await startServer(t, {
-      onDisk: true,
-      environment: { DATA_DIR: dataDir },
-    });
-    const { token } = await clientOf(app).post("/auth/sign-in", {
-      email: "owner@example.com",
-      password: PASSWORD,
-    });
-    const owner = clientOf(app, token);
+    const { owner, answers } = await openRelease(t, format);
     for (const [url, expected] of Object.entries(answers)) {
       assert.deepEqual(
         asKnownTo(expected, await owner.get(url)),
@@ -60,5 +68,111 @@ for (const format of fs.readdirSync(RELEASES)) {
       guestName: "Walk-in",
     });
     assert.equal(amount, 270000);
+  });
+}
+
+/** Serves again what the release's links and open feed last gave. The feed starts from its first booking. */
+async function serveSites(t, { owner, sites }) {
+  const standIn = await startStandInChannel(t);
+  const calendars = {};
+  for (const { mappingId, dialect, events } of sites.links) {
+    calendars[dialect] = standIn.addCalendar(dialect, events);
+    await owner.patch(`/mappings/${mappingId}`, {
+      feedUrl: calendars[dialect].url,
+    });
+  }
+  const feed = standIn.addFeed();
+  feed.publish(...sites.feed.bookings);
+  await owner.patch(`/channels/${sites.feed.channelId}`, {
+    bookingFeed: { url: feed.url },
+  });
+  async function syncAll() {
+    for (const { channelId } of [...sites.links, sites.feed]) {
+      const { lastError } = await owner.post(
+        `/channels/${channelId}/sync?wait=true`,
+      );
+      assert.equal(lastError, null);
+    }
+  }
+  return { calendars, syncAll };
+}
+
+for (const format of ["format-1-channels", "format-2"]) {
+  test(`syncing on from ${format} changes nothing and asks nothing new`, async (t) => {
+    const release = await openRelease(t, format);
+    const { app, owner, clock } = release;
+    const state = async () => ({
+      stays: (await owner.get("/reservations")).items,
+      asked: (await owner.get("/inbox")).items.map((it) => [
+        it.id,
+        it.kind,
+        it.createdAt,
+      ]),
+      blocks: await owner.get("/own-blocks"),
+      notices: await owner.get("/notices"),
+    });
+    const before = await state();
+    await app.jobs.run("inputs");
+    const { syncAll } = await serveSites(t, release);
+    assert.deepEqual(await state(), before);
+    for (const hours of [0, 7]) {
+      clock.advance(hours * HOUR_MS);
+      await syncAll();
+      assert.deepEqual(await state(), before);
+    }
+  });
+
+  test(`what ${format} remembered still counts`, async (t) => {
+    const release = await openRelease(t, format);
+    const { app, owner } = release;
+    const { calendars, syncAll } = await serveSites(t, release);
+    const { items: channels } = await owner.get("/channels");
+    const { items: rooms } = await owner.get("/rooms");
+    const stayOf = async (number) =>
+      (await owner.get(`/reservations?q=${number}`)).items[0];
+    const naver = channels.find(({ code }) => code === "naver");
+    const tellNaver = (report) =>
+      applyReports(app, {
+        propertyId: naver.propertyId,
+        channel: naver,
+        route: "message",
+        reports: [{ kind: "booked", roomCode: "Ocean A", ...report }],
+      });
+
+    await tellNaver(on("09-10/09-12", { externalId: "N-EARLY" }));
+    assert.equal((await stayOf("N-EARLY")).status, "cancelled");
+    calendars.airbnb.events.push(on("09-10/09-12", { code: "HMFIXTURE9" }));
+    calendars.booking.events.push(on("08-12/08-14"));
+    await syncAll();
+    assert.equal((await stayOf("HMFIXTURE9")).status, "cancelled");
+    const vanished = await owner.get(
+      "/reservations?from=2027-08-13&to=2027-08-13",
+    );
+    assert.deepEqual(
+      vanished.items.map((it) => it.status),
+      ["confirmed"],
+    );
+
+    for (const adults of [undefined, 2]) {
+      await tellNaver(on("07-18/07-20", { externalId: "N-CHANGED", adults }));
+    }
+    assert.equal((await stayOf("N-CHANGED")).checkOut, "2027-07-21");
+
+    const block = (await owner.get("/own-blocks")).items.find(
+      (it) => it.reservationId,
+    );
+    await owner.delete(`/own-blocks/${block.id}`);
+    const guest = await owner.get(`/reservations/${block.reservationId}`);
+    assert.deepEqual(
+      [guest.checkIn, guest.status],
+      ["2027-07-17", "confirmed"],
+    );
+
+    const [waiting] = (await owner.get("/inbox?kind=unmapped_room")).items;
+    await owner.post(`/inbox/${waiting.id}/resolve`, {
+      action: "map",
+      roomId: rooms[0].id,
+    });
+    assert.equal((await stayOf("N-WAIT")).guestName, "Guest Three");
   });
 }

@@ -66,7 +66,7 @@ export function holdAbsent(draft, link, stay, reason, wentWith = []) {
     other.soldRoomId === stay.soldRoomId &&
     overlaps(other, stay);
   const isOutdated = (before) =>
-    before.reason !== reason ||
+    (before.reason ?? reason) !== reason ||
     draft.stays.some(isSoldSince(before.answeredAt));
   const groupId = TOGETHER.includes(reason) ? link.id : stay.id;
   const question = { reason, groupId, stays: [stay] };
@@ -84,6 +84,12 @@ export function holdAbsent(draft, link, stay, reason, wentWith = []) {
     stay.onLink.absence = null;
   }
   return answer?.action === "keep";
+}
+
+/** An event that cannot be read may be this stay's, so nothing about it changes. */
+export function leaveAsItIs(draft, link, stay) {
+  const { absence } = stay.onLink;
+  if (absence) holdAbsent(draft, link, stay, absence);
 }
 
 export function cancelVanished(draft, link, stay, code) {

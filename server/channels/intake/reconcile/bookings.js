@@ -10,7 +10,7 @@ import {
   isSetAside,
 } from "./inputs.js";
 import { placeBooking, takeNumberFrom } from "./placing.js";
-import { isNews, wordOf } from "./word.js";
+import { isCancellation, isNews, wordOf } from "./word.js";
 
 const replacedNumberIn = ({ report }) =>
   report.replacesExternalId !== report.externalId && report.replacesExternalId;
@@ -29,12 +29,18 @@ function impliedCancellations(draft) {
       ...cancelling(replacedNumberIn(input), input.report.reportedAt),
       replacement: input,
     }));
-  const forgotten = [...draft.forgottenCancellations].map(([number, at]) => ({
-    ...cancelling(number, at ?? undefined),
-    isForgotten: true,
-    position: 0,
-    receivedAt: draft.now,
-  }));
+  const isRemembered = (number) =>
+    draft.inputs.some(
+      (it) => isCancellation(it) && it.report.externalId === number,
+    );
+  const forgotten = [...draft.forgottenCancellations]
+    .filter(([number]) => !isRemembered(number))
+    .map(([number, at]) => ({
+      ...cancelling(number, at ?? undefined),
+      isForgotten: true,
+      position: 0,
+      receivedAt: draft.now,
+    }));
   return groupBy([...forgotten, ...replaced], (it) => it.bookingId);
 }
 

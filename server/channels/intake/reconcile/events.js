@@ -9,6 +9,7 @@ import { tidyReport } from "../report.js";
 import {
   canGoMissing,
   judgeAbsences,
+  leaveAsItIs,
   letGo,
   noteListed,
   noteReturn,
@@ -301,7 +302,9 @@ export function judgeUnlistedStays(draft, link) {
       stay.missing = false;
     } else if (link.calledOff.has(stay)) {
       letGo(draft, link, stay, "vanished");
-    } else if (!mayBeUnread(stay) && !movedToOtherLink(draft, link, stay)) {
+    } else if (mayBeUnread(stay)) {
+      leaveAsItIs(draft, link, stay);
+    } else if (!movedToOtherLink(draft, link, stay)) {
       gone.push(stay);
     }
   }

@@ -6,6 +6,7 @@ import {
   canGoMissing,
   holdAbsent,
   judgeAbsences,
+  leaveAsItIs,
   letGo,
   noteListed,
 } from "./absence.js";
@@ -77,7 +78,10 @@ export function judgeReopenedNights(draft, link) {
     }
     const coming = comingNights(stay, today);
     const open = coming.filter((night) => !link.closed.has(night));
-    if (open.length > 0 && link.isUncertain) continue;
+    if (open.length > 0 && link.isUncertain) {
+      leaveAsItIs(draft, link, stay);
+      continue;
+    }
     const { absence } = stay.onLink;
     const hasReopened = open.some((it) => link.reopened.has(it));
     // Nights that a report gave, and that the link has yet to show, did not reopen.
