@@ -10,6 +10,18 @@ export function on(span, more) {
   return { checkIn, checkOut, ...more };
 }
 
+export const NOT_YET_ON_SALE = {
+  checkIn: "2028-07-01",
+  checkOut: "2029-01-01",
+};
+
+const spansIn = (calendar) =>
+  [
+    ...calendar.matchAll(
+      /DTSTART\D+\d{4}(\d\d)(\d\d)\s+DTEND\D+\d{4}(\d\d)(\d\d)/g,
+    ),
+  ].map(([, ...parts]) => `${parts[0]}-${parts[1]}/${parts[2]}-${parts[3]}`);
+
 /** A stay in few words: "07-10/07-12 cancelled missing". A confirmed one is only its dates. */
 const inBrief = (stay) =>
   [
@@ -50,6 +62,7 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
       roomId: linkedRoom.id,
       feedUrl: calendar.url,
     });
+    const readExport = () => desk.get(new URL(mapping.exportUrl).pathname);
     return {
       channel,
       mapping,
@@ -59,7 +72,14 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
         calendar.events = events;
         return sync(channel);
       },
-      readExport: () => desk.get(new URL(mapping.exportUrl).pathname),
+      /** Lists `spans` as closed nights, beside the dates that are not yet on sale. */
+      close(...spans) {
+        calendar.events = [...spans.map((span) => on(span)), NOT_YET_ON_SALE];
+        return sync(channel);
+      },
+      readExport,
+      /** Reads our export as the channel would, and gives its ranges as "07-10/07-12". */
+      exported: async () => spansIn(await readExport()),
     };
   }
 
@@ -118,6 +138,13 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
     report,
     inbox,
     asked: async () => (await inbox()).map(({ kind }) => kind),
+    /** Each open item as "kind reason". */
+    why: async () =>
+      (await inbox()).map(({ kind, details }) =>
+        `${kind} ${details.reason ?? ""}`.trim(),
+      ),
+    quote: (span, { id } = room) =>
+      desk.get(`/quote?${new URLSearchParams({ roomId: id, ...on(span) })}`),
     brief: async () => (await desk.stays()).map(inBrief).sort(),
     /** Answers the only item in the Inbox. */
     async answer(action, fields) {

@@ -175,25 +175,18 @@ test("staff see only names, and another property sees nothing", async (t) => {
   );
 });
 
-const exportedSpans = (text) =>
-  [
-    ...text.matchAll(
-      /DTSTART;VALUE=DATE:2027(\d+)\s+DTEND;VALUE=DATE:2027(\d+)/g,
-    ),
-  ].map(([, from, to]) => `${from}/${to}`);
-
 test("an exported stay ends on its check-out day, which stays on sale", async (t) => {
   const desk = await openChannelDesk(t);
-  const { readExport } = await desk.link("booking");
+  const { exported } = await desk.link("booking");
   await desk.book(desk.room, "2027-07-10", "2027-07-12");
-  assert.deepEqual(exportedSpans(await readExport()), ["0710/0712"]);
+  assert.deepEqual(await exported(), ["07-10/07-12"]);
   await desk.book(desk.room, "2027-07-12", "2027-07-14");
-  assert.deepEqual(exportedSpans(await readExport()), ["0710/0714"]);
+  assert.deepEqual(await exported(), ["07-10/07-14"]);
 });
 
 test("an export has no guest, none of its link's own stays, and no night with a unit left", async (t) => {
   const desk = await openChannelDesk(t, { units: 2 });
-  const { list, readExport } = await desk.link("airbnb");
+  const { list, readExport, exported } = await desk.link("airbnb");
   await list([STAY]);
   const guest = {
     guestName: "Ida Berg",
@@ -203,7 +196,7 @@ test("an export has no guest, none of its link's own stays, and no night with a 
   const stay = await desk.book(desk.room, "2027-07-10", "2027-07-16", guest);
   await desk.book(desk.room, "2027-07-15", "2027-07-18", guest);
   const text = await readExport();
-  assert.deepEqual(exportedSpans(text), ["0715/0716"]);
+  assert.deepEqual(await exported(), ["07-15/07-16"]);
   for (const secret of [...Object.values(guest), stay.id, "Ocean"])
     assert.ok(!text.includes(secret));
 });

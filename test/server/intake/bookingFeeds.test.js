@@ -323,3 +323,16 @@ test("nights that a message took off, but the link still lists an hour later, ar
     [["07-12/07-15"], []],
   );
 });
+
+test("a stay that moves to another listing just after its mail is not cancelled on the way", async (t) => {
+  const { desk, link } = await listing(t, [A, B]);
+  const second = await desk.link(
+    "airbnb",
+    await desk.addRoom({ name: "Forest B" }),
+  );
+  await desk.report("airbnb", on("07-10/07-12", { externalId: A.code }));
+  link.calendar.events = [B];
+  await second.list([A]);
+  const [{ roomName, status }] = await desk.stays();
+  assert.deepEqual([roomName, status], ["Forest B", "confirmed"]);
+});

@@ -78,7 +78,7 @@ function addGuest(draft, link, event) {
     pending: event.pending,
     booking: (event.code && draft.bookingByNumber.get(event.code)) || null,
   });
-  takeDetails(stay, tidyReport(event), { replaces: false });
+  takeGuestOf(event, stay);
   noteEvent(draft, link, stay, event, true);
   link.listed.add(stay);
   return stay;
@@ -110,21 +110,31 @@ function isLinkRight(draft, link, event, stay) {
   return true;
 }
 
+function takeGuestOf(event, stay) {
+  if (event.guestName || event.guestPhone) {
+    takeDetails(stay, tidyReport(event), { replaces: false });
+  }
+}
+
 function followEvent(draft, link, event, stay) {
-  const before = stay.linkId === link.id && stay.onLink.key && stay.onLink;
-  const agrees = hasSameDates(event, stay) && stay.soldRoomId === link.roomId;
+  const hasHadItsSay = Boolean(stay.onLink?.listedAt);
+  const before = hasHadItsSay && stay.linkId === link.id && stay.onLink;
+  const isInRoom = stay.soldRoomId === link.roomId;
+  const agrees = isInRoom && hasSameDates(event, stay);
   const mayLag =
     !agrees && isWithin(LINK_LAG_MS, stay.booking?.heardAt, link.polledAt);
-  if (!before && mayLag) return;
+  takeGuestOf(event, stay);
+  // A message has just said otherwise, and the link may not have caught up.
+  if (mayLag && !hasHadItsSay) {
+    if (isInRoom) noteEvent(draft, link, stay, event, false);
+    return;
+  }
 
   const hasMoved = before
     ? !hasSameDates(event, before) ||
       (!agrees && !mayLag && isLinkRight(draft, link, event, stay))
     : !agrees;
   if (before && before.pending !== event.pending) stay.pending = event.pending;
-  if (event.guestName || event.guestPhone) {
-    takeDetails(stay, tidyReport(event), { replaces: false });
-  }
   if (!numberOf(stay) && (event.code || hasMoved || !before)) {
     stay.externalId = keyOf(event);
   }

@@ -47,7 +47,7 @@ export function describe(draft, { booking, word }, part, stay) {
 
 /** An event that changed after the report was written knows the stay better. */
 function isNewerThanLink(input, { onLink }) {
-  if (!onLink?.key) return true;
+  if (!onLink?.listedAt) return true;
   const { reportedAt } = input.report;
   if (reportedAt) return reportedAt >= onLink.listedAt;
   return isFirstMessage(input)
