@@ -179,7 +179,8 @@ test("a batch goes when it is full or complete, and waits for a straggler only s
 
   add(new Promise(() => {}));
   assert.deepEqual(await sentAfter(99, plain(2)), []);
-  assert.deepEqual(await sentAfter(1), [2]);
+  assert.deepEqual(await sentAfter(99, plain(1)), []);
+  assert.deepEqual(await sentAfter(1), [3]);
   assert.deepEqual(
     await sentAfter(1999, [{ isLoss: true }, ...plain(27)]),
     [25],

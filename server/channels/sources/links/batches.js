@@ -5,8 +5,8 @@ import { SYNC_LIMITS } from "../../../../rules/channels.js";
 const { linksInBatch, batchWaitMs, movedStayWaitMs } = SYNC_LIMITS;
 
 /**
- * `apply(answers)` gets a batch once it is full, once no answer is still to come, or after a
- * short wait. An answer that `isLoss` makes it wait longer, for the listing that its stay may have moved to.
+ * `apply(answers)` gets a batch once it is full, once no answer is still to come, or when none has come for
+ * a moment. An answer that `isLoss` makes it wait longer, for the listing that its stay may have moved to.
  */
 export function createBatches(apply) {
   let gathered = [];
@@ -30,11 +30,10 @@ export function createBatches(apply) {
     }
     if (gathered.length === 0) return;
     if (awaited === 0) return send(gathered);
-    const dueAt =
+    const waitMs =
       losses.length > 0
-        ? losses[0].at + movedStayWaitMs
-        : others[0].at + batchWaitMs;
-    const waitMs = Math.max(0, dueAt - performance.now());
+        ? Math.max(0, losses[0].at + movedStayWaitMs - performance.now())
+        : batchWaitMs;
     timer = setTimeout(() => send(gathered), waitMs);
   }
 

@@ -1,5 +1,6 @@
 // Polls a channel's links. Each goes its own way from fetch to batch, so none waits for one that hangs.
 import { memoize, once, partition } from "es-toolkit";
+import { SYNC_LIMITS } from "../../../../rules/channels.js";
 import { todayIn } from "../../../../rules/dates.js";
 import { perServer } from "../../../net/perServer.js";
 import { asSyncProblem } from "../../health.js";
@@ -75,12 +76,15 @@ function pollLink(app, round, link, options) {
   });
 }
 
-/** Links that failed last time go last. */
+/** Links that failed last time go last. Channels that share a host take turns, a batch at a time. */
 const pollEach = (app, round, links, onLoss) =>
   Promise.all(
     partition(links, (link) => !hasFailed(round, link))
       .flat()
-      .map((link, rank) => pollLink(app, round, link, { rank, onLoss })),
+      .map((link, index) => {
+        const rank = Math.floor(index / SYNC_LIMITS.linksInBatch);
+        return pollLink(app, round, link, { rank, onLoss });
+      }),
   );
 
 /** Polls the links that `round` wants, and returns how each went once all are applied. */
