@@ -1,6 +1,6 @@
 // Every call to an address that an owner typed goes through here.
 import { isIP } from "node:net";
-import { noop } from "es-toolkit";
+import { delay } from "es-toolkit";
 import { SYNC_LIMITS } from "../../rules/channels.js";
 import { allowedAddresses } from "./guard.js";
 import { perServer } from "./perServer.js";
@@ -148,11 +148,13 @@ export async function callOut(
   }
   // A slow call gives up its place and goes on, so that those that hang hold up no others.
   let answer;
-  await network
-    .inHostQueue(first.host, () => (answer = call()), {
-      priority: (isUrgent ? 2 : 0) + 1 / (1 + rank),
-      timeout: SYNC_LIMITS.hostPlaceMs,
-    })
-    .catch(noop);
+  await network.inHostQueue(
+    first.host,
+    () => {
+      answer = call();
+      return Promise.race([answer, delay(SYNC_LIMITS.hostPlaceMs)]);
+    },
+    { priority: (isUrgent ? 2 : 0) + 1 / (1 + rank) },
+  );
   return answer;
 }

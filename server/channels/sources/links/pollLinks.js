@@ -1,5 +1,5 @@
 // Polls a channel's links. Each goes its own way from fetch to batch, so none waits for one that hangs.
-import { memoize, once, partition } from "es-toolkit";
+import { memoize, once, partition, sortBy } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../../rules/channels.js";
 import { todayIn } from "../../../../rules/dates.js";
 import { perServer } from "../../../net/perServer.js";
@@ -57,8 +57,9 @@ async function fetchAnswer(app, round, link, { rank, onLoss }) {
       bytes,
       options,
     );
+    const hasChanged = !isUnchanged && round.states.has(link.id);
     const isLoss =
-      !isUnchanged && (await hasLostAStay(app.db, round, { link, calendar }));
+      hasChanged && (await hasLostAStay(app.db, round, { link, calendar }));
     if (isLoss) onLoss?.();
     return { link, calendar, isLoss };
   } catch (error) {
@@ -76,15 +77,18 @@ function pollLink(app, round, link, options) {
   });
 }
 
-/** Links that failed last time go last. Channels that share a host take turns, a batch at a time. */
+/**
+ * Links that failed last time go last, and a room's go together, for they concern the same stays.
+ * Channels that share a host take turns, a batch at a time.
+ */
 const pollEach = (app, round, links, onLoss) =>
   Promise.all(
-    partition(links, (link) => !hasFailed(round, link))
-      .flat()
-      .map((link, index) => {
+    sortBy(links, [(link) => hasFailed(round, link), "roomId"]).map(
+      (link, index) => {
         const rank = Math.floor(index / SYNC_LIMITS.linksInBatch);
         return pollLink(app, round, link, { rank, onLoss });
-      }),
+      },
+    ),
   );
 
 /** Polls the links that `round` wants, and returns how each went once all are applied. */
