@@ -4,3 +4,13 @@ export function* inBatches(items, size = 200) {
     yield items.slice(start, start + size);
   }
 }
+
+/** The rows of `query` whose `column` is one of `values`, which may be too many for one statement. */
+export async function readWhereIn(query, column, values) {
+  const rows = [];
+  for (const some of inBatches([...new Set(values)], 500)) {
+    for (const row of await query.where(column, "in", some).execute())
+      rows.push(row);
+  }
+  return rows;
+}

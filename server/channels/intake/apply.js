@@ -170,14 +170,14 @@ export async function saveStays(change, draft, changes, owner) {
   }
 }
 
-const hasOwnBlocks = (runs) => runs.filter((it) => it.takenFor === "own_block");
+const ownBlocksIn = (runs) => runs.filter((it) => it.takenFor === "own_block");
 
-async function saveLinks(change, known, draft, polls) {
+async function saveLinks(change, known, draft) {
   const { trx } = change;
   const before = byId(known.links);
   for (const link of draft.links) {
     const { id, stored, polledAt, emptiedAt } = link;
-    const calendar = polls?.has(id)
+    const calendar = link.isPolled
       ? JSON.stringify(link.calendar)
       : stored.calendar;
     const columns = { polledAt, emptiedAt };
@@ -195,8 +195,7 @@ async function saveLinks(change, known, draft, polls) {
     );
     if (isEqual(was, is)) continue;
     await saveRuns(trx, "linkNights", id, is);
-    if (!isEqual(hasOwnBlocks(was), hasOwnBlocks(is)))
-      change.touch("ownBlocks");
+    if (!isEqual(ownBlocksIn(was), ownBlocksIn(is))) change.touch("ownBlocks");
   }
 
   const learnt = ["echoes", "echoesLearntAt", "closesEvenings"];
@@ -216,7 +215,7 @@ function noticeOfNew(change, { kind, doubts, report }, channelId) {
 }
 
 /** Gives the number of questions that are new. */
-async function saveQuestions(change, known, draft, channelCode) {
+async function saveQuestions(change, known, draft) {
   const { trx, property } = change;
   const channelId = draft.channel?.id ?? null;
   const askedBefore = byId(known.questions);
@@ -242,7 +241,7 @@ async function saveQuestions(change, known, draft, channelCode) {
         : pick(before, ["position", "createdAt"])),
       propertyId: property.id,
       channelId,
-      channelCode: draft.channel?.code ?? channelCode,
+      channelCode: draft.channelCode,
       roomId: question.roomId ?? doubts[0]?.roomId,
       stayIds: JSON.stringify(question.stayIds),
       report: question.report && JSON.stringify(question.report),
@@ -269,11 +268,7 @@ async function saveQuestions(change, known, draft, channelCode) {
 }
 
 /** Gives the number of questions that are new. */
-export async function apply(
-  change,
-  { known, draft, changes },
-  { channelCode, polls, owner },
-) {
+export async function apply(change, { known, draft, changes }, owner) {
   await saveMappings(change, draft);
   await saveBookingsAndInputs(change, known, draft);
   await saveStays(change, draft, changes, owner);
@@ -281,6 +276,6 @@ export async function apply(
   for (const some of inBatches(merged)) {
     await change.trx.deleteFrom("bookings").where("id", "in", some).execute();
   }
-  await saveLinks(change, known, draft, polls);
-  return saveQuestions(change, known, draft, channelCode);
+  await saveLinks(change, known, draft);
+  return saveQuestions(change, known, draft);
 }

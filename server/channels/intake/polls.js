@@ -7,7 +7,6 @@ import { emptyOutcome } from "./outcome.js";
 import { keyOf } from "./reconcile/match.js";
 import { reviewAsked } from "./reports.js";
 import { changeByIntake, decide, inIntakeTurn, inSteps, run } from "./run.js";
-import { readIn } from "./tables.js";
 
 // Small enough that the desk never waits noticeably for the lock.
 const NEW_STAYS_PER_STEP = 250;
@@ -22,20 +21,11 @@ const KEPT_OF_CALENDAR = [
 
 async function decideOnPolls(change, channel, given) {
   const { trx } = change;
-  const links = await readIn(
-    given.map((it) => it.mappingId),
-    (some) =>
-      trx
-        .selectFrom("links")
-        .select(["id", "mappingId"])
-        .where("mappingId", "in", some),
-  );
-  const polls = new Map(
-    links.map(({ id, mappingId }) => {
-      const { calendar } = given.find((it) => it.mappingId === mappingId);
-      return [id, pick(calendar, KEPT_OF_CALENDAR)];
-    }),
-  );
+  const polls = new Map();
+  for (const { mappingId, calendar } of given) {
+    const { id } = await findLink(trx, mappingId);
+    polls.set(id, pick(calendar, KEPT_OF_CALENDAR));
+  }
   // A link that shows another link's booking gets it as soon as that one lets it go.
   const waiting = await trx
     .selectFrom("questions")
@@ -44,7 +34,7 @@ async function decideOnPolls(change, channel, given) {
     .where("reason", "=", "two_links")
     .execute();
   const news = { polls, linkIds: waiting.map(({ linkId }) => linkId) };
-  return { polls, ...(await decide(change, { channelId: channel.id }, news)) };
+  return decide(change, { channelId: channel.id }, news);
 }
 
 /** Whether `calendar` lacks a coming stay that the mapping's link listed last time. */
@@ -71,7 +61,7 @@ export async function applyPolls(app, channel, given) {
   const counts = emptyOutcome();
   const steps = [
     async (change, notices) => {
-      const { polls, changes, ...decided } = await decideOnPolls(
+      const { changes, ...decided } = await decideOnPolls(
         change,
         channel,
         given,
@@ -86,7 +76,7 @@ export async function applyPolls(app, channel, given) {
         steps.push((next) => saveStays(next, decided.draft, some));
       if (later.length > 0) change.heldNotices = notices;
       const now = { ...decided, changes: [...others, ...first] };
-      counts.inbox = await apply(change, now, { polls });
+      counts.inbox = await apply(change, now);
       for (const { outcome } of changes) counts[outcome]++;
     },
   ];

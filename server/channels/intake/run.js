@@ -1,14 +1,14 @@
 // One run of intake: load, reconcile, apply. Large news is taken in several, so that the desk never waits.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { readWhereIn } from "../../db/batches.js";
 import { perServer } from "../../net/perServer.js";
 import { queuesByKey } from "../../net/queues.js";
 import { raiseNotice } from "../../notices/raise.js";
 import { changeProperty } from "../../properties/change.js";
 import { apply } from "./apply.js";
-import { load } from "./load.js";
+import { load } from "./load/index.js";
 import { changesIn } from "./outcome.js";
 import { reconcile } from "./reconcile/index.js";
-import { readIn } from "./tables.js";
 
 const turnsOf = perServer(() => queuesByKey(1));
 
@@ -32,34 +32,32 @@ export async function decide(change, source, news) {
 /** `owner` is the actor for what the owner answered or corrected. */
 export async function run(change, source, news, owner) {
   const decided = await decide(change, source, news);
-  await apply(change, decided, { ...source, polls: news.polls, owner });
+  await apply(change, decided, owner);
   return decided;
 }
 
 /** What one step raised, a later one may have put right. */
 async function raiseStillTrue(change, notices) {
   const { trx } = change;
-  const clashes = notices.filter(({ kind }) => kind === "overbooked");
-  const questionIds = notices.flatMap(({ questionId }) => questionId ?? []);
+  const subjectOf = ({ kind, reservationId, questionId }) =>
+    kind === "overbooked" ? reservationId : questionId;
+  const subjects = notices.flatMap((notice) => subjectOf(notice) ?? []);
+  const clashing = trx
+    .selectFrom("reservations")
+    .select("id")
+    .where("overbooked", "=", 1);
   const standing = [
-    ...(await readIn(
-      clashes.map((it) => it.reservationId),
-      (some) =>
-        trx
-          .selectFrom("reservations")
-          .select("id")
-          .where("id", "in", some)
-          .where("overbooked", "=", 1),
-    )),
-    ...(await readIn(questionIds, (some) =>
-      trx.selectFrom("questions").select("id").where("id", "in", some),
+    ...(await readWhereIn(clashing, "id", subjects)),
+    ...(await readWhereIn(
+      trx.selectFrom("questions").select("id"),
+      "id",
+      subjects,
     )),
   ];
   const ids = new Set(standing.map(({ id }) => id));
   for (const notice of notices) {
-    const about =
-      notice.kind === "overbooked" ? notice.reservationId : notice.questionId;
-    if (!about || ids.has(about)) raiseNotice(change, notice);
+    const subject = subjectOf(notice);
+    if (!subject || ids.has(subject)) raiseNotice(change, notice);
   }
 }
 

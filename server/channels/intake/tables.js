@@ -3,20 +3,14 @@ import { nightsOf, laterOf, runsOf } from "../../../rules/dates.js";
 import { inBatches } from "../../db/batches.js";
 import { fingerprint } from "./report.js";
 
-const IN_LIST = 500;
-
-/** The rows that `query(some)` gives for all of `values`, which may be too many for one statement. */
-export async function readIn(values, query) {
-  const rows = [];
-  for (const some of inBatches([...new Set(values)], IN_LIST)) {
-    rows.push(...(await query(some).execute()));
-  }
-  return rows;
-}
-
 export const inputFromRow = (row) => ({
   ...row,
   report: JSON.parse(row.report),
+});
+
+export const bookingFromRow = (row) => ({
+  ...row,
+  numberIsGuess: row.numberIsGuess === 1,
 });
 
 export const questionFromRow = (row) => ({

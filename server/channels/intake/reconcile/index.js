@@ -6,7 +6,7 @@ import { draftOf } from "./draft.js";
 import { reconcileLinks } from "./links.js";
 import { reconcileOwnList } from "./ownList.js";
 
-/** `known` is what load.js gives. Returns a copy of it as it should be, with the `questions` that apply. */
+/** `known` is what ../load/ gives. Returns a copy of it as it should be, with the `questions` that apply. */
 export function reconcile(known) {
   const draft = draftOf(known);
   if (draft.correction) takeCorrection(draft);
