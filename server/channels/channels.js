@@ -135,14 +135,22 @@ export async function updateChannel(app, propertyId, id, details) {
 }
 
 /** The channel is archived, so that its stays and their settlement remain. Its secrets go. */
-export const removeChannel = (app, propertyId, id) =>
-  changeChannel(app, propertyId, id, async (change, channel) => {
-    for (const mapping of await mappingsOf(change.trx, id).execute()) {
-      await dropMapping(change, mapping);
-    }
-    await saveDetails(change, channel, { bookingFeed: null });
-    await setChannelColumns(change.trx, id, {
-      archivedAt: change.now,
-      syncDueAt: null,
-    });
-  });
+export async function removeChannel(app, propertyId, id) {
+  const removed = await changeChannel(
+    app,
+    propertyId,
+    id,
+    async (change, channel) => {
+      for (const mapping of await mappingsOf(change.trx, id).execute()) {
+        await dropMapping(change, mapping);
+      }
+      await saveDetails(change, channel, { bookingFeed: null });
+      await setChannelColumns(change.trx, id, {
+        archivedAt: change.now,
+        syncDueAt: null,
+      });
+      return channel;
+    },
+  );
+  await reviewWaiting(app, removed);
+}

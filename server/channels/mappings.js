@@ -105,7 +105,7 @@ async function changeMappings(app, channel, work) {
     changeProperty(app, channel.propertyId, work),
   );
   if (mapping) {
-    await reviewLink(app, channel, mapping.id);
+    await reviewLink(app, mapping);
     await reviewWaiting(app, channel);
   }
   return mapping;

@@ -100,13 +100,25 @@ const assemble = ({ units }, { from, to }, { stays, closures, doubts }) => ({
   doubts: doubts.flatMap((doubt) => withoutHeldNights(doubt, stays)),
 });
 
+const readUnits = precompiled((db, { id }) =>
+  db.selectFrom("rooms").select(["id", "units"]).where("id", "=", id),
+);
+
+/** What `occupancyOf` needs of a room, also of one that has been removed. */
+export const readRoom = async (db, id) => (await readUnits(db, { id }))[0];
+
 export const occupancyOf = async (db, room, range) =>
   assemble(room, range, await read(db, OF_ROOM, room.id, range));
 
-/** From `today` to the last night that anything holds. */
-export async function comingOccupancyOf(db, room, today) {
+/** From `today` to the last night that anything holds, without the stays and doubts that `isLeftOut`. */
+export async function comingOccupancyOf(
+  db,
+  room,
+  today,
+  isLeftOut = () => false,
+) {
   const all = { from: today, to: LIMITS.lastDate };
-  const occupancy = await occupancyOf(db, room, all);
+  const occupancy = without(await occupancyOf(db, room, all), isLeftOut);
   const { stays, closures, doubts } = occupancy;
   const ends = holdsOf(stays, [...closures, ...doubts]).map(({ to }) => to);
   return { ...occupancy, to: ends.reduce(laterOf, today) };
@@ -141,8 +153,7 @@ export async function doubtsFrom(db, propertyId, today) {
     .sort((a, b) => a.from.localeCompare(b.from));
 }
 
-/** `occupancy` without the stays and doubts that `isLeftOut`. */
-export const without = (occupancy, isLeftOut) => ({
+const without = (occupancy, isLeftOut) => ({
   ...occupancy,
   stays: occupancy.stays.filter((it) => !isLeftOut(it)),
   doubts: occupancy.doubts.filter((it) => !isLeftOut(it)),

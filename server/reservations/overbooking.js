@@ -1,8 +1,7 @@
 import { earlierOf, laterOf } from "../../rules/dates.js";
-import { precompiled } from "../db/precompiled.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent, SYSTEM_ACTOR } from "./history.js";
-import { occupancyOf, overbookedIn } from "./occupancy.js";
+import { occupancyOf, overbookedIn, readRoom } from "./occupancy.js";
 
 const widen = (range, from, to) => ({
   from: earlierOf(range?.from ?? from, from),
@@ -25,13 +24,9 @@ async function setFlag(change, stay, overbooked) {
   }
 }
 
-const readRoom = precompiled((db, { roomId }) =>
-  db.selectFrom("rooms").select(["id", "units"]).where("id", "=", roomId),
-);
-
 async function reviewRoom(change, roomId, touched) {
   const { trx } = change;
-  const [room] = await readRoom(trx, { roomId });
+  const room = await readRoom(trx, roomId);
   const near = await occupancyOf(trx, room, touched);
   const affected = near.stays;
 

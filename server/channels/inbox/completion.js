@@ -17,7 +17,6 @@ function completedReport(found, given) {
     kind: given.kind ?? found.kind ?? "booked",
     isChange: true,
     reportedAt: undefined,
-    otherRoomCodes: undefined,
     // A typed amount is the gross price in the property's currency.
     ...(isAmountTyped && { currency: undefined, amountIsNet: undefined }),
   };
@@ -47,13 +46,20 @@ export async function complete(change, owner, question, answer) {
     ));
 
   const id = fingerprint(question.id, change.nextPosition());
+  // An event that could not be read may have had its stay before.
+  const [reservationId] = question.linkId ? question.stayIds : [];
+  const approved = {
+    answer: "apply",
+    chosen: reservationId && { action: "join", reservationId },
+  };
   const arriving = [
-    { ...input, id, roomId, answer: "apply", channelCode: channel.code },
+    { ...input, ...approved, id, roomId, channelCode: channel.code },
   ];
+  const news = { arriving, linkIds: [question.linkId] };
   const { known, draft, changes } = await run(
     change,
     { channelId: channel.id },
-    { arriving },
+    news,
     owner,
   );
   const result = resultsOf(known, draft, changes).get(id);

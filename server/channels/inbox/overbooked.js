@@ -3,7 +3,11 @@ import { holdOf } from "../../../rules/availability.js";
 import { addDays } from "../../../rules/dates.js";
 import { hasArrived } from "../../../rules/status.js";
 import { checked } from "../../http/schemas.js";
-import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
+import {
+  freeUnitsIn,
+  occupancyOf,
+  readRoom,
+} from "../../reservations/occupancy.js";
 import {
   findReservation,
   updateReservation,
@@ -32,7 +36,7 @@ async function freeRoomsFor(db, rooms, stay) {
 /** The first night that is over, who else has it, and where each of them could go. */
 async function describeClash(db, stay) {
   const rooms = await listRooms(db, stay.propertyId);
-  const room = rooms.find(({ id }) => id === stay.roomId);
+  const room = await readRoom(db, stay.roomId);
   const occupancy = await occupancyOf(db, room, holdOf(stay));
   const overNights = freeUnitsIn(occupancy).flatMap((left, i) =>
     left < 0 ? [addDays(stay.checkIn, i)] : [],
@@ -44,7 +48,7 @@ async function describeClash(db, stay) {
     .filter((it) => it.id !== stay.id && clashes(holdOf(it)))
     .sort((a, b) => b.claim - a.claim);
   const shown = [stay, ...others].slice(0, MOST_STAYS_SIDE_BY_SIDE);
-  const otherRooms = rooms.filter((it) => it !== room);
+  const otherRooms = rooms.filter(({ id }) => id !== room.id);
   const freeRooms = {};
   for (const it of shown)
     freeRooms[it.id] = await freeRoomsFor(db, otherRooms, it);

@@ -2,11 +2,13 @@
 import { hasArrived } from "../../../rules/status.js";
 import { requireOwner } from "../../accounts/access.js";
 import { findOwned } from "../../db/owned.js";
+import { brokenRule } from "../../http/refusal.js";
 import { checked } from "../../http/schemas.js";
 import { changeProperty } from "../../properties/change.js";
 import { memberActor } from "../../reservations/history.js";
 import { findReservation } from "../../reservations/write.js";
 import { resultsOf } from "../intake/outcome.js";
+import { reviewAsked } from "../intake/reports.js";
 import { changeByIntake, run } from "../intake/run.js";
 import { addMapping } from "../mappings.js";
 import { markClosedByHand } from "../outbound/closeByHand.js";
@@ -57,6 +59,14 @@ async function answerQuestions(change, owner, id, answer) {
   if (answer.action === "join") {
     const { reservationId } = checked(stayAnswer, answer);
     if (!stayIds.includes(reservationId)) throw alreadyAnswered();
+    // Joining a stay that was cancelled after the question was asked would cancel this booking with it.
+    const { status } = await findReservation(change, reservationId);
+    if (status === "cancelled" && stayIds.length > 1) {
+      throw brokenRule(
+        "already_cancelled",
+        "That stay has been cancelled since",
+      );
+    }
   }
   const questions =
     kind === "missing" ? await chosenAmongMissing(change, all, answer) : all;
@@ -71,12 +81,15 @@ async function answerQuestions(change, owner, id, answer) {
     news,
     owner,
   );
-  if (answer.action === "complete")
-    return complete(change, owner, question, answer);
-  if (answer.action === "dismiss" || kind === "missing") return {};
-  if (inputId) return resultsOf(known, draft, changes).get(inputId);
+  const { channel } = draft;
+  if (answer.action === "complete") {
+    return { channel, ...(await complete(change, owner, question, answer)) };
+  }
+  if (answer.action === "dismiss" || kind === "missing") return { channel };
+  if (inputId)
+    return { channel, ...resultsOf(known, draft, changes).get(inputId) };
   const changed = changes.filter(({ outcome }) => outcome !== "unchanged");
-  return { reservationIds: changed.map(({ stay }) => stay.id) };
+  return { channel, reservationIds: changed.map(({ stay }) => stay.id) };
 }
 
 async function answerCloseByHand(change, channelId, { action, rangeIds }) {
@@ -110,6 +123,8 @@ export async function resolveItem(app, caller, id, answer) {
       return work(change, memberActor(caller), id, answer);
     });
     if (result?.unmapped) await mapRoomCode(app, result.unmapped, answer);
+    // One answer can be all that another input was waiting for.
+    if (result?.channel) await reviewAsked(app, result.channel);
   }
   const { outcome = "settled", reservationIds = [] } = result ?? {};
   return { outcome, reservationIds };

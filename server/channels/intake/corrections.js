@@ -7,7 +7,7 @@ import { listOwnBlocks } from "./blocks.js";
 import { canJoin, canMarkOwnBlock, canSplit } from "./reconcile/corrections.js";
 import { changeByIntake, decide, run } from "./run.js";
 
-/** `correction` is `{ action, stayId or linkId, ... }`. Gives the ids of the stays that remain. */
+/** `correction` is `{ action, stayId or linkId, ... }`. Gives the `channel`, and the `correctedIds` of the stays that remain. */
 export async function correct(change, owner, correction) {
   const { trx, property } = change;
   const { stayId, linkId } = correction;
@@ -26,7 +26,7 @@ export async function correct(change, owner, correction) {
     news,
     owner,
   );
-  if (draft.correctedIds) return draft.correctedIds;
+  if (draft.correctedIds) return draft;
   if (!stayId) throw notFound();
   throw brokenRule(
     "not_from_closed_nights",

@@ -51,7 +51,7 @@ export async function unplaceBookings(
     .where("reservations.channelId", "=", channelId)
     .where("soldRoomId", "=", roomId)
     .where("checkOut", ">", today)
-    .where("status", "!=", "cancelled")
+    .where("status", "=", "confirmed")
     .execute();
   const key = roomNameKey(externalRoomCode);
   const namesIt = ({ report }) =>

@@ -1,9 +1,12 @@
 // A link's row belongs to its channel and room. It outlives the mapping and the address that feed it,
 // so that stays, own blocks and answers are still there when a link is replaced or connected again.
 import { randomUUID } from "node:crypto";
+import { maxBy } from "es-toolkit";
 import { nightsOf } from "../../../rules/dates.js";
 import { precompiled } from "../../db/precompiled.js";
 import { changeProperty } from "../../properties/change.js";
+import { setMappingColumns } from "../stored.js";
+import { datesKey } from "./reconcile/stays.js";
 import { asRuns, byNight, saveRuns } from "./tables.js";
 
 const readLink = precompiled((db, { mappingId }) =>
@@ -15,6 +18,10 @@ const readLink = precompiled((db, { mappingId }) =>
 
 export const findLink = async (db, mappingId) =>
   (await readLink(db, { mappingId }))[0];
+
+const readMapping = precompiled((db, { mappingId }) =>
+  db.selectFrom("mappings").selectAll().where("id", "=", mappingId),
+);
 
 const setLink = (trx, id, columns) =>
   trx.updateTable("links").set(columns).where("id", "=", id).execute();
@@ -31,21 +38,43 @@ async function addLink(
   return { id };
 }
 
-/** A link of the same channel and room that has no address now; at best the one that had this address. */
-async function findUnfollowed(trx, { channelId, roomId, feedUrlHash }) {
+/** The channel's links that have no address now, and that had this address or this room. */
+async function unfollowedLinks(trx, { channelId, roomId, feedUrlHash }) {
   const links = await trx
     .selectFrom("links")
     .leftJoin("mappings", "mappings.id", "links.mappingId")
-    .select(["links.id", "addressHash"])
+    .select(["links.id", "links.roomId", "addressHash", "calendar"])
     .where("links.channelId", "=", channelId)
-    .where("links.roomId", "=", roomId)
     .where("feedUrlHash", "is", null)
     .where("polledAt", "is not", null)
     .orderBy("polledAt", "desc")
     .execute();
-  return (
-    links.find(({ addressHash }) => addressHash === feedUrlHash) ?? links[0]
-  );
+  const sameAddress = links.find((it) => it.addressHash === feedUrlHash);
+  return sameAddress
+    ? [sameAddress]
+    : links.filter((it) => it.roomId === roomId);
+}
+
+async function follow(trx, { id: mappingId, roomId, feedUrlHash }, own, link) {
+  if (own && own.id !== link.id)
+    await setLink(trx, own.id, { mappingId: null });
+  await setLink(trx, link.id, { mappingId, roomId, addressHash: feedUrlHash });
+}
+
+/** The id of the link that a poll is of. A new address that several earlier links could be shows at its first poll which it is. */
+export async function linkOfPoll({ trx }, mappingId, { events }) {
+  const own = await findLink(trx, mappingId);
+  if (own.polledAt) return own.id;
+  const [mapping] = await readMapping(trx, { mappingId });
+  const listed = new Set(events.map(datesKey));
+  const inCommon = ({ calendar }) =>
+    JSON.parse(calendar).events.filter((it) => listed.has(datesKey(it))).length;
+  const earlier = maxBy(await unfollowedLinks(trx, mapping), inCommon);
+  if (!earlier || inCommon(earlier) === 0) return own.id;
+  await follow(trx, mapping, own, earlier);
+  // What the channel has read of our export is noted anew, for this link.
+  await setMappingColumns(trx, mappingId, { exportReadHash: null });
+  return earlier.id;
 }
 
 /** A link that is not read any more asks only about the stays that it left missing. */
@@ -79,10 +108,12 @@ export async function attachLink(change, mapping, before) {
     if (own) await withdrawQuestions(change, own.id);
     return;
   }
-  const earlier = !own?.polledAt && (await findUnfollowed(trx, mapping));
-  if (earlier && own) await setLink(trx, own.id, { mappingId: null });
-  const { id } = earlier || own || (await addLink(change, mapping));
-  await setLink(trx, id, { mappingId, roomId, addressHash });
+  const earlier = own?.polledAt ? [] : await unfollowedLinks(trx, mapping);
+  const link =
+    earlier.length === 1
+      ? earlier[0]
+      : (own ?? (await addLink(change, mapping)));
+  await follow(trx, mapping, own, link);
 }
 
 /**

@@ -1,8 +1,9 @@
 // Takes the calendars that links have just given through intake.
 import { chunk, partition, pick } from "es-toolkit";
+import { todayIn } from "../../../rules/dates.js";
 import { changeProperty } from "../../properties/change.js";
 import { apply, saveStays } from "./apply.js";
-import { findLink } from "./links.js";
+import { findLink, linkOfPoll } from "./links.js";
 import { emptyOutcome } from "./outcome.js";
 import { keyOf } from "./reconcile/match.js";
 import { reviewAsked } from "./reports.js";
@@ -23,7 +24,7 @@ async function decideOnPolls(change, channel, given) {
   const { trx } = change;
   const polls = new Map();
   for (const { mappingId, calendar } of given) {
-    const { id } = await findLink(trx, mappingId);
+    const id = await linkOfPoll(change, mappingId, calendar);
     polls.set(id, pick(calendar, KEPT_OF_CALENDAR));
   }
   // A link that shows another link's booking gets it as soon as that one lets it go.
@@ -84,16 +85,36 @@ export async function applyPolls(app, channel, given) {
     inSteps((work) => changeProperty(app, propertyId, work), steps),
   );
   if (counts.created + counts.updated + counts.cancelled + counts.inbox > 0) {
-    await reviewAsked(app, channel);
+    await reviewAsked(app, channel, { alsoUnmapped: true });
   }
   return counts;
 }
 
-/** Goes over what a mapping's link last listed, as it may be in another room by now. */
-export async function reviewLink(app, channel, mappingId) {
-  const link = await findLink(app.db, mappingId);
-  if (!link?.polledAt) return;
-  await changeByIntake(app, channel.propertyId, (change) =>
-    run(change, { channelId: channel.id }, { linkIds: [link.id] }),
+const reconcileLink = (app, propertyId, { id, channelId }) =>
+  changeByIntake(app, propertyId, (change) =>
+    run(change, { channelId }, { linkIds: [id] }),
   );
+
+/** Goes over what a mapping's link last listed, as it may be in another room by now. */
+export async function reviewLink(
+  app,
+  { id: mappingId, propertyId, channelId },
+) {
+  const link = await findLink(app.db, mappingId);
+  if (link?.polledAt)
+    await reconcileLink(app, propertyId, { ...link, channelId });
+}
+
+/** A link that is paused, failing or removed brings no poll, and its blinking stays must still be asked about. */
+export async function reviewMissing(app, { id: propertyId, timeZone }) {
+  const links = await app.db
+    .selectFrom("reservations")
+    .innerJoin("links", "links.id", "reservations.linkId")
+    .select(["links.id", "links.channelId"])
+    .distinct()
+    .where("reservations.propertyId", "=", propertyId)
+    .where("checkOut", ">", todayIn(timeZone))
+    .where("missing", "=", 1)
+    .execute();
+  for (const link of links) await reconcileLink(app, propertyId, link);
 }

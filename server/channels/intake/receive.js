@@ -81,15 +81,16 @@ export async function inputsOf(reports, { scope, ...arrival }) {
   return inputs;
 }
 
-/** A feed with no times can go back to what it said before, so its last word on a booking is new again. */
-function isSaidAnew(input, stored, arriving, all) {
+/** A feed can go back to what it said before, so its last word on a booking is new again. */
+function isSaidAnew(input, stored, arriving, byId) {
   const isOfBooking = ({ route, report }) =>
     route === "feed" && report.externalId === input.report.externalId;
   return (
     input.route === "feed" &&
-    !input.report.reportedAt &&
     arriving.findLast(isOfBooking) === input &&
-    all.some((it) => isOfBooking(it) && it.position > stored.position)
+    [...byId.values()].some(
+      (it) => isOfBooking(it) && it.position > stored.position,
+    )
   );
 }
 
@@ -110,14 +111,14 @@ export function withArrivals(change, stored, arriving) {
     if (TRUST.indexOf(input.trust) > TRUST.indexOf(before.trust)) {
       revised.trust = input.trust;
     }
-    // An owner who sends again what they discarded wants another look. A feed sends it again anyway.
-    const isSentByOwner = input.trust === "owner" && input.route !== "feed";
+    // An owner who pastes again what they discarded wants another look.
+    const isSentByOwner = input.trust === "owner" && input.route === "message";
     if (before.answer === "dismiss" && isSentByOwner) revised.answer = null;
-    if (isSaidAnew(input, before, arriving, [...byId.values()])) {
+    if (isSaidAnew(input, before, arriving, byId)) {
       Object.assign(revised, arrival());
     }
-    if (Object.keys(revised).length === 0) continue;
-    byId.set(input.id, { ...before, ...revised, isRevised: true });
+    const isRevised = before.isRevised || Object.keys(revised).length > 0;
+    byId.set(input.id, { ...before, ...revised, isRevised, isRepeat: true });
   }
   return [...byId.values()].sort((a, b) => a.position - b.position);
 }

@@ -65,11 +65,13 @@ const idsInOrder = (rows) => [
   ...new Set(rows.sort((a, b) => a.position - b.position).map(({ id }) => id)),
 ];
 
-/** A channel's stays have changed, which may be all that an input was waiting for. */
-export async function reviewAsked(app, channel, kinds) {
+/** A channel's stays have changed, which may be all that an input was waiting for. Only a link tells a room. */
+export async function reviewAsked(app, channel, { alsoUnmapped } = {}) {
   const rows = await askedInputs(app.db, channel)
-    .where("problem", "is", null)
-    .$if(Boolean(kinds), (query) => query.where("kind", "in", kinds))
+    .where(({ or, eb }) =>
+      or([eb("problem", "is", null), eb("questions.roomId", "is not", null)]),
+    )
+    .$if(!alsoUnmapped, (query) => query.where("kind", "!=", "unmapped_room"))
     .execute();
   return reviewInputs(
     app,
@@ -158,8 +160,7 @@ export async function applyReports(app, given) {
 
   const hasChanged = [...results.values()].some((it) => it?.outcomes?.length);
   if (channel && hasChanged && !preview) {
-    const kinds = ["ambiguous", "held", "unreadable"];
-    for (const [id, result] of await reviewAsked(app, channel, kinds)) {
+    for (const [id, result] of await reviewAsked(app, channel)) {
       if (results.get(id)?.outcome === "inbox") results.set(id, result);
     }
   }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { DAY_MS } from "../../../rules/dates.js";
+import { DAY_MS, HOUR_MS } from "../../../rules/dates.js";
 import { date, id } from "../../../rules/fields.js";
 import { FOR_STAFF } from "../../accounts/access.js";
 import { notFound } from "../../http/refusal.js";
@@ -10,7 +10,8 @@ import { liveChannels } from "../stored.js";
 import { blockWarnings, listOwnBlocks } from "./blocks.js";
 import { correct, correctionsOffered } from "./corrections.js";
 import { forgetOldInputs, inputsOfStay } from "./inputs.js";
-import { reviewWaiting } from "./reports.js";
+import { reviewMissing } from "./polls.js";
+import { reviewAsked, reviewWaiting } from "./reports.js";
 import { changeByIntake } from "./run.js";
 
 const CORRECTIONS = [
@@ -21,31 +22,39 @@ const CORRECTIONS = [
 
 const rangeQuery = z.object({ from: date.optional(), to: date.optional() });
 
+const allProperties = (db) => db.selectFrom("properties").selectAll().execute();
+
 /** At start-up too, since a new release may place what an older one could not. */
 async function goOverInputs(app) {
-  for (const channel of await liveChannels(app.db).execute()) {
+  for (const channel of await liveChannels(app.db).execute())
     await reviewWaiting(app, channel);
-  }
-  for (const property of await app.db
-    .selectFrom("properties")
-    .selectAll()
-    .execute()) {
+  for (const property of await allProperties(app.db))
     await forgetOldInputs(app, property);
-  }
+}
+
+async function goOverMissing(app) {
+  for (const property of await allProperties(app.db))
+    await reviewMissing(app, property);
 }
 
 export default async function intakeRoutes(app) {
   app.jobs.add("inputs", { everyMs: DAY_MS, work: () => goOverInputs(app) });
+  app.jobs.add("missing", { everyMs: HOUR_MS, work: () => goOverMissing(app) });
   app.stayWarnings.push((_property, stay) => blockWarnings(app.db, stay));
   app.stayFacts.push(
     async ({ role }, stay) =>
       role === "owner" && { inputs: await inputsOfStay(app.db, stay.id) },
   );
 
-  const correctAs = (caller, correction) =>
-    changeByIntake(app, caller.propertyId, (change) =>
-      correct(change, memberActor(caller), correction),
+  async function correctAs(caller, correction) {
+    const { channel, correctedIds } = await changeByIntake(
+      app,
+      caller.propertyId,
+      (change) => correct(change, memberActor(caller), correction),
     );
+    await reviewAsked(app, channel);
+    return correctedIds;
+  }
 
   app.get(
     "/reservations/:id/feed-actions",

@@ -7,14 +7,13 @@ import {
   timestamp,
   todayIn,
 } from "../../../rules/dates.js";
-import { findOwned } from "../../db/owned.js";
 import { callsAreStopped } from "../../net/call.js";
 import { announce } from "../../properties/change.js";
 import { findProperty } from "../../properties/properties.js";
 import {
   comingOccupancyOf,
   freeUnitsIn,
-  without,
+  readRoom,
 } from "../../reservations/occupancy.js";
 import { hashToken } from "../../secrets.js";
 import { sourceStatesOf } from "../health.js";
@@ -30,11 +29,15 @@ const RECENT_POLL_MS = 20 * MINUTE_MS;
 const hashOf = (ranges) => hashToken(JSON.stringify(ranges));
 
 /** The nights from today on which the mapping's room is full without what its own link brought. */
-async function closedRanges(db, { id, propertyId, roomId }, today) {
-  const room = await findOwned(db, "rooms", propertyId, roomId);
+async function closedRanges(db, { id, channelId, roomId }, today) {
+  const room = await readRoom(db, roomId);
   const link = await findLink(db, id);
-  const all = await comingOccupancyOf(db, room, today);
-  const free = freeUnitsIn(without(all, (it) => link && it.linkId === link.id));
+
+  // A mail that gives only an arrival waits for this very link to show its nights.
+  const isOwn = (it) =>
+    (link && it.linkId === link.id) ||
+    (it.reason === "no_dates" && it.channelId === channelId);
+  const free = freeUnitsIn(await comingOccupancyOf(db, room, today, isOwn));
   return runsOf(
     free.flatMap((units, night) => (units > 0 ? [] : addDays(today, night))),
   );

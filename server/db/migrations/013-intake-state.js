@@ -12,7 +12,12 @@ async function readChannelState(db, channel, today) {
     .orderBy("claim")
     .execute();
   for (const stay of stays) stay.intake = JSON.parse(stay.intake);
-  return { channel, today, stays };
+  const mappings = await db
+    .selectFrom("mappings")
+    .selectAll()
+    .where("channelId", "=", channel.id)
+    .execute();
+  return { channel, today, stays, mappings };
 }
 
 export async function up(db) {

@@ -49,8 +49,9 @@ async function completeBookings(found, arriving, bookingIds = []) {
 
 /** The rooms that an input may be about: all of them, if it names none that is known. */
 function roomIdsOf(setting, { roomId, report }) {
-  if (roomId) return [roomId];
+  if (roomId && !report.otherRoomCodes) return [roomId];
   const rooms = roomCodesOf(report).map((it) => it && roomFor(setting, it));
+  if (roomId) rooms.push({ id: roomId });
   const some = rooms.includes(undefined)
     ? setting.rooms
     : rooms.filter(Boolean);
@@ -58,14 +59,18 @@ function roomIdsOf(setting, { roomId, report }) {
 }
 
 /** Where one side has no number, an input can only be a stay that arrives on the same day. */
-async function addSameArrivals({ stays, channel }, reports, roomIds) {
+async function addSameArrivals(
+  { stays, channel, channelIds },
+  reports,
+  roomIds,
+) {
   const arrivals = reports.map(({ checkIn }) => checkIn).sort();
   const lastCheckOut = reports
     .map((it) => it.checkOut ?? addDays(it.checkIn, LIMITS.stayNights))
     .reduce(laterOf);
   const inRooms = channel
     ? stays.query
-        .where("channelId", "=", channel.id)
+        .where("channelId", "in", channelIds)
         .where("soldRoomId", "in", roomIds)
     : stays.query.where("roomId", "in", roomIds);
   return stays.add(

@@ -15,7 +15,7 @@ import {
   addOnLink,
   addStaysOfLinks,
   loadLinks,
-  loadOtherChannelsStays,
+  loadOtherLinksStays,
 } from "./links.js";
 import { loadSetting } from "./setting.js";
 
@@ -97,7 +97,7 @@ export async function load(change, source, news) {
     position: change.nextPosition(),
     bookings: await loadBookings(found, [...inputs, ...stays]),
     forgottenCancellations: await loadForgottenCancellations(found),
-    otherChannelsStays: await loadOtherChannelsStays(found, links),
+    otherLinksStays: await loadOtherLinksStays(found, links),
     questions: await loadQuestions(trx, inputs, links),
     answers: news.answers,
     correction: news.correction,

@@ -13,7 +13,7 @@ const DAYS_BEHIND = 7;
 const listsBookings = ({ calendar }) => calendar?.lists === "bookings";
 
 /** The links of closed nights in one room share its guests, so they are decided together. */
-function idsOfWanted({ allLinks, rooms }, { polls, linkIds, roomIds }) {
+function idsOfWanted({ allLinks }, { polls, linkIds, roomIds }) {
   const named = allLinks.filter(
     ({ id }) => polls.has(id) || linkIds.includes(id),
   );
@@ -28,7 +28,7 @@ function idsOfWanted({ allLinks, rooms }, { polls, linkIds, roomIds }) {
       (it) =>
         named.includes(it) || (listsNights(it) && shared.includes(it.roomId)),
     )
-    .filter(({ roomId }) => rooms.some(({ id }) => id === roomId))
+
     .map(({ id }) => id);
 }
 
@@ -49,7 +49,7 @@ export async function loadLinks(found, wanted) {
     const followedInRoom = allLinks.filter(
       (it) => it.roomId === roomId && !unfollowedLinkIds.has(it.id),
     );
-    const { units } = rooms.find((room) => room.id === roomId);
+    const units = rooms.find((room) => room.id === roomId)?.units;
     return {
       ...stored,
       stored,
@@ -58,6 +58,7 @@ export async function loadLinks(found, wanted) {
       polledAt: poll ? now : stored.polledAt,
       isFirstPoll: stored.calendar === null,
       isFollowed: !unfollowedLinkIds.has(id),
+      units,
       isSole: units === 1 && followedInRoom.length <= 1,
       nights: byNight(nights[id] ?? [], today),
       exported: byNight(exported[id] ?? [], today),
@@ -82,7 +83,7 @@ function changedKeysOf({ calendar }, own, today) {
 
 /** Adds the links' own stays, those of their rooms that no link follows, and those that their events name. */
 export async function addStaysOfLinks(found, links) {
-  const { stays, today, channel, channelIds, unfollowedLinkIds } = found;
+  const { stays, today, channelIds, unfollowedLinkIds } = found;
   const ofBookings = links.filter(listsBookings);
   const events = ofBookings.flatMap(({ calendar }) => calendar.events);
   const since = events
@@ -95,7 +96,7 @@ export async function addStaysOfLinks(found, links) {
     recent,
   );
   const adrift = recent
-    .where("channelId", "=", channel.id)
+    .where("channelId", "in", channelIds)
     .where((row) =>
       row(row.fn.coalesce("linkId", row.val("")), "in", [
         "",
@@ -120,22 +121,21 @@ export async function addStaysOfLinks(found, links) {
   for (const { code } of events) if (keys.has(code)) found.numbers.add(code);
 }
 
-/** Two channels that read each other list the same stays. That shows at a link's first poll. */
-export function loadOtherChannelsStays({ trx, today, channel }, links) {
+/** Two links that repeat each other list the same stays. That shows at a link's first poll. */
+export function loadOtherLinksStays({ trx, today }, links) {
   const hasCopies = ({ nights }) =>
-    [...nights.values()].some(({ reason }) => reason === "other_channel");
+    [...nights.values()].some(({ reason }) => reason === "other_link");
   const mayCopy = links.filter(
     (link) => link.calendar?.mayEcho && (link.isFirstPoll || hasCopies(link)),
   );
   if (mayCopy.length === 0) return [];
   const query = trx
     .selectFrom("reservations")
-    .select(["id", "soldRoomId", "checkIn", "checkOut"])
+    .select(["id", "channelId", "linkId", "soldRoomId", "checkIn", "checkOut"])
     .where("checkOut", ">", today)
     .where("checkOut", "<=", addDays(today, 2 * LIMITS.stayNights))
     .where("status", "!=", "cancelled")
-    .where(unindexed("linkId"), "is not", null)
-    .where(unindexed("channelId"), "!=", channel.id);
+    .where(unindexed("linkId"), "is not", null);
   return readWhereIn(
     query,
     "roomId",

@@ -7,7 +7,7 @@ import { catalogueEntry } from "../../catalogue/index.js";
 const readChannels = precompiled((db, { propertyId }) =>
   db
     .selectFrom("channels")
-    .select(["id", "code", "displayName", "status", "archivedAt"])
+    .select(["id", "propertyId", "code", "displayName", "status", "archivedAt"])
     .select(["echoes", "echoesLearntAt", "closesEvenings"])
     .where("propertyId", "=", propertyId),
 );

@@ -12,7 +12,14 @@ import { askOfLink } from "./closedNights.js";
 import { cancel, revive } from "./draft.js";
 import { isUnderExport } from "./echoes.js";
 import { fingerprint } from "../report.js";
-import { comingNights, hasBegun, isLive, isWithin, overlaps } from "./stays.js";
+import {
+  comingNights,
+  hasBegun,
+  isExpected,
+  isLive,
+  isWithin,
+  overlaps,
+} from "./stays.js";
 
 const FEWEST_IN_A_MASS = 3;
 const TOGETHER = ["feed_emptied", "no_stays", "mass"];
@@ -22,7 +29,7 @@ const BLINK_PATIENCE_MS = DAY_MS;
 const NEAR = { days: 30, patienceMs: 6 * HOUR_MS };
 
 export const canGoMissing = (stay, today) =>
-  ["confirmed", "checked_in"].includes(stay.status) && stay.checkOut > today;
+  isExpected(stay) && stay.checkOut > today;
 
 export function noteListed(stay) {
   stay.missing = false;
@@ -30,16 +37,16 @@ export function noteListed(stay) {
 }
 
 /** Nights of `stay` that went at `goneAt` are back on its link. */
-export function noteReturn(link, stay, goneAt) {
+export function noteReturn(draft, link, stay, goneAt) {
   stay.onLink.blinks ||=
     stay.linkId === link.id && isWithin(BLINK_RETURN_MS, goneAt, link.polledAt);
-  revive(stay, { note: { code: "returned" } });
+  revive(draft, stay, { note: { code: "returned" } });
 }
 
 /** A stay that has come back before gets time to do so again, and so do the many that went with it. */
-function isStillBlinking(draft, link, { onLink, checkIn }, wentWith) {
+function isStillBlinking(draft, { onLink, checkIn }, wentWith) {
   if (![...TOGETHER, "blinking"].includes(onLink.absence)) return false;
-  const isWaited = (ms) => isWithin(ms, onLink.goneAt, link.polledAt);
+  const isWaited = (ms) => isWithin(ms, onLink.goneAt, draft.now);
   if (wentWith.length >= FEWEST_IN_A_MASS) {
     return (
       wentWith.some((it) => it.onLink.blinks) && isWaited(BLINK_PATIENCE_MS)
@@ -56,7 +63,7 @@ export function holdAbsent(draft, link, stay, reason, wentWith = []) {
   stay.onLink.goneAt ??= link.polledAt;
   stay.onLink.absence = reason;
   stay.missing = true;
-  if (isStillBlinking(draft, link, stay, wentWith)) return false;
+  if (isStillBlinking(draft, stay, wentWith)) return false;
 
   // "Keep" answers one absence. It is another if the link says more, or the channel sells the nights again.
   const isSoldSince = (at) => (other) =>

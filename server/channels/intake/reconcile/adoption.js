@@ -8,6 +8,7 @@ import { isAdrift } from "./match.js";
 import { staysOn } from "./nights.js";
 import { takeOver } from "./regroup.js";
 import {
+  claimsItsNights,
   comingNights,
   datesKey,
   datesOf,
@@ -19,21 +20,17 @@ import {
   isPlaceholder,
   isWithin,
   LINK_LAG_MS,
+  mayHide,
   overlaps,
   putOnLink,
   workOn,
 } from "./stays.js";
 
-/** One with a number is known to begin on its first night, but may hide later guests. */
-const mayHide = (stay, booked) =>
-  stay !== booked &&
-  isLive(stay) &&
-  isFromNights(stay) &&
-  overlaps(stay, booked) &&
-  (!stay.booking || stay.checkIn < booked.checkIn);
+const hides = (stay, booked) =>
+  stay !== booked && overlaps(stay, booked) && mayHide(stay, booked.checkIn);
 
 function takeNightsOf(draft, link, booked) {
-  const others = staysOn(draft, link).filter((it) => mayHide(it, booked));
+  const others = staysOn(draft, link).filter((it) => hides(it, booked));
   const isItsGuest = (stay) =>
     !stay.booking &&
     (hasNight(booked, stay.checkIn) ||
@@ -42,7 +39,7 @@ function takeNightsOf(draft, link, booked) {
 }
 
 function adopt(draft, link, stay) {
-  if (!isLive(stay)) revive(stay, { note: { code: "returned" } });
+  if (!isLive(stay)) revive(draft, stay, { note: { code: "returned" } });
   if (!stay.booking) stay.externalId = null;
   putOnLink(stay, link.id);
   takeNightsOf(draft, link, stay);
@@ -53,17 +50,19 @@ const isListedExactly = (link, stay) =>
 
 /** A channel cannot sell a one-unit room twice, so on its only link any shared night will do. */
 function fits(draft, link, stay) {
-  const live = staysOn(draft, link).filter((it) => it !== stay && isLive(it));
+  const live = staysOn(draft, link).filter(
+    (it) => it !== stay && claimsItsNights(it),
+  );
   const isOpenToIt = (night) =>
     link.closed.has(night) &&
     !link.undecided.has(night) &&
     live.every(
-      (it) => !hasNight(it, night) || (stay.booking && mayHide(it, stay)),
+      (it) => !hasNight(it, night) || (stay.booking && hides(it, stay)),
     );
   const nights = comingNights(stay, draft.today);
   // A stay that is over can still lie in what the link showed while it lasted.
   if (link.isSole) {
-    const isHidden = stay.booking && live.some((it) => mayHide(it, stay));
+    const isHidden = stay.booking && live.some((it) => hides(it, stay));
     return isHidden || nights.some(isOpenToIt);
   }
   const mayBeGuests = (night) =>

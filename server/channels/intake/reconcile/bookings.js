@@ -1,5 +1,5 @@
 // Makes each booking's stays agree with its word.
-import { groupBy, sortBy } from "es-toolkit";
+import { groupBy } from "es-toolkit";
 import { cancelBooking, cancelUnplaced } from "./cancellations.js";
 import { restore } from "./draft.js";
 import { followWord, isMisjoined } from "./following.js";
@@ -10,6 +10,7 @@ import {
   isSetAside,
 } from "./inputs.js";
 import { placeBooking, takeNumberFrom } from "./placing.js";
+import { isLive } from "./stays.js";
 import { isCancellation, isNews, wordOf } from "./word.js";
 
 const replacedNumberIn = ({ report }) =>
@@ -44,22 +45,26 @@ function impliedCancellations(draft) {
   return groupBy([...forgotten, ...replaced], (it) => it.bookingId);
 }
 
-const staysOf = (draft, booking) =>
-  draft.stays.filter((stay) => stay.booking === booking);
-
 /** `{ booking, word, stays }` as they are now. */
 function orderOf(draft, booking, implied) {
-  const own = draft.inputs.filter(
+  const inputs = draft.inputs.filter(
     (it) => it.bookingId === booking.id && !isSetAside(it),
   );
-  const stays = staysOf(draft, booking);
-  if (own.some(({ chosen }) => chosen?.action === "restore")) {
-    for (const stay of stays) restore(draft, stay);
+  if (implied[booking.id]) {
+    inputs.push(...implied[booking.id]);
+    inputs.sort((a, b) => a.position - b.position);
   }
-  const inputs = [...own, ...(implied[booking.id] ?? [])].sort(
-    (a, b) => a.position - b.position,
-  );
-  return { booking, stays, word: wordOf(inputs, booking, draft.currency) };
+  const stays = draft.stays.filter((stay) => stay.booking === booking);
+  return { booking, stays, word: wordOf(draft, booking, inputs) };
+}
+
+function takeRestores(draft) {
+  for (const { id, chosen } of draft.inputs) {
+    if (chosen?.action !== "restore") continue;
+    const { stayIds } = draft.askedBefore.get(id);
+    for (const stay of draft.stays)
+      if (stayIds.includes(stay.id)) restore(draft, stay);
+  }
 }
 
 /** Notes on the booking that its stays now reflect every input. */
@@ -70,7 +75,8 @@ function markApplied(draft, { booking, word, stays }) {
   }
   booking.position = Math.max(booking.position, word.inputs.at(-1).position);
   booking.heardAt = word.latest?.receivedAt ?? booking.heardAt;
-  booking.state = word.cancellation ? "cancelled" : "booked";
+  const staysCancelled = booking.state === "cancelled" && !stays.some(isLive);
+  booking.state = word.cancellation || staysCancelled ? "cancelled" : "booked";
 }
 
 function reconcileBooking(draft, booking, implied) {
@@ -94,22 +100,21 @@ function reconcileBooking(draft, booking, implied) {
 
 export function reconcileBookings(draft) {
   acceptInputs(draft);
+  takeRestores(draft);
   const implied = impliedCancellations(draft);
-  const heardOf = new Set(
-    draft.inputs.flatMap((it) => (it.route === "list" ? [] : it.bookingId)),
-  );
-  const bookings = draft.bookings.filter(
-    ({ id }) => heardOf.has(id) || implied[id],
-  );
+  const told = draft.inputs.filter(({ route }) => route !== "list");
+  const idsIn = (inputs) =>
+    new Set([...inputs.map((it) => it.bookingId), ...Object.keys(implied)]);
+  const [heardOf, calledOff] = [told, told.filter(isCancellation)].map(idsIn);
+  const placed = new Set(draft.stays.map(({ booking }) => booking));
   // Nights are freed before they are taken. What would cancel by room and dates alone goes
   // last, so that the booking which really has those nights takes them first.
   const turnOf = (booking) => {
-    const { word, stays } = orderOf(draft, booking, implied);
-    if (stays.length > 0) return word.cancellation ? 0 : 1;
-    return word.cancellation ? 3 : 2;
+    if (calledOff.has(booking.id)) return placed.has(booking) ? 0 : 3;
+    return placed.has(booking) ? 1 : 2;
   };
-  const turns = bookings.map((booking) => ({ booking, turn: turnOf(booking) }));
-  for (const { booking } of sortBy(turns, ["turn"])) {
+  const bookings = draft.bookings.filter(({ id }) => heardOf.has(id));
+  for (const booking of bookings.sort((a, b) => turnOf(a) - turnOf(b))) {
     if (!booking.isMerged) reconcileBooking(draft, booking, implied);
   }
   askAboutTheRest(draft);

@@ -1,6 +1,6 @@
 // What a link's closed nights are taken for. `link.nights` has a mark for each: `{ takenFor, reason, stayId, since }`.
 //   guest      a stay has it
-//   echo       our export coming back, or with the reason "other_channel", another channel's stay
+//   echo       our export coming back, or with the reason "other_link", another link's stay
 //   own_block  the owner says that no guest has it
 //   closure    the channel's own block, or dates not yet on sale
 //   given_up   its stay was cancelled or moved, and the link should reopen it soon
@@ -49,6 +49,12 @@ export const nightsTakenFor = (link, takenFor) =>
     it.takenFor === takenFor ? night : [],
   );
 
+/** It is closed, and nothing says yet what for. */
+export const isFresh = (link, night) =>
+  link.closed.has(night) &&
+  !link.nights.has(night) &&
+  !link.undecided.has(night);
+
 export const unmarked = (link, nights) =>
   nights.filter((night) => !link.nights.has(night));
 
@@ -83,20 +89,20 @@ function reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent) {
     emptiedAt &&
     !isWithin(BLINK_MS, emptiedAt, polledAt) &&
     [...link.nights.values()].every(({ takenFor }) => takenFor === "own_block");
-  const isFresh = (night) => closed.has(night) && !link.nights.has(night);
   for (const { from, to } of runsOf(wasBlocked)) {
     const nights = nightsOf(from, to);
     const left = nights.filter((night) => closed.has(night));
-    const hasGrown = emptiedAt && [addDays(from, -1), to].some(isFresh);
+    const hasGrown =
+      emptiedAt && [addDays(from, -1), to].some((it) => isFresh(link, it));
     if (left.length < nights.length || hasGrown || mayHaveEnded) {
       markDoubt(link, left.filter(isInShortEvent), "block_changed");
     }
   }
 }
 
-/** Forgets the nights that have passed or reopened, and gives the marks that the reopened ones had. */
+/** Forgets the nights that have passed or reopened, and keeps the marks of the latter in `link.reopened`. */
 export function forgetOpenNights(draft, link, closed, isInShortEvent) {
-  const reopened = new Map();
+  const { reopened } = link;
   for (const [night, it] of link.nights) {
     if (night < draft.today) link.nights.delete(night);
     else if (!closed.has(night) && !link.isUncertain) reopened.set(night, it);
@@ -107,22 +113,29 @@ export function forgetOpenNights(draft, link, closed, isInShortEvent) {
   }
   for (const night of reopened.keys()) link.nights.delete(night);
   link.emptiedAt = null;
-  return reopened;
 }
 
-/** At a link's first poll, an exact copy of another channel's stay suggests that the two read each other. */
-function markCopiesOfOtherChannels(draft, link, events) {
-  const others = draft.otherChannelsStays.filter(
-    ({ soldRoomId }) => soldRoomId === link.roomId,
+/**
+ * At a link's first poll, an exact copy of another channel's stay suggests that the two read each
+ * other. In a room of one unit, a copy from the same channel suggests a second address of one listing.
+ */
+function markCopiesOfOtherLinks(draft, link, events) {
+  const isOtherChannel = (stay) => stay.channelId !== link.channelId;
+  const others = draft.otherLinksStays.filter(
+    (stay) =>
+      stay.soldRoomId === link.roomId &&
+      stay.linkId !== link.id &&
+      (isOtherChannel(stay) || link.units === 1),
   );
   for (const event of link.isFirstPoll ? events : []) {
     const original = others.find((stay) => hasSameDates(stay, event));
     if (!original) continue;
     const nights = unmarked(link, comingNights(event, draft.today));
-    markDoubt(link, nights, "other_channel", original.id);
+    const reason = isOtherChannel(original) ? "other_channel" : "two_links";
+    markDoubt(link, nights, reason, original.id);
   }
   for (const night of nightsTakenFor(link, "echo")) {
-    const isCopy = link.nights.get(night).reason === "other_channel";
+    const isCopy = link.nights.get(night).reason === "other_link";
     if (isCopy && !others.some((stay) => hasNight(stay, night))) {
       mark(link, [night], "given_up", { since: link.polledAt });
     }
@@ -131,14 +144,14 @@ function markCopiesOfOtherChannels(draft, link, events) {
 
 /**
  * Marks the nights of `events`, which no stay explains, that only repeat our export or another
- * channel. `closed` is all the nights that the link lists, and `reopened` those that it just dropped.
+ * link. `link.closed` is all the nights that it lists, and `link.reopened` those that it just dropped.
  */
-export function markCopies(draft, link, { events, closed, reopened }) {
-  markCopiesOfOtherChannels(draft, link, events);
+export function markCopies(draft, link, events) {
+  const { closed, reopened } = link;
+  markCopiesOfOtherLinks(draft, link, events);
   if (!link.calendar.mayEcho) return;
   learnFromUnlistedRanges(draft, link, closed);
-  const isFresh = (night) => closed.has(night) && !link.nights.has(night);
-  const hasChanged = (night) => reopened.has(night) || isFresh(night);
+  const hasChanged = (night) => reopened.has(night) || isFresh(link, night);
   markDoubt(link, lingeringNights(link, hasChanged), "lingering");
 
   const { echoes } = draft.channel;
@@ -162,18 +175,19 @@ export function markCopies(draft, link, { events, closed, reopened }) {
 }
 
 /** The owner says that no guest has these nights. */
-export function markNoGuest(draft, link, nights, more) {
-  mark(link, nights, "own_block", { since: draft.now, ...more });
-}
+export const markOwnBlock = (link, nights, since, stayId = null) =>
+  mark(link, nights, "own_block", { since, stayId });
 
 function takeDismissal(draft, link, nights, reason, answer) {
-  if (reason === "other_channel") return mark(link, nights, "echo", { reason });
+  if (reason === "other_channel" || reason === "two_links") {
+    return mark(link, nights, "echo", { reason: "other_link" });
+  }
   if (reason === "evening") {
     if (answer.everyEvening) draft.channel.closesEvenings = true;
     return mark(link, nights, "closure");
   }
   if (reason === "copy") learnWhetherItEchoes(draft, true);
-  markNoGuest(draft, link, nights);
+  markOwnBlock(link, nights, draft.now);
   if (!isEchoing(draft, link)) return;
   const exported = nights.filter((night) => isExported(link, night));
   mark(link, exported, "echo");
@@ -227,11 +241,16 @@ export function takeAnswers(draft, link) {
 }
 
 export function askAboutDoubts(draft, link) {
-  for (const night of nightsTakenFor(link, "given_up")) {
-    const { since, stayId } = link.nights.get(night);
-    // If they stay closed, somebody may have taken them between two polls.
-    if (isWithin(LINK_LAG_MS, since, link.polledAt)) continue;
-    markDoubt(link, [night], stayId ? "cancelled" : "vacated", stayId);
+  for (const { from, to } of runsOf(nightsTakenFor(link, "given_up"))) {
+    // If they stay closed, somebody may have them: at once, if the link has reopened the rest.
+    const hasCaughtUp = [addDays(from, -1), to].some(
+      (night) => link.reopened.get(night)?.takenFor === "given_up",
+    );
+    for (const night of nightsOf(from, to)) {
+      const { since, stayId } = link.nights.get(night);
+      if (!hasCaughtUp && isWithin(LINK_LAG_MS, since, link.polledAt)) continue;
+      markDoubt(link, [night], stayId ? "cancelled" : "vacated", stayId);
+    }
   }
   for (const { range, reason, stayId, kind, about } of doubtsOn(draft, link)) {
     askOfLink(draft, link, kind, about, {

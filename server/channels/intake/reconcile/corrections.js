@@ -1,6 +1,6 @@
 // A link of closed nights cannot tell where one guest ends and the next begins, or whether there is one. The owner can.
 import { earlierOf, laterOf, nightsOf } from "../../../../rules/dates.js";
-import { markAnsweredGuest, markNoGuest } from "./closedNights.js";
+import { markAnsweredGuest, markOwnBlock } from "./closedNights.js";
 import { cancel, restore } from "./draft.js";
 import { isExported, learnWhetherItEchoes } from "./echoes.js";
 import { absorb, addPiece } from "./regroup.js";
@@ -64,7 +64,7 @@ const CORRECTIONS = {
       for (const night of nights) link.nights.delete(night);
     }
     const closed = nights.filter((night) => link.nights.has(night));
-    markNoGuest(draft, link, closed, { stayId: stay.id });
+    markOwnBlock(link, closed, draft.now, stay.id);
     cancel(draft, stay, { ...byOwner("own_block"), ownBlock: true });
     stay.onLink.absence = null;
     // It may have been our export coming back after all.

@@ -3,7 +3,18 @@
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { fingerprint } from "../report.js";
-import { datesOf, hasSameDates } from "./stays.js";
+import { datesOf, hasSameDates, isLive } from "./stays.js";
+
+/** A row that was imported before still has its stay, which no other row of the file can be. */
+function staysOfRepeatedRows({ inputs, stays }) {
+  const rows = inputs.filter(
+    ({ isRepeat, route }) => isRepeat && (route === "file" || route === "list"),
+  );
+  const bookingIds = new Set(rows.map(({ bookingId }) => bookingId));
+  return stays.flatMap(({ id, bookingId }) =>
+    bookingId && bookingIds.has(bookingId) ? id : [],
+  );
+}
 
 export function draftOf(known) {
   const copies = (rows) => rows.map((row) => ({ ...row }));
@@ -21,7 +32,7 @@ export function draftOf(known) {
       onLink: stay.onLink && { ...stay.onLink },
     })),
     links: known.links.map((it) => ({ ...it, nights: new Map(it.nights) })),
-    claimed: new Set(known.claimed),
+    claimed: new Set([...(known.claimed ?? []), ...staysOfRepeatedRows(known)]),
     answers: new Map(known.answers),
     askedBefore: new Map(known.questions.map((it) => [it.id, it])),
     questions: new Map(),
@@ -94,14 +105,18 @@ export function cancel(draft, stay, why) {
   );
 }
 
-export function revive(stay, why) {
-  Object.assign(stay, { status: "confirmed", ownBlock: false }, why);
+export function revive(draft, stay, why) {
+  if (!isLive(stay)) stay.status = "confirmed";
+  Object.assign(stay, { ownBlock: false }, why);
+  // The room that the owner had moved it to may have been removed since.
+  if (!draft.rooms.some(({ id }) => id === stay.roomId))
+    stay.roomId = stay.soldRoomId;
   if (stay.onLink) Object.assign(stay.onLink, { goneAt: null, absence: null });
 }
 
 /** The owner's word that a cancelled guest is coming. It overrules the channel's cancellations so far. */
 export function restore(draft, stay) {
-  revive(stay, { by: "owner", note: { code: "restored" } });
+  revive(draft, stay, { by: "owner", note: { code: "restored" } });
   if (stay.booking) {
     stay.booking.state = "booked";
     stay.booking.restoredPosition = draft.position;
@@ -127,6 +142,15 @@ export function changeDates(draft, stay, dates, about) {
     reason: "shorten_checked_in",
     stayIds: [stay.id],
     report: { kind: "booked", ...datesOf(dates) },
+    doubts: [
+      {
+        roomId: stay.roomId,
+        from: dates.checkIn,
+        to: dates.checkOut,
+        holds: true,
+        heldBy: [stay.id],
+      },
+    ],
     ...about,
   });
   if (answer?.action === "apply") {

@@ -30,7 +30,7 @@ import { addStay, changeDates, restore } from "./draft.js";
 import { isUnderExport } from "./echoes.js";
 import { isSameGuest, takeDetails } from "./guests.js";
 import { isAdrift, keyOf, matchEvents } from "./match.js";
-import { absorb } from "./regroup.js";
+import { mergeWithListed } from "./regroup.js";
 import {
   asDates,
   comingNights,
@@ -39,12 +39,15 @@ import {
   hasBegun,
   hasNight,
   hasSameDates,
+  hasUid,
   hasVanished,
+  isExpected,
   isLive,
   isSomebody,
   isWithin,
   LINK_LAG_MS,
   numberOf,
+  overlaps,
   putOnLink,
   sellAs,
 } from "./stays.js";
@@ -150,7 +153,16 @@ function followEvent(draft, link, event, stay) {
 function askWhoIsComing(draft, link, event, stay, reason) {
   if (event.checkOut <= draft.today) return;
   const question = { reason, stays: [stay], report: reportOf(event) };
-  const answer = askOfLink(draft, link, "still_listed", stay.id, question);
+  const isOutdated = ({ report }) =>
+    report && !hasSameDates(report, event) && report.checkIn >= draft.today;
+  const answer = askOfLink(
+    draft,
+    link,
+    "still_listed",
+    stay.id,
+    question,
+    isOutdated,
+  );
   if (answer?.action === "restore") {
     restore(draft, stay);
     Object.assign(stay, datesOf(event));
@@ -172,11 +184,14 @@ function followListed(draft, link, event, stay) {
       isSameGuest(stay.guestName, event.guestName) ||
       isWithin(LINK_LAG_MS, goneAt, link.polledAt);
     if (!isSame) return askWhoIsComing(draft, link, event, stay, "returned");
-    noteReturn(link, stay, goneAt);
+    noteReturn(draft, link, stay, goneAt);
   }
   if (isLive(stay)) return followEvent(draft, link, event, stay);
   if (isAdrift(draft, stay) && stay.soldRoomId === link.roomId) {
     noteEvent(draft, link, stay, event, true);
+  } else if (stay.linkId === link.id) {
+    // Its UID may be new, and the next run must know it by that.
+    Object.assign(stay.onLink, { key: keyOf(event), uid: event.uid });
   }
   if (!isWithin(LINK_LAG_MS, stay.updatedAt, link.polledAt)) {
     askWhoIsComing(draft, link, event, stay, "cancelled");
@@ -186,8 +201,8 @@ function followListed(draft, link, event, stay) {
 function askWhichStay(draft, link, event, stays) {
   const content = { stays, report: reportOf(event) };
   // Its booking may be moving here from a link that has not caught up yet.
-  const answer = stays.some((stay) => event.code && numberOf(stay))
-    ? askOfLink(draft, link, "closed_nights", event.code, {
+  const answer = stays.some((stay) => !isAdrift(draft, stay))
+    ? askOfLink(draft, link, "closed_nights", keyOf(event), {
         ...content,
         reason: "two_links",
       })
@@ -207,15 +222,33 @@ function askWhichStay(draft, link, event, stays) {
   }
 }
 
+const isInSight = ({ today }, { checkIn, checkOut }) =>
+  checkOut > today && checkIn < addDays(today, SIGHT_DAYS);
+
 function nightsInSight(draft, events) {
   const last = addDays(draft.today, SIGHT_DAYS);
   const nights = new Set();
-  for (const { checkIn, checkOut } of events) {
-    if (checkIn >= last || checkOut <= draft.today) continue;
-    const inSight = { checkIn, checkOut: earlierOf(checkOut, last) };
-    for (const night of comingNights(inSight, draft.today)) nights.add(night);
+  for (const event of events) {
+    if (!isInSight(draft, event)) continue;
+    const checkOut = earlierOf(event.checkOut, last);
+    for (const night of comingNights({ ...event, checkOut }, draft.today))
+      nights.add(night);
   }
   return nights;
+}
+
+/** Nights are copied once, so of events that overlap only one can be a copy, and rather a nameless one. */
+function mayBeCopies(link, unmatched) {
+  const copies = [];
+  const uncoded = link.calendar.mayEcho
+    ? unmatched.filter((it) => !it.code)
+    : [];
+  const isNamed = (event) => Boolean(event.guestName);
+  for (const event of uncoded.sort((a, b) => isNamed(a) - isNamed(b))) {
+    if (!isNamed(event) || !copies.some((it) => overlaps(it, event)))
+      copies.push(event);
+  }
+  return new Set(copies);
 }
 
 /** An event that no stay has is a new guest, unless it is a copy of nights that are taken elsewhere. */
@@ -223,26 +256,25 @@ function explainUnmatched(draft, link, unmatched) {
   for (const night of nightsTakenFor(link, "closure"))
     link.nights.delete(night);
   if (link.isEmpty) return noteEmptyCalendar(link);
-  const events = link.calendar.mayEcho
-    ? unmatched.filter((it) => !it.code)
-    : [];
-  const unexplained = nightsInSight(draft, events);
-  const reopened = forgetOpenNights(draft, link, unexplained, () => true);
-  if (link.calendar.mayEcho) {
-    const closed = nightsInSight(draft, link.events);
-    markCopies(draft, link, { events, closed, reopened });
-  }
-  const isGuest = (event) => {
-    const nights = event.code ? [] : [...nightsInSight(draft, [event])];
-    return nights.length === 0 || nights.some((it) => needsStay(link, it));
-  };
+  const copies = mayBeCopies(
+    link,
+    unmatched.filter((it) => isInSight(draft, it)),
+  );
+  if (link.calendar.mayEcho) link.closed = nightsInSight(draft, link.events);
+  forgetOpenNights(draft, link, nightsInSight(draft, copies), () => true);
+  if (link.calendar.mayEcho) markCopies(draft, link, [...copies]);
+  const isGuest = (event) =>
+    !copies.has(event) ||
+    [...nightsInSight(draft, [event])].some((night) => needsStay(link, night));
   const guests = unmatched.filter(isGuest);
   for (const event of guests) {
     const stay = addGuest(draft, link, event);
     // Its cancellation came first.
     if (stay.booking?.state === "cancelled") stay.status = "cancelled";
   }
-  for (const night of nightsInSight(draft, guests)) link.nights.delete(night);
+  const wereMarked = guests.filter((event) => copies.has(event));
+  for (const night of nightsInSight(draft, wereMarked))
+    link.nights.delete(night);
 
   const blocked = unmarked(link, [...nightsInSight(draft, link.blocks)]);
   const isOwn = (night) => !isUnderExport(link, night);
@@ -281,33 +313,29 @@ function movedToOtherLink(draft, link, stay) {
       other.claim > stay.claim &&
       isWithin(LINK_LAG_MS, other.createdAt, link.polledAt),
   );
-  if (!copy) return false;
-  const { linkId, onLink, soldRoomId } = copy;
-  absorb(draft, stay, copy);
-  sellAs(stay, soldRoomId);
-  Object.assign(stay, { linkId, onLink, missing: false });
-  return true;
+  if (copy) mergeWithListed(draft, stay, copy);
+  return Boolean(copy);
 }
 
 /** Call it once every link's events have their stays, as a stay may have gone to another link. */
 export function judgeUnlistedStays(draft, link) {
   const own = draft.stays.filter(({ linkId }) => linkId === link.id);
-  const unreadUids = new Set(link.unreadable.map(({ uid }) => uid));
-  const ownUids = new Set(own.map(({ onLink }) => onLink.uid));
+  const isOfNoStay = ({ uid }) => !own.some((stay) => hasUid(stay, uid));
+  const nameless = link.unanswered.filter(isOfNoStay);
   // Until the owner dismisses it, an event that cannot be read or named may be any stay's.
-  const mayBeUnread = ({ onLink }) =>
-    (onLink.uid && unreadUids.has(onLink.uid)) ||
-    link.unanswered.some(
-      ({ uid }) => !uid || (!onLink.isCode && !ownUids.has(uid)),
-    );
+  const mayBeUnread = (stay) =>
+    link.unreadable.some(({ uid }) => hasUid(stay, uid)) ||
+    nameless.some(({ uid }) => !uid || !stay.onLink.isCode);
 
   const listed = [];
   const gone = [];
   for (const stay of own) {
+    if (stay.linkId !== link.id) continue;
     if (link.listed.has(stay)) {
       if (isLive(stay)) listed.push(stay);
-    } else if (!isLive(stay)) {
+    } else if (!isExpected(stay)) {
       if (!link.isEmpty) stay.onLink.goneAt ??= link.polledAt;
+      stay.missing = false;
     } else if (!canGoMissing(stay, draft.today)) {
       stay.missing = false;
     } else if (link.calledOff.has(stay)) {

@@ -2,12 +2,13 @@
 import { fingerprint } from "../report.js";
 import { ask, cancel, changeDates, revive } from "./draft.js";
 import { takeDetails } from "./guests.js";
-import { askAbout } from "./inputs.js";
-import { matchOwnRooms } from "./match.js";
+import { askAbout, askForRoom } from "./inputs.js";
+import { matchOwnRooms, staysLike } from "./match.js";
 import { addRoomOf, arrivalOnLink, takeArrival } from "./placing.js";
-import { addPiece, narrowTo, TAKEN_OVER } from "./regroup.js";
+import { addPiece, mergeWithListed, narrowTo, TAKEN_OVER } from "./regroup.js";
 import { isUnmapped, partsOf, roomCodesOf, sharedAmong } from "./rooms.js";
 import {
+  cancelledAt,
   datesOf,
   hasNight,
   hasSameDates,
@@ -102,6 +103,7 @@ function followArrival(draft, stay, part, input) {
 function move(draft, { booking, word }, part, stay) {
   const { latest } = word;
   if (!isNewerThanLink(latest, stay)) return true;
+  const wasThere = isIn(stay, part);
   if (part.room && part.room.id !== stay.soldRoomId) {
     moveToRoom(draft, stay, part.room.id);
   }
@@ -111,38 +113,57 @@ function move(draft, { booking, word }, part, stay) {
   }
   const isDone = setDates(draft, stay, part, latest);
   Object.assign(booking, { datesFrom: "report", numberIsGuess: false });
+  const listed =
+    !wasThere &&
+    isDone &&
+    listedAs(draft, { ...part, room: { id: stay.soldRoomId } });
+  if (listed) mergeWithListed(draft, stay, listed);
   return isDone;
 }
 
-/** A link of closed nights shows a change of dates as one stay gone and another come. */
+/** The record that a link of bookings made for `part` from an event with no code. */
+const listedAs = (draft, part) =>
+  staysLike(draft, part).find(
+    (it) => isLive(it) && it.onLink?.key && !it.booking,
+  );
+
+const isIn = (stay, { room, checkIn, checkOut }) =>
+  (!room || room.id === stay.soldRoomId) &&
+  (!checkIn || checkIn === stay.checkIn) &&
+  (!checkOut || checkOut === stay.checkOut);
+
+/** A link with no codes shows a change as one stay gone and another come. */
 function isListedElsewhere(draft, part, stay) {
-  if (!hasVanished(stay) || stay.onLink.key || !part.checkIn) return false;
-  const room = part.room ?? { id: stay.soldRoomId };
-  if (!part.checkOut) {
-    const isMoved = part.checkIn !== stay.checkIn;
-    return isMoved && Boolean(arrivalOnLink(draft, { ...part, room }, stay));
-  }
-  const isMoved = !hasSameDates(part, stay) || room.id !== stay.soldRoomId;
+  const place = { ...part, room: part.room ?? { id: stay.soldRoomId } };
+  if (!part.checkIn) return false;
+  if (!part.checkOut) return Boolean(arrivalOnLink(draft, place, stay));
   const isThere = (it) =>
-    isPlaceholder(it) && it.soldRoomId === room.id && overlaps(it, part);
-  return isMoved && draft.stays.some(isThere);
+    isPlaceholder(it) && it.soldRoomId === place.room.id && overlaps(it, part);
+  return Boolean(draft.stays.some(isThere) || listedAs(draft, place));
 }
 
-/** The word says booked, and the stay is cancelled, by the owner or its link. False if that is asked. */
-function followCancelled(draft, { word }, part, stay) {
-  const { latest } = word;
-  const { reportedAt, isChange } = latest.report;
+/** The word says booked, and the stay is cancelled. False if the owner is asked about that. */
+function followCancelled(draft, { booking, word }, part, stay) {
+  const { latest, overruled } = word;
   const isFromFeed = latest.route === "feed";
+  const wasCalledOff = booking.state === "cancelled";
+  const mayHaveMoved =
+    hasVanished(stay) && !isIn(stay, part) && isNewerThanLink(latest, stay);
   if (
-    (isFromFeed && reportedAt > stay.updatedAt) ||
-    isListedElsewhere(draft, part, stay)
+    (overruled && wasCalledOff) ||
+    (isFromFeed && latest.report.reportedAt > cancelledAt(stay)) ||
+    (mayHaveMoved && isListedElsewhere(draft, part, stay))
   ) {
-    revive(stay, { ...RETURNED, wasCancelled: true });
+    revive(draft, stay, { ...RETURNED, wasCancelled: true });
     return true;
   }
+  // A code that is gone from its link has left the channel, unless it went to another room.
+  const isOutOfItsSight =
+    !stay.onLink?.isCode || (part.room && part.room.id !== stay.soldRoomId);
+  const isUpdate = isFromFeed || (latest.report.isChange && !wasCalledOff);
   const mayBeComing =
-    (isFromFeed || isChange) &&
-    timeOf(latest) >= stay.updatedAt &&
+    ((mayHaveMoved && isOutOfItsSight) ||
+      (isUpdate && timeOf(latest) >= cancelledAt(stay))) &&
     (part.checkOut ?? stay.checkOut) > draft.today;
   if (mayBeComing) askAbout(draft, latest, "still_listed", { stays: [stay] });
   return !mayBeComing;
@@ -215,17 +236,20 @@ function followPart(draft, order, part, stay) {
 export function followWord(draft, order) {
   const { booking, word, stays } = order;
   const { latest, report } = word;
-  if (word.overruled && booking.state === "cancelled") {
-    for (const stay of stays) if (!isLive(stay)) revive(stay, RETURNED);
-  }
-  askAboutContradictions(draft, order);
-
   const named = partsOf(draft, report);
   const live = stays.filter(isLive);
+  const hasRoom = (stay) =>
+    draft.rooms.some(({ id }) => id === stay.soldRoomId);
+  const mayBeBack = word.overruled || latest.route === "feed" || latest.chosen;
+  const isHomeless =
+    mayBeBack && report.checkOut > draft.today && !stays.some(hasRoom);
   const roomCode =
-    isNews(latest, booking) && live.length > 0 && newCodeAmong(named, order);
+    isNews(latest, booking) &&
+    (isHomeless
+      ? named.find(isUnmapped)?.roomCode
+      : live.length > 0 && newCodeAmong(named, order));
   if (roomCode) {
-    askAbout(draft, latest, "unmapped_room", { roomCode, report, stays: live });
+    askForRoom(draft, latest, roomCode, { report, stays: live });
     return false;
   }
   const namesRooms = named.length === 0 || named.some(({ room }) => room);
@@ -239,12 +263,12 @@ export function followWord(draft, order) {
     else askAboutSurplus(draft, stay, latest);
   }
   const hasNews = word.inputs.some((it) => isNews(it, booking) || it.chosen);
-  if (!hasNews) return true;
-  const done = parts.map((part) => {
+  const done = (hasNews ? parts : []).map((part) => {
     const isAdded = isNews(latest, booking) && part.room && part.checkOut;
     const stay =
       stayOf.get(part) ?? (isAdded && addRoomOf(draft, booking, part));
     return !stay || followPart(draft, order, part, stay);
   });
+  askAboutContradictions(draft, order);
   return done.every(Boolean);
 }

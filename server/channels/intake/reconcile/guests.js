@@ -31,6 +31,17 @@ export const mayBeGuestOf = (stay, guestName) =>
   !stay.lockedFields.includes("guestName") ||
   !areDifferentGuests(stay.guestName, guestName);
 
+const lastDigits = (phone) => /\d{4}$/.exec(phone?.replace(/[ -]/g, ""))?.[0];
+
+/** Another name or phone may be a spelling or a relay number of the same guest, so the owner is asked. */
+export function mayBeSomebodyElse(stay, { guestName, guestPhone }) {
+  const [ours, theirs] = [stay.guestPhone, guestPhone].map(lastDigits);
+  return (
+    areDifferentGuests(stay.guestName, guestName) ||
+    Boolean(stay.booking && ours && theirs && ours !== theirs)
+  );
+}
+
 export const GUEST_FIELDS = ["guestName", "guestPhone", "adults", "children"];
 
 function isBetter(given, known, replaces) {

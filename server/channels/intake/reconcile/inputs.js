@@ -57,6 +57,18 @@ export function askAbout(draft, input, kind, more = {}) {
   });
 }
 
+/** A channel that was removed has no mappings, so its booking waits for it to be connected again. */
+export function askForRoom(draft, input, roomCode, more) {
+  if (draft.channel.archivedAt) {
+    askAbout(draft, input, "held", {
+      ...more,
+      reason: "channel_not_connected",
+    });
+  } else {
+    askAbout(draft, input, "unmapped_room", { ...more, roomCode });
+  }
+}
+
 /** An answer about an input is kept on it, and on those that the same question spoke for. */
 function takeAnswers(draft) {
   for (const input of draft.inputs) {
@@ -64,7 +76,10 @@ function takeAnswers(draft) {
     if (!answer) continue;
     draft.answers.delete(input.id);
     input.chosen = answer;
-    if (answer.action === "apply") input.answer = "apply";
+    if (answer.action === "apply") {
+      // Believing a message is not yet agreeing to all that it would do.
+      input.answer = input.bookingId ? "apply" : "believe";
+    }
     if (!isSetAside({ answer: answer.action })) continue;
     const booking = draft.bookings.find(({ id }) => id === input.bookingId);
     const isUnplacedLikeIt = (other) =>
@@ -81,18 +96,17 @@ function takeAnswers(draft) {
 function reasonToHold({ channel }, { route, trust, answer }) {
   if (route === "list") return null;
   if (!channel || channel.archivedAt) return "channel_not_connected";
-  if (answer === "apply") return null;
+  if (answer === "apply" || answer === "believe") return null;
   if (trust === "unverified") return "unverified_sender";
   return channel.status === "paused" && route === "message"
     ? "channel_paused"
     : null;
 }
 
-export function addBooking(draft, externalId = null) {
+export function addBooking(draft) {
   const booking = {
     id: draft.newId(),
-    isNew: true,
-    externalId,
+    externalId: null,
     state: "waiting",
     position: null,
     heardAt: null,
@@ -116,15 +130,27 @@ export function bookingFor(draft, number) {
   return booking;
 }
 
+const saysTheSame = (a, b) =>
+  isEqual({ ...a.report, reportedAt: null }, { ...b.report, reportedAt: null });
+
 /** Gives each input that can be believed its booking. */
 export function acceptInputs(draft) {
   takeAnswers(draft);
+  const heardOf = new Set(draft.inputs.map(({ bookingId }) => bookingId));
   for (const { externalId, id } of draft.bookings) {
-    const isHeardOf = draft.inputs.some(({ bookingId }) => bookingId === id);
-    if (externalId && isHeardOf) bookingFor(draft, externalId);
+    if (externalId && heardOf.has(id)) bookingFor(draft, externalId);
   }
+  // Each export repeats its rows, and the owner need not discard one twice.
+  const discarded = draft.inputs.filter(
+    (it) => it.route === "file" && it.answer === "dismiss",
+  );
   for (const input of draft.inputs) {
     input.channelId ??= draft.channel?.id ?? null;
+    const isIt = (row) =>
+      input.route === "file" &&
+      row.problem === input.problem &&
+      saysTheSame(row, input);
+    if (input.isNew && discarded.some(isIt)) input.answer = "dismiss";
     if (input.bookingId || input.problem || isSetAside(input)) continue;
     if (input.route === "list" || reasonToHold(draft, input)) continue;
     const { externalId } = input.report;
@@ -157,9 +183,6 @@ function reasonToIgnore(draft, input, others) {
     ? "read_since"
     : null;
 }
-
-const saysTheSame = (a, b) =>
-  isEqual({ ...a.report, reportedAt: null }, { ...b.report, reportedAt: null });
 
 /** Asks about the inputs that were not accepted. Call it once the bookings are decided. */
 export function askAboutTheRest(draft) {

@@ -7,7 +7,7 @@ import { followEvents, judgeUnlistedStays } from "./events.js";
 import { keyOf } from "./match.js";
 import { explainClosedNights, readClosedNights, staysOn } from "./nights.js";
 import { judgeReopenedNights } from "./reopening.js";
-import { datesKey, sellAs } from "./stays.js";
+import { datesKey, hasUid, isLive, sellAs } from "./stays.js";
 
 const listsNights = ({ calendar }) => calendar.lists === "nights";
 
@@ -16,6 +16,11 @@ function sortEvents(draft, link) {
   const { calendar } = link;
   const events = new Map();
   Object.assign(link, { blocks: [], unreadable: [...calendar.unreadable] });
+  Object.assign(link, {
+    closed: new Set(),
+    undecided: new Set(),
+    reopened: new Map(),
+  });
   for (const event of calendar.events) {
     const { uid, checkIn, checkOut } = event;
     const isClosure = listsNights(link) && checkOut > checkIn;
@@ -48,7 +53,10 @@ function askAboutUnreadable(draft, link) {
   link.unanswered = link.unreadable.filter(({ uid, reason, text, report }) => {
     const id = idByText.get(withoutUid(text));
     const holds = reason !== "day_use";
-    const question = { ...(id && { id }), reason, text, report, holds };
+    const stays = staysOn(draft, link).filter(
+      (it) => isLive(it) && hasUid(it, uid),
+    );
+    const question = { ...(id && { id }), reason, text, report, holds, stays };
     const about = [reason, uid ?? text];
     return !askOfLink(draft, link, "unreadable", about, question) && holds;
   });

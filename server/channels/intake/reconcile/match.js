@@ -1,12 +1,16 @@
 // Finds the stay that a link's event, a booking's room or a row of the owner's list is about.
-import { groupBy } from "es-toolkit";
+import { groupBy, union } from "es-toolkit";
 import { DAY_MS } from "../../../../rules/dates.js";
 import { hasArrived } from "../../../../rules/status.js";
-import { areDifferentGuests, isSameGuest, mayBeGuestOf } from "./guests.js";
+import { isExported } from "./echoes.js";
+import { isSameGuest, mayBeGuestOf, mayBeSomebodyElse } from "./guests.js";
 import {
+  cancelledAt,
+  claimsItsNights,
   datesKey,
   hasSameDates,
   hasVanished,
+  isExpected,
   isLive,
   isWithin,
   numberOf,
@@ -84,62 +88,76 @@ export function matchEvents(draft, link, events) {
   const byKey = indexBy(near, (stay) => stay.onLink?.key);
   const byNumber = indexBy(near, numberOf);
   const byDates = indexBy(near, datesKey);
-  const withKey = (event) => [
-    ...(byKey.get(keyOf(event)) ?? []),
-    ...((event.code && byNumber.get(event.code)) || []),
-  ];
+  const withKey = (event) =>
+    union(
+      byKey.get(keyOf(event)) ?? [],
+      (event.code && byNumber.get(event.code)) || [],
+    );
 
-  /** Some sites number each listing's events from 1, or use a UID again. */
+  const isUnchanged = (event, stay) =>
+    isOwn(stay) && hasSameDates(event, stay.onLink);
+  const asListed = (event) =>
+    byKey.get(keyOf(event))?.filter((it) => isUnchanged(event, it));
+  // Some unknown sites give every event a new UID at each fetch, or number them from 1.
+  const isUnknownSite = link.calendar.mayEcho;
+  const keepsItsUids =
+    !isUnknownSite || events.some((it) => asListed(it)?.length);
+
   function isSameBooking(event, stay) {
     if (!isOwn(stay) && isListedByItsLink(draft, stay)) return false;
-    if (overlaps(event, stay)) return true;
-    if (event.code) return !hasArrived(stay);
-    return isOwn(stay) && stay.checkIn >= draft.today;
+    if (event.code) return overlaps(event, stay) || !hasArrived(stay);
+    return (
+      mayBeGuestOf(stay, event.guestName) &&
+      (overlaps(event, stay) || (isOwn(stay) && stay.checkIn >= draft.today))
+    );
   }
 
-  // Some sites give every event a new UID at each fetch, and some a new one for new dates.
+  const isListedTwice = (event, stay) =>
+    isLive(stay) &&
+    !isOwn(stay) &&
+    isListedByItsLink(draft, stay) &&
+    (event.code ||
+      (link.units === 1 &&
+        stay.soldRoomId === link.roomId &&
+        hasSameDates(event, stay)));
+
   const mayHaveNewUid = (event, stay) =>
     isOwn(stay) &&
     !event.cancelled &&
     !stay.onLink.isCode &&
     !(event.code && numberOf(stay)) &&
     mayBeGuestOf(stay, event.guestName);
-  const isStillExpected = (stay) =>
-    isLive(stay) ||
-    !stay.onLink.goneAt ||
-    (hasVanished(stay) && isWithin(RETURN_MS, stay.onLink.goneAt, draft.now));
+  const onSameDates = (isWanted) => (event) =>
+    byDates
+      .get(datesKey(event))
+      ?.filter((it) => mayHaveNewUid(event, it) && isWanted(it, event));
+  const mayBeBack = (stay, event) =>
+    hasVanished(stay)
+      ? isWithin(RETURN_MS, stay.onLink.goneAt, draft.now) &&
+        !(isUnknownSite && isExported(link, event.checkIn))
+      : !keepsItsUids && !stay.onLink.goneAt;
   const mayHaveMoved = (event, stay) =>
     !event.code &&
-    isLive(stay) &&
+    isExpected(stay) &&
     overlaps(event, stay) &&
     mayHaveNewUid(event, stay);
 
   return match(events, [
-    {
-      find: (event) =>
-        byKey
-          .get(keyOf(event))
-          ?.filter((it) => isOwn(it) && hasSameDates(event, it.onLink)),
-    },
+    { find: asListed },
+    { find: onSameDates((stay) => isUnknownSite && claimsItsNights(stay)) },
     {
       find: (event) => withKey(event).filter((it) => isSameBooking(event, it)),
     },
     {
       find: (event) =>
-        event.code &&
         !event.cancelled &&
-        byNumber
-          .get(event.code)
-          ?.filter(
-            (it) => isLive(it) && isListedByItsLink(draft, it) && !isOwn(it),
-          ),
+        withKey(event).filter((it) => isListedTwice(event, it)),
       isSure: () => false,
     },
     {
-      find: (event) =>
-        byDates
-          .get(datesKey(event))
-          ?.filter((it) => mayHaveNewUid(event, it) && isStillExpected(it)),
+      find: onSameDates(
+        (stay, event) => claimsItsNights(stay) || mayBeBack(stay, event),
+      ),
     },
     {
       find(event, { open, isFree }) {
@@ -193,7 +211,7 @@ export function staysLike(draft, part) {
       (!part.checkOut || stay.checkOut === part.checkOut) &&
       (!part.room || stay.soldRoomId === part.room.id) &&
       !(part.externalId && numberOf(stay)) &&
-      (isLive(stay) || stay.booking || stay.onLink) &&
+      (isLive(stay) ? claimsItsNights(stay) : stay.booking || stay.onLink) &&
       !stay.ownBlock &&
       !draft.claimed.has(stay.id) &&
       mayBeGuestOf(stay, part.guestName),
@@ -219,14 +237,14 @@ export function matchNewRooms(draft, parts, input) {
     },
     {
       find: (part) => staysLike(draft, part).filter(isLive),
-      // A name that the owner typed may be a spelling of the same guest, or somebody else.
+
       isSure: (found, part) =>
         found.length <= roomsLike[part.room?.id].length &&
-        !found.some((it) => areDifferentGuests(it.guestName, part.guestName)),
+        !found.some((stay) => mayBeSomebodyElse(stay, part)),
     },
     {
       find: (part) =>
-        cancelledLike(part).filter(({ updatedAt }) => writtenAt < updatedAt),
+        cancelledLike(part).filter((stay) => writtenAt < cancelledAt(stay)),
     },
     {
       // With no date of its own, a late copy of a cancelled booking looks just like a new one.

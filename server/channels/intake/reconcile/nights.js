@@ -12,6 +12,7 @@ import { noteReturn } from "./absence.js";
 import {
   askAboutDoubts,
   forgetOpenNights,
+  isFresh,
   LONGEST_GUEST_RUN,
   mark,
   markCopies,
@@ -23,14 +24,18 @@ import {
 } from "./closedNights.js";
 import { addStay } from "./draft.js";
 import { RETURN_MS } from "./match.js";
+import { absorb } from "./regroup.js";
 import {
   asDates,
+  claimsItsNights,
   comingNights,
   hasNight,
   hasSameDates,
   hasVanished,
+  isExpected,
   isFromNights,
   isLive,
+  isPlaceholder,
   isSomebody,
   isWithin,
   LINK_LAG_MS,
@@ -77,29 +82,31 @@ export function readClosedNights(draft, link) {
   link.long = mergedLong(inSight.filter(isLong), today);
   const inShort = nightsOfAll(link.short, today);
   link.closed = new Set([...inShort, ...nightsOfAll(link.long, today)]);
-  link.undecided = new Set();
 
   const own = staysOn(draft, link);
-  const held = nightsOfAll(own.filter(isLive), today);
+  for (const stay of link.isEmpty ? [] : own) {
+    const hasEnded = isLive(stay) && !isExpected(stay);
+    if (
+      hasEnded &&
+      comingNights(stay, today).some((it) => !link.closed.has(it))
+    ) {
+      stay.onLink.goneAt ??= link.polledAt;
+    }
+  }
+  const held = nightsOfAll(own.filter(claimsItsNights), today);
   for (const night of nightsTakenFor(link, "guest")) {
     if (held.has(night) || needsStay(link, night)) continue;
     const stay = own.findLast(
-      (it) => hasNight(it, night) && !it.ownBlock && !it.onLink.goneAt,
+      (it) =>
+        hasNight(it, night) && !isLive(it) && !it.ownBlock && !hasVanished(it),
     );
-    const since = stay?.updatedAt ?? draft.now;
+    const since = stay?.onLink.goneAt ?? stay?.updatedAt ?? draft.now;
     mark(link, [night], "given_up", { stayId: stay?.id ?? null, since });
   }
   if (link.isEmpty) noteEmptyCalendar(link);
-  link.reopened = link.isEmpty
-    ? new Map()
-    : forgetOpenNights(draft, link, link.closed, (it) => inShort.has(it));
+  else forgetOpenNights(draft, link, link.closed, (it) => inShort.has(it));
   link.markedBefore = new Set(link.nights.keys());
 }
-
-const isFresh = (link, night) =>
-  link.closed.has(night) &&
-  !link.nights.has(night) &&
-  !link.undecided.has(night);
 
 /** The vanished stays whose nights have all just closed again, latest first and none twice. */
 function returningStays(draft, link) {
@@ -135,27 +142,39 @@ function reviveReturned(draft, link) {
     if (isSomebody(stay) && !isBrief(stay)) {
       markDoubt(link, nights, "returned", stay.id);
     } else {
-      noteReturn(link, stay, stay.onLink.goneAt);
+      noteReturn(draft, link, stay, stay.onLink.goneAt);
       mark(link, nights, "guest");
     }
   }
 }
 
-/** A stay that the link shortened gets its nights back if they all close again. */
+/** A stay that the link shortened or split gets its nights back if they all close again. */
 function restoreShortened(draft, link) {
   for (const stay of staysOn(draft, link)) {
-    const { shortenedAt, checkIn, checkOut } = stay.onLink;
+    const { onLink } = stay;
+    const { shortenedAt } = onLink ?? {};
     const waitMs = isSomebody(stay) ? LINK_LAG_MS : RETURN_MS;
     if (!isLive(stay) || !isFromNights(stay)) continue;
     if (!isWithin(waitMs, shortenedAt, link.polledAt)) continue;
-    const lost = comingNights(stay.onLink, draft.today).filter(
-      (night) => !hasNight(stay, night),
-    );
+    const isItsPiece = (it) =>
+      it !== stay &&
+      isPlaceholder(it) &&
+      it.createdAt === shortenedAt &&
+      it.claim === stay.claim &&
+      workOn(it) === 0;
+    const pieces = staysOn(draft, link).filter(isItsPiece);
+    const isLost = (night) =>
+      ![stay, ...pieces].some((it) => hasNight(it, night));
+    const lost = comingNights(onLink, draft.today).filter(isLost);
     if (lost.length === 0 || !lost.every((it) => isFresh(link, it))) continue;
-    const { status } = stay;
-    noteReturn(link, stay, shortenedAt);
-    Object.assign(stay, { status, checkIn, checkOut });
-    stay.onLink.shortenedAt = null;
+    noteReturn(draft, link, stay, shortenedAt);
+    onLink.shortenedAt = null;
+    stay.checkIn = earlierOf(stay.checkIn, lost[0]);
+    stay.checkOut = [onLink, ...pieces]
+      .map((it) => it.checkOut)
+      .reduce(laterOf, stay.checkOut);
+    for (const piece of pieces)
+      absorb(draft, stay, piece, { note: { code: "joined" }, isQuiet: true });
     mark(link, lost, "guest");
   }
 }
@@ -225,13 +244,15 @@ function explainLongEvent(draft, link, event) {
 
 /** Gives every closed night a mark, and new guests their stays. Call it once reported stays have their links. */
 export function explainClosedNights(draft, link) {
-  const { closed, reopened } = link;
-  const held = nightsOfAll(staysOn(draft, link).filter(isLive), draft.today);
+  const { closed } = link;
+  const held = nightsOfAll(
+    staysOn(draft, link).filter(claimsItsNights),
+    draft.today,
+  );
   const isListed = (night) => closed.has(night) || link.nights.has(night);
   mark(link, [...held].filter(isListed), "guest");
   if (!link.isEmpty) {
-    const events = [...link.short, ...link.long];
-    markCopies(draft, link, { events, closed, reopened });
+    markCopies(draft, link, [...link.short, ...link.long]);
     reviveReturned(draft, link);
     restoreShortened(draft, link);
     for (const event of link.short) explainShortEvent(draft, link, event);

@@ -1,17 +1,17 @@
 // Finds or makes the stays of a booking that has none yet.
 import { addDays } from "../../../../rules/dates.js";
 import { addStay } from "./draft.js";
-import { askAbout } from "./inputs.js";
+import { askAbout, askForRoom } from "./inputs.js";
 import { matchNewRooms } from "./match.js";
 import { takeOver } from "./regroup.js";
 import { isUnmapped, partsOf } from "./rooms.js";
 import {
   datesOf,
   hasNight,
-  isFromNights,
   isLive,
   isWithin,
   LINK_LAG_MS,
+  mayHide,
   numberOf,
   putOnLink,
 } from "./stays.js";
@@ -60,15 +60,10 @@ function unheldRunOn(link, checkIn) {
  * Gives `{ linkId, soldRoomId, checkOut, host? }`, where `host` is the stay that has them; or null.
  */
 export function arrivalOnLink(draft, { checkIn, room }, own) {
-  // One with a number is known to begin on its first night, but may hide later guests.
-  const mayHide = (stay) =>
-    stay !== own &&
-    isLive(stay) &&
-    isFromNights(stay) &&
-    hasNight(stay, checkIn) &&
-    (!stay.booking || stay.checkIn < checkIn);
+  const isHost = (stay) =>
+    stay !== own && hasNight(stay, checkIn) && mayHide(stay, checkIn);
   const found = [
-    ...draft.stays.filter(mayHide).map((host) => ({ ...host, host })),
+    ...draft.stays.filter(isHost).map((host) => ({ ...host, host })),
     ...draft.links.flatMap((link) => unheldRunOn(link, checkIn)),
   ].filter(({ soldRoomId }) => !room || soldRoomId === room.id);
   return found.length === 1 ? found[0] : null;
@@ -132,7 +127,10 @@ export function placeBooking(draft, order) {
     return false;
   }
   const unmapped = parts.find(isUnmapped);
-  if (unmapped) return wait("unmapped_room", { roomCode: unmapped.roomCode });
+  if (unmapped) {
+    askForRoom(draft, latest, unmapped.roomCode, { report });
+    return false;
+  }
 
   const { stayOf, candidatesOf } = matchNewRooms(draft, parts, latest);
   const [candidates] = candidatesOf.values();

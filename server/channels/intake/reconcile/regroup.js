@@ -4,7 +4,7 @@ import { earlierOf, laterOf } from "../../../../rules/dates.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { addStay, cancel } from "./draft.js";
 import { GUEST_FIELDS } from "./guests.js";
-import { datesOf, putOnLink, workOn } from "./stays.js";
+import { datesOf, putOnLink, sellAs, workOn } from "./stays.js";
 
 /** A further stay on some of the nights of one that was made from closed nights. */
 export function addPiece(draft, stay, dates, why) {
@@ -59,6 +59,16 @@ export function absorb(draft, kept, gone, why = regrouping(gone)) {
     cancel(draft, gone, { ...why, booking: null, externalId: null });
     putOnLink(gone, null);
   }
+}
+
+/** `listed` is a record that a link made for the guest of `stay`. One survives, with the link and its dates. */
+export function mergeWithListed(draft, stay, listed) {
+  if (workOn(listed) > workOn(stay)) return absorb(draft, listed, stay);
+  const { linkId, onLink, soldRoomId, externalId } = listed;
+  absorb(draft, stay, listed);
+  sellAs(stay, soldRoomId);
+  Object.assign(stay, { linkId, onLink, missing: false });
+  stay.externalId ??= externalId;
 }
 
 /**

@@ -21,6 +21,7 @@ import {
   datesOf,
   isFromNights,
   isLive,
+  isSomebody,
   isWithin,
   LINK_LAG_MS,
 } from "./stays.js";
@@ -57,7 +58,14 @@ function followPartlyOpen(draft, link, stay, open) {
   );
   const reopened = open.filter((night) => !isUnder(night));
   const isLeftOut = reopened.length < open.length;
-  if (isLeftOut || (isEchoing(draft, link) && closed.every(isUnder))) {
+  const { absence, goneAt } = stay.onLink;
+  // After a long silence, other nights may well be another guest's.
+  const mayBeAnother =
+    isSomebody(stay) &&
+    absence &&
+    !isWithin(LINK_LAG_MS, goneAt, link.polledAt);
+  const mayBeEcho = isEchoing(draft, link) && closed.every(isUnder);
+  if (isLeftOut || mayBeEcho || mayBeAnother) {
     const reason = isLeftOut ? "under_export" : "partly_reopened";
     if (!holdAbsent(draft, link, stay, reason)) return;
   }

@@ -33,16 +33,18 @@ export function sharedAmong(report, places) {
   return places.map((place, i) => ({ ...report, ...place, amount: shares[i] }));
 }
 
+/** The room that the owner chose stands for the order's first code. */
+const isChosenRoom = ({ roomId, roomCode }, code) =>
+  roomId && code === roomCode;
+
 /**
  * One part for each room of the order, leaving out products that are not rooms.
  * A part's `room` is undefined if its code is not mapped, or if the report names none.
  */
 export function partsOf(draft, report) {
-  if (report.roomId) {
-    const room = roomWithId(draft, report.roomId);
-    return sharedAmong(report, [{ room, roomCode: undefined }]);
-  }
   const places = roomCodesOf(report).flatMap((roomCode) => {
+    if (isChosenRoom(report, roomCode))
+      return { room: roomWithId(draft, report.roomId), roomCode: undefined };
     const room = roomCode && roomFor(draft, roomCode);
     if (room) mapByName(draft, roomCode, room);
     return room === null ? [] : { room, roomCode };
@@ -69,8 +71,9 @@ function roomNamedIn(draft, text) {
 
 /** For each room of an input that waits, the room that it most likely is, or undefined. */
 export function likelyRoomsOf(draft, { roomId, text }, report) {
-  if (roomId) return [roomWithId(draft, roomId)];
   return roomCodesOf(report).flatMap((code) => {
+    if (isChosenRoom({ ...report, roomId }, code))
+      return [roomWithId(draft, roomId)];
     const room = code && roomFor(draft, code);
     if (room === null) return [];
     return [

@@ -11,6 +11,14 @@ export const isWithin = (ms, instant, now) =>
 
 export const isLive = (stay) => stay.status !== "cancelled";
 
+/** The guest is still to come, or is in the house. */
+export const isExpected = (stay) =>
+  stay.status === "confirmed" || stay.status === "checked_in";
+
+/** A guest who left early or never came keeps the nights here, but not on a link that has let them go. */
+export const claimsItsNights = (stay) =>
+  isExpected(stay) || (isLive(stay) && !stay.onLink?.goneAt);
+
 export const hasBegun = (stay, today) =>
   stay.checkIn < today || stay.status !== "confirmed";
 
@@ -37,6 +45,10 @@ export const comingNights = ({ checkIn, checkOut }, today) =>
 export const numberOf = ({ booking, onLink, externalId }) =>
   booking?.externalId ?? (onLink && !onLink.isCode ? null : externalId);
 
+/** Each occurrence of a repeating event has the event's UID and its own date. */
+export const hasUid = ({ onLink }, uid) =>
+  Boolean(uid) && (onLink.uid === uid || onLink.uid?.startsWith(`${uid}/`));
+
 /** Its dates are a run of closed nights, which may be several guests or none. */
 export const isFromNights = ({ onLink, booking }) =>
   Boolean(onLink) && !onLink.key && booking?.datesFrom !== "report";
@@ -45,9 +57,18 @@ export const isFromNights = ({ onLink, booking }) =>
 export const isPlaceholder = (stay) =>
   isLive(stay) && isFromNights(stay) && !stay.booking;
 
+/** It may hide a guest who arrives on `checkIn`. One with a number is known to begin on its own first night. */
+export const mayHide = (stay, checkIn) =>
+  claimsItsNights(stay) &&
+  isFromNights(stay) &&
+  (!stay.booking || stay.checkIn < checkIn);
+
 /** It is cancelled only because its link stopped listing it. */
 export const hasVanished = (stay) =>
   !isLive(stay) && stay.onLink?.absence === "vanished";
+
+export const cancelledAt = (stay) =>
+  hasVanished(stay) ? stay.onLink.goneAt : stay.updatedAt;
 
 /** If its nights come back, it matters whether they are the same guest's. */
 export const isSomebody = (stay) =>

@@ -1,6 +1,7 @@
 // A booking's word is what all its inputs say together, whatever order they came in.
-import { isEqual, maxBy, pick } from "es-toolkit";
-import { GUEST_FIELDS, isMasked } from "./guests.js";
+import { isEqual, maxBy } from "es-toolkit";
+import { isMasked } from "./guests.js";
+import { roomFor } from "./rooms.js";
 
 const dateOf = (input) => input.report.reportedAt;
 
@@ -60,33 +61,51 @@ function oldestFirst(inputs) {
   return ranked;
 }
 
-const isElsewhere = ({ report: a }, { report: b }) =>
+const hasOtherDates = ({ report: a }, { report: b }) =>
   ["checkIn", "checkOut"].some((it) => a[it] && b[it] && a[it] !== b[it]);
+
+function hasOtherRoom(draft, ...inputs) {
+  const [a, b] = inputs.map(
+    ({ report: { roomCode } }) => roomCode && roomFor(draft, roomCode),
+  );
+  return Boolean(a && b) && a !== b;
+}
 
 /** A booking's message that comes after its cancellation is history. These are real news. */
 function newsSince(cancellation, booked) {
+  const isAfterIt = ({ position }) => position > cancellation.position;
+  const before = booked.filter((input) => !isAfterIt(input));
+  // A feed lists oldest first, which dates a cancellation that it gave no time.
+  const updatesTheFeed = (input) =>
+    cancellation.route === "feed" &&
+    before.length > 0 &&
+    before.every((it) => dateOf(it) < dateOf(input));
   const isLater = (input) =>
-    dateOf(input) > timeOf(cancellation) &&
-    ((dateOf(cancellation) && cancellation.answer !== "apply") ||
-      input.position > cancellation.position);
+    dateOf(cancellation)
+      ? dateOf(input) > dateOf(cancellation) &&
+        (cancellation.answer !== "apply" || isAfterIt(input))
+      : isAfterIt(input) &&
+        (dateOf(input) > cancellation.receivedAt || updatesTheFeed(input));
   const isAmendment = (input) =>
     dateOf(cancellation) &&
     input.trust !== "forwarded" &&
     !input.report.replacesExternalId &&
-    (input.report.isChange || isElsewhere(input, booked[0]));
+    (input.report.isChange || hasOtherDates(input, booked[0]));
   return booked.filter(
     (it) => isLater(it) && (it.route === "feed" || isAmendment(it)),
   );
 }
 
-/** An open feed with no times lists the booking again after it was cancelled. */
+/** An open feed lists the booking again after it was cancelled, and no times tell which is newer. */
 function relisting(cancellation, booked) {
   const fromFeed = booked.filter(({ route }) => route === "feed");
   const last = fromFeed.at(-1);
-  const isNews = cancellation.route === "feed" || fromFeed.length > 1;
-  return isNews && last?.position > cancellation.position && !dateOf(last)
-    ? last
-    : undefined;
+  if (!(last?.position > cancellation.position)) return undefined;
+  const isUnordered =
+    cancellation.route === "feed"
+      ? !dateOf(last) || !dateOf(cancellation)
+      : !dateOf(last) && fromFeed.length > 1;
+  return isUnordered ? last : undefined;
 }
 
 export const isForeign = (report, currency) =>
@@ -101,28 +120,41 @@ function priceIn(reports, { checkIn, checkOut }, currency) {
   const priced = reports.filter(
     (it) => it.amount !== undefined && !isForeign(it, currency),
   );
-  const best = maxBy(priced.toReversed(), weight);
-  return best && pick(best, ["amount", "amountIsNet", "paid"]);
+  return maxBy(priced.reverse(), weight);
 }
 
-/** The newest word on each field. A blank or masked value replaces no whole one. */
+/** The newest value of `field`. A blank or masked one replaces no whole one. */
+function newest(reports, field) {
+  let value;
+  for (const { [field]: next } of reports) {
+    if (next === undefined) continue;
+    if (value === undefined || !isMasked(next) || isMasked(value)) value = next;
+  }
+  return value;
+}
+
 function merged(inputs, currency) {
   const reports = inputs.map(({ report }) => report);
-  const report = {};
-  for (const field of [...GUEST_FIELDS, "soldVia", "checkIn"]) {
-    const values = reports.map((it) => it[field]).filter((it) => it != null);
-    report[field] = values.findLast((it) => !isMasked(it)) ?? values.at(-1);
-  }
-  report.checkOut = reports.findLast(
-    (it) => it.checkOut && it.checkIn === report.checkIn,
+  const checkIn = reports.findLast((it) => it.checkIn)?.checkIn;
+  const checkOut = reports.findLast(
+    (it) => it.checkOut && it.checkIn === checkIn,
   )?.checkOut;
+  const price = priceIn(reports, { checkIn, checkOut }, currency);
   const placed = inputs.findLast((it) => it.roomId || it.report.roomCode);
   return {
-    ...report,
-    ...priceIn(reports, report, currency),
+    checkIn,
+    checkOut,
     roomId: placed?.roomId,
     roomCode: placed?.report.roomCode,
     otherRoomCodes: placed?.report.otherRoomCodes,
+    guestName: newest(reports, "guestName"),
+    guestPhone: newest(reports, "guestPhone"),
+    adults: newest(reports, "adults"),
+    children: newest(reports, "children"),
+    soldVia: newest(reports, "soldVia"),
+    amount: price?.amount,
+    amountIsNet: price?.amountIsNet,
+    paid: price?.paid,
   };
 }
 
@@ -145,7 +177,7 @@ const asGapFiller = ({ report, ...input }) => ({
  *   relisted      an input that may undo the cancellation
  *   unsure        changes that lost to `latest` although they may be newer
  */
-export function wordOf(inputs, booking, currency) {
+export function wordOf(draft, booking, inputs) {
   const booked = oldestFirst(inputs.filter((it) => !isCancellation(it)));
   const cancellations = inputs.filter(
     (it) => isCancellation(it) && !(it.position < booking.restoredPosition),
@@ -159,14 +191,16 @@ export function wordOf(inputs, booking, currency) {
     input.position > latest.position &&
     !isFirstMessage(input) &&
     !(dateOf(input) && dateOf(latest)) &&
-    isElsewhere(input, latest);
+    (hasOtherDates(input, latest) || hasOtherRoom(draft, input, latest));
+  const report = merged(
+    [...cancellations.map(asGapFiller), ...booked],
+    draft.currency,
+  );
+  report.externalId = booking.externalId ?? undefined;
+  report.pending = Boolean(latest && isPending(booked));
+  report.noShow = latest?.report.noShow;
   return {
-    report: {
-      ...merged([...cancellations.map(asGapFiller), ...booked], currency),
-      externalId: booking.externalId ?? undefined,
-      pending: Boolean(latest && isPending(booked)),
-      noShow: latest?.report.noShow,
-    },
+    report,
     inputs,
     latest,
     cancellation: isOverruled ? undefined : last,

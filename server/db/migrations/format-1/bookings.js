@@ -27,12 +27,21 @@ const isSurplus = (stay) => !stay.linkId && (stay.missing || stay.intake.kept);
 const feedInputId = ({ id, propertyId, code }, print) =>
   fingerprint([propertyId, code === "other" ? id : code], "feed", print);
 
-function reportOf(stays, isContested) {
+function reportOf(stays, isContested, mappings) {
   const inOrder = stays.filter((it) => isLive(it) && !isSurplus(it));
   const rooms = inOrder.length > 0 ? inOrder : stays;
   const [stay] = rooms;
   const { fromNights, reportedAt, wasChanged } = stay.intake;
-  const [roomCode, ...others] = rooms.flatMap((it) => it.intake.roomCode ?? []);
+  // The owner may have chosen another room than its code's.
+  const codeOf = ({ intake: { roomCode: code }, soldRoomId }) => {
+    const mapping =
+      code &&
+      mappings.find(
+        (it) => roomNameKey(it.externalRoomCode) === roomNameKey(code),
+      );
+    return code && (!mapping || mapping.roomId === soldRoomId) ? code : [];
+  };
+  const [roomCode, ...others] = rooms.flatMap(codeOf);
   const locked = JSON.parse(stay.lockedFields);
   return {
     kind: "booked",
@@ -47,12 +56,13 @@ function reportOf(stays, isContested) {
       amountIsNet: Boolean(stay.amountIsNet) || undefined,
     }),
     pending: Boolean(stay.pending) || undefined,
-    isChange: wasChanged || isContested || undefined,
+    // With no date it may have been a file, which no first message undoes.
+    isChange: wasChanged || isContested || !reportedAt || undefined,
     reportedAt,
   };
 }
 
-async function moveBooking(db, { channel, questions }, stays) {
+async function moveBooking(db, { channel, questions, mappings }, stays) {
   const { propertyId, id: channelId, code: channelCode } = channel;
   const stay = stays.find(isLive) ?? stays[0];
   const {
@@ -90,7 +100,7 @@ async function moveBooking(db, { channel, questions }, stays) {
       route: feedPrint ? "feed" : "message",
       trust: "owner",
       receivedAt: heardAt,
-      report: JSON.stringify(reportOf(stays, isContested)),
+      report: JSON.stringify(reportOf(stays, isContested, mappings)),
       endsOn: stay.checkOut,
     })
     .onConflict((conflict) => conflict.doNothing())
