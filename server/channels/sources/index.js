@@ -54,7 +54,7 @@ export const syncChannel = (app, channel, sources) =>
   startRound(app, channel.id, { sources, isUrgent: true });
 
 /** A channel stays due until its round ends. It is due anew after an edit, or if that round outlasts the interval. */
-const isSeenTo = (begun, { syncDueAt }) =>
+const isInHand = (begun, { syncDueAt }) =>
   begun?.dueAt === syncDueAt && Date.now() - begun.at < SYNC_LIMITS.pollEveryMs;
 
 /** Starts what is due and returns at once, so that a slow channel holds up no later tick. */
@@ -67,11 +67,8 @@ export async function startDueSyncs(app) {
     .execute();
   for (const channel of due) {
     const { id } = channel;
-    if (
-      isSeenTo(wholeRounds.get(id), channel) ||
-      restsUntil.get(id) > Date.now()
-    )
-      continue;
+    const isResting = restsUntil.get(id) > Date.now();
+    if (isResting || isInHand(wholeRounds.get(id), channel)) continue;
     startRound(app, id, { isUrgent: false });
   }
 }

@@ -8,11 +8,11 @@ function runNext(line, resultBefore) {
   const poll = line.next;
   line.next = null;
   // The site sent Retry-After while this poll waited for its turn.
-  return resultBefore?.problem?.waitMs ? resultBefore : poll();
+  return resultBefore?.problem?.waitMs ? resultBefore : poll(resultBefore);
 }
 
 /**
- * Runs `poll` at once, or after the one in hand under `key`, and resolves to its `{ source, problem }`.
+ * Runs `poll(resultBefore)` at once, or after the one in hand under `key`. A result is `{ source, found, problem }`.
  * Those that come meanwhile share one run, of the newest `poll`.
  */
 export function inSourceTurn(app, key, poll) {

@@ -21,8 +21,6 @@ const READING = {
   timeZone: "Asia/Seoul",
   today: "2027-07-01",
 };
-// Ends a test that waits for something which never comes.
-const ENDS = { timeout: 2 * MINUTE_MS };
 
 /** Twenty links that hang, ahead of a good one in the same room and channel and on the same host. */
 async function openHangingDesk(t) {
@@ -33,17 +31,16 @@ async function openHangingDesk(t) {
     calendar.misbehave((response) => calls.push(response));
   }
   desk.clock.advance(1000);
-  async function until(isTrue) {
-    while (!(await isTrue())) await sleep(5, null, { signal: t.signal });
-  }
+  const hasGivenUp = () => calls.some(({ closed }) => closed);
   return {
     ...desk,
     good: await desk.link("airbnb"),
-    allHang: () => until(() => calls.length === 20),
     /** Waits for the list to be `stays`, which must come before any call has been given up. */
     async seeWhileHanging(stays) {
-      await until(async () => String(await desk.brief()) === String(stays));
-      assert.equal(calls.filter(({ closed }) => closed).length, 0);
+      const isListed = async () => String(await desk.brief()) === String(stays);
+      while (!hasGivenUp() && !(await isListed())) await sleep(5);
+      assert.deepEqual(await desk.brief(), stays);
+      assert.equal(hasGivenUp(), false);
       assert.ok(calls.length <= 20, "a link is called once at a time");
     },
   };
@@ -60,72 +57,58 @@ const STARTS = {
 };
 
 for (const [name, start] of Object.entries(STARTS)) {
-  test(
-    `links that hang do not hold up a good one's booking, on ${name}`,
-    ENDS,
-    async (t) => {
-      const desk = await openHangingDesk(t);
-      desk.good.calendar.events = [A];
-      await start(desk);
-      await desk.seeWhileHanging(["07-10/07-12"]);
-    },
-  );
+  test(`links that hang do not hold up a good one's booking, on ${name}`, async (t) => {
+    const desk = await openHangingDesk(t);
+    desk.good.calendar.events = [A];
+    await start(desk);
+    await desk.seeWhileHanging(["07-10/07-12"]);
+  });
 
-  test(`a round that still hangs does not hold up ${name}`, ENDS, async (t) => {
+  test(`a round that still hangs does not hold up ${name}`, async (t) => {
     const desk = await openHangingDesk(t);
     desk.good.calendar.events = [A];
     await desk.app.jobs.run("polls");
     await desk.seeWhileHanging(["07-10/07-12"]);
-    await desk.allHang();
     desk.good.calendar.events = [A, B];
     await start(desk);
     await desk.seeWhileHanging(["07-10/07-12", "07-20/07-23"]);
   });
 }
 
-test(
-  "a round that still hangs is not started again, but a new link is read",
-  ENDS,
-  async (t) => {
-    const desk = await openHangingDesk(t);
-    await desk.app.jobs.run("polls");
-    await desk.allHang();
-    await desk.app.jobs.run("polls");
-    desk.good.calendar.events = [A];
-    desk.clock.advance(1000);
-    const added = await desk.link("airbnb");
-    added.calendar.events = [B];
-    await desk.app.jobs.run("polls");
-    await desk.seeWhileHanging(["07-10/07-12", "07-20/07-23"]);
-    assert.equal(desk.good.calendar.requests.length, 2);
-  },
-);
+test("a round that still hangs is not started again, but a new link is read", async (t) => {
+  const desk = await openHangingDesk(t);
+  desk.good.calendar.events = [A];
+  await desk.app.jobs.run("polls");
+  await desk.seeWhileHanging(["07-10/07-12"]);
+  await desk.app.jobs.run("polls");
+  desk.clock.advance(1000);
+  (await desk.link("airbnb")).calendar.events = [B];
+  assert.equal(desk.good.calendar.requests.length, 1);
+  await desk.app.jobs.run("polls");
+  await desk.seeWhileHanging(["07-10/07-12", "07-20/07-23"]);
+});
 
-test(
-  "amid links that hang, a stay that moves stays one, and one that goes is cancelled",
-  ENDS,
-  async (t) => {
-    const desk = await openHangingDesk(t);
-    const pine = await desk.addRoom({ name: "Pine" });
-    const to = await desk.link("airbnb", pine);
-    const [moving, going] = [on("07-05/07-07", { uid: "u1" }), B];
-    desk.good.calendar.events = [moving, going];
-    to.calendar.events = [A];
-    await STARTS["Sync now"](desk);
-    await desk.seeWhileHanging(["07-05/07-07", "07-10/07-12", "07-20/07-23"]);
+test("amid links that hang, a stay that moves stays one, and one that goes is cancelled", async (t) => {
+  const desk = await openHangingDesk(t);
+  const pine = await desk.addRoom({ name: "Pine" });
+  const to = await desk.link("airbnb", pine);
+  const [moving, going] = [on("07-05/07-07", { uid: "u1" }), B];
+  desk.good.calendar.events = [moving, going];
+  to.calendar.events = [A];
+  await STARTS["Sync now"](desk);
+  await desk.seeWhileHanging(["07-05/07-07", "07-10/07-12", "07-20/07-23"]);
 
-    desk.good.calendar.events = [on("08-01/08-02")];
-    to.calendar.events = [moving, A];
-    await STARTS["a room's refresh"](desk);
-    await desk.seeWhileHanging([
-      "07-05/07-07",
-      "07-10/07-12",
-      "07-20/07-23 cancelled",
-      "08-01/08-02",
-    ]);
-    assert.equal((await desk.stays())[0].roomId, pine.id);
-  },
-);
+  desk.good.calendar.events = [on("08-01/08-02")];
+  to.calendar.events = [moving, A];
+  await STARTS["a room's refresh"](desk);
+  await desk.seeWhileHanging([
+    "07-05/07-07",
+    "07-10/07-12",
+    "07-20/07-23 cancelled",
+    "08-01/08-02",
+  ]);
+  assert.equal((await desk.stays())[0].roomId, pine.id);
+});
 
 test("a link's late answer never undoes a newer one, and requests meanwhile share one fetch", async (t) => {
   const desk = await openChannelDesk(t);

@@ -95,11 +95,13 @@ function withOccurrences(clock, readings, listedUids, today) {
           ({ uid }) => !listedUids.has(uid),
         )
       : [event];
-    if (!events)
+    if (!events) {
       return { raw, reason: "repeating_event", isBlock: event.isBlock };
+    }
     count += events.length;
-    if (count > SYNC_LIMITS.calendarEvents)
+    if (count > SYNC_LIMITS.calendarEvents) {
       throw new SyncProblem("too_many_events");
+    }
     return events.map((it) => ({ raw, event: it }));
   });
 }

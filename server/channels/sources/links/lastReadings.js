@@ -34,7 +34,7 @@ function keep(kept, linkId, reading) {
   }
 }
 
-/** `{ calendar, isUnchanged }`. An unchanged calendar is the same object again, so nothing may edit it. */
+/** The link's `calendar`, and the one `before` if it is kept. Unchanged, they are one object, so nothing may edit it. */
 export async function readLink(app, linkId, bytes, options) {
   const kept = keptOf(app);
   const last = kept.byLink.get(linkId);
@@ -45,5 +45,5 @@ export async function readLink(app, linkId, bytes, options) {
     : await readCalendarAnswer(bytes, options);
   const size = bytes.length + BYTES_PER_EVENT * calendar.events.length;
   keep(kept, linkId, { fingerprint, calendar, bytes: size });
-  return { calendar, isUnchanged };
+  return { calendar, before: last?.calendar };
 }

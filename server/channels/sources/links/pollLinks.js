@@ -35,29 +35,24 @@ async function hasLostAStay(db, { property }, { link, calendar }) {
   return stays.some(({ externalId }) => !listed.has(externalId));
 }
 
-function readingOptions({ channel, property: { timeZone }, states }, link) {
+function readingOptions({ channel, property: { timeZone } }, found) {
   // An empty calendar shows no dialect, and must not turn a feed of nights into one of bookings.
-  const found = states.get(link.id)?.found;
   const dialect =
     found?.lists === "nights" ? found.dialect : dialectOfChannel(channel.code);
   return { dialect, timeZone, today: todayIn(timeZone) };
 }
 
-async function fetchAnswer(app, round, link, { rank, onLoss }) {
+async function fetchAnswer(app, round, link, { rank, onLoss, found }) {
   const order = hasFailed(round, link)
     ? { rank: Infinity }
     : { rank, isUrgent: round.isUrgent };
   try {
     const feedUrl = app.vault.open(link.sealedFeedUrl);
     const bytes = await fetchCalendar(app, feedUrl, order);
-    const options = readingOptions(round, link);
-    const { calendar, isUnchanged } = await readLink(
-      app,
-      link.id,
-      bytes,
-      options,
-    );
-    const hasChanged = !isUnchanged && round.states.has(link.id);
+    const options = readingOptions(round, found);
+    const { calendar, before } = await readLink(app, link.id, bytes, options);
+    // A link that was never read has no stay to lose.
+    const hasChanged = calendar !== before && Boolean(before ?? found);
     const isLoss =
       hasChanged && (await hasLostAStay(app.db, round, { link, calendar }));
     if (isLoss) onLoss?.();
@@ -70,9 +65,12 @@ async function fetchAnswer(app, round, link, { rank, onLoss }) {
 function pollLink(app, round, link, options) {
   // By its address too, so that a new one does not wait for the one that it replaced.
   const key = `${link.id} ${link.sealedFeedUrl}`;
-  return inSourceTurn(app, key, async () => {
+  return inSourceTurn(app, key, async (resultBefore) => {
+    const found = resultBefore?.found ?? round.states.get(link.id)?.found;
     const addToBatch = batchesOf(app)(link.channelId);
-    const results = await addToBatch(fetchAnswer(app, round, link, options));
+    const results = await addToBatch(
+      fetchAnswer(app, round, link, { ...options, found }),
+    );
     return results.find(({ source }) => source === link.id);
   });
 }
