@@ -1,4 +1,10 @@
-import { useEffect, useEffectEvent, useRef, useState } from "react";
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
 import { get, set, useForm as useHookForm } from "react-hook-form";
 import { check } from "../../rules/problems.js";
 import { dismissToast } from "./feedback";
@@ -59,6 +65,7 @@ export function useForm({
   const [shownFields] = useState(() => new Set());
   const [failure, setFailure] = useState(null);
   const [saved, setSaved] = useState(null);
+  const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
   const { isDirty, isSubmitting } = form.formState;
 
@@ -70,9 +77,9 @@ export function useForm({
     if (saved) finish(saved.result);
   }, [saved]);
 
-  async function send(values) {
+  async function send(values, choice) {
     try {
-      const result = await onSubmit(values);
+      const result = await onSubmit(values, choice);
       form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
@@ -89,14 +96,15 @@ export function useForm({
     setFailure({ code: "form", message: firstMessage(errors) });
   }
 
-  async function submit() {
+  /** `choice` goes to `onSubmit` for this one try. */
+  async function submitWith(choice) {
     if (isSending.current) return;
     isSending.current = true;
     setFailure(null);
     // The last save's "Saved" must not stand over this one's refusal.
     dismissToast();
     try {
-      await form.handleSubmit(send, refuse)();
+      await form.handleSubmit((values) => send(values, choice), refuse)();
     } finally {
       isSending.current = false;
     }
@@ -104,9 +112,11 @@ export function useForm({
 
   return {
     ...form,
-    submit,
+    submit: () => submitWith(),
+    submitWith,
     busy: isSubmitting,
     failure,
+    forgetFailure,
     shownFields,
     confirmClose: async () => !isDirty || confirmDiscard(),
   };

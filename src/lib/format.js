@@ -6,6 +6,7 @@ import {
   DAY_MS,
   HOUR_MS,
   MINUTE_MS,
+  nightsBetween,
 } from "../../rules/dates.js";
 import { toMajorUnits } from "../../rules/money.js";
 import { formatDate, formatInstant } from "./dateText";
@@ -38,15 +39,21 @@ export function createFormat(language, { currency, timeZone }, today) {
   const day = dated("day");
   const shortDay = dated("shortDay");
   const number = (value) => formatNumber(value, language);
+  const nights = (count) => t("common.nights", { count });
 
   return {
     day,
     shortDay,
     number,
+    nights,
     range: (from, to) => `${day(from)} – ${day(to)}`,
+    // In a narrow column the line breaks between the dates, never inside one.
+    stay: (from, to) =>
+      [`${day(from)} –`, `${day(to)} ·`, nights(nightsBetween(from, to))]
+        .map((part) => part.replaceAll(" ", "\u00a0"))
+        .join(" "),
     month: (month) => formatDate(`${month.slice(0, 7)}-01`, language, "month"),
     weekday: (weekday) => weekdayName(weekday, language),
-    nights: (count) => t("common.nights", { count }),
 
     money(amount, code = currency) {
       if (amount == null) return t("common.unknownAmount");

@@ -14,7 +14,7 @@ import { confirmDiscard } from "../lib/leaveGuard";
 
 export default function Inbox({ navigation, route }) {
   const { t } = useTranslation();
-  const { item: id, kind } = route.params ?? {};
+  const { id, kind } = route.params ?? {};
   const [unsaved] = useState(() => new Set());
   const inbox = useInbox({ kind, id });
   const pages = inbox.data?.pages ?? [];
@@ -24,7 +24,7 @@ export default function Inbox({ navigation, route }) {
 
   async function show(chosenKind) {
     if (unsaved.size > 0 && !(await confirmDiscard())) return;
-    navigation.setParams({ item: undefined, kind: chosenKind });
+    navigation.setParams({ id: undefined, kind: chosenKind });
   }
 
   const showAll = (

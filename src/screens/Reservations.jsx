@@ -8,6 +8,7 @@ import IconButton from "../components/IconButton";
 import NotSavedCard from "../components/offline/NotSavedCard";
 import DateStrip from "../components/reservations/DateStrip";
 import DeskTiles from "../components/reservations/DeskTiles";
+import DoubtCount from "../components/reservations/DoubtCount";
 import FilterChips from "../components/reservations/FilterChips";
 import SearchBox from "../components/reservations/SearchBox";
 import StayDetail from "../components/reservations/StayDetail";
@@ -69,6 +70,7 @@ export default function Reservations({ navigation, route }) {
             navigation.setParams({ ...NO_FILTER, tile: name })
           }
         />
+        <DoubtCount />
         <DateStrip from={from} to={to} onPick={pickDate} />
       </View>
       <FilterChips

@@ -20,6 +20,7 @@ export const colors = {
   dark: "#1e293b",
   onDark: "#cbd5e1",
   dangerOnDark: "#fca5a5",
+  warningOnDark: "#fcd34d",
   glass: "rgba(255, 255, 255, 0.14)",
   backdrop: "rgba(15, 23, 42, 0.6)",
 };
@@ -32,6 +33,14 @@ export const tones = {
   neutral: { solid: "#475569", soft: "#f1f5f9" },
   info: { solid: "#1d4ed8", soft: "#eff6ff" },
   accent: { solid: colors.accentText, soft: colors.accentSoft },
+};
+
+/** Nights in doubt look the same wherever they show, and unlike any stay. */
+export const doubtLook = {
+  borderWidth: 1.5,
+  borderStyle: "dashed",
+  borderColor: tones.warning.solid,
+  backgroundColor: tones.warning.soft,
 };
 
 export const headerGradient = {

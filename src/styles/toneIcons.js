@@ -7,3 +7,5 @@ export const TONE_ICONS = {
   info: "information",
   accent: "information",
 };
+
+export const DOUBT_ICON = "help-circle";

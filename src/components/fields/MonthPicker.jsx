@@ -27,7 +27,8 @@ export default function MonthPicker({
   to,
   min,
   max,
-  fullNights,
+  fullNights = [],
+  doubtNights = [],
   onPick,
   onMonth,
 }) {
@@ -39,7 +40,10 @@ export default function MonthPicker({
   const announce = useEffectEvent((shown) => onMonth?.(shown));
   useEffect(() => void announce(month), [month]);
 
-  const full = new Set(fullNights);
+  const marks = new Map([
+    ...fullNights.map((night) => [night, "full"]),
+    ...doubtNights.map((night) => [night, "doubt"]),
+  ]);
   return (
     <View>
       <Row spread>
@@ -66,7 +70,7 @@ export default function MonthPicker({
           </Text>
         ))}
       </Row>
-      <PickerState value={{ from, to, min, max, full, today, format, onPick }}>
+      <PickerState value={{ from, to, min, max, marks, today, format, onPick }}>
         <Calendar
           initialDate={month}
           hideExtraDays

@@ -8,10 +8,10 @@ export const PickerState = createContext(null);
 
 export default function PickerDay({ date: { dateString: date, day } }) {
   const { t } = useTranslation();
-  const { from, to, min, max, full, today, format, onPick } = use(PickerState);
+  const { from, to, min, max, marks, today, format, onPick } = use(PickerState);
   const isEnd = date === from || date === to;
-  const isFull = full.has(date);
-  const note = isFull ? t("picker.full") : date === today && t("picker.today");
+  const mark = marks.get(date);
+  const note = mark ? t(`picker.${mark}`) : date === today && t("picker.today");
   return (
     <Touchable
       testID={`day-${date}`}
@@ -27,14 +27,14 @@ export default function PickerDay({ date: { dateString: date, day } }) {
     >
       <Text
         maxFontSizeMultiplier={1.3}
-        style={[styles.number, isFull && styles.full, isEnd && styles.onEnd]}
+        style={[styles.number, styles[mark], isEnd && styles.onEnd]}
       >
         {day}
       </Text>
       {Boolean(note) && (
         <Text
           maxFontSizeMultiplier={1.3}
-          style={[styles.note, isFull && styles.full, isEnd && styles.onEnd]}
+          style={[styles.note, styles[mark], isEnd && styles.onEnd]}
         >
           {note}
         </Text>

@@ -1,16 +1,12 @@
 import { useTranslation } from "react-i18next";
-import { isDate, nightsBetween } from "../../../rules/dates.js";
+import { isDate } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import Text from "../Text";
 
 function datesOf({ checkIn, checkOut }, format) {
   if (!isDate(checkIn)) return null;
   if (!isDate(checkOut) || checkOut <= checkIn) return format.day(checkIn);
-  const nights = format.nights(nightsBetween(checkIn, checkOut));
-  // In a narrow column the line breaks between the dates, never inside one.
-  return [`${format.day(checkIn)} –`, `${format.day(checkOut)} ·`, nights]
-    .map((part) => part.replaceAll(" ", "\u00a0"))
-    .join(" ");
+  return format.stay(checkIn, checkOut);
 }
 
 /** Whatever is known of a reservation, or of a channel's report of one. */

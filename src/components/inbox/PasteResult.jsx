@@ -32,9 +32,6 @@ export default function PasteResult({ message }) {
     ],
     { defaultValue: "" },
   );
-  // The Inbox asks once for all the bookings of one room, under the first one's id.
-  const inInbox =
-    reason === "unmapped_room" ? { kind: reason } : { item: inboxId };
   return (
     <Card
       role="article"
@@ -88,7 +85,7 @@ export default function PasteResult({ message }) {
       {inboxId && isOwner ? (
         <Button
           label={t("inbox.paste.settle")}
-          onPress={() => navigation.navigate("Inbox", inInbox)}
+          onPress={() => navigation.navigate("Inbox", { id: inboxId })}
         />
       ) : null}
     </Card>

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAction } from "../../lib/action";
+import { doubtSentence } from "../../lib/desk/doubtWords";
 import { isBlank, valueText } from "../../lib/desk/history";
 import { guestLabel, placeLabel } from "../../lib/desk/stayWords";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
-import { confirm } from "../../lib/feedback";
+import { confirm, toast } from "../../lib/feedback";
 import { errorText } from "../../lib/i18n";
 import { useWriter } from "../../lib/offline/useWrites";
 import Button from "../Button";
@@ -32,12 +33,18 @@ export default function NotSavedCard({ entry }) {
   const words = useWords();
   const { t } = words;
   const navigation = useNavigation();
-  const { settle, discard } = useWriter();
+  const { settle, bookAnyway, discard } = useWriter();
   const { data: current } = useStay(entry.isNew ? null : entry.id);
   const guest = guestLabel(entry.stay, words);
   const onlyMoves = Object.keys(entry.fields).length === 0;
+  const isInDoubt = entry.refusal.code === "room_in_doubt";
 
   const moveAgain = useAction(() => settle(entry, current));
+  const bookOver = useAction(async () => {
+    const state = await bookAnyway(entry);
+    if (state === "refused") return;
+    toast(t(state === "saved" ? "common.saved" : "desk.queued"));
+  });
   const drop = useAction(async () => {
     const agreed = await confirm({
       title: t("desk.notSaved.discardTitle"),
@@ -65,6 +72,10 @@ export default function NotSavedCard({ entry }) {
       <Text variant="label" tone="danger">
         {errorText(entry.refusal)}
       </Text>
+      {isInDoubt &&
+        entry.refusal.details.doubts.map((doubt, index) => (
+          <Text key={index}>{doubtSentence(doubt, words)}</Text>
+        ))}
       <Text variant="caption" selectable>
         {enteredFacts(entry, words).join(" · ")}
       </Text>
@@ -77,6 +88,13 @@ export default function NotSavedCard({ entry }) {
           loading={moveAgain.busy}
           disabled={onlyMoves && !current}
         />
+        {isInDoubt && (
+          <Button
+            kind="secondary"
+            label={t("desk.doubt.bookAnyway")}
+            onPress={bookOver.run}
+          />
+        )}
         <Button
           kind="secondary"
           label={t("desk.notSaved.discard")}

@@ -1,8 +1,10 @@
 import { changeSentences } from "../../lib/desk/history";
 import Banner from "../Banner";
 import FormError from "../fields/FormError";
+import BookAnyway from "./BookAnyway";
 
 const MOST_SENTENCES = 4;
+const NIGHT_REFUSALS = ["room_full", "room_in_doubt"];
 
 /** What stands between the form and a save, shown above the Save button. */
 export default function FormNotes({
@@ -15,6 +17,7 @@ export default function FormNotes({
   const { t } = words;
   const failed = form.failure?.code;
   const fullOn = needsPrice && offer.fullOn;
+  const doubtOn = needsPrice && offer.doubtOn;
 
   if (changedElsewhere) {
     const theirs = changeSentences(changedElsewhere, words).slice(
@@ -29,7 +32,8 @@ export default function FormNotes({
       />
     );
   }
-  if (fullOn && (!failed || failed === "room_full")) {
+  const isAboutNights = !failed || NIGHT_REFUSALS.includes(failed);
+  if (fullOn && isAboutNights) {
     return (
       <Banner
         tone={failed ? "danger" : "warning"}
@@ -37,6 +41,9 @@ export default function FormNotes({
         message={t(failed ? "desk.form.refused" : "desk.form.pickOther")}
       />
     );
+  }
+  if (doubtOn && isAboutNights) {
+    return <BookAnyway form={form} offer={offer} words={words} />;
   }
   return <FormError form={form} />;
 }

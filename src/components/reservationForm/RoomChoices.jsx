@@ -8,11 +8,16 @@ import Touchable from "../Touchable";
 
 const FOLDED_COUNT = 6;
 
+const VACANCIES = ["free", "doubt", "full"];
+const TONES = { free: "success", doubt: "warning", full: "danger" };
+
+const vacancyOf = ({ fullOn, doubtOn }) =>
+  fullOn ? "full" : doubtOn ? "doubt" : "free";
+
 /** A few rooms, the free ones first, and always the picked one. */
 function folded(choices, pickedId) {
-  const ranked = [...choices].sort(
-    (a, b) => Boolean(a.fullOn) - Boolean(b.fullOn),
-  );
+  const rank = (choice) => VACANCIES.indexOf(vacancyOf(choice));
+  const ranked = [...choices].sort((a, b) => rank(a) - rank(b));
   return ranked.filter(
     ({ room }, index) => index < FOLDED_COUNT || room.id === pickedId,
   );
@@ -31,10 +36,11 @@ export default function RoomChoices({
       ? choices
       : folded(choices, value);
   const knowsVacancy = isComplete && choices[0]?.price;
-  const freeCount = choices.filter(({ fullOn }) => !fullOn).length;
+  const freeCount = choices.filter((it) => vacancyOf(it) === "free").length;
 
-  function vacancyText({ room, fullOn, left }) {
+  function vacancyText({ room, fullOn, doubtOn, left }) {
     if (fullOn) return t("picker.full");
+    if (doubtOn) return t("desk.doubt.label");
     if (!knowsVacancy) return null;
     return room.units > 1 && left > 0
       ? t("desk.form.left", { count: left })
@@ -43,6 +49,7 @@ export default function RoomChoices({
 
   function option(choice) {
     const { room, price, fullOn } = choice;
+    const vacancy = vacancyOf(choice);
     const isPicked = room.id === value;
     const amount = isPicked ? offer.price?.amount : price?.amount;
     const ink = isPicked && styles.pickedText;
@@ -52,26 +59,18 @@ export default function RoomChoices({
           role="radio"
           selected={isPicked}
           onPress={() => onChange(room.id)}
-          style={[
-            styles.option,
-            fullOn && styles.full,
-            isPicked && styles.picked,
-          ]}
+          style={[styles.option, styles[vacancy], isPicked && styles.picked]}
         >
           <Text variant="label" numberOfLines={2} style={ink}>
             {room.name}
           </Text>
           <Text variant="caption" muted style={ink}>
-            <Text
-              variant="label"
-              tone={fullOn ? "danger" : "success"}
-              style={ink}
-            >
+            <Text variant="label" tone={TONES[vacancy]} style={ink}>
               {vacancyText(choice)}
             </Text>
             {price &&
               !fullOn &&
-              `${knowsVacancy ? " · " : ""}${format.money(amount)}`}
+              `${vacancyText(choice) ? " · " : ""}${format.money(amount)}`}
           </Text>
         </Touchable>
       </View>

@@ -1,14 +1,14 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "../../../rules/dates.js";
-import { fullNights } from "../../lib/desk/stayForm";
+import { takenNights } from "../../lib/desk/stayForm";
 import { useRoomNights } from "../../lib/desk/useRoomNights";
 import DateRangeField from "../fields/DateRangeField";
 
 // A month, and the days of its neighbours that fill its first and last week.
 const [DAYS_BEFORE, DAYS_AFTER] = [7, 42];
 
-/** Marks the nights on which the picked room, or else every room, is full. */
+/** Marks the nights on which the picked room, or else every room, is full or in doubt. */
 export default function StayDates({ form, values, editing }) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(`${values.checkIn?.slice(0, 7)}-01`);
@@ -17,9 +17,9 @@ export default function StayDates({ form, values, editing }) {
   const { rooms } = useRoomNights(from, to);
   const { roomId } = values;
 
-  const full = useMemo(() => {
+  const taken = useMemo(() => {
     const wanted = rooms.filter(({ id }) => !roomId || id === roomId);
-    return wanted.length > 0 ? fullNights(wanted, from, to, editing) : [];
+    return takenNights(wanted, from, to, editing);
   }, [rooms, roomId, from, to, editing]);
 
   return (
@@ -27,7 +27,7 @@ export default function StayDates({ form, values, editing }) {
       form={form}
       names={["checkIn", "checkOut"]}
       labels={[t("desk.field.checkIn"), t("desk.field.checkOut")]}
-      fullNights={full}
+      {...taken}
       onMonth={setMonth}
     />
   );

@@ -17,6 +17,7 @@ import Page from "../Page";
 import StayHeading from "../reservations/StayHeading";
 import Row from "../Row";
 import Text from "../Text";
+import DoubtNotes from "./DoubtNotes";
 import FormNotes from "./FormNotes";
 import OfferWarnings from "./OfferWarnings";
 import PaymentFields from "./PaymentFields";
@@ -74,6 +75,8 @@ export default function StayForm(props) {
           <Field form={form} name="roomId">
             {(room) => <RoomChoices field={room} offer={offer} words={words} />}
           </Field>
+          <DoubtNotes doubts={offer.doubts} words={words} />
+          <OfferWarnings warnings={offer.nightWarnings} words={words} />
         </Card>
       )}
       <Card>
@@ -83,7 +86,7 @@ export default function StayForm(props) {
           <NumberField {...field("adults")} stepper={GUESTS} />
           <NumberField {...field("children")} stepper={GUESTS} />
         </Row>
-        <OfferWarnings warnings={offer.warnings} />
+        <OfferWarnings warnings={offer.guestWarnings} words={words} />
       </Card>
       <PaymentFields {...state} field={field} words={words} />
       <Card>

@@ -11,7 +11,7 @@ import { api } from "./client";
 
 const PAGE_SIZE = 20;
 
-/** Open items, most urgent first; `filter` may name a `kind` or one item's `id`. */
+/** Open items, most urgent first; `filter` may name a `kind` or the `id` of an item or of one of its questions. */
 export const useInbox = (filter) =>
   useInfiniteQuery({
     queryKey: ["inbox", "list", filter],

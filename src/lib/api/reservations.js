@@ -5,7 +5,7 @@ import { api } from "./client";
 
 const PAGE_SIZE = 100;
 const NO_DISCOUNTS = [];
-const HOLD_TOPICS = ["reservations", "rooms", "closures"];
+const HOLD_TOPICS = ["reservations", "rooms", "closures", "doubts"];
 
 export const useSnapshot = () => useQuery(snapshotOptions);
 
@@ -40,11 +40,20 @@ export const useCalendarReply = (range, enabled) =>
     enabled,
   });
 
+/** The nights that open questions hold, from today on. */
+export const useDoubts = () =>
+  useQuery({
+    queryKey: ["doubts"],
+    queryFn: async () => (await api.get("/doubts")).items,
+    // A doubt leaves out the nights of a stay that it may be about.
+    meta: { topics: ["reservations", "rooms"] },
+  });
+
 export const useQuote = (stay, enabled) =>
   useQuery({
     queryKey: ["quote", stay],
     queryFn: ({ signal }) => api.get("/quote", stay, { signal }),
-    meta: { topics: [...HOLD_TOPICS, "discounts", "inbox"] },
+    meta: { topics: [...HOLD_TOPICS, "discounts", "ownBlocks"] },
     gcTime: 0,
     enabled,
   });

@@ -1,6 +1,7 @@
 // Between the reservation form's values and what is sent.
 import { z } from "zod";
 import {
+  afterDoubt,
   firstFullNight,
   freeByNight,
   holdOf,
@@ -91,29 +92,40 @@ export const differences = (before, after) =>
       .map((field) => [field, { from: before[field], to: after[field] }]),
   );
 
-const holdsBeside = (room, editing) =>
-  holdsOf(
-    room.stays.filter(({ id }) => id !== editing?.id),
-    room.closures,
-  );
+/** A room's units left on each night: `free` beside its stays and closures, and `left` after doubt too. */
+function unitsIn(room, from, to, editing) {
+  const others = room.stays.filter(({ id }) => id !== editing?.id);
+  const holds = holdsOf(others, room.closures);
+  const free = freeByNight(room.units, holds, from, to);
+  return { free, left: afterDoubt(free, from, room.doubts) };
+}
 
-/** `{ fullOn, left }` for the dates in a room of `useRoomNights`, as the server would judge. */
+/** `{ fullOn, doubtOn, doubts, left }` for the dates in a room of `useRoomNights`, as the server would judge. */
 export function roomVacancy(room, dates, editing) {
-  const holds = holdsBeside(room, editing);
+  const wanted = holdOf(dates);
+  const { from, to } = wanted;
   const [alreadyHeld] = editing?.roomId === room.id ? holdsOf([editing]) : [];
-  const free = freeByNight(room.units, holds, dates.checkIn, dates.checkOut);
+  const { free, left } = unitsIn(room, from, to, editing);
+  const fullOn = firstFullNight(free, wanted, alreadyHeld);
+  const doubtOn = fullOn ? null : firstFullNight(left, wanted, alreadyHeld);
+  const isInTheWay = (doubt) => doubtOn && doubt.from < to && from < doubt.to;
   return {
-    fullOn: firstFullNight(free, holdOf(dates), alreadyHeld),
-    left: Math.min(...free),
+    fullOn,
+    doubtOn,
+    doubts: room.doubts.filter(isInTheWay),
+    left: Math.min(...left),
   };
 }
 
-/** The nights from `from` up to `to` on which none of `rooms` has a unit left. */
-export function fullNights(rooms, from, to, editing) {
-  const free = rooms.map((room) =>
-    freeByNight(room.units, holdsBeside(room, editing), from, to),
-  );
-  return nightsOf(from, to).filter((_, night) =>
-    free.every((left) => left[night] <= 0),
-  );
+/** The nights from `from` up to `to` on which none of `rooms` has a unit left: those that are full, and those that doubt fills. */
+export function takenNights(rooms, from, to, editing) {
+  const units = rooms.map((room) => unitsIn(room, from, to, editing));
+  const isTaken = (count, night) => units.every((it) => it[count][night] <= 0);
+  const nights = rooms.length > 0 ? nightsOf(from, to) : [];
+  return {
+    fullNights: nights.filter((_, night) => isTaken("free", night)),
+    doubtNights: nights.filter(
+      (_, night) => isTaken("left", night) && !isTaken("free", night),
+    ),
+  };
 }

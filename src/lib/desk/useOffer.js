@@ -1,3 +1,4 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
 import { priceStay } from "../../../rules/pricing.js";
@@ -22,6 +23,7 @@ export function useOffer(
 ) {
   const today = useToday();
   const isOnline = useOnline();
+  const queryClient = useQueryClient();
   const discounts = useEstimateDiscounts();
   const hasDates = stayDatesSchema.safeParse({ checkIn, checkOut }).success;
   const [from, to] = hasDates
@@ -62,15 +64,26 @@ export function useOffer(
     if (roomId && isDirect && isOnline) refreshRoom(roomId).catch(() => {});
   }, [roomId, isDirect, isOnline]);
 
+  const { fullOn, doubtOn, doubts = [] } = quote ?? picked ?? {};
+  const isToldAsDoubt = ({ code, kind, channelCode }) =>
+    code === "open_question" &&
+    doubts.some((it) => it.kind === kind && it.channelCode === channelCode);
+
   return {
     choices,
     isComplete,
     room: picked?.room,
     price: isDirect ? (quote ?? picked?.price) : undefined,
-    fullOn: (quote ?? picked)?.fullOn,
-    warnings: [
-      ...(picked ? stayWarnings(picked.room, { adults, children }) : []),
-      ...(quote?.warnings ?? []),
-    ],
+    fullOn,
+    doubtOn,
+    doubts,
+    nightWarnings: quote?.warnings.filter((it) => !isToldAsDoubt(it)) ?? [],
+    guestWarnings: picked
+      ? stayWarnings(picked.room, { adults, children })
+      : [],
+    refresh: () =>
+      queryClient.invalidateQueries({
+        predicate: ({ queryKey }) => ["quote", "doubts"].includes(queryKey[0]),
+      }),
   };
 }

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
-import { useCalendarReply, useSnapshot } from "../api/reservations";
+import { useCalendarReply, useDoubts, useSnapshot } from "../api/reservations";
 import { useClosures, useRooms } from "../api/rooms";
 import { withWrites } from "../offline/overlay";
 import { covers } from "../offline/snapshot";
@@ -10,37 +10,45 @@ import { useToday } from "../today";
 const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 /**
- * Rooms with the stays and closures that hold a night from `from` up to `to`, waiting writes
+ * Rooms with the stays, closures and doubts that hold a night from `from` up to `to`, waiting writes
  * included. `isComplete` is false while some of those nights are unknown to this device.
  */
 export function useRoomNights(from, to) {
   const today = useToday();
   const roomsQuery = useRooms();
   const { data: comingClosures } = useClosures();
+  const { data: comingDoubts } = useDoubts();
   const { data: snapshot } = useSnapshot();
   const { waiting } = useWrites();
   const range = { from, to: addDays(to, -1) };
   const isCovered = covers(snapshot, range) && Boolean(comingClosures);
-  // Closures that are over come only with the server's calendar.
+  // Closures and doubts that are over come only with the server's calendar.
   const asksServer = !isCovered || from < today;
   const calendar = useCalendarReply(range, asksServer);
   const reply = asksServer ? calendar.data : undefined;
 
   const rooms = useMemo(() => {
+    // A calendar that an earlier release stored has no doubts.
     const fetched = (field) =>
       reply?.rooms.flatMap((room) =>
-        room[field].map((hold) => ({ ...hold, roomId: room.id })),
+        (room[field] ?? []).map((hold) => ({ ...hold, roomId: room.id })),
       ) ?? [];
     const stays = byId([...fetched("stays"), ...(snapshot?.items ?? [])]);
+    const isOver = (hold) => hold.to <= today;
     const closures = byId([
-      ...fetched("closures").filter((closure) => closure.to <= today),
+      ...fetched("closures").filter(isOver),
       ...(comingClosures ?? []),
     ]);
+    const doubts = [
+      ...fetched("doubts").filter(isOver),
+      ...(comingDoubts ?? []).filter((doubt) => !isOver(doubt)),
+    ];
     const held = byId(
       (roomsQuery.data ?? []).map((room) => ({
         ...room,
         stays: [],
         closures: [],
+        doubts: [],
       })),
     );
     for (const stay of withWrites([...stays.values()], waiting)) {
@@ -50,11 +58,13 @@ export function useRoomNights(from, to) {
     for (const closure of closures.values()) {
       held.get(closure.roomId)?.closures.push(closure);
     }
+    for (const doubt of doubts) held.get(doubt.roomId)?.doubts.push(doubt);
     return [...held.values()];
   }, [
     reply,
     snapshot,
     comingClosures,
+    comingDoubts,
     roomsQuery.data,
     waiting,
     from,

@@ -58,7 +58,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     defaultValues: startingValues(stay, retry),
     toInput: (values) =>
       editing ? editInputOf(values, editing) : { ...values, id },
-    onSubmit: (fields) => send(fields),
+    onSubmit: (fields, choice) => send(fields, choice),
     onSaved,
   });
   const watched = useWatch({ control: form.control, name: WATCHED });
@@ -68,7 +68,13 @@ export function useStayForm({ stay, retry, onSaved }) {
   const offer = useOffer(values, editing);
   const needsPrice = !editing || isMoved(values, editing);
 
-  const { setValue } = form;
+  const { setValue, forgetFailure } = form;
+  // A refusal is about one room and its nights, and ends once nothing is in the way.
+  const isInTheWay = Boolean(offer.fullOn || offer.doubtOn);
+  useEffect(() => {
+    if (!isInTheWay) forgetFailure();
+  }, [isInTheWay, forgetFailure]);
+
   const ownAmount = needsPrice ? (offer.price?.amount ?? null) : editing.amount;
   useEffect(() => {
     if (!values.amountIsTyped) setValue("amount", ownAmount);
@@ -112,17 +118,23 @@ export function useStayForm({ stay, retry, onSaved }) {
     setSeen(current);
   }
 
-  async function send(fields) {
+  /** `choice` is `{ despiteDoubt: true }` only for the press that asks for it. */
+  async function send(fields, choice) {
     setChangedElsewhere(null);
     if (!isOnline() && needsPrice && offer.fullOn) {
       throw new ApiError(422, { code: "room_full", date: offer.fullOn });
     }
-    const write = writeOf(fields);
+    if (!isOnline() && needsPrice && offer.doubtOn && !choice) {
+      throw new ApiError(422, { code: "room_in_doubt", date: offer.doubtOn });
+    }
+    const write = writeOf({ ...fields, ...choice });
     let saved = editing;
     try {
       if (write) saved = await save(write);
     } catch (error) {
       if (error.details?.current) rebase(error.details.current);
+      // The doubt may be newer than the last live event.
+      if (error.code === "room_in_doubt") await offer.refresh();
       throw error;
     }
     return notSaved ? settle(notSaved, saved) : saved;

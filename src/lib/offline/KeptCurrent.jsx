@@ -1,7 +1,11 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useCatalogue } from "../api/catalogue";
-import { useChannelNames, useEstimateDiscounts } from "../api/reservations";
+import {
+  useChannelNames,
+  useDoubts,
+  useEstimateDiscounts,
+} from "../api/reservations";
 import { useClosures, useRooms } from "../api/rooms";
 import { onLiveChange } from "../live/liveUpdates";
 import { useOnline } from "../online";
@@ -20,6 +24,7 @@ export default function KeptCurrent({ queue }) {
   useQuery(snapshotOptions);
   useRooms();
   useClosures();
+  useDoubts();
   useCatalogue();
   useChannelNames();
   useEstimateDiscounts();

@@ -21,6 +21,7 @@ const ESSENTIAL_KEYS = [
   SNAPSHOT_KEY,
   ["rooms"],
   ["closures"],
+  ["doubts"],
   ["catalogue"],
   ["channels", "names"],
   ["discounts", "estimate"],

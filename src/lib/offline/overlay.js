@@ -60,7 +60,12 @@ export function notSavedEntries(refused, saved = []) {
   return [...ids].map((id) => {
     const writes = refused.filter((write) => write.reservationId === id);
     const all = writes.map((write) => write.fields);
-    const { id: sameId, status, ...fields } = Object.assign({}, ...all);
+    const {
+      id: sameId,
+      status,
+      despiteDoubt,
+      ...fields
+    } = Object.assign({}, ...all);
     return {
       id,
       writes,

@@ -54,6 +54,19 @@ export function useWriter() {
       return stay;
     }
 
-    return { save, settle, discard };
+    /**
+     * Sends an entry that doubt held up again. Only the write that met the doubt books over it:
+     * a later one may be for other nights. Resolves to "saved", "waiting" or "refused".
+     */
+    async function bookAnyway({ id, writes }) {
+      await queue.requeue(writes, { despiteDoubt: true });
+      if (isOnline()) await queue.flush();
+      queryClient.invalidateQueries({ queryKey: ["reservations"] });
+      const isIn = (list) =>
+        queue.getState()[list].some((write) => write.reservationId === id);
+      return ["refused", "waiting"].find(isIn) ?? "saved";
+    }
+
+    return { save, settle, bookAnyway, discard };
   }, [queue, queryClient]);
 }

@@ -117,6 +117,15 @@ export function createWriteQueue({ store, send, onRecord, newId }) {
     }
   }
 
+  /** Makes one reservation's refused `writes` wait again, the first with `more` fields. */
+  async function requeue(writes, more) {
+    for (const [index, { refusal, ...write }] of writes.entries()) {
+      const fields = index === 0 ? { ...write.fields, ...more } : write.fields;
+      await store.put({ ...write, fields });
+    }
+    await reload();
+  }
+
   async function discard(writes) {
     for (const { id } of writes) await store.remove(id);
     await reload();
@@ -126,6 +135,7 @@ export function createWriteQueue({ store, send, onRecord, newId }) {
     submit,
     flush,
     reload,
+    requeue,
     discard,
     getState: () => state,
     subscribe(listener) {

@@ -1,6 +1,7 @@
 export default {
   none: "None",
   channel: "Channel",
+  someChannel: "a channel",
   removedRoom: "a removed room",
   unnamedGuest: "Name not given",
   aboutAmount: "About {{amount}}",
@@ -193,7 +194,37 @@ export default {
     too_many_guests:
       "This room is for up to {{maxGuests}}. You can still save.",
     open_question:
-      "A booking from {{channelName}} that waits in the Inbox may need these nights.",
+      "Something from {{channel}} that waits in the Inbox may need these nights. You can still save.",
+    closed_on_channel:
+      "Some of these nights are blocked on {{channel}}, with no guest. You can still save.",
+  },
+  doubt: {
+    label: "In doubt",
+    title: "These nights may be sold already",
+    cause: {
+      closed_nights:
+        "They are closed on {{channel}}, and it is not known yet whether a guest has them.",
+      still_listed:
+        "A booking that is cancelled here still shows on {{channel}}.",
+      returned:
+        "They reopened on {{channel}} and are now taken there again, by the same guest or a new one.",
+      unmapped_room:
+        "A booking came from {{channel}} under a room name that is not linked yet. It is probably for this room.",
+      unreadable:
+        "A booking came from {{channel}} that could not be read in full.",
+      ambiguous:
+        "A booking came from {{channel}} that may be new, or one that is already in the list.",
+      change_unsure:
+        "A change of dates came from {{channel}}, and it is not certain that it is the latest.",
+      other: "A booking from {{channel}} waits to be checked.",
+    },
+    mayBeSold: "{{date}} may be sold on {{channel}}",
+    refused: "Not saved. {{date}} may be sold on {{channel}}",
+    open: "Open the question",
+    askOwner: "The owner has been asked. Check with them before you book.",
+    bookAnyway: "Book anyway",
+    count_one: "{{count}} possible booking is holding nights",
+    count_other: "{{count}} possible bookings are holding nights",
   },
   calendar: {
     goTo: "Go to date",

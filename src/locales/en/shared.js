@@ -98,6 +98,7 @@ export default {
     previousMonth: "Previous month",
     nextMonth: "Next month",
     full: "Full",
+    doubt: "Doubt",
     today: "Today",
   },
   errors: {
@@ -121,6 +122,7 @@ export default {
       "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
     mail_failed: "The mail server did not take the message ({{reason}})",
     room_full: "Room full on {{date}}",
+    room_in_doubt: "A channel may have sold this room on {{date}}",
     changed_elsewhere: "Changed elsewhere",
   },
   problems: PROBLEMS,

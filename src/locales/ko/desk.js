@@ -1,6 +1,7 @@
 export default {
   none: "없음",
   channel: "채널",
+  someChannel: "채널",
   removedRoom: "삭제된 객실",
   unnamedGuest: "이름 미확인",
   aboutAmount: "약 {{amount}}",
@@ -190,7 +191,35 @@ export default {
     too_many_guests:
       "최대 {{maxGuests}}명 객실입니다. 그대로 저장할 수는 있습니다.",
     open_question:
-      "{{channelName}}에서 온 확인 전 예약이 이 날짜와 겹칠 수 있습니다.",
+      "{{channel}}에서 온 내용 중 아직 확인하지 않은 것이 이 날짜와 겹칠 수 있습니다. 그대로 저장할 수는 있습니다.",
+    closed_on_channel:
+      "{{channel}}에서 손님 없이 막아 둔 날짜가 들어 있습니다. 그대로 저장할 수는 있습니다.",
+  },
+  doubt: {
+    label: "확인 중",
+    title: "이미 팔렸을 수 있는 날짜입니다",
+    cause: {
+      closed_nights:
+        "{{channel}}에서 이 날짜가 막혔는데, 손님이 있는지는 아직 모릅니다.",
+      still_listed: "여기서는 취소된 예약이 {{channel}}에는 남아 있습니다.",
+      returned:
+        "{{channel}}에서 풀렸던 날짜가 다시 찼습니다. 같은 손님인지 새 손님인지는 아직 모릅니다.",
+      unmapped_room:
+        "{{channel}}에서 처음 보는 객실 이름으로 예약이 왔습니다. 이 객실로 보입니다.",
+      unreadable: "{{channel}}에서 예약이 왔지만 내용을 다 읽지 못했습니다.",
+      ambiguous:
+        "{{channel}}에서 온 예약이 새 예약인지, 이미 있는 예약인지 아직 모릅니다.",
+      change_unsure:
+        "{{channel}}에서 날짜 변경이 왔는데, 가장 최근 내용인지 확실하지 않습니다.",
+      other: "{{channel}}에서 온 예약이 확인을 기다리고 있습니다.",
+    },
+    mayBeSold: "{{date}}, {{channel}}에서 팔렸을 수 있습니다",
+    refused:
+      "저장하지 않았습니다. {{date}}, {{channel}}에서 팔렸을 수 있습니다",
+    open: "확인하러 가기",
+    askOwner: "사장님께 확인을 요청해 두었습니다. 예약 전에 여쭤봐 주세요.",
+    bookAnyway: "그래도 예약",
+    count: "예약일 수 있어 객실을 잡아 둔 {{count}}건",
   },
   calendar: {
     goTo: "날짜 이동",

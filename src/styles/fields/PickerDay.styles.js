@@ -13,5 +13,6 @@ export default StyleSheet.create({
   number: { fontSize: 15, fontWeight: "700", color: colors.white },
   note: { fontSize: 11, lineHeight: 13, color: colors.onDark },
   full: { color: colors.dangerOnDark },
+  doubt: { color: colors.warningOnDark },
   onEnd: { color: colors.navy },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, space, tones, TOUCH } from "../theme";
+import { colors, doubtLook, radius, space, tones, TOUCH } from "../theme";
 
 export default StyleSheet.create({
   field: { gap: space.sm },
@@ -16,6 +16,7 @@ export default StyleSheet.create({
     borderWidth: 1,
   },
   full: { backgroundColor: tones.neutral.soft, borderColor: colors.border },
+  doubt: doubtLook,
   picked: { backgroundColor: colors.navy, borderColor: colors.navy },
   pickedText: { color: colors.white },
 });

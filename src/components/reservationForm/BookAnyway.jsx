@@ -1,0 +1,32 @@
+import { channelLabel } from "../../lib/desk/doubtWords";
+import styles from "../../styles/reservationForm/BookAnyway.styles";
+import { DOUBT_ICON } from "../../styles/toneIcons";
+import Banner from "../Banner";
+import Button from "../Button";
+import Row from "../Row";
+import Text from "../Text";
+
+/** A button of its own: a doubt that arrives just as Save is pressed must not be booked over. */
+export default function BookAnyway({ form, offer, words }) {
+  const { t, format } = words;
+  const { doubtOn, doubts } = offer;
+  const doubt = doubts.find(({ from, to }) => from <= doubtOn && doubtOn < to);
+  const tone = form.failure ? "danger" : "warning";
+  return (
+    <Banner tone={tone} icon={DOUBT_ICON}>
+      <Row wrap>
+        <Text variant="label" tone={tone} style={styles.words}>
+          {t(form.failure ? "desk.doubt.refused" : "desk.doubt.mayBeSold", {
+            channel: channelLabel(doubt, words),
+            date: format.day(doubtOn),
+          })}
+        </Text>
+        <Button
+          kind="secondary"
+          label={t("desk.doubt.bookAnyway")}
+          onPress={() => form.submitWith({ despiteDoubt: true })}
+        />
+      </Row>
+    </Banner>
+  );
+}

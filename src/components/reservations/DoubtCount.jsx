@@ -1,0 +1,41 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { laterOf } from "../../../rules/dates.js";
+import { useDoubts } from "../../lib/api/reservations";
+import { useSession } from "../../lib/session";
+import { useToday } from "../../lib/today";
+import styles from "../../styles/reservations/DoubtCount.styles";
+import { tones } from "../../styles/theme";
+import { DOUBT_ICON } from "../../styles/toneIcons";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "../Touchable";
+
+/** Shown only while doubt holds nights. Staff see no questions, so it takes them to the calendar. */
+export default function DoubtCount() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { isOwner } = useSession();
+  const { data = [] } = useDoubts();
+  const doubts = data.filter(({ to }) => to > today);
+  if (doubts.length === 0) return null;
+
+  function open() {
+    const [{ questionId: id, from }] = doubts;
+    if (!isOwner)
+      return navigation.navigate("Calendar", { date: laterOf(from, today) });
+    const isOneQuestion = doubts.every(({ questionId }) => questionId === id);
+    navigation.navigate("Inbox", isOneQuestion ? { id } : undefined);
+  }
+
+  return (
+    <Touchable role="link" onPress={open} style={styles.row}>
+      <Icon name={DOUBT_ICON} color={tones.warning.solid} />
+      <Text variant="label" tone="warning" style={styles.words}>
+        {t("desk.doubt.count", { count: doubts.length })}
+      </Text>
+      <Icon name="chevron-right" color={tones.warning.solid} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,5 @@
+import { StyleSheet } from "react-native";
+
+export default StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
