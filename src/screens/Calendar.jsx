@@ -1,4 +1,3 @@
-import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addDays, isDate } from "../../rules/dates.js";
@@ -10,8 +9,9 @@ import IconButton from "../components/IconButton";
 import QueryState from "../components/QueryState";
 import NoRooms from "../components/reservations/NoRooms";
 import Screen from "../components/Screen";
+import { useOwnBlocks } from "../lib/api/ownBlocks";
+import { useOpenCell } from "../lib/desk/useOpenCell";
 import { useRoomNights } from "../lib/desk/useRoomNights";
-import { toast } from "../lib/feedback";
 import { useFormat } from "../lib/format";
 import { useIsWide } from "../lib/layout";
 import { useOnline } from "../lib/online";
@@ -19,6 +19,7 @@ import { useToday } from "../lib/today";
 import styles from "../styles/Calendar.styles";
 
 const NIGHTS = 35;
+const NO_BLOCKS = [];
 
 export default function Calendar({ navigation, route }) {
   const { t } = useTranslation();
@@ -33,29 +34,9 @@ export default function Calendar({ navigation, route }) {
     from,
     addDays(from, NIGHTS),
   );
+  const { data: ownBlocks = NO_BLOCKS } = useOwnBlocks();
   const goTo = (to) => navigation.setParams({ date: to });
-
-  const open = useCallback(
-    (room, { stay, closure, isFree, start }) => {
-      if (stay)
-        return navigation.navigate("ReservationDetail", { id: stay.id });
-      const checkIn = addDays(from, start);
-      if (isFree)
-        return navigation.navigate("NewReservation", {
-          roomId: room.id,
-          checkIn,
-        });
-      const why = closure
-        ? [
-            t("desk.calendar.closed"),
-            format.range(closure.from, closure.to),
-            closure.note,
-          ]
-        : [t("errors.room_full", { date: checkIn })];
-      toast(why.filter(Boolean).join(" · "), { tone: "neutral" });
-    },
-    [navigation, from, t, format],
-  );
+  const open = useOpenCell(from);
 
   function body() {
     if (rooms.length === 0) return <NoRooms />;
@@ -70,7 +51,13 @@ export default function Calendar({ navigation, route }) {
             <Banner tone="warning" message={t("desk.calendar.partial")} />
           </View>
         )}
-        <NightGrid rooms={rooms} from={from} nights={NIGHTS} onOpen={open} />
+        <NightGrid
+          rooms={rooms}
+          ownBlocks={ownBlocks}
+          from={from}
+          nights={NIGHTS}
+          onOpen={open}
+        />
       </>
     );
   }

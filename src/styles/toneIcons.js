@@ -9,3 +9,4 @@ export const TONE_ICONS = {
 };
 
 export const DOUBT_ICON = "help-circle";
+export const BLOCK_ICON = "cancel";

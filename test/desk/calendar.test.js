@@ -19,19 +19,33 @@ const stay = (id, start, end, more) => ({
   status: "confirmed",
   ...more,
 });
-const roomOf = (units, stays, closures = []) => ({
+const roomOf = (units, stays, closures = [], doubts = []) => ({
   id: "room",
   units,
   stays,
   closures,
+  doubts,
+});
+const nightsIn = (start, end, more) => ({
+  roomId: "room",
+  from: day(start),
+  to: day(end),
+  ...more,
 });
 
-const drawn = (room, nights) =>
-  gridOf([room], FROM, nights).rows.map((row) =>
-    Array.from({ length: nights }, (_, night) => {
-      const cell = cellAt(row, night);
-      return cell.stay?.id ?? (cell.closure ? "#" : cell.isFree ? "." : " ");
-    }).join(""),
+const BAR_SIGNS = { closure: "#", doubt: "?", block: "=" };
+const GAP_SIGNS = { free: ".", doubt: "~", full: " ", none: " " };
+
+const signOf = (cell) =>
+  cell.stay?.id ??
+  GAP_SIGNS[cell.vacancy] ??
+  BAR_SIGNS[Object.keys(BAR_SIGNS).find((kind) => cell[kind])];
+
+const drawn = (room, nights, ownBlocks = []) =>
+  gridOf([room], ownBlocks, FROM, nights).rows.map((row) =>
+    Array.from({ length: nights }, (_, night) =>
+      signOf(cellAt(row, night)),
+    ).join(""),
   );
 
 test("stays that meet share a lane, and a cancelled one is not drawn", () => {
@@ -58,6 +72,31 @@ test("a closure takes as many lanes as it closes units", () => {
   ]);
 });
 
+test("doubt takes a unit's lane, or goes below a stay that was booked over it", () => {
+  const doubts = [nightsIn(1, 4, { questionId: "q" })];
+  assert.deepEqual(drawn(roomOf(2, [], [], doubts), 5), [".???.", "....."]);
+
+  const room = roomOf(1, [stay("a", 3, 5)], [], doubts);
+  assert.deepEqual(drawn(room, 6), [".~~aa.", " ???  "]);
+  const { rows, freeInAll } = gridOf([room], [], FROM, 6);
+  assert.deepEqual(
+    rows.map(({ kind }) => kind),
+    ["unit", "doubt"],
+  );
+  assert.deepEqual(freeInAll, [1, 0, 0, 0, 0, 1]);
+});
+
+test("an own block has a lane of its own, and its nights stay free", () => {
+  const blocks = [
+    nightsIn(1, 4, { id: "mine" }),
+    nightsIn(0, 2, { id: "elsewhere", roomId: "another" }),
+  ];
+  assert.deepEqual(drawn(roomOf(1, [stay("a", 3, 5)]), 6, blocks), [
+    "...aa.",
+    " ===  ",
+  ]);
+});
+
 test("every stay is drawn once, and a night can be tapped exactly when it is free", () => {
   const span = fc.tuple(
     fc.integer({ min: 0, max: 13 }),
@@ -73,7 +112,7 @@ test("every stay is drawn once, and a night can be tapped exactly when it is fre
       const over = overbookedIds(units, stays, [], FROM, day(20));
       for (const each of stays) each.overbooked = over.has(each.id);
 
-      const { rows } = gridOf([roomOf(units, stays)], FROM, 14);
+      const { rows } = gridOf([roomOf(units, stays)], [], FROM, 14);
       const bars = rows.flatMap((row) => row.cells.filter((cell) => cell.stay));
       assert.deepEqual(
         bars.map((bar) => bar.key).sort(),
@@ -82,7 +121,7 @@ test("every stay is drawn once, and a night can be tapped exactly when it is fre
       if (over.size === 0) assert.equal(rows.length, units);
       freeByNight(units, holdsOf(stays), FROM, day(14)).forEach((left, night) =>
         assert.equal(
-          rows.some((row) => cellAt(row, night).isFree),
+          rows.some((row) => cellAt(row, night).vacancy === "free"),
           left > 0,
         ),
       );
@@ -92,7 +131,7 @@ test("every stay is drawn once, and a night can be tapped exactly when it is fre
 });
 
 test("the arrow keys step over a whole bar and stop at the edges", () => {
-  const { rows } = gridOf([roomOf(2, [stay("a", 1, 4)])], FROM, 6);
+  const { rows } = gridOf([roomOf(2, [stay("a", 1, 4)])], [], FROM, 6);
   const from = (row, night, key) => movedCursor(rows, { row, night }, key);
   assert.deepEqual(from(0, 2, "ArrowRight"), { row: 0, night: 4 });
   assert.deepEqual(from(0, 2, "ArrowLeft"), { row: 0, night: 0 });

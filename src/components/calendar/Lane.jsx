@@ -1,6 +1,7 @@
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
 import { useCatalogueEntry } from "../../lib/api/catalogue";
+import { channelLabel } from "../../lib/desk/doubtWords";
 import { cellAt } from "../../lib/desk/gridCursor";
 import { flagsOf, guestLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useWords } from "../../lib/desk/useWords";
@@ -11,21 +12,20 @@ import {
 } from "../../styles/calendar/NightGrid.styles";
 import Bar from "./Bar";
 
-function cellLabel({ stay, closure, isFree, start }, room, days, words) {
+function cellLabel(cell, room, days, words) {
   const { t, format } = words;
-  if (closure) {
+  const { stay, closure, doubt, block, vacancy, start } = cell;
+  if (vacancy)
+    return [room.name, days[start].label, t(`desk.calendar.night.${vacancy}`)];
+  const nightsOf = ({ from, to }) => [room.name, format.range(from, to)];
+  if (closure) return [t("desk.calendar.closed"), ...nightsOf(closure)];
+  if (doubt || block) {
     return [
-      t("desk.calendar.closed"),
-      room.name,
-      format.range(closure.from, closure.to),
+      t(doubt ? "desk.doubt.label" : "desk.ownBlock.label"),
+      ...nightsOf(doubt ?? block),
+      channelLabel(doubt ?? block, words),
     ];
   }
-  if (!stay)
-    return [
-      room.name,
-      days[start].label,
-      t(isFree ? "desk.form.free" : "picker.full"),
-    ];
   return [
     guestLabel(stay, words),
     room.name,
@@ -64,15 +64,17 @@ function Lane({ row, index, days, cursor, onPress }) {
           onPress={() => onPress(index, row.room, cell)}
           style={({ pressed, hovered }) => [
             { width: (cell.end - cell.start) * NIGHT_WIDTH },
-            cell.isFree === false && styles.full,
+            styles[cell.vacancy],
             (pressed || hovered) &&
-              (cell.isFree ? styles.hovered : styles.dimmed),
+              (cell.vacancy === "free" ? styles.hovered : styles.dimmed),
           ]}
         >
-          {(cell.stay || cell.closure) && (
+          {!cell.vacancy && (
             <Bar
               bar={cell}
-              entry={entryOf(cell.stay?.channelCode)}
+              entry={entryOf(
+                (cell.stay ?? cell.doubt ?? cell.block)?.channelCode,
+              )}
               words={words}
             />
           )}

@@ -5,8 +5,11 @@ import styles from "../../styles/calendar/Lane.styles";
 import { LANE_HEIGHT } from "../../styles/calendar/NightGrid.styles";
 import Text from "../Text";
 
-function LaneName({ row: { room, unit, isExtra, isLast }, index }) {
+const TONES = { overbooked: "danger", doubt: "warning" };
+
+function LaneName({ row: { room, unit, kind, isLast }, index }) {
   const { t } = useTranslation();
+  const tone = TONES[kind];
   return (
     <View
       style={[
@@ -17,13 +20,12 @@ function LaneName({ row: { room, unit, isExtra, isLast }, index }) {
       ]}
     >
       <Text
-        variant={unit === 0 || isExtra ? "label" : "caption"}
-        muted={unit > 0 && !isExtra}
-        tone={isExtra ? "danger" : undefined}
+        variant={unit === 0 || tone ? "label" : "caption"}
+        tone={tone}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
       >
-        {isExtra ? t("desk.flag.overbooked") : room.name}
+        {kind === "unit" ? room.name : t(`desk.calendar.lane.${kind}`)}
       </Text>
     </View>
   );

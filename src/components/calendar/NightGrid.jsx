@@ -30,7 +30,7 @@ const LANES_PER_STEP = 3;
 const BUSY_NIGHTS = [5, 6];
 
 /** The names stand outside the sideways scroll; the dates stand above both and follow it. */
-export default function NightGrid({ rooms, from, nights, onOpen }) {
+export default function NightGrid({ rooms, ownBlocks, from, nights, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -38,8 +38,8 @@ export default function NightGrid({ rooms, from, nights, onOpen }) {
   const { bottom } = useSafeAreaInsets();
   const namesStyle = useIsWide() ? styles.wideNames : styles.names;
   const { rows, freeInAll } = useMemo(
-    () => gridOf(rooms, from, nights),
-    [rooms, from, nights],
+    () => gridOf(rooms, ownBlocks, from, nights),
+    [rooms, ownBlocks, from, nights],
   );
   const days = useMemo(
     () =>

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { statusOf } from "../../lib/desk/stayWords";
 import styles from "../../styles/inbox/StayBox.styles";
 import { colors } from "../../styles/theme";
 import ChannelBadge from "../ChannelBadge";
@@ -35,7 +36,7 @@ export default function StayBox({ stay, note, isNarrow, style, children }) {
         </Row>
         <BookingFacts booking={stay} />
         {stay.status !== "confirmed" && (
-          <Text variant="label">{t(`status.${stay.status}`)}</Text>
+          <Text variant="label">{t(`status.${statusOf(stay)}`)}</Text>
         )}
         {note ? (
           <Text variant="label" tone="danger">

@@ -1,10 +1,8 @@
 import { useState } from "react";
 import { useAction } from "../../lib/action";
-import {
-  joinStays,
-  markOwnBlock,
-  useFeedActions,
-} from "../../lib/api/reservations";
+import { markOwnBlock } from "../../lib/api/ownBlocks";
+import { joinStays, useFeedActions } from "../../lib/api/reservations";
+import { announceOwnBlock } from "../../lib/desk/ownBlocks";
 import { sourceLabel } from "../../lib/desk/stayWords";
 import { confirm, toast } from "../../lib/feedback";
 import { useSession } from "../../lib/session";
@@ -28,10 +26,18 @@ export default function FeedActions({ stay, words }) {
       }),
       confirmLabel: t(`desk.feed.${name}.confirm`),
     });
-    if (!agreed) return;
-    await send();
-    toast(t(`desk.feed.${name}.done`));
+    if (agreed) await send(other);
   });
+
+  async function join(other) {
+    await joinStays(stay.id, other.id);
+    toast(t("desk.feed.join.done"));
+  }
+
+  async function markAsBlock({ id }) {
+    await markOwnBlock(id);
+    await announceOwnBlock((block) => block.reservationId === id);
+  }
 
   const { canSplit, canMarkOwnBlock, neighbours = [] } = allowed ?? {};
   if (!canSplit && !canMarkOwnBlock && neighbours.length === 0) return null;
@@ -57,16 +63,14 @@ export default function FeedActions({ stay, words }) {
             label={t(
               `desk.feed.join.${other.checkIn < stay.checkIn ? "before" : "after"}`,
             )}
-            onPress={() =>
-              run("join", other, () => joinStays(stay.id, other.id))
-            }
+            onPress={() => run("join", other, join)}
           />
         ))}
         {canMarkOwnBlock && (
           <Button
             {...look}
             label={t("desk.feed.ownBlock.action")}
-            onPress={() => run("ownBlock", stay, () => markOwnBlock(stay.id))}
+            onPress={() => run("ownBlock", stay, markAsBlock)}
           />
         )}
       </Row>

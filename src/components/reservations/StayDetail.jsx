@@ -10,10 +10,12 @@ import Row from "../Row";
 import Text from "../Text";
 import FeedActions from "./FeedActions";
 import FlagNotes from "./FlagNotes";
+import OwnBlockCard from "./OwnBlockCard";
 import StayActions from "./StayActions";
 import StayFacts from "./StayFacts";
 import StayHeading from "./StayHeading";
 import StayHistory from "./StayHistory";
+import StayInputs from "./StayInputs";
 
 /** A screen's body, or with `onClose` the pane beside the list. */
 export default function StayDetail({ id, onClose }) {
@@ -21,6 +23,19 @@ export default function StayDetail({ id, onClose }) {
   const { t } = words;
   const query = useStay(id);
   const notSaved = useNotSaved().find((entry) => entry.id === id);
+
+  const guestCards = (stay) => (
+    <>
+      <Card>
+        <StayHeading stay={stay} words={words} isTitle />
+        <StayActions stay={stay} words={words} />
+      </Card>
+      <FlagNotes stay={stay} words={words} />
+      <StayFacts stay={stay} words={words} />
+      {stay.source === "channel" && <FeedActions stay={stay} words={words} />}
+      <StayInputs stay={stay} words={words} />
+    </>
+  );
 
   if (notSaved?.isNew) {
     return (
@@ -47,14 +62,10 @@ export default function StayDetail({ id, onClose }) {
       <QueryState query={query}>
         {(stay) => (
           <>
-            <Card>
-              <StayHeading stay={stay} words={words} isTitle />
-              <StayActions stay={stay} words={words} />
-            </Card>
-            <FlagNotes stay={stay} words={words} />
-            <StayFacts stay={stay} words={words} />
-            {stay.source === "channel" && (
-              <FeedActions stay={stay} words={words} />
+            {stay.ownBlock ? (
+              <OwnBlockCard stay={stay} words={words} />
+            ) : (
+              guestCards(stay)
             )}
             <StayHistory events={stay.events} query={query} words={words} />
           </>

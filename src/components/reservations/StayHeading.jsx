@@ -1,5 +1,10 @@
 import { View } from "react-native";
-import { guestLabel, placeLabel, STATUS_TONES } from "../../lib/desk/stayWords";
+import {
+  guestLabel,
+  placeLabel,
+  STATUS_TONES,
+  statusOf,
+} from "../../lib/desk/stayWords";
 import styles from "../../styles/reservations/StayHeading.styles";
 import ChannelBadge from "../ChannelBadge";
 import Pill from "../Pill";
@@ -20,15 +25,15 @@ export default function StayHeading({ stay, words, isTitle }) {
         <Row top>
           <Text
             variant={isTitle ? "title" : "heading"}
-            muted={!stay.guestName}
+            muted={!stay.guestName && !stay.ownBlock}
             numberOfLines={isTitle ? undefined : 1}
             style={styles.name}
           >
             {guestLabel(stay, words)}
           </Text>
           <Pill
-            tone={STATUS_TONES[stay.status]}
-            label={words.t(`status.${stay.status}`)}
+            tone={STATUS_TONES[statusOf(stay)]}
+            label={words.t(`status.${statusOf(stay)}`)}
           />
         </Row>
         <Text variant="caption" muted>

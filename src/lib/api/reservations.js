@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
 import { useSession } from "../session";
 import { api } from "./client";
+import { fetchInputs, fetchStay } from "./stayRecord";
 
 const PAGE_SIZE = 100;
 const NO_DISCOUNTS = [];
@@ -27,9 +28,17 @@ export const useStayPages = (query, enabled) =>
 export const useStayRecord = (id, enabled) =>
   useQuery({
     queryKey: detailKey(id),
-    queryFn: () => api.get(`/reservations/${encodeURIComponent(id)}`),
+    queryFn: () => fetchStay(id),
     meta: { topics: ["rooms"] },
     enabled,
+  });
+
+/** Kept only while they are on screen. */
+export const useStayInputs = (id) =>
+  useQuery({
+    queryKey: ["reservations", "inputs", id],
+    queryFn: () => fetchInputs(id),
+    gcTime: 0,
   });
 
 export const useCalendarReply = (range, enabled) =>
@@ -62,6 +71,7 @@ export const useFeedActions = (id, enabled) =>
   useQuery({
     queryKey: ["reservations", "feedActions", id],
     queryFn: () => api.get(`/reservations/${id}/feed-actions`),
+    meta: { topics: ["ownBlocks"] },
     enabled,
   });
 
@@ -97,5 +107,3 @@ export const splitStay = (id, date) =>
 
 export const joinStays = (id, otherId) =>
   api.post(`/reservations/${id}/join`, { otherId });
-
-export const markOwnBlock = (id) => api.post(`/reservations/${id}/own-block`);

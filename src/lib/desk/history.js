@@ -56,11 +56,13 @@ function fieldSentence(field, { from, to }, words) {
 export function changeSentences(changed, words) {
   const { t } = words;
   const isChanged = (field) => field in changed;
-  const { status } = changed;
+  const { status, ownBlock } = changed;
+  const statusText = (side) =>
+    valueText("status", ownBlock?.[side] ? "own_block" : status[side], words);
   const statusSentence = () =>
     t("desk.history.status", {
-      from: valueText("status", status.from, words),
-      to: valueText("status", status.to, words),
+      from: statusText("from"),
+      to: statusText("to"),
     });
   return [
     ...(status ? [statusSentence()] : []),

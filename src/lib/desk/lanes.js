@@ -1,6 +1,7 @@
-// Lays a room's stays and closures out in lanes, one for each unit. Guests are not assigned to
-// units, so a lane is only a drawing: any layout without overlaps is true.
+// Lays a room's stays, closures and doubts out in lanes, one for each unit. Guests are not assigned
+// to units, so a lane is only a drawing: any layout without overlaps is true.
 import {
+  afterDoubt,
   freeByNight,
   holdsNights,
   holdsOf,
@@ -9,7 +10,8 @@ import { addDays, nightsBetween } from "../../../rules/dates.js";
 
 const overlaps = (a, b) => a.start < b.end && b.start < a.end;
 
-function barsOf(room, from, nights) {
+/** What the room has on these nights, each `{ key, start, end }` in night numbers. */
+function barsOf(room, ownBlocks, from, nights) {
   const span = (first, last) => {
     const [start, end] = [first, last].map((day) => nightsBetween(from, day));
     return {
@@ -31,61 +33,92 @@ function barsOf(room, from, nights) {
       ...span(closure.from, closure.to),
     })),
   );
-  return [...closures, ...stays].filter(({ start, end }) => start < end);
+  const doubts = room.doubts.map((doubt, index) => ({
+    key: `${doubt.questionId}:${index}`,
+    doubt,
+    ...span(doubt.from, doubt.to),
+  }));
+  const blocks = ownBlocks
+    .filter(({ roomId }) => roomId === room.id)
+    .map((block) => ({ key: block.id, block, ...span(block.from, block.to) }));
+  return [...closures, ...stays, ...doubts, ...blocks].filter(
+    ({ start, end }) => start < end,
+  );
+}
+
+/** The kind of lane that `bar` gets if it has no place in a unit's. */
+function ownLaneOf({ doubt, block }) {
+  if (block) return "block";
+  return doubt ? "doubt" : "overbooked";
 }
 
 /**
- * The lanes for `nights` nights from `from`, each a list of bars `{ start, end }` in night
- * numbers. Lanes past the room's units hold what does not fit.
+ * The room's lanes, each `{ kind, bars }`. Those below its units hold what does not fit, and
+ * the own blocks, which take no unit.
  */
-function lanesOf(room, from, nights) {
-  // Placing by start needs the fewest lanes; the overbooked go last, so that they are the extra.
-  const rank = (bar) => Number(Boolean(bar.stay?.overbooked));
-  const bars = barsOf(room, from, nights).sort(
+function lanesOf(room, bars) {
+  // Placing by start needs the fewest lanes. What has the weaker claim goes later, so that it is the extra.
+  const rank = ({ stay, doubt, block }) =>
+    [stay?.overbooked, doubt, block].findIndex(Boolean);
+  const inOrder = [...bars].sort(
     (a, b) =>
       rank(a) - rank(b) || a.start - b.start || (a.key < b.key ? -1 : 1),
   );
-  const lanes = Array.from({ length: room.units }, () => []);
-  for (const bar of bars) {
+  const lanes = Array.from({ length: room.units }, () => ({
+    kind: "unit",
+    bars: [],
+  }));
+  for (const bar of inOrder) {
+    const kind = ownLaneOf(bar);
     const lane = lanes.find(
-      (each) => !each.some((held) => overlaps(held, bar)),
+      (each) =>
+        (each.kind === kind || (each.kind === "unit" && !bar.block)) &&
+        !each.bars.some((held) => overlaps(held, bar)),
     );
-    if (lane) lane.push(bar);
-    else lanes.push([bar]);
+    if (lane) lane.bars.push(bar);
+    else lanes.push({ kind, bars: [bar] });
   }
-  return lanes.map((lane) => lane.sort((a, b) => a.start - b.start));
+  return lanes;
 }
 
-/** A lane from its first night to its last: its bars, and a one-night cell for every gap. */
-function cellsOf(lane, free) {
+/**
+ * A lane from its first night to its last: its bars, and a one-night cell for every gap.
+ * A gap's `vacancy` is "free", "doubt" or "full"; below the units it is "none".
+ */
+function cellsOf({ kind, bars }, vacancies) {
   const cells = [];
-  for (let night = 0; night < free.length; night = cells.at(-1).end) {
+  for (let night = 0; night < vacancies.length; night = cells.at(-1).end) {
     const gap = {
       key: night,
       start: night,
       end: night + 1,
-      isFree: free[night] > 0,
+      vacancy: kind === "unit" ? vacancies[night] : "none",
     };
-    cells.push(lane.find((bar) => bar.start === night) ?? gap);
+    cells.push(bars.find((bar) => bar.start === night) ?? gap);
   }
   return cells;
 }
 
 /** The grid's rows, one for each lane of each room, and each night's free units in all. */
-export function gridOf(rooms, from, nights) {
+export function gridOf(rooms, ownBlocks, from, nights) {
   const freeInAll = new Array(nights).fill(0);
   const rows = rooms.flatMap((room) => {
     const holds = holdsOf(room.stays, room.closures);
     const free = freeByNight(room.units, holds, from, addDays(from, nights));
-    free.forEach((left, night) => (freeInAll[night] += Math.max(0, left)));
-    const lanes = lanesOf(room, from, nights);
+    const left = afterDoubt(free, from, room.doubts);
+    left.forEach((units, night) => (freeInAll[night] += Math.max(0, units)));
+    const vacancies = left.map((units, night) => {
+      if (units > 0) return "free";
+      return free[night] > 0 ? "doubt" : "full";
+    });
+    const lanes = lanesOf(room, barsOf(room, ownBlocks, from, nights));
     return lanes.map((lane, unit) => ({
       key: `${room.id}:${unit}`,
       room,
       unit,
-      isExtra: unit >= room.units,
+      kind: lane.kind,
       isLast: unit === lanes.length - 1,
-      cells: cellsOf(lane, unit < room.units ? free : free.map(() => 0)),
+      cells: cellsOf(lane, vacancies),
     }));
   });
   return { rows, freeInAll };

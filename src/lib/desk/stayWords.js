@@ -6,7 +6,11 @@ export const STATUS_TONES = {
   checked_out: "neutral",
   cancelled: "danger",
   no_show: "neutral",
+  own_block: "neutral",
 };
+
+/** An own block is stored as cancelled, but it never was a guest. */
+export const statusOf = (stay) => (stay.ownBlock ? "own_block" : stay.status);
 
 const FLAG_LOOKS = {
   overbooked: { tone: "danger", icon: "alert" },
@@ -28,7 +32,9 @@ export function flagsOf(stay) {
 }
 
 export const guestLabel = (stay, { t }) =>
-  stay.guestName ?? t("desk.unnamedGuest");
+  stay.ownBlock
+    ? t("desk.ownBlock.label")
+    : (stay.guestName ?? t("desk.unnamedGuest"));
 
 export const sourceLabel = (stay, { t, channelName }) =>
   stay.source === "channel"

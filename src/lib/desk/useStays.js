@@ -26,7 +26,9 @@ export function useKnownStays(more) {
   const { waiting } = useWrites();
   return useMemo(() => {
     const items = snapshot?.items ?? [];
-    return withWrites(more ? newestOf(items, more) : items, waiting);
+    const stays = withWrites(more ? newestOf(items, more) : items, waiting);
+    // A live event brings the record of a stay that turned out to be an own block.
+    return stays.filter((stay) => !stay.ownBlock);
   }, [snapshot, more, waiting]);
 }
 
@@ -69,7 +71,7 @@ export function useStayList(filter) {
   };
 }
 
-/** One stay, shaped like a query for `QueryState`. `events` is missing until the server sent them. */
+/** One stay, shaped like a query for `QueryState`. `events` and `inputCount` are missing until the server sent them. */
 export function useStay(id) {
   const { data: snapshot } = useSnapshot();
   const { waiting } = useWrites();
@@ -83,7 +85,8 @@ export function useStay(id) {
   const data = useMemo(() => {
     const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
     const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
-    return stay && { ...stay, events: record.data?.events };
+    const { events, inputCount } = record.data ?? {};
+    return stay && { ...stay, events, inputCount };
   }, [snapshot, id, record.data, writes]);
 
   return { ...record, data };

@@ -26,7 +26,7 @@ const ESSENTIAL_KEYS = [
   ["channels", "names"],
   ["discounts", "estimate"],
 ];
-const EXTRA_KEYS = [["reservations", "detail"], ["calendar"]];
+const EXTRA_KEYS = [["reservations", "detail"], ["calendar"], ["ownBlocks"]];
 
 const isUnder = (keys, { queryKey }) =>
   keys.some((key) => key.every((part, index) => queryKey[index] === part));

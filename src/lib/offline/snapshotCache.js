@@ -1,6 +1,7 @@
 // Keeps the snapshot (see snapshot.js) current in the query cache.
 import { MINUTE_MS, todayIn } from "../../../rules/dates.js";
 import { api } from "../api/client";
+import { fetchStay } from "../api/stayRecord";
 import { getSession } from "../session";
 import { fetchSnapshot, newestOf } from "./snapshot";
 
@@ -38,7 +39,7 @@ async function reloadSnapshot(queryClient) {
 }
 
 /** Shows a record that the server has just sent on every screen at once. */
-export function keepRecord(queryClient, { events, ...record }) {
+export function keepRecord(queryClient, { events, inputCount, ...record }) {
   const state = queryClient.getQueryState(SNAPSHOT_KEY);
   if (!state?.data) return void reloadSnapshot(queryClient);
   const items = newestOf(state.data.items, [record]);
@@ -53,8 +54,7 @@ export async function followStays(queryClient, ids) {
     return reloadSnapshot(queryClient);
   }
   try {
-    const fetching = ids.map((id) => api.get(`/reservations/${id}`));
-    for (const record of await Promise.all(fetching)) {
+    for (const record of await Promise.all(ids.map(fetchStay))) {
       keepRecord(queryClient, record);
     }
   } catch {

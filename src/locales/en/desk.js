@@ -166,8 +166,32 @@ export default {
       message:
         "{{dates}} no longer counts as a reservation, and these nights go back on sale here.",
       confirm: "It is my own block",
-      done: "Marked as your own block",
     },
+  },
+  ownBlock: {
+    label: "Own block",
+    title: "Your own block on {{channel}}",
+    means:
+      "These nights were closed on the channel with no guest. They take no room here, so you can still book them.",
+    forStaff:
+      "The owner blocked these nights on {{channel}}. They take no room here, so you can still book them.",
+    undo: "Undo the block",
+    undoMeans:
+      "Is a guest coming after all? Undoing makes these nights a reservation from {{channel}}.",
+    ended:
+      "The block has ended: its nights have passed, or are no longer blocked on {{channel}}.",
+    marked: "Marked as your own block",
+    undone: "These nights are now a reservation",
+  },
+  inputs: {
+    title: "Messages and rows that made it ({{number}})",
+    route: {
+      message: "Message",
+      file: "Row of a channel's file",
+      feed: "Booking feed",
+      list: "Row of your own list",
+    },
+    wrongRoom: "Wrong room? Check the mapping",
   },
   form: {
     view: "View",
@@ -222,6 +246,7 @@ export default {
     refused: "Not saved. {{date}} may be sold on {{channel}}",
     open: "Open the question",
     askOwner: "The owner has been asked. Check with them before you book.",
+    answerLater: "You can answer it in the Inbox once the server is back.",
     bookAnyway: "Book anyway",
     count_one: "{{count}} possible booking is holding nights",
     count_other: "{{count}} possible bookings are holding nights",
@@ -231,6 +256,8 @@ export default {
     earlier: "{{count}} days earlier",
     later: "{{count}} days later",
     closed: "Closed",
+    night: { free: "Free", doubt: "In doubt", full: "Full", none: "Nothing" },
+    lane: { overbooked: "Overbooked", doubt: "In doubt", block: "Own block" },
     freeUnits: "Free",
     dayFree: "{{date}}, {{count}} free",
     keys: "Rooms by night. The arrow keys move, Enter opens.",

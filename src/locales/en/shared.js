@@ -11,6 +11,7 @@ export default {
     add: "Add",
     retry: "Try again",
     back: "Back",
+    undo: "Undo",
     saved: "Saved",
     unknown: "Unknown",
     unknownAmount: "Amount unknown",
@@ -43,6 +44,7 @@ export default {
     checked_out: "Checked out",
     cancelled: "Cancelled",
     no_show: "No-show",
+    own_block: "No guest",
   },
   source: { phone: "Phone", onsite: "On-site" },
   screens: {

@@ -163,8 +163,31 @@ export default {
       message:
         "{{dates}}, 이 기간을 더는 예약으로 세지 않고, 여기서는 빈방으로 바뀝니다.",
       confirm: "내가 막은 날로 처리",
-      done: "직접 막은 날로 처리했습니다",
     },
+  },
+  ownBlock: {
+    label: "직접 막은 날",
+    title: "{{channel}}에서 직접 막은 날",
+    means:
+      "손님 없이 채널에서만 막아 둔 날짜입니다. 여기서는 객실을 차지하지 않아 예약을 받을 수 있습니다.",
+    forStaff:
+      "사장님이 {{channel}}에서 막아 둔 날짜입니다. 여기서는 객실을 차지하지 않아 예약을 받을 수 있습니다.",
+    undo: "예약으로 되돌리기",
+    undoMeans:
+      "실제로는 손님이 오나요? 되돌리면 이 날짜가 {{channel}} 예약으로 들어갑니다.",
+    ended: "날짜가 지났거나 {{channel}}에서 풀려, 지금은 막은 날이 아닙니다.",
+    marked: "직접 막은 날로 처리했습니다",
+    undone: "예약으로 되돌렸습니다",
+  },
+  inputs: {
+    title: "이 예약의 받은 원문 {{number}}건",
+    route: {
+      message: "문자·메일",
+      file: "채널 파일의 행",
+      feed: "예약 피드",
+      list: "예약 장부의 행",
+    },
+    wrongRoom: "객실이 틀렸나요? 객실 연결 고치기",
   },
   form: {
     view: "보기",
@@ -218,6 +241,7 @@ export default {
       "저장하지 않았습니다. {{date}}, {{channel}}에서 팔렸을 수 있습니다",
     open: "확인하러 가기",
     askOwner: "사장님께 확인을 요청해 두었습니다. 예약 전에 여쭤봐 주세요.",
+    answerLater: "서버에 다시 연결되면 ‘확인할 일’에서 답할 수 있습니다.",
     bookAnyway: "그래도 예약",
     count: "예약일 수 있어 객실을 잡아 둔 {{count}}건",
   },
@@ -226,6 +250,8 @@ export default {
     earlier: "{{count}}일 전으로",
     later: "{{count}}일 뒤로",
     closed: "방막기",
+    night: { free: "빈방", doubt: "확인 중", full: "마감", none: "없음" },
+    lane: { overbooked: "중복 예약", doubt: "확인 중", block: "직접 막은 날" },
     freeUnits: "빈방",
     dayFree: "{{date}}, 빈방 {{count}}실",
     keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 엽니다.",

@@ -9,6 +9,7 @@ export default {
     add: "추가",
     retry: "다시 시도",
     back: "뒤로",
+    undo: "되돌리기",
     saved: "저장했습니다",
     unknown: "알 수 없음",
     unknownAmount: "금액 미확인",
@@ -39,6 +40,7 @@ export default {
     checked_out: "퇴실",
     cancelled: "취소",
     no_show: "노쇼",
+    own_block: "손님 없음",
   },
   source: { phone: "전화", onsite: "현장" },
   screens: {

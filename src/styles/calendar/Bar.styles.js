@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { radius, space } from "../theme";
+import { colors, doubtLook, radius, space } from "../theme";
 
 export default StyleSheet.create({
   bar: {
@@ -14,6 +14,13 @@ export default StyleSheet.create({
     overflow: "hidden",
   },
   long: { paddingHorizontal: 6 },
+  doubt: { ...doubtLook, justifyContent: "center" },
+  block: {
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.faint,
+    backgroundColor: colors.card,
+  },
   openStart: {
     marginLeft: 0,
     borderTopLeftRadius: 0,

@@ -1,6 +1,8 @@
 import { StyleSheet } from "react-native";
-import { colors, space } from "../theme";
+import { colors, space, tones } from "../theme";
 import { LANE_HEIGHT } from "./NightGrid.styles";
+
+const shaded = { backgroundColor: colors.tray, opacity: 0.6 };
 
 export default StyleSheet.create({
   lane: {
@@ -12,7 +14,9 @@ export default StyleSheet.create({
   },
   lastLane: { borderBottomColor: colors.line, borderBottomWidth: 1 },
   name: { alignItems: "center", paddingHorizontal: space.sm },
-  full: { backgroundColor: colors.tray, opacity: 0.6 },
+  full: shaded,
+  none: shaded,
+  doubt: { backgroundColor: tones.warning.solid, opacity: 0.15 },
   hovered: { backgroundColor: colors.accent, opacity: 0.3 },
   dimmed: { opacity: 0.8 },
 });

@@ -1,0 +1,20 @@
+import { useSession } from "../../lib/session";
+import Card from "../Card";
+import Fold from "../Fold";
+import InputTexts from "./InputTexts";
+
+/** The messages and rows that made a stay, for the owner. */
+export default function StayInputs({ stay, words }) {
+  const { isOwner } = useSession();
+  if (!isOwner || !stay.inputCount) return null;
+  return (
+    <Card>
+      <Fold
+        variant="heading"
+        title={words.t("desk.inputs.title", { number: stay.inputCount })}
+      >
+        <InputTexts stay={stay} words={words} />
+      </Fold>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from "@react-navigation/native";
+import { useCallback, useEffect, useRef } from "react";
+import { addDays, laterOf } from "../../../rules/dates.js";
+import { confirm, toast, toastError } from "../feedback";
+import { isOnline } from "../online";
+import { useSession } from "../session";
+import { channelLabel, doubtSentence } from "./doubtWords";
+import { undoOwnBlock } from "./ownBlocks";
+import { useWords } from "./useWords";
+
+/** Gives `(room, cell) => void`: what a tap does in a calendar that starts at `from`. */
+export function useOpenCell(from) {
+  const navigation = useNavigation();
+  const { isOwner } = useSession();
+  const words = useWords();
+  const { t, format, today } = words;
+
+  const book = (room, checkIn) =>
+    navigation.navigate("NewReservation", { roomId: room.id, checkIn });
+  const say = (...parts) =>
+    toast(parts.filter(Boolean).join(" · "), { tone: "neutral" });
+
+  async function openDoubt(room, doubt) {
+    if (isOwner && isOnline())
+      return navigation.navigate("Inbox", { id: doubt.questionId });
+    const agreed = await confirm({
+      title: t("desk.doubt.title"),
+      message: [
+        `${room.name} · ${doubtSentence(doubt, words)}`,
+        t(isOwner ? "desk.doubt.answerLater" : "desk.doubt.askOwner"),
+      ].join("\n\n"),
+      confirmLabel: t("screens.NewReservation"),
+      cancelLabel: t("common.close"),
+    });
+    if (agreed) book(room, laterOf(doubt.from, today));
+  }
+
+  async function openBlock(room, block) {
+    const channel = channelLabel(block, words);
+    if (!isOwner) return say(t("desk.ownBlock.forStaff", { channel }));
+    const agreed = await confirm({
+      title: t("desk.ownBlock.title", { channel }),
+      message: [
+        `${room.name} · ${format.stay(block.from, block.to)}`,
+        t("desk.ownBlock.means"),
+        t("desk.ownBlock.undoMeans", { channel }),
+      ].join("\n\n"),
+      confirmLabel: t("desk.ownBlock.undo"),
+      cancelLabel: t("common.close"),
+    });
+    if (agreed) await undoOwnBlock(block.id).catch(toastError);
+  }
+
+  function open(room, { stay, closure, doubt, block, vacancy, start }) {
+    const night = addDays(from, start);
+    if (stay) navigation.navigate("ReservationDetail", { id: stay.id });
+    else if (doubt) openDoubt(room, doubt);
+    else if (block) openBlock(room, block);
+    else if (closure) {
+      const dates = format.range(closure.from, closure.to);
+      say(t("desk.calendar.closed"), dates, closure.note);
+    } else if (vacancy === "full") say(t("errors.room_full", { date: night }));
+    else if (vacancy !== "none") book(room, night);
+  }
+
+  // The lanes are memoised, so what they are given must keep its identity.
+  const latest = useRef(open);
+  useEffect(() => void (latest.current = open));
+  return useCallback((room, cell) => latest.current(room, cell), []);
+}
