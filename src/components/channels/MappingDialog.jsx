@@ -4,9 +4,11 @@ import { mappingSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
 import { useForm } from "../../lib/form";
+import Banner from "../Banner";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
 import FormDialog from "../FormDialog";
+import Text from "../Text";
 import ActionButton from "./ActionButton";
 import LinkField from "./LinkField";
 import Steps from "./Steps";
@@ -30,7 +32,11 @@ export default function MappingDialog({
     onSubmit: (details) => saveMapping(channel.id, id, details),
     onSaved: onClose,
   });
-  const isRoom = useWatch({ control: form.control, name: "roomId" }) !== null;
+  const chosenId = useWatch({ control: form.control, name: "roomId" });
+  const isRoom = chosenId !== null;
+  const isCorrected = Boolean(id) && chosenId !== roomId;
+  const nameOf = (wanted) => rooms.find((room) => room.id === wanted)?.name;
+  const correction = !roomId ? "toRoom" : isRoom ? "moves" : "notARoom";
 
   return (
     <FormDialog
@@ -54,6 +60,19 @@ export default function MappingDialog({
           { value: null, label: t("channels.notARoom"), icon: "cancel" },
         ]}
       />
+      {isCorrected && (
+        <Banner
+          tone="warning"
+          message={t(`channels.mapping.correction.${correction}`, {
+            from: nameOf(roomId),
+            to: nameOf(chosenId),
+          })}
+        >
+          {!isRoom && feedUrl ? (
+            <Text>{t("channels.mapping.correction.dropsLink")}</Text>
+          ) : null}
+        </Banner>
+      )}
       {isRoom && takesLinks && (
         <>
           <LinkField

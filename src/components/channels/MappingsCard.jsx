@@ -4,7 +4,6 @@ import { View } from "react-native";
 import styles from "../../styles/channels/Section.styles";
 import Button from "../Button";
 import Card from "../Card";
-import IconButton from "../IconButton";
 import Row from "../Row";
 import Text from "../Text";
 import Fact from "./Fact";
@@ -56,9 +55,11 @@ export default function MappingsCard({
             </Fact>
           ) : null}
         </View>
-        <IconButton
+        <Button
+          kind="secondary"
           icon="pencil-outline"
-          label={t("channels.mapping.editNamed", { code })}
+          label={t("common.edit")}
+          accessibilityLabel={t("channels.mapping.editNamed", { code })}
           onPress={() => setEditing(mapping)}
         />
       </Row>
@@ -75,6 +76,9 @@ export default function MappingsCard({
         })
       }
     >
+      {mappings.length > 0 && (
+        <Text variant="caption">{t("channels.mapping.wrongRoom")}</Text>
+      )}
       {mappings.map(rowOf)}
       <Row>
         <Button

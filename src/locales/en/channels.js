@@ -151,6 +151,18 @@ export default {
     code: "Channel's room code",
     codeHint: "The room's name or code as the channel's bookings spell it.",
     room: "Your room",
+    wrongRoom:
+      "Do bookings land in the wrong room? Press Edit and pick the right one. Their coming stays move with it.",
+    correction: {
+      moves:
+        "Saving moves the coming stays that were put in {{from}} under this code to {{to}}. Past stays do not move. If {{to}} is taken, they show as overbooked.",
+      notARoom:
+        "New bookings under this code are left out. Saving cancels nothing: the Inbox asks about each coming stay that a message or file put in {{from}}.",
+      toRoom:
+        "Saving puts the bookings under this code that were left out into {{to}}, and later ones too.",
+      dropsLink:
+        "Its calendar link is removed. The stays that it brought remain.",
+    },
     remove: "Remove",
     askRemove: "Remove “{{code}}”?",
     removeMeans:
