@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import Row from "../Row";
 import Answer from "./Answer";
 import DiscardAnswer from "./DiscardAnswer";
 import ItemCard from "./ItemCard";
@@ -9,14 +8,17 @@ import StayBox from "./StayBox";
 export default function AmbiguousItem({ item, channel }) {
   const { t } = useTranslation();
   const isCancellation = item.report?.kind === "cancelled";
-  const words = isCancellation ? "inbox.ambiguousCancel" : "inbox.ambiguous";
+  const isWhichGuest = item.details.reason === "which_guest";
+  const about = isCancellation ? "cancellation" : item.details.reason;
+  const say = (key) =>
+    t([`inbox.ambiguous.${about}.${key}`, `inbox.ambiguous.${key}`], {
+      channel,
+    });
   return (
-    <ItemCard
-      item={item}
-      title={t(`${words}.title`)}
-      message={t(`${words}.message`, { channel })}
-    >
-      <ReportBox report={item.report} />
+    <ItemCard item={item} title={say("title")} message={say("message")}>
+      {!isWhichGuest && (
+        <ReportBox report={item.report} label={t("inbox.sent", { channel })} />
+      )}
       {item.stays.map((stay) => (
         <StayBox key={stay.id} stay={stay}>
           <Answer
@@ -27,18 +29,17 @@ export default function AmbiguousItem({ item, channel }) {
               t("inbox.cancel.askReported", { returnObjects: true })
             }
             fields={{ reservationId: stay.id }}
-            label={t(`${words}.join`)}
+            label={say("join")}
           />
         </StayBox>
       ))}
-      <Row wrap>
-        <Answer
-          item={item}
-          action="new_stay"
-          label={t("inbox.ambiguous.newStay")}
-        />
-        <DiscardAnswer item={item} />
-      </Row>
+      <Answer
+        item={item}
+        action="new_stay"
+        label={say("newStay")}
+        means={say("newStayMeans")}
+      />
+      <DiscardAnswer item={item} isExplained />
     </ItemCard>
   );
 }

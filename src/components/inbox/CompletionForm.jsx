@@ -20,6 +20,7 @@ import MoneyField from "../fields/MoneyField";
 import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
 import Row from "../Row";
+import Text from "../Text";
 import DiscardAnswer from "./DiscardAnswer";
 
 function valuesFound({ report, details, channelId }, currency) {
@@ -119,6 +120,7 @@ export default function CompletionForm({ item }) {
           <MoneyField {...field("amount")} />
         </>
       )}
+      <Text variant="caption">{t("inbox.unreadable.answersMean")}</Text>
       <FormError form={form} />
       <Row wrap>
         <Button

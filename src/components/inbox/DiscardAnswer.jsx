@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Answer from "./Answer";
 
 /** Throws away what may be a booking or its cancellation, so it asks first. */
-export default function DiscardAnswer({ item }) {
+export default function DiscardAnswer({ item, isExplained }) {
   const { t } = useTranslation();
   const words =
     item.report?.kind === "cancelled"
@@ -12,7 +12,8 @@ export default function DiscardAnswer({ item }) {
     <Answer
       item={item}
       action="dismiss"
-      kind="quiet"
+      kind={isExplained ? "secondary" : "quiet"}
+      means={isExplained && t(`${words}.means`)}
       label={t(`${words}.label`)}
       question={{
         title: t(`${words}.ask`),

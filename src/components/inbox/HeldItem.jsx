@@ -1,34 +1,44 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../Button";
-import Row from "../Row";
 import Answer from "./Answer";
 import DiscardAnswer from "./DiscardAnswer";
+import Explained from "./Explained";
 import ItemCard from "./ItemCard";
 import RawText from "./RawText";
 import ReportBox from "./ReportBox";
 import StayBox from "./StayBox";
 
+/** A booking that is held beside stays replaces them, which cancels them too. */
+function answerTo({ report, stays, details }) {
+  if (report?.kind === "cancelled") return "applyCancellation";
+  if (stays.length > 0) return "applyReplacement";
+  return details.reason === "channel_paused" ? "applyNow" : "apply";
+}
+
 export default function HeldItem({ item, channel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { reason } = item.details;
-  const words = `inbox.held.${reason}`;
-  const isCancellation = item.report?.kind === "cancelled";
-  const apply = reason === "channel_paused" ? "applyNow" : "apply";
+  const say = (key) => t(`inbox.held.${key}`, { channel });
+  const apply = answerTo(item);
+  const cancels = ["applyCancellation", "applyReplacement"].includes(apply);
   return (
     <ItemCard
       item={item}
-      title={t(`${words}.title`, { channel })}
-      message={t(`${words}.message`, { channel })}
+      title={say(`${reason}.title`)}
+      message={say(`${reason}.message`)}
     >
-      {item.stays.length === 0 && <ReportBox report={item.report} />}
       {item.stays.map((stay) => (
         <StayBox key={stay.id} stay={stay} />
       ))}
+      {item.stays.length === 0 && <ReportBox report={item.report} />}
+      {apply === "applyReplacement" && (
+        <ReportBox report={item.report} label={say("replacement")} />
+      )}
       <RawText text={item.text} />
-      <Row wrap>
-        {reason === "channel_not_connected" && (
+      {reason === "channel_not_connected" && (
+        <Explained means={say("connectMeans")}>
           <Button
             icon="link-variant"
             label={
@@ -42,30 +52,30 @@ export default function HeldItem({ item, channel }) {
               })
             }
           />
-        )}
-        <Answer
-          item={item}
-          action="apply"
-          question={
-            isCancellation &&
-            t("inbox.cancel.askReported", { returnObjects: true })
-          }
-          kind={isCancellation ? "danger" : "primary"}
-          label={t(
-            `inbox.held.${isCancellation ? "applyCancellation" : apply}`,
-          )}
-        />
-        {reason === "channel_paused" && (
+        </Explained>
+      )}
+      <Answer
+        item={item}
+        action="apply"
+        question={
+          cancels && t("inbox.cancel.askReported", { returnObjects: true })
+        }
+        kind={cancels ? "danger" : "primary"}
+        label={say(apply)}
+        means={say(`${apply}Means`)}
+      />
+      {reason === "channel_paused" && (
+        <Explained means={say("openChannelMeans")}>
           <Button
             kind="secondary"
-            label={t("inbox.held.openChannel")}
+            label={say("openChannel")}
             onPress={() =>
               navigation.navigate("Channel", { id: item.channelId })
             }
           />
-        )}
-        <DiscardAnswer item={item} />
-      </Row>
+        </Explained>
+      )}
+      <DiscardAnswer item={item} isExplained />
     </ItemCard>
   );
 }

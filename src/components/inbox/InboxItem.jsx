@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { useChannelName } from "../../lib/api/catalogue";
 import AmbiguousItem from "./AmbiguousItem";
+import ChangeItem from "./ChangeItem";
 import CloseByHandItem from "./CloseByHandItem";
 import ClosedNightsItem from "./ClosedNightsItem";
 import HeldItem from "./HeldItem";
@@ -23,10 +24,14 @@ const CARDS = {
   closed_nights: ClosedNightsItem,
 };
 
+const CHANGE_REASONS = ["shorten_checked_in", "change_unsure"];
+
 function InboxItem({ item, isFirst }) {
   const { t } = useTranslation();
   const nameOf = useChannelName();
-  const KindCard = CARDS[item.kind];
+  const KindCard = CHANGE_REASONS.includes(item.details.reason)
+    ? ChangeItem
+    : CARDS[item.kind];
   const channel = item.channelCode
     ? nameOf(item.channelCode, item.channelName)
     : t("inbox.someChannel");

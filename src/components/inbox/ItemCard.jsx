@@ -7,6 +7,7 @@ import ChannelBadge from "../ChannelBadge";
 import Pill from "../Pill";
 import Row from "../Row";
 import Text from "../Text";
+import HeldNights from "./HeldNights";
 
 const TONES = {
   overbooked: "danger",
@@ -52,6 +53,7 @@ export default function ItemCard({ item, title, message, children }) {
         </Text>
         <Text muted>{message}</Text>
       </View>
+      <HeldNights item={item} />
       {children}
     </Card>
   );

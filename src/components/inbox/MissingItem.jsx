@@ -1,5 +1,4 @@
 import { useTranslation } from "react-i18next";
-import { useFormat } from "../../lib/format";
 import Row from "../Row";
 import Text from "../Text";
 import Answer from "./Answer";
@@ -10,44 +9,45 @@ import StayBox from "./StayBox";
 
 export default function MissingItem({ item, channel }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { reason, cancelsAt } = item.details;
+  const { reason } = item.details;
   const count = item.stays.length;
-
-  const answersFor = (stay, keepKind) => (
-    <Row wrap>
-      <Answer
-        item={item}
-        action="keep"
-        fields={{ reservationId: stay?.id }}
-        kind={keepKind}
-        label={t(
-          stay || count === 1 ? "inbox.missing.keep" : "inbox.missing.keepAll",
-        )}
-      />
-      <CancelAnswer item={item} stay={stay} kind="quiet" />
-    </Row>
-  );
+  // A reason has words only where they differ from the usual ones.
+  const say = (key) =>
+    t([`inbox.missing.${reason}.${key}`, `inbox.missing.${key}`], {
+      channel,
+      count,
+    });
 
   return (
-    <ItemCard
-      item={item}
-      title={t("inbox.missing.title", { channel, count })}
-      message={t(`inbox.missing.${reason}`, { channel })}
-    >
-      {cancelsAt ? (
-        <Text variant="label" tone="warning">
-          {t("inbox.missing.cancelsAt", { when: format.instant(cancelsAt) })}
-        </Text>
-      ) : null}
+    <ItemCard item={item} title={say("title")} message={say("message")}>
       <ShortList items={item.stays} first={3}>
         {(stay) => (
           <StayBox key={stay.id} stay={stay}>
-            {count > 1 && answersFor(stay, "secondary")}
+            {count > 1 && (
+              <Row wrap>
+                <Answer
+                  item={item}
+                  action="keep"
+                  fields={{ reservationId: stay.id }}
+                  label={say("keep")}
+                />
+                <CancelAnswer item={item} stay={stay} kind="quiet" />
+              </Row>
+            )}
           </StayBox>
         )}
       </ShortList>
-      {answersFor(undefined, "primary")}
+      <Answer
+        item={item}
+        action="keep"
+        kind="primary"
+        label={say(count > 1 ? "keepAll" : "keep")}
+        means={say("keepMeans")}
+      />
+      <CancelAnswer item={item} means={say("cancelMeans")} />
+      {item.stays.some(({ status }) => status === "checked_in") && (
+        <Text variant="caption">{say("checkedIn")}</Text>
+      )}
     </ItemCard>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { announceOwnBlock } from "../../lib/desk/ownBlocks";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/inbox/OverbookedItem.styles";
@@ -65,6 +66,10 @@ export default function OverbookedItem({ item }) {
         action="own_block"
         question={t("inbox.overbooked.askOwnBlock", { returnObjects: true })}
         label={t("inbox.overbooked.ownBlock")}
+        means={t("inbox.overbooked.ownBlockMeans")}
+        done={() =>
+          announceOwnBlock((block) => block.reservationId === flagged.id)
+        }
       />
     </ItemCard>
   );

@@ -1,38 +1,36 @@
 import { useTranslation } from "react-i18next";
-import Row from "../Row";
 import Answer from "./Answer";
 import ItemCard from "./ItemCard";
 import StayBox from "./StayBox";
 
+const ANSWERS = {
+  restore: "restore",
+  new_guest: "newGuest",
+  dismiss: "dismiss",
+};
+
 export default function StillListedItem({ item, channel }) {
   const { t } = useTranslation();
+  const { reason = "news" } = item.details;
+  const say = (key) => t(`inbox.stillListed.${key}`, { channel });
   return (
     <ItemCard
       item={item}
-      title={t("inbox.stillListed.title", { channel })}
-      message={t("inbox.stillListed.message", { channel })}
+      title={say(`${reason}.title`)}
+      message={say(`${reason}.message`)}
     >
       {item.stays.map((stay) => (
         <StayBox key={stay.id} stay={stay} />
       ))}
-      <Row wrap>
+      {Object.entries(ANSWERS).map(([action, key]) => (
         <Answer
+          key={action}
           item={item}
-          action="restore"
-          label={t("inbox.stillListed.restore")}
+          action={action}
+          label={say(key)}
+          means={say(`${key}Means`)}
         />
-        <Answer
-          item={item}
-          action="new_guest"
-          label={t("inbox.stillListed.newGuest")}
-        />
-        <Answer
-          item={item}
-          action="dismiss"
-          kind="quiet"
-          label={t("inbox.stillListed.dismiss")}
-        />
-      </Row>
+      ))}
     </ItemCard>
   );
 }

@@ -31,25 +31,23 @@ export default function UnmappedItem({ item, channel }) {
             done={t("inbox.unmapped.mapped", { code, room: room.name })}
           />
         ))}
-      </Row>
-      <Row wrap>
         <Button
           kind="quiet"
           icon="plus"
           label={t("inbox.unmapped.addRoom")}
           onPress={() => navigation.navigate("Rooms")}
         />
-        <Answer
-          item={item}
-          action="not_a_room"
-          kind="quiet"
-          label={t("channels.notARoom")}
-          question={{
-            title: t("inbox.unmapped.askNotARoom", { code }),
-            message: t("inbox.unmapped.notARoomMeans"),
-          }}
-        />
       </Row>
+      <Answer
+        item={item}
+        action="not_a_room"
+        label={t("channels.notARoom")}
+        means={t("inbox.unmapped.notARoomMeans")}
+        question={{
+          title: t("inbox.unmapped.askNotARoom", { code }),
+          message: t("inbox.unmapped.notARoomMeans"),
+        }}
+      />
     </ItemCard>
   );
 }

@@ -4,12 +4,15 @@ import { View } from "react-native";
 import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/inbox/UnreadableItem.styles";
 import Button from "../Button";
-import Row from "../Row";
+import Fold from "../Fold";
 import CompletionForm from "./CompletionForm";
 import DiscardAnswer from "./DiscardAnswer";
+import Explained from "./Explained";
 import ItemCard from "./ItemCard";
 import RawText from "./RawText";
 import ReportBox from "./ReportBox";
+
+const CALENDAR_REASONS = ["bad_event", "repeating_event"];
 
 export default function UnreadableItem({ item, isFirst }) {
   const { t } = useTranslation();
@@ -19,8 +22,12 @@ export default function UnreadableItem({ item, isFirst }) {
   const [isOpen, setOpen] = useState(false);
   // It stays open if a more urgent item arrives above it, so that nothing typed is lost.
   if (isFirst && !isDayUse && !isOpen) setOpen(true);
-  const original = item.text ? (
-    <RawText text={item.text} tall={isOpen} />
+  const raw = <RawText text={item.text} tall={isOpen} />;
+  // A calendar's own text means little to a person.
+  const original = CALENDAR_REASONS.includes(reason) ? (
+    <Fold title={t("inbox.unreadable.calendarText")}>{raw}</Fold>
+  ) : item.text ? (
+    raw
   ) : (
     <ReportBox report={item.report} />
   );
@@ -40,14 +47,14 @@ export default function UnreadableItem({ item, isFirst }) {
       ) : (
         <>
           {original}
-          <Row wrap>
+          <Explained means={t("inbox.unreadable.fillInMeans")}>
             <Button
               icon="pencil-outline"
               label={t("inbox.unreadable.fillIn")}
               onPress={() => setOpen(true)}
             />
-            <DiscardAnswer item={item} />
-          </Row>
+          </Explained>
+          <DiscardAnswer item={item} isExplained />
         </>
       )}
     </ItemCard>

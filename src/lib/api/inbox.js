@@ -24,12 +24,12 @@ export const useInbox = (filter) =>
     meta: { topics: ["reservations", "rooms", "closures", "channels"] },
   });
 
-/** Gives `(action, fields, doneText) => promise`, which says how the answer went. */
+/** Gives `(action, fields, done) => promise`, which says how the answer went. `done` is the text for that, or a function that says it. */
 export function useResolve(item) {
   const client = useQueryClient();
   const navigation = useNavigation();
   const { t } = useTranslation();
-  return async (action, fields, doneText = t("inbox.settled")) => {
+  return async (action, fields, done = t("inbox.settled")) => {
     try {
       const path = `/inbox/${encodeURIComponent(item.id)}/resolve`;
       const {
@@ -38,8 +38,9 @@ export function useResolve(item) {
       } = await api.post(path, { action, ...fields });
       if (outcome === "inbox")
         return toast(t("inbox.oneMoreQuestion"), { tone: "warning" });
+      if (typeof done === "function") return done();
       const open = () => navigation.navigate("ReservationDetail", { id });
-      toast(doneText, {
+      toast(done, {
         action: id && { label: t("inbox.paste.open"), onPress: open },
       });
     } finally {

@@ -7,12 +7,15 @@ export async function undoOwnBlock(id) {
   toast(i18n.t("desk.ownBlock.undone"));
 }
 
-/** Says that nights were marked, with Undo if they are now a block that `isIt`. */
-export async function announceOwnBlock(isIt, text) {
+/** Says that nights were marked, with Undo if they are now a block that `isIt`; else says `otherwise`. */
+export async function announceOwnBlock(
+  isIt,
+  otherwise = i18n.t("desk.ownBlock.marked"),
+) {
   // The marking is saved either way, and the calendar can undo it too.
   const blocks = await fetchOwnBlocks().catch(() => []);
   const block = blocks.find(isIt);
-  if (!block) return toast(text ?? i18n.t("desk.ownBlock.marked"));
+  if (!block) return toast(otherwise);
   toast(i18n.t("desk.ownBlock.marked"), {
     action: {
       label: i18n.t("common.undo"),

@@ -24,6 +24,9 @@ export default {
   bookingNumber: "No. {{externalId}}",
   originalText: "Original message",
   someChannel: "This channel",
+  sent: "What {{channel}} sent",
+  nightsHeld: "Held until you answer, so that they are not sold twice.",
+  nightsNotHeld: "Not held: these nights can still be sold.",
   cancel: {
     one: "Cancel booking",
     all: "Cancel all {{count}}",
@@ -54,13 +57,14 @@ export default {
   overbooked: {
     title: "{{room}} is overbooked on {{date}}",
     message:
-      "There are more bookings than rooms. Move a guest to another room, or cancel a booking.",
+      "There are more bookings than rooms. Move a guest to another room, or cancel a booking. Neither tells the guest or the channel.",
     cameLater: "Came in later",
     move: "Move to a free room",
     moveShort: "Move",
     pickRoom:
       "These rooms are free for the whole stay. The channel is not told of the move, so let the guest know.",
     moved: "Moved to {{room}}",
+    moveAnyway: "Move anyway",
     noFreeRoom: "No other room is free for these nights",
     closure: "You closed this room {{dates}}",
     askOwnBlock: {
@@ -68,25 +72,71 @@ export default {
       message: "The channel's stay no longer counts as a reservation.",
       confirmLabel: "It is my own block",
     },
-    ownBlock: "Not a guest: I blocked these nights myself",
+    ownBlock: "No guest: it is my own block",
+    ownBlockMeans:
+      "If you closed these nights on the channel yourself. The stay that came in later leaves the list, and you can undo that.",
   },
   missing: {
     title_one: "A booking is gone from the {{channel}} calendar",
     title_other: "{{count}} bookings are gone from the {{channel}} calendar",
-    feed_emptied:
-      "Calendars sometimes go blank for a few hours, so nothing is cancelled and the nights are still held. This clears by itself if they come back. Check on {{channel}} before you cancel.",
-    dropped:
-      "The guest may have cancelled or left early. The nights are still held. Check on {{channel}}.",
-    cancelsAt: "If it stays gone, it is cancelled on {{when}}",
+    message:
+      "That can mean a cancellation, or a fault on the channel. Nothing is cancelled until you say so. Check on {{channel}}.",
     keep: "Still valid, keep",
     keepAll: "All still valid, keep",
+    keepMeans: "Everything stays in your list, and the nights stay taken.",
+    cancelMeans:
+      "The nights go back on sale, and the record is kept. Nothing is cancelled on {{channel}}.",
+    checkedIn:
+      "A guest who has checked in cannot be cancelled. If they have left, check them out.",
+    feed_emptied: {
+      message:
+        "The calendar is completely empty, which channels sometimes show by mistake. Nothing is cancelled, and this clears by itself if the bookings come back. Check on {{channel}}.",
+    },
+    no_stays: {
+      message:
+        "The calendar lost all its bookings at once, which looks more like a fault than like cancellations. Nothing is cancelled. Check on {{channel}}.",
+    },
+    mass: {
+      message:
+        "Most of the calendar's bookings went at once, which looks more like a fault than like cancellations. Nothing is cancelled. Check on {{channel}}.",
+    },
+    under_export: {
+      message:
+        "We told {{channel}} that these nights are taken, and some channels then stop showing their own guest. So the guest may well be coming. Check on {{channel}}.",
+    },
+    blinking: {
+      message:
+        "It has vanished and come back before, but this time it has been gone for a while. Nothing is cancelled. Check on {{channel}}.",
+    },
+    dropped: {
+      message:
+        "The guest may be in the house already, or you kept this booking before and it is still not listed. So it is not cancelled without you. Check on {{channel}}.",
+    },
+    partly_reopened: {
+      title: "Some nights of a booking are open again on {{channel}}",
+      message:
+        "The rest are still closed there, but perhaps only because we closed them. The guest may have shortened the stay, or cancelled it. Check on {{channel}}.",
+      keep: "Shortened, keep the rest",
+      keepMeans:
+        "The booking keeps only the nights that are still closed. The others go back on sale.",
+    },
+    dates_differ: {
+      title: "The {{channel}} calendar lacks nights of this booking",
+      message:
+        "A message or file gave these dates, but the calendar does not show them all as taken. The booking may have been changed or cancelled. Check on {{channel}}.",
+    },
+    not_in_order: {
+      title: "This room is no longer in the {{channel}} booking",
+      message:
+        "The latest word from {{channel}} leaves this room out, or its name there was marked as not a room. Nothing is cancelled. Check on {{channel}}.",
+    },
   },
   unmapped: {
     title: "Which of your rooms is “{{code}}”?",
     message_one:
-      "A booking from {{channel}} is waiting and holds no nights yet. Pick the room once and it is remembered.",
+      "A booking from {{channel}} is waiting. Pick the room: the booking goes into it, and so do later ones under this name.",
     message_other:
-      "{{count}} bookings from {{channel}} are waiting and hold no nights yet. Pick the room once and it is remembered.",
+      "{{count}} bookings from {{channel}} are waiting; the first is below. Pick the room: they all go into it, and so do later ones under this name.",
     mapped: "“{{code}}” is now {{room}}",
     addRoom: "Add a room",
     askNotARoom: "Is “{{code}}” not a room?",
@@ -94,32 +144,161 @@ export default {
       "For a barbecue set or a rental. Its bookings are left out from now on; you can change that on the channel's page.",
   },
   stillListed: {
-    title: "Cancelled here, but still booked on {{channel}}",
-    message:
-      "The {{channel}} calendar still shows these nights as taken. Check there who is coming.",
+    cancelled: {
+      title: "Cancelled here, but still booked on {{channel}}",
+      message:
+        "The {{channel}} calendar still shows these nights as taken. Check there who is coming.",
+    },
+    returned: {
+      title: "Nights that had reopened are taken again on {{channel}}",
+      message:
+        "This booking left the calendar and was cancelled. Over an hour later, the same nights came back. Check on {{channel}} whether it is the same guest.",
+    },
+    news: {
+      title: "{{channel}} sent news of a cancelled booking",
+      message:
+        "It is cancelled here, but {{channel}} writes as if the guest is coming. Check there.",
+    },
     restore: "Same guest, restore it",
+    restoreMeans:
+      "The booking is confirmed again, with its name, payment and memo.",
     newGuest: "It is a new guest",
+    newGuestMeans:
+      "A new reservation takes these nights. The old one stays cancelled.",
     dismiss: "Leave it cancelled",
+    dismissMeans: "Nobody is coming. The nights go back on sale here.",
   },
   closedNights: {
     title: "Is a guest in {{room}} on these nights?",
     message:
       "These nights were closed on {{channel}}, whose calendar does not say whether they were sold or blocked.",
     book: "Yes, add the booking",
+    bookMeans:
+      "These nights become a reservation from {{channel}}. You can fill in the guest's name.",
     dismiss: "No, they are only blocked",
+    dismissMeans:
+      "They are marked as your own block on {{channel}}, and can be booked here.",
+    long: {
+      message:
+        "More than 30 nights in a row were closed on {{channel}}. That is usually a block, but it can be a long stay.",
+    },
+    beside_closure: {
+      message:
+        "A long closed period on {{channel}} grew by these nights. Its calendar does not say whether they were sold or blocked.",
+    },
+    under_closure: {
+      message:
+        "A long closed period on {{channel}} was reopened, but these nights stayed closed. A guest may have them.",
+    },
+    lingering: {
+      message:
+        "These nights are free again here, and {{channel}} has read that from our calendar, but it still has them closed. It may have sold them.",
+    },
+    block_changed: {
+      message:
+        "You marked nights here as your own block, but what is closed on {{channel}} has changed since. A guest may have booked.",
+    },
+    vacated: {
+      message:
+        "A booking moved away from these nights, but over an hour later they are still closed on {{channel}}. A new guest may have taken them.",
+    },
+    copy: {
+      title: "Did {{channel}} sell {{room}} a second time?",
+      message:
+        "We told {{channel}} that these nights are taken, and now it shows exactly these nights as closed. It may only be showing our closure back, or it may have a guest of its own. Look for a booking on {{channel}}.",
+      book: "Yes, it has its own guest",
+      bookMeans:
+        "A reservation from {{channel}} is added. If the room is full, it shows as overbooked.",
+      dismiss: "No, it shows our closure",
+      dismissMeans:
+        "Nothing is added. We remember that {{channel}} shows our closures back, and do not ask about them again.",
+    },
+    other_channel: {
+      title: "Is {{channel}} showing a booking from {{other}}?",
+      message:
+        "The calendar that you connected has exactly the dates of the booking below. The two sites probably import each other's calendar.",
+      unlinkTitle: "Unlink the two sites",
+      unlink:
+        "Open the list of imported calendars on {{channel}} and on {{other}}. On each, remove the other's calendar and keep only ours.",
+      book: "No, it is another guest",
+      bookMeans:
+        "A reservation from {{channel}} is added. If the room is full, it shows as overbooked.",
+      dismiss: "Yes, it is the same booking",
+      dismissMeans:
+        "Nothing is added. The booking from {{other}} stays as it is.",
+    },
+    evening: {
+      title: "Is a guest coming to {{room}} tonight?",
+      message:
+        "{{channel}} closed tonight after 17:00. That may be a last-minute booking, or only the end of its sales for the day.",
+      dismiss: "No, not tonight",
+      dismissMeans:
+        "Tonight can be booked here. Next time you are asked again.",
+      always: "No, it closes every evening",
+      alwaysMeans:
+        "Tonight can be booked here, and you are not asked again. A real late booking then comes in only by its message.",
+    },
+    longer_on_link: {
+      title: "Does this guest have these nights too?",
+      message:
+        "The {{channel}} calendar shows more nights for this booking than its message gave. Check its dates on {{channel}}.",
+      book: "Yes, use the calendar's dates",
+      bookMeans: "The booking gets the dates that the calendar shows.",
+      dismiss: "No, the dates here are right",
+      dismissMeans:
+        "The booking stays as it is, and these nights go back on sale.",
+    },
+    two_links: {
+      title: "Does this booking take {{room}} too?",
+      message:
+        "{{channel}} lists the booking below on two calendars. The guest may have two rooms, or may be moving from one to the other.",
+      book: "Yes, add a second stay",
+      bookMeans: "A second reservation is added, in {{room}}.",
+      dismiss: "No, it is only one room",
+      dismissMeans:
+        "The booking stays as it is, and these nights go back on sale.",
+    },
   },
   ambiguous: {
     title: "Which booking is this about?",
     message:
-      "What {{channel}} sent fits more than one booking. Pick the right one so that it is not doubled.",
+      "What {{channel}} sent may be a booking that you have already. Pick it, and that booking takes the new details instead of being doubled.",
     join: "It is this one",
     newStay: "None: it is a new booking",
+    newStayMeans: "It is added as a reservation of its own.",
+    cancellation: {
+      title: "Which booking was cancelled?",
+      message:
+        "{{channel}} sent a cancellation that fits more than one booking. The one that you pick is cancelled, and nothing until then.",
+      join: "This one was cancelled",
+    },
+    which_guest: {
+      title: "Which guest is on this {{channel}} calendar?",
+      message:
+        "Several bookings have these dates, and the calendar shows only one, without a name. The one that you pick follows that calendar from now on. The others stay as they are.",
+    },
   },
-  ambiguousCancel: {
-    title: "Which booking was cancelled?",
-    message:
-      "{{channel}} sent a cancellation that fits more than one booking. Nothing is cancelled until you pick.",
-    join: "This one was cancelled",
+  change: {
+    shorten_checked_in: {
+      title: "Fewer nights for a guest who has checked in",
+      message:
+        "{{channel}} now gives fewer nights than the stay has. No night is given up yet. Check with the guest.",
+      apply: "Shorten the stay",
+      ask: "Shorten this stay?",
+      applyMeans:
+        "The stay gets the channel's dates, and its other nights go back on sale.",
+    },
+    change_unsure: {
+      title: "Which dates are right?",
+      message:
+        "A change came from {{channel}} that disagrees with a file or another message, and it is not certain which is newer. Check on {{channel}}.",
+      apply: "Use the dates that were sent",
+      ask: "Change the dates?",
+      applyMeans:
+        "The stay moves to those dates, and the nights that it leaves go back on sale.",
+    },
+    dismiss: "Keep the stay as it is",
+    dismissMeans: "The change is ignored, and the stay keeps its nights.",
   },
   held: {
     unverified_sender: {
@@ -134,13 +313,12 @@ export default {
     },
     channel_not_connected: {
       title: "{{channel}} is not connected yet",
-      message:
-        "Its booking is waiting, and is applied as soon as you connect the channel.",
+      message: "Its booking is not in your list yet.",
     },
     cancel_unsure: {
       title: "Was this booking cancelled?",
       message:
-        "A cancellation came from {{channel}}, but its number does not match for certain. Check there first.",
+        "A cancellation came from {{channel}}, but it is not certain that it is for this booking, or that it is the latest word. Check there first.",
     },
     cancel_checked_in: {
       title: "A cancellation came for a guest who has checked in",
@@ -148,9 +326,19 @@ export default {
         "Nothing is cancelled yet. Check with the guest or with {{channel}}.",
     },
     apply: "It is real, apply it",
+    applyMeans: "The booking goes into your list, or is updated there.",
     applyNow: "Apply this one",
+    applyNowMeans: "Only this goes into your list. The channel stays paused.",
     applyCancellation: "Apply the cancellation",
+    applyCancellationMeans:
+      "The booking is cancelled, and its nights go back on sale.",
+    replacement: "The booking that replaces it",
+    applyReplacement: "Replace the booking",
+    applyReplacementMeans:
+      "The old booking is cancelled, and the new one takes its place.",
+    connectMeans: "What waits is applied as soon as the channel is connected.",
     openChannel: "Open the channel",
+    openChannelMeans: "Resume it there, and all that waits is applied.",
   },
   byHand: {
     close: "Close these dates on {{channel}}",
@@ -171,6 +359,10 @@ export default {
     title: "A booking could not be read in full",
     dayUse: "A day-use booking came in",
     fillIn: "Fill in and save",
+    fillInMeans: "You add what is missing, and it goes into your list.",
+    answersMean:
+      "Saving applies it to your list as you filled it in. Discarding leaves your reservations as they are.",
+    calendarText: "The calendar's own text",
     channelId: "Channel",
     kind: "This is a",
     booked: "Booking",
@@ -248,10 +440,14 @@ export default {
       ambiguous: "It fits more than one booking.",
       cancel_unsure: "It is not certain which booking this cancels.",
       cancel_checked_in: "It cancels a guest who has checked in.",
+      shorten_checked_in: "It takes nights from a guest who has checked in.",
+      change_unsure:
+        "Its dates differ from other word of this booking, and it is not certain which is newer.",
+      still_listed: "This booking is cancelled here. It may be back on.",
+      read_since: "A later file has given this booking in full.",
       cancelled_before:
         "It is not in your list, so there is nothing to cancel.",
-      cancelled_since: "Another of these messages cancels it.",
-      older: "Newer word of this booking is already in.",
+      cancelled_since: "This booking has been cancelled since.",
       not_a_booking: "This is not about a booking, and was not kept.",
       not_a_room: "This product is marked as not a room.",
     },

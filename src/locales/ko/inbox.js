@@ -24,6 +24,9 @@ export default {
   bookingNumber: "예약번호 {{externalId}}",
   originalText: "받은 원문",
   someChannel: "이 채널",
+  sent: "{{channel}}에서 온 내용",
+  nightsHeld: "두 번 팔리지 않도록, 답하실 때까지 잡아 둡니다.",
+  nightsNotHeld: "잡아 두지 않은 날짜라 지금도 판매될 수 있습니다.",
   cancel: {
     one: "예약 취소",
     all: "{{count}}건 모두 취소",
@@ -54,13 +57,14 @@ export default {
   overbooked: {
     title: "{{date}} {{room}} 예약이 겹쳤습니다",
     message:
-      "객실 수보다 예약이 많습니다. 한 팀을 다른 객실로 옮기거나 취소해 주세요.",
+      "객실 수보다 예약이 많습니다. 한 팀을 다른 객실로 옮기거나 취소해 주세요. 손님과 채널에는 따로 알려야 합니다.",
     cameLater: "나중에 들어온 예약",
     move: "빈 객실로 옮기기",
     moveShort: "빈 객실로 옮기기",
     pickRoom:
       "숙박 기간 내내 비어 있는 객실입니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",
     moved: "{{room}} 객실로 옮겼습니다",
+    moveAnyway: "그래도 옮기기",
     noFreeRoom: "이 날짜에는 빈 객실이 없습니다",
     closure: "{{dates}} 판매를 막아 둔 객실입니다",
     askOwnBlock: {
@@ -69,21 +73,67 @@ export default {
       confirmLabel: "제가 막은 날짜예요",
     },
     ownBlock: "손님이 아니라 제가 막은 날짜예요",
+    ownBlockMeans:
+      "채널에서 직접 막으신 날짜일 때 고르세요. 나중에 들어온 예약을 목록에서 빼며, 되돌릴 수 있습니다.",
   },
   missing: {
     title: "{{channel}} 달력에서 예약 {{count}}건이 사라졌습니다",
-    feed_emptied:
-      "채널 달력은 몇 시간씩 비어 보일 때가 있어서, 취소하지 않고 객실도 그대로 잡아 두었습니다. 다시 나타나면 저절로 정리됩니다. 취소하기 전에 {{channel}}에서 확인하세요.",
-    dropped:
-      "손님이 취소했거나 일찍 나갔을 수 있습니다. 객실은 그대로 잡아 두었으니 {{channel}}에서 확인하세요.",
-    cancelsAt: "계속 보이지 않으면 {{when}}에 자동 취소됩니다",
+    message:
+      "취소됐을 수도, 채널 오류일 수도 있습니다. 답하시기 전에는 취소하지 않으니 {{channel}}에서 확인해 주세요.",
     keep: "예약 유지",
     keepAll: "모두 유지",
+    keepMeans: "예약은 목록에 그대로 남고, 객실도 계속 잡아 둡니다.",
+    cancelMeans:
+      "그 날짜는 다시 판매되고 기록은 남습니다. {{channel}}에서는 취소되지 않습니다.",
+    checkedIn:
+      "이미 입실한 손님은 취소할 수 없습니다. 나가셨다면 체크아웃해 주세요.",
+    feed_emptied: {
+      message:
+        "달력이 통째로 비었습니다. 채널 오류로 그럴 때가 있어 취소하지 않았고, 다시 나타나면 저절로 정리됩니다. {{channel}}에서 확인해 주세요.",
+    },
+    no_stays: {
+      message:
+        "달력의 예약이 한꺼번에 모두 없어졌습니다. 취소보다는 채널 오류로 보여 그대로 두었습니다. {{channel}}에서 확인해 주세요.",
+    },
+    mass: {
+      message:
+        "달력의 예약 대부분이 한꺼번에 없어졌습니다. 취소보다는 채널 오류로 보여 그대로 두었습니다. {{channel}}에서 확인해 주세요.",
+    },
+    under_export: {
+      message:
+        "이 날짜가 찼다고 {{channel}}에 알려 둔 상태입니다. 그러면 자기 손님을 달력에서 빼는 채널이 있어, 손님은 그대로 오실 수 있습니다. {{channel}}에서 확인해 주세요.",
+    },
+    blinking: {
+      message:
+        "전에도 사라졌다 돌아온 적이 있는 예약인데, 이번에는 한참 동안 보이지 않습니다. 아직 취소하지 않았으니 {{channel}}에서 확인해 주세요.",
+    },
+    dropped: {
+      message:
+        "손님이 이미 와 계실 수 있거나, 전에 유지하셨는데도 계속 보이지 않는 예약입니다. 그래서 취소하지 않고 여쭙니다. {{channel}}에서 확인해 주세요.",
+    },
+    partly_reopened: {
+      title: "{{channel}}에서 예약의 일부 날짜가 다시 열렸습니다",
+      message:
+        "나머지 날짜는 아직 막혀 있지만, 우리 쪽에서 막아서일 수도 있습니다. 숙박일을 줄인 것인지 취소한 것인지 {{channel}}에서 확인해 주세요.",
+      keep: "남은 날짜만 유지",
+      keepMeans:
+        "아직 막혀 있는 날짜만 예약으로 남기고, 열린 날짜는 다시 판매합니다.",
+    },
+    dates_differ: {
+      title: "{{channel}} 달력에 이 예약의 날짜가 다 나오지 않습니다",
+      message:
+        "문자나 파일로 받은 날짜 중에 달력에는 비어 있는 날이 있습니다. 변경되거나 취소됐을 수 있으니 {{channel}}에서 확인해 주세요.",
+    },
+    not_in_order: {
+      title: "{{channel}} 예약에서 이 객실이 빠졌습니다",
+      message:
+        "가장 최근에 온 내용에 이 객실이 없거나, 그 상품을 ‘객실 아님’으로 바꾸셨습니다. 아직 취소하지 않았으니 {{channel}}에서 확인해 주세요.",
+    },
   },
   unmapped: {
     title: "‘{{code}}’ 상품은 어느 객실인가요?",
     message:
-      "{{channel}}에서 온 {{count}}건이 객실을 기다립니다. 한 번 고르면 다음부터는 자동으로 들어갑니다.",
+      "{{channel}}에서 온 {{count}}건이 기다리고 있습니다. 객실을 고르면 그 객실로 들어가고, 다음부터는 묻지 않습니다.",
     mapped: "‘{{code}}’ 상품을 {{room}} 객실에 연결했습니다",
     addRoom: "객실 추가",
     askNotARoom: "‘{{code}}’ 상품은 객실이 아닌가요?",
@@ -91,32 +141,154 @@ export default {
       "바비큐나 대여 물품일 때 골라 주세요. 앞으로 이 상품의 예약은 목록에 넣지 않습니다. 채널 화면에서 되돌릴 수 있습니다.",
   },
   stillListed: {
-    title: "취소한 예약이 {{channel}}에는 남아 있습니다",
-    message:
-      "{{channel}} 달력에는 이 날짜가 아직 예약으로 나옵니다. 어느 손님인지 채널에서 확인하세요.",
+    cancelled: {
+      title: "취소한 예약이 {{channel}}에는 남아 있습니다",
+      message:
+        "{{channel}} 달력에는 이 날짜가 아직 예약으로 나옵니다. 어느 손님인지 채널에서 확인하세요.",
+    },
+    returned: {
+      title: "{{channel}}에서 풀렸던 날짜가 다시 찼습니다",
+      message:
+        "달력에서 빠져 취소된 예약인데, 한 시간 넘게 지나 같은 날짜가 다시 찼습니다. 같은 손님인지 {{channel}}에서 확인하세요.",
+    },
+    news: {
+      title: "취소된 예약의 소식이 {{channel}}에서 왔습니다",
+      message:
+        "여기서는 취소된 예약인데, {{channel}}에서는 손님이 오는 것으로 보냈습니다. 채널에서 확인하세요.",
+    },
     restore: "같은 손님, 예약 되살리기",
+    restoreMeans: "이름, 결제, 메모 그대로 예약이 다시 확정됩니다.",
     newGuest: "새 손님이에요",
+    newGuestMeans: "이 날짜에 새 예약을 넣고, 이전 예약은 취소로 둡니다.",
     dismiss: "취소로 두기",
+    dismissMeans: "오는 손님이 없는 것으로 보고, 이 날짜를 다시 판매합니다.",
   },
   closedNights: {
     title: "이 날짜에 {{room}} 손님이 있나요?",
     message:
       "{{channel}}에서 이 날짜가 막혔습니다. 달력만으로는 팔린 것인지 직접 막으신 것인지 알 수 없습니다.",
     book: "네, 예약으로 넣기",
+    bookMeans:
+      "이 날짜가 {{channel}} 예약으로 들어갑니다. 손님 이름은 나중에 채울 수 있습니다.",
     dismiss: "아니요, 막아 둔 날짜예요",
+    dismissMeans:
+      "{{channel}}에서 직접 막은 날로 표시합니다. 여기서는 예약을 받을 수 있습니다.",
+    long: {
+      message:
+        "{{channel}}에서 30박 넘게 한꺼번에 막혔습니다. 대개는 직접 막으신 경우지만 장기 숙박일 수도 있습니다.",
+    },
+    beside_closure: {
+      message:
+        "{{channel}}에서 길게 막혀 있던 기간에 이 날짜가 더해졌습니다. 달력만으로는 팔린 것인지 직접 막으신 것인지 알 수 없습니다.",
+    },
+    under_closure: {
+      message:
+        "{{channel}}에서 길게 막혀 있던 기간이 풀렸는데 이 날짜만 남았습니다. 손님이 있을 수 있습니다.",
+    },
+    lingering: {
+      message:
+        "여기서는 다시 빈방이 됐고 {{channel}}에서도 그 내용을 읽어 갔는데, 아직 막혀 있습니다. 그사이 팔렸을 수 있습니다.",
+    },
+    block_changed: {
+      message:
+        "직접 막은 날로 표시하셨던 기간이 {{channel}}에서 달라졌습니다. 손님이 예약했을 수 있습니다.",
+    },
+    vacated: {
+      message:
+        "예약이 다른 날짜나 객실로 옮겨 갔는데, 한 시간이 지나도 {{channel}}에서는 원래 날짜가 막혀 있습니다. 새 손님이 예약했을 수 있습니다.",
+    },
+    copy: {
+      title: "{{channel}}에서 {{room}} 객실이 또 팔렸나요?",
+      message:
+        "찼다고 알려 준 바로 그 날짜가 {{channel}} 달력에 막힌 것으로 나옵니다. 우리가 막은 날짜를 그대로 보여 주는 것일 수도, 그쪽 손님이 따로 있는 것일 수도 있습니다. {{channel}}에 예약이 있는지 확인해 주세요.",
+      book: "네, 손님이 따로 있어요",
+      bookMeans:
+        "{{channel}} 예약을 하나 더 넣습니다. 빈방이 없으면 중복 예약으로 표시됩니다.",
+      dismiss: "아니요, 우리가 막은 날짜예요",
+      dismissMeans:
+        "예약을 넣지 않습니다. 우리가 막은 날짜를 그대로 보여 주는 채널로 기억하고, 다시 묻지 않습니다.",
+    },
+    other_channel: {
+      title: "{{channel}} 달력에 {{other}} 예약이 보이는 건가요?",
+      message:
+        "새로 연결한 달력에 아래 예약과 똑같은 날짜가 있습니다. 두 사이트가 서로의 달력을 가져오고 있는 것 같습니다.",
+      unlinkTitle: "두 사이트의 연결을 끊어 주세요",
+      unlink:
+        "{{channel}}, {{other}} 두 곳에서 각각 가져온 달력 목록을 열어, 상대 사이트의 달력은 지우고 우리 달력만 남겨 주세요.",
+      book: "아니요, 다른 손님이에요",
+      bookMeans:
+        "{{channel}} 예약을 하나 더 넣습니다. 빈방이 없으면 중복 예약으로 표시됩니다.",
+      dismiss: "네, 같은 예약이에요",
+      dismissMeans: "예약을 더 넣지 않고, {{other}} 예약만 그대로 둡니다.",
+    },
+    evening: {
+      title: "오늘 밤 {{room}} 손님이 있나요?",
+      message:
+        "{{channel}}에서 오후 5시 이후에 오늘 밤이 막혔습니다. 당일 예약일 수도, 그날 판매가 끝난 것일 수도 있습니다.",
+      dismiss: "아니요, 오늘은 없어요",
+      dismissMeans:
+        "오늘 밤 예약을 받을 수 있습니다. 다음에 또 막히면 다시 여쭙니다.",
+      always: "아니요, 매일 저녁 막혀요",
+      alwaysMeans:
+        "오늘 밤 예약을 받을 수 있고, 앞으로는 묻지 않습니다. 저녁에 들어온 당일 예약은 문자나 메일로만 알 수 있습니다.",
+    },
+    longer_on_link: {
+      title: "이 손님이 이 날짜에도 묵나요?",
+      message:
+        "{{channel}} 달력에는 문자로 받은 것보다 숙박일이 더 많습니다. {{channel}}에서 날짜를 확인해 주세요.",
+      book: "네, 달력의 날짜로 바꾸기",
+      bookMeans: "예약 날짜를 달력에 나온 대로 바꿉니다.",
+      dismiss: "아니요, 지금 날짜가 맞아요",
+      dismissMeans: "예약은 그대로 두고, 이 날짜는 다시 판매합니다.",
+    },
+    two_links: {
+      title: "이 예약이 {{room}} 객실도 쓰나요?",
+      message:
+        "아래 예약이 {{channel}}의 달력 두 곳에 나옵니다. 객실을 둘 잡았을 수도, 객실을 옮기는 중일 수도 있습니다.",
+      book: "네, 예약 하나 더 넣기",
+      bookMeans: "{{room}} 객실에 예약을 하나 더 넣습니다.",
+      dismiss: "아니요, 객실은 하나예요",
+      dismissMeans: "예약은 그대로 두고, 이 날짜는 다시 판매합니다.",
+    },
   },
   ambiguous: {
     title: "어느 예약의 내용인가요?",
     message:
-      "{{channel}}에서 온 내용에 맞는 예약이 여러 건입니다. 두 번 들어가지 않게 맞는 예약을 골라 주세요.",
+      "{{channel}}에서 온 내용이 이미 있는 예약의 것일 수 있습니다. 맞는 예약을 고르면 두 번 넣지 않고 그 예약에 반영합니다.",
     join: "이 예약이에요",
     newStay: "모두 아니에요, 새 예약으로 넣기",
+    newStayMeans: "별도의 예약으로 목록에 넣습니다.",
+    cancellation: {
+      title: "어느 예약이 취소됐나요?",
+      message:
+        "{{channel}}에서 온 취소에 맞는 예약이 여러 건입니다. 고르신 예약만 취소하고, 그 전에는 취소하지 않습니다.",
+      join: "이 예약이 취소됐어요",
+    },
+    which_guest: {
+      title: "{{channel}} 달력에 나온 손님은 누구인가요?",
+      message:
+        "같은 날짜의 예약이 여러 건인데 달력에는 이름 없이 한 건만 나옵니다. 고르신 예약은 앞으로 이 달력을 따라가고, 나머지는 그대로 둡니다.",
+    },
   },
-  ambiguousCancel: {
-    title: "어느 예약이 취소됐나요?",
-    message:
-      "{{channel}}에서 온 취소에 맞는 예약이 여러 건입니다. 고르시기 전에는 취소하지 않습니다.",
-    join: "이 예약이 취소됐어요",
+  change: {
+    shorten_checked_in: {
+      title: "입실한 손님의 숙박일이 줄었다고 합니다",
+      message:
+        "{{channel}}에서 온 숙박일이 지금 예약보다 적습니다. 아직 줄이지 않았으니 손님께 확인해 보세요.",
+      apply: "숙박일 줄이기",
+      ask: "숙박일을 줄일까요?",
+      applyMeans: "채널의 날짜로 바꾸고, 빠지는 날짜는 다시 판매합니다.",
+    },
+    change_unsure: {
+      title: "어느 날짜가 맞나요?",
+      message:
+        "{{channel}}에서 온 변경이 파일이나 다른 문자의 날짜와 다른데, 어느 쪽이 최신인지 확실하지 않습니다. {{channel}}에서 확인해 주세요.",
+      apply: "받은 날짜로 바꾸기",
+      ask: "예약 날짜를 바꿀까요?",
+      applyMeans: "예약을 받은 날짜로 옮기고, 비는 날짜는 다시 판매합니다.",
+    },
+    dismiss: "지금 날짜 그대로 두기",
+    dismissMeans: "이 변경은 반영하지 않고, 지금 날짜를 계속 잡아 둡니다.",
   },
   held: {
     unverified_sender: {
@@ -131,13 +303,12 @@ export default {
     },
     channel_not_connected: {
       title: "{{channel}} 연결이 필요합니다",
-      message:
-        "아직 연결하지 않은 채널의 예약입니다. 연결하면 바로 반영됩니다.",
+      message: "연결하지 않은 채널의 예약이라 아직 목록에 넣지 않았습니다.",
     },
     cancel_unsure: {
       title: "이 예약이 취소된 게 맞나요?",
       message:
-        "{{channel}}에서 취소가 왔지만 예약번호가 확실히 맞지 않습니다. 채널에서 먼저 확인하세요.",
+        "{{channel}}에서 취소가 왔지만, 이 예약의 취소인지 또는 가장 최근 내용인지 확실하지 않습니다. 채널에서 먼저 확인하세요.",
     },
     cancel_checked_in: {
       title: "이미 입실한 손님의 취소가 들어왔습니다",
@@ -145,9 +316,17 @@ export default {
         "아직 취소하지 않았습니다. 손님이나 {{channel}}에 확인해 보세요.",
     },
     apply: "맞아요, 반영하기",
+    applyMeans: "예약을 목록에 넣거나, 이미 있으면 내용을 고칩니다.",
     applyNow: "이 건만 반영하기",
+    applyNowMeans: "이 건만 목록에 반영하고, 연동은 멈춘 채로 둡니다.",
     applyCancellation: "취소 반영하기",
+    applyCancellationMeans: "예약을 취소하고, 그 날짜는 다시 판매합니다.",
+    replacement: "대신 들어온 예약",
+    applyReplacement: "새 예약으로 바꾸기",
+    applyReplacementMeans: "이전 예약은 취소하고 새 예약을 넣습니다.",
+    connectMeans: "연결하면 기다리던 내용이 바로 반영됩니다.",
     openChannel: "채널 열기",
+    openChannelMeans: "거기서 다시 시작하면 기다리던 내용이 모두 반영됩니다.",
   },
   byHand: {
     close: "{{channel}}에서 방을 막아 주세요",
@@ -168,6 +347,10 @@ export default {
     title: "예약 내용을 다 읽지 못했습니다",
     dayUse: "대실 예약이 들어왔습니다",
     fillIn: "채워서 등록하기",
+    fillInMeans: "빠진 내용을 채우면 예약 목록에 반영됩니다.",
+    answersMean:
+      "저장하면 적으신 대로 예약 목록에 반영됩니다. 버리면 예약 목록은 그대로입니다.",
+    calendarText: "채널 달력의 원문",
     channelId: "채널",
     kind: "구분",
     booked: "예약",
@@ -243,9 +426,13 @@ export default {
       ambiguous: "맞는 예약이 여러 건입니다.",
       cancel_unsure: "어느 예약의 취소인지 확실하지 않습니다.",
       cancel_checked_in: "이미 입실한 손님의 취소입니다.",
+      shorten_checked_in: "이미 입실한 손님의 숙박일이 줄어드는 내용입니다.",
+      change_unsure:
+        "먼저 받은 내용과 날짜가 다른데, 어느 쪽이 최신인지 확실하지 않습니다.",
+      still_listed: "여기서는 취소된 예약입니다. 다시 살아났을 수 있습니다.",
+      read_since: "나중에 가져온 파일로 이미 반영된 예약입니다.",
       cancelled_before: "목록에 없는 예약이라 취소할 것이 없습니다.",
-      cancelled_since: "함께 붙여 넣은 문자로 취소된 예약입니다.",
-      older: "더 최근 내용이 이미 반영돼 있습니다.",
+      cancelled_since: "그 뒤에 취소된 예약입니다.",
       not_a_booking: "예약 내용이 아니라서 저장하지 않았습니다.",
       not_a_room: "객실이 아닌 상품으로 지정돼 있습니다.",
     },
