@@ -24,7 +24,7 @@ export default StyleSheet.create({
     paddingLeft: 20,
     paddingRight: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   onDark: { color: colors.white },
   scroll: { flexGrow: 0 },
   body: { gap: space.md, paddingHorizontal: 20, paddingBottom: 20 },

@@ -10,6 +10,9 @@ import {
   LANE_HEIGHT,
   NIGHT_WIDTH,
 } from "../../styles/calendar/NightGrid.styles";
+import { tones } from "../../styles/theme";
+import { DOUBT_ICON } from "../../styles/toneIcons";
+import Icon from "../Icon";
 import Bar from "./Bar";
 
 function cellLabel(cell, room, days, words) {
@@ -69,6 +72,9 @@ function Lane({ row, index, days, cursor, onPress }) {
               (cell.vacancy === "free" ? styles.hovered : styles.dimmed),
           ]}
         >
+          {cell.vacancy === "doubt" && (
+            <Icon name={DOUBT_ICON} size={14} color={tones.warning.solid} />
+          )}
           {!cell.vacancy && (
             <Bar
               bar={cell}

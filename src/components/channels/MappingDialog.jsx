@@ -3,12 +3,11 @@ import { useTranslation } from "react-i18next";
 import { mappingSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
+import { confirm } from "../../lib/feedback";
 import { useForm } from "../../lib/form";
-import Banner from "../Banner";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
 import FormDialog from "../FormDialog";
-import Text from "../Text";
 import ActionButton from "./ActionButton";
 import LinkField from "./LinkField";
 import Steps from "./Steps";
@@ -34,14 +33,32 @@ export default function MappingDialog({
   });
   const chosenId = useWatch({ control: form.control, name: "roomId" });
   const isRoom = chosenId !== null;
-  const isCorrected = Boolean(id) && chosenId !== roomId;
-  const nameOf = (wanted) => rooms.find((room) => room.id === wanted)?.name;
-  const correction = !roomId ? "toRoom" : isRoom ? "moves" : "notARoom";
+
+  /** Another room changes reservations, so it is said and agreed to first. */
+  async function confirmAndSave() {
+    if (!id || chosenId === roomId) return form.submit();
+    const nameOf = (wanted) => rooms.find((room) => room.id === wanted)?.name;
+    const say = (key) =>
+      t(`channels.mapping.correction.${key}`, {
+        code: externalRoomCode,
+        from: nameOf(roomId),
+        to: nameOf(chosenId),
+      });
+    const kind = !roomId ? "toRoom" : isRoom ? "moves" : "notARoom";
+    const dropsLink = !isRoom && feedUrl ? [say("dropsLink")] : [];
+    const agreed = await confirm({
+      title: say(`${kind}.title`),
+      message: [say(`${kind}.message`), ...dropsLink].join(" "),
+      confirmLabel: say(`${kind}.confirm`),
+      cancelLabel: t("common.back"),
+    });
+    if (agreed) await form.submit();
+  }
 
   return (
     <FormDialog
       title={t(id ? "channels.mapping.edit" : "channels.mapping.add")}
-      form={form}
+      form={{ ...form, submit: confirmAndSave }}
       onClose={onClose}
     >
       <TextField
@@ -60,19 +77,6 @@ export default function MappingDialog({
           { value: null, label: t("channels.notARoom"), icon: "cancel" },
         ]}
       />
-      {isCorrected && (
-        <Banner
-          tone="warning"
-          message={t(`channels.mapping.correction.${correction}`, {
-            from: nameOf(roomId),
-            to: nameOf(chosenId),
-          })}
-        >
-          {!isRoom && feedUrl ? (
-            <Text>{t("channels.mapping.correction.dropsLink")}</Text>
-          ) : null}
-        </Banner>
-      )}
       {isRoom && takesLinks && (
         <>
           <LinkField

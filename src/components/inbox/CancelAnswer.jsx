@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import Answer from "./Answer";
 
 /** Cancels `stay`, or every stay of the item. A guest who has checked in cannot be cancelled. */
-export default function CancelAnswer({ item, stay, ...button }) {
+export default function CancelAnswer({ item, stay, isNarrow, ...button }) {
   const { t } = useTranslation();
   const stays = (stay ? [stay] : item.stays).filter(
     ({ status }) => status === "confirmed",
@@ -18,7 +18,8 @@ export default function CancelAnswer({ item, stay, ...button }) {
       item={item}
       action="cancel"
       fields={{ reservationId: stay?.id }}
-      label={label}
+      label={isNarrow ? t("inbox.cancel.short") : label}
+      accessibilityLabel={label}
       done={t("inbox.cancel.done")}
       question={{
         title:
@@ -28,6 +29,7 @@ export default function CancelAnswer({ item, stay, ...button }) {
         message: t(
           channelId ? "inbox.cancel.onlyHere" : "inbox.cancel.tellGuest",
         ),
+        confirmLabel: label,
         cancelLabel: t("common.back"),
       }}
       {...button}

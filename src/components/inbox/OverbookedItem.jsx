@@ -42,7 +42,12 @@ export default function OverbookedItem({ item }) {
               stay={stay}
               kind={stay === flagged ? "primary" : "secondary"}
             />
-            <CancelAnswer item={item} stay={stay} kind="quiet" />
+            <CancelAnswer
+              item={item}
+              stay={stay}
+              isNarrow={!isWide}
+              kind="quiet"
+            />
           </StayBox>
         ))}
       </View>

@@ -12,7 +12,7 @@ import ItemCard from "./ItemCard";
 import RawText from "./RawText";
 import ReportBox from "./ReportBox";
 
-const CALENDAR_REASONS = ["bad_event", "repeating_event"];
+const CALENDAR_TEXT = /^(BEGIN:V|UID[:;]|DTSTART[:;])/m;
 
 export default function UnreadableItem({ item, isFirst }) {
   const { t } = useTranslation();
@@ -24,7 +24,7 @@ export default function UnreadableItem({ item, isFirst }) {
   if (isFirst && !isDayUse && !isOpen) setOpen(true);
   const raw = <RawText text={item.text} tall={isOpen} />;
   // A calendar's own text means little to a person.
-  const original = CALENDAR_REASONS.includes(reason) ? (
+  const original = CALENDAR_TEXT.test(item.text) ? (
     <Fold title={t("inbox.unreadable.calendarText")}>{raw}</Fold>
   ) : item.text ? (
     raw

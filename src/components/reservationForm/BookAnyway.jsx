@@ -13,7 +13,7 @@ export default function BookAnyway({ form, offer, words }) {
   const doubt = doubts.find(({ from, to }) => from <= doubtOn && doubtOn < to);
   const tone = form.failure ? "danger" : "warning";
   return (
-    <Banner tone={tone} icon={DOUBT_ICON}>
+    <Banner tone={tone} icon={DOUBT_ICON} style={styles.banner}>
       <Row wrap>
         <Text variant="label" tone={tone} style={styles.words}>
           {t(form.failure ? "desk.doubt.refused" : "desk.doubt.mayBeSold", {

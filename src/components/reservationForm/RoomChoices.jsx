@@ -48,7 +48,7 @@ export default function RoomChoices({
   }
 
   function option(choice) {
-    const { room, price, fullOn } = choice;
+    const { room, price } = choice;
     const vacancy = vacancyOf(choice);
     const isPicked = room.id === value;
     const amount = isPicked ? offer.price?.amount : price?.amount;
@@ -69,8 +69,8 @@ export default function RoomChoices({
               {vacancyText(choice)}
             </Text>
             {price &&
-              !fullOn &&
-              `${vacancyText(choice) ? " · " : ""}${format.money(amount)}`}
+              vacancy === "free" &&
+              `${knowsVacancy ? " · " : ""}${format.money(amount)}`}
           </Text>
         </Touchable>
       </View>

@@ -8,7 +8,7 @@ const fetchWhole = (id) => api.get(`/reservations/${encodeURIComponent(id)}`);
  */
 export async function fetchStay(id) {
   const { inputs = [], ...record } = await fetchWhole(id);
-  return { ...record, inputCount: inputs.length };
+  return { ...record, hasInputs: inputs.length > 0 };
 }
 
 export const fetchInputs = async (id) => (await fetchWhole(id)).inputs ?? [];

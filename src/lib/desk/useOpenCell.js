@@ -51,8 +51,13 @@ export function useOpenCell(from) {
     if (agreed) await undoOwnBlock(block.id).catch(toastError);
   }
 
-  function open(room, { stay, closure, doubt, block, vacancy, start }) {
-    const night = addDays(from, start);
+  function open(room, cell) {
+    const { stay, closure, block, vacancy } = cell;
+    const night = addDays(from, cell.start);
+    const doubt =
+      vacancy === "doubt"
+        ? room.doubts.find((it) => it.from <= night && night < it.to)
+        : cell.doubt;
     if (stay) navigation.navigate("ReservationDetail", { id: stay.id });
     else if (doubt) openDoubt(room, doubt);
     else if (block) openBlock(room, block);
@@ -60,7 +65,7 @@ export function useOpenCell(from) {
       const dates = format.range(closure.from, closure.to);
       say(t("desk.calendar.closed"), dates, closure.note);
     } else if (vacancy === "full") say(t("errors.room_full", { date: night }));
-    else if (vacancy !== "none") book(room, night);
+    else if (vacancy === "free") book(room, night);
   }
 
   // The lanes are memoised, so what they are given must keep its identity.

@@ -71,7 +71,7 @@ export function useStayList(filter) {
   };
 }
 
-/** One stay, shaped like a query for `QueryState`. `events` and `inputCount` are missing until the server sent them. */
+/** One stay, shaped like a query for `QueryState`. `events` and `hasInputs` are missing until the server sent them. */
 export function useStay(id) {
   const { data: snapshot } = useSnapshot();
   const { waiting } = useWrites();
@@ -85,8 +85,8 @@ export function useStay(id) {
   const data = useMemo(() => {
     const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
     const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
-    const { events, inputCount } = record.data ?? {};
-    return stay && { ...stay, events, inputCount };
+    const { events, hasInputs } = record.data ?? {};
+    return stay && { ...stay, events, hasInputs };
   }, [snapshot, id, record.data, writes]);
 
   return { ...record, data };

@@ -18,7 +18,7 @@ export const createWrite = (fields, preview) => ({
 });
 
 export function editWrite(seen, fields, preview) {
-  const { events, inputCount, lastWriteId, ...stay } = seen;
+  const { events, hasInputs, lastWriteId, ...stay } = seen;
   return {
     kind: "edit",
     reservationId: stay.id,

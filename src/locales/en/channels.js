@@ -154,12 +154,24 @@ export default {
     wrongRoom:
       "Do bookings land in the wrong room? Press Edit and pick the right one. Their coming stays move with it.",
     correction: {
-      moves:
-        "Saving moves the coming stays that were put in {{from}} under this code to {{to}}. Past stays do not move. If {{to}} is taken, they show as overbooked.",
-      notARoom:
-        "New bookings under this code are left out. Saving cancels nothing: the Inbox asks about each coming stay that a message or file put in {{from}}.",
-      toRoom:
-        "Saving puts the bookings under this code that were left out into {{to}}, and later ones too.",
+      moves: {
+        title: "Move the coming stays to {{to}}?",
+        message:
+          "The coming stays that “{{code}}” put in {{from}} move to {{to}}, and new ones go there too. Past stays do not move. Where {{to}} is full, they show as overbooked.",
+        confirm: "Save and move",
+      },
+      notARoom: {
+        title: "Is “{{code}}” not a room?",
+        message:
+          "Its new bookings are left out. Nothing is cancelled now: the Inbox asks about each coming stay that a message or file put in {{from}}.",
+        confirm: "It is not a room",
+      },
+      toRoom: {
+        title: "Put these bookings in {{to}}?",
+        message:
+          "The bookings of “{{code}}” that were left out go into {{to}}, and new ones too.",
+        confirm: "Save and add",
+      },
       dropsLink:
         "Its calendar link is removed. The stays that it brought remain.",
     },

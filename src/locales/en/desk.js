@@ -184,7 +184,7 @@ export default {
     undone: "These nights are now a reservation",
   },
   inputs: {
-    title: "Messages and rows that made it ({{number}})",
+    title: "Messages and rows that made it",
     route: {
       message: "Message",
       file: "Row of a channel's file",
@@ -248,8 +248,8 @@ export default {
     askOwner: "The owner has been asked. Check with them before you book.",
     answerLater: "You can answer it in the Inbox once the server is back.",
     bookAnyway: "Book anyway",
-    count_one: "{{count}} possible booking is holding nights",
-    count_other: "{{count}} possible bookings are holding nights",
+    count_one: "{{count}} possible booking holds nights",
+    count_other: "{{count}} possible bookings hold nights",
   },
   calendar: {
     goTo: "Go to date",

@@ -25,10 +25,11 @@ export default {
   originalText: "Original message",
   someChannel: "This channel",
   sent: "What {{channel}} sent",
-  nightsHeld: "Held until you answer, so that they are not sold twice.",
+  nightsHeld: "These nights are held until you answer.",
   nightsNotHeld: "Not held: these nights can still be sold.",
   cancel: {
     one: "Cancel booking",
+    short: "Cancel",
     all: "Cancel all {{count}}",
     ask: "Cancel this booking ({{guest}})?",
     askMany: "Cancel all {{count}} bookings?",
@@ -214,16 +215,16 @@ export default {
         "Nothing is added. We remember that {{channel}} shows our closures back, and do not ask about them again.",
     },
     other_channel: {
-      title: "Is {{channel}} showing a booking from {{other}}?",
+      title: "A second guest, or the booking from {{other}}?",
       message:
-        "The calendar that you connected has exactly the dates of the booking below. The two sites probably import each other's calendar.",
+        "The {{channel}} calendar that you connected has exactly the dates of the booking below. The two sites probably import each other's calendar.",
       unlinkTitle: "Unlink the two sites",
       unlink:
         "Open the list of imported calendars on {{channel}} and on {{other}}. On each, remove the other's calendar and keep only ours.",
-      book: "No, it is another guest",
+      book: "A second guest, add it",
       bookMeans:
         "A reservation from {{channel}} is added. If the room is full, it shows as overbooked.",
-      dismiss: "Yes, it is the same booking",
+      dismiss: "It is the same booking",
       dismissMeans:
         "Nothing is added. The booking from {{other}} stays as it is.",
     },

@@ -180,7 +180,7 @@ export default {
     undone: "예약으로 되돌렸습니다",
   },
   inputs: {
-    title: "이 예약의 받은 원문 {{number}}건",
+    title: "이 예약으로 받은 원문",
     route: {
       message: "문자·메일",
       file: "채널 파일의 행",
@@ -243,7 +243,7 @@ export default {
     askOwner: "사장님께 확인을 요청해 두었습니다. 예약 전에 여쭤봐 주세요.",
     answerLater: "서버에 다시 연결되면 ‘확인할 일’에서 답할 수 있습니다.",
     bookAnyway: "그래도 예약",
-    count: "예약일 수 있어 객실을 잡아 둔 {{count}}건",
+    count: "팔렸을 수 있어 잡아 둔 날짜 {{count}}건",
   },
   calendar: {
     goTo: "날짜 이동",

@@ -16,7 +16,11 @@ export default StyleSheet.create({
   name: { alignItems: "center", paddingHorizontal: space.sm },
   full: shaded,
   none: shaded,
-  doubt: { backgroundColor: tones.warning.solid, opacity: 0.15 },
+  doubt: {
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: tones.warning.soft,
+  },
   hovered: { backgroundColor: colors.accent, opacity: 0.3 },
   dimmed: { opacity: 0.8 },
 });
