@@ -5,6 +5,12 @@ import { expect } from "./support/test.js";
 
 export const day = (offset) => addDays(todayIn("Asia/Seoul"), offset);
 
+export const nights = (from, to, more) => ({
+  checkIn: day(from),
+  checkOut: day(to),
+  ...more,
+});
+
 export const shown = (page, text) =>
   page.getByText(text, { exact: true }).filter({ visible: true });
 
@@ -43,4 +49,22 @@ export async function editMemo(page, guest, memo) {
   await button(page, page.viewportSize().width < 768 ? "Back" : "Close")
     .first()
     .click();
+}
+
+const CACHED = ['["snapshot"]', '["rooms"]', '["closures"]', '["doubts"]'];
+
+/** Airplane mode, once the app has stored its cache. */
+export async function goOffline(page) {
+  await page.waitForFunction(
+    (keys) =>
+      keys.every((key) => Object.values(localStorage).join().includes(key)),
+    CACHED,
+  );
+  await page.context().setOffline(true);
+  await expect(shown(page, "Offline")).toBeVisible();
+}
+
+export async function reconnect(page) {
+  await page.context().setOffline(false);
+  await expect(shown(page, "Offline")).toBeHidden();
 }

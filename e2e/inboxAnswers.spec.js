@@ -1,36 +1,10 @@
-import { mock } from "node:test";
 import { HOUR_MS } from "../rules/dates.js";
-import { openChannelDesk } from "../test/support/channelDesk.js";
-import { day } from "./deskSteps.js";
+import { day, nights } from "./deskSteps.js";
+import { test } from "./support/channelTest.js";
 import { button } from "./support/find.js";
-import { test as base, expect, openAs } from "./support/test.js";
+import { expect } from "./support/test.js";
 
 const PHONE_ONLY = { tag: "@phone-only" };
-
-const nights = (from, to, more) => ({
-  checkIn: day(from),
-  checkOut: day(to),
-  ...more,
-});
-
-const test = base.extend({
-  // Its clock stands two hours back until the Inbox opens, for what is asked only after a wait.
-  async desk({ page, server }, use) {
-    const now = Date.now() - 2 * HOUR_MS;
-    const desk = await openChannelDesk({ after: server.after, mock }, { now });
-    const url = await desk.app.listen({ port: 0, host: "127.0.0.1" });
-    await use({
-      ...desk,
-      openInbox(query = "") {
-        mock.timers.reset();
-        return openAs(page, { url }, desk, `inbox${query}`);
-      },
-    });
-    mock.timers.reset();
-    await page.close();
-    desk.app.server.closeAllConnections();
-  },
-});
 
 test(
   "every kind of question is answered in the Inbox",
@@ -65,7 +39,7 @@ test(
     await airbnb.sync();
     desk.clock.advance(HOUR_MS);
     await airbnb.sync();
-    await desk.openInbox();
+    await desk.open("inbox");
     for (const label of [
       "Same guest, restore it",
       "It is a new guest",
@@ -92,6 +66,8 @@ test(
     await loftLink.list(
       [14, 16].map((from) => nights(from, from + 1, { code: `C${from}` })),
     );
+    // The link lists stays again, but not the one that was kept.
+    await answer(/^A booking is gone/, "Still valid, keep");
     await loftLink.list([]);
     await answer(/^2 bookings are gone/, "Cancel all 2", "Cancel all 2");
     expect(await statusesIn(loft)).toEqual([
@@ -109,14 +85,13 @@ test(
     await answer(/^Hanok is overbooked/, "Cancel booking", "Cancel booking");
     await answer(
       /^Hanok is overbooked/,
-      "Not a guest: I blocked these nights myself",
+      "No guest: it is my own block",
       "It is my own block",
     );
     await booking.list([...clashing, nights(20, 60), nights(70, 110)]);
     await answer(/^Is a guest in Hanok/, "Yes, add the booking");
     await answer(/^Is a guest in Hanok/, "No, they are only blocked");
     expect(await statusesIn(hanok)).toEqual([
-      "cancelled",
       "cancelled",
       "confirmed",
       "confirmed",
@@ -183,6 +158,87 @@ test(
 );
 
 test(
+  "a question says what came, what is held and what each answer does",
+  PHONE_ONLY,
+  async ({ page, desk }) => {
+    const addRoom = (name) => desk.addRoom({ name });
+    const itemOf = (name) => page.getByRole("article", { name });
+    const staysIn = (room) => desk.stays(`roomId=${room.id}`);
+    const agree = (label) => button(page.getByRole("dialog"), label).click();
+
+    const airbnb = await desk.link("airbnb");
+    await airbnb.list([nights(5, 7, { code: "HMFIRST001" })]);
+    await (await desk.link("booking")).list([nights(5, 7)]);
+
+    const loft = await addRoom("Loft");
+    const agoda = await desk.link("agoda", loft);
+    await agoda.list([]);
+    await desk.book(loft, day(10), day(12));
+    await agoda.readExport();
+    await agoda.list([nights(10, 12)]);
+
+    const hanok = await addRoom("Hanok");
+    const report = (fields, more) =>
+      desk.report("yeogi", { roomCode: "Hanok", ...fields }, more);
+    await report(nights(20, 22, { externalId: "Y-2" }), { route: "file" });
+    await report(nights(25, 27, { externalId: "Y-2", isChange: true }));
+
+    await desk.open("inbox");
+    await report(nights(0, 4, { externalId: "Y-1" }));
+    await desk.edit((await desk.stays("q=Y-1"))[0], { status: "checked_in" });
+    await report(nights(0, 2, { externalId: "Y-1", isChange: true }));
+
+    const linked = itemOf("A second guest, or the booking from Airbnb?");
+    await expect(linked).toContainText("HMFIRST001");
+    await expect(linked).toContainText("remove the other's calendar");
+    await button(linked, "It is the same booking").click();
+    await expect(linked).toBeHidden();
+    expect(await staysIn(desk.room)).toHaveLength(1);
+
+    const copy = itemOf("Did Agoda sell Loft a second time?");
+    await expect(copy).toContainText("do not ask about them again");
+    await button(copy, "No, it shows our closure").click();
+    await expect(copy).toBeHidden();
+    expect(await staysIn(loft)).toMatchObject([{ source: "phone" }]);
+
+    const unsure = itemOf("Which dates are right?");
+    await expect(unsure).toContainText("held until you answer");
+    await button(unsure, "Use the dates that were sent").click();
+    await agree("Use the dates that were sent");
+    await expect(unsure).toBeHidden();
+
+    const shorter = itemOf("Fewer nights for a guest who has checked in");
+    await expect(shorter).toContainText(
+      /4\snights.*What Yeogieottae sent.*2\snights/,
+    );
+    await button(shorter, "Shorten the stay").click();
+    await agree("Shorten the stay");
+    await expect(shorter).toBeHidden();
+    expect(await staysIn(hanok)).toMatchObject([nights(0, 2), nights(25, 27)]);
+  },
+);
+
+test(
+  "a channel that closes every evening is asked about once",
+  PHONE_ONLY,
+  async ({ page, desk }) => {
+    const trip = await desk.link("trip");
+    const closeNextEvening = () => {
+      desk.clock.set(`${day(1)}T18:00:00+09:00`);
+      return trip.list([nights(0, 1)]);
+    };
+    await closeNextEvening();
+    await desk.open("inbox", { keepsClock: true });
+    await button(page, "No, it closes every evening").click();
+    await expect(page.getByRole("article")).toHaveCount(0);
+
+    await closeNextEvening();
+    expect(await desk.asked()).toEqual([]);
+    expect(await desk.stays()).toEqual([]);
+  },
+);
+
+test(
   "All done also ticks off the dates that are too many to list",
   PHONE_ONLY,
   async ({ page, desk }) => {
@@ -200,7 +256,7 @@ test(
         );
     }
     await desk.report("airbnb", sales, { route: "file" });
-    await desk.openInbox("?kind=close_by_hand");
+    await desk.open("inbox?kind=close_by_hand");
 
     const item = page.getByRole("article", { name: /on Naver/ });
     await expect(item).toContainText("325 more follow");

@@ -150,6 +150,39 @@ test("a create that was saved, and failed only when sent again, is not offered a
   assert.equal(notSavedEntries(refused, await owner.stays())[0].isNew, false);
 });
 
+test("booking over doubt covers the write that met it, and not a later move into other doubt", async (t) => {
+  const { owner, booking } = await setUp(t);
+  const app = openApp(owner);
+  const fields = booking(10);
+  const later = { checkIn: "2031-07-20", checkOut: "2031-07-22" };
+  await app.submit(createWrite(fields), LATER);
+  await app.submit(editWrite(app.shown(fields.id), later), LATER);
+  for (const date of [10, 20]) {
+    await owner.post("/intake/messages", {
+      text: `[네이버 예약] 예약 확정\n예약번호: 70000000${date}\n예약자: 문가은\n체크인: 2031-07-${date}\n체크아웃: 2031-07-${date + 1}`,
+    });
+  }
+  const refusedOn = async () => {
+    await app.flush();
+    const [entry] = notSavedEntries(app.getState().refused);
+    assert.equal(entry.refusal.code, "room_in_doubt");
+    return [entry, entry.refusal.details.date];
+  };
+
+  const [entry, first] = await refusedOn();
+  await app.requeue(entry.writes, { despiteDoubt: true });
+  const [move, second] = await refusedOn();
+  assert.deepEqual([first, second], ["2031-07-10", "2031-07-20"]);
+  assert.deepEqual(move.fields, later);
+
+  await app.requeue(move.writes, { despiteDoubt: true });
+  await app.flush();
+  assert.deepEqual(
+    (await owner.stays()).map((stay) => stay.checkIn),
+    ["2031-07-20"],
+  );
+});
+
 test("a refusal goes to the operator who is waiting for it, and is not kept", async (t) => {
   const { owner, booking } = await setUp(t);
   const app = openApp(owner);

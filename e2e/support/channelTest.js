@@ -1,0 +1,24 @@
+// Adds `desk`: a property with stand-in channels (test/support/channelDesk.js), served to the browser.
+import { mock } from "node:test";
+import { HOUR_MS } from "../../rules/dates.js";
+import { openChannelDesk } from "../../test/support/channelDesk.js";
+import { test as base, openAs } from "./test.js";
+
+export const test = base.extend({
+  // Its clock stands two hours back until a screen opens, for what is asked only after a wait.
+  async desk({ page, server }, use) {
+    const now = Date.now() - 2 * HOUR_MS;
+    const desk = await openChannelDesk({ after: server.after, mock }, { now });
+    const url = await desk.app.listen({ port: 0, host: "127.0.0.1" });
+    await use({
+      ...desk,
+      open(path, { as = desk, keepsClock } = {}) {
+        if (!keepsClock) mock.timers.reset();
+        return openAs(page, { url }, as, path);
+      },
+    });
+    mock.timers.reset();
+    await page.close();
+    desk.app.server.closeAllConnections();
+  },
+});
