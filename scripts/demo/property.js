@@ -100,16 +100,10 @@ async function bringNews(house, clock, today) {
           "입금 대기",
         ),
       ),
+    // Its product is not mapped but names a room, so its nights are in doubt.
     () =>
       naver.sell([
-        stay(
-          "7420005528",
-          "[얼리버드] 바다 전망 커플룸",
-          4,
-          1,
-          "송하람",
-          135000,
-        ),
+        stay("7420005528", "[얼리버드] 오션 B 조식", 2, 2, "송하람", 270000),
       ]),
     () =>
       yeogi.send(
