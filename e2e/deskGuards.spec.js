@@ -74,7 +74,9 @@ test.describe("at the desk", { tag: "@phone-only" }, () => {
     owner,
     open,
   }) => {
+    // With two rooms it has no likely one, so it holds nothing.
     await owner.addRoom();
+    await owner.addRoom({ name: "Garden B" });
     const feed = (await startStandInChannel(server)).addFeed();
     const { id } = await owner.post("/channels", {
       code: "agoda",
@@ -94,8 +96,9 @@ test.describe("at the desk", { tag: "@phone-only" }, () => {
     await open("reservations");
 
     await fillBooking(page, "Nam Yeji", day(3), day(4));
+    await page.getByRole("radio", { name: /^Ocean A/ }).click();
     await expect(
-      page.getByText("A booking from Agoda that waits"),
+      page.getByText("Something from Agoda that waits"),
     ).toBeVisible();
     await button(page, "Save").click();
     await expect(rowOf(page, "Nam Yeji")).toBeVisible();

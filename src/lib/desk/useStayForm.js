@@ -134,7 +134,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     } catch (error) {
       if (error.details?.current) rebase(error.details.current);
       // The doubt may be newer than the last live event.
-      if (error.code === "room_in_doubt") await offer.refresh();
+      if (error.code === "room_in_doubt") offer.refresh();
       throw error;
     }
     return notSaved ? settle(notSaved, saved) : saved;
