@@ -7,3 +7,6 @@ export const TONE_ICONS = {
   info: "information",
   accent: "information",
 };
+
+export const DOUBT_ICON = "help-circle";
+export const BLOCK_ICON = "cancel";

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { mappingSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
+import { confirm } from "../../lib/feedback";
 import { useForm } from "../../lib/form";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
@@ -30,12 +31,34 @@ export default function MappingDialog({
     onSubmit: (details) => saveMapping(channel.id, id, details),
     onSaved: onClose,
   });
-  const isRoom = useWatch({ control: form.control, name: "roomId" }) !== null;
+  const chosenId = useWatch({ control: form.control, name: "roomId" });
+  const isRoom = chosenId !== null;
+
+  /** Another room changes reservations, so it is said and agreed to first. */
+  async function confirmAndSave() {
+    if (!id || chosenId === roomId) return form.submit();
+    const nameOf = (wanted) => rooms.find((room) => room.id === wanted)?.name;
+    const say = (key) =>
+      t(`channels.mapping.correction.${key}`, {
+        code: externalRoomCode,
+        from: nameOf(roomId),
+        to: nameOf(chosenId),
+      });
+    const kind = !roomId ? "toRoom" : isRoom ? "moves" : "notARoom";
+    const dropsLink = !isRoom && feedUrl ? [say("dropsLink")] : [];
+    const agreed = await confirm({
+      title: say(`${kind}.title`),
+      message: [say(`${kind}.message`), ...dropsLink].join(" "),
+      confirmLabel: say(`${kind}.confirm`),
+      cancelLabel: t("common.back"),
+    });
+    if (agreed) await form.submit();
+  }
 
   return (
     <FormDialog
       title={t(id ? "channels.mapping.edit" : "channels.mapping.add")}
-      form={form}
+      form={{ ...form, submit: confirmAndSave }}
       onClose={onClose}
     >
       <TextField

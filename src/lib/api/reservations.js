@@ -2,10 +2,11 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
 import { useSession } from "../session";
 import { api } from "./client";
+import { fetchInputs, fetchStay } from "./stayRecord";
 
 const PAGE_SIZE = 100;
 const NO_DISCOUNTS = [];
-const HOLD_TOPICS = ["reservations", "rooms", "closures"];
+const HOLD_TOPICS = ["reservations", "rooms", "closures", "doubts"];
 
 export const useSnapshot = () => useQuery(snapshotOptions);
 
@@ -27,9 +28,17 @@ export const useStayPages = (query, enabled) =>
 export const useStayRecord = (id, enabled) =>
   useQuery({
     queryKey: detailKey(id),
-    queryFn: () => api.get(`/reservations/${encodeURIComponent(id)}`),
+    queryFn: () => fetchStay(id),
     meta: { topics: ["rooms"] },
     enabled,
+  });
+
+/** Kept only while they are on screen. */
+export const useStayInputs = (id) =>
+  useQuery({
+    queryKey: ["reservations", "inputs", id],
+    queryFn: () => fetchInputs(id),
+    gcTime: 0,
   });
 
 export const useCalendarReply = (range, enabled) =>
@@ -40,11 +49,20 @@ export const useCalendarReply = (range, enabled) =>
     enabled,
   });
 
+/** The nights that open questions hold, from today on. */
+export const useDoubts = () =>
+  useQuery({
+    queryKey: ["doubts"],
+    queryFn: async () => (await api.get("/doubts")).items,
+    // A doubt leaves out the nights of a stay that it may be about.
+    meta: { topics: ["reservations", "rooms"] },
+  });
+
 export const useQuote = (stay, enabled) =>
   useQuery({
     queryKey: ["quote", stay],
     queryFn: ({ signal }) => api.get("/quote", stay, { signal }),
-    meta: { topics: [...HOLD_TOPICS, "discounts", "inbox"] },
+    meta: { topics: [...HOLD_TOPICS, "discounts", "ownBlocks"] },
     gcTime: 0,
     enabled,
   });
@@ -53,6 +71,7 @@ export const useFeedActions = (id, enabled) =>
   useQuery({
     queryKey: ["reservations", "feedActions", id],
     queryFn: () => api.get(`/reservations/${id}/feed-actions`),
+    meta: { topics: ["ownBlocks"] },
     enabled,
   });
 
@@ -88,5 +107,3 @@ export const splitStay = (id, date) =>
 
 export const joinStays = (id, otherId) =>
   api.post(`/reservations/${id}/join`, { otherId });
-
-export const markOwnBlock = (id) => api.post(`/reservations/${id}/own-block`);

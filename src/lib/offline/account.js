@@ -21,11 +21,12 @@ const ESSENTIAL_KEYS = [
   SNAPSHOT_KEY,
   ["rooms"],
   ["closures"],
+  ["doubts"],
   ["catalogue"],
   ["channels", "names"],
   ["discounts", "estimate"],
 ];
-const EXTRA_KEYS = [["reservations", "detail"], ["calendar"]];
+const EXTRA_KEYS = [["reservations", "detail"], ["calendar"], ["ownBlocks"]];
 
 const isUnder = (keys, { queryKey }) =>
   keys.some((key) => key.every((part, index) => queryKey[index] === part));

@@ -151,6 +151,30 @@ export default {
     code: "Channel's room code",
     codeHint: "The room's name or code as the channel's bookings spell it.",
     room: "Your room",
+    wrongRoom:
+      "Do bookings land in the wrong room? Press Edit and pick the right one. Their coming stays move with it.",
+    correction: {
+      moves: {
+        title: "Move the coming stays to {{to}}?",
+        message:
+          "The coming stays that “{{code}}” put in {{from}} move to {{to}}, and new ones go there too. Past stays do not move. Where {{to}} is full, they show as overbooked.",
+        confirm: "Save and move",
+      },
+      notARoom: {
+        title: "Is “{{code}}” not a room?",
+        message:
+          "Its new bookings are left out. Nothing is cancelled now: the Inbox asks about each coming stay that a message or file put in {{from}}.",
+        confirm: "It is not a room",
+      },
+      toRoom: {
+        title: "Put these bookings in {{to}}?",
+        message:
+          "The bookings of “{{code}}” that were left out go into {{to}}, and new ones too.",
+        confirm: "Save and add",
+      },
+      dropsLink:
+        "Its calendar link is removed. The stays that it brought remain.",
+    },
     remove: "Remove",
     askRemove: "Remove “{{code}}”?",
     removeMeans:

@@ -1,6 +1,7 @@
 export default {
   none: "None",
   channel: "Channel",
+  someChannel: "a channel",
   removedRoom: "a removed room",
   unnamedGuest: "Name not given",
   aboutAmount: "About {{amount}}",
@@ -165,8 +166,32 @@ export default {
       message:
         "{{dates}} no longer counts as a reservation, and these nights go back on sale here.",
       confirm: "It is my own block",
-      done: "Marked as your own block",
     },
+  },
+  ownBlock: {
+    label: "Own block",
+    title: "Your own block on {{channel}}",
+    means:
+      "These nights were closed on the channel with no guest. They take no room here, so you can still book them.",
+    forStaff:
+      "The owner blocked these nights on {{channel}}. They take no room here, so you can still book them.",
+    undo: "Undo the block",
+    undoMeans:
+      "Is a guest coming after all? Undoing makes these nights a reservation from {{channel}}.",
+    ended:
+      "The block has ended: its nights have passed, or are no longer blocked on {{channel}}.",
+    marked: "Marked as your own block",
+    undone: "These nights are now a reservation",
+  },
+  inputs: {
+    title: "Messages and rows that made it",
+    route: {
+      message: "Message",
+      file: "Row of a channel's file",
+      feed: "Booking feed",
+      list: "Row of your own list",
+    },
+    wrongRoom: "Wrong room? Check the mapping",
   },
   form: {
     view: "View",
@@ -193,13 +218,46 @@ export default {
     too_many_guests:
       "This room is for up to {{maxGuests}}. You can still save.",
     open_question:
-      "A booking from {{channelName}} that waits in the Inbox may need these nights.",
+      "Something from {{channel}} that waits in the Inbox may need these nights. You can still save.",
+    closed_on_channel:
+      "Some of these nights are blocked on {{channel}}, with no guest. You can still save.",
+  },
+  doubt: {
+    label: "In doubt",
+    title: "These nights may be sold already",
+    cause: {
+      closed_nights:
+        "They are closed on {{channel}}, and it is not known yet whether a guest has them.",
+      still_listed:
+        "A booking that is cancelled here still shows on {{channel}}.",
+      returned:
+        "They reopened on {{channel}} and are now taken there again, by the same guest or a new one.",
+      unmapped_room:
+        "A booking came from {{channel}} under a room name that is not linked yet. It is probably for this room.",
+      unreadable:
+        "A booking came from {{channel}} that could not be read in full.",
+      ambiguous:
+        "A booking came from {{channel}} that may be new, or one that is already in the list.",
+      change_unsure:
+        "A change of dates came from {{channel}}, and it is not certain that it is the latest.",
+      other: "A booking from {{channel}} waits to be checked.",
+    },
+    mayBeSold: "{{date}} may be sold on {{channel}}",
+    refused: "Not saved. {{date}} may be sold on {{channel}}",
+    open: "Open the question",
+    askOwner: "The owner has been asked. Check with them before you book.",
+    answerLater: "You can answer it in the Inbox once the server is back.",
+    bookAnyway: "Book anyway",
+    count_one: "{{count}} possible booking holds nights",
+    count_other: "{{count}} possible bookings hold nights",
   },
   calendar: {
     goTo: "Go to date",
     earlier: "{{count}} days earlier",
     later: "{{count}} days later",
     closed: "Closed",
+    night: { free: "Free", doubt: "In doubt", full: "Full", none: "Nothing" },
+    lane: { overbooked: "Overbooked", doubt: "In doubt", block: "Own block" },
     freeUnits: "Free",
     dayFree: "{{date}}, {{count}} free",
     keys: "Rooms by night. The arrow keys move, Enter opens.",

@@ -11,6 +11,7 @@ export default {
     add: "Add",
     retry: "Try again",
     back: "Back",
+    undo: "Undo",
     saved: "Saved",
     unknown: "Unknown",
     unknownAmount: "Amount unknown",
@@ -43,6 +44,7 @@ export default {
     checked_out: "Checked out",
     cancelled: "Cancelled",
     no_show: "No-show",
+    own_block: "No guest",
   },
   source: { phone: "Phone", onsite: "On-site" },
   screens: {
@@ -98,6 +100,7 @@ export default {
     previousMonth: "Previous month",
     nextMonth: "Next month",
     full: "Full",
+    doubt: "Doubt",
     today: "Today",
   },
   errors: {
@@ -121,6 +124,7 @@ export default {
       "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
     mail_failed: "The mail server did not take the message ({{reason}})",
     room_full: "Room full on {{date}}",
+    room_in_doubt: "A channel may have sold this room on {{date, day}}",
     changed_elsewhere: "Changed elsewhere",
   },
   problems: PROBLEMS,

@@ -9,6 +9,7 @@ export default {
     add: "추가",
     retry: "다시 시도",
     back: "뒤로",
+    undo: "되돌리기",
     saved: "저장했습니다",
     unknown: "알 수 없음",
     unknownAmount: "금액 미확인",
@@ -39,6 +40,7 @@ export default {
     checked_out: "퇴실",
     cancelled: "취소",
     no_show: "노쇼",
+    own_block: "손님 없음",
   },
   source: { phone: "전화", onsite: "현장" },
   screens: {
@@ -94,6 +96,7 @@ export default {
     previousMonth: "이전 달",
     nextMonth: "다음 달",
     full: "마감",
+    doubt: "확인 중",
     today: "오늘",
   },
   errors: {
@@ -116,6 +119,7 @@ export default {
       "서버에 메일 발송 설정이 없습니다. SMTP_URL과 MAIL_FROM을 설정해 주세요.",
     mail_failed: "메일 서버가 발송을 받아 주지 않았습니다 ({{reason}})",
     room_full: "{{date, day}}에는 빈 객실이 없습니다",
+    room_in_doubt: "{{date, day}}에는 채널에서 이미 팔렸을 수 있습니다",
     changed_elsewhere: "다른 곳에서 먼저 변경되었습니다",
   },
   problems: {
