@@ -130,16 +130,15 @@ for (const format of ["format-1-channels", "format-2"]) {
     const { items: rooms } = await owner.get("/rooms");
     const stayOf = async (number) =>
       (await owner.get(`/reservations?q=${number}`)).items[0];
-    const naver = channels.find(({ code }) => code === "naver");
-    const tellNaver = (report) =>
+    const tell = (code, report) =>
       applyReports(app, {
-        propertyId: naver.propertyId,
-        channel: naver,
+        propertyId: channels[0].propertyId,
+        channel: channels.find((it) => it.code === code),
         route: "message",
         reports: [{ kind: "booked", roomCode: "Ocean A", ...report }],
       });
 
-    await tellNaver(on("09-10/09-12", { externalId: "N-EARLY" }));
+    await tell("naver", on("09-10/09-12", { externalId: "N-EARLY" }));
     assert.equal((await stayOf("N-EARLY")).status, "cancelled");
     calendars.airbnb.events.push(on("09-10/09-12", { code: "HMFIXTURE9" }));
     calendars.booking.events.push(on("08-12/08-14"));
@@ -154,9 +153,17 @@ for (const format of ["format-1-channels", "format-2"]) {
     );
 
     for (const adults of [undefined, 2]) {
-      await tellNaver(on("07-18/07-20", { externalId: "N-CHANGED", adults }));
+      await tell(
+        "naver",
+        on("07-18/07-20", { externalId: "N-CHANGED", adults }),
+      );
     }
     assert.equal((await stayOf("N-CHANGED")).checkOut, "2027-07-21");
+    await tell(
+      "booking",
+      on("07-20/07-21", { externalId: "4000000001", roomCode: "Pine" }),
+    );
+    assert.equal((await stayOf("4000000001")).checkOut, "2027-07-22");
 
     const block = (await owner.get("/own-blocks")).items.find(
       (it) => it.reservationId,

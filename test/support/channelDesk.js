@@ -15,6 +15,9 @@ export const NOT_YET_ON_SALE = {
   checkOut: "2029-01-01",
 };
 
+/** The same dates, on a link that lists bookings. */
+export const CHANNEL_BLOCK = { ...NOT_YET_ON_SALE, isBlock: true };
+
 const spansIn = (calendar) =>
   [
     ...calendar.matchAll(
@@ -52,11 +55,14 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
   const sync = (channel) => desk.post(`/channels/${channel.id}/sync?wait=true`);
 
   /** `list(events)` makes the link list them, and syncs. */
-  async function link(code, linkedRoom = room) {
-    const channel = await connect(code);
-    const calendar = standIn.addCalendar(
+  async function link(
+    code,
+    linkedRoom = room,
+    calendar = standIn.addCalendar(
       catalogueEntry(code).readers.calendar ?? "standard",
-    );
+    ),
+  ) {
+    const channel = await connect(code);
     const mapping = await desk.post(`/channels/${channel.id}/mappings`, {
       externalRoomCode: calendar.url.split("/").at(-1),
       roomId: linkedRoom.id,
@@ -127,6 +133,12 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
     (await desk.get("/inbox")).items.filter(
       ({ kind }) => kind !== "close_by_hand",
     );
+  const quote = (span, { id } = room) =>
+    desk.get(`/quote?${new URLSearchParams({ roomId: id, ...on(span) })}`);
+  const live = async () =>
+    (await desk.stays()).filter(({ status }) => status !== "cancelled");
+  const arriving = async (day) =>
+    (await live()).find(({ checkIn }) => checkIn === `2027-${day}`);
   return {
     ...desk,
     clock,
@@ -143,8 +155,12 @@ export async function openChannelDesk(t, { now, units, ...options } = {}) {
       (await inbox()).map(({ kind, details }) =>
         `${kind} ${details.reason ?? ""}`.trim(),
       ),
-    quote: (span, { id } = room) =>
-      desk.get(`/quote?${new URLSearchParams({ roomId: id, ...on(span) })}`),
+    quote,
+    isFree: async (...place) => (await quote(...place)).available,
+    live,
+    /** The live stay that arrives on "07-10". */
+    arriving,
+    editArriving: async (day, edits) => desk.edit(await arriving(day), edits),
     brief: async () => (await desk.stays()).map(inBrief).sort(),
     /** Answers the only item in the Inbox. */
     async answer(action, fields) {

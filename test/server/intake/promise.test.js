@@ -37,7 +37,7 @@ async function check(t, setting, steps) {
   );
   for (const [index, each] of steps.entries()) {
     await play(each);
-    if (index % 8 === 7 || process.env.EVERY) await assertReconciled(desk);
+    if (index % 8 === 7) await assertReconciled(desk);
   }
   await calmDown();
   await assertReconciled(desk);

@@ -28,7 +28,6 @@ function idsOfWanted({ allLinks }, { polls, linkIds, roomIds }) {
       (it) =>
         named.includes(it) || (listsNights(it) && shared.includes(it.roomId)),
     )
-
     .map(({ id }) => id);
 }
 

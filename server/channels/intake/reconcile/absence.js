@@ -86,11 +86,17 @@ export function holdAbsent(draft, link, stay, reason, wentWith = []) {
     isOutdated,
   );
   stay.missing = !answer;
-  if (answer?.action === "cancel") {
+  return Boolean(answer);
+}
+
+/** Comes before the link is gone over, which may still have some of these stays' nights closed. */
+export function cancelAsAnswered(draft, link, stays) {
+  for (const stay of draft.answers.size > 0 ? stays : []) {
+    const id = fingerprint(link.id, "missing", stay.id);
+    if (draft.answers.get(id)?.action !== "cancel") continue;
     cancel(draft, stay, { by: "owner" });
     stay.onLink.absence = null;
   }
-  return answer?.action === "keep";
 }
 
 /** An event that cannot be read may be this stay's, so nothing about it changes. */

@@ -48,6 +48,11 @@ function adopt(draft, link, stay) {
 const isListedExactly = (link, stay) =>
   link.short.some((event) => hasSameDates(event, stay));
 
+/** Touching stays are one event, so a stay is likelier to be on a link whose event begins or ends with it. */
+const endsInCommon = ({ short }, { checkIn, checkOut }) =>
+  short.some((event) => event.checkIn === checkIn) +
+  short.some((event) => event.checkOut === checkOut);
+
 /** A channel cannot sell a one-unit room twice, so on its only link any shared night will do. */
 function fits(draft, link, stay) {
   const live = staysOn(draft, link).filter(
@@ -87,7 +92,11 @@ function adoptAdrift(draft, links, stays) {
   const [first] = stays;
   const fitting = links
     .filter((link) => link.id !== first.linkId && fits(draft, link, first))
-    .sort((a, b) => isListedExactly(b, first) - isListedExactly(a, first));
+    .sort(
+      (a, b) =>
+        isListedExactly(b, first) - isListedExactly(a, first) ||
+        endsInCommon(b, first) - endsInCommon(a, first),
+    );
   for (const link of fitting) {
     const waiting = stays.filter(
       (it) => draft.stays.includes(it) && isWaiting(draft, links, it),

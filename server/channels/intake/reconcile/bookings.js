@@ -90,6 +90,9 @@ function reconcileBooking(draft, booking, implied) {
   }
   if (order.stays.length === 0) {
     if (!inputs.some((input) => isNews(input, booking))) return;
+    // Its guest went on under the number that replaced it.
+    if (cancellation && booking.state === "cancelled" && booking.heardAt)
+      return markApplied(draft, order);
     const place = cancellation ? cancelUnplaced : placeBooking;
     if (!place(draft, order)) return;
     order = orderOf(draft, booking, implied);

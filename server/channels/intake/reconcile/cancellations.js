@@ -53,11 +53,25 @@ function correctGuess(draft, booking, stay) {
   return reopened;
 }
 
+/** A guest in the house whose booking is replaced keeps the record, under the new number. */
+function renumber(draft, { booking, word }, stays) {
+  const replacing = word.inputs.findLast((it) => it.replacement)?.replacement;
+  const next = draft.bookings.find(({ id }) => id === replacing?.bookingId);
+  if (!next || draft.stays.some((it) => it.booking === next)) return false;
+  next.datesFrom = booking.datesFrom;
+  const note = { code: "replaces", externalId: booking.externalId };
+  for (const stay of stays) {
+    Object.assign(stay, { booking: next, externalId: next.externalId, note });
+  }
+  return true;
+}
+
 export function cancelBooking(draft, order) {
   const { booking, word } = order;
   const { cancellation, report, relisted } = word;
   let { stays } = order;
   const live = stays.filter(isLive);
+  if (live.some(hasArrived) && renumber(draft, order, live)) return true;
   if (live.length > 0 && !isApproved(cancellation)) {
     if (booking.numberIsGuess && !report.checkOut) {
       const reopened = correctGuess(draft, booking, live[0]);

@@ -243,9 +243,16 @@ export function takeAnswers(draft, link) {
 export function askAboutDoubts(draft, link) {
   for (const { from, to } of runsOf(nightsTakenFor(link, "given_up"))) {
     // If they stay closed, somebody may have them: at once, if the link has reopened the rest.
-    const hasCaughtUp = [addDays(from, -1), to].some(
-      (night) => link.reopened.get(night)?.takenFor === "given_up",
+    const stay = draft.stays.find(
+      ({ id }) => id === link.nights.get(from).stayId,
     );
+    const hasReopened = (night) =>
+      link.reopened.get(night)?.takenFor === "given_up" ||
+      (stay?.onLink?.goneAt &&
+        night >= draft.today &&
+        hasNight(stay, night) &&
+        !link.closed.has(night));
+    const hasCaughtUp = [addDays(from, -1), to].some(hasReopened);
     for (const night of nightsOf(from, to)) {
       const { since, stayId } = link.nights.get(night);
       if (!hasCaughtUp && isWithin(LINK_LAG_MS, since, link.polledAt)) continue;

@@ -121,11 +121,9 @@ function move(draft, { booking, word }, part, stay) {
   return isDone;
 }
 
-/** The record that a link of bookings made for `part` from an event with no code. */
+/** The record that a link of bookings made for `part` from an event that no report has told of. */
 const listedAs = (draft, part) =>
-  staysLike(draft, part).find(
-    (it) => isLive(it) && it.onLink?.key && !it.booking,
-  );
+  staysLike(draft, part, (it) => it.onLink?.key && !it.booking).find(isLive);
 
 const isIn = (stay, { room, checkIn, checkOut }) =>
   (!room || room.id === stay.soldRoomId) &&

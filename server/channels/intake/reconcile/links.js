@@ -1,6 +1,7 @@
 // Makes the stays agree with what each link last listed.
 import { groupBy } from "es-toolkit";
 import { datesProblem, tidyReport } from "../report.js";
+import { cancelAsAnswered } from "./absence.js";
 import { adoptStays } from "./adoption.js";
 import { askOfLink, takeAnswers } from "./closedNights.js";
 import { followEvents, judgeUnlistedStays } from "./events.js";
@@ -78,6 +79,7 @@ export function reconcileLinks(draft) {
   );
   for (const link of links) {
     followRoom(draft, link);
+    cancelAsAnswered(draft, link, staysOn(draft, link));
     sortEvents(draft, link);
     askAboutUnreadable(draft, link);
     takeAnswers(draft, link);

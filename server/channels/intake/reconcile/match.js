@@ -204,7 +204,7 @@ export function matchOwnRooms(parts, stays) {
 }
 
 /** The stays that `part` could be if one side has no number: same dates, or same arrival if it has no more. */
-export function staysLike(draft, part) {
+export function staysLike(draft, part, isWanted = () => true) {
   const alike = draft.stays.filter(
     (stay) =>
       stay.checkIn === part.checkIn &&
@@ -214,6 +214,7 @@ export function staysLike(draft, part) {
       (isLive(stay) ? claimsItsNights(stay) : stay.booking || stay.onLink) &&
       !stay.ownBlock &&
       !draft.claimed.has(stay.id) &&
+      isWanted(stay) &&
       mayBeGuestOf(stay, part.guestName),
   );
   const named = alike.filter((it) => isSameGuest(it.guestName, part.guestName));
@@ -237,7 +238,6 @@ export function matchNewRooms(draft, parts, input) {
     },
     {
       find: (part) => staysLike(draft, part).filter(isLive),
-
       isSure: (found, part) =>
         found.length <= roomsLike[part.room?.id].length &&
         !found.some((stay) => mayBeSomebodyElse(stay, part)),
