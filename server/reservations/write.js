@@ -12,7 +12,7 @@ import { requireFreeNights } from "./occupancy.js";
 import { nightsChanged } from "./overbooking.js";
 import { reservationFromRow, rowFromFields } from "./stored.js";
 
-export const BLANK_STAY = {
+const BLANK_STAY = {
   id: null,
   propertyId: null,
   source: null,
@@ -49,6 +49,10 @@ export const BLANK_STAY = {
   updatedAt: null,
 };
 
+const GIVEN_AT_INSERT = Object.keys(BLANK_STAY).filter(
+  (field) => !["createdAt", "updatedAt"].includes(field),
+);
+
 const insertRow = precompiled((db, row) =>
   db
     .insertInto("reservations")
@@ -59,6 +63,7 @@ const insertRow = precompiled((db, row) =>
 
 // Bookkeeping that nobody sees: changing it makes no history row and no new version.
 const UNSEEN = [
+  "id",
   "claim",
   "lockedFields",
   "soldRoomId",
@@ -70,20 +75,25 @@ const NO_FLAGS = { overbooked: false, missing: false, pending: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
 
 /** The `[field, value]` pairs of `fields` that `before` does not have already. */
-const differences = (before, fields) =>
-  Object.entries(fields).filter(
-    ([field, to]) =>
-      to !== undefined &&
-      to !== before[field] &&
-      !isDeepStrictEqual(before[field], to),
-  );
+function differences(before, fields, names = Object.keys(fields)) {
+  const pairs = [];
+  for (const field of names) {
+    const [from, to] = [before[field], fields[field]];
+    if (to === undefined || to === from) continue;
+    if (typeof to === "object" && isDeepStrictEqual(from, to)) continue;
+    pairs.push([field, to]);
+  }
+  return pairs;
+}
 
-const describe = (before, changes) =>
-  Object.fromEntries(
-    changes
-      .filter(([field]) => !UNSEEN.includes(field))
-      .map(([field, to]) => [field, { from: before[field] ?? null, to }]),
-  );
+function describe(before, changes) {
+  const changed = {};
+  for (const [field, to] of changes) {
+    if (UNSEEN.includes(field)) continue;
+    changed[field] = { from: before[field] ?? null, to };
+  }
+  return changed;
+}
 
 const takesNewNights = (before, after) =>
   holdsNights(after) &&
@@ -118,7 +128,7 @@ export const findReservation = async ({ trx, property }, id) =>
 export async function insertReservation(change, actor, fields, options = {}) {
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
-  const given = differences(BLANK_STAY, fields);
+  const given = differences(BLANK_STAY, fields, GIVEN_AT_INSERT);
   const stay = { ...BLANK_STAY };
   for (const [field, value] of given) stay[field] = value;
   stay.id ??= newId();
@@ -133,8 +143,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
   }
 
   await insertRow(change.trx, rowFromFields(stay));
-  const told = given.filter(([field]) => field !== "id");
-  const changed = describe({}, told);
+  const changed = describe({}, given);
   recordEvent(change, actor, stay.id, { kind: "created", changed, note });
   if (notify && holdsNights(stay)) raiseStayNotice(change, "booked", stay);
   return stay;

@@ -10,7 +10,6 @@ import {
   SYSTEM_ACTOR,
 } from "../../reservations/history.js";
 import {
-  BLANK_STAY,
   insertReservation,
   updateReservation,
 } from "../../reservations/write.js";
@@ -19,9 +18,6 @@ import { fingerprint } from "./report.js";
 import { asRuns, BOOKING_FIELDS, ON_LINK_FIELDS, saveRuns } from "./tables.js";
 
 const OWN_LIST = { kind: "system", id: "import", name: null };
-const NEW_STAY_FIELDS = Object.keys(BLANK_STAY).filter(
-  (field) => !["createdAt", "updatedAt"].includes(field),
-);
 const ABOUT_A_NEW_BOOKING = [
   "unmapped_room",
   "unreadable",
@@ -32,7 +28,7 @@ const ABOUT_A_NEW_BOOKING = [
 const asColumn = (value) =>
   typeof value === "boolean" ? Number(value) : (value ?? null);
 
-/** Returns `(trx, row)`, which inserts the row, or updates the one with its first column. */
+/** Returns `(trx, row, more)`, which inserts the row, or updates the one with its first column. `more` overrides it. */
 function saving(table, columns) {
   const [key, ...others] = columns;
   const save = precompiled((db, row) =>
@@ -47,9 +43,11 @@ function saving(table, columns) {
           ),
       ),
   );
-  return (trx, row) => {
+  return (trx, row, more) => {
     const values = {};
-    for (const column of columns) values[column] = asColumn(row[column]);
+    for (const column of columns) {
+      values[column] = asColumn(column in more ? more[column] : row[column]);
+    }
     return save(trx, values);
   };
 }
@@ -101,7 +99,7 @@ async function saveBookingsAndInputs({ trx, property }, known, draft) {
   const bookings = byId(known.bookings);
   for (const booking of draft.bookings.filter((it) => !it.isMerged)) {
     if (!differs(bookings.get(booking.id), booking, BOOKING_FIELDS)) continue;
-    await saveBooking(trx, { ...owners, ...booking });
+    await saveBooking(trx, booking, owners);
   }
   const inputs = byId(known.inputs);
   for (const input of draft.inputs) {
@@ -112,8 +110,7 @@ async function saveBookingsAndInputs({ trx, property }, known, draft) {
     ]);
     if (!input.isNew && !input.isRevised && !isChanged) continue;
     const { externalId, replacesExternalId, checkOut } = input.report;
-    await saveInput(trx, {
-      ...input,
+    await saveInput(trx, input, {
       propertyId: property.id,
       externalId,
       replacesExternalId,
@@ -137,11 +134,15 @@ async function writeStay(change, { stay, before, changed }, actor) {
   const notify = stay.isQuiet ? false : undefined;
   const options = { mayOverbook: true, notify, note: stay.note };
   if (!before) {
-    const fields = { ...pick(stay, NEW_STAY_FIELDS), bookingId };
-    await insertReservation(change, actor, fields, {
-      ...options,
-      note: foreign ?? stay.note,
-    });
+    await insertReservation(
+      change,
+      actor,
+      { ...stay, bookingId },
+      {
+        ...options,
+        note: foreign ?? stay.note,
+      },
+    );
     return;
   }
   const fields = { ...pick(stay, changed), bookingId };
@@ -163,7 +164,7 @@ export async function saveStays(change, draft, changes, owner) {
       before.bookingId !== (stay.booking?.id ?? null);
     if (isChanged) await writeStay(change, each, actorFor(stay, draft, owner));
     if (stay.onLink && differs(before?.onLink, stay.onLink, ON_LINK_FIELDS)) {
-      await saveOnLink(trx, { ...stay.onLink, stayId: stay.id });
+      await saveOnLink(trx, stay.onLink, { stayId: stay.id });
     } else if (!stay.onLink && before?.onLink) {
       await trx.deleteFrom("linkStays").where("stayId", "=", stay.id).execute();
     }
@@ -234,8 +235,7 @@ async function saveQuestions(change, known, draft) {
       question === before ? before.gist : fingerprint(question, channelId);
     if (gist === before?.gist) continue;
     const isNew = !before || Boolean(before.answer && !question.answer);
-    await saveQuestion(trx, {
-      ...question,
+    await saveQuestion(trx, question, {
       ...(isNew
         ? { position: change.nextPosition(), createdAt: change.now }
         : pick(before, ["position", "createdAt"])),

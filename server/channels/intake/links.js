@@ -23,7 +23,7 @@ const readMapping = precompiled((db, { mappingId }) =>
   db.selectFrom("mappings").selectAll().where("id", "=", mappingId),
 );
 
-const setLink = (trx, id, columns) =>
+export const setLink = (trx, id, columns) =>
   trx.updateTable("links").set(columns).where("id", "=", id).execute();
 
 async function addLink(
@@ -61,20 +61,20 @@ async function follow(trx, { id: mappingId, roomId, feedUrlHash }, own, link) {
   await setLink(trx, link.id, { mappingId, roomId, addressHash: feedUrlHash });
 }
 
-/** The id of the link that a poll is of. A new address that several earlier links could be shows at its first poll which it is. */
+/** The link that a poll is of. A new address that several earlier links could be shows at its first poll which it is. */
 export async function linkOfPoll({ trx }, mappingId, { events }) {
   const own = await findLink(trx, mappingId);
-  if (own.polledAt) return own.id;
+  if (own.polledAt) return own;
   const [mapping] = await readMapping(trx, { mappingId });
   const listed = new Set(events.map(datesKey));
   const inCommon = ({ calendar }) =>
     JSON.parse(calendar).events.filter((it) => listed.has(datesKey(it))).length;
   const earlier = maxBy(await unfollowedLinks(trx, mapping), inCommon);
-  if (!earlier || inCommon(earlier) === 0) return own.id;
+  if (!earlier || inCommon(earlier) === 0) return own;
   await follow(trx, mapping, own, earlier);
   // What the channel has read of our export is noted anew, for this link.
   await setMappingColumns(trx, mappingId, { exportReadHash: null });
-  return earlier.id;
+  return { id: earlier.id };
 }
 
 /** A link that is not read any more asks only about the stays that it left missing. */

@@ -1,5 +1,5 @@
 // What reconciling changed, and what became of each input. Pure.
-import { uniq } from "es-toolkit";
+import { groupBy, uniq } from "es-toolkit";
 import { holdsNights } from "../../../rules/availability.js";
 import { isCancellation, isNews } from "./reconcile/word.js";
 
@@ -74,6 +74,8 @@ function causeAmong(inputs, outcome) {
 export function resultsOf(known, draft, changes) {
   const bookingsBefore = new Map(known.bookings.map((it) => [it.id, it]));
   const bookings = new Map(draft.bookings.map((it) => [it.id, it]));
+  const changesOf = groupBy(changes, ({ stay }) => stay.booking?.id);
+  const inputsOf = groupBy(draft.inputs, ({ bookingId }) => bookingId);
   const wasNews = (input) => {
     const before = bookingsBefore.get(input.bookingId);
     return !before || input.chosen || input.isNew || isNews(input, before);
@@ -92,17 +94,15 @@ export function resultsOf(known, draft, changes) {
       };
     }
     const { replacesExternalId } = input.report;
-    const own = changes.filter(({ stay }) =>
-      input.stays
-        ? input.stays.includes(stay)
-        : booking &&
-          (stay.booking === booking ||
-            (replacesExternalId &&
-              stay.booking?.externalId === replacesExternalId)),
-    );
-    const news = draft.inputs.filter(
-      (it) => booking && it.bookingId === booking.id && wasNews(it),
-    );
+    const replaced =
+      replacesExternalId &&
+      draft.bookings.find((it) => it.externalId === replacesExternalId);
+    const own = input.stays
+      ? changes.filter(({ stay }) => input.stays.includes(stay))
+      : uniq([booking, booking && replaced]).flatMap(
+          (it) => (it && changesOf[it.id]) || [],
+        );
+    const news = booking ? inputsOf[booking.id].filter(wasNews) : [];
     const isOff =
       !isCancellation(input) &&
       booking?.state === "cancelled" &&

@@ -3,14 +3,15 @@ import { chunk, partition, pick } from "es-toolkit";
 import { todayIn } from "../../../rules/dates.js";
 import { changeProperty } from "../../properties/change.js";
 import { apply, saveStays } from "./apply.js";
-import { findLink, linkOfPoll } from "./links.js";
+import { findLink, linkOfPoll, setLink } from "./links.js";
 import { emptyOutcome } from "./outcome.js";
 import { keyOf } from "./reconcile/match.js";
 import { reviewAsked } from "./reports.js";
 import { changeByIntake, decide, inIntakeTurn, inSteps, run } from "./run.js";
+import { isSettled } from "./settled.js";
 
 // Small enough that the desk never waits noticeably for the lock.
-const NEW_STAYS_PER_STEP = 250;
+const NEW_STAYS_PER_STEP = 100;
 
 const KEPT_OF_CALENDAR = [
   "lists",
@@ -20,13 +21,23 @@ const KEPT_OF_CALENDAR = [
   "unreadable",
 ];
 
-async function decideOnPolls(change, channel, given) {
-  const { trx } = change;
+/** By link, the calendars that there is anything to decide on. Of the others only the time is noted. */
+async function unsettledPolls(change, given) {
   const polls = new Map();
   for (const { mappingId, calendar } of given) {
-    const id = await linkOfPoll(change, mappingId, calendar);
-    polls.set(id, pick(calendar, KEPT_OF_CALENDAR));
+    const link = await linkOfPoll(change, mappingId, calendar);
+    const kept = pick(calendar, KEPT_OF_CALENDAR);
+    if (await isSettled(change, link, kept)) {
+      await setLink(change.trx, link.id, { polledAt: change.now });
+    } else {
+      polls.set(link.id, kept);
+    }
   }
+  return polls;
+}
+
+async function decideOnPolls(change, channel, polls) {
+  const { trx } = change;
   // A link that shows another link's booking gets it as soon as that one lets it go.
   const waiting = await trx
     .selectFrom("questions")
@@ -62,10 +73,12 @@ export async function applyPolls(app, channel, given) {
   const counts = emptyOutcome();
   const steps = [
     async (change, notices) => {
+      const polls = await unsettledPolls(change, given);
+      if (polls.size === 0) return;
       const { changes, ...decided } = await decideOnPolls(
         change,
         channel,
-        given,
+        polls,
       );
       // Nothing refers to a new event's stay, so a great many of them can follow in later steps.
       const [added, others] = partition(

@@ -104,7 +104,7 @@ export function withArrivals(change, stored, arriving) {
   for (const input of arriving) {
     const before = byId.get(input.id);
     if (!before) {
-      byId.set(input.id, { ...input, ...arrival(), isNew: true });
+      byId.set(input.id, { isNew: true, ...arrival(), ...input });
       continue;
     }
     const revised = {};

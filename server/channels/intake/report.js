@@ -52,10 +52,11 @@ export function tidyReport(raw) {
     paidAmount: countOf(raw.paidAmount, LIMITS.money),
     source: raw.source ?? undefined,
   };
+  const present = {};
   for (const field in report) {
-    if (report[field] === undefined) delete report[field];
+    if (report[field] !== undefined) present[field] = report[field];
   }
-  return report;
+  return present;
 }
 
 /** Why these dates cannot be a stay; null if they can, or if they are not both given. */

@@ -130,7 +130,7 @@ export async function applyReports(app, given) {
   });
 
   const results = new Map();
-  let claimed;
+  const claimed = new Set();
   let done = 0;
   const steps = stepsOf(inputs).map((arriving) => async (change) => {
     const { known, draft, changes } = await (preview ? decide : run)(
@@ -138,7 +138,7 @@ export async function applyReports(app, given) {
       source,
       { arriving, claimed },
     );
-    claimed = draft.claimed;
+    for (const id of draft.claimed) claimed.add(id);
     const ofStep = resultsOf(known, draft, changes);
     for (const { id } of arriving)
       if (!results.has(id)) results.set(id, ofStep.get(id));

@@ -72,7 +72,7 @@ export async function inSteps(transact, steps) {
       if (steps.length > 1) change.heldNotices = notices;
       await step(change, notices);
     });
-    if (steps.length > 1) await yieldToOthers();
+    await yieldToOthers();
   }
   if (notices.length > 0)
     await transact((change) => raiseStillTrue(change, notices));

@@ -6,8 +6,8 @@ import { decodeCalendar, mayRepeat } from "../readers/calendar/parse.js";
 import { readFeedPage } from "../readers/openFeed.js";
 import { boundedWorker } from "./boundedWorker.js";
 
-// About a hundred events, which take a few milliseconds.
-const QUICK_BYTES = 32 * 1024;
+// Reading this much takes less than starting the thread, which then keeps its memory.
+const QUICK_BYTES = 1024 * 1024;
 
 const ask = boundedWorker(new URL("./answerWorker.js", import.meta.url), {
   seconds: SYNC_LIMITS.readSeconds,

@@ -44,14 +44,10 @@ export function noteReturn(draft, link, stay, goneAt) {
 }
 
 /** A stay that has come back before gets time to do so again, and so do the many that went with it. */
-function isStillBlinking(draft, { onLink, checkIn }, wentWith) {
+function isStillBlinking(draft, { onLink, checkIn }, many) {
   if (![...TOGETHER, "blinking"].includes(onLink.absence)) return false;
   const isWaited = (ms) => isWithin(ms, onLink.goneAt, draft.now);
-  if (wentWith.length >= FEWEST_IN_A_MASS) {
-    return (
-      wentWith.some((it) => it.onLink.blinks) && isWaited(BLINK_PATIENCE_MS)
-    );
-  }
+  if (many) return many.anyBlinks && isWaited(BLINK_PATIENCE_MS);
   const isNear = checkIn <= addDays(draft.today, NEAR.days);
   return (
     onLink.blinks && isWaited(isNear ? NEAR.patienceMs : BLINK_PATIENCE_MS)
@@ -59,11 +55,11 @@ function isStillBlinking(draft, { onLink, checkIn }, wentWith) {
 }
 
 /** Marks `stay` as missing and asks about it. True if the owner keeps it. */
-export function holdAbsent(draft, link, stay, reason, wentWith = []) {
+export function holdAbsent(draft, link, stay, reason, many) {
   stay.onLink.goneAt ??= link.polledAt;
   stay.onLink.absence = reason;
   stay.missing = true;
-  if (isStillBlinking(draft, stay, wentWith)) return false;
+  if (isStillBlinking(draft, stay, many)) return false;
 
   // "Keep" answers one absence. It is another if the link says more, or the channel sells the nights again.
   const isSoldSince = (at) => (other) =>
@@ -148,10 +144,13 @@ function reasonToHold(draft, link, stay, { mass, listed }) {
 export function judgeAbsences(draft, link, listed, gone) {
   const anyReturned = listed.some((it) => TOGETHER.includes(it.onLink.absence));
   const mass = massAmong(draft, { listed, gone, anyReturned });
+  const many = gone.length >= FEWEST_IN_A_MASS && {
+    anyBlinks: gone.some((it) => it.onLink.blinks),
+  };
   return gone.filter((stay) => {
     const reason = reasonToHold(draft, link, stay, { mass, listed });
-    const wentWith = TOGETHER.includes(reason) ? gone : [];
-    if (reason) holdAbsent(draft, link, stay, reason, wentWith);
+    if (reason)
+      holdAbsent(draft, link, stay, reason, TOGETHER.includes(reason) && many);
     return !reason;
   });
 }

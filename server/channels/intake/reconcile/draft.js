@@ -5,14 +5,14 @@ import { hasArrived } from "../../../../rules/status.js";
 import { fingerprint } from "../report.js";
 import { datesOf, hasSameDates, isLive } from "./stays.js";
 
-/** A row that was imported before still has its stay, which no other row of the file can be. */
-function staysOfRepeatedRows({ inputs, stays }) {
+/** An earlier row of the file, or one that was imported before, has its stay, which no other row can be. */
+function claimedStays({ inputs, stays, claimed }) {
   const rows = inputs.filter(
     ({ isRepeat, route }) => isRepeat && (route === "file" || route === "list"),
   );
   const bookingIds = new Set(rows.map(({ bookingId }) => bookingId));
   return stays.flatMap(({ id, bookingId }) =>
-    bookingId && bookingIds.has(bookingId) ? id : [],
+    claimed?.has(id) || (bookingId && bookingIds.has(bookingId)) ? id : [],
   );
 }
 
@@ -32,7 +32,7 @@ export function draftOf(known) {
       onLink: stay.onLink && { ...stay.onLink },
     })),
     links: known.links.map((it) => ({ ...it, nights: new Map(it.nights) })),
-    claimed: new Set([...(known.claimed ?? []), ...staysOfRepeatedRows(known)]),
+    claimed: new Set(claimedStays(known)),
     answers: new Map(known.answers),
     askedBefore: new Map(known.questions.map((it) => [it.id, it])),
     questions: new Map(),
@@ -85,6 +85,7 @@ export function addStay(draft, fields) {
     pending: false,
     missing: false,
     booking: null,
+    bookingId: null,
     linkId: null,
     onLink: null,
     createdAt: draft.now,

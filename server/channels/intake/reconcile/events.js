@@ -1,4 +1,5 @@
 // A link that lists bookings: each event is one guest.
+import { partition } from "es-toolkit";
 import {
   addDays,
   earlierOf,
@@ -303,11 +304,10 @@ export function followEvents(draft, link) {
 }
 
 /** Another listing showed its UID first, and a second record was made there. They are one stay. */
-function movedToOtherLink(draft, link, stay) {
-  const copy = draft.stays.find(
+function movedToOtherLink(draft, link, stay, others) {
+  const copy = others.find(
     (other) =>
       other.onLink?.key === stay.onLink.key &&
-      other.linkId !== link.id &&
       isLive(other) &&
       hasSameDates(other, stay) &&
       other.claim > stay.claim &&
@@ -319,7 +319,7 @@ function movedToOtherLink(draft, link, stay) {
 
 /** Call it once every link's events have their stays, as a stay may have gone to another link. */
 export function judgeUnlistedStays(draft, link) {
-  const own = draft.stays.filter(({ linkId }) => linkId === link.id);
+  const [own, others] = partition(draft.stays, (it) => it.linkId === link.id);
   const isOfNoStay = ({ uid }) => !own.some((stay) => hasUid(stay, uid));
   const nameless = link.unanswered.filter(isOfNoStay);
   // Until the owner dismisses it, an event that cannot be read or named may be any stay's.
@@ -342,7 +342,7 @@ export function judgeUnlistedStays(draft, link) {
       letGo(draft, link, stay, "vanished");
     } else if (mayBeUnread(stay)) {
       leaveAsItIs(draft, link, stay);
-    } else if (!movedToOtherLink(draft, link, stay)) {
+    } else if (!movedToOtherLink(draft, link, stay, others)) {
       gone.push(stay);
     }
   }

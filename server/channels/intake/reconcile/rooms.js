@@ -30,7 +30,9 @@ export function sharedAmong(report, places) {
     report.amount === undefined
       ? []
       : splitEvenly(report.amount, places.length);
-  return places.map((place, i) => ({ ...report, ...place, amount: shares[i] }));
+  return places.map((place, i) =>
+    Object.assign({ ...report }, place, { amount: shares[i] }),
+  );
 }
 
 /** The room that the owner chose stands for the order's first code. */

@@ -133,7 +133,7 @@ function newest(reports, field) {
   return value;
 }
 
-function merged(inputs, currency) {
+function merged(inputs, currency, { externalId, pending, noShow }) {
   const reports = inputs.map(({ report }) => report);
   const checkIn = reports.findLast((it) => it.checkIn)?.checkIn;
   const checkOut = reports.findLast(
@@ -142,8 +142,12 @@ function merged(inputs, currency) {
   const price = priceIn(reports, { checkIn, checkOut }, currency);
   const placed = inputs.findLast((it) => it.roomId || it.report.roomCode);
   return {
+    externalId,
+    pending,
+    noShow,
     checkIn,
     checkOut,
+    room: undefined,
     roomId: placed?.roomId,
     roomCode: placed?.report.roomCode,
     otherRoomCodes: placed?.report.otherRoomCodes,
@@ -195,10 +199,12 @@ export function wordOf(draft, booking, inputs) {
   const report = merged(
     [...cancellations.map(asGapFiller), ...booked],
     draft.currency,
+    {
+      externalId: booking.externalId ?? undefined,
+      pending: Boolean(latest && isPending(booked)),
+      noShow: latest?.report.noShow,
+    },
   );
-  report.externalId = booking.externalId ?? undefined;
-  report.pending = Boolean(latest && isPending(booked));
-  report.noShow = latest?.report.noShow;
   return {
     report,
     inputs,
