@@ -1,6 +1,7 @@
 // What takes a unit of a room on a night: stays, closures and doubt. Whatever needs to know asks here.
 // An occupancy is `{ units, from, to, stays, closures, doubts }`, for the nights `from` up to `to`.
 // The arithmetic is in rules/availability.js.
+import { keyBy } from "es-toolkit";
 import {
   afterDoubt,
   firstFullNight,
@@ -10,16 +11,18 @@ import {
 } from "../../rules/availability.js";
 import { laterOf, nightsOf, runsOf } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
+import { readWhereIn } from "../db/batches.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule } from "../http/refusal.js";
 import { nightSpan, withNightsIn } from "./stored.js";
 
-const staysQuery = (db, span) =>
+const liveStays = (db) =>
   db
     .selectFrom("reservations")
     .select(["id", "checkIn", "checkOut", "status", "channelId", "overbooked"])
-    .$call(withNightsIn(span))
     .where("status", "!=", "cancelled");
+
+const staysQuery = (db, span) => liveStays(db).$call(withNightsIn(span));
 
 /** A closure stored without units closes the whole room, however many units it has by now. */
 export const closuresQuery = (db) =>
@@ -54,7 +57,8 @@ const OF_ROOM = [
   precompiled((db, span) =>
     staysQuery(db, span)
       .select(["soldRoomId", "linkId", "claim"])
-      .where("roomId", "=", span.id),
+      .where("roomId", "=", span.id)
+      .where("linkId", "is distinct from", span.exceptLinkId),
   ),
   rangesOf(closuresQuery, "closures", "roomId"),
   rangesOf(doubtsQuery, "doubts", "roomId"),
@@ -71,33 +75,41 @@ const OF_PROPERTY = [
   rangesOf(doubtsQuery, "doubts", "propertyId"),
 ];
 
-async function read(db, [stays, closures, doubts], id, { from, to }) {
-  const span = { id, ...nightSpan(from, to) };
+/** A question that may be about a stay takes no second unit on that stay's nights. */
+async function withoutHeldNights(db, doubts) {
+  const ids = doubts.flatMap(({ heldBy }) => JSON.parse(heldBy) ?? []);
+  const stays =
+    ids.length > 0
+      ? await readWhereIn(liveStays(db).select("roomId"), "id", ids)
+      : [];
+  const byId = keyBy(stays, ({ id }) => id);
+  return doubts.flatMap(({ heldBy, ...doubt }) => {
+    if (!heldBy) return doubt;
+    const holders = JSON.parse(heldBy).flatMap((id) =>
+      byId[id]?.roomId === doubt.roomId ? byId[id] : [],
+    );
+    const isUnheld = (night) =>
+      !holders.some((it) => it.checkIn <= night && night < it.checkOut);
+    const nights = nightsOf(doubt.from, doubt.to).filter(isUnheld);
+    return runsOf(nights).map((run) => ({ ...doubt, ...run }));
+  });
+}
+
+async function read(db, [stays, closures, doubts], id, range) {
+  const { from, to, exceptLinkId = "" } = range;
+  const span = { id, exceptLinkId, ...nightSpan(from, to) };
   return {
     stays: await stays(db, span),
     closures: await closures(db, span),
-    doubts: await doubts(db, span),
+    doubts: await withoutHeldNights(db, await doubts(db, span)),
   };
 }
 
-/** A question that may be about a stay takes no second unit on that stay's nights. */
-function withoutHeldNights({ heldBy, ...doubt }, stays) {
-  if (!heldBy) return doubt;
-  const ids = JSON.parse(heldBy);
-  const holders = stays.filter(({ id }) => ids.includes(id));
-  const isUnheld = (night) =>
-    !holders.some((it) => it.checkIn <= night && night < it.checkOut);
-  const nights = nightsOf(doubt.from, doubt.to).filter(isUnheld);
-  return runsOf(nights).map((run) => ({ ...doubt, ...run }));
-}
-
-const assemble = ({ units }, { from, to }, { stays, closures, doubts }) => ({
+const assemble = ({ units }, { from, to }, holds) => ({
   units,
   from,
   to,
-  stays,
-  closures,
-  doubts: doubts.flatMap((doubt) => withoutHeldNights(doubt, stays)),
+  ...holds,
 });
 
 const readUnits = precompiled((db, { id }) =>
@@ -110,15 +122,22 @@ export const readRoom = async (db, id) => (await readUnits(db, { id }))[0];
 export const occupancyOf = async (db, room, range) =>
   assemble(room, range, await read(db, OF_ROOM, room.id, range));
 
-/** From `today` to the last night that anything holds, without the stays and doubts that `isLeftOut`. */
-export async function comingOccupancyOf(
-  db,
-  room,
-  today,
-  isLeftOut = () => false,
-) {
-  const all = { from: today, to: LIMITS.lastDate };
-  const occupancy = without(await occupancyOf(db, room, all), isLeftOut);
+/**
+ * From `today` to the last night that anything holds. `readBy`, if given, is the `{ linkId, channelId }` that it
+ * is exported to, and what came from there is left out.
+ */
+export async function comingOccupancyOf(db, room, today, readBy) {
+  const all = {
+    from: today,
+    to: LIMITS.lastDate,
+    exceptLinkId: readBy?.linkId,
+  };
+  // A mail that gives only an arrival waits for this very link to show its nights.
+  const isOwn = ({ linkId, reason, channelId }) =>
+    readBy &&
+    (linkId === readBy.linkId ||
+      (reason === "no_dates" && channelId === readBy.channelId));
+  const occupancy = without(await occupancyOf(db, room, all), isOwn);
   const { stays, closures, doubts } = occupancy;
   const ends = holdsOf(stays, [...closures, ...doubts]).map(({ to }) => to);
   return { ...occupancy, to: ends.reduce(laterOf, today) };
@@ -138,17 +157,9 @@ export async function occupancyOfRooms(db, propertyId, rooms, range) {
 
 /** The property's doubts with a night from `today` on, soonest first. */
 export async function doubtsFrom(db, propertyId, today) {
-  const [readStays, , readDoubts] = OF_PROPERTY;
+  const [, , readDoubts] = OF_PROPERTY;
   const all = { id: propertyId, from: today, to: LIMITS.lastDate };
-  const doubts = [];
-  for (const doubt of await readDoubts(db, all)) {
-    const span = { id: propertyId, ...nightSpan(doubt.from, doubt.to) };
-    const near = doubt.heldBy ? await readStays(db, span) : [];
-    const stays = near.filter(({ roomId }) => roomId === doubt.roomId);
-    doubts.push(withoutHeldNights(doubt, stays));
-  }
-  return doubts
-    .flat()
+  return (await withoutHeldNights(db, await readDoubts(db, all)))
     .filter(({ to }) => to > today)
     .sort((a, b) => a.from.localeCompare(b.from));
 }

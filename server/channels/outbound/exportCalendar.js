@@ -31,13 +31,8 @@ const hashOf = (ranges) => hashToken(JSON.stringify(ranges));
 /** The nights from today on which the mapping's room is full without what its own link brought. */
 async function closedRanges(db, { id, channelId, roomId }, today) {
   const room = await readRoom(db, roomId);
-  const link = await findLink(db, id);
-
-  // A mail that gives only an arrival waits for this very link to show its nights.
-  const isOwn = (it) =>
-    (link && it.linkId === link.id) ||
-    (it.reason === "no_dates" && it.channelId === channelId);
-  const free = freeUnitsIn(await comingOccupancyOf(db, room, today, isOwn));
+  const readBy = { linkId: (await findLink(db, id))?.id, channelId };
+  const free = freeUnitsIn(await comingOccupancyOf(db, room, today, readBy));
   return runsOf(
     free.flatMap((units, night) => (units > 0 ? [] : addDays(today, night))),
   );

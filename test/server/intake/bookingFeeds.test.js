@@ -336,3 +336,23 @@ test("a stay that moves to another listing just after its mail is not cancelled 
   const [{ roomName, status }] = await desk.stays();
   assert.deepEqual([roomName, status], ["Forest B", "confirmed"]);
 });
+
+test("a calendar that has not changed is still gone over when its stays have", async (t) => {
+  const desk = await openChannelDesk(t);
+  const link = await desk.link("airbnb");
+  const [first, second] = ["07-10/07-12", "07-20/07-22"].map((span, i) =>
+    on(span, { code: `HMAAAAAAA${i}` }),
+  );
+  // The second has blinked and is gone again, so it is held with no question for now.
+  for (const events of [[first, second], [first], [first, second], [first]])
+    await link.list(events);
+  await desk.editArriving("07-10", { status: "cancelled" });
+  await link.sync();
+  assert.deepEqual(await desk.why(), []);
+  desk.clock.advance(7 * HOUR_MS);
+  await link.sync();
+  assert.deepEqual((await desk.why()).sort(), [
+    "missing blinking",
+    "still_listed cancelled",
+  ]);
+});
