@@ -201,10 +201,10 @@ test(
     await expect(copy).toBeHidden();
     expect(await staysIn(loft)).toMatchObject([{ source: "phone" }]);
 
-    const unsure = itemOf("Which dates are right?");
+    const unsure = itemOf("Which dates and room are right?");
     await expect(unsure).toContainText("held until you answer");
-    await button(unsure, "Use the dates that were sent").click();
-    await agree("Use the dates that were sent");
+    await button(unsure, "Use what was sent").click();
+    await agree("Use what was sent");
     await expect(unsure).toBeHidden();
 
     const shorter = itemOf("Fewer nights for a guest who has checked in");

@@ -116,7 +116,7 @@ export default {
     partly_reopened: {
       title: "Some nights of a booking are open again on {{channel}}",
       message:
-        "The rest are still closed there, but perhaps only because we closed them. The guest may have shortened the stay, or cancelled it. Check on {{channel}}.",
+        "The rest are still closed there, but perhaps only because we closed them, or for another guest. The guest may have shortened the stay, or cancelled it. Check on {{channel}}.",
       keep: "Shortened, keep the rest",
       keepMeans:
         "The booking keeps only the nights that are still closed. The others go back on sale.",
@@ -252,12 +252,11 @@ export default {
     two_links: {
       title: "Does this booking take {{room}} too?",
       message:
-        "{{channel}} lists the booking below on two calendars. The guest may have two rooms, or may be moving from one to the other.",
+        "{{channel}} lists the booking below on two calendars. The guest may have two rooms or be moving between them, or one calendar may be connected twice.",
       book: "Yes, add a second stay",
       bookMeans: "A second reservation is added, in {{room}}.",
       dismiss: "No, it is only one room",
-      dismissMeans:
-        "The booking stays as it is, and these nights go back on sale.",
+      dismissMeans: "The booking stays as it is, and nothing more is held.",
     },
   },
   ambiguous: {
@@ -290,13 +289,13 @@ export default {
         "The stay gets the channel's dates, and its other nights go back on sale.",
     },
     change_unsure: {
-      title: "Which dates are right?",
+      title: "Which dates and room are right?",
       message:
         "A change came from {{channel}} that disagrees with a file or another message, and it is not certain which is newer. Check on {{channel}}.",
-      apply: "Use the dates that were sent",
-      ask: "Change the dates?",
+      apply: "Use what was sent",
+      ask: "Change the stay?",
       applyMeans:
-        "The stay moves to those dates, and the nights that it leaves go back on sale.",
+        "The stay moves there, and the nights that it leaves go back on sale.",
     },
     dismiss: "Keep the stay as it is",
     dismissMeans: "The change is ignored, and the stay keeps its nights.",
@@ -457,7 +456,7 @@ export default {
     item_settled: "This is already settled",
     action_not_offered: "That is no longer possible for this item",
     guest_has_arrived: "This guest has already checked in",
-    already_cancelled: "The channel has already cancelled this booking",
+    already_cancelled: "This booking has been cancelled already",
     too_many_messages: "Paste at most {{limit}} messages at a time",
   },
 };

@@ -115,7 +115,7 @@ export default {
     partly_reopened: {
       title: "{{channel}}에서 예약의 일부 날짜가 다시 열렸습니다",
       message:
-        "나머지 날짜는 아직 막혀 있지만, 우리 쪽에서 막아서일 수도 있습니다. 숙박일을 줄인 것인지 취소한 것인지 {{channel}}에서 확인해 주세요.",
+        "나머지 날짜는 아직 막혀 있지만, 우리 쪽에서 막았거나 다른 손님이 예약해서일 수도 있습니다. 숙박일을 줄인 것인지 취소한 것인지 {{channel}}에서 확인해 주세요.",
       keep: "남은 날짜만 유지",
       keepMeans:
         "아직 막혀 있는 날짜만 예약으로 남기고, 열린 날짜는 다시 판매합니다.",
@@ -245,11 +245,11 @@ export default {
     two_links: {
       title: "이 예약이 {{room}} 객실도 쓰나요?",
       message:
-        "아래 예약이 {{channel}}의 달력 두 곳에 나옵니다. 객실을 둘 잡았을 수도, 객실을 옮기는 중일 수도 있습니다.",
+        "아래 예약이 {{channel}}의 달력 두 곳에 나옵니다. 객실을 둘 잡았거나 옮기는 중일 수도, 같은 달력이 두 번 연결된 것일 수도 있습니다.",
       book: "네, 예약 하나 더 넣기",
       bookMeans: "{{room}} 객실에 예약을 하나 더 넣습니다.",
       dismiss: "아니요, 객실은 하나예요",
-      dismissMeans: "예약은 그대로 두고, 이 날짜는 다시 판매합니다.",
+      dismissMeans: "예약은 그대로 두고, 객실을 더 잡아 두지 않습니다.",
     },
   },
   ambiguous: {
@@ -281,14 +281,14 @@ export default {
       applyMeans: "채널의 날짜로 바꾸고, 빠지는 날짜는 다시 판매합니다.",
     },
     change_unsure: {
-      title: "어느 날짜가 맞나요?",
+      title: "어느 날짜와 객실이 맞나요?",
       message:
-        "{{channel}}에서 온 변경이 파일이나 다른 문자의 날짜와 다른데, 어느 쪽이 최신인지 확실하지 않습니다. {{channel}}에서 확인해 주세요.",
-      apply: "받은 날짜로 바꾸기",
-      ask: "예약 날짜를 바꿀까요?",
-      applyMeans: "예약을 받은 날짜로 옮기고, 비는 날짜는 다시 판매합니다.",
+        "{{channel}}에서 온 변경이 파일이나 다른 문자의 내용과 다른데, 어느 쪽이 최신인지 확실하지 않습니다. {{channel}}에서 확인해 주세요.",
+      apply: "받은 내용으로 바꾸기",
+      ask: "예약을 바꿀까요?",
+      applyMeans: "예약을 받은 내용대로 옮기고, 비는 날짜는 다시 판매합니다.",
     },
-    dismiss: "지금 날짜 그대로 두기",
+    dismiss: "지금 예약 그대로 두기",
     dismissMeans: "이 변경은 반영하지 않고, 지금 날짜를 계속 잡아 둡니다.",
   },
   held: {
@@ -442,7 +442,7 @@ export default {
     item_settled: "이미 처리된 건입니다",
     action_not_offered: "지금은 그렇게 처리할 수 없습니다",
     guest_has_arrived: "이미 입실한 손님입니다",
-    already_cancelled: "채널에서 이미 취소된 예약입니다",
+    already_cancelled: "이미 취소된 예약입니다",
     too_many_messages: "한 번에 {{limit}}건까지 붙여 넣을 수 있습니다",
   },
 };
