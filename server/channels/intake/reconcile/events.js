@@ -1,5 +1,4 @@
 // A link that lists bookings: each event is one guest.
-import { partition } from "es-toolkit";
 import {
   addDays,
   earlierOf,
@@ -7,14 +6,7 @@ import {
   runsOf,
 } from "../../../../rules/dates.js";
 import { tidyReport } from "../report.js";
-import {
-  canGoMissing,
-  judgeAbsences,
-  leaveAsItIs,
-  letGo,
-  noteListed,
-  noteReturn,
-} from "./absence.js";
+import { noteReturn } from "./absence.js";
 import {
   askAboutDoubts,
   askOfLink,
@@ -31,7 +23,6 @@ import { addStay, changeDates, restore } from "./draft.js";
 import { isUnderExport } from "./echoes.js";
 import { isSameGuest, takeDetails } from "./guests.js";
 import { isAdrift, keyOf, matchEvents } from "./match.js";
-import { mergeWithListed } from "./regroup.js";
 import {
   asDates,
   comingNights,
@@ -40,9 +31,7 @@ import {
   hasBegun,
   hasNight,
   hasSameDates,
-  hasUid,
   hasVanished,
-  isExpected,
   isLive,
   isSomebody,
   isWithin,
@@ -301,53 +290,4 @@ export function followEvents(draft, link) {
   }
   explainUnmatched(draft, link, unmatched);
   askAboutDoubts(draft, link);
-}
-
-/** Another listing showed its UID first, and a second record was made there. They are one stay. */
-function movedToOtherLink(draft, link, stay, others) {
-  const copy = others.find(
-    (other) =>
-      other.onLink?.key === stay.onLink.key &&
-      isLive(other) &&
-      hasSameDates(other, stay) &&
-      other.claim > stay.claim &&
-      isWithin(LINK_LAG_MS, other.createdAt, link.polledAt),
-  );
-  if (copy) mergeWithListed(draft, stay, copy);
-  return Boolean(copy);
-}
-
-/** Call it once every link's events have their stays, as a stay may have gone to another link. */
-export function judgeUnlistedStays(draft, link) {
-  const [own, others] = partition(draft.stays, (it) => it.linkId === link.id);
-  const isOfNoStay = ({ uid }) => !own.some((stay) => hasUid(stay, uid));
-  const nameless = link.unanswered.filter(isOfNoStay);
-  // Until the owner dismisses it, an event that cannot be read or named may be any stay's.
-  const mayBeUnread = (stay) =>
-    link.unreadable.some(({ uid }) => hasUid(stay, uid)) ||
-    nameless.some(({ uid }) => !uid || !stay.onLink.isCode);
-
-  const listed = [];
-  const gone = [];
-  for (const stay of own) {
-    if (stay.linkId !== link.id) continue;
-    if (link.listed.has(stay)) {
-      if (isLive(stay)) listed.push(stay);
-    } else if (!isExpected(stay)) {
-      if (!link.isEmpty) stay.onLink.goneAt ??= link.polledAt;
-      stay.missing = false;
-    } else if (!canGoMissing(stay, draft.today)) {
-      stay.missing = false;
-    } else if (link.calledOff.has(stay)) {
-      letGo(draft, link, stay, "vanished");
-    } else if (mayBeUnread(stay)) {
-      leaveAsItIs(draft, link, stay);
-    } else if (!movedToOtherLink(draft, link, stay, others)) {
-      gone.push(stay);
-    }
-  }
-  for (const stay of judgeAbsences(draft, link, listed, gone)) {
-    letGo(draft, link, stay, "vanished");
-  }
-  for (const stay of listed) noteListed(stay);
 }

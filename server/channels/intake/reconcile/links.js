@@ -4,11 +4,12 @@ import { datesProblem, tidyReport } from "../report.js";
 import { cancelAsAnswered } from "./absence.js";
 import { adoptStays } from "./adoption.js";
 import { askOfLink, takeAnswers } from "./closedNights.js";
-import { followEvents, judgeUnlistedStays } from "./events.js";
+import { followEvents } from "./events.js";
 import { keyOf } from "./match.js";
 import { explainClosedNights, readClosedNights, staysOn } from "./nights.js";
 import { judgeReopenedNights } from "./reopening.js";
 import { datesKey, hasUid, isLive, sellAs } from "./stays.js";
+import { judgeUnlistedStays } from "./unlisted.js";
 
 const listsNights = ({ calendar }) => calendar.lists === "nights";
 
