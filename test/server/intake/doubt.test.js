@@ -222,3 +222,14 @@ test("staff see that nights are in doubt, and nothing of the message", async (t)
     assert.doesNotMatch(text, /Secret|raw words/);
   }
 });
+
+test("what is left of a long closure is held, also while that was still asked about", async (t) => {
+  const desk = await openChannelDesk(t);
+  const link = await desk.link("agoda");
+  await link.close("07-20/08-30");
+  await link.close("08-01/08-04");
+  assert.deepEqual(
+    [await desk.why(), await desk.isFree("08-01/08-04")],
+    [["closed_nights under_closure"], false],
+  );
+});

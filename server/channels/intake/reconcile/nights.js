@@ -219,7 +219,10 @@ function explainShortEvent(draft, link, event) {
   const nights = comingNights(event, draft.today);
   // A closure that midnights have worn down to a few nights is still a closure.
   if (event.checkIn > draft.today || link.reopened.has(event.checkOut)) {
-    const isClosure = (it) => link.nights.get(it)?.takenFor === "closure";
+    const isClosure = (night) => {
+      const { takenFor, reason } = link.nights.get(night) ?? {};
+      return takenFor === "closure" || reason === "long";
+    };
     markDoubt(link, nights.filter(isClosure), "under_closure");
   }
   for (const range of runsOf(nights.filter((it) => isFresh(link, it)))) {
