@@ -28,7 +28,8 @@ function samenessOf({ report, route, problem, text }, wholeFile) {
   }
   // A later export may rightly set a booking back to what an earlier one said.
   if (route === "file" && content.externalId) return [content, wholeFile];
-  // So may a later message, but then its words differ. A paste has no date to go by.
+  // So may a later change, in the same words. A paste has no date to go by.
+  if (content.isChange && reportedAt) return report;
   return [content, reportedAt && squeezed(text)];
 }
 

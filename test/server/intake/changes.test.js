@@ -178,3 +178,13 @@ test("a message that cannot be read takes no second unit once a link has its sta
   await link.list([on("07-10/07-12", { code: "HMAAAAAAA1" })]);
   assert.equal(await desk.isFree("07-10/07-12"), true);
 });
+
+test("a change that a later one undid can be made again in the same words", async (t) => {
+  const desk = await openChannelDesk(t);
+  await desk.report("naver", on("07-10/07-12", { externalId: "1" }));
+  for (const span of ["07-20/07-22", "07-10/07-12", "07-20/07-22"]) {
+    desk.clock.advance(HOUR_MS);
+    await desk.report("naver", changeTo(span), { text: `Changed to ${span}` });
+  }
+  assert.deepEqual(await desk.brief(), ["07-20/07-22"]);
+});
