@@ -12,7 +12,7 @@ export const SYNC_LIMITS = Object.freeze({
   redirects: 5,
   callsPerHost: 8,
   hostPlaceMs: 100,
-  linksInBatch: 10,
+  linksInBatch: 5,
   batchWaitMs: 100,
   movedStayWaitMs: 2000,
   readSeconds: 30,

@@ -11,7 +11,7 @@ import { changeByIntake, decide, inIntakeTurn, inSteps, run } from "./run.js";
 import { isSettled } from "./settled.js";
 
 // Small enough that the desk never waits noticeably for the lock.
-const NEW_STAYS_PER_STEP = 100;
+const NEW_STAYS_PER_STEP = 50;
 
 const KEPT_OF_CALENDAR = [
   "lists",

@@ -158,16 +158,13 @@ test("a batch goes when it is full or complete, and waits for a straggler only s
     return sizes.splice(0);
   }
   const plain = (count) => range(count).map(() => ({}));
-  assert.deepEqual(await sentAfter(0, plain(25)), [10, 10, 5]);
+  assert.deepEqual(await sentAfter(0, plain(12)), [5, 5, 2]);
 
   add(new Promise(() => {}));
   assert.deepEqual(await sentAfter(99, plain(2)), []);
   assert.deepEqual(await sentAfter(99, plain(1)), []);
   assert.deepEqual(await sentAfter(1), [3]);
-  assert.deepEqual(
-    await sentAfter(1999, [{ isLoss: true }, ...plain(12)]),
-    [10],
-  );
+  assert.deepEqual(await sentAfter(1999, [{ isLoss: true }, ...plain(7)]), [5]);
   assert.deepEqual(await sentAfter(1), [3]);
 });
 
