@@ -1,7 +1,6 @@
 // The channel that a run is for, with its rooms and mappings, and which links it has.
 import { roomNameKey } from "../../../../rules/rooms.js";
 import { precompiled } from "../../../db/precompiled.js";
-import { listRooms } from "../../../rooms/rooms.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 
 const readChannels = precompiled((db, { propertyId }) =>
@@ -10,6 +9,14 @@ const readChannels = precompiled((db, { propertyId }) =>
     .select(["id", "propertyId", "code", "displayName", "status", "archivedAt"])
     .select(["echoes", "echoesLearntAt", "closesEvenings"])
     .where("propertyId", "=", propertyId),
+);
+
+const readRooms = precompiled((db, { propertyId }) =>
+  db
+    .selectFrom("rooms")
+    .select(["id", "name", "units"])
+    .where("propertyId", "=", propertyId)
+    .where("archivedAt", "is", null),
 );
 
 const readMappings = precompiled((db, { channelId }) =>
@@ -29,7 +36,7 @@ const readLinks = precompiled((db, { channelId }) =>
 const payerOf = (code) => catalogueEntry(code)?.via ?? code;
 
 const withKeys = (rows, name) =>
-  rows.map((row) => ({ ...row, key: roomNameKey(row[name]) }));
+  rows.map((row) => Object.assign(row, { key: roomNameKey(row[name]) }));
 
 /** `channelId` is null for the owner's own list, and for a channel that is not connected. */
 export async function loadSetting({ trx, property }, channelId = null) {
@@ -50,7 +57,7 @@ export async function loadSetting({ trx, property }, channelId = null) {
       closesEvenings: Boolean(channel.closesEvenings),
     },
     channelIds: channels.filter(sharesNumbers).map(({ id }) => id),
-    rooms: withKeys(await listRooms(trx, property.id), "name"),
+    rooms: withKeys(await readRooms(trx, { propertyId: property.id }), "name"),
     mappings: withKeys(mappings, "externalRoomCode"),
     allLinks,
     linkCount: read.size,
