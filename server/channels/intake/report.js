@@ -33,10 +33,15 @@ export function tidyReport(raw) {
     replacesExternalId: textOf(raw.replacesExternalId, LIMITS.code),
     roomCode: textOf(raw.roomCode, LIMITS.code),
     otherRoomCodes: otherRoomCodes.length > 0 ? otherRoomCodes : undefined,
+    // How many rooms the order has, where no codes tell it.
+    units: countOf(raw.units, LIMITS.units) > 1 ? raw.units : undefined,
+    // The order may be for several rooms, and its source does not say.
+    noRoomCount: raw.noRoomCount || undefined,
     checkIn: isInRange(raw.checkIn) ? raw.checkIn : undefined,
     checkOut: isInRange(raw.checkOut) ? raw.checkOut : undefined,
     guestName: textOf(raw.guestName, LIMITS.name),
     guestPhone: textOf(raw.guestPhone, LIMITS.phone),
+    // The party and the amount are the whole order's.
     adults: countOf(raw.adults, LIMITS.guests),
     children: countOf(raw.children, LIMITS.guests),
     amount: countOf(raw.amount, LIMITS.money),
@@ -48,6 +53,9 @@ export function tidyReport(raw) {
     noShow: raw.noShow || undefined,
     soldVia: textOf(raw.soldVia, LIMITS.code),
     reportedAt: instantOf(raw.reportedAt),
+    requests: textOf(raw.requests, LIMITS.memo),
+    // The rest is only in the owner's own list.
+    soldOn: textOf(raw.soldOn, LIMITS.code),
     memo: textOf(raw.memo, LIMITS.memo),
     paidAmount: countOf(raw.paidAmount, LIMITS.money),
     source: raw.source ?? undefined,

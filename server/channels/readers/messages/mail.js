@@ -30,6 +30,8 @@ export async function openMail(bytes) {
     sender:
       senders.length === 1 ? senders[0].address?.toLowerCase() : undefined,
     sentAt: Number.isNaN(sentMs) ? undefined : new Date(sentMs).toISOString(),
+    // Airbnb names each mail's type here.
+    template: header("x-template").trim() || undefined,
     authentication: header("authentication-results"),
   };
 }

@@ -8,6 +8,7 @@ import {
   deliver,
   fieldsOf,
 } from "../messages/deliver.js";
+import { worthKeeping } from "../messages/keeping.js";
 import { messagesInMail, openMail } from "../messages/read.js";
 import { isFromChannel } from "./sender.js";
 import { noteProgress } from "./stored.js";
@@ -25,13 +26,12 @@ function isHistory({ report }, sentAt, today) {
   return report.kind === "unreadable" && isOld;
 }
 
-async function bookingsIn(fetched, { mailbox, property, channels }) {
+async function bookingsIn(app, fetched, { mailbox, property, channels }) {
   const mail = await openMail(fetched.source);
   mail.sentAt ??= new Date(fetched.internalDate).toISOString();
   const wasThere = fetched.uid <= mailbox.lastOldUid;
   const today = todayIn(property.timeZone);
-  return (await messagesInMail(property, mail))
-    .filter(({ likeness }) => likeness === "booking")
+  const messages = (await messagesInMail(app, property, mail))
     .filter((message) => !(wasThere && isHistory(message, mail.sentAt, today)))
     .map((message) => ({
       ...message,
@@ -40,6 +40,7 @@ async function bookingsIn(fetched, { mailbox, property, channels }) {
         ? "owner"
         : "unverified",
     }));
+  return worthKeeping(app.db, channels, messages);
 }
 
 async function takeSome(app, client, mailbox, uids) {
@@ -62,7 +63,7 @@ async function takeSome(app, client, mailbox, uids) {
   const mails = fetched.filter(({ source }) => source);
   for (const mail of mails.sort((a, b) => a.uid - b.uid)) {
     // One mail that cannot be parsed must not block all that come after it.
-    const found = await bookingsIn(mail, context).catch((err) =>
+    const found = await bookingsIn(app, mail, context).catch((err) =>
       app.log.warn({ err }, "a mail could not be read"),
     );
     bookings.push(...(found ?? []));

@@ -6,6 +6,7 @@ import { isLocalHostname } from "../../../net/guard.js";
 import { changeProperty } from "../../../properties/change.js";
 import { hashToken, newToken } from "../../../secrets.js";
 import { channelFor, connectedChannels, deliver } from "./deliver.js";
+import { worthKeeping } from "./keeping.js";
 import { messagesInText } from "./read.js";
 
 const addressOf = (db, propertyId) =>
@@ -65,15 +66,16 @@ export async function propertyOfAddress(db, token) {
 /** A phone forwards everything, so only what reads as a booking is kept. */
 export async function takeForwarded(app, property, { text, receivedAt }) {
   // A text can reach the forwarder hours late, so the time at which it comes is no date of its own.
-  const read = await messagesInText(property, text, { sentAt: receivedAt });
+  const read = await messagesInText(app, property, text, {
+    sentAt: receivedAt,
+  });
   const channels = await connectedChannels(app.db, property.id);
-  const bookings = read
-    .filter(({ likeness }) => likeness === "booking")
-    .map((message) => ({
-      ...message,
-      channel: channelFor(message, channels),
-      trust: "forwarded",
-    }));
+  const messages = read.map((message) => ({
+    ...message,
+    channel: channelFor(message, channels),
+    trust: "forwarded",
+  }));
+  const bookings = await worthKeeping(app.db, channels, messages);
   const { counts } = await deliver(app, property.id, bookings);
 
   await changeProperty(app, property.id, async ({ trx, now, touch }) => {

@@ -34,8 +34,8 @@ export async function paste(app, property, input) {
     channelId && (await findOwned(app.db, "channels", property.id, channelId));
   const read =
     mail || isMailSource(text)
-      ? await messagesInMail(property, await openMail(mail ?? text))
-      : await messagesInText(property, text, { sentAt: receivedAt });
+      ? await messagesInMail(app, property, await openMail(mail ?? text))
+      : await messagesInText(app, property, text, { sentAt: receivedAt });
 
   const channels = await connectedChannels(app.db, property.id);
   const messages = read.map((message) => ({

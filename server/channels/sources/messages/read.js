@@ -42,7 +42,12 @@ const reportedAt = (instant) => (message) => {
 };
 
 /** `sentAt` is the input's own time. Without one, its reports cannot outrank newer ones. */
-export async function messagesInText(property, text, { sentAt, ...mail } = {}) {
+export async function messagesInText(
+  app,
+  property,
+  text,
+  { sentAt, ...mail } = {},
+) {
   if (text.split(/\n+/).length > linesInPaste) throw tooMany();
   const options = {
     ...mail,
@@ -55,9 +60,14 @@ export async function messagesInText(property, text, { sentAt, ...mail } = {}) {
 }
 
 /** `mail` is what openMail gives. A channel's own mail is one message, whatever a guest wrote in it. */
-export const messagesInMail = (property, { text, subject, sender, sentAt }) =>
-  messagesInText(property, text, {
+export const messagesInMail = (
+  app,
+  property,
+  { text, subject, sender, sentAt, template },
+) =>
+  messagesInText(app, property, text, {
     subject,
+    template,
     sender,
     sentAt,
     isOneMessage: Boolean(channelOfSender(sender)),
