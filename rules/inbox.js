@@ -8,8 +8,10 @@ const guests = z.int().min(0).max(LIMITS.guests);
 export const completionFields = z.object({
   channelId: id.optional(),
   kind: z.enum(["booked", "cancelled"]).optional(),
+  isChange: z.boolean().optional(),
   externalId: text(LIMITS.code).nullish(),
   roomId: id.optional(),
+  units: z.int().min(1).max(LIMITS.units).optional(),
   checkIn: date.optional(),
   checkOut: date.optional(),
   guestName: text(LIMITS.name).nullish(),

@@ -41,14 +41,31 @@ export const staySchema = z.object(stay).superRefine(stayDates);
 // Not a field of the stay: it books over an open question's hold, this once.
 const despiteDoubt = z.boolean().optional();
 
+const externalId = text(LIMITS.code)
+  .nullable()
+  .transform((number) => number || null)
+  .optional();
+
+/** With `source` "channel" it is a booking that a connected channel sold. */
 export const newReservationSchema = details
-  .extend({ id, despiteDoubt })
-  .superRefine(stayDates);
+  .extend({
+    id,
+    despiteDoubt,
+    source: z.enum([...DIRECT_SOURCES, "channel"]),
+    channelId: id.nullish(),
+    externalId,
+  })
+  .superRefine(stayDates)
+  .refine(({ source, channelId }) => source !== "channel" || channelId, {
+    path: ["channelId"],
+    error: "required",
+  });
 
 export const reservationEditSchema = details.partial().extend({
   version: z.int().min(1),
   changeId: text(LIMITS.code).min(1).optional(),
   status: z.enum(STATUSES).optional(),
+  externalId,
   despiteDoubt,
 });
 
@@ -59,6 +76,9 @@ const CHANNEL_OWNS = ["source", "roomId", "checkIn", "checkOut"];
 /** What the channel sent is locked; what it left out may be filled in. */
 export function editableFields(reservation) {
   if (reservation.source !== "channel") return DETAIL_FIELDS;
+  if (reservation.byHand) {
+    return [...DETAIL_FIELDS.filter((it) => it !== "source"), "externalId"];
+  }
   const locked = [...CHANNEL_OWNS, ...reservation.lockedFields];
   return DETAIL_FIELDS.filter((field) => !locked.includes(field));
 }

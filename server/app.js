@@ -113,10 +113,11 @@ export async function buildApp(settings, { logStream } = {}) {
   app.decorate("settings", settings);
   app.decorate("live", new EventEmitter().setMaxListeners(0));
   app.decorate("jobs", createJobs(app.log));
-  // Features add to these lists, so that reservations/ and rooms/ need not know them.
+  // Features add to these, so that reservations/ and rooms/ need not know them.
   app.decorate("stayWarnings", []);
   app.decorate("stayFacts", []);
   app.decorate("onRoomRemoved", []);
+  app.decorate("channelStays", { record: null });
 
   await addStorage(app);
   app.addHook("onClose", () => app.jobs.stop());

@@ -5,7 +5,7 @@ import { brokenRule, invalidInput } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
 import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
-import { reviewWaiting } from "./intake/index.js";
+import { claimListedStays, reviewWaiting } from "./intake/index.js";
 import { addFirstMappings, dropMapping } from "./mappings.js";
 import { forgetPushes } from "./outbound/inventory.js";
 import {
@@ -116,6 +116,7 @@ export async function connectChannel(app, propertyId, given) {
     if (mappings.length > 0) await addFirstMappings(change, saved, mappings);
     return saved;
   });
+  await claimListedStays(app, channel);
   await reviewWaiting(app, channel);
   return channel.id;
 }

@@ -6,7 +6,7 @@ import {
 } from "../../rules/reservations.js";
 import { statusMoveProblem } from "../../rules/status.js";
 import { findOwned } from "../db/owned.js";
-import { brokenRule, notFound, Refusal } from "../http/refusal.js";
+import { brokenRule, Refusal } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
 import { memberActor } from "./history.js";
@@ -15,6 +15,7 @@ import { shownReservation } from "./stored.js";
 import {
   findReservation,
   insertReservation,
+  isIdTaken,
   updateReservation,
 } from "./write.js";
 
@@ -31,19 +32,11 @@ async function priceFields({ trx, property }, stay, amount) {
     : { amount, discountId: null, amountIsTyped: true };
 }
 
-/** Sending the same id again is harmless: it answers with the first record. */
-export async function createReservation(app, caller, body) {
+async function makeDirectStay(app, caller, body) {
   const { propertyId } = caller;
-  const { despiteDoubt, ...input } = body;
+  const { despiteDoubt, channelId, externalId, ...input } = body;
   const isNew = await changeProperty(app, propertyId, async (change) => {
-    const existing = await change.trx
-      .selectFrom("reservations")
-      .select("propertyId")
-      .where("id", "=", input.id)
-      .executeTakeFirst();
-    if (existing?.propertyId === propertyId) return false;
-    if (existing) throw notFound();
-
+    if (await isIdTaken(change, input.id)) return false;
     const fields = {
       ...DIRECT_DEFAULTS,
       ...input,
@@ -54,7 +47,15 @@ export async function createReservation(app, caller, body) {
     });
     return true;
   });
-  const reservation = await shownReservation(app.db, propertyId, input.id);
+  return { isNew, stayId: input.id };
+}
+
+/** Sending the same id again is harmless: it answers with the first record. */
+export async function createReservation(app, caller, body) {
+  const { isNew, stayId } = await (body.source === "channel"
+    ? app.channelStays.record(caller, body)
+    : makeDirectStay(app, caller, body));
+  const reservation = await shownReservation(app.db, caller.propertyId, stayId);
   return { isNew, reservation };
 }
 
@@ -78,9 +79,25 @@ function requireAllowed(stay, { status, ...edits }, today) {
   }
 }
 
+async function requireUnusedNumber(trx, { channelId }, externalId) {
+  const other = await trx
+    .selectFrom("reservations")
+    .select("id")
+    .where("channelId", "=", channelId)
+    .where("externalId", "=", externalId)
+    .where("byHand", "=", 0)
+    .executeTakeFirst();
+  if (!other) return;
+  throw brokenRule("number_taken", "Another stay has this booking number", {
+    field: "externalId",
+    reservationId: other.id,
+  });
+}
+
 async function withPrice(change, stay, edits, sentAmount) {
   if (["roomId", "checkIn", "checkOut"].some((field) => field in edits)) {
     const moved = checked(staySchema, { ...stay, ...edits });
+    if (stay.byHand) return { ...edits, soldRoomId: moved.roomId };
     const amount = sentAmount ?? (stay.amountIsTyped ? stay.amount : undefined);
     return { ...edits, ...(await priceFields(change, moved, amount)) };
   }
@@ -114,6 +131,8 @@ export async function editReservation(app, caller, id, input) {
       Object.entries(fields).filter(([field, value]) => value !== stay[field]),
     );
     requireAllowed(stay, edits, change.today);
+    if (edits.externalId)
+      await requireUnusedNumber(trx, stay, edits.externalId);
     const saved = await updateReservation(
       change,
       memberActor(caller),

@@ -73,7 +73,8 @@ export default async function reservationRoutes(app) {
     { config, schema: { body: newReservationSchema } },
     async ({ caller, body }, reply) => {
       const { isNew, reservation } = await createReservation(app, caller, body);
-      reply.code(isNew ? 201 : 200).header("Saved-Version", 1);
+      const saved = reservation.id === body.id ? 1 : reservation.version;
+      reply.code(isNew ? 201 : 200).header("Saved-Version", saved);
       return reservation;
     },
   );

@@ -12,6 +12,7 @@ const FLAGS = [
   "missing",
   "overbooked",
   "ownBlock",
+  "byHand",
 ];
 
 /** The longest stay bounds the check-outs, which ends the index scan early. */
@@ -48,7 +49,14 @@ const SHOWN_COLUMNS = [
   ...["id", "roomId", "channelId", "source", "externalId", "soldVia"],
   ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
   ...["amount", "paidAmount", "paymentMethod", "discountId", "status", "memo"],
-  ...["lockedFields", "version", "createdAt", "updatedAt", ...FLAGS],
+  ...[
+    "requests",
+    "lockedFields",
+    "version",
+    "createdAt",
+    "updatedAt",
+    ...FLAGS,
+  ],
 ];
 
 const readRooms = precompiled((db, { propertyId }) =>
@@ -101,12 +109,14 @@ async function shown(db, propertyId, narrow) {
     discountId: row.discountId,
     status: row.status,
     memo: row.memo,
+    requests: row.requests,
     amountIsNet: row.amountIsNet === 1,
     amountIsTyped: row.amountIsTyped === 1,
     pending: row.pending === 1,
     missing: row.missing === 1,
     overbooked: row.overbooked === 1,
     ownBlock: row.ownBlock === 1 || undefined,
+    byHand: row.byHand === 1 || undefined,
     lockedFields: JSON.parse(row.lockedFields),
     version: row.version,
     createdAt: row.createdAt,

@@ -6,6 +6,7 @@ import { hasArrived } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
+import { notFound } from "../http/refusal.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./occupancy.js";
@@ -37,6 +38,8 @@ const BLANK_STAY = {
   missing: false,
   overbooked: false,
   ownBlock: false,
+  byHand: false,
+  requests: null,
   memo: "",
   lockedFields: [],
   soldRoomId: null,
@@ -70,6 +73,7 @@ const UNSEEN = [
   "bookingId",
   "linkId",
   "amountIsTyped",
+  "byHand",
 ];
 const NO_FLAGS = { overbooked: false, missing: false, pending: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
@@ -118,6 +122,17 @@ const touchNights = (change, stay) =>
 
 export const findReservation = async ({ trx, property }, id) =>
   reservationFromRow(await findOwned(trx, "reservations", property.id, id));
+
+/** Whether a client's id is a stay of this property already. Another property's is refused. */
+export async function isIdTaken({ trx, property }, id) {
+  const stay = await trx
+    .selectFrom("reservations")
+    .select("propertyId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (stay && stay.propertyId !== property.id) throw notFound();
+  return Boolean(stay);
+}
 
 /**
  * Options, here and for `updateReservation`:

@@ -199,7 +199,7 @@ test("bad input names its field and saves nothing", async (t) => {
     [{ amount: 1.5 }, "amount", "not_a_number"],
     [{ amount: -1 }, "amount", "too_small"],
     [{ memo: "x".repeat(2001) }, "memo", "too_long"],
-    [{ source: "channel" }, "source", "not_a_choice"],
+    [{ source: "fax" }, "source", "not_a_choice"],
   ];
   for (const [bad, field, problem] of cases) {
     const { status, body } = await tryBooking(

@@ -5,18 +5,22 @@ import { brokenRule } from "../../http/refusal.js";
 import { checked } from "../../http/schemas.js";
 import { resultsOf } from "../intake/outcome.js";
 import { inputOf } from "../intake/receive.js";
+import { roomCodesOf } from "../intake/reconcile/rooms.js";
 import { fingerprint } from "../intake/report.js";
 import { run } from "../intake/run.js";
 import { channelAnswer } from "./answers.js";
 
 function completedReport(found, given) {
   const isAmountTyped = "amount" in given && given.amount !== found.amount;
+  const isRecounted = given.units && given.units !== roomCodesOf(found).length;
   return {
     ...found,
     ...given,
     kind: given.kind ?? found.kind ?? "booked",
     isChange: true,
     reportedAt: undefined,
+    noRoomCount: undefined,
+    ...(isRecounted && { otherRoomCodes: undefined }),
     // A typed amount is the gross price in the property's currency.
     ...(isAmountTyped && { currency: undefined, amountIsNet: undefined }),
   };
@@ -53,7 +57,14 @@ export async function complete(change, owner, question, answer) {
     chosen: reservationId && { action: "join", reservationId },
   };
   const arriving = [
-    { ...input, ...approved, id, roomId, channelCode: channel.code },
+    {
+      ...input,
+      ...approved,
+      id,
+      roomId,
+      channelCode: channel.code,
+      editOf: question.editOf,
+    },
   ];
   const news = { arriving, linkIds: [question.linkId] };
   const { known, draft, changes } = await run(

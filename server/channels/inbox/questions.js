@@ -4,7 +4,7 @@ import { precompiled } from "../../db/precompiled.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { questionFromRow } from "../intake/tables.js";
 
-function actionsFor({ kind, reason, report, linkId, channelId }) {
+function actionsFor({ kind, reason, report, linkId, channelId, route }) {
   switch (kind) {
     case "missing":
       return ["cancel", "keep"];
@@ -20,7 +20,8 @@ function actionsFor({ kind, reason, report, linkId, channelId }) {
       if (linkId)
         return reason === "which_guest" ? ["join"] : ["join", "new_stay"];
       const canBeNew =
-        report.kind === "booked" && report.checkOut && report.roomCode;
+        route === "list" ||
+        (report.kind === "booked" && report.checkOut && report.roomCode);
       return ["join", ...(canBeNew ? ["new_stay"] : []), "dismiss"];
     }
     case "held":
@@ -58,7 +59,8 @@ export async function readQuestion(db, id) {
     .leftJoin("inputs", "inputs.id", "questions.inputId")
     .leftJoin("doubts", "doubts.questionId", "questions.id")
     .selectAll("questions")
-    .select(["route", "inputs.text as inputText", "from", "to", "holds"])
+    .select(["route", "inputs.text as inputText", "editOf"])
+    .select(["from", "to", "holds"])
     .where("questions.id", "=", id)
     .executeTakeFirst();
   return row && questionFromRow(row);

@@ -52,17 +52,13 @@ function saving(table, columns) {
   };
 }
 
-const saveBooking = saving("bookings", [
-  "id",
-  "propertyId",
-  "channelId",
-  ...BOOKING_FIELDS,
-]);
+const saveBooking = saving("bookings", ["id", "propertyId", ...BOOKING_FIELDS]);
 const saveOnLink = saving("linkStays", ["stayId", ...ON_LINK_FIELDS]);
 const saveInput = saving("inputs", [
   ...["id", "propertyId", "channelId", "channelCode", "route", "trust"],
   ...["position", "receivedAt", "externalId", "replacesExternalId"],
   ...["bookingId", "roomId", "problem", "answer", "report", "text", "endsOn"],
+  ...["listId", "editOf", "mayBeEditOf", "sender"],
 ]);
 const saveQuestion = saving("questions", [
   ...["id", "propertyId", "position", "createdAt", "kind", "reason"],
@@ -95,11 +91,10 @@ async function saveMappings(change, { channel, mappings }) {
 }
 
 async function saveBookingsAndInputs({ trx, property }, known, draft) {
-  const owners = { propertyId: property.id, channelId: draft.channel?.id };
   const bookings = byId(known.bookings);
   for (const booking of draft.bookings.filter((it) => !it.isMerged)) {
     if (!differs(bookings.get(booking.id), booking, BOOKING_FIELDS)) continue;
-    await saveBooking(trx, booking, owners);
+    await saveBooking(trx, booking, { propertyId: property.id });
   }
   const inputs = byId(known.inputs);
   for (const input of draft.inputs) {
@@ -107,6 +102,7 @@ async function saveBookingsAndInputs({ trx, property }, known, draft) {
       "channelId",
       "bookingId",
       "answer",
+      "editOf",
     ]);
     if (!input.isNew && !input.isRevised && !isChanged) continue;
     const { externalId, replacesExternalId, checkOut } = input.report;

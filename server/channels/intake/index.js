@@ -2,5 +2,6 @@
 export { unplaceBookings } from "./inputs.js";
 export { attachLink, detachLink, findLink, noteExportRead } from "./links.js";
 export { emptyOutcome } from "./outcome.js";
+export { claimListedStays } from "./ownList.js";
 export { applyPolls, hasLostAStay, reviewLink } from "./polls.js";
 export { applyReports, reviewWaiting } from "./reports.js";

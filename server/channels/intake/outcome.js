@@ -10,9 +10,13 @@ const SHOWN_FIELDS = [
 const SEEN_FIELDS = [
   ...SHOWN_FIELDS,
   ...["externalId", "soldVia", "amountIsNet", "paidAmount", "memo"],
-  ...["missing", "ownBlock"],
+  ...["missing", "ownBlock", "requests", "channelId", "paymentMethod"],
 ];
-const STAY_FIELDS = [...SEEN_FIELDS, "soldRoomId", "linkId", "lockedFields"];
+const STAY_FIELDS = [
+  ...SEEN_FIELDS,
+  ...["soldRoomId", "linkId", "lockedFields", "byHand", "source"],
+  ...["amountIsTyped", "discountId"],
+];
 const BY_WEIGHT = ["created", "cancelled", "updated", "unchanged"];
 
 export const emptyOutcome = () => ({

@@ -45,6 +45,8 @@ export function inputOf(raw, { route, trust, text, channelCode }) {
     bookingId: null,
     roomId: null,
     answer: null,
+    editOf: null,
+    mayBeEditOf: null,
     report,
     problem: problemOf(raw),
     text: (raw.text ?? text)?.slice(0, LONGEST_KEPT_TEXT) ?? null,
@@ -115,6 +117,13 @@ export function withArrivals(change, stored, arriving) {
     // An owner who pastes again what they discarded wants another look.
     const isSentByOwner = input.trust === "owner" && input.route === "message";
     if (before.answer === "dismiss" && isSentByOwner) revised.answer = null;
+    if (input.listId && input.listId !== before.listId) {
+      revised.listId = input.listId;
+    }
+    // The owner has changed a row back to what it once was.
+    if (before.answer === "replaced" && input.route === "list") {
+      Object.assign(revised, input, arrival());
+    }
     if (isSaidAnew(input, before, arriving, byId)) {
       Object.assign(revised, arrival());
     }

@@ -54,10 +54,11 @@ export function tidyReport(raw) {
     soldVia: textOf(raw.soldVia, LIMITS.code),
     reportedAt: instantOf(raw.reportedAt),
     requests: textOf(raw.requests, LIMITS.memo),
-    // The rest is only in the owner's own list.
+    // Only people tell the rest.
     soldOn: textOf(raw.soldOn, LIMITS.code),
     memo: textOf(raw.memo, LIMITS.memo),
     paidAmount: countOf(raw.paidAmount, LIMITS.money),
+    paymentMethod: raw.paymentMethod ?? undefined,
     source: raw.source ?? undefined,
   };
   const present = {};

@@ -2,12 +2,16 @@
 import { chunk, partition } from "es-toolkit";
 import { setChannelColumns } from "../stored.js";
 import { emptyOutcome, resultsOf } from "./outcome.js";
+import { findEdits } from "./ownList.js";
 import { inputsOf } from "./receive.js";
 import { isCancellation } from "./reconcile/word.js";
-import { changeByIntake, decide, inSteps, run } from "./run.js";
-
-// Small enough that the desk never waits noticeably for the lock.
-const INPUTS_PER_STEP = 150;
+import {
+  changeByIntake,
+  decide,
+  INPUTS_PER_STEP,
+  inSteps,
+  run,
+} from "./run.js";
 
 const sourceOf = (channel, channelCode) => ({
   channelId: channel?.id,
@@ -128,6 +132,9 @@ export async function applyReports(app, given) {
     text,
     channelCode,
   });
+  if (route === "file" || route === "list") {
+    await findEdits(app.db, { propertyId, channel }, inputs);
+  }
 
   const results = new Map();
   const claimed = new Set();

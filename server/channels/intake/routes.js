@@ -10,6 +10,7 @@ import { liveChannels } from "../stored.js";
 import { blockWarnings, listOwnBlocks } from "./blocks.js";
 import { correct, correctionsOffered } from "./corrections.js";
 import { forgetOldInputs, inputsOfStay } from "./inputs.js";
+import { recordByHand } from "./ownList.js";
 import { reviewMissing } from "./polls.js";
 import { reviewAsked, reviewWaiting } from "./reports.js";
 import { changeByIntake } from "./run.js";
@@ -45,6 +46,17 @@ export default async function intakeRoutes(app) {
     async ({ role }, stay) =>
       role === "owner" && { inputs: await inputsOfStay(app.db, stay.id) },
   );
+
+  app.channelStays.record = async (caller, booking) => {
+    const { channel, ...made } = await recordByHand(
+      app,
+      caller.propertyId,
+      memberActor(caller),
+      booking,
+    );
+    await reviewAsked(app, channel, { alsoUnmapped: true });
+    return made;
+  };
 
   async function correctAs(caller, correction) {
     const { channel, correctedIds } = await changeByIntake(

@@ -1,5 +1,6 @@
 // One run of intake: load, reconcile, apply. Large news is taken in several, so that the desk never waits.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { groupBy } from "es-toolkit";
 import { readWhereIn } from "../../db/batches.js";
 import { perServer } from "../../net/perServer.js";
 import { queuesByKey } from "../../net/queues.js";
@@ -9,6 +10,9 @@ import { apply } from "./apply.js";
 import { load } from "./load/index.js";
 import { changesIn } from "./outcome.js";
 import { reconcile } from "./reconcile/index.js";
+
+// Small enough that the desk never waits noticeably for the lock.
+export const INPUTS_PER_STEP = 150;
 
 const turnsOf = perServer(() => queuesByKey(1));
 
@@ -29,10 +33,23 @@ export async function decide(change, source, news) {
   return { known, draft, changes: changesIn(known, draft) };
 }
 
+/** What people told of a channel's stays is news to that channel's links and waiting bookings. */
+async function showToChannels(change, changes) {
+  const told = changes.filter(
+    ({ stay, outcome }) => stay.channelId && outcome !== "unchanged",
+  );
+  const byChannel = groupBy(told, ({ stay }) => stay.channelId);
+  for (const [channelId, some] of Object.entries(byChannel)) {
+    const stayIds = some.map(({ stay }) => stay.id);
+    await run(change, { channelId }, { stayIds });
+  }
+}
+
 /** `owner` is the actor for what the owner answered or corrected. */
 export async function run(change, source, news, owner) {
   const decided = await decide(change, source, news);
   await apply(change, decided, owner);
+  if (!source.channelId) await showToChannels(change, decided.changes);
   return decided;
 }
 

@@ -20,7 +20,7 @@ export const questionFromRow = (row) => ({
 });
 
 export const BOOKING_FIELDS = [
-  ...["externalId", "state", "position", "heardAt"],
+  ...["channelId", "externalId", "state", "position", "heardAt"],
   ...["datesFrom", "numberIsGuess", "restoredPosition"],
 ];
 

@@ -1,10 +1,14 @@
 // Finds the inputs, stays and bookings that belong with the inputs in hand.
 import { uniq } from "es-toolkit";
-import { addDays, laterOf } from "../../../../rules/dates.js";
+import { sql } from "kysely";
+import { addDays, earlierOf, laterOf } from "../../../../rules/dates.js";
 import { LIMITS } from "../../../../rules/limits.js";
 import { readWhereIn } from "../../../db/batches.js";
+import { precompiled } from "../../../db/precompiled.js";
 import { unindexed } from "../../../db/unindexed.js";
+import { nightSpan, withNightsIn } from "../../../reservations/stored.js";
 import { roomCodesOf, roomFor } from "../reconcile/rooms.js";
+import { isOwn } from "../reconcile/word.js";
 import { cancellationId } from "../tables.js";
 
 const takeUnseen = (seen, values) =>
@@ -15,34 +19,42 @@ const numbersIn = ({ report }) => [
   report.replacesExternalId,
 ];
 
+const editedBy = ({ editOf, mayBeEditOf }) => [editOf, mayBeEditOf];
+
 /** Adds every input and stay of the bookings in hand, and of those that they replace or are replaced by. */
 async function completeBookings(found, arriving, bookingIds = []) {
   const { inputs, stays, propertyId, channelIds, channelCode } = found;
   const isOurs = (input) =>
     input.channelId
       ? channelIds.includes(input.channelId)
-      : input.channelCode === channelCode;
+      : input.channelCode === channelCode && !isOwn(input);
   for (;;) {
     const inHand = [...arriving, ...inputs.all()];
-    const numbers = takeUnseen(found.numbers, inHand.flatMap(numbersIn));
+    await inputs.add(
+      "id",
+      takeUnseen(found.editedIds, inHand.flatMap(editedBy)),
+    );
+    const typed = stays.all().filter(({ byHand }) => byHand);
+    const numbers = takeUnseen(found.numbers, [
+      ...inHand.flatMap(numbersIn),
+      ...typed.map(({ externalId }) => externalId),
+    ]);
     const ofProperty = inputs.query.where("propertyId", "=", propertyId);
     for (const column of ["externalId", "replacesExternalId"]) {
       inputs.keep(
         (await readWhereIn(ofProperty, column, numbers)).filter(isOurs),
       );
     }
-    const ofChannel =
-      channelIds.length > 0
-        ? stays.query.where("channelId", "in", channelIds)
-        : stays.query
-            .where("channelId", "is", null)
-            .where(unindexed("propertyId"), "=", propertyId);
-    const numbered = await stays.add("externalId", numbers, ofChannel);
+    const ofChannel = stays.query.where("channelId", "in", channelIds);
+    const numbered = found.channel
+      ? await stays.add("externalId", numbers, ofChannel)
+      : [];
 
     const named = [...inputs.all(), ...numbered].map((it) => it.bookingId);
     const ids = takeUnseen(found.bookingIds, [...bookingIds, ...named]);
     if (ids.length === 0) return;
-    await inputs.add("bookingId", ids);
+    // The owner's list may point to a channel's booking, which only a run for that channel decides.
+    if (found.channel) await inputs.add("bookingId", ids);
     await stays.add("bookingId", ids);
   }
 }
@@ -82,6 +94,33 @@ async function addSameArrivals(
   );
 }
 
+const spanOf = (reports) => ({
+  from: reports.map(({ checkIn }) => checkIn).reduce(earlierOf),
+  to: reports.map((it) => it.checkOut ?? it.checkIn).reduce(laterOf),
+});
+
+const readByHand = precompiled((db, { channelId, from, to }) =>
+  db
+    .selectFrom("reservations")
+    .selectAll()
+    .where("channelId", "=", channelId)
+    .where("byHand", "=", sql.lit(1))
+    .where(unindexed("checkOut"), ">", from)
+    .where(unindexed("checkIn"), "<=", to),
+);
+
+/** What people put down to a channel may be its stay in another room, on other dates, or by its number. */
+async function addSellersStays({ stays, channels }, reports) {
+  const sold = reports.filter(({ soldOn }) => soldOn);
+  if (sold.length === 0 || channels.length === 0) return;
+  const { from, to } = spanOf(sold);
+  const ids = channels.map(({ id }) => id);
+  const ofChannels = stays.query.where("channelId", "in", ids);
+  const numbers = sold.flatMap(({ externalId }) => externalId ?? []);
+  await stays.add("externalId", numbers, ofChannels);
+  stays.keep(await withNightsIn(nightSpan(from, to))(ofChannels).execute());
+}
+
 /** Adds what the `arriving` inputs and the stored ones in hand are about. Gives the ids of those rooms. */
 export async function addBookingsOfInputs(found, arriving) {
   await completeBookings(found, arriving);
@@ -90,12 +129,18 @@ export async function addBookingsOfInputs(found, arriving) {
     ...inHand.flatMap((input) => roomIdsOf(found, input)),
     ...found.stays.all().flatMap(({ soldRoomId }) => soldRoomId ?? []),
   ]);
-  const reports = inHand.flatMap(({ route, report }) =>
-    report.checkIn && (found.channel || route === "list") ? report : [],
+  const reports = inHand.flatMap((input) =>
+    input.report.checkIn && (found.channel || isOwn(input)) ? input.report : [],
   );
   if (reports.length === 0 || roomIds.length === 0) return roomIds;
 
   const alike = await addSameArrivals(found, reports, roomIds);
+  if (found.channel) {
+    const near = { channelId: found.channel.id, ...spanOf(reports) };
+    alike.push(...found.stays.keep(await readByHand(found.trx, near)));
+  } else {
+    await addSellersStays(found, reports);
+  }
   const hasNumberless = reports.some(({ externalId }) => !externalId);
   const mayBeJoined = ({ bookingId, linkId, externalId }) =>
     found.channel && bookingId && (hasNumberless || linkId || !externalId);

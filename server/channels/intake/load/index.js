@@ -53,7 +53,7 @@ async function loadQuestions(trx, inputs, links) {
 
 /**
  * `source` is `{ channelId, channelCode }`. `news` may have `arriving` inputs, stored `inputIds` to go
- * over again, `polls` (a Map from a link's id to its calendar), `linkIds`, the owner's `answers`
+ * over again, `stayIds` that people have told of, `polls` (a Map from a link's id to its calendar), `linkIds`, the owner's `answers`
  * (a Map by question) or a `correction`, and the ids of stays `claimed` by earlier rows of a file.
  */
 export async function load(change, source, news) {
@@ -62,6 +62,7 @@ export async function load(change, source, news) {
     arriving = [],
     inputIds = [],
     linkIds = [],
+    stayIds = [],
     polls = new Map(),
   } = news;
   const setting = await loadSetting(change, source.channelId);
@@ -73,10 +74,12 @@ export async function load(change, source, news) {
     bookings: gathering(trx, "bookings", bookingFromRow),
     numbers: new Set(),
     bookingIds: new Set(),
+    editedIds: new Set(),
   };
 
   const arrivingIds = arriving.map(({ id }) => id);
   await found.inputs.add("id", [...arrivingIds, ...inputIds]);
+  await found.stays.add("id", stayIds);
   const unstored = arrivingIds.filter((id) => !found.inputs.has(id));
   const repeats = new Set(
     (await readForgotten(trx, unstored)).map((it) => it.id),

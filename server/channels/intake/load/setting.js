@@ -14,7 +14,7 @@ const readChannels = precompiled((db, { propertyId }) =>
 const readRooms = precompiled((db, { propertyId }) =>
   db
     .selectFrom("rooms")
-    .select(["id", "name", "units"])
+    .select(["id", "name", "units", "maxGuests"])
     .where("propertyId", "=", propertyId)
     .where("archivedAt", "is", null),
 );
@@ -56,6 +56,7 @@ export async function loadSetting({ trx, property }, channelId = null) {
       echoes: channel.echoes === null ? null : Boolean(channel.echoes),
       closesEvenings: Boolean(channel.closesEvenings),
     },
+    channels,
     channelIds: channels.filter(sharesNumbers).map(({ id }) => id),
     rooms: withKeys(await readRooms(trx, { propertyId: property.id }), "name"),
     mappings: withKeys(mappings, "externalRoomCode"),

@@ -3,15 +3,10 @@ import { groupBy } from "es-toolkit";
 import { cancelBooking, cancelUnplaced } from "./cancellations.js";
 import { restore } from "./draft.js";
 import { followWord, isMisjoined } from "./following.js";
-import {
-  acceptInputs,
-  askAboutTheRest,
-  bookingFor,
-  isSetAside,
-} from "./inputs.js";
+import { acceptInputs, bookingFor, isSetAside } from "./inputs.js";
 import { placeBooking, takeNumberFrom } from "./placing.js";
-import { isLive } from "./stays.js";
-import { isCancellation, isNews, wordOf } from "./word.js";
+import { isLive, leaveToChannel } from "./stays.js";
+import { isCancellation, isNews, isOwn, wordOf } from "./word.js";
 
 const replacedNumberIn = ({ report }) =>
   report.replacesExternalId !== report.externalId && report.replacesExternalId;
@@ -48,7 +43,7 @@ function impliedCancellations(draft) {
 /** `{ booking, word, stays }` as they are now. */
 function orderOf(draft, booking, implied) {
   const inputs = draft.inputs.filter(
-    (it) => it.bookingId === booking.id && !isSetAside(it),
+    (it) => it.bookingId === booking.id && !isSetAside(it) && !isOwn(it),
   );
   if (implied[booking.id]) {
     inputs.push(...implied[booking.id]);
@@ -97,6 +92,7 @@ function reconcileBooking(draft, booking, implied) {
     if (!place(draft, order)) return;
     order = orderOf(draft, booking, implied);
   }
+  order.stays.forEach(leaveToChannel);
   const follow = order.word.cancellation ? cancelBooking : followWord;
   if (follow(draft, order)) markApplied(draft, order);
 }
@@ -105,7 +101,7 @@ export function reconcileBookings(draft) {
   acceptInputs(draft);
   takeRestores(draft);
   const implied = impliedCancellations(draft);
-  const told = draft.inputs.filter(({ route }) => route !== "list");
+  const told = draft.inputs.filter((input) => !isOwn(input));
   const idsIn = (inputs) =>
     new Set([...inputs.map((it) => it.bookingId), ...Object.keys(implied)]);
   const [heardOf, calledOff] = [told, told.filter(isCancellation)].map(idsIn);
@@ -120,5 +116,4 @@ export function reconcileBookings(draft) {
   for (const booking of bookings.sort((a, b) => turnOf(a) - turnOf(b))) {
     if (!booking.isMerged) reconcileBooking(draft, booking, implied);
   }
-  askAboutTheRest(draft);
 }

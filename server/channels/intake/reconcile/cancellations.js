@@ -5,9 +5,9 @@ import { datesProblem } from "../report.js";
 import { cancel } from "./draft.js";
 import { describe } from "./following.js";
 import { areDifferentGuests } from "./guests.js";
-import { askAbout } from "./inputs.js";
+import { askAbout, join } from "./inputs.js";
 import { staysLike } from "./match.js";
-import { addRoomOf, join, takeNumberFrom } from "./placing.js";
+import { addRoomOf, takeNumberFrom } from "./placing.js";
 import { narrowTo } from "./regroup.js";
 import { partsOf, sharedAmong } from "./rooms.js";
 import {

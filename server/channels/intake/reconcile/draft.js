@@ -72,6 +72,8 @@ export function addStay(draft, fields) {
     soldRoomId: fields.roomId,
     externalId: null,
     soldVia: null,
+    requests: null,
+    byHand: false,
     guestName: null,
     guestPhone: null,
     adults: null,

@@ -31,14 +31,15 @@ export const mayBeGuestOf = (stay, guestName) =>
   !stay.lockedFields.includes("guestName") ||
   !areDifferentGuests(stay.guestName, guestName);
 
-const lastDigits = (phone) => /\d{4}$/.exec(phone?.replace(/[ -]/g, ""))?.[0];
+export const lastDigits = (phone) =>
+  /\d{4}$/.exec(phone?.replace(/[ -]/g, ""))?.[0];
 
 /** Another name or phone may be a spelling or a relay number of the same guest, so the owner is asked. */
 export function mayBeSomebodyElse(stay, { guestName, guestPhone }) {
   const [ours, theirs] = [stay.guestPhone, guestPhone].map(lastDigits);
   return (
     areDifferentGuests(stay.guestName, guestName) ||
-    Boolean(stay.booking && ours && theirs && ours !== theirs)
+    Boolean(stay.booking?.heardAt && ours && theirs && ours !== theirs)
   );
 }
 
@@ -77,6 +78,9 @@ export function takeDetails(stay, sent, { replaces }) {
     stay[field] = sent[field];
     if (isMasked(sent[field]) || stay.lockedFields.includes(field)) continue;
     stay.lockedFields = [...stay.lockedFields, field].sort();
+  }
+  if (sent.requests && (replaces || !stay.requests)) {
+    stay.requests = sent.requests;
   }
   stay.soldVia ??= sent.soldVia ?? null;
 }

@@ -3,6 +3,7 @@
 import { reconcileBookings } from "./bookings.js";
 import { takeCorrection } from "./corrections.js";
 import { draftOf } from "./draft.js";
+import { askAboutTheRest } from "./inputs.js";
 import { reconcileLinks } from "./links.js";
 import { reconcileOwnList } from "./ownList.js";
 
@@ -12,6 +13,7 @@ export function reconcile(known) {
   if (draft.correction) takeCorrection(draft);
   reconcileBookings(draft);
   reconcileOwnList(draft);
+  askAboutTheRest(draft);
   reconcileLinks(draft);
   return draft;
 }

@@ -6,11 +6,11 @@ import { datesProblem } from "../report.js";
 import { ask } from "./draft.js";
 import { likelyRoomsOf, roomFor } from "./rooms.js";
 import { hasSameDates, isLive, numberOf } from "./stays.js";
-import { isCancellation, isNews } from "./word.js";
+import { isCancellation, isNews, isOwn } from "./word.js";
 
-/** The owner has dealt with it, so it says nothing more. */
+/** The owner has dealt with it, or an edit of its row has come, so it says nothing more. */
 export const isSetAside = ({ answer }) =>
-  answer === "dismiss" || answer === "complete";
+  answer === "dismiss" || answer === "complete" || answer === "replaced";
 
 /** Where a waiting input's booking would be. Without `holds`, the form only warns of it. */
 function doubtsAbout(draft, input, report, stays, mayHold) {
@@ -25,7 +25,7 @@ function doubtsAbout(draft, input, report, stays, mayHold) {
   const mayBeIts = (stay) =>
     externalId && numberOf(stay)
       ? numberOf(stay) === externalId
-      : stay.linkId && stay.checkIn === from;
+      : (stay.linkId || stay.byHand) && stay.checkIn === from;
   const heldBy = [...stays, ...draft.stays.filter(mayBeIts)].filter(isLive);
   return likelyRoomsOf(draft, input, report).map((room) => {
     const roomId = room?.id ?? stays[0]?.soldRoomId ?? null;
@@ -85,6 +85,7 @@ function takeAnswers(draft) {
     const isUnplacedLikeIt = (other) =>
       booking &&
       other.bookingId === booking.id &&
+      !isOwn(other) &&
       isCancellation(other) === isCancellation(input) &&
       isNews(other, booking);
     for (const other of [input, ...draft.inputs.filter(isUnplacedLikeIt)]) {
@@ -94,7 +95,7 @@ function takeAnswers(draft) {
 }
 
 function reasonToHold({ channel }, { route, trust, answer }) {
-  if (route === "list") return null;
+  if (isOwn({ route })) return null;
   if (!channel || channel.archivedAt) return "channel_not_connected";
   if (answer === "apply" || answer === "believe") return null;
   if (trust === "unverified") return "unverified_sender";
@@ -106,6 +107,7 @@ function reasonToHold({ channel }, { route, trust, answer }) {
 export function addBooking(draft) {
   const booking = {
     id: draft.newId(),
+    channelId: draft.channel?.id ?? null,
     externalId: null,
     state: "waiting",
     position: null,
@@ -118,7 +120,24 @@ export function addBooking(draft) {
   return booking;
 }
 
-/** The booking of a number. A stay that has the number from its link joins it. */
+/** `stay` is this booking's. If other inputs told of it, they are too. */
+export function join(draft, booking, stay) {
+  const other = stay.booking;
+  booking.externalId ??= numberOf(stay);
+  stay.booking = booking;
+  if (!other || other === booking) return;
+  other.isMerged = true;
+  booking.datesFrom = other.datesFrom;
+  booking.restoredPosition = other.restoredPosition;
+  for (const it of draft.stays) {
+    if (it.booking === other) it.booking = booking;
+  }
+  for (const input of draft.inputs) {
+    if (input.bookingId === other.id) input.bookingId = booking.id;
+  }
+}
+
+/** The booking of a number. A stay that has the number from its link or from the desk joins it. */
 export function bookingFor(draft, number) {
   const stays = draft.stays.filter((stay) => numberOf(stay) === number);
   const booking =
@@ -126,7 +145,9 @@ export function bookingFor(draft, number) {
     stays.find((stay) => stay.booking)?.booking ??
     addBooking(draft);
   booking.externalId = number;
-  for (const stay of stays) stay.booking ??= booking;
+  for (const stay of stays) {
+    if (!stay.booking || stay.byHand) join(draft, booking, stay);
+  }
   return booking;
 }
 
@@ -136,7 +157,9 @@ const saysTheSame = (a, b) =>
 /** Gives each input that can be believed its booking. */
 export function acceptInputs(draft) {
   takeAnswers(draft);
-  const heardOf = new Set(draft.inputs.map(({ bookingId }) => bookingId));
+  const heardOf = new Set(
+    draft.inputs.map((input) => !isOwn(input) && input.bookingId),
+  );
   for (const { externalId, id } of draft.bookings) {
     if (externalId && heardOf.has(id)) bookingFor(draft, externalId);
   }
@@ -145,14 +168,14 @@ export function acceptInputs(draft) {
     (it) => it.route === "file" && it.answer === "dismiss",
   );
   for (const input of draft.inputs) {
-    input.channelId ??= draft.channel?.id ?? null;
+    if (!isOwn(input)) input.channelId ??= draft.channel?.id ?? null;
     const isIt = (row) =>
       input.route === "file" &&
       row.problem === input.problem &&
       saysTheSame(row, input);
     if (input.isNew && discarded.some(isIt)) input.answer = "dismiss";
     if (input.bookingId || input.problem || isSetAside(input)) continue;
-    if (input.route === "list" || reasonToHold(draft, input)) continue;
+    if (isOwn(input) || reasonToHold(draft, input)) continue;
     const { externalId } = input.report;
     const booking = externalId
       ? bookingFor(draft, externalId)
@@ -184,8 +207,21 @@ function reasonToIgnore(draft, input, others) {
     : null;
 }
 
+/** An earlier row gives way to its edit, but keeps its stay while the edit waits. */
+function replaceEditedRows(draft) {
+  const byId = new Map(draft.inputs.map((input) => [input.id, input]));
+  for (const input of draft.inputs) {
+    const earlier = !isSetAside(input) && byId.get(input.editOf);
+    if (!earlier || (earlier.bookingId && !input.bookingId)) continue;
+    earlier.answer = "replaced";
+    draft.questions.delete(earlier.id);
+    input.editOf = input.bookingId ? null : earlier.editOf;
+  }
+}
+
 /** Asks about the inputs that were not accepted. Call it once the bookings are decided. */
 export function askAboutTheRest(draft) {
+  replaceEditedRows(draft);
   for (const input of draft.inputs.toReversed()) {
     if (input.bookingId || isSetAside(input)) continue;
     const { externalId } = input.report;

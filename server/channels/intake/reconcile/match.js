@@ -24,7 +24,7 @@ export const RETURN_MS = 7 * DAY_MS;
  * Pairs `items` with stays one to one, in `passes` from the surest to the loosest. A pass is
  * `{ find(item), isSure?(found, item) }`. Gives `stayOf` and, where a pass was not sure, `candidatesOf`.
  */
-function match(items, passes) {
+export function match(items, passes) {
   const stayOf = new Map();
   const candidatesOf = new Map();
   const taken = new Set();
@@ -46,7 +46,7 @@ function match(items, passes) {
   return { stayOf, candidatesOf };
 }
 
-function indexBy(items, keyOf) {
+export function indexBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {
     const key = keyOf(item);
@@ -195,7 +195,7 @@ export function matchEvents(draft, link, events) {
 export function matchOwnRooms(parts, stays) {
   const liveFirst = stays.toSorted((a, b) => isLive(b) - isLive(a));
   const inRoom = ({ room }) =>
-    liveFirst.filter((stay) => stay.soldRoomId === room?.id);
+    liveFirst.filter((it) => (it.soldRoomId ?? it.roomId) === room?.id);
   return match(parts, [
     { find: (part) => inRoom(part).filter(isLive) },
     { find: inRoom },
@@ -243,6 +243,20 @@ export function matchNewRooms(draft, parts, input) {
         !found.some((stay) => mayBeSomebodyElse(stay, part)),
     },
     {
+      // People may have entered it in the room that they gave the guest, or before its dates changed.
+      find: (part) =>
+        draft.stays.filter(
+          (stay) =>
+            stay.byHand &&
+            isLive(stay) &&
+            overlaps(stay, part) &&
+            (isSameGuest(stay.guestName, part.guestName) ||
+              (hasSameDates(stay, part) && stay.roomId === part.room?.id)) &&
+            !stay.externalId,
+        ),
+      isSure: () => false,
+    },
+    {
       find: (part) =>
         cancelledLike(part).filter((stay) => writtenAt < cancelledAt(stay)),
     },
@@ -255,34 +269,81 @@ export function matchNewRooms(draft, parts, input) {
   ]);
 }
 
-/** For the rooms of a row of the owner's list, whose numbers may be mere row numbers. */
-export function matchListedRooms(draft, parts) {
-  const ofGuest = (part) =>
+/**
+ * For the rooms of what people told. `earlier` pairs the rooms of the row that it edits with
+ * their stays. A stay that a link lists without a name is sure only if the row names its channel.
+ */
+export function matchListedRooms(draft, parts, { input, earlier }) {
+  const { chosen, route } = input;
+  const free = (fits) => (part) =>
     draft.stays.filter(
-      (stay) =>
-        !draft.claimed.has(stay.id) &&
-        (isSameGuest(stay.guestName, part.guestName) ||
-          (!stay.guestName && !part.guestName)),
+      (it) => !draft.claimed.has(it.id) && !it.ownBlock && fits(it, part),
     );
-  const inPlace = (part) =>
-    ofGuest(part).filter(
-      (stay) => stay.roomId === part.room.id && hasSameDates(stay, part),
+  const isGuest = (stay, part) =>
+    isSameGuest(stay.guestName, part.guestName) ||
+    (!stay.guestName && !part.guestName);
+  const isInPlace = (stay, part) =>
+    stay.roomId === part.roomId && hasSameDates(stay, part);
+  const isOfChannel = (stay, { channelId }) =>
+    Boolean(channelId) && stay.channelId === channelId;
+  const hasNumber = (stay, part) =>
+    isOfChannel(stay, part) && numberOf(stay) === part.externalId;
+  const mayBeIt = (stay, part) =>
+    isLive(stay) &&
+    part.status !== "cancelled" &&
+    !(part.externalId && numberOf(stay));
+  const isNamelessInPlace = (stay, part) =>
+    mayBeIt(stay, part) && !stay.guestName && isInPlace(stay, part);
+  const ofEarlier = (fits) => (part) =>
+    earlier.flatMap((it) => (fits(it.part, part) ? it.stay : []));
+
+  const sure = [
+    ofEarlier((before, part) => before.roomId === part.roomId),
+    ofEarlier(() => true),
+    () => draft.stays.filter(({ id }) => id === chosen?.reservationId),
+    free((stay, part) => hasNumber(stay, part) && isInPlace(stay, part)),
+    // A number that the desk enters again in another room is a further room of that booking.
+    free(
+      (stay, part) =>
+        hasNumber(stay, part) && !(stay.byHand && route === "hand"),
+    ),
+    free(
+      (stay, part) => isOfChannel(stay, part) && isNamelessInPlace(stay, part),
+    ),
+  ];
+  if (route === "hand") {
+    const isSame = (stay, part) =>
+      isOfChannel(stay, part) &&
+      mayBeIt(stay, part) &&
+      isGuest(stay, part) &&
+      isInPlace(stay, part) &&
+      !stay.byHand;
+    return match(
+      parts,
+      [...sure, free(isSame)].map((find) => ({ find })),
     );
+  }
+
+  const likely = [
+    (stay, part) =>
+      isInPlace(stay, part) && isLive(stay) === (part.status !== "cancelled"),
+    (stay, part) => isInPlace(stay, part) && earlier.length === 0,
+    (stay, part) =>
+      isOfChannel(stay, part) &&
+      !stay.byHand &&
+      stay.guestName &&
+      !(part.externalId && numberOf(stay)) &&
+      overlaps(stay, part),
+  ].map((fits) => free((...pair) => isGuest(...pair) && fits(...pair)));
+  const maybe = free(
+    (stay, part) =>
+      chosen?.action !== "new_stay" &&
+      stay.channelId &&
+      !part.soldOn &&
+      isNamelessInPlace(stay, part),
+  );
   return match(parts, [
-    {
-      find: (part) =>
-        inPlace(part).filter(
-          (it) => isLive(it) === (part.kind !== "cancelled"),
-        ),
-    },
-    { find: inPlace },
-    {
-      find: (part) =>
-        part.externalId &&
-        ofGuest(part).filter(
-          (it) =>
-            it.guestName && !it.channelId && it.externalId === part.externalId,
-        ),
-    },
-  ]).stayOf;
+    ...[...sure, ...likely].map((find) => ({ find })),
+    { find: maybe, isSure: () => false },
+  ]);
 }

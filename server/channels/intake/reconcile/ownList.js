@@ -1,50 +1,169 @@
-// A row of the owner's own list becomes a direct stay, unless the desk has it already.
-// The stay is then the owner's to edit, so a row is applied only once.
-import { pickBy } from "es-toolkit";
-import { DIRECT_DEFAULTS } from "../../../../rules/reservations.js";
-import { addStay } from "./draft.js";
-import { GUEST_FIELDS } from "./guests.js";
+// What people tell of a stay: a row of the owner's own list, or a channel's booking entered by hand.
+// The stay is then the desk's to edit, so a row is applied once, and an edit of it only where it differs.
+import { pick } from "es-toolkit";
+import {
+  DIRECT_DEFAULTS,
+  editableFields,
+} from "../../../../rules/reservations.js";
+import { catalogueEntry } from "../../catalogue/index.js";
+import { addStay, cancel, revive } from "./draft.js";
+import { GUEST_FIELDS, isMasked } from "./guests.js";
 import { addBooking, askAbout, isSetAside } from "./inputs.js";
-import { matchListedRooms } from "./match.js";
+import { matchListedRooms, matchOwnRooms } from "./match.js";
 import { partsOf } from "./rooms.js";
-import { datesOf } from "./stays.js";
-import { isForeign } from "./word.js";
+import { datesOf, isLive, numberOf } from "./stays.js";
+import { isForeign, isOwn } from "./word.js";
 
-const ROW_FIELDS = [...GUEST_FIELDS, "externalId", "memo", "source"];
+const PLACE = ["roomId", "checkIn", "checkOut"];
+const DETAILS = [...GUEST_FIELDS, "amount", "paidAmount", "paymentMethod"];
 
 function statusOf({ kind, noShow }) {
   if (kind === "cancelled") return "cancelled";
   return noShow ? "no_show" : "confirmed";
 }
 
-function applyRow(draft, part, stay) {
-  const isOtherMoney = isForeign(part, draft.currency);
-  const amount = isOtherMoney ? undefined : part.amount;
-  const fields = {
-    roomId: part.room.id,
-    ...datesOf(part),
-    status: statusOf(part),
-    note: { code: "imported" },
-    foreignAmount: isOtherMoney ? part : undefined,
-  };
-  if (!stay) {
-    const isGiven = (value, field) => ROW_FIELDS.includes(field);
-    return addStay(draft, {
-      ...DIRECT_DEFAULTS,
-      source: "phone",
-      ...pickBy(part, isGiven),
-      ...fields,
-      soldRoomId: null,
-      amount: amount ?? null,
-      amountIsTyped: true,
-      paidAmount: part.paidAmount ?? ((part.paid && amount) || 0),
-    });
-  }
-  if (stay.source !== "channel" && stay.status === "confirmed") {
-    Object.assign(stay, fields, { amount: amount ?? stay.amount });
-    stay.guestPhone ??= part.guestPhone ?? null;
+/** The connected channel that `soldOn` names: by "other:" and its id, its code, or a brand's that sells through it. */
+function channelNamed({ channels }, soldOn) {
+  if (!soldOn) return undefined;
+  const connected = channels.filter(({ archivedAt }) => !archivedAt);
+  return (
+    connected.find((it) => [it.code, `other:${it.id}`].includes(soldOn)) ??
+    connected.find(({ code }) => code === catalogueEntry(soldOn)?.via)
+  );
+}
+
+/** A row's rooms, each with its share of the row as a stay's fields. */
+function roomsIn(draft, { report, roomId }) {
+  const channelId = channelNamed(draft, report.soldOn)?.id;
+  return partsOf(draft, { ...report, roomId }).map((part) => {
+    const isOtherMoney = isForeign(part, draft.currency);
+    const amount = isOtherMoney ? undefined : part.amount;
+    return {
+      ...part,
+      channelId,
+      roomId: part.room?.id,
+      status: statusOf(part),
+      amount,
+      paidAmount: part.paidAmount ?? (part.paid && amount),
+      foreignAmount: isOtherMoney ? part : undefined,
+    };
+  });
+}
+
+/** It is the channel's from now on, and the channel's own word will outrank what people typed. */
+function giveToChannel(stay, channelId) {
+  Object.assign(stay, {
+    source: "channel",
+    channelId,
+    soldRoomId: stay.roomId,
+    soldVia: null,
+    discountId: null,
+    byHand: true,
+  });
+  if (stay.paidAmount === 0) stay.paymentMethod = "channel";
+}
+
+/** A channel that is not connected yet is noted as `soldVia`, and gets the stay once it is. */
+function noteSeller(stay, { channelId, soldOn }) {
+  if (!soldOn || (stay.channelId && !stay.byHand)) return;
+  if (channelId) giveToChannel(stay, channelId);
+  else if (!stay.channelId) stay.soldVia = soldOn;
+}
+
+function addListedStay(draft, part, id) {
+  const stay = addStay(draft, {
+    ...DIRECT_DEFAULTS,
+    ...pick(part, [...PLACE, "status", "foreignAmount"]),
+    ...(id && { id }),
+    source: part.source ?? "phone",
+    soldRoomId: null,
+    adults: null,
+    children: null,
+    amountIsTyped: true,
+  });
+  stay.paidAmount = part.paidAmount ?? 0;
+  noteSeller(stay, part);
+  for (const field of [...DETAILS, "externalId", "memo"]) {
+    stay[field] = part[field] ?? stay[field];
   }
   return stay;
+}
+
+/** What the desk wrote since the row's last import stays. */
+function memoAfter({ memo }, was = "", now = "") {
+  if (was && memo.includes(was)) return memo.replace(was, () => now).trim();
+  return memo.includes(now) ? memo : `${memo}\n${now}`.trim();
+}
+
+/** Gives `stay` what `part` says otherwise than `earlier`. False if the channel's word overrules some of it. */
+function takeChanges(draft, stay, earlier, part) {
+  const isChanged = (field) =>
+    part[field] !== undefined && part[field] !== earlier[field];
+  if (isChanged("soldOn")) noteSeller(stay, part);
+  const editable = editableFields(stay);
+  for (const field of [...DETAILS, "externalId"].filter(isChanged)) {
+    if (editable.includes(field) || !stay.channelId) stay[field] = part[field];
+  }
+  if (isChanged("amount") && editable.includes("amount")) {
+    Object.assign(stay, { amountIsTyped: true, discountId: null });
+  }
+  if (part.memo !== earlier.memo) {
+    stay.memo = memoAfter(stay, earlier.memo, part.memo);
+  }
+
+  const moves = [...PLACE, "status"].filter(isChanged);
+  if (!editable.includes("checkIn")) {
+    return moves.every((field) => stay[field] === part[field]);
+  }
+  if (moves.includes("roomId")) {
+    stay.roomId = part.roomId;
+    stay.soldRoomId &&= part.roomId;
+  }
+  if (isChanged("checkIn") || isChanged("checkOut")) {
+    Object.assign(stay, datesOf(part));
+  }
+  if (!moves.includes("status")) return true;
+  if (part.status === "confirmed") revive(draft, stay);
+  else if (stay.status === "confirmed") stay.status = part.status;
+  return true;
+}
+
+/** As the earlier row of a stay that no row made, this leaves only its blanks to be filled. */
+function asFilledIn(stay, part) {
+  const isBlank = (field) =>
+    [null, 0].includes(stay[field]) ||
+    (field === "guestName" && isMasked(stay.guestName));
+  const filled = [...DETAILS, "externalId"].filter((it) => !isBlank(it));
+  return {
+    ...pick(part, [...PLACE, ...filled]),
+    status: part.status === "confirmed" ? part.status : stay.status,
+  };
+}
+
+/** The row's stays get a booking, by which its edits and the channel's messages find them. */
+function attach(draft, input, stays) {
+  const booking =
+    stays.find((it) => it.booking)?.booking ??
+    Object.assign(addBooking(draft), {
+      state: "booked",
+      position: input.position,
+    });
+  for (const stay of stays) {
+    stay.booking ??= booking;
+    draft.claimed.add(stay.id);
+    if (input.route === "hand") stay.by = "owner";
+    else stay.note = { code: "imported" };
+  }
+  const sold = stays.find((it) => it.channelId && it.booking === booking);
+  if (sold) {
+    booking.channelId = sold.channelId;
+    booking.datesFrom ??= "report";
+    // While the desk can still mend a stay's number, only the stay has it.
+    if (!sold.byHand && !numberOf(sold) && input.report.externalId) {
+      sold.externalId = booking.externalId = input.report.externalId;
+    }
+  }
+  Object.assign(input, { bookingId: booking.id, stays });
 }
 
 function whatIsLacking(report, parts) {
@@ -53,24 +172,72 @@ function whatIsLacking(report, parts) {
   return report.roomCode ? "unknown_room" : "no_room";
 }
 
+/** For each room of the `earlier` row that has a stay: `{ stay, part }`. */
+function staysOfRow(draft, earlier) {
+  const stays = draft.stays.filter(
+    ({ booking }) => booking && booking.id === earlier?.bookingId,
+  );
+  if (stays.length === 0) return [];
+  const parts = roomsIn(draft, earlier);
+  return [...matchOwnRooms(parts, stays)].map(([part, stay]) => ({
+    stay,
+    part,
+  }));
+}
+
+function applyRow(draft, input, parts) {
+  const rowWithId = (id) => draft.inputs.find((it) => it.id === id);
+  const { action } = input.chosen ?? {};
+  const doubted = action !== "new_stay" && rowWithId(input.mayBeEditOf);
+  const mayHaveMoved = doubted && !isSetAside(doubted) && doubted;
+  if (action === "join" && mayHaveMoved) input.editOf = mayHaveMoved.id;
+  const earlier = staysOfRow(draft, rowWithId(input.editOf));
+  const { stayOf, candidatesOf } = matchListedRooms(draft, parts, {
+    input,
+    earlier,
+  });
+
+  const [reason, candidates] =
+    candidatesOf.size > 0
+      ? ["channel_stay", [...candidatesOf.values()].flat()]
+      : ["edited_row", staysOfRow(draft, mayHaveMoved).map((it) => it.stay)];
+  const stays = stayOf.size === 0 ? candidates.filter(isLive) : [];
+  if (stays.length > 0) {
+    return askAbout(draft, input, "ambiguous", { reason, stays });
+  }
+
+  const placed = parts.map((part) => {
+    const stay = stayOf.get(part);
+    if (!stay) return addListedStay(draft, part, input.stayId);
+    const before = earlier.find((it) => it.stay === stay)?.part;
+    if (!takeChanges(draft, stay, before ?? asFilledIn(stay, part), part)) {
+      input.ignored = "set_by_channel";
+    }
+    return stay;
+  });
+  for (const { stay } of earlier) {
+    const isTheDesks = editableFields(stay).includes("roomId");
+    if (placed.includes(stay) || !isTheDesks) continue;
+    if (stay.status === "confirmed") cancel(draft, stay);
+    placed.push(stay);
+  }
+  attach(draft, input, placed);
+}
+
 export function reconcileOwnList(draft) {
   for (const input of draft.inputs) {
-    const isOpen = !input.bookingId && !input.problem && !isSetAside(input);
-    if (input.route !== "list" || !isOpen) continue;
-    const parts = partsOf(draft, { ...input.report, roomId: input.roomId });
+    if (!isOwn(input) || input.problem || isSetAside(input)) continue;
+    if (input.bookingId) continue;
+    const parts = roomsIn(draft, input);
     const reason = whatIsLacking(input.report, parts);
-    if (reason) {
-      askAbout(draft, input, "unreadable", { reason });
-      continue;
-    }
-    const stayOf = matchListedRooms(draft, parts);
-    const stays = parts.map((part) => applyRow(draft, part, stayOf.get(part)));
-    const direct = stays.filter(({ channelId }) => !channelId);
-    const booking =
-      direct.find((it) => it.booking)?.booking ?? addBooking(draft);
-    Object.assign(booking, { state: "booked", position: input.position });
-    for (const stay of direct) stay.booking ??= booking;
-    for (const { id } of stays) draft.claimed.add(id);
-    Object.assign(input, { bookingId: booking.id, stays });
+    if (reason) askAbout(draft, input, "unreadable", { reason });
+    else applyRow(draft, input, parts);
+  }
+
+  for (const stay of draft.stays) {
+    const channel = !stay.channelId && channelNamed(draft, stay.soldVia);
+    if (!channel) continue;
+    giveToChannel(stay, channel.id);
+    Object.assign(stay.booking, { channelId: channel.id, datesFrom: "report" });
   }
 }

@@ -1,10 +1,10 @@
 // Finds or makes the stays of a booking that has none yet.
 import { addDays } from "../../../../rules/dates.js";
 import { addStay } from "./draft.js";
-import { askAbout, askForRoom } from "./inputs.js";
+import { askAbout, askForRoom, join } from "./inputs.js";
 import { matchNewRooms } from "./match.js";
 import { takeOver } from "./regroup.js";
-import { isUnmapped, partsOf } from "./rooms.js";
+import { isUnmapped, onlyRoomOf, partsOf } from "./rooms.js";
 import {
   datesOf,
   hasNight,
@@ -20,21 +20,6 @@ import { timeOf } from "./word.js";
 export function takeNumberFrom(stay) {
   stay.booking.numberIsGuess = false;
   Object.assign(stay, { booking: null, externalId: null });
-}
-
-/** `stay` is this booking's. If other inputs told of it, they are too. */
-export function join(draft, booking, stay) {
-  const other = stay.booking;
-  booking.externalId ??= numberOf(stay);
-  stay.booking = booking;
-  if (!other || other === booking) return;
-  other.isMerged = true;
-  booking.datesFrom = other.datesFrom;
-  booking.restoredPosition = other.restoredPosition;
-  for (const it of draft.stays) if (it.booking === other) it.booking = booking;
-  for (const input of draft.inputs) {
-    if (input.bookingId === other.id) input.bookingId = booking.id;
-  }
 }
 
 export const addRoomOf = (draft, booking, part, fields) =>
@@ -100,6 +85,12 @@ function whatIsLacking(draft, part) {
   return part.checkIn && arrivalOnLink(draft, part) ? null : "no_dates";
 }
 
+/** Taking one room for a group that bought several would leave the others on sale. */
+const isTooManyFor = ({ today }, part) =>
+  part.noRoomCount &&
+  part.checkOut > today &&
+  (part.adults ?? 0) + (part.children ?? 0) > part.room?.maxGuests;
+
 /** "This number replaces that one": the owner's memo goes on to the new record. */
 function inheritFromReplaced(draft, booking, { inputs }) {
   const externalId = inputs.findLast((it) => it.report.replacesExternalId)
@@ -132,10 +123,15 @@ export function placeBooking(draft, order) {
     return false;
   }
 
+  if (isTooManyFor(draft, parts[0])) {
+    return wait("unreadable", { reason: "too_many_guests" });
+  }
+
   const { stayOf, candidatesOf } = matchNewRooms(draft, parts, latest);
   const [candidates] = candidatesOf.values();
   if (candidates) return wait("ambiguous", { stays: candidates });
   const unmatched = parts.filter((part) => !stayOf.has(part));
+  for (const part of unmatched) part.room ??= onlyRoomOf(draft);
   const reason = unmatched.map((it) => whatIsLacking(draft, it)).find(Boolean);
   if (reason) return wait("unreadable", { reason });
 

@@ -37,7 +37,7 @@ export function narrowTo(draft, stay, dates) {
 /** Two records are one guest. `kept` gets what only `gone` had, but not its dates. */
 export function absorb(draft, kept, gone, why = regrouping(gone)) {
   const isSent = (field) => gone.lockedFields.includes(field);
-  for (const field of [...GUEST_FIELDS, "amount", "soldVia"]) {
+  for (const field of [...GUEST_FIELDS, "amount", "soldVia", "requests"]) {
     if (kept[field] === null || isSent(field)) kept[field] = gone[field];
   }
   if (isSent("amount")) kept.amountIsNet = gone.amountIsNet;

@@ -19,20 +19,20 @@ function mapByName(draft, externalRoomCode, room) {
   draft.mappings.push({ isNew: true, key, externalRoomCode, roomId: room.id });
 }
 
-export const roomCodesOf = ({ roomCode, otherRoomCodes = [] }) => [
-  roomCode,
-  ...otherRoomCodes,
-];
+export const roomCodesOf = ({ roomCode, otherRoomCodes, units = 1 }) =>
+  otherRoomCodes ? [roomCode, ...otherRoomCodes] : Array(units).fill(roomCode);
 
-/** `report` once for each of `places`, with the amount shared among them. */
+const SHARED_FIELDS = ["amount", "paidAmount", "adults", "children"];
+
+/** `report` once for each of `places`, with its money and party shared among them. */
 export function sharedAmong(report, places) {
-  const shares =
-    report.amount === undefined
-      ? []
-      : splitEvenly(report.amount, places.length);
-  return places.map((place, i) =>
-    Object.assign({ ...report }, place, { amount: shares[i] }),
-  );
+  const parts = places.map((place) => Object.assign({ ...report }, place));
+  for (const field of parts.length > 1 ? SHARED_FIELDS : []) {
+    if (report[field] === undefined) continue;
+    const shares = splitEvenly(report[field], parts.length);
+    parts.forEach((part, i) => (part[field] = shares[i]));
+  }
+  return parts;
 }
 
 /** The room that the owner chose stands for the order's first code. */
@@ -53,6 +53,9 @@ export function partsOf(draft, report) {
   });
   return sharedAmong(report, places);
 }
+
+export const onlyRoomOf = ({ rooms }) =>
+  rooms.length === 1 ? rooms[0] : undefined;
 
 export const isUnmapped = (part) => Boolean(part.roomCode) && !part.room;
 
@@ -82,7 +85,7 @@ export function likelyRoomsOf(draft, { roomId, text }, report) {
       room ??
         roomNamedIn(draft, code) ??
         roomNamedIn(draft, text) ??
-        (draft.rooms.length === 1 ? draft.rooms[0] : undefined),
+        onlyRoomOf(draft),
     ];
   });
 }

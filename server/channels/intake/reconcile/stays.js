@@ -108,7 +108,15 @@ const NEW_ON_LINK = {
   blinks: false,
 };
 
+/** The channel itself has now told of a stay that people had entered. */
+export function leaveToChannel(stay) {
+  if (!stay.byHand) return;
+  stay.byHand = false;
+  stay.booking.externalId ??= stay.externalId;
+}
+
 export function putOnLink(stay, linkId) {
+  leaveToChannel(stay);
   stay.linkId = linkId;
   stay.onLink = linkId && { ...NEW_ON_LINK };
 }

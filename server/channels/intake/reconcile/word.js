@@ -10,6 +10,9 @@ export const timeOf = (input) => dateOf(input) ?? input.receivedAt;
 
 export const isCancellation = ({ report }) => report.kind === "cancelled";
 
+/** People told it, not the channel, so it is no part of the channel's word. */
+export const isOwn = ({ route }) => route === "list" || route === "hand";
+
 /** The booking's stays do not reflect it yet. */
 export const isNews = (input, booking) =>
   booking.position === null || input.position > booking.position;
@@ -141,6 +144,12 @@ function merged(inputs, currency, { externalId, pending, noShow }) {
   )?.checkOut;
   const price = priceIn(reports, { checkIn, checkOut }, currency);
   const placed = inputs.findLast((it) => it.roomId || it.report.roomCode);
+  // An export that gives no count of rooms leaves the count as it was.
+  const counted = reports.findLast(
+    (it) =>
+      (it.roomCode === placed?.report.roomCode || !it.roomCode) &&
+      (it.units || it.otherRoomCodes || (it.roomCode && !it.noRoomCount)),
+  );
   return {
     externalId,
     pending,
@@ -150,12 +159,15 @@ function merged(inputs, currency, { externalId, pending, noShow }) {
     room: undefined,
     roomId: placed?.roomId,
     roomCode: placed?.report.roomCode,
-    otherRoomCodes: placed?.report.otherRoomCodes,
+    otherRoomCodes: counted?.otherRoomCodes,
+    units: counted?.units,
+    noRoomCount: !counted && reports.at(-1)?.noRoomCount,
     guestName: newest(reports, "guestName"),
     guestPhone: newest(reports, "guestPhone"),
     adults: newest(reports, "adults"),
     children: newest(reports, "children"),
     soldVia: newest(reports, "soldVia"),
+    requests: reports.findLast((it) => it.requests)?.requests,
     amount: price?.amount,
     amountIsNet: price?.amountIsNet,
     paid: price?.paid,

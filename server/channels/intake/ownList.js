@@ -1,0 +1,106 @@
+// Takes what people tell of stays through intake: the owner's own list, and channels' bookings entered by hand.
+import { chunk, partition } from "es-toolkit";
+import { todayIn } from "../../../rules/dates.js";
+import { readWhereIn } from "../../db/batches.js";
+import { newId } from "../../db/ids.js";
+import { findOwned } from "../../db/owned.js";
+import { isIdTaken } from "../../reservations/write.js";
+import { inputOf } from "./receive.js";
+import { markEdits } from "./reconcile/editedRows.js";
+import { fingerprint } from "./report.js";
+import { changeByIntake, inSteps, INPUTS_PER_STEP, run } from "./run.js";
+import { inputFromRow } from "./tables.js";
+
+const NO_CHANNEL = { channelId: null, channelCode: null };
+
+/** A channel's rows have numbers to go by, so only those that wait without one can be edited. */
+function editableRows(db, propertyId, channel) {
+  const rows = db
+    .selectFrom("inputs")
+    .select(["inputs.id", "listId", "inputs.answer"])
+    .where("inputs.propertyId", "=", propertyId);
+  if (!channel) return rows.where("route", "=", "list").execute();
+  return rows
+    .innerJoin("questions", "questions.inputId", "inputs.id")
+    .where("questions.channelId", "=", channel.id)
+    .where("route", "=", "file")
+    .where("externalId", "is", null)
+    .where("bookingId", "is", null)
+    .execute();
+}
+
+/** Marks those of a file's `inputs` that are edits of an earlier import's rows. */
+export async function findEdits(db, { propertyId, channel }, inputs) {
+  const stored = await editableRows(db, propertyId, channel);
+  const arriving = new Set(inputs.map(({ id }) => id));
+  const [kept, lacking] = partition(
+    stored.filter(({ answer }) => answer !== "replaced"),
+    ({ id }) => arriving.has(id),
+  );
+  const keptIds = new Set(kept.map(({ id }) => id));
+  const fresh = inputs.filter(({ id }) => !keptIds.has(id));
+  const listIds = new Set(kept.flatMap(({ listId }) => listId ?? []));
+  const goneIds = lacking.flatMap(({ id, answer }) =>
+    answer === "dismiss" || answer === "complete" ? [] : id,
+  );
+  if (fresh.length > 0 && goneIds.length > 0) {
+    const rows = db.selectFrom("inputs").selectAll();
+    const gone = (await readWhereIn(rows, "id", goneIds)).map(inputFromRow);
+    const { timeZone } = await db
+      .selectFrom("properties")
+      .select("timeZone")
+      .where("id", "=", propertyId)
+      .executeTakeFirstOrThrow();
+    markEdits({ fresh, gone, listIds, today: todayIn(timeZone) });
+  }
+  const [listId = newId()] = listIds;
+  if (!channel) for (const input of inputs) input.listId = listId;
+}
+
+/** A channel has just been connected, and gets the stays that the owner's list put down to it. */
+export async function claimListedStays(app, { propertyId }) {
+  const stays = await app.db
+    .selectFrom("reservations")
+    .select("id")
+    .where("propertyId", "=", propertyId)
+    .where("channelId", "is", null)
+    .where("soldVia", "is not", null)
+    .execute();
+  const steps = chunk(stays, INPUTS_PER_STEP).map(
+    (some) => (change) =>
+      run(change, NO_CHANNEL, { stayIds: some.map(({ id }) => id) }),
+  );
+  await inSteps((work) => changeByIntake(app, propertyId, work), steps);
+}
+
+/** Gives the `channel`, and the `stayId`, which is not `id` if the list had the booking already. */
+export function recordByHand(app, propertyId, actor, booking) {
+  const { id, channelId, roomId, ...fields } = booking;
+  return changeByIntake(app, propertyId, async (change) => {
+    const { trx } = change;
+    const channel = await findOwned(trx, "channels", propertyId, channelId);
+    await findOwned(trx, "rooms", propertyId, roomId);
+    if (await isIdTaken(change, id)) return { channel, stayId: id };
+
+    const soldOn =
+      channel.code === "other" ? `other:${channelId}` : channel.code;
+    const report = { ...fields, kind: "booked", soldOn };
+    const input = {
+      ...inputOf(report, { route: "hand", trust: "owner", channelCode: null }),
+      ...{ id: fingerprint(propertyId, id), stayId: id, roomId },
+    };
+    await run(change, NO_CHANNEL, { arriving: [input] }, actor);
+    // The channel's link may since have put the booking on a record of its own.
+    const stays = await trx
+      .selectFrom("inputs")
+      .innerJoin("reservations", "reservations.bookingId", "inputs.bookingId")
+      .select(["reservations.id", "soldRoomId"])
+      .where("inputs.id", "=", input.id)
+      .execute();
+    const stay =
+      stays.find((it) => it.id === id) ??
+      stays.find(({ soldRoomId }) => soldRoomId === roomId) ??
+      stays[0];
+    return { channel, stayId: stay.id, isNew: stay.id === id };
+  });
+}
