@@ -30,10 +30,10 @@ test("the catalogue counts 73 channels at their true level of support", () => {
   for (const { support } of CATALOGUE)
     counts[support] = (counts[support] ?? 0) + 1;
   assert.deepEqual(counts, {
-    dedicated: 17,
+    dedicated: 19,
     via: 13,
     calendar: 17,
-    general: 26,
+    general: 24,
   });
   for (const entry of CATALOGUE.filter(
     ({ support }) => support === "general",

@@ -66,6 +66,16 @@ export const DEDICATED = [
     color: "#854d0e",
   },
   {
+    names: ["traveloka", "Traveloka", "트래블로카", "TL"],
+    layouts: { message: true },
+    domains: ["traveloka.com"],
+  },
+  {
+    names: ["hostelworld", "Hostelworld", "호스텔월드", "HO"],
+    layouts: { message: true },
+    domains: ["hostelworld.com"],
+  },
+  {
     names: ["stayfolio", "Stayfolio", "스테이폴리오", "SF"],
     layouts: { calendar: "stayfolio", message: true },
     domains: ["stayfolio.com"],

@@ -120,20 +120,6 @@ export const GENERAL_IN_KOREA = [
 ];
 
 export const GENERAL_ABROAD = [
-  [
-    "hostelworld",
-    "Hostelworld",
-    "호스텔월드",
-    "HO",
-    { domains: ["hostelworld.com"] },
-  ],
-  [
-    "traveloka",
-    "Traveloka",
-    "트래블로카",
-    "TL",
-    { domains: ["traveloka.com"] },
-  ],
   ["klook", "Klook", "클룩", "KL", { domains: ["klook.com"] }],
   ["tiket", "Tiket.com", "티켓닷컴", "TK", { domains: ["tiket.com"] }],
   [

@@ -13,6 +13,9 @@ import {
 
 const ID = /^[#\s]{0,3}([A-Za-z\d][\w-]{2,60})/;
 
+const NO_REQUEST =
+  /^(?:[^\p{L}]*|없음|없습니다\.?|(?:요청|전달) ?사항이? ?없.{0,6}|선택 ?안 ?함|none|n\/a|no (?:special )?requests?\.?|※.*)$/iu;
+
 export const oneLine = (text) =>
   text
     ?.replace(/\s+/g, " ")
@@ -73,7 +76,9 @@ export function priceIn(text, { currency }, options) {
 
 export const priceOf = (message, field, options) =>
   firstOf(message, field, (value, { block, row }) => {
-    if (/\d/.test(value)) return priceIn(value, message, options);
+    // A rate such as "(3.0% + VAT)" may stand between the label and the price.
+    const hasFigure = /\d/.test(value.replace(/^\([^)]*%[^)]*\)/, ""));
+    if (hasFigure) return priceIn(value, message, options);
     const nearby = priceIn(row ?? block, message, options);
     return nearby?.currency && value !== "-" ? nearby : undefined;
   });
@@ -87,11 +92,22 @@ export function guestIn(text = "") {
   return withoutBlanks({ guestName, guestPhone: phone });
 }
 
-/** An order of `count` units of one room. */
-export const unitsOf = (roomCode, count) =>
-  roomCode && count > 1
-    ? { otherRoomCodes: Array(count - 1).fill(roomCode) }
-    : {};
+/** An order of `[roomCode, count]` pairs, one code to a unit. */
+export function roomsOf(pairs) {
+  const [roomCode, ...others] = pairs
+    .filter(([code]) => code)
+    .flatMap(([code, count]) => Array(Number(count) || 1).fill(code));
+  return withoutBlanks({
+    roomCode,
+    otherRoomCodes: others.length ? others : undefined,
+  });
+}
+
+/** A guest's options and wishes as one text, without what a channel writes where there are none. */
+export function requestsIn(...texts) {
+  const said = texts.map(oneLine).filter((it) => it && !NO_REQUEST.test(it));
+  return said.join(" / ") || undefined;
+}
 
 /** What the labels give. `problem` says why the dates are missing. */
 export function labelledFields(message) {
@@ -104,13 +120,16 @@ export function labelledFields(message) {
     ...guestIn(firstOf(message, "guest")),
     ...withoutBlanks({
       externalId: firstOf(message, "id", idIn),
-      roomCode,
       guestPhone: firstOf(message, "phone", readPhone),
       adults: count("adults"),
       children: count("children"),
       paid: firstOf(message, "paid", readPaid),
+      requests: requestsIn(
+        firstOf(message, "options"),
+        firstOf(message, "requests"),
+      ),
     }),
-    ...unitsOf(roomCode, Number(units)),
+    ...roomsOf([[roomCode, units]]),
     ...readStayFields(message),
     ...(priceOf(message, "amount") ?? asNet(priceOf(message, "net"))),
   };

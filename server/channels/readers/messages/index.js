@@ -6,12 +6,15 @@ import { splitMessages } from "./split.js";
 /**
  * Reads the messages in `text`.
  * `sentOn` (a date) places dates that have no year, and `currency` is the one to assume.
- * A mail also gives its `subject` and `sender`, and `isOneMessage` if it must not be cut.
+ * A mail also gives its `subject`, `sender` and `template` (Airbnb's X-Template), and `isOneMessage` if it must not be cut.
  *
- * Gives `{ report, channelCode?, isNamed, isBranded, isPassedOn, heading, likeness }` for each:
- * `isNamed` if its sender or tag names the channel, `isBranded` if its layout proves it,
- * `isPassedOn` if it quotes a mail's header, `heading` its first words,
- * and `likeness` "booking", "perhaps" or "none".
+ * Gives for each:
+ * - `report`, and `heading`, its first words.
+ * - `channelCode`, or else the channels `mentioned` anywhere in it. `isNamed` if its sender or tag
+ *   names the channel, `isBranded` if its layout proves it, `isPassedOn` if it quotes a mail's header.
+ * - `likeness`: "booking" if it reads as one, "likely" if it has a word for one with dates or in
+ *   its subject, "perhaps" if it has any sign of one, and else "none".
+ * - `numbers` that could be a known booking's. Mail that is known to be no booking has none.
  */
 export function readMessages(text, { subject, isOneMessage, ...context }) {
   const subjectLine = plainLines(subject ?? "").join(" ");

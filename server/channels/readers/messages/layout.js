@@ -3,19 +3,15 @@ import { labelFinder, NOTE } from "./labels.js";
 const HEADLINE_CHARS = 300;
 
 // These are tried on a headline without its spaces.
-const CHANGE = /변경|modified|amended|changed|updated|^change$/i;
 const REFUSED = "declined|rejected|denied|withdrawn|failed|expired";
 const NOT_CANCELLED = new RegExp(
-  `취소.{0,3}(?:요청|철회|실패|거절|거부)|취소.{0,6}않|(?:옵션|부분).{0,4}취소|cancell?ation(?:request(?!accepted|confirmed)|(?:fee)?waiver|${REFUSED})|(?:not(?:yet|been|be){0,2}|wants.{0,20})cancel`,
+  `취소.{0,3}(?:요청|철회|실패|거절|거부)|취소.{0,6}않|キャンセル.{0,2}(?:リクエスト|申請|依頼)|(?:옵션|부분).{0,4}취소|cancell?ation(?:request(?!accepted|confirmed)|(?:fee)?waiver|${REFUSED})|(?:not(?:yet|been|be){0,2}|wants.{0,20})cancel`,
   "i",
 );
 const NOT_BOOKED = new RegExp(
   `(?:예약|확정|요청|신청|결제|변경)[이가]?(?:실패|거절|거부|만료|철회)|(?:확정|완료|변경).{0,3}지않았|(?:booking|reservation|request|payment)(?:was|has|been){0,2}(?:${REFUSED})|not(?:yet|been|be){0,2}confirmed`,
   "i",
 );
-
-export const SIGN_IN_CODE =
-  /인증 ?(?:번호|코드)|(?:verification|security|sign-?in|log-?in|one-time) (?:code|pin|password)|\bOTP\b/i;
 
 /** Neither a paragraph nor a "label: value". */
 export const mayBeHeadline = (line) =>
@@ -28,42 +24,58 @@ export const headlineText = (line) =>
 const withoutSpaces = ({ source }) =>
   new RegExp(source.replaceAll(" ", ""), "i");
 
+/** Any of `patterns`, for a headline. */
+export const either = (...patterns) => ({
+  source: patterns.map(({ source }) => source).join("|"),
+});
+
 /**
  * One form of one channel's messages.
  * - `code`: the channel. `marks`: a pattern that only this form's text fits.
- * - `headlines`: `{ cancelled, pending, booked, no_show }` patterns, in which spaces
- *   mean nothing. The first that fits a line wins. `opener` starts a message but says no kind.
+ * - `headlines`: `{ cancelled, pending, changed, booked }` patterns, in which spaces mean nothing.
+ *   The first that fits a line wins. `opener` starts a message but says no kind;
+ *   `unknown` is the headline's shape with other words in it, which the owner must read.
  * - `labels`, `flowing`: see labelFinder. The fields are those of fields.js.
- * - `read(message, fields)`: what labels cannot give. It may name the `status`.
- * - `lacks`: fields that this form never has. `notBookings`: subjects to pass over.
- * - `subjectDecides`: a guest writes near the top, so plain words there give no kind. `hasGuestTotal`: "Total" is not the host's.
+ * - `focus(body)`: the part to read. `read(message, fields)`: what labels cannot give. It may name the `status`.
+ * - `lacks`: fields that this form never has. `isOtherMail(message)`: the sender's mail that is no booking.
+ * - `subjectDecides`: a guest writes near the top, so plain words give no kind. `hasGuestTotal`: "Total" is not the host's.
  * - `unbranded`: the text does not name the channel, so the owner's choice comes first.
+ * - `writesToTravellers`: the sender's mail in any other form may be about the owner's own trip.
  */
-export function defineLayout({ headlines = {}, labels, flowing, ...rest }) {
+export function defineLayout({
+  headlines = {},
+  labels = {},
+  flowing,
+  ...rest
+}) {
+  const hasLabels = Object.keys(labels).length > 0;
   return {
     lacks: [],
+    focus: (body) => body,
     read: () => ({}),
     ...rest,
-    headlines: Object.entries(headlines).map(([status, pattern]) => ({
-      status: status === "opener" ? undefined : status,
+    labels,
+    headlines: Object.entries(headlines).map(([says, pattern]) => ({
+      says,
       pattern: withoutSpaces(pattern),
     })),
-    findLabels: labels ? labelFinder(labels, { flowing }) : () => () => [],
+    findLabels: hasLabels ? labelFinder(labels, { flowing }) : () => () => [],
   };
 }
 
-/** The first headline among `lines`, as `{ status, isChange }`. One that is taken back has no status. */
+/** The first headline among `lines`, as `{ status, isChange }`. One that is unknown or taken back has no status. */
 export function findHeadline(layout, lines) {
   for (const text of lines.map(headlineText)) {
-    const headline = layout.headlines.find(
-      ({ status, pattern }) => status && pattern.test(text),
-    );
-    if (!headline) continue;
-    const { status, pattern } = headline;
-    const undoing = status === "cancelled" ? NOT_CANCELLED : NOT_BOOKED;
-    if (undoing.test(text)) return {};
-    const isChange = status === "booked" && CHANGE.test(pattern.exec(text)[0]);
-    return { status, isChange };
+    const { says } =
+      layout.headlines.find(
+        ({ says, pattern }) => says !== "opener" && pattern.test(text),
+      ) ?? {};
+    if (!says) continue;
+    const undoing = says === "cancelled" ? NOT_CANCELLED : NOT_BOOKED;
+    if (says === "unknown" || undoing.test(text)) return {};
+    return says === "changed"
+      ? { status: "booked", isChange: true }
+      : { status: says };
   }
   return undefined;
 }

@@ -1,19 +1,18 @@
 // Reads one message: picks its layout, and judges whether what was found is enough.
 import { readStatus, STATUS_FIELDS, withoutBlanks } from "../values/index.js";
-import { channelOfSender, channelOfTag } from "./brands.js";
+import { channelOfSender, channelOfTag, channelsMentioned } from "./brands.js";
 import { labelledFields } from "./fields.js";
-import { findHeadline, mayBeHeadline, SIGN_IN_CODE } from "./layout.js";
+import { findHeadline, mayBeHeadline } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
+import { likenessOf } from "./likeness.js";
+import { looseFields } from "./signs.js";
 
 // A booking's details come long before this. What follows is terms and footers.
 const MOST_READ_CHARS = 20_000;
 const TOP_LINES = 3;
 
 const LINK = /[<[]?https?:\/\/[^\s<>\]]+[>\]]?/g;
-const BOOKING_WORDS = /예약|숙박|입실|체크인|객실|booking|r[eé]serv|check-?in/i;
-const NOT_A_BOOKING_SUBJECT =
-  /\(광고\)|후기|리뷰|정산|문의|reminder|review|invoice|statement|inquiry|message from/i;
 
 function assemble(allLines, context) {
   const last = (key) => allLines.findLast((line) => line[key])?.[key];
@@ -36,6 +35,8 @@ function assemble(allLines, context) {
   const links = (textOf(written).match(LINK) ?? []).join(" ");
   return {
     subject,
+    heading: subject || (lines[0] ?? ""),
+    template: context.template,
     lines,
     body,
     links,
@@ -50,18 +51,21 @@ function assemble(allLines, context) {
   };
 }
 
-/** The kind comes from the subject or the headline, never from below the details. */
-function headlineOf(layout, { subject, top }) {
-  if (layout.subjectDecides) {
-    if (!subject) return findHeadline(layout, top.slice(0, TOP_LINES));
-    return findHeadline(layout, [subject]) ?? findHeadline(general, [subject]);
-  }
+/** The headline in the layout's own words. The kind never comes from below the details. */
+function ownHeadline(layout, { template = "", subject, top }) {
+  const titled = findHeadline(layout, [template, subject]);
+  if (!layout.subjectDecides) return titled ?? findHeadline(layout, top);
+  return subject ? titled : findHeadline(layout, top.slice(0, TOP_LINES));
+}
+
+function headlineOf(layout, message) {
+  const { subject, top } = message;
+  if (layout?.subjectDecides) return ownHeadline(layout, message);
   const plainTop = top.slice(0, TOP_LINES).filter(mayBeHeadline);
-  const own = layout === general ? [] : [subject, ...top];
   return (
-    findHeadline(layout, own.slice(0, 1)) ??
+    (layout && findHeadline(layout, [subject])) ??
     findHeadline(general, [subject]) ??
-    findHeadline(layout, own) ??
+    (layout && ownHeadline(layout, message)) ??
     findHeadline(general, top.length === 1 ? [top[0].split(":")[0]] : plainTop)
   );
 }
@@ -79,6 +83,7 @@ function kindFields(status, statusWord) {
 function missingFrom(found, lacks, dateProblem = "no_dates") {
   const misses = (field) => !found[field] && !lacks.includes(field);
   if (!found.kind) return "no_kind";
+  if (found.isChange && misses("checkIn")) return dateProblem;
   if (misses("externalId")) return "no_id";
   if (found.kind === "cancelled" && found.externalId) return undefined;
   if (misses("checkIn") || misses("checkOut")) return dateProblem;
@@ -86,15 +91,17 @@ function missingFrom(found, lacks, dateProblem = "no_dates") {
 }
 
 function readWith(layout, message, { status, isChange } = {}) {
-  const text = { ...message, status, find: layout.findLabels(message.body) };
+  const body = layout.focus(message.body);
+  const text = { ...message, body, status, find: layout.findLabels(body) };
   const labelled = labelledFields(text);
-  const read = { status, ...labelled, ...layout.read(text, labelled) };
+  const read = {
+    status,
+    isChange,
+    ...labelled,
+    ...layout.read(text, labelled),
+  };
   const { status: said, statusWord, problem, doubt, ...fields } = read;
-  const found = withoutBlanks({
-    ...kindFields(said, statusWord),
-    ...(isChange && { isChange }),
-    ...fields,
-  });
+  const found = withoutBlanks({ ...kindFields(said, statusWord), ...fields });
   const reason = missingFrom(found, layout.lacks, problem) ?? doubt;
   return { found, reason, isDoubted: Boolean(doubt) };
 }
@@ -114,6 +121,39 @@ function completed(own, second, layout) {
   return { found, reason: second.reason && own.reason };
 }
 
+function readingOf(message, { layout, family }) {
+  const headline = headlineOf(layout, message);
+  if (!layout) {
+    const reading = readWith(general, message, headline);
+    const { kind, pending, ...found } = reading.found;
+    const mayBeOwnTrip = family?.writesToTravellers && kind === "booked";
+    return mayBeOwnTrip ? { found, reason: "no_kind" } : reading;
+  }
+  const own = readWith(layout, message, headline);
+  if (!own.reason || own.isDoubted) return own;
+  const focused = { ...message, body: layout.focus(message.body) };
+  // A layout that turns a headline down has reasons that the general reader does not know.
+  const isKindRefused = headline && !own.found.kind;
+  const second = readWith(general, focused, isKindRefused ? {} : headline);
+  return completed(own, second, layout);
+}
+
+/** For the owner's form: what stands in an unread text without a label. */
+function withLooseFields(message, { found, reason }) {
+  const { externalId, ...stay } = looseFields(message);
+  const filled = withoutBlanks({
+    externalId,
+    ...(!found.checkIn && reason !== "ambiguous_dates" && stay),
+    ...found,
+  });
+  const isNowFound =
+    (reason === "no_id" && !found.externalId) || reason === "no_dates";
+  return {
+    found: filled,
+    reason: (isNowFound && missingFrom(filled, [])) || reason,
+  };
+}
+
 function channelNamedIn({ subject, lines, senderName }) {
   const tops = [subject, ...lines.slice(0, 2)];
   const tags = tops.flatMap(
@@ -124,30 +164,16 @@ function channelNamedIn({ subject, lines, senderName }) {
     .find(Boolean);
 }
 
-/** How much the text looks like a booking: "booking", "perhaps" or "none". */
-function likenessOf(message, { found, reason }, { layout, channelCode }) {
-  const { kind, externalId, roomCode, checkIn, checkOut } = found;
-  if (!reason) return "booking";
-  if (!checkIn && !roomCode && SIGN_IN_CODE.test(message.whole)) return "none";
-  const isOtherMail = !kind && NOT_A_BOOKING_SUBJECT.test(message.subject);
-  const signs = [kind, externalId, roomCode, checkOut].filter(Boolean).length;
-  const isLikely = layout
-    ? externalId || checkIn
-    : channelCode
-      ? signs >= 2
-      : checkOut && signs >= 3;
-  if (isLikely && !isOtherMail) return "booking";
-  return signs || checkIn || BOOKING_WORDS.test(message.whole)
-    ? "perhaps"
-    : "none";
-}
-
-function chooseLayout({ whole, sender }) {
-  const senderCode = channelOfSender(sender);
+function chooseLayout(message) {
+  const senderCode = channelOfSender(message.sender);
   const own = LAYOUTS.filter(({ code }) => code === senderCode);
-  const layout = (own.length ? own : LAYOUTS).find(({ marks }) =>
-    marks.test(whole),
-  );
+  const { whole, subject, template = "" } = message;
+  const layout =
+    (own.length ? own : LAYOUTS).find(({ marks }) => marks.test(whole)) ??
+    // Airbnb's change may lack the code that marks its mail.
+    own.find(
+      (it) => it.subjectDecides && findHeadline(it, [template, subject]),
+    );
   return { layout, senderCode, family: layout ?? own[0] };
 }
 
@@ -155,30 +181,27 @@ function chooseLayout({ whole, sender }) {
 export function readMessage(lines, context) {
   const message = assemble(lines, context);
   const { layout, senderCode, family } = chooseLayout(message);
-  const headline = headlineOf(layout ?? general, message);
-  const own = readWith(layout ?? general, message, headline);
-  const wantsHelp = layout && own.reason && !own.isDoubted;
-  const reading = wantsHelp
-    ? completed(own, readWith(general, message, headline), layout)
-    : own;
+  const reading = readingOf(message, { layout, family });
 
   const namedCode = senderCode ?? channelNamedIn(message);
   const channelCode =
     layout && !(layout.unbranded && namedCode) ? layout.code : namedCode;
-  const heading = message.subject || (message.lines[0] ?? "");
-  const isPassedOver =
-    family?.notBookings?.test(heading) && !findHeadline(family, [heading]);
-  const { found, reason } = reading;
+  const hasHeadline = Boolean(layout && ownHeadline(layout, message));
+  const source = { layout, family, channelCode, hasHeadline };
+  const { found, reason } =
+    reading.reason && !layout ? withLooseFields(message, reading) : reading;
   const text = lines.map((line) => line.raw).join("\n");
+  const { subject, body, sender, senderName } = message;
   return {
     channelCode,
-    isPassedOn: lines.some((line) => line.sender),
+    mentioned: channelCode
+      ? []
+      : channelsMentioned([senderName, subject, body].join("\n"), sender),
+    isPassedOn: lines.some((line) => line.opens === "mail" && line.senderName),
     isNamed: Boolean(namedCode),
     isBranded: Boolean(layout && !layout.unbranded),
-    heading: [message.senderName, message.subject, message.lines[0]].join(" "),
-    likeness: isPassedOver
-      ? "none"
-      : likenessOf(message, reading, { layout, channelCode }),
+    heading: [senderName, subject, message.lines[0]].join(" "),
+    ...likenessOf(message, reading, source),
     report: reason
       ? { kind: "unreadable", reason, text, found }
       : { ...found, text },

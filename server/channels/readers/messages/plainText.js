@@ -5,7 +5,14 @@ import { removeCardNumbers } from "../values/index.js";
 const MOST_HTML_CHARS = 500_000;
 const MOST_NESTING = 200;
 
-const HTML = /<(?:html|body|table|tr|td|div|p|br|span)(?:\s[^<>]{0,500})?\/?>/i;
+const HTML = /<(?:html|body|table|tr|td|div|p|span)(?:\s[^<>]{0,500})?\/?>/i;
+// Plain text has these too: Booking.com's pushes break lines so, and Naver's text part keeps its comments.
+const LINE_BREAK = /<br ?\/?>/gi;
+const COMMENT = /<!--[^]{0,300}?-->/g;
+// Gmail's "*label*" and "*label: *value", but not the stars of a masked name.
+const BOLD = /(?<![^\s(])\*([^\s*][^*]{0,200})(?:(?<=:\s?)\*|\*(?![^\s:,.)]))/g;
+// A push comes as a title and a text, which together are its headline.
+const BEFORE_PUSH_TEXT = /\n{1,3}(?=#\d{10} (?:\(|\d\d? x ))/g;
 const ENTITY = /&(?:#\d{1,6}|#x[\da-f]{1,5}|[a-z]{2,8});/gi;
 const INVISIBLE = /\u034f|[\u00ad\u200b-\u200f\u2060\ufeff]|[^\P{Cc}\t\n]/gu;
 // Other links are tracking, and may sign their reader in.
@@ -47,21 +54,30 @@ const tidyLine = (line) =>
     .replace(/\s+/g, (gap) => (/\t|\s\s\s/.test(gap) ? "\t" : " "))
     .trim();
 
+function textOf(raw) {
+  const bare = raw.replace(COMMENT, "");
+  return HTML.test(bare) ? textOfHtml(raw) : bare.replace(LINE_BREAK, "\n");
+}
+
 /**
  * The lines of a message however it travelled: as HTML, quoted, with entities or
- * decomposed Hangul. A tab parts table cells. Card numbers are gone from here on.
+ * decomposed Hangul. A tab parts table cells, and an empty line paragraphs.
+ * Card numbers are gone from here on.
  */
 export function plainLines(raw) {
-  const text = HTML.test(raw) ? textOfHtml(raw) : raw;
-  const lines = text
+  const text = textOf(raw)
     .replace(ENTITY, (entity) => htmlToText(entity) || " ")
     .replace(/\r\n?|[\u2028\u2029]/g, "\n")
     .replace(INVISIBLE, "")
     .replaceAll("：", ":")
     .toWellFormed()
     .normalize("NFC")
+    .replace(BOLD, "$1")
     .split("\n")
     .map(tidyLine)
-    .filter(Boolean);
-  return lines.length ? removeCardNumbers(lines.join("\n")).split("\n") : [];
+    .join("\n")
+    .replace(/\n{3,}/g, "\n\n")
+    .replace(BEFORE_PUSH_TEXT, " ")
+    .trim();
+  return text ? removeCardNumbers(text).split("\n") : [];
 }

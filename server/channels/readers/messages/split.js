@@ -1,17 +1,17 @@
 // Cuts a paste into its messages.
 import { idIn } from "./fields.js";
 import { labelFinder, NOTE } from "./labels.js";
-import {
-  findHeadline,
-  headlineText,
-  mayBeHeadline,
-  SIGN_IN_CODE,
-} from "./layout.js";
-import { CHECK_IN_LABELS, general, ID_LABELS } from "./layouts/general.js";
+import { findHeadline, headlineText, mayBeHeadline } from "./layout.js";
+import { AIRBNB_CODE } from "./layouts/airbnb.js";
+import { CHECK_IN_LABELS, general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
 import { NOL_ID } from "./layouts/yanolja.js";
+import { SIGN_IN_CODE } from "./otherMail.js";
+import { findIds } from "./signs.js";
+import { endsUnknown, leadOf, opensUnknown } from "./strays.js";
 
 const LOOK_AHEAD_LINES = 12;
+const LOOK_FAR_LINES = 40;
 const FACT_CHARS = 200;
 
 const HEADLINES = LAYOUTS.flatMap((layout) =>
@@ -19,48 +19,69 @@ const HEADLINES = LAYOUTS.flatMap((layout) =>
 );
 const BARE_NOL_ID = new RegExp(`^${NOL_ID.source}$`);
 const LONG_ID = /\d{8,20}|HM[A-Z\d]{8}/;
-const UNLABELLED_FACT = /^\d{6,20}(?: ?\/|$)|booking! ?\(\d|체크인 \d/i;
+const UNLABELLED_FACT =
+  /^\d{6,20}(?: ?\/|$)|[(（]\d{10}[,，、]|#\d{10} |\(ref: ?\d|체크인 \d|숙소를 예약했|리스팅에 대한/i;
+// Trip.com writes its number with no space, between hashes, or after a bare "Reservation".
+const TRIP_ID = /(?:no\. ?#? ?|^Reservation: ?)(\d{13,20})/i;
 const SCREEN_STATUS = /^(?:예약 ?상태|예약 ?(?:확정|대기|취소)$|이용 ?완료$)/;
 const BARE_NOTE_LABEL = new RegExp(`^(?:${NOTE.source}) ?:?$`, "i");
-const findIds = labelFinder({ id: ID_LABELS }, { flowing: true });
 const findDates = labelFinder({
   stay: `${CHECK_IN_LABELS}|예약 날짜|Staying period`,
 });
 
+/** The subject of a mail that carries another says nothing that the inner one does not. */
+const isOuterSubject = ({ isSubject, isForwarded, text }, lines, i) => {
+  if (!isSubject) return false;
+  const ahead = lines.slice(i + 1, i + 1 + LOOK_AHEAD_LINES);
+  const inner = ahead.find((line) => line.isSubject);
+  const isCarrier = isForwarded || (i === 0 && inner?.text === text);
+  return isCarrier && inner && ahead.some((line) => line.opens === "mail");
+};
+
 /** Adds what a line tells: a channel's `headline`, an `idLabel` and its `id`, or that the details have begun. */
 function describe(line, i, lines) {
+  if (isOuterSubject(line, lines, i)) return line;
   const text = line.text.slice(0, FACT_CHARS).split(NOTE)[0];
   const squeezed = headlineText(line.text);
   const [idLabel] = findIds(text)("id");
   const [dateLabel] = findDates(text)("stay");
   const headline = HEADLINES.find(({ pattern }) => pattern.test(squeezed));
   const idText = idLabel && (idLabel.value || lines[i + 1]?.text || "");
-  const id = idLabel ? idIn(idText) : headline && LONG_ID.exec(text)?.[0];
+  const [code] = AIRBNB_CODE.exec(text) ?? [];
+  const tripId = headline ? undefined : TRIP_ID.exec(text)?.[1];
+  const labelledId = (idLabel && idIn(idText)) ?? tripId;
+  const id = labelledId ?? (headline && LONG_ID.exec(text)?.[0]) ?? code;
   const isDate = dateLabel && /^$|\d/.test(dateLabel.value);
   return {
     ...line,
     headline,
-    idLabel: id && idLabel?.name,
+    idLabel: labelledId && (idLabel?.name ?? "reservation"),
     id,
-    isFact: Boolean((id && idLabel) || isDate || UNLABELLED_FACT.test(text)),
+    isFact: Boolean(
+      labelledId || (code && !headline) || isDate || UNLABELLED_FACT.test(text),
+    ),
   };
 }
 
 function newPiece() {
-  return { lines: [], headlines: new Set(), ids: new Map(), idsToCome: 0 };
+  return { lines: [], titles: new Set(), ids: new Map(), idsToCome: 0 };
 }
 
 function addLine(piece, line) {
   piece.lines.push(line);
+  // What stands above a forwarded mail's header is not part of that mail.
+  if (line.opens === "mail") piece.hasText = false;
   piece.hasText ||= Boolean(line.text) && !line.isSubject;
+  piece.hasSubject ||= line.isSubject;
   piece.hasFacts ||= line.isFact && (piece.hasText || !line.idLabel);
+  piece.hasBody ||= line.isFact && !line.isSubject && !line.headline;
   // Naver's change names the new booking, then the old one.
   if (/^신규 ?예약 ?내역/.test(line.text)) piece.idsToCome = 2;
   if (line.idLabel) piece.idsToCome--;
   piece.isSignInCode ||= !piece.headline && SIGN_IN_CODE.test(line.text);
   piece.headline ??= line.headline;
   piece.id ??= line.id ?? BARE_NOL_ID.exec(line.text)?.[0];
-  if (line.headline && !line.isSubject) piece.headlines.add(line.headline);
+  if (line.headline && !line.isSubject) piece.titles.add(line.text);
   if (line.idLabel) piece.ids.set(line.idLabel, line.id);
 }
 
@@ -68,18 +89,23 @@ function headlineOpens(piece, { headline, id, text }, ahead) {
   // A mail's body may repeat its subject.
   if (id && piece.id) return id !== piece.id || piece.headline !== headline;
   // One word, such as "Cancellation", may as well head a paragraph of the terms.
-  if (/^[a-z]+$/i.test(text) && !leadsToId(ahead)) return false;
-  const isOtherChannel =
-    piece.headline && piece.headline.code !== headline.code;
-  return piece.hasFacts || isOtherChannel || piece.headlines.has(headline);
+  if (/^[a-z]+$/i.test(text) && !idAhead(ahead)) return false;
+  if (piece.titles.has(text)) return true;
+  if (!piece.headline) return piece.hasFacts || endsUnknown(piece);
+  if (piece.headline.code !== headline.code) return true;
+  if (piece.headline !== headline) return piece.hasFacts;
+  // The body's headline repeats the subject's, and a bilingual mail has it twice.
+  const nextId = ahead.find((line) => line.id)?.id;
+  const isSameMail = piece.hasSubject && nextId && nextId === piece.id;
+  return (piece.hasBody || (piece.hasFacts && Boolean(id))) && !isSameMail;
 }
 
 const looksLikeHeadline = ({ text }) =>
   (mayBeHeadline(text) && findHeadline(general, [text])) ||
   SCREEN_STATUS.test(text);
 
-/** Whether a booking number comes before anything else that could start a message. */
-function leadsToId(ahead) {
+/** The booking number that comes before anything else that could start a message. */
+function idAhead(ahead) {
   const next = ahead.find(
     (line, i) =>
       line.idLabel ||
@@ -88,19 +114,25 @@ function leadsToId(ahead) {
       /^\[/.test(line.text) ||
       (i > 1 && !SCREEN_STATUS.test(line.text) && looksLikeHeadline(line)),
   );
-  return Boolean(next?.idLabel);
+  return next?.idLabel && next.id;
 }
 
 /** A copied screen ends in buttons such as "예약완료", just above the next message's headline. */
 const isButton = ({ text }, [next]) =>
   text === "예약완료" && next && looksLikeHeadline(next);
 
+/** A mail may give its number first in the subject or a link, and only later under a label. */
+const isOtherBooking = (piece, id) =>
+  Boolean(id) &&
+  !(id === piece.id && (piece.hasSubject || AIRBNB_CODE.test(id)));
+
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
   if (piece.isSignInCode && !piece.id && isHeadline()) return true;
   if (line.opens === "text") return piece.hasText;
   if (line.opens === "mail" || line.isSubject) {
-    return piece.hasFacts || Boolean(piece.id && piece.hasText);
+    const isDone = piece.hasFacts || (piece.id && piece.hasText);
+    return Boolean(isDone) || endsUnknown(piece);
   }
   if (line.headline) return headlineOpens(piece, line, ahead);
   const hasBegun = piece.hasFacts || piece.id;
@@ -117,7 +149,7 @@ function opensMessage(piece, line, ahead) {
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&
     (isTagged || (looksLikeHeadline(line) && !isButton(line, ahead))) &&
-    leadsToId(ahead)
+    isOtherBooking(piece, idAhead(ahead))
   );
 }
 
@@ -127,8 +159,14 @@ export function splitMessages(lines, { isOneMessage }) {
   if (isOneMessage) return [described];
   const pieces = [newPiece()];
   described.forEach((line, i) => {
-    const ahead = described.slice(i + 1, i + 1 + LOOK_AHEAD_LINES);
-    if (opensMessage(pieces.at(-1), line, ahead)) pieces.push(newPiece());
+    const piece = pieces.at(-1);
+    const far = described.slice(i + 1, i + 1 + LOOK_FAR_LINES);
+    const ahead = far.slice(0, LOOK_AHEAD_LINES);
+    if (opensMessage(piece, line, ahead) || opensUnknown(piece, line, far)) {
+      const lead = piece.lines.splice(leadOf(piece, line));
+      pieces.push(newPiece());
+      for (const moved of lead) addLine(pieces.at(-1), moved);
+    }
     addLine(pieces.at(-1), line);
   });
   return pieces.map((piece) => piece.lines).filter((one) => one.length);

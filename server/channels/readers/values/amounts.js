@@ -43,6 +43,8 @@ const AMOUNT = new RegExp(
   "gu",
 );
 
+const PERCENTAGE = /\d{1,3}(?:[.,]\d{1,2})? ?%/g;
+
 /** The currency that a code or mark stands for; undefined if it is neither. */
 export function readCurrency(mark, expected) {
   if (CODES.has(mark?.toUpperCase())) return mark.toUpperCase();
@@ -85,7 +87,12 @@ function minorUnits(found, currency, decimalMark) {
  * in the answer only if the text names one. A minus is a problem unless `signed`.
  */
 export function readAmount(text, { currency, decimalMark, signed } = {}) {
-  const total = text.normalize("NFKC").split("=").at(-1).replace(/\s+/g, " ");
+  const total = text
+    .normalize("NFKC")
+    .split("=")
+    .at(-1)
+    .replace(/\s+/g, " ")
+    .replace(PERCENTAGE, "");
   const figures = Array.from(total.matchAll(AMOUNT), ({ groups }) => groups);
   // "$85.24 CAD": a code after the figure says more than a mark before it.
   const currencyOf = ({ before, after }) =>

@@ -3,6 +3,9 @@
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 const WEEKDAYS = "sun mon tue wed thu fri sat".split(" ");
 const KOREAN_WEEKDAYS = "일월화수목금토";
+const JAPANESE_WEEKDAYS = "日月火水木金土";
+// Channels write to a host in the language of the account.
+const LANGUAGES = "fr de es it pt nl pl ru tr id".split(" ");
 
 const MONTH = String.raw`(?<![a-z])(jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\.?`;
 const DAY = String.raw`(\d{1,2})(?:st|nd|rd|th)?`;
@@ -21,8 +24,33 @@ const parts = (year, month, day) => ({
 });
 const certain = (year, month, day) => ({ any: parts(year, month, day) });
 
+let foreignMonths;
+
+/** The month that `name` is in one of LANGUAGES, written in full or short. */
+function foreignMonthOf(name) {
+  // Loading the languages takes a moment, and most text never needs them.
+  foreignMonths ??= new Map(
+    LANGUAGES.flatMap((language) =>
+      ["long", "short"].flatMap((month) => {
+        const format = new Intl.DateTimeFormat(language, {
+          day: "numeric",
+          month,
+        });
+        return MONTHS.map((_, i) => {
+          const { value } = format
+            .formatToParts(new Date(2000, i, 15))
+            .find(({ type }) => type === "month");
+          return [value.toLowerCase().replace(".", ""), i + 1];
+        });
+      }),
+    ),
+  );
+  return foreignMonths.get(name.toLowerCase());
+}
+
 // The first spelling that fits at a position wins. Each gives the date's parts
-// for `any` order, or for each order of year, month and day that could be meant.
+// for `any` order, or for each order of year, month and day that could be meant,
+// or nothing if it is no date after all.
 const SPELLINGS = [
   [
     String.raw`(?<!\d)(?:(\d{4}|\d\d) ?[년年] ?)?(\d{1,2}) ?[월月] ?(\d{1,2})(?!\d) ?[일日]?`,
@@ -49,8 +77,23 @@ const SPELLINGS = [
     (day, _, month, year) => certain(year, monthOf(month), day),
   ],
   [
+    String.raw`${START}(\d{1,2}) (?:tháng|thg) (\d{1,2}),? (?:năm )?${YEAR}`,
+    (day, month, year) => certain(year, month, day),
+  ],
+  [
+    // The short start of "27–29 Oct 2026".
+    String.raw`${START}(?<!\d-)${DAY}(?= ?${DASH} ?(\d{1,2})(?:st|nd|rd|th)? ${MONTH}(?:,? ${YEAR})?)`,
+    (day, lastDay, month, year) =>
+      Number(day) < Number(lastDay) && certain(year, monthOf(month), day),
+  ],
+  [
     String.raw`${START}${DAY}\.?[ -]?(?:of )?${MONTH}(?! \d{1,2}(?![\d:]))(?:,? ?${YEAR})?`,
     (day, month, year) => certain(year, monthOf(month), day),
+  ],
+  [
+    String.raw`${START}(\d{1,2})(?:\.|er)? (?:de )?(?!${MONTH})([a-zà-ÿā-žа-я]{3,12})\.?,? (?:de )?${YEAR}`,
+    (day, _, name, year) =>
+      foreignMonthOf(name) && certain(year, foreignMonthOf(name), day),
   ],
   [
     String.raw`${MONTH}[ -]?${DAY}(?![\d:])(?:(?:, ?|[ -])${YEAR})?`,
@@ -65,6 +108,11 @@ const SPELLINGS = [
     (month, day) => certain(undefined, month, day),
   ],
   [
+    // "7.9" alone may be any figure, but not on either side of "7.9~7.11".
+    String.raw`${START}(?:(?=\d\d?\.\d\d? ?~ ?\d\d?\.\d)|(?<=\d\.\d\d? ?~ ?))(1[0-2]|0?[1-9])\.(\d{1,2})(?![\d:]|\.\d)`,
+    (month, day) => certain(undefined, month, day),
+  ],
+  [
     String.raw`${START}(\d{1,2})/(\d{1,2})${END}(?![박명인])`,
     (a, b) => ({
       ymd: parts(undefined, a, b),
@@ -76,7 +124,7 @@ const SPELLINGS = [
 
 const ISO_DATE = /^(20\d\d)-(\d\d)-(\d\d)(?: \d\d:\d\d)?$/;
 const WEEKDAY_AFTER = new RegExp(
-  String.raw`^ ?(?:\( ?([${KOREAN_WEEKDAYS}])(?:요일)? ?\)|([${KOREAN_WEEKDAYS}])요일|\((${WEEKDAYS.join("|")})[a-z]{0,6}\.?\))`,
+  String.raw`^ ?(?:\( ?([${KOREAN_WEEKDAYS}${JAPANESE_WEEKDAYS}])(?:요일)? ?\)|([${KOREAN_WEEKDAYS}])요일|\((${WEEKDAYS.join("|")})[a-z]{0,6}\.?\))`,
   "i",
 );
 const WEEKDAY_BEFORE = new RegExp(
@@ -85,13 +133,13 @@ const WEEKDAY_BEFORE = new RegExp(
 );
 // The short end of "7월 2일~4일" or "Jul 2 - 4, 2027".
 const BARE_DAY = new RegExp(
-  String.raw`^(?: ?\([^)]{1,9}\))? ?${DASH} ?(\d{1,2})(?![\d:./박명시-]| ?[월년])일?(?:, ?${YEAR})?`,
+  String.raw`^(?: ?\([^)]{1,9}\))? ?${DASH} ?(\d{1,2})(?![\d:/박명시-]|\. ?\d| ?[월년月年])[일日]?(?:, ?${YEAR})?`,
 );
 
 function weekdayAround(text, start, end) {
   const after = WEEKDAY_AFTER.exec(text.slice(end, end + 16));
-  const korean = after?.[1] ?? after?.[2];
-  if (korean) return KOREAN_WEEKDAYS.indexOf(korean);
+  const sign = after?.[1] ?? after?.[2];
+  if (sign) return (KOREAN_WEEKDAYS + JAPANESE_WEEKDAYS).indexOf(sign) % 7;
   const before = text.slice(Math.max(0, start - 14), start);
   const english = after?.[3] ?? WEEKDAY_BEFORE.exec(before)?.[1];
   return english && WEEKDAYS.indexOf(english.toLowerCase());
@@ -104,7 +152,9 @@ function matchesIn(text) {
       end: match.index + match[0].length,
       orders: read(...match.slice(1)),
     })),
-  ).sort((a, b) => a.start - b.start);
+  )
+    .filter(({ orders }) => orders)
+    .sort((a, b) => a.start - b.start);
   const kept = [];
   for (const match of all) {
     if (match.start >= (kept.at(-1)?.end ?? 0)) kept.push(match);
@@ -130,6 +180,7 @@ export function findDates(raw) {
   if (iso) return [{ orders: certain(...iso.slice(1)) }];
 
   const text = raw.normalize("NFKC").replace(/\s+/g, " ");
+  if (!/\d/.test(text)) return [];
   const matches = matchesIn(text);
   // Agoda repeats a date in brackets: "22-Dec-2026 (22-12-2026)".
   const isRepeat = ({ start, end }, i) =>

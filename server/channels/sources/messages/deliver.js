@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { catalogueEntry, OTHER } from "../../catalogue/index.js";
 import { applyReports, emptyOutcome } from "../../intake/index.js";
+import { hasName } from "../../readers/messages/brands.js";
 import { syncChannel } from "../index.js";
 
 // A slow link must not keep a booking off the screen. One that gives only
@@ -18,6 +19,17 @@ export const connectedChannels = (db, propertyId) =>
     .where("propertyId", "=", propertyId)
     .where("archivedAt", "is", null)
     .execute();
+
+/** The one connected channel whose name stands anywhere in the text. */
+function channelMentioned({ mentioned, report }, channels) {
+  const codes = mentioned.flatMap((code) => [code, catalogueEntry(code).via]);
+  const named = channels.filter(({ code, displayName }) =>
+    code === OTHER.code
+      ? hasName(report.text, displayName)
+      : codes.includes(code),
+  );
+  return named.length === 1 ? named[0] : null;
+}
 
 /** Null if the message's channel is not known or not connected. `chosen` is the owner's pick. */
 export function channelFor(message, channels, chosen) {
@@ -36,7 +48,10 @@ export function channelFor(message, channels, chosen) {
       code === OTHER.code && heading.includes(displayName),
   );
   return (
-    (message.isNamed ? named : (chosen ?? named)) ?? ownName ?? chosen ?? null
+    (message.isNamed ? named : (chosen ?? named)) ??
+    ownName ??
+    chosen ??
+    (channelCode ? null : channelMentioned(message, channels))
   );
 }
 

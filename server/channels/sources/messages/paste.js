@@ -1,6 +1,7 @@
 import { findOwned } from "../../../db/owned.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { channelFor, connectedChannels, deliver, fieldsOf } from "./deliver.js";
+import { worthKeeping } from "./keeping.js";
 import { messagesInMail, messagesInText, openMail } from "./read.js";
 
 const NOT_A_BOOKING = { outcome: "ignored", reason: "not_a_booking" };
@@ -43,7 +44,8 @@ export async function paste(app, property, input) {
     channel: channelFor(message, channels, chosen || undefined),
     trust: "owner",
   }));
-  const kept = messages.filter(({ likeness }) => likeness !== "none");
+  const sure = new Set(await worthKeeping(app.db, channels, messages));
+  const kept = messages.filter((it) => sure.has(it) || it.likeness !== "none");
   const { counts, results } = await deliver(app, property.id, kept);
   return {
     ...counts,

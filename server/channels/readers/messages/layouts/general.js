@@ -2,7 +2,7 @@
 import { nightsBetween } from "../../../../../rules/dates.js";
 import { countDates, hasDate, readNights } from "../../values/index.js";
 import { firstOf, idIn } from "../fields.js";
-import { defineLayout } from "../layout.js";
+import { defineLayout, either } from "../layout.js";
 
 export const ID_LABELS =
   "예약 번호|통합 예약 번호|주문 번호|예약 코드|예약 ID|확인 번호|Booking ID|Booking number|Booking no.|Booking no|Booking reference|Booking ref|Booking code|Reservation ID|Reservation number|Reservation no.|Reservation code|Confirmation number|Confirmation code|Confirmation no.|Order ID|Order number|Order no.|Itinerary ID|Reference number|Reference";
@@ -18,14 +18,14 @@ const KO_PENDING =
   /(?:입금|결제|예약|승인|확정) 대기|예약(?:이)? (?:접수|신청|요청)(?!일|자|사항|내역)/;
 const EN_PENDING =
   /(?:booking|reservation) (?:request|pending)|pending (?:booking|reservation)|awaiting payment/;
+const KO_CHANGED =
+  /예약(?:이)? 변경 (?:되었|완료|알림|안내|[\]>]|$)(?!일|전|시)/;
+const EN_CHANGED =
+  /(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|un|be)(?:modified|amended|updated)|(?:modified|amended) (?:booking|reservation)/;
 const KO_BOOKED =
-  /예약(?:이)? (?:확정|완료|성사|변경 (?:되었|완료|알림|안내|[\]>]|$))(?!일|전|시)|(?:신규|새로운|새) 예약(?!내역)/;
+  /예약(?:이)? (?:확정|완료|성사)(?!일|전|시)|(?:신규|새로운|새) 예약(?!내역)/;
 const EN_BOOKED =
-  /new (?:booking|reservation|order)|(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|un|be)(?:confirmed|modified|amended|updated)|(?:booking|reservation) confirmation(?!code|n)|(?:confirmed|modified|amended) (?:booking|reservation)/;
-
-const either = (...patterns) => ({
-  source: patterns.map(({ source }) => source).join("|"),
-});
+  /new (?:booking|reservation|order)|(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|un|be)confirmed|(?:booking|reservation) confirmation(?!code|n)|confirmed (?:booking|reservation)/;
 
 const isRepeated = (labels) =>
   labels.some(
@@ -51,6 +51,7 @@ export const general = defineLayout({
   headlines: {
     cancelled: either(KO_CANCELLED, EN_CANCELLED),
     pending: either(KO_PENDING, EN_PENDING),
+    changed: either(KO_CHANGED, EN_CHANGED),
     booked: either(KO_BOOKED, EN_BOOKED),
   },
   labels: {
@@ -73,10 +74,13 @@ export const general = defineLayout({
     adults: "성인|Adults",
     children: "아동|Children",
     amount:
-      "금액|결제 금액|총 결제 금액|판매 금액|판매가|판매 가격|총 판매가|예약 금액|총 금액|총액|합계|요금|객실 요금|숙박 요금|Amount|Total|Total amount|Total price|Total cost|Price",
+      "금액|결제 금액|총 결제 금액|판매 금액|판매가|판매 가격|총 판매가|예약 금액|총 금액|총액|합계|요금|기준 판매 요금|객실 요금|숙박 요금|Amount|Total|Total amount|Total price|Total cost|Price",
     net: "정산 금액|정산 예정 금액|입금가|입금 예정가|Payout|Total payout|Net amount|Net rate",
     paid: "결제 상태|Payment status",
-    other: "요청 사항|메모|비고|숙소|숙소명|이메일|Email|Special requests",
+    options: "옵션|추가 옵션|선택 옵션|Options|Extras",
+    requests:
+      "요청 사항|고객 요청 사항|전달 사항|Special requests|Special request|Guest requests",
+    other: "메모|비고|숙소|숙소명|이메일|Email",
   },
   read(text, { roomCode, ...stay }) {
     const ids = text.find("id").filter(({ value }) => idIn(value));

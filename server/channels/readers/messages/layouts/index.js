@@ -1,8 +1,13 @@
-import { agencies } from "./agencies.js";
+import { agoda } from "./agoda.js";
 import { airbnb } from "./airbnb.js";
+import { booking } from "./booking.js";
+import { expedia } from "./expedia.js";
+import { hostelworld } from "./hostelworld.js";
 import { naver } from "./naver.js";
 import { smallKorean } from "./smallKorean.js";
 import { stayfolio } from "./stayfolio.js";
+import { traveloka } from "./traveloka.js";
+import { trip } from "./trip.js";
 import { yanolja } from "./yanolja.js";
 import { yeogi } from "./yeogi.js";
 
@@ -12,7 +17,12 @@ export const LAYOUTS = [
   ...yanolja,
   ...stayfolio,
   ...smallKorean,
-  ...agencies,
+  ...booking,
+  traveloka,
+  agoda,
+  expedia,
+  trip,
+  hostelworld,
   ...yeogi,
-  airbnb,
+  ...airbnb,
 ];

@@ -1,4 +1,10 @@
-import { firstOf, labelledFields, oneLine, unitsOf } from "../fields.js";
+import {
+  firstOf,
+  labelledFields,
+  oneLine,
+  requestsIn,
+  roomsOf,
+} from "../fields.js";
 import { defineLayout } from "../layout.js";
 
 const OLD_SECTION = /^예약 ?취소 ?내역$|\s예약 ?취소 ?내역\s(?=예약 ?번호)/m;
@@ -8,7 +14,24 @@ function orderedUnits(message, roomCode) {
   const sum = firstOf(message, "amount") ?? "";
   if (!sum.startsWith(roomCode)) return {};
   const quantity = /^ ?\((\d\d?)\)/.exec(sum.slice(roomCode.length))?.[1];
-  return unitsOf(roomCode, Number(quantity));
+  return roomsOf([[roomCode, quantity]]);
+}
+
+/** The sum's later items are options. The guest's note may hold any label's words, so it runs to the end of its line. */
+function requestsOf(message) {
+  const [sum] = (firstOf(message, "amount") ?? "").split("=");
+  const options = sum
+    .split(/(?<=\d ?원) ?\+ ?/)
+    .slice(1)
+    .map((item) => item.replace(/ ?[\d,]{1,15} ?원 ?$/, ""));
+  const note = /요청 ?사항 ?:?\s(.*)/.exec(message.body)?.[1];
+  return requestsIn(options.join(", "), note?.split(/자세히 ?보기/)[0]);
+}
+
+/** Lodging always has a range. One date is a party room, a lesson or the like, which takes no night. */
+function dayUse(message, { checkIn, checkOut }) {
+  const isOneDay = checkIn && !checkOut && !/~/.test(firstOf(message, "stay"));
+  return isOneDay && message.status !== "cancelled" && { checkOut: checkIn };
 }
 
 /** A change is a new booking number, followed by the one that it replaces. */
@@ -29,8 +52,8 @@ export const naver = defineLayout({
   headlines: {
     cancelled: /고객님이 예약을 취소 (?:하셨|했)습니다/,
     pending: /새로운 예약이 접수 (?:되었습니다|되어 입금대기)/,
-    booked:
-      /새로운 예약이 확정 되었습니다|입금이 완료되어 예약이 확정|고객님이 예약을 변경 하셨습니다/,
+    changed: /고객님이 예약을 변경 하셨습니다/,
+    booked: /새로운 예약이 확정 되었습니다|입금이 완료되어 예약이 확정/,
   },
   flowing: true,
   labels: {
@@ -43,7 +66,9 @@ export const naver = defineLayout({
     other:
       "예약 신청 일시|예약 취소 일시|예약 변경 일시|예약 내역|예약 취소 내역|신규 예약 내역|결제 수단|환불 금액|환불 수수료|매장 방문 결제|요청 사항|취소 사유|자세히 보기",
   },
-  read: (message, { externalId, roomCode, paid }) => ({
+  read: (message, { externalId, roomCode, paid, ...stay }) => ({
+    ...dayUse(message, stay),
+    requests: requestsOf(message),
     ...orderedUnits(message, roomCode),
     replacesExternalId: replacedId(message, externalId),
     paid: /결제 ?예상 ?금액/.test(message.body) ? false : paid,

@@ -1,5 +1,5 @@
 // Camping sites and the booking engines of a pension's own site.
-import { firstOf, guestIn, oneLine, stayIn } from "../fields.js";
+import { firstOf, guestIn, oneLine, requestsIn, stayIn } from "../fields.js";
 import { defineLayout } from "../layout.js";
 
 const camfit = defineLayout({
@@ -18,6 +18,8 @@ const camfit = defineLayout({
     guest: "고객 정보",
     amount: "결제 금액|결제 정보",
     guests: "인원 정보",
+    options: "옵션|추가 옵션",
+    requests: "요청 사항",
     other: "입금 마감",
   },
 });
@@ -37,6 +39,7 @@ const thankq = defineLayout({
     guest: "예약자 명",
     phone: "전화 번호",
     amount: "결제 금액",
+    requests: "요청 사항",
   },
   read(text, { roomCode = "" }) {
     const site = /^(.*)\((.*?) ?\/? ?(\d{1,3}) ?박[^)]*\)/.exec(roomCode);
@@ -56,7 +59,7 @@ const trip11 = defineLayout({
     cancelled: /^\[[^\]]{1,60}-취소접수완료\]/,
     booked: /^\[[^\]]{1,60}-예약완료\]/,
   },
-  labels: { room: "객실명", checkIn: "입실일" },
+  labels: { room: "객실명", checkIn: "입실일", requests: "요청 사항" },
   read({ body }) {
     const line = /완료\]\s([\w-]{4,30}) ?\/([^\n)]{1,80}\)?)/.exec(body);
     return { externalId: line?.[1], ...guestIn(line?.[2]) };
@@ -76,6 +79,7 @@ const imweb = defineLayout({
     id: "예약 번호",
     amount: "최종 결제 금액",
     product: "예약 상품",
+    note: "요청 사항",
     other: "예약 일자|결제 정보|총 예약 금액|결제 수단|주문 금액|기준 인원",
   },
   read(text) {
@@ -84,6 +88,9 @@ const imweb = defineLayout({
       block.split(/\n|\d박 ?\(/).find((line) => !/^\[.*\]$/.test(line));
     return {
       roomCode: oneLine(firstOf(text, "product", product)),
+      requests: firstOf(text, "note", (note) =>
+        requestsIn(note.split("\n")[0]),
+      ),
       ...stayIn(stays[0], text),
       // How an order of several products is laid out is not known.
       ...(stays.length > 1 && { doubt: "no_room" }),

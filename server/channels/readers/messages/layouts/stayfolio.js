@@ -16,7 +16,9 @@ const message = defineLayout({
     phone: "전화 번호",
     amount: "결제 금액",
     paid: "결제 상태",
-    other: "옵션|예약확정/취소|전체 신청 내역",
+    options: "옵션",
+    requests: "요청 사항",
+    other: "예약확정/취소|전체 신청 내역",
   },
   read(text, { paid }) {
     const [name, id] = (firstOf(text, "guest") ?? "").split(/\((\d+)\)/);
@@ -48,7 +50,9 @@ const mail = defineLayout({
     amount: "결제 금액",
     net: "정산 금액",
     method: "결제 방법",
-    other: "이메일|옵션|요청 사항|결제 정보|중개 수수료 퍼센트|중개 수수료",
+    options: "옵션",
+    requests: "요청 사항",
+    other: "이메일|결제 정보|중개 수수료 퍼센트|중개 수수료",
   },
   read: (text) => ({
     // No cancellation mail is known, so one that says so is for the owner to read.

@@ -93,6 +93,7 @@ const pension = defineLayout({
     checkOut: "퇴실일",
     nights: "이용 기간",
     amount: "판매 가격",
+    requests: "요청 사항",
     other: "펜션명|픽업 여부",
   },
 });

@@ -31,6 +31,7 @@ const message = defineLayout({
     checkOut: "퇴실 일시",
     guest: "예약자 명",
     phone: "안심 번호",
+    requests: "전달 사항|요청 사항",
     other: "방문 방법",
   },
   read: (text, { externalId, roomCode }) => ({
@@ -55,6 +56,7 @@ const screen = defineLayout({
     checkOut: "퇴실|퇴실 일시|체크아웃",
     amount: "판매가|판매 금액|총 판매가",
     net: "입금가|입금 예정가|정산 금액",
+    requests: "전달 사항|요청 사항",
   },
   read(text, fields) {
     const stayLines = text.lines.filter(
@@ -88,15 +90,19 @@ const mail = defineLayout({
     phone: "연락처",
     room: "객실명",
     amount: "총 판매가",
-    other:
-      "제휴점명|결제일|투숙 기간|총 입금가|할인|쿠폰|포인트|최종 매출가|전달 사항",
+    requests: "전달 사항",
+    other: "제휴점명|결제일|투숙 기간|총 입금가|할인|쿠폰|포인트|최종 매출가",
   },
-  read(text, { externalId, roomCode }) {
+  read(text, { externalId, roomCode, requests }) {
     const row = /\d박\s([^\d]{1,60}\d[\d-]{8,14})/.exec(text.body);
     return {
       externalId: externalId ?? idIn(text),
       roomCode: roomCode?.replace(/ ?\(?잔여 ?객실.*/, ""),
       ...guestIn(row?.[1]),
+      // The channel puts its own notices to the host there too.
+      requests: /여기어때|파트너|고객 ?(?:행복)? ?센터/.test(requests)
+        ? undefined
+        : requests,
     };
   },
 });
