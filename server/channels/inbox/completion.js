@@ -26,7 +26,7 @@ function completedReport(found, given) {
   };
 }
 
-/** Gives the new input's result, which may be another question. */
+/** Gives the new input's result, which may be another question, and the `lesson` that a message holds. */
 export async function complete(change, owner, question, answer) {
   const { trx, property } = change;
   const { action, channelId, roomId = question.roomId, ...given } = answer;
@@ -80,5 +80,16 @@ export async function complete(change, owner, question, answer) {
       "The channel has already cancelled this booking",
     );
   }
-  return result;
+  if (question.route !== "message" || !arrival.text) return result;
+  const { report } = input;
+  const isChange = given.isChange ?? (!given.kind && question.report?.isChange);
+  const lesson = {
+    channel,
+    kind: report.kind === "booked" && isChange ? "changed" : report.kind,
+    report: { ...report, units: roomCodesOf(report).length },
+    roomId,
+    text: arrival.text,
+    sender: question.sender,
+  };
+  return { ...result, lesson };
 }

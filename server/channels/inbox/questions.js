@@ -59,7 +59,7 @@ export async function readQuestion(db, id) {
     .leftJoin("inputs", "inputs.id", "questions.inputId")
     .leftJoin("doubts", "doubts.questionId", "questions.id")
     .selectAll("questions")
-    .select(["route", "inputs.text as inputText", "editOf"])
+    .select(["route", "inputs.text as inputText", "editOf", "sender"])
     .select(["from", "to", "holds"])
     .where("questions.id", "=", id)
     .executeTakeFirst();

@@ -10,6 +10,7 @@ import { findReservation } from "../../reservations/write.js";
 import { resultsOf } from "../intake/outcome.js";
 import { reviewAsked } from "../intake/reports.js";
 import { changeByIntake, run } from "../intake/run.js";
+import { teach } from "../layouts/teach.js";
 import { addMapping } from "../mappings.js";
 import { markClosedByHand } from "../outbound/closeByHand.js";
 import {
@@ -106,7 +107,7 @@ async function mapRoomCode(app, { propertyId, channelId, roomCode }, answer) {
   await addMapping(app, channel, { externalRoomCode: roomCode, roomId });
 }
 
-/** Returns `{ outcome, reservationIds }`; `outcome` is "inbox" if the answer led to another question. */
+/** Returns `{ outcome, reservationIds }`; `outcome` is "inbox" if the answer led to another question. See `teach` for the rest. */
 export async function resolveItem(app, caller, id, answer) {
   const { propertyId } = caller;
   const [prefix, about = ""] = id.split(":");
@@ -126,6 +127,7 @@ export async function resolveItem(app, caller, id, answer) {
     // One answer can be all that another input was waiting for.
     if (result?.channel) await reviewAsked(app, result.channel);
   }
-  const { outcome = "settled", reservationIds = [] } = result ?? {};
-  return { outcome, reservationIds };
+  const { outcome = "settled", reservationIds = [], lesson } = result ?? {};
+  const taught = lesson && (await teach(app, caller.property, lesson));
+  return { outcome, reservationIds, ...taught };
 }

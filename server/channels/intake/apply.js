@@ -15,7 +15,13 @@ import {
 } from "../../reservations/write.js";
 import { setChannelColumns } from "../stored.js";
 import { fingerprint } from "./report.js";
-import { asRuns, BOOKING_FIELDS, ON_LINK_FIELDS, saveRuns } from "./tables.js";
+import {
+  asRuns,
+  BOOKING_FIELDS,
+  ON_LINK_FIELDS,
+  reportColumns,
+  saveRuns,
+} from "./tables.js";
 
 const OWN_LIST = { kind: "system", id: "import", name: null };
 const ABOUT_A_NEW_BOOKING = [
@@ -105,14 +111,8 @@ async function saveBookingsAndInputs({ trx, property }, known, draft) {
       "editOf",
     ]);
     if (!input.isNew && !input.isRevised && !isChanged) continue;
-    const { externalId, replacesExternalId, checkOut } = input.report;
-    await saveInput(trx, input, {
-      propertyId: property.id,
-      externalId,
-      replacesExternalId,
-      report: JSON.stringify(input.report),
-      endsOn: checkOut ?? input.receivedAt.slice(0, 10),
-    });
+    const columns = reportColumns(input);
+    await saveInput(trx, input, { propertyId: property.id, ...columns });
   }
 }
 

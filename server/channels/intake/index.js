@@ -4,4 +4,9 @@ export { attachLink, detachLink, findLink, noteExportRead } from "./links.js";
 export { emptyOutcome } from "./outcome.js";
 export { claimListedStays } from "./ownList.js";
 export { applyPolls, hasLostAStay, reviewLink } from "./polls.js";
-export { applyReports, reviewWaiting } from "./reports.js";
+export {
+  applyReports,
+  rereadInputs,
+  reviewWaiting,
+  unreadMessages,
+} from "./reports.js";

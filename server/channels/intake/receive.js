@@ -42,6 +42,7 @@ export function inputOf(raw, { route, trust, text, channelCode }) {
     channelCode,
     route,
     trust,
+    sender: raw.sender ?? null,
     bookingId: null,
     roomId: null,
     answer: null,

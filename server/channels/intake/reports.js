@@ -12,6 +12,7 @@ import {
   inSteps,
   run,
 } from "./run.js";
+import { inputFromRow, reportColumns } from "./tables.js";
 
 const sourceOf = (channel, channelCode) => ({
   channelId: channel?.id,
@@ -97,6 +98,42 @@ export async function reviewWaiting(app, channel) {
     .execute();
   const ids = idsInOrder([...asked, ...unplaced]);
   await reviewInputs(app, channel.propertyId, sourceOf(channel), ids);
+}
+
+/** The messages that wait because they could not be read, and are `channel`'s or nobody's yet. Oldest first. */
+export async function unreadMessages(db, { id, propertyId }) {
+  const rows = await db
+    .selectFrom("questions")
+    .innerJoin("inputs", "inputs.id", "questions.inputId")
+    .selectAll("inputs")
+    .where("questions.propertyId", "=", propertyId)
+    .where("route", "=", "message")
+    .where("problem", "is not", null)
+    .where("inputs.text", "is not", null)
+    .where(({ or, eb }) =>
+      or([eb("inputs.channelId", "=", id), eb("inputs.channelId", "is", null)]),
+    )
+    .orderBy("inputs.position")
+    .execute();
+  return rows.map(inputFromRow);
+}
+
+/** Stored `inputs` have been read anew as `channel`'s. They keep their place in the order of arrival. */
+export async function rereadInputs(app, channel, inputs) {
+  const steps = chunk(inputs, INPUTS_PER_STEP).map((some) => async (change) => {
+    for (const input of some) {
+      const { id, problem, trust } = input;
+      await change.trx
+        .updateTable("inputs")
+        .set({ ...reportColumns(input), problem, trust })
+        .set({ channelId: channel.id, channelCode: channel.code })
+        .where("id", "=", id)
+        .where("answer", "is", null)
+        .execute();
+    }
+    await run(change, sourceOf(channel), { inputIds: some.map((it) => it.id) });
+  });
+  await inSteps((work) => changeByIntake(app, channel.propertyId, work), steps);
 }
 
 function countsOf(results) {

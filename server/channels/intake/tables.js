@@ -8,6 +8,14 @@ export const inputFromRow = (row) => ({
   report: JSON.parse(row.report),
 });
 
+/** An input's report, with the columns that it is looked up by. */
+export const reportColumns = ({ report, receivedAt }) => ({
+  report: JSON.stringify(report),
+  externalId: report.externalId ?? null,
+  replacesExternalId: report.replacesExternalId ?? null,
+  endsOn: report.checkOut ?? receivedAt.slice(0, 10),
+});
+
 export const bookingFromRow = (row) => ({
   ...row,
   numberIsGuess: row.numberIsGuess === 1,

@@ -39,7 +39,9 @@ function likenessOfText(message, { found }, { channelCode }, text) {
     BOOKING_WORD.test(text) ||
     STAY_WORD.test(text) ||
     (hasNumber && (channelCode || hasWord)) ||
-    (hasDate(text) && (channelCode || hasNumber));
+    (hasDate(text) && (channelCode || hasNumber)) ||
+    // Figures between slashes, in spellings that only the owner can explain.
+    (/\d{5}/.test(text) && /(?:[/|][^/|]+){2}/.test(text));
   return isPossible ? "perhaps" : "none";
 }
 

@@ -34,6 +34,9 @@ function channelMentioned({ mentioned, report }, channels) {
 /** Null if the message's channel is not known or not connected. `chosen` is the owner's pick. */
 export function channelFor(message, channels, chosen) {
   const { channelCode, isBranded, heading, report } = message;
+  if (message.taught) {
+    return channels.find(({ id }) => id === message.taught.channelId) ?? null;
+  }
   const withCode = (code) => channels.find((it) => it.code === code);
   const named =
     withCode(channelCode) ??

@@ -1,6 +1,7 @@
 import { dateIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
 import { brokenRule, Refusal } from "../../../http/refusal.js";
+import { knownRoomCodes, taughtLayouts } from "../../layouts/stored.js";
 import { channelOfSender } from "../../readers/messages/brands.js";
 import { boundedWorker } from "../boundedWorker.js";
 
@@ -13,16 +14,20 @@ const tooMany = () =>
     { limit },
   );
 
-const ask = boundedWorker(new URL("./worker.js", import.meta.url), {
-  seconds: MESSAGE_LIMITS.readSeconds,
-  megabytes: MESSAGE_LIMITS.readMegabytes,
-  tooHeavy: tooMany,
-  isKept: true,
-});
+/** See worker.js for its tasks. */
+export const askReader = boundedWorker(
+  new URL("./worker.js", import.meta.url),
+  {
+    seconds: MESSAGE_LIMITS.readSeconds,
+    megabytes: MESSAGE_LIMITS.readMegabytes,
+    tooHeavy: tooMany,
+    isKept: true,
+  },
+);
 
 /** The mail reader's `openMail`, off the server's thread. */
 export const openMail = (mail) =>
-  ask({ mail }).catch((error) => {
+  askReader({ name: "mail", mail }).catch((error) => {
     if (error.code !== "EMAXLEN") throw error;
     throw new Refusal(
       413,
@@ -34,11 +39,12 @@ export const openMail = (mail) =>
 const reportedAt = (instant) => (message) => {
   const { report } = message;
   // A message that was passed on by hand is older than the mail that carries it.
-  if (!instant || message.isPassedOn || report.kind === "unreadable") {
-    return message;
-  }
-  const stamp = new Date(instant).toISOString();
-  return { ...message, report: { ...report, reportedAt: stamp } };
+  if (!instant || message.isPassedOn) return message;
+  const dated = { reportedAt: new Date(instant).toISOString() };
+  const fields = report.found
+    ? { found: { ...report.found, ...dated } }
+    : dated;
+  return { ...message, report: { ...report, ...fields } };
 };
 
 /** `sentAt` is the input's own time. Without one, its reports cannot outrank newer ones. */
@@ -54,7 +60,12 @@ export async function messagesInText(
     sentOn: dateIn(property.timeZone, sentAt ?? Date.now()),
     currency: property.currency,
   };
-  const messages = await ask({ text, options });
+  const layouts = await taughtLayouts(app.db, property.id);
+  const known = layouts.length > 0 && {
+    layouts,
+    roomCodes: await knownRoomCodes(app.db, property.id),
+  };
+  const messages = await askReader({ name: "read", text, options, known });
   if (messages.length > limit) throw tooMany();
   return messages.map(reportedAt(sentAt));
 }

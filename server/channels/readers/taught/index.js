@@ -1,0 +1,115 @@
+// Reads messages by the layouts that the owner has taught.
+import { readMessages } from "../messages/index.js";
+import { withoutBlanks } from "../values/index.js";
+import { fitsOf } from "./choose.js";
+import { differencesOf, mayBeValue } from "./differences.js";
+import { openMessage } from "./tokens.js";
+import { filledSlots, readSlots } from "./values.js";
+
+const KIND_FIELDS = {
+  booked: { kind: "booked" },
+  changed: { kind: "booked", isChange: true },
+  cancelled: { kind: "cancelled" },
+};
+
+function reasonToAsk(found, isSure) {
+  if (!found.kind) return "no_kind";
+  if (!found.checkOut && !(found.kind === "cancelled" && found.externalId)) {
+    return "no_dates";
+  }
+  return isSure ? undefined : "confirm_layout";
+}
+
+/** Where its words differ from the layout's, they may be what makes it a cancellation. */
+function keepsItsKind(message, { layout, moves }, exact) {
+  if (exact.length > 0) {
+    return exact.every((it) => it.layout.kind === layout.kind);
+  }
+  // One example does not show which of its words are values.
+  return (
+    !layout.isConfirmed &&
+    differencesOf(message, moves).every(({ text, was }) =>
+      [text, ...was].every(mayBeValue),
+    )
+  );
+}
+
+/** Messages that were pasted one under another, each from a line that opens a layout. One text if that is not sure. */
+function cutByLayouts(text, layouts, context) {
+  const pieces = [];
+  for (const line of text.split("\n")) {
+    const keys = openMessage(line).tokens.map(({ key }) => key);
+    const opens = layouts.some(
+      ({ opening }) =>
+        opening.length > 0 && opening.every((key, i) => keys[i] === key),
+    );
+    if (opens || pieces.length === 0) pieces.push(line);
+    else pieces[pieces.length - 1] += `\n${line}`;
+  }
+  // Words that are left over at the end of one may belong to the top of the next.
+  const isWhole = (piece) =>
+    fitsOf(openMessage(piece), layouts, context).exact().length > 0;
+  return pieces.slice(0, -1).every(isWhole) ? pieces : [text];
+}
+
+/**
+ * `{ report, taught }` for a message in the dress of one of the prepared `layouts`, or undefined.
+ * If the other readers' `report` of it is whole, only a confirmed layout overrules that.
+ */
+export function readByLayouts(
+  { report: earlier, channelCode },
+  layouts,
+  context,
+) {
+  const { text } = earlier;
+  const message = openMessage(text);
+  const isUnread = earlier.kind === "unreadable";
+  const exact = fitsOf(message, layouts, context)
+    .exact()
+    .sort((a, b) => b.layout.size - a.layout.size);
+  const mayBeIts = (it) => (channelCode ?? it.channelCode) === it.channelCode;
+  const best =
+    exact[0] ??
+    (isUnread && fitsOf(message, layouts.filter(mayBeIts), context).nearest());
+  if (!best || !(isUnread || best.layout.isConfirmed)) return undefined;
+
+  const { layout, moves } = best;
+  const { values, isSure } = readSlots(filledSlots(message, moves), {
+    sentOn: message.sentOn ?? context.sentOn,
+    currency: context.currency,
+  });
+  if (!values.checkIn && !values.externalId) return undefined;
+  const isExact = exact.length > 0;
+  const isCalledOff = earlier.found?.kind === "cancelled";
+  const found = withoutBlanks({
+    ...(keepsItsKind(message, best, exact)
+      ? KIND_FIELDS[layout.kind]
+      : isCalledOff && KIND_FIELDS.cancelled),
+    roomCode: (isExact && !layout.hasRoomSlot && layout.roomName) || undefined,
+    ...values,
+  });
+  const reason = reasonToAsk(found, isExact && isSure && layout.isConfirmed);
+  const report = reason
+    ? { kind: "unreadable", reason, found, text }
+    : { ...found, text };
+  const { channelId, sender } = layout;
+  return { report, taught: { channelId, sender } };
+}
+
+/** One of readMessages' answers as the layouts read it, which may be as several. `context` has its options. */
+export function withLayouts(message, layouts, context) {
+  const read = readByLayouts(message, layouts, context);
+  const { reason, text } = (read ?? message).report;
+  const pieces =
+    reason && !context.isOneMessage ? cutByLayouts(text, layouts, context) : [];
+  if (pieces.length > 1) {
+    const alone = { ...context, subject: "", isOneMessage: true };
+    return pieces
+      .flatMap((piece) => readMessages(piece, alone))
+      .flatMap((it) => withLayouts(it, layouts, alone));
+  }
+  // A reminder or an advert may come in the same dress.
+  const isOtherMail = message.likeness === "none" && !message.numbers.length;
+  if (!read || (isOtherMail && reason === "no_kind")) return message;
+  return { ...message, ...read, isTaught: true, likeness: "booking" };
+}

@@ -1,0 +1,345 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { pick } from "es-toolkit";
+import fc from "fast-check";
+import { addDays } from "../../../rules/dates.js";
+import { CATALOGUE } from "../../../server/channels/catalogue/index.js";
+import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { INVENTED_LAYOUTS } from "../../support/inventedLayouts.js";
+
+const booking = (externalId, span, roomCode, guestName, amount, more) =>
+  on(span, {
+    ...{ externalId, roomCode, guestName, amount },
+    ...{ guestPhone: "010-2345-6789", adults: 2, ...more },
+  });
+
+const FIRST = booking("TR-48213", "07-09/07-11", "별채", "김하늘", 240000);
+const SECOND = booking(
+  "TR-48977",
+  "07-30/08-02",
+  "사랑방",
+  "남궁민수",
+  1050000,
+  {
+    guestPhone: "0507-1234-5678",
+    adults: 4,
+    requests: "바베큐 신청합니다",
+  },
+);
+const THIRD = booking(
+  "TR-5100234",
+  "12-31/12-31",
+  "별채",
+  "Mary Jane Park",
+  90000,
+  {
+    checkOut: "2028-01-01",
+    adults: 3,
+  },
+);
+const TOLD = ["externalId", "checkIn", "checkOut", "guestName", "amount"];
+
+async function openClassroom(t, code = "ddnayo") {
+  const desk = await openChannelDesk(t);
+  const rooms = {};
+  for (const name of ["별채", "사랑방", "다락"]) {
+    rooms[name] = await desk.addRoom({ name, units: 99 });
+  }
+  const channel = await desk.connect(code, { commissionPct: 10 });
+  const { url } = await desk.get("/forwarding");
+  const complete = async (fields) => {
+    const [{ id }] = await desk.inbox();
+    return desk.post(`/inbox/${id}/resolve`, { action: "complete", ...fields });
+  };
+  const typed = ({ roomCode, requests, ...fields }, more) => ({
+    ...fields,
+    kind: "booked",
+    channelId: channel.id,
+    roomId: rooms[roomCode]?.id,
+    ...more,
+  });
+  const paste = (text) =>
+    desk.post("/intake/messages", { text, channelId: channel.id });
+  return {
+    ...desk,
+    ...{ rooms, channel, complete, typed, paste },
+    forward: (text) => desk.post(new URL(url).pathname, { text }),
+    stayOf: async ({ externalId }) =>
+      (await desk.stays()).find((it) => it.externalId === externalId),
+    async teach(write, examples = [FIRST, SECOND]) {
+      for (const example of examples) {
+        await paste(write(example));
+        await complete(typed(example));
+      }
+    },
+  };
+}
+
+async function assertBooked(desk, wanted, roomName = wanted.roomCode) {
+  const stay = await desk.stayOf(wanted);
+  assert.deepEqual(
+    [pick(stay ?? {}, TOLD), stay?.roomName, stay?.channelId, await desk.why()],
+    [pick(wanted, TOLD), roomName, desk.channel.id, []],
+  );
+}
+
+for (const [name, write] of Object.entries(INVENTED_LAYOUTS)) {
+  test(`${name}: the owner completes one, confirms the second, and the third applies`, async (t) => {
+    const desk = await openClassroom(t);
+    await desk.paste(write(FIRST));
+    assert.equal((await desk.complete(desk.typed(FIRST))).layout, "learnt");
+
+    await desk.forward(write(SECOND));
+    const [{ report, details, channelId }] = await desk.inbox();
+    assert.deepEqual(
+      [details.reason, details.roomName, channelId, report.kind],
+      ["confirm_layout", "사랑방", desk.channel.id, "booked"],
+    );
+    assert.deepEqual(pick(report, TOLD), pick(SECOND, TOLD));
+    assert.equal(await desk.stayOf(SECOND), undefined);
+    assert.equal((await desk.complete(desk.typed(SECOND))).layout, "confirmed");
+
+    assert.equal((await desk.forward(write(THIRD))).created, 1);
+    await assertBooked(desk, THIRD);
+    await desk.paste(
+      [FIRST, SECOND, THIRD].map((it) => write(it)).join("\n\n"),
+    );
+    assert.deepEqual([(await desk.stays()).length, await desk.why()], [3, []]);
+  });
+
+  test(`${name}: a cancellation in the same dress never books, and is taught apart`, async (t) => {
+    const desk = await openClassroom(t);
+    await desk.teach(write);
+    const later = { ...THIRD, externalId: "TR-6", ...on("09-01/09-03") };
+    await desk.forward(write(later));
+
+    for (const gone of [THIRD, FIRST]) {
+      await desk.forward(write(gone, true));
+      const [{ report }] = await desk.inbox();
+      assert.equal(report.externalId, gone.externalId);
+      assert.notEqual(report.kind, "booked");
+      assert.equal((await desk.live()).length, 3);
+      await desk.complete({ kind: "cancelled" });
+    }
+    await desk.forward(write(SECOND, true));
+    assert.deepEqual(
+      [(await desk.live()).map((it) => it.externalId), await desk.why()],
+      [["TR-6"], []],
+    );
+  });
+
+  test(`${name}: any later booking is read rightly`, async (t) => {
+    const desk = await openClassroom(t);
+    await desk.teach(write);
+    let number = 70000;
+    const bookings = fc.record({
+      day: fc.nat(360),
+      nights: fc.integer({ min: 1, max: 14 }),
+      roomCode: fc.constantFrom("별채", "사랑방", "다락"),
+      guestName: fc.constantFrom(
+        "이솔",
+        "박*준",
+        "선우은하",
+        "Li Na",
+        "O'Neil",
+        "예약희",
+      ),
+      amount: fc.integer({ min: 1, max: 1500 }).map((it) => it * 10000),
+      adults: fc.integer({ min: 1, max: 12 }),
+    });
+    const isRead = fc.asyncProperty(
+      bookings,
+      async ({ day, nights, ...more }) => {
+        const checkIn = addDays("2027-07-01", day);
+        const dates = { checkIn, checkOut: addDays(checkIn, nights) };
+        const next = {
+          ...FIRST,
+          ...more,
+          ...dates,
+          externalId: `Q${number++}`,
+        };
+        await desk.forward(write(next));
+        await assertBooked(desk, next);
+      },
+    );
+    await fc.assert(isRead, { seed: 23, numRuns: 20, endOnFailure: true });
+  });
+}
+
+const SENTENCE = INVENTED_LAYOUTS["a sentence, with nights"];
+const SLASHES = INVENTED_LAYOUTS["between slashes"];
+const NEXT_LINE = INVENTED_LAYOUTS["values on the next line"];
+const WITH_NOTE = INVENTED_LAYOUTS["a short range, and a note"];
+
+test("every channel can be taught", async (t) => {
+  const desk = await openClassroom(t);
+  for (const [i, { code }] of [...CATALOGUE, { code: "other" }].entries()) {
+    const { id: channelId } = await desk.connect(code, { commissionPct: 10 });
+    const tag = String.fromCharCode(0xb098 + 28 * i).repeat(20);
+    const numbered = (it) => ({ ...it, externalId: `${it.externalId}${i}` });
+    const send = (it) =>
+      desk.post("/intake/messages", {
+        text: `${tag} ${SLASHES(numbered(it)).split("\n")[1]}`,
+        channelId,
+      });
+    for (const example of [FIRST, SECOND]) {
+      await send(example);
+      await desk.complete(desk.typed(numbered(example), { channelId }));
+    }
+    const { created, messages } = await send(THIRD);
+    assert.deepEqual([created, messages[0].channelId], [1, channelId], code);
+  }
+});
+
+test("messages of that shape that were waiting are read again, in their order", async (t) => {
+  const desk = await openClassroom(t);
+  for (const it of [FIRST, SECOND, THIRD]) await desk.paste(SENTENCE(it));
+  assert.equal((await desk.complete(desk.typed(FIRST))).reread, 2);
+  assert.deepEqual(
+    await desk.why(),
+    Array(2).fill("unreadable confirm_layout"),
+  );
+  await desk.paste(SENTENCE(SECOND));
+  assert.equal((await desk.why()).length, 2);
+
+  assert.equal((await desk.complete({})).layout, "confirmed");
+  await assertBooked(desk, SECOND);
+  await assertBooked(desk, THIRD);
+});
+
+test("a word that is added anywhere makes it a question", async (t) => {
+  const desk = await openClassroom(t);
+  await desk.teach(WITH_NOTE);
+  const text = WITH_NOTE(THIRD);
+  for (const marked of [
+    `[취소] ${text}`,
+    `${text}\n이 건은 없던 일로 합니다`,
+    `${text} (예약 취소됨)`,
+    text.replace("Park", "Park 노쇼"),
+    text.replace("별채", "별채 환불"),
+    text.replace("오세요", "안 오세요"),
+  ]) {
+    await desk.paste(marked);
+    assert.equal(await desk.stayOf(THIRD), undefined, marked);
+    await desk.answer("dismiss");
+  }
+});
+
+test("a guest's note goes on the stay", async (t) => {
+  const desk = await openClassroom(t);
+  await desk.teach(WITH_NOTE);
+  await desk.forward(
+    WITH_NOTE({ ...THIRD, requests: "늦게 도착합니다. 10시쯤?" }),
+  );
+  const { requests, adults } = await desk.stayOf(THIRD);
+  assert.deepEqual([requests, adults], ["늦게 도착합니다. 10시쯤?", 3]);
+});
+
+test("two places that had the same value in both examples must agree, or it asks", async (t) => {
+  const desk = await openClassroom(t);
+  await desk.teach(SLASHES, [FIRST, { ...SECOND, adults: 3 }]);
+  await desk.forward(SLASHES(THIRD));
+  assert.deepEqual(await desk.why(), ["unreadable confirm_layout"]);
+  await desk.complete(desk.typed(THIRD));
+
+  const fourth = { ...FIRST, externalId: "TR-4", adults: 5 };
+  await desk.forward(SLASHES(fourth));
+  await assertBooked(desk, fourth);
+  assert.equal((await desk.stayOf(fourth)).adults, 5);
+});
+
+test("day and month that the examples cannot tell apart are asked about", async (t) => {
+  const desk = await openClassroom(t);
+  const latin = (it, span) => ({
+    ...it,
+    ...on(span),
+    guestName: "Ann",
+    roomCode: "Ocean A",
+  });
+  const typed = (it) => desk.typed(it, { roomId: desk.room.id });
+  for (const it of [
+    latin(FIRST, "08-08/09-09"),
+    latin(SECOND, "10-10/11-11"),
+  ]) {
+    await desk.paste(NEXT_LINE(it));
+    await desk.complete(typed(it));
+  }
+  await desk.paste(NEXT_LINE(latin(THIRD, "12-01/12-03")));
+  assert.deepEqual(await desk.why(), ["unreadable confirm_layout"]);
+});
+
+for (const [first, second, third] of [
+  ["201호", "302호", "201호"],
+  ["별채 디럭스", "사랑방 온돌", "별채 디럭스"],
+  ["해돋이", "노을", "해돋이"],
+]) {
+  test(`rooms that the channel calls ${first} and ${second} are learnt from the owner's choice`, async (t) => {
+    const desk = await openClassroom(t);
+    const called = (it, roomCode) => SENTENCE({ ...it, roomCode });
+    await desk.paste(called(FIRST, first));
+    await desk.complete(desk.typed(FIRST));
+    await desk.paste(called(SECOND, second));
+    assert.equal((await desk.inbox())[0].report.checkOut, SECOND.checkOut);
+    await desk.complete(desk.typed(SECOND));
+
+    await desk.paste(called(THIRD, third));
+    await assertBooked(desk, THIRD, "별채");
+    await desk.paste(called({ ...THIRD, externalId: "TR-4" }, "405호"));
+    assert.deepEqual(await desk.asked(), ["unmapped_room"]);
+  });
+}
+
+test("a room that both examples had, under a name of the channel's own, stands for no other", async (t) => {
+  const desk = await openClassroom(t);
+  const write = (it, roomCode = "201호") => SLASHES({ ...it, roomCode });
+  await desk.teach(write, [FIRST, { ...SECOND, roomCode: "별채" }]);
+  await desk.paste(write(THIRD));
+  await assertBooked(desk, THIRD, "별채");
+  await desk.paste(write({ ...THIRD, externalId: "TR-4" }, "202호"));
+  assert.deepEqual(
+    [(await desk.stays()).length, await desk.asked()],
+    [3, ["unreadable"]],
+  );
+});
+
+test("what the owner did not type may vary", async (t) => {
+  const desk = await openClassroom(t);
+  const least = ["externalId", "checkIn", "checkOut", "roomCode"];
+  for (const example of [FIRST, SECOND]) {
+    await desk.paste(SLASHES(example));
+    await desk.complete(desk.typed(pick(example, least)));
+  }
+  await desk.paste(SLASHES(THIRD));
+  const { checkOut, guestName, amount } = await desk.stayOf(THIRD);
+  assert.deepEqual([checkOut, guestName, amount], [THIRD.checkOut, null, null]);
+});
+
+test("a correction of the second message is learnt, and the third is confirmed too", async (t) => {
+  const desk = await openClassroom(t);
+  const write = (it) => `${SENTENCE(it)} 실수령 ${it.amount - 7000}원`;
+  await desk.paste(write(FIRST));
+  await desk.complete(desk.typed(FIRST, { amount: FIRST.amount - 7000 }));
+  await desk.paste(write(SECOND));
+  assert.equal((await desk.complete(desk.typed(SECOND))).layout, "learnt");
+  await desk.paste(write(THIRD));
+  assert.equal((await desk.complete({})).layout, "confirmed");
+  await assertBooked(desk, THIRD);
+});
+
+test("the owner sees a layout without its guests, and can delete it", async (t) => {
+  const desk = await openClassroom(t);
+  await desk.teach(SLASHES);
+  const [layout, other] = (await desk.get("/layouts")).items;
+  assert.deepEqual(
+    [layout.kind, layout.isConfirmed, layout.channelCode, other],
+    ["booked", true, "ddnayo", undefined],
+  );
+  assert.equal(
+    layout.parts.map(({ text, field }) => text ?? `{${field}}`).join(""),
+    "<별헤는밤>O/{externalId}/{checkIn}/{nights}/{roomCode}/{guestName}/{guestPhone}/{adults}/{amount}",
+  );
+
+  await desk.delete(`/layouts/${layout.id}`);
+  assert.equal((await desk.paste(SLASHES(THIRD))).inbox, 1);
+  assert.deepEqual((await desk.get("/layouts")).items, []);
+});
