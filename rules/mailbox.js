@@ -13,10 +13,19 @@ export const MESSAGE_LIMITS = Object.freeze({
   lookBackDays: 90,
 });
 
+const preset = (code, host, domains) => ({
+  code,
+  host,
+  port: 993,
+  secure: true,
+  domains,
+});
+
+/** `domains` are those under which the provider's servers sign their checks of a sender. */
 export const MAILBOX_PRESETS = [
-  { code: "naver", host: "imap.naver.com", port: 993, secure: true },
-  { code: "gmail", host: "imap.gmail.com", port: 993, secure: true },
-  { code: "daum", host: "imap.daum.net", port: 993, secure: true },
+  preset("naver", "imap.naver.com", ["naver.com"]),
+  preset("gmail", "imap.gmail.com", ["google.com"]),
+  preset("daum", "imap.daum.net", ["daum.net", "hanmail.net", "kakao.com"]),
 ];
 
 export const pasteSchema = z.object({

@@ -25,13 +25,23 @@ export function messageText(form, more) {
 export const passFor = (domain) =>
   `mx.example.com; dkim=pass header.d=${domain}; spf=none`;
 
-/** The bytes of a mail. `checks` are its Authentication-Results, topmost first. */
-export async function mailOf({ checks = [], ...mail }) {
+export const RECEIVED =
+  "Received: from out.example.org ([93.184.215.14]) by mx.example.com with ESMTPS";
+
+/**
+ * The bytes of a mail. `checks` are the Authentication-Results that its provider put above
+ * its Received line. `trace` gives all such headers instead, topmost first.
+ */
+export async function mailOf({ checks = [], trace, ...mail }) {
   const bytes = await new MailComposer({ to: "inn@example.com", ...mail })
     .compile()
     .build();
-  const headers = checks.map((it) => `Authentication-Results: ${it}\r\n`);
-  return Buffer.concat([Buffer.from(headers.join("")), bytes]);
+  const headers = trace ?? [
+    ...checks.map((it) => `Authentication-Results: ${it}`),
+    RECEIVED,
+  ];
+  const top = headers.map((line) => `${line}\r\n`).join("");
+  return Buffer.concat([Buffer.from(top), bytes]);
 }
 
 /** As the channel mails it. */

@@ -8,7 +8,9 @@ import {
   FORMS,
   mailOf,
   messageMail,
+  messageText,
   passFor,
+  RECEIVED,
 } from "../../support/channelMessages.js";
 import { clientOf } from "../../support/desk.js";
 import { startDovecot, WITHOUT_DOVECOT } from "../../support/dovecot.js";
@@ -106,8 +108,12 @@ describe("a mailbox on a real IMAP server", () => {
     "mail that the topmost check does not vouch for is asked about",
     async (t) => {
       const desk = await openMailDesk(t);
-      const checks = ["mx.example.com; dkim=fail", passFor("navercorp.com")];
-      await desk.deliver(naverMail(1, { checks }));
+      const trace = [
+        "Authentication-Results: mx.example.com; dkim=fail",
+        RECEIVED,
+        `Authentication-Results: ${passFor("navercorp.com")}`,
+      ];
+      await desk.deliver(naverMail(1, { trace }));
       await desk.connectMailbox();
       assert.deepEqual(await desk.numbers(), []);
       assert.equal((await desk.inbox())[0].details.reason, "unverified_sender");
@@ -115,6 +121,40 @@ describe("a mailbox on a real IMAP server", () => {
       assert.deepEqual(await desk.numbers(), [1]);
     },
   );
+
+  const PASS = "dkim=pass header.d=navercorp.com";
+  const FORGED = {
+    "under another server's name": [
+      `Authentication-Results: mx.example.org; ${PASS}`,
+      RECEIVED,
+    ],
+    "below the provider's Received line": [
+      RECEIVED,
+      `Authentication-Results: mx.example.com; ${PASS}`,
+    ],
+  };
+  for (const [where, trace] of Object.entries(FORGED)) {
+    imapTest(
+      `a verdict ${where} cancels nothing and teaches no name, even as the only mail`,
+      async (t) => {
+        const desk = await openMailDesk(t);
+        const booking = { id: "1234500001" };
+        await desk.post("/intake/messages", {
+          text: messageText(FORMS.naver, booking),
+        });
+        const cancelling = { ...booking, cancels: true };
+        await desk.deliver(messageMail(FORMS.naver, cancelling, { trace }));
+        await desk.connectMailbox();
+        assert.equal((await desk.live()).length, 1);
+        assert.deepEqual(await desk.why(), ["held unverified_sender"]);
+        assert.equal((await desk.get("/mailbox")).serverName, null);
+
+        await desk.deliver(messageMail(FORMS.naver, cancelling));
+        await desk.until(async () => (await desk.live()).length === 0);
+        assert.equal((await desk.get("/mailbox")).serverName, "mx.example.com");
+      },
+    );
+  }
 
   imapTest("a restart neither skips nor repeats", async (t) => {
     const desk = await openMailDesk(t, { onDisk: true });

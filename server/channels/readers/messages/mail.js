@@ -8,10 +8,24 @@ const PARSING = {
   skipImageLinks: true,
   skipTextLinks: true,
 };
+const TRACE = ["received", "authentication-results", "received-spf"];
+const MOST_TRACE_HEADERS = 50;
+const MOST_TRACE_CHARS = 4000;
+
+/** A header that is too long is emptied: a cut could leave a comment's words outside its brackets. */
+const traceOf = (headerLines) =>
+  headerLines
+    .filter(({ key }) => TRACE.includes(key))
+    .slice(0, MOST_TRACE_HEADERS)
+    .map(({ key, line }) => {
+      const value = line.slice(line.indexOf(":") + 1).replace(/\s+/g, " ");
+      const isWhole = value.length <= MOST_TRACE_CHARS;
+      return { key, value: isWhole ? value.trim().toLowerCase() : "" };
+    });
 
 /**
- * `{ text, subject, sender, sentAt?, authentication }` of a raw mail.
- * `authentication` is the topmost Authentication-Results, which the receiving server wrote.
+ * `{ text, subject, sender, sentAt?, template?, trace }` of a raw mail.
+ * `trace` is the headers that tell of its way here, topmost first, as `{ key, value }` in lower case.
  */
 export async function openMail(bytes) {
   const mail = await simpleParser(bytes, PARSING);
@@ -32,6 +46,6 @@ export async function openMail(bytes) {
     sentAt: Number.isNaN(sentMs) ? undefined : new Date(sentMs).toISOString(),
     // Airbnb names each mail's type here.
     template: header("x-template").trim() || undefined,
-    authentication: header("authentication-results"),
+    trace: traceOf(mail.headerLines),
   };
 }

@@ -1,28 +1,64 @@
 // Whether a mail really came from the channel that it speaks for.
+import { groupBy, maxBy, sumBy } from "es-toolkit";
+import { MAILBOX_PRESETS } from "../../../../rules/mailbox.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { isWithin } from "../../readers/messages/brands.js";
+import { providersPart } from "./verdicts.js";
 
-const PASSED_DOMAIN = {
-  dkim: /\sheader\.[di]=(?:[^\s@]*@)?([a-z\d.-]+)(?:\s|$)/,
-  dmarc: /\sheader\.from=([a-z\d.-]+)(?:\s|$)/,
-  spf: /\ssmtp\.mailfrom=(?:[^\s@]*@)?([a-z\d.-]+)(?:\s|$)/,
-};
 // Channels relay what guests write from these, under their own signature.
 const GUEST_RELAY = /^(?:guest|reply|mchat|m)\./;
-const MOST_HEADER_CHARS = 4000;
+const FEWEST_SENDERS_TO_LEARN = 3;
 
-/** The domains that passed a check in an Authentication-Results header. */
-function passedDomains(header) {
-  // Quoted strings and comments can hold text of the sender's choosing.
-  const results = header
-    .slice(0, MOST_HEADER_CHARS)
-    .toLowerCase()
-    .replace(/"(?:\\.|[^"\\])*"|\((?:[^()]|\([^()]*\))*\)/g, "")
-    .split(";");
-  return results.flatMap((result) => {
-    const method = /^\s*(dkim|dmarc|spf)=pass\s/.exec(result)?.[1];
-    return PASSED_DOMAIN[method]?.exec(result)?.[1] ?? [];
+const domainOf = (address = "") => address.split("@").at(-1);
+// A provider that writes both may name itself more loosely in Received-SPF.
+const weightOf = ({ isSpfOnly }) => (isSpfOnly ? 1 : 2);
+const parentOf = (host) => host.replace(/^[^.]+\.(?=.+\.)/, "");
+
+/** Whether a Received line bears the name out, as "in7.naver.com" does "mx.naver.com". */
+const isBorneOut = (server, hosts) =>
+  hosts.some((host) => isWithin(host, server.replace(/^mx\.(?=.+\.)/, "")));
+
+/** The name under which the mailbox's provider writes its verdicts, if `mails` show it. */
+export function serverNameIn(mails, { host }) {
+  const sightings = mails.flatMap(({ trace, sender }) => {
+    const { hosts, verdicts } = providersPart(trace);
+    return verdicts.map((verdict) => ({ ...verdict, hosts, sender }));
   });
+  const byServer = Object.entries(groupBy(sightings, ({ server }) => server));
+  const commonest = (fits) =>
+    maxBy(byServer.filter(fits), ([, seen]) => sumBy(seen, weightOf))?.[0];
+
+  const known = MAILBOX_PRESETS.find((preset) => preset.host === host);
+  if (known) {
+    return commonest(([server]) =>
+      known.domains.some((domain) => isWithin(server, domain)),
+    );
+  }
+  return (
+    commonest(([server, seen]) =>
+      seen.some(({ hosts }) => isBorneOut(server, hosts)),
+    ) ??
+    commonest(
+      ([, seen]) =>
+        seen.length > mails.length / 2 &&
+        new Set(seen.map(({ sender }) => domainOf(sender))).size >=
+          FEWEST_SENDERS_TO_LEARN,
+    )
+  );
+}
+
+/** The domains that the provider vouches for. Its Received-SPF counts where it wrote nothing else. */
+function passedDomains(trace, serverName) {
+  if (!serverName) return [];
+  const { hosts, verdicts } = providersPart(trace);
+  // Some providers have several servers, which each write under their own name.
+  const own = verdicts.filter(
+    ({ server }) =>
+      server === serverName ||
+      (hosts.includes(server) && parentOf(server) === parentOf(serverName)),
+  );
+  const full = own.filter(({ isSpfOnly }) => !isSpfOnly);
+  return (full.length > 0 ? full : own).flatMap(({ passed }) => passed);
 }
 
 const ownAddress = ({ username, host }) =>
@@ -30,12 +66,15 @@ const ownAddress = ({ username, host }) =>
     ? username.toLowerCase()
     : `${username.toLowerCase()}@${host.replace(/^imap\./, "")}`;
 
-export function isFromChannel({ sender = "", authentication }, code, mailbox) {
-  const senderHost = sender.split("@").at(-1);
+export function isFromChannel({ sender, trace }, code, mailbox) {
+  const senderHost = domainOf(sender);
   // Imweb sends from the owner's own address.
   const isOwn = code === "imweb" && sender === ownAddress(mailbox);
   const domains = isOwn ? [senderHost] : (catalogueEntry(code)?.domains ?? []);
   const isTheirs = (host) =>
     !GUEST_RELAY.test(host) && domains.some((domain) => isWithin(host, domain));
-  return isTheirs(senderHost) && passedDomains(authentication).some(isTheirs);
+  return (
+    isTheirs(senderHost) &&
+    passedDomains(trace, mailbox.serverName).some(isTheirs)
+  );
 }

@@ -29,6 +29,7 @@ export function shownMailbox(mailbox) {
     secure: Boolean(mailbox.secure),
     username,
     folder,
+    serverName: mailbox.serverName,
     errorCode,
     lastError: MAILBOX_PROBLEMS[errorCode] ?? null,
     lastCheckedAt,
@@ -79,6 +80,8 @@ export const saveMailbox = (app, propertyId, { password, ...account }) =>
     const columns = {
       ...account,
       ...HEALTHY,
+      // Learnt again, which is how an owner follows a provider that renames its servers.
+      serverName: null,
       secure: Number(account.secure),
       sealedPassword: app.vault.seal(password),
     };

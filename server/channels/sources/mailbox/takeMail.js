@@ -1,4 +1,5 @@
 // Reads the mail that has come since the last look, and keeps only bookings.
+import { uniqBy } from "es-toolkit";
 import { DAY_MS, timestamp, todayIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
 import { inBatches } from "../../../db/batches.js";
@@ -10,10 +11,11 @@ import {
 } from "../messages/deliver.js";
 import { worthKeeping } from "../messages/keeping.js";
 import { messagesInMail, openMail } from "../messages/read.js";
-import { isFromChannel } from "./sender.js";
+import { isFromChannel, serverNameIn } from "./sender.js";
 import { noteProgress } from "./stored.js";
 
 const MAILS_PER_STEP = 50;
+const MAILS_TO_LEARN_FROM = 30;
 // A mail's text comes before its attachments.
 const FETCHED_BYTES = 1024 * 1024;
 const UNDATED_KEPT_DAYS = 30;
@@ -26,10 +28,41 @@ function isHistory({ report }, sentAt, today) {
   return report.kind === "unreadable" && isOld;
 }
 
-async function bookingsIn(app, fetched, { mailbox, property, channels }) {
-  const mail = await openMail(fetched.source);
-  mail.sentAt ??= new Date(fetched.internalDate).toISOString();
-  const wasThere = fetched.uid <= mailbox.lastOldUid;
+/** One mail that cannot be parsed must not block all that come after it. */
+const orLogged = (app, reading) =>
+  reading.catch((err) => app.log.warn({ err }, "a mail could not be read"));
+
+async function opened(app, fetched) {
+  const mails = [];
+  for (const { uid, source, headers, internalDate } of fetched) {
+    const bytes = source ?? headers;
+    const mail = bytes && (await orLogged(app, openMail(bytes)));
+    if (!mail) continue;
+    mail.sentAt ??= new Date(internalDate).toISOString();
+    mails.push({ ...mail, uid });
+  }
+  return mails.sort((a, b) => a.uid - b.uid);
+}
+
+/** Learns from `mails` and the open folder's newest, until the name is known. */
+async function learnServerName(app, client, mailbox, mails = []) {
+  const { exists } = client.mailbox;
+  if (mailbox.serverName || !exists) return;
+  const newest = await client.fetchAll(
+    `${Math.max(1, exists - MAILS_TO_LEARN_FROM + 1)}:*`,
+    { uid: true, internalDate: true, headers: true },
+  );
+  requireConnected(client);
+  const all = [...mails, ...(await opened(app, newest))];
+  const serverName = serverNameIn(
+    uniqBy(all, ({ uid }) => uid),
+    mailbox,
+  );
+  if (serverName) await noteProgress(app, mailbox, { serverName });
+}
+
+async function bookingsIn(app, mail, { mailbox, property, channels }) {
+  const wasThere = mail.uid <= mailbox.lastOldUid;
   const today = todayIn(property.timeZone);
   const messages = (await messagesInMail(app, property, mail))
     .filter((message) => !(wasThere && isHistory(message, mail.sentAt, today)))
@@ -60,12 +93,10 @@ async function takeSome(app, client, mailbox, uids) {
   const context = { mailbox, property, channels };
 
   const bookings = [];
-  const mails = fetched.filter(({ source }) => source);
-  for (const mail of mails.sort((a, b) => a.uid - b.uid)) {
-    // One mail that cannot be parsed must not block all that come after it.
-    const found = await bookingsIn(app, mail, context).catch((err) =>
-      app.log.warn({ err }, "a mail could not be read"),
-    );
+  const mails = await opened(app, fetched);
+  await learnServerName(app, client, mailbox, mails);
+  for (const mail of mails) {
+    const found = await orLogged(app, bookingsIn(app, mail, context));
     bookings.push(...(found ?? []));
   }
   await deliver(app, propertyId, bookings);
