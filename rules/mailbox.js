@@ -13,6 +13,8 @@ export const MESSAGE_LIMITS = Object.freeze({
   lookBackDays: 90,
 });
 
+const KAKAO_DOMAINS = ["daum.net", "hanmail.net", "kakao.com"];
+
 const preset = (code, host, domains) => ({
   code,
   host,
@@ -24,8 +26,9 @@ const preset = (code, host, domains) => ({
 /** `domains` are those under which the provider's servers sign their checks of a sender. */
 export const MAILBOX_PRESETS = [
   preset("naver", "imap.naver.com", ["naver.com"]),
+  preset("daum", "imap.daum.net", KAKAO_DOMAINS),
+  preset("kakao", "imap.kakao.com", KAKAO_DOMAINS),
   preset("gmail", "imap.gmail.com", ["google.com"]),
-  preset("daum", "imap.daum.net", ["daum.net", "hanmail.net", "kakao.com"]),
 ];
 
 export const pasteSchema = z.object({
@@ -44,7 +47,8 @@ export const mailboxSchema = z.object({
   username: text(LIMITS.email).min(1),
   /** Left out or empty, the saved one is kept. */
   password: z.string().max(LIMITS.passwordMax).optional(),
+  /** Given, it alone is watched. Otherwise all folders that mail is sorted into are. */
   folder: text(LIMITS.code)
     .nullish()
-    .transform((folder) => folder || "INBOX"),
+    .transform((folder) => folder || null),
 });

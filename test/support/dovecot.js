@@ -31,14 +31,28 @@ async function freePort() {
   return port;
 }
 
-function configuration(folder, port) {
+function tlsSettings(certificate, isOld) {
+  if (!certificate) return "ssl = no";
+  const { certFile, keyFile } = certificate;
+  return isOld
+    ? `ssl = yes\nssl_cert = <${certFile}\nssl_key = <${keyFile}`
+    : `ssl = yes\nssl_server_cert_file = ${certFile}\nssl_server_key_file = ${keyFile}`;
+}
+
+const flaggedFolder = ([name, flag]) => `  mailbox "${name}" {
+    auto = create
+    special_use = ${flag}
+  }`;
+
+function configuration(folder, port, { certificate, tlsPort, flagged = {} }) {
   // Dovecot refuses to read mail as root, and as anyone else cannot change user.
   const user = process.getuid() === 0 ? "nobody" : os.userInfo().username;
   const [uid, gid, group] = ["-u", "-g", "-gn"].map((flag) =>
     output("id", flag, user),
   );
   // 2.4, in Debian 13, renamed these settings.
-  const byVersion = output(PROGRAM, "--version").startsWith("2.3")
+  const isOld = output(PROGRAM, "--version").startsWith("2.3");
+  const byVersion = isOld
     ? `disable_plaintext_auth = no
 mail_location = maildir:${folder}/mail
 passdb {
@@ -65,7 +79,11 @@ state_dir = ${folder}/state
 log_path = ${folder}/log
 listen = ${HOST}
 protocols = imap
-ssl = no
+${tlsSettings(certificate, isOld)}
+namespace inbox {
+  inbox = yes
+${Object.entries(flagged).map(flaggedFolder).join("\n")}
+}
 auth_failure_delay = 0
 first_valid_uid = 1
 default_internal_user = ${user}
@@ -82,6 +100,9 @@ service imap-login {
   inet_listener imap {
     port = ${port}
   }
+  inet_listener imaps {
+    port = ${tlsPort}
+  }
 }
 `;
 }
@@ -93,17 +114,24 @@ const accepts = (port) =>
     socket.once("connect", () => resolve(Boolean(socket.destroy())));
   });
 
-/** `t` is anything with `after(cleanUp)`. `account` is a body for PUT /mailbox. */
-export async function startDovecot(t) {
+/**
+ * `t` is anything with `after(cleanUp)`. `account` is a body for PUT /mailbox, over TLS if there is
+ * a `certificate`. `flagged` gives folders their special-use flags, as `{ Sent: "\\Sent" }`.
+ */
+export async function startDovecot(t, { certificate, flagged } = {}) {
   if (!PROGRAM) throw new Error("Install dovecot-imapd to run this test");
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), "dovecot-"));
   const file = (name) => path.join(folder, name);
   const port = await freePort();
+  const tlsPort = certificate ? await freePort() : 0;
   fs.chmodSync(folder, 0o755);
   fs.mkdirSync(file("mail"));
   fs.chmodSync(file("mail"), 0o777);
   fs.writeFileSync(file("users"), `${USERNAME}:{PLAIN}${PASSWORD}\n`);
-  fs.writeFileSync(file("conf"), configuration(folder, port));
+  fs.writeFileSync(
+    file("conf"),
+    configuration(folder, port, { certificate, tlsPort, flagged }),
+  );
 
   let master;
   async function start() {
@@ -131,6 +159,7 @@ export async function startDovecot(t) {
       host: HOST,
       port,
       secure: false,
+      doSTARTTLS: false,
       auth: { user: USERNAME, pass: PASSWORD },
       logger: false,
     });
@@ -149,15 +178,25 @@ export async function startDovecot(t) {
   await start();
   return {
     account: {
-      host: HOST,
-      port,
-      secure: false,
+      host: certificate ? "localhost" : HOST,
+      port: tlsPort || port,
+      secure: Boolean(certificate),
       username: USERNAME,
       password: PASSWORD,
     },
     start,
     stop,
     withClient,
+    addFolders: (...paths) =>
+      withClient(async (client) => {
+        for (const name of paths) await client.mailboxCreate(name);
+      }),
+    /** Moves all that is in one folder to another, as the owner's mail app would. */
+    moveAll: (from, to) =>
+      withClient(async (client) => {
+        await client.mailboxOpen(from);
+        await client.messageMove("1:*", to);
+      }),
     deliver: (mail, { arrivedAt, into = "INBOX" } = {}) =>
       withClient((client) => client.append(into, mail, [], arrivedAt)),
   };

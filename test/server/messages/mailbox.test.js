@@ -1,9 +1,7 @@
 import assert from "node:assert/strict";
-import { describe, test } from "node:test";
-import { setTimeout as sleep } from "node:timers/promises";
+import { describe } from "node:test";
 import { DAY_MS, HOUR_MS } from "../../../rules/dates.js";
 import { buildApp } from "../../../server/app.js";
-import { openChannelDesk } from "../../support/channelDesk.js";
 import {
   FORMS,
   mailOf,
@@ -13,43 +11,7 @@ import {
   RECEIVED,
 } from "../../support/channelMessages.js";
 import { clientOf } from "../../support/desk.js";
-import { startDovecot, WITHOUT_DOVECOT } from "../../support/dovecot.js";
-
-const naverMail = (n, mail) =>
-  messageMail(FORMS.naver, { id: `123450000${n}` }, mail);
-
-async function openMailDesk(t, options) {
-  const desk = await openChannelDesk(t, { units: 9, ...options });
-  const dovecot = await startDovecot(t);
-  await desk.connect("naver");
-  /** Runs the mailbox's job until `isDone`. The test's time limit ends a wait in vain. */
-  async function until(isDone, app = desk.app) {
-    while (!(await isDone())) {
-      await app.jobs.run("mailboxes");
-      await sleep(20, undefined, { signal: t.signal });
-    }
-  }
-  const numbers = async (client = desk) =>
-    (await client.get("/reservations")).items
-      .map(({ externalId }) => Number(externalId.at(-1)))
-      .sort();
-  return {
-    ...desk,
-    dovecot,
-    until,
-    numbers,
-    untilListed: (n) => until(async () => (await numbers()).includes(n)),
-    deliver: async (mail, more) =>
-      dovecot.deliver(await mail, { arrivedAt: new Date(), ...more }),
-    async connectMailbox() {
-      await desk.put("/mailbox", dovecot.account);
-      await until(async () => !(await desk.get("/mailbox")).lookingBack);
-    },
-  };
-}
-
-const imapTest = (name, work) =>
-  test(name, { skip: WITHOUT_DOVECOT, timeout: 50_000 }, work);
+import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 
 describe("a mailbox on a real IMAP server", () => {
   imapTest(

@@ -1,6 +1,7 @@
 import { isIP } from "node:net";
 import { MINUTE_MS } from "../../../../rules/dates.js";
 import { allowedAddresses, isPublicAddress } from "../../../net/guard.js";
+import { listSortedFolders } from "./folders.js";
 
 const CONNECT_MS = 15_000;
 
@@ -54,7 +55,22 @@ export function clientOptions(account, address) {
   };
 }
 
-/** A client with the folder open read-only, so that no mail is marked as read. `signal` closes it. */
+// On a connection that has dropped, the client answers with nothing instead of failing.
+export function requireConnected(client, answer = true) {
+  if (!client.usable || !answer) throw new Error("The connection was lost");
+}
+
+/** The folder that stays open. */
+export const homeOf = ({ onlyFolder }) => onlyFolder ?? "INBOX";
+
+/** Read-only, so that no mail is marked as read. */
+export const openFolder = (client, path) =>
+  client.mailboxOpen(path, { readOnly: true }).catch((error) => {
+    const isFolderMissing = error.responseStatus === "NO";
+    throw Object.assign(error, { isFolderMissing });
+  });
+
+/** A client with the home folder open. `signal` closes it. */
 export async function openMailbox(app, account, signal) {
   const addresses = await allowedAddresses(app.settings, account.host);
   const { address } = addresses.find((it) => it.family === 4) ?? addresses[0];
@@ -68,12 +84,7 @@ export async function openMailbox(app, account, signal) {
   signal.addEventListener("abort", close);
   try {
     await client.connect();
-    await client
-      .mailboxOpen(account.folder, { readOnly: true })
-      .catch((error) => {
-        const isFolderMissing = error.responseStatus === "NO";
-        throw Object.assign(error, { isFolderMissing });
-      });
+    await openFolder(client, homeOf(account));
     return client;
   } catch (error) {
     close();
@@ -81,15 +92,20 @@ export async function openMailbox(app, account, signal) {
   }
 }
 
-/** `{ messages }` in the folder, or `{ problem }`. */
+/** `{ folders, messages }`: the paths to watch and the home folder's count of mails. Or `{ problem }`. */
 export async function tryMailbox(app, account) {
+  let client;
   try {
     const signal = AbortSignal.timeout(2 * CONNECT_MS);
-    const client = await openMailbox(app, account, signal);
-    const messages = client.mailbox.exists;
-    client.close();
-    return { messages };
+    client = await openMailbox(app, account, signal);
+    const sorted = account.onlyFolder ? [] : await listSortedFolders(client);
+    return {
+      folders: [homeOf(account), ...sorted],
+      messages: client.mailbox.exists,
+    };
   } catch (error) {
     return { problem: problemOf(error) };
+  } finally {
+    client?.close();
   }
 }

@@ -18,12 +18,12 @@ export default async function mailboxRoutes(app) {
   });
 
   app.get("/mailbox", async ({ caller }) =>
-    shownMailbox(await findMailbox(app.db, caller.propertyId)),
+    shownMailbox(app.db, await findMailbox(app.db, caller.propertyId)),
   );
 
   app.post("/mailbox/test", WITH_ACCOUNT, async ({ caller, body }) => {
-    const { messages } = await checkAccount(app, caller.propertyId, body);
-    return { ok: true, messages };
+    const { found } = await checkAccount(app, caller.propertyId, body);
+    return { ok: true, ...found };
   });
 
   app.put(
@@ -35,7 +35,7 @@ export default async function mailboxRoutes(app) {
         saveMailbox(app, propertyId, account),
       );
       app.jobs.wake("mailboxes");
-      return shownMailbox(mailbox);
+      return shownMailbox(app.db, mailbox);
     },
   );
 

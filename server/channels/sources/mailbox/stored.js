@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { partition } from "es-toolkit";
 import { MINUTE_MS, timestamp } from "../../../../rules/dates.js";
 import { brokenRule, invalidInput } from "../../../http/refusal.js";
 import { raiseNotice } from "../../../notices/raise.js";
@@ -9,7 +10,7 @@ import { MAILBOX_PROBLEMS, tryMailbox } from "./connection.js";
 const RETRY_MS = [1000, 2000, 5000, 15_000, MINUTE_MS, 5 * MINUTE_MS];
 // Providers lock an account that keeps failing to sign in.
 const SIGN_IN_RETRY_MS = 15 * MINUTE_MS;
-const HEALTHY = { failures: 0, retryAt: null, errorCode: null };
+export const HEALTHY = { failures: 0, retryAt: null, errorCode: null };
 
 export const findMailbox = (db, propertyId) =>
   db
@@ -18,9 +19,16 @@ export const findMailbox = (db, propertyId) =>
     .where("propertyId", "=", propertyId)
     .executeTakeFirst();
 
-export function shownMailbox(mailbox) {
+export async function shownMailbox(db, mailbox) {
   if (!mailbox) return { status: "none" };
-  const { host, port, username, folder, errorCode, lastCheckedAt } = mailbox;
+  const { host, port, username, errorCode, lastCheckedAt } = mailbox;
+  const folders = await db
+    .selectFrom("mailboxFolders")
+    .selectAll()
+    .where("mailboxId", "=", mailbox.id)
+    .orderBy("path")
+    .execute();
+  const paths = folders.map(({ path }) => path);
   const working = lastCheckedAt ? "connected" : "connecting";
   return {
     status: errorCode ? "error" : working,
@@ -28,13 +36,15 @@ export function shownMailbox(mailbox) {
     port,
     secure: Boolean(mailbox.secure),
     username,
-    folder,
+    folder: mailbox.onlyFolder,
+    folders: partition(paths, (path) => path === "INBOX").flat(),
     serverName: mailbox.serverName,
     errorCode,
     lastError: MAILBOX_PROBLEMS[errorCode] ?? null,
     lastCheckedAt,
     lastBookingAt: mailbox.lastBookingAt,
-    lookingBack: !mailbox.uidValidity || mailbox.lastUid < mailbox.lastOldUid,
+    lookingBack:
+      !lastCheckedAt || folders.some((it) => it.lastUid < it.lastOldUid),
   };
 }
 
@@ -42,18 +52,19 @@ const isSameAccount = (saved, given) =>
   saved?.host === given.host && saved.username === given.username;
 
 /** Connects with `given`, or refuses with the reason. A saved password goes only to its own server. */
-export async function checkAccount(app, propertyId, given) {
+export async function checkAccount(app, propertyId, { folder, ...given }) {
   const saved = await findMailbox(app.db, propertyId);
   if (!given.password && !isSameAccount(saved, given)) {
     throw invalidInput({ field: "password", problem: "required" });
   }
   const password = given.password || app.vault.open(saved.sealedPassword);
-  const { problem, messages } = await tryMailbox(app, { ...given, password });
+  const account = { ...given, password, onlyFolder: folder };
+  const { problem, ...found } = await tryMailbox(app, account);
   if (problem) throw brokenRule(problem, MAILBOX_PROBLEMS[problem]);
-  return { account: { ...given, password }, messages };
+  return { account, found };
 }
 
-function touchHealth(change) {
+export function touchHealth(change) {
   change.touch("mailbox");
   change.touch("channels");
 }
@@ -69,10 +80,10 @@ async function forget(change) {
 export const removeMailbox = (app, propertyId) =>
   changeProperty(app, propertyId, forget);
 
-const setColumns = (db, id, columns) =>
+export const setColumns = (db, id, columns) =>
   db.updateTable("mailboxes").set(columns).where("id", "=", id).execute();
 
-/** The same folder of the same account goes on from where it was. */
+/** In the same account, each folder that is still watched goes on from where it was. */
 export const saveMailbox = (app, propertyId, { password, ...account }) =>
   changeProperty(app, propertyId, async (change) => {
     const { trx } = change;
@@ -85,39 +96,24 @@ export const saveMailbox = (app, propertyId, { password, ...account }) =>
       secure: Number(account.secure),
       sealedPassword: app.vault.seal(password),
     };
-    if (isSameAccount(saved, account) && saved.folder === account.folder) {
+    if (isSameAccount(saved, account)) {
+      if (saved.onlyFolder !== account.onlyFolder) columns.lastCheckedAt = null;
       await setColumns(trx, saved.id, columns);
       touchHealth(change);
     } else {
       await forget(change);
       await trx
         .insertInto("mailboxes")
-        .values({ id: randomUUID(), propertyId, ...columns })
+        .values({
+          id: randomUUID(),
+          propertyId,
+          watchedSince: change.now,
+          ...columns,
+        })
         .execute();
     }
     return findMailbox(trx, propertyId);
   });
-
-/** Records how far the folder has been read, in `mailbox` too. */
-export async function noteProgress(app, mailbox, progress = {}) {
-  const { channelIds = [], ...given } = progress;
-  const columns = { ...given, ...HEALTHY, lastCheckedAt: timestamp() };
-  await changeProperty(app, mailbox.propertyId, async (change) => {
-    const { trx } = change;
-    if ((await findMailbox(trx, mailbox.propertyId))?.id !== mailbox.id) return;
-    await setColumns(trx, mailbox.id, columns);
-    for (const channelId of new Set(channelIds)) {
-      await trx
-        .insertInto("mailboxChannels")
-        .values({ mailboxId: mailbox.id, channelId })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-    }
-    if (mailbox.errorCode) touchHealth(change);
-    else change.touch("mailbox");
-  });
-  Object.assign(mailbox, columns);
-}
 
 /** One outage raises one notice. */
 export const noteFailure = (app, mailbox, problem) =>

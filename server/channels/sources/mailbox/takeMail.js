@@ -1,8 +1,8 @@
-// Reads the mail that has come since the last look, and keeps only bookings.
+// Reads the mail that has come to the open folder since the last look, and keeps what is worth keeping.
+import { createHash } from "node:crypto";
 import { uniqBy } from "es-toolkit";
 import { DAY_MS, timestamp, todayIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
-import { inBatches } from "../../../db/batches.js";
 import {
   channelFor,
   connectedChannels,
@@ -11,8 +11,15 @@ import {
 } from "../messages/deliver.js";
 import { worthKeeping } from "../messages/keeping.js";
 import { messagesInMail, openMail } from "../messages/read.js";
+import { requireConnected } from "./connection.js";
+import { isOutgoing } from "./folders.js";
+import {
+  findFolder,
+  noteFolder,
+  noteProgress,
+  takenAmong,
+} from "./progress.js";
 import { isFromChannel, serverNameIn } from "./sender.js";
-import { noteProgress } from "./stored.js";
 
 const MAILS_PER_STEP = 50;
 const MAILS_TO_LEARN_FROM = 30;
@@ -34,18 +41,18 @@ const orLogged = (app, reading) =>
 
 async function opened(app, fetched) {
   const mails = [];
-  for (const { uid, source, headers, internalDate } of fetched) {
+  for (const { uid, hash, source, headers, internalDate } of fetched) {
     const bytes = source ?? headers;
     const mail = bytes && (await orLogged(app, openMail(bytes)));
     if (!mail) continue;
     mail.sentAt ??= new Date(internalDate).toISOString();
-    mails.push({ ...mail, uid });
+    mails.push({ ...mail, uid, hash });
   }
   return mails.sort((a, b) => a.uid - b.uid);
 }
 
 /** Learns from `mails` and the open folder's newest, until the name is known. */
-async function learnServerName(app, client, mailbox, mails = []) {
+export async function learnServerName(app, client, mailbox, mails = []) {
   const { exists } = client.mailbox;
   if (mailbox.serverName || !exists) return;
   const newest = await client.fetchAll(
@@ -61,11 +68,37 @@ async function learnServerName(app, client, mailbox, mails = []) {
   if (serverName) await noteProgress(app, mailbox, { serverName });
 }
 
-async function bookingsIn(app, mail, { mailbox, property, channels }) {
-  const wasThere = mail.uid <= mailbox.lastOldUid;
+/** A mail keeps its bytes, and so its hash, in whichever folder it lies. */
+async function fetchUntaken(app, client, mailbox, uids) {
+  const fetched = await client.fetchAll(
+    uids,
+    {
+      uid: true,
+      internalDate: true,
+      labels: true,
+      source: { maxLength: FETCHED_BYTES },
+    },
+    { uid: true },
+  );
+  requireConnected(client);
+  const incoming = fetched
+    .filter((mail) => mail.source && !isOutgoing(mail))
+    .map((mail) => ({
+      ...mail,
+      hash: createHash("sha256").update(mail.source).digest("base64url"),
+    }));
+  const hashes = incoming.map(({ hash }) => hash);
+  const taken = await takenAmong(app.db, mailbox, hashes);
+  return incoming.filter(({ hash }) => !taken.has(hash));
+}
+
+async function keptOf(app, mail, { mailbox, folder, property, channels }) {
+  // An old mail that is moved gets a new UID, so its date tells too.
+  const isOld =
+    mail.uid <= folder.lastOldUid || mail.sentAt < mailbox.watchedSince;
   const today = todayIn(property.timeZone);
   const messages = (await messagesInMail(app, property, mail))
-    .filter((message) => !(wasThere && isHistory(message, mail.sentAt, today)))
+    .filter((message) => !(isOld && isHistory(message, mail.sentAt, today)))
     .map((message) => ({
       ...message,
       channel: channelFor(message, channels),
@@ -76,77 +109,79 @@ async function bookingsIn(app, mail, { mailbox, property, channels }) {
   return worthKeeping(app.db, channels, messages);
 }
 
-async function takeSome(app, client, mailbox, uids) {
+/** Gives what `noteFolder` takes. */
+async function takeSome(app, client, mailbox, folder, uids) {
   const { propertyId } = mailbox;
-  const fetched = await client.fetchAll(
-    uids,
-    { uid: true, internalDate: true, source: { maxLength: FETCHED_BYTES } },
-    { uid: true },
-  );
-  requireConnected(client);
+  const fetched = await fetchUntaken(app, client, mailbox, uids);
+  const mails = await opened(app, fetched);
+  await learnServerName(app, client, mailbox, mails);
   const property = await app.db
     .selectFrom("properties")
     .selectAll()
     .where("id", "=", propertyId)
     .executeTakeFirstOrThrow();
   const channels = await connectedChannels(app.db, propertyId);
-  const context = { mailbox, property, channels };
+  const context = { mailbox, folder, property, channels };
 
-  const bookings = [];
-  const mails = await opened(app, fetched);
-  await learnServerName(app, client, mailbox, mails);
+  const messages = [];
+  const hashes = [];
   for (const mail of mails) {
-    const found = await orLogged(app, bookingsIn(app, mail, context));
-    bookings.push(...(found ?? []));
+    const kept = (await orLogged(app, keptOf(app, mail, context))) ?? [];
+    messages.push(...kept);
+    if (kept.length > 0) hashes.push(mail.hash);
   }
-  await deliver(app, propertyId, bookings);
-  // A crash before this reads the same mail again, which intake knows for a repeat.
-  await noteProgress(app, mailbox, {
-    lastUid: uids.at(-1),
-    channelIds: bookings.flatMap(({ channel }) => channel?.id ?? []),
-    ...(bookings.length > 0 && { lastBookingAt: timestamp() }),
-  });
+  await deliver(app, propertyId, messages);
+  const channelIds = messages.flatMap(({ channel }) => channel?.id ?? []);
+  return { hashes, channelIds };
 }
 
-// On a connection that has dropped, the client answers with nothing instead of failing.
-function requireConnected(client, answer = true) {
-  if (!client.usable || !answer) throw new Error("The connection was lost");
+/** A folder that is new, or that the server has numbered afresh, starts from its beginning. */
+async function positionIn(app, client, mailbox, path) {
+  const uidValidity = String(client.mailbox.uidValidity);
+  const saved = await findFolder(app.db, mailbox, path);
+  if (saved?.uidValidity === uidValidity) return saved;
+  const newest = client.mailbox.exists
+    ? await client.fetchOne("*", { uid: true })
+    : { uid: 0 };
+  requireConnected(client, newest);
+  const folder = {
+    mailboxId: mailbox.id,
+    path,
+    uidValidity,
+    lastUid: 0,
+    lastOldUid: newest.uid,
+  };
+  await noteFolder(app, mailbox, folder);
+  return folder;
 }
 
-async function takeMatching(app, client, mailbox, query) {
-  const after = mailbox.lastUid;
+async function uidsAfter(client, lastUid, query) {
+  if (client.mailbox.exists === 0) return [];
   const found = await client.search(
-    { uid: `${after + 1}:*`, ...query },
+    { uid: `${lastUid + 1}:*`, ...query },
     { uid: true },
   );
   requireConnected(client, found);
   // "n:*" gives the last mail even when n is past it.
-  const uids = found.filter((uid) => uid > after).sort((a, b) => a - b);
-  const wanted = uids.filter((uid) => !query || uid <= mailbox.lastOldUid);
-  for (const some of inBatches(wanted, MAILS_PER_STEP)) {
-    await takeSome(app, client, mailbox, some);
-  }
+  return found.filter((uid) => uid > lastUid).sort((a, b) => a - b);
 }
 
-export async function takeNewMail(app, client, mailbox) {
-  const { uidValidity, exists } = client.mailbox;
-  // A server that renumbers its mail makes the old position meaningless.
-  if (String(uidValidity) !== mailbox.uidValidity) {
-    const newest = exists
-      ? await client.fetchOne("*", { uid: true })
-      : { uid: 0 };
-    requireConnected(client, newest);
-    await noteProgress(app, mailbox, {
-      uidValidity: String(uidValidity),
-      lastUid: 0,
-      lastOldUid: newest.uid,
-    });
-  }
-  if (mailbox.lastUid < mailbox.lastOldUid) {
-    const since = new Date(Date.now() - MESSAGE_LIMITS.lookBackDays * DAY_MS);
-    await takeMatching(app, client, mailbox, { since });
-    await noteProgress(app, mailbox, { lastUid: mailbox.lastOldUid });
-  }
-  if (client.mailbox.exists !== 0) await takeMatching(app, client, mailbox);
-  await noteProgress(app, mailbox);
+/** Takes one step's mail from the open folder at `path`, so that no folder holds up the others. True if more may wait. */
+export async function takeNextMail(app, client, mailbox, path) {
+  const folder = await positionIn(app, client, mailbox, path);
+  const isLookingBack = folder.lastUid < folder.lastOldUid;
+  const since = new Date(Date.now() - MESSAGE_LIMITS.lookBackDays * DAY_MS);
+  const waiting = (
+    await uidsAfter(client, folder.lastUid, isLookingBack && { since })
+  ).filter((uid) => !isLookingBack || uid <= folder.lastOldUid);
+  if (waiting.length === 0 && !isLookingBack) return false;
+
+  const uids = waiting.slice(0, MAILS_PER_STEP);
+  const isLastStep = uids.length === waiting.length;
+  const taken =
+    uids.length > 0 ? await takeSome(app, client, mailbox, folder, uids) : {};
+  const lastUid = isLookingBack && isLastStep ? folder.lastOldUid : uids.at(-1);
+  // A crash before this reads the same mail again, which intake knows for a repeat.
+  await noteFolder(app, mailbox, { ...folder, lastUid }, taken);
+  return isLookingBack || !isLastStep;
 }

@@ -1,28 +1,8 @@
 // Keeps one connection open to each mailbox.
-import { MINUTE_MS, timestamp } from "../../../../rules/dates.js";
+import { timestamp } from "../../../../rules/dates.js";
 import { openMailbox, problemOf } from "./connection.js";
+import { follow } from "./follow.js";
 import { noteFailure } from "./stored.js";
-import { takeNewMail } from "./takeMail.js";
-
-// For a server without IDLE, and to notice a connection that died in silence.
-const LOOK_ANYWAY_MS = MINUTE_MS;
-
-/** Takes mail as it comes, until the connection ends. */
-async function follow(app, client, mailbox) {
-  let wake = () => {};
-  client.on("exists", () => wake());
-  client.on("close", () => wake());
-  while (client.usable) {
-    // Set before reading, so that a mail that comes meanwhile is not missed.
-    const news = new Promise((resolve) => (wake = resolve));
-    await takeNewMail(app, client, mailbox);
-    const timer = setTimeout(wake, LOOK_ANYWAY_MS);
-    client.idle().catch(() => client.close());
-    await news;
-    clearTimeout(timer);
-    await client.noop();
-  }
-}
 
 async function watch(app, mailbox, signal) {
   let problem = "mailbox_unreachable";
