@@ -26,7 +26,9 @@ export async function sendMail(app, message) {
     });
   } catch (error) {
     app.log.warn({ code: error.code }, "mail failed");
-    const reason = error.response ?? error.code;
+    // A refused certificate has only the code of any broken connection.
+    const isUntrusted = /certificate/.test(error.message);
+    const reason = error.response ?? (isUntrusted ? error.message : error.code);
     const message = `The mail server did not take the message (${reason})`;
     throw new Refusal(502, "mail_failed", message, { reason });
   }
