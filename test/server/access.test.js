@@ -12,6 +12,7 @@ const OPEN = [
   "POST /auth/sign-up",
   "POST /auth/sign-in",
   "GET /calendars/{token}.ics",
+  "GET /forward/{token}",
   "POST /forward/{token}",
 ];
 

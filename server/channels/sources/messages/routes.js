@@ -3,23 +3,21 @@ import { MESSAGE_LIMITS, pasteSchema } from "../../../../rules/mailbox.js";
 import { FOR_ANYONE, FOR_STAFF } from "../../../accounts/access.js";
 import { checked } from "../../../http/schemas.js";
 import { failureThrottle } from "../../../http/throttle.js";
-import { propertyOfAddress, showAddress, takeForwarded } from "./forwarding.js";
+import {
+  noText,
+  propertyOfAddress,
+  showAddress,
+  takeForwarded,
+} from "./forwarding.js";
 import { paste } from "./paste.js";
+import { isMultipart, postedTexts, textIn } from "./posted.js";
 
 const MOST_WRONG_ADDRESSES = 20;
-// Forwarding apps and shortcuts each have their own name for the text.
-const TEXT_FIELDS = ["text", "message", "body", "content", "msg"];
-
-const forwardedSchema = pasteSchema.extend({
-  // A time in a forwarder's own spelling is no reason to refuse a booking.
-  receivedAt: pasteSchema.shape.receivedAt.catch(undefined),
-});
-
-const textIn = (fields) =>
-  TEXT_FIELDS.map((name) => fields?.[name]).find(Boolean);
 
 const fieldsOfBody = (body) =>
-  typeof body === "string" ? { text: body } : { ...body, text: textIn(body) };
+  typeof body === "string"
+    ? { text: body }
+    : { ...body, text: textIn(body ?? {}) };
 
 const asItCame = (request, body, done) => done(null, body);
 
@@ -29,7 +27,38 @@ function parseForm(request, body, done) {
   done(null, textIn(fields) ? fields : body);
 }
 
+/** Takes every body as bytes, whatever its label. */
+async function forwardingRoutes(app) {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser("*", { parseAs: "buffer" }, asItCame);
+  // Fastify would refuse a label that is no media type. Only a multipart one says anything of use.
+  app.addHook("onRequest", async ({ headers }) => {
+    if (!isMultipart(headers)) delete headers["content-type"];
+  });
+  const throttled = failureThrottle(app, { max: MOST_WRONG_ADDRESSES });
+  app.route({
+    // Some apps put the text in the address, and send GET unless told otherwise.
+    method: ["GET", "POST"],
+    url: "/forward/:token",
+    exposeHeadRoute: false,
+    config: FOR_ANYONE,
+    schema: { params: z.object({ token: z.string() }) },
+    async handler(request) {
+      // Only a wrong address is throttled: a phone that comes back online sends many texts at once.
+      const property = await propertyOfAddress(
+        app.db,
+        request.params.token,
+      ).catch((error) => throttled(request, () => Promise.reject(error)));
+      const posts = await postedTexts(request);
+      // A browser's visit or a chat app's preview of the address is no message.
+      if (request.method === "GET" && posts.length === 0) throw noText();
+      return takeForwarded(app, property, posts);
+    },
+  });
+}
+
 export default async function messageRoutes(app) {
+  await app.register(forwardingRoutes);
   app.addContentTypeParser(
     "message/rfc822",
     { parseAs: "buffer", bodyLimit: MESSAGE_LIMITS.mailBytes },
@@ -61,23 +90,5 @@ export default async function messageRoutes(app) {
 
   app.post("/forwarding/renew", (request) =>
     showAddress(request, { isRenewal: true }),
-  );
-
-  const throttled = failureThrottle(app, { max: MOST_WRONG_ADDRESSES });
-  app.post(
-    "/forward/:token",
-    {
-      config: FOR_ANYONE,
-      schema: { params: z.object({ token: z.string() }) },
-    },
-    async (request) => {
-      // Only a wrong address is throttled: a phone that comes back online sends many texts at once.
-      const property = await propertyOfAddress(
-        app.db,
-        request.params.token,
-      ).catch((error) => throttled(request, () => Promise.reject(error)));
-      const input = checked(forwardedSchema, fieldsOfBody(request.body));
-      return takeForwarded(app, property, input);
-    },
   );
 }
