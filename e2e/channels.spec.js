@@ -207,7 +207,7 @@ test("the mailbox says why it refuses, then connects; a forwarded text shows its
   );
   await field(page, "Folder").clear();
   await button(page, "Test connection").click();
-  await expect(shown(page, "It works: 0 mails in the folder")).toBeVisible();
+  await expect(shown(page, "It works: 1 folder to watch")).toBeVisible();
   await button(page, "Save").click();
   await expect(shown(page, `Connected · ${account.username}`)).toBeVisible();
 

@@ -1,16 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { Platform } from "react-native";
 import { useForwarding, useMessageWrites } from "../../lib/api/messages";
-import { useFormat } from "../../lib/format";
-import styles from "../../styles/channels/Section.styles";
 import Banner from "../Banner";
 import Card from "../Card";
 import CopyLink from "../CopyLink";
 import ChoiceField from "../fields/ChoiceField";
 import QueryState from "../QueryState";
 import Row from "../Row";
-import Fact from "./Fact";
+import LastText from "./LastText";
 import RenewButton from "./RenewButton";
 import Steps from "./Steps";
 
@@ -18,27 +16,18 @@ const PHONES = ["android", "ios"];
 
 export default function ForwardingCard() {
   const { t } = useTranslation();
-  const format = useFormat();
   const forwarding = useForwarding();
   const { renewForwarding } = useMessageWrites();
   const [phone, setPhone] = useState(Platform.OS === "ios" ? "ios" : "android");
   const label = t("channels.forwarding.address");
+  const stepsFor = (what) =>
+    t(`channels.forwarding.${phone}.${what}`, { returnObjects: true });
 
-  const address = ({ url, reachable, lastReceivedAt }) => (
+  const address = ({ url, reachable, lastReceivedAt, lastOutcome }) => (
     <>
       <CopyLink label={label} value={url} />
       <Row>
-        <View style={styles.words}>
-          {lastReceivedAt ? (
-            <Fact icon="check-circle-outline" tone="success">
-              {t("channels.forwarding.last", {
-                age: format.age(lastReceivedAt),
-              })}
-            </Fact>
-          ) : (
-            <Fact icon="timer-sand">{t("channels.forwarding.nothingYet")}</Fact>
-          )}
-        </View>
+        <LastText receivedAt={lastReceivedAt} outcome={lastOutcome} />
         <RenewButton
           name={label}
           means={t("channels.forwarding.renewMeans")}
@@ -70,8 +59,14 @@ export default function ForwardingCard() {
           label: t(`channels.forwarding.${value}.name`),
         }))}
       />
+      <Steps title={t("channels.forwarding.texts")} steps={stepsFor("steps")} />
+      <Banner
+        tone="warning"
+        message={t(`channels.forwarding.${phone}.filter`)}
+      />
       <Steps
-        steps={t(`channels.forwarding.${phone}.steps`, { returnObjects: true })}
+        title={t("channels.forwarding.notifications")}
+        steps={stepsFor("notificationSteps")}
       />
     </Card>
   );

@@ -11,6 +11,7 @@ import QueryState from "../QueryState";
 import Row from "../Row";
 import ActionButton from "./ActionButton";
 import MailboxDialog from "./MailboxDialog";
+import MailboxFacts from "./MailboxFacts";
 
 const TONES = { connected: "success", connecting: "neutral", error: "danger" };
 
@@ -51,6 +52,10 @@ export default function MailboxCard() {
           tone={TONES[mailbox.status]}
           title={`${t(`channels.mailbox.status.${mailbox.status}`)} · ${mailbox.username}`}
           message={stateOf(mailbox)}
+        />
+        <MailboxFacts
+          folders={mailbox.folders}
+          serverName={mailbox.serverName}
         />
         <Row wrap>
           <Button

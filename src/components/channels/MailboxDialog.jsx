@@ -25,21 +25,28 @@ export default function MailboxDialog({ mailbox, onClose }) {
     port,
     secure,
     username = "",
-    folder = "",
+    folder,
   } = isSaved ? mailbox : PROVIDERS[0];
   const [provider, setProvider] = useState(
     (MAILBOX_PRESETS.find((preset) => preset.host === host) ?? OWN_SERVER).code,
   );
   const form = useForm({
     schema: mailboxSchema,
-    defaultValues: { host, port, secure, username, folder, password: "" },
+    defaultValues: {
+      host,
+      port,
+      secure,
+      username,
+      folder: folder ?? "",
+      password: "",
+    },
     onSubmit: saveMailbox,
     onSaved: onClose,
   });
   const test = useAction(
     form.handleSubmit(async (account) => {
-      const { messages: count } = await testMailbox(account);
-      toast(t("channels.mailbox.testPassed", { count }));
+      const { folders } = await testMailbox(account);
+      toast(t("channels.mailbox.testPassed", { count: folders.length }));
     }),
   );
 

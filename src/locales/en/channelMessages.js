@@ -1,29 +1,56 @@
 export const forwarding = {
-  title: "Text messages",
+  title: "Texts and notifications",
   intro:
-    "NOL, Yeogieottae and others send bookings by text. Have your phone forward them here. Only bookings are kept; other texts, sign-in codes included, are never stored.",
+    "NOL, Yeogieottae and others send bookings by text or KakaoTalk. Have your phone forward them here. Only what may be a booking is kept; sign-in codes and private texts are never stored.",
   address: "Forwarding address",
   last: "Last text arrived {{age}}",
   nothingYet: "No text has arrived yet",
+  outcomes: {
+    created: "Added as a new booking",
+    updated: "It changed a booking",
+    cancelled: "It cancelled a booking",
+    unchanged: "Already known",
+    inbox: "Waiting for you in the Inbox",
+    ignored: "It needed no change to the list",
+    not_a_booking: "Not a booking, so not kept",
+    unreadable:
+      "Could not be read. Check that the app sends the message's text",
+  },
   renewMeans:
     "The old address stops working at once. Put the new one into your phone, or bookings will not arrive.",
   phone: "Set it up on",
+  texts: "Text messages",
+  notifications: "Long texts, KakaoTalk and app notifications",
   android: {
     name: "Android",
     steps: [
-      "Install an app that forwards SMS to a web address (a webhook), such as MacroDroid.",
-      "Have it act on texts that contain “예약”, and POST the message as plain text to the address above.",
-      "Exempt that app from battery saving, so that it keeps running.",
-      "Send yourself a text with “예약” in it. Its arrival shows above.",
+      "Install an app that forwards to a web address (a webhook), such as MacroDroid.",
+      "When a text arrives, have it POST the message to the address above.",
+      "Exempt that app from battery saving.",
+      "Send yourself a text of ten lines or so. Its arrival shows above.",
+    ],
+    filter:
+      "Do not filter on “예약” alone: a cancellation may say only “취소”. Forward all that the channels send.",
+    notificationSteps: [
+      "Booking texts are long (LMS or MMS), and some apps skip them. Turn on MMS in yours, or forward the Messages app's notifications.",
+      "Give the app notification access, and pick KakaoTalk and Pulse, Booking.com's app.",
+      "Send each notification's title and full (big) text to the same address.",
+      "In KakaoTalk, turn on message previews and do not mute the channels' chats.",
     ],
   },
   ios: {
     name: "iPhone",
     steps: [
-      "In Shortcuts, add an Automation: Message, containing “예약”, Run Immediately.",
+      "In Shortcuts, add an Automation: Message, with the channels' numbers as Sender, Run Immediately.",
       "Add the action “Get Contents of URL” with the address above, and set Method to POST.",
       "In its JSON body, add a text field named “text” and set it to Shortcut Input.",
-      "Send yourself a text with “예약” in it. Its arrival shows above.",
+      "To try it, add a friend as a Sender and have them text you. Its arrival shows above.",
+    ],
+    filter:
+      "Do not filter on “예약” alone: a cancellation may say only “취소”. If you filter by word, make an automation for each of 예약, 취소 and 변경.",
+    notificationSteps: [
+      "For long texts (LMS or MMS), turn on MMS Messaging in the settings of Messages.",
+      "This automation does not see KakaoTalk or app notifications. Paste those, or have the channel send mail.",
     ],
   },
 };
@@ -31,7 +58,7 @@ export const forwarding = {
 export const mailbox = {
   title: "E-mail",
   intro:
-    "Naver, Airbnb and others mail each booking. We read the last {{days}} days, then each mail as it comes. Only bookings are kept, and your mailbox is never changed.",
+    "Naver, Airbnb and others mail each booking. We read the last {{days}} days, then each mail as it comes. Only what may be a booking is kept, and your mailbox is never changed.",
   connect: "Connect mailbox",
   status: {
     connected: "Connected",
@@ -42,26 +69,42 @@ export const mailbox = {
   lastBooking: "Last booking mail {{age}}",
   noBookingYet: "Waiting for the first booking mail",
   provider: "Mail service",
+  inbox: "Main inbox",
+  watching: "Watching: {{names}}",
+  checkedBy:
+    "Senders are checked by {{serverName}}. Mail that it does not vouch for waits for your answer.",
+  notChecked:
+    "No mail here shows a sender check yet. Until one does, booking mail waits for your answer.",
   providers: {
     naver: {
       name: "Naver",
       steps: [
         "In Naver Mail, open 환경설정, POP3/IMAP 설정, and turn IMAP on.",
-        "In your Naver account's 2-step verification, make an application password.",
+        "In your Naver ID's security settings, turn on 2-step verification.",
+        "There, make an application password, and enter it below.",
+      ],
+    },
+    daum: {
+      name: "Daum",
+      steps: [
+        "In Daum Mail, open 설정, IMAP/POP3, and turn IMAP on.",
+        "In your Kakao Account's security settings, turn on 2-step verification.",
+        "There, make an app password, and enter it below.",
+      ],
+    },
+    kakao: {
+      name: "Kakao",
+      steps: [
+        "In Kakao Mail, open 설정, IMAP/POP3, and turn IMAP on.",
+        "In your Kakao Account's security settings, turn on 2-step verification.",
+        "There, make an app password, and enter it below.",
       ],
     },
     gmail: {
       name: "Gmail",
       steps: [
         "Turn on 2-Step Verification in your Google Account.",
-        "Search the account for “App passwords” and make one.",
-      ],
-    },
-    daum: {
-      name: "Daum",
-      steps: [
-        "In Daum Mail, open 환경설정, IMAP/POP3, and turn IMAP on.",
-        "In your account's security settings, make an app password.",
+        "Search the account for “App passwords”, make one, and enter it below.",
       ],
     },
     other: { name: "Other" },
@@ -72,10 +115,11 @@ export const mailbox = {
   username: "E-mail address or ID",
   password: "App password",
   folder: "Folder",
-  folderHint: "Leave it empty for the main inbox.",
+  folderHint:
+    "Leave it empty to watch all but sent mail, drafts, spam and trash. Name a folder to watch it alone.",
   test: "Test connection",
-  testPassed_one: "It works: 1 mail in the folder",
-  testPassed_other: "It works: {{count}} mails in the folder",
+  testPassed_one: "It works: 1 folder to watch",
+  testPassed_other: "It works: {{count}} folders to watch",
   askDisconnect: "Disconnect this mailbox?",
   disconnectMeans:
     "Booking mail no longer comes in by itself. Your reservations stay.",
