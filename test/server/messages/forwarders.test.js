@@ -3,6 +3,7 @@ import { describe, test } from "node:test";
 import { openChannelDesk } from "../../support/channelDesk.js";
 import { FORMS, messageText } from "../../support/channelMessages.js";
 import { clientOf } from "../../support/desk.js";
+import { KOREAN_FORMS } from "../../support/koreanMessages.js";
 
 const JSON_TYPE = "application/json; charset=utf-8";
 const FORM_TYPE = "application/x-www-form-urlencoded";
@@ -116,8 +117,7 @@ describe("a forwarder's body books and cancels", () => {
 });
 
 describe("a notification's title does not change how its text is read", () => {
-  for (const [name, layout] of Object.entries(FORMS)) {
-    if (layout.sender) continue;
+  for (const [name, layout] of Object.entries(KOREAN_FORMS)) {
     test(name, async (t) => {
       const desk = await openPhoneDesk(t, layout.code);
       const { displayName: title } = await desk.connect(layout.code);
