@@ -1,6 +1,7 @@
 // Takes mail as it comes, over one connection. The server tells of new mail only in the
 // folder that is open, which is the home folder. The others are asked in turn.
 import { MINUTE_MS } from "../../../../rules/dates.js";
+import { openMail } from "../messages/read.js";
 import { homeOf, openFolder, requireConnected } from "./connection.js";
 import { listSortedFolders } from "./folders.js";
 import { noteLook } from "./progress.js";
@@ -56,6 +57,8 @@ export async function follow(app, client, mailbox) {
   const home = homeOf(mailbox);
   const readAt = new Map();
   let fullLookAt = -Infinity;
+  // The reader's thread is slow to start, and the first booking should not wait for it.
+  await openMail(Buffer.from("Subject:\r\n\r\n"));
   await learnServerName(app, client, mailbox);
 
   while (client.usable) {
