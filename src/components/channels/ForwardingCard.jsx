@@ -25,9 +25,9 @@ export default function ForwardingCard() {
 
   const address = ({ url, reachable, lastReceivedAt, lastOutcome }) => (
     <>
+      <LastText receivedAt={lastReceivedAt} outcome={lastOutcome} />
       <CopyLink label={label} value={url} />
       <Row>
-        <LastText receivedAt={lastReceivedAt} outcome={lastOutcome} />
         <RenewButton
           name={label}
           means={t("channels.forwarding.renewMeans")}

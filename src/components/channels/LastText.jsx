@@ -1,40 +1,29 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useFormat } from "../../lib/format";
-import styles from "../../styles/channels/Section.styles";
+import Banner from "../Banner";
 import Fact from "./Fact";
 
-const DONE = { icon: "check-circle-outline", tone: "success" };
-const PASSED_OVER = { icon: "minus-circle-outline" };
-const LOOKS = {
-  created: DONE,
-  updated: DONE,
-  cancelled: DONE,
-  unchanged: DONE,
-  inbox: { icon: "help-circle-outline", tone: "warning" },
-  ignored: PASSED_OVER,
-  not_a_booking: PASSED_OVER,
-  unreadable: { icon: "alert-circle-outline", tone: "danger" },
+const TONES = {
+  created: "success",
+  updated: "success",
+  cancelled: "success",
+  unchanged: "success",
+  inbox: "warning",
+  unreadable: "danger",
 };
 
 /** When the last forwarded text came, and what became of it. */
 export default function LastText({ receivedAt, outcome }) {
   const { t } = useTranslation();
   const format = useFormat();
+  if (!receivedAt) {
+    return <Fact icon="timer-sand">{t("channels.forwarding.nothingYet")}</Fact>;
+  }
   return (
-    <View role="status" style={styles.words}>
-      {receivedAt ? (
-        <Fact icon="message-text-outline">
-          {t("channels.forwarding.last", { age: format.age(receivedAt) })}
-        </Fact>
-      ) : (
-        <Fact icon="timer-sand">{t("channels.forwarding.nothingYet")}</Fact>
-      )}
-      {Boolean(LOOKS[outcome]) && (
-        <Fact {...LOOKS[outcome]}>
-          {t(`channels.forwarding.outcomes.${outcome}`)}
-        </Fact>
-      )}
-    </View>
+    <Banner
+      tone={TONES[outcome] ?? "neutral"}
+      title={t("channels.forwarding.last", { age: format.age(receivedAt) })}
+      message={outcome && t(`channels.forwarding.outcomes.${outcome}`)}
+    />
   );
 }

@@ -235,8 +235,7 @@ export default {
     file: "Import a file",
     fileMeans:
       "Bring in the bookings you already have, from an Excel or CSV download.",
-    pasteMeans:
-      "For KakaoTalk messages, which cannot be forwarded this way: copy them and paste.",
+    pasteMeans: "For anything that does not come by itself: copy it and paste.",
   },
   errors: {
     ...mailboxErrors,
