@@ -180,6 +180,15 @@ test("a body with no text is refused with the way to send one, and the screen is
   assert.equal(await desk.lastOutcome(), "unreadable");
 });
 
+test("a list of more texts than a paste may hold is refused whole", async (t) => {
+  const desk = await openPhoneDesk(t);
+  const { body } = await desk.forward(
+    ...json(Array(501).fill({ text: nol() })),
+  );
+  assert.equal(body.code, "too_many_messages");
+  assert.deepEqual(await desk.stays(), []);
+});
+
 test("the last text's outcome is shown, and nothing of a text that was not kept", async (t) => {
   const desk = await openPhoneDesk(t);
   const outcomeOf = async (text) => {

@@ -1,8 +1,8 @@
 // The secret address to which a phone forwards its texts.
 import { randomUUID } from "node:crypto";
-import { pasteSchema } from "../../../../rules/mailbox.js";
+import { MESSAGE_LIMITS, pasteSchema } from "../../../../rules/mailbox.js";
 import { linkBase } from "../../../http/links.js";
-import { notFound, Refusal } from "../../../http/refusal.js";
+import { brokenRule, notFound, Refusal } from "../../../http/refusal.js";
 import { checked } from "../../../http/schemas.js";
 import { isLocalHostname } from "../../../net/guard.js";
 import { changeProperty } from "../../../properties/change.js";
@@ -104,6 +104,11 @@ async function messagesIn(app, property, channels, post) {
 /** A phone forwards everything, so only what is worth keeping goes to intake. */
 async function deliverPosts(app, property, posts) {
   if (posts.length === 0) throw noText();
+  const limit = MESSAGE_LIMITS.messagesInPaste;
+  if (posts.length > limit) {
+    const advice = `Send at most ${limit} messages at a time`;
+    throw brokenRule("too_many_messages", advice, { limit });
+  }
   const channels = await connectedChannels(app.db, property.id);
   const messages = [];
   for (const post of posts) {
