@@ -24,6 +24,8 @@ function reusingStatements(sqlite) {
     prepare(sql) {
       // On a full disk SQLite has rolled back by itself, and a second try would hide that error.
       if (sql === "rollback" && !sqlite.inTransaction) return NOTHING_TO_DO;
+      // A kept "select *" would go on naming the columns that its table had before.
+      if (/^(?:alter|drop) /.test(sql)) statements.clear();
       if (!statements.has(sql)) {
         if (statements.size >= KEPT_STATEMENTS) statements.clear();
         statements.set(sql, withFastRows(sqlite.prepare(sql)));

@@ -76,7 +76,13 @@ async function furnish(t) {
   await (await desk.link("booking", room)).list([on("09-01/09-03")]);
   const [blocked] = await desk.stays("from=2027-09-01");
   await desk.post(`/reservations/${blocked.id}/own-block`);
+  const text = "[에어비앤비] 10/9부터 2박 손님 예약, 조회 48213";
+  const { messages } = await desk.post("/intake/messages", { text });
+  await desk.post(`/inbox/${messages[0].inboxId}/resolve`, {
+    ...on("10-09/10-11", { action: "complete", roomId: room.id }),
+  });
   const ids = {
+    layouts: [(await desk.get("/layouts")).items[0].id],
     "own-blocks": [(await desk.get("/own-blocks")).items[0].id],
     rooms: [room.id],
     reservations: [stay.id],

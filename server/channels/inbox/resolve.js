@@ -10,6 +10,7 @@ import { findReservation } from "../../reservations/write.js";
 import { resultsOf } from "../intake/outcome.js";
 import { reviewAsked } from "../intake/reports.js";
 import { changeByIntake, run } from "../intake/run.js";
+import { giveSender } from "../layouts/stored.js";
 import { teach } from "../layouts/teach.js";
 import { addMapping } from "../mappings.js";
 import { markClosedByHand } from "../outbound/closeByHand.js";
@@ -68,6 +69,9 @@ async function answerQuestions(change, owner, id, answer) {
         "That stay has been cancelled since",
       );
     }
+  }
+  if (answer.action === "apply" && question.sender) {
+    await giveSender(change.trx, channelId, question.sender);
   }
   const questions =
     kind === "missing" ? await chosenAmongMissing(change, all, answer) : all;

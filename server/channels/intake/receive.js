@@ -6,7 +6,7 @@ import { inBatches } from "../../db/batches.js";
 import { datesProblem, fingerprint, tidyReport } from "./report.js";
 
 const LONGEST_KEPT_TEXT = 20_000;
-const TRUST = ["unverified", "forwarded", "owner"];
+const TRUST = ["unverified", "forwarded", "verified", "owner"];
 
 const squeezed = (text) => text?.normalize("NFC").replace(/\s+/g, "");
 

@@ -148,8 +148,8 @@ function countsOf(results) {
  * Takes what a reader made of one paste, mail, file or sync. Returns the counts, and one result for each report.
  *
  * `channel` is null if it is not connected (then give `channelCode`, if known) or for route "list".
- * `route` is "feed", "message", "file" or "list". `trust` is "owner", "forwarded" (cancels only by
- * exact number) or "unverified" (waits for the owner). `text` stands in for a report's own.
+ * `route` is "feed", "message", "file" or "list". `trust` is "owner", "verified" (mail that its provider
+ * vouches for), "forwarded" (cancels only by exact number) or "unverified" (waits for the owner). `text` stands in for a report's own.
  * `preview` keeps nothing. `alsoSave(change)` runs in the last transaction.
  */
 export async function applyReports(app, given) {

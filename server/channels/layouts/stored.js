@@ -6,14 +6,14 @@ const layoutsOf = (db, propertyId) =>
     .selectFrom("layouts")
     .innerJoin("channels", "channels.id", "layouts.channelId")
     .select(["layouts.id", "channelId", "code as channelCode", "kind"])
-    .select(["parts", "isConfirmed"])
+    .select(["parts", "isConfirmed", "sender"])
     .where("layouts.propertyId", "=", propertyId)
     .where("channels.archivedAt", "is", null);
 
 const readLayouts = precompiled((db, { propertyId }) =>
   layoutsOf(db, propertyId)
     .leftJoin("rooms", "rooms.id", "layouts.roomId")
-    .select(["sender", "roomId", "rooms.name as roomName"]),
+    .select(["roomId", "rooms.name as roomName"]),
 );
 
 const readRoomNames = precompiled((db, { propertyId }) =>
@@ -39,6 +39,15 @@ export const knownRoomCodes = async (db, propertyId) => [
   ...(await readRoomNames(db, { propertyId })),
   ...(await readMappedCodes(db, { propertyId })),
 ];
+
+/** The owner believes a mail from `sender`, which serves the channel's layouts that were taught by pasting. */
+export const giveSender = (db, channelId, sender) =>
+  db
+    .updateTable("layouts")
+    .set({ sender })
+    .where("channelId", "=", channelId)
+    .where("sender", "is", null)
+    .execute();
 
 const SHOWN_AS = { lastNight: "checkOut", requests: "other" };
 

@@ -58,7 +58,9 @@ async function readWaitingAgain(app, property, channel, sender) {
       const { reportedAt } = input.report;
       if (reportedAt) report.reportedAt = reportedAt;
       if (problem === input.problem && isEqual(report, input.report)) return;
-      const trust = sender && input.sender === sender ? "owner" : input.trust;
+      const isKnown =
+        input.trust === "unverified" && sender && input.sender === sender;
+      const trust = isKnown ? "verified" : input.trust;
       readings.push({ ...input, report, problem, trust });
     });
   }

@@ -5,7 +5,9 @@ import fc from "fast-check";
 import { addDays } from "../../../rules/dates.js";
 import { CATALOGUE } from "../../../server/channels/catalogue/index.js";
 import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { mailOf, passFor } from "../../support/channelMessages.js";
 import { INVENTED_LAYOUTS } from "../../support/inventedLayouts.js";
+import { imapTest, openMailDesk } from "../../support/mailDesk.js";
 
 const booking = (externalId, span, roomCode, guestName, amount, more) =>
   on(span, {
@@ -39,13 +41,13 @@ const THIRD = booking(
 );
 const TOLD = ["externalId", "checkIn", "checkOut", "guestName", "amount"];
 
-async function openClassroom(t, code = "ddnayo") {
-  const desk = await openChannelDesk(t);
+async function openClassroom(t, open = openChannelDesk) {
+  const desk = await open(t);
   const rooms = {};
   for (const name of ["별채", "사랑방", "다락"]) {
     rooms[name] = await desk.addRoom({ name, units: 99 });
   }
-  const channel = await desk.connect(code, { commissionPct: 10 });
+  const channel = await desk.connect("ddnayo", { commissionPct: 10 });
   const { url } = await desk.get("/forwarding");
   const complete = async (fields) => {
     const [{ id }] = await desk.inbox();
@@ -343,3 +345,48 @@ test("the owner sees a layout without its guests, and can delete it", async (t) 
   assert.equal((await desk.paste(SLASHES(THIRD))).inbox, 1);
   assert.deepEqual((await desk.get("/layouts")).items, []);
 });
+
+imapTest(
+  "mail in a taught layout applies by itself only from an address that the owner has believed",
+  async (t) => {
+    const desk = await openClassroom(t, openMailDesk);
+    await desk.teach(SENTENCE);
+    await desk.connectMailbox();
+    async function mail(
+      externalId,
+      from,
+      checks = [passFor(from.split("@")[1])],
+    ) {
+      const text = SENTENCE({ ...THIRD, externalId });
+      await desk.deliver(mailOf({ from, checks, text }));
+      const isAsked = async () =>
+        (await desk.inbox()).some((it) => it.report.externalId === externalId);
+      await desk.until(
+        async () => (await desk.stayOf({ externalId })) || isAsked(),
+      );
+      return isAsked();
+    }
+
+    assert.equal(await mail("M1", "notice@moon.example"), true);
+    await desk.answer("apply");
+    assert.equal(await mail("M2", "notice@moon.example"), false);
+    assert.equal(await mail("M3", "notice@moon.example", []), true);
+    assert.equal(await mail("M4", "someone@else.example"), true);
+  },
+);
+
+imapTest(
+  "a mail that the owner discarded is not asked about again when the mailbox is connected anew",
+  async (t) => {
+    const desk = await openClassroom(t, openMailDesk);
+    const from = "naverbooking_noreply@navercorp.com";
+    const checks = [passFor("navercorp.com")];
+    const text = "예약 1400000001 건 7월 9일~11일 안내";
+    await desk.deliver(mailOf({ from, checks, subject: "예약 알림", text }));
+    await desk.connectMailbox();
+    await desk.answer("dismiss");
+    await desk.delete("/mailbox");
+    await desk.connectMailbox();
+    assert.deepEqual(await desk.why(), []);
+  },
+);

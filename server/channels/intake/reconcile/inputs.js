@@ -197,13 +197,13 @@ function reasonToIgnore(draft, input, others) {
   if (booking?.state === "cancelled" && (kind || later.some(isCancellation))) {
     return "cancelled_before";
   }
-  // A layout that has been taught since makes the same message a new input.
+  // A message that is read better than before, as by a layout taught since, comes as a new input.
   const isItself = (other) =>
     other.text === input.text &&
     (other.bookingId ||
-      other.answer === "dismiss" ||
+      (other.answer === "dismiss" && input.trust !== "owner") ||
       (other.position < input.position && !isSetAside(other)));
-  if (input.route === "message" && draft.inputs.some(isItself)) {
+  if (input.route === "message" && input.text && draft.inputs.some(isItself)) {
     return "read_since";
   }
   // An older file that merely lists the booking must not dismiss what may be its cancellation.

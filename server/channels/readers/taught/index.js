@@ -1,4 +1,5 @@
 // Reads messages by the layouts that the owner has taught.
+import { pick } from "es-toolkit";
 import { readMessages } from "../messages/index.js";
 import { withoutBlanks } from "../values/index.js";
 import { fitsOf } from "./choose.js";
@@ -92,8 +93,10 @@ export function readByLayouts(
   const report = reason
     ? { kind: "unreadable", reason, found, text }
     : { ...found, text };
-  const { channelId, sender } = layout;
-  return { report, taught: { channelId, sender } };
+  return {
+    report,
+    taught: pick(layout, ["channelId", "channelCode", "sender"]),
+  };
 }
 
 /** One of readMessages' answers as the layouts read it, which may be as several. `context` has its options. */

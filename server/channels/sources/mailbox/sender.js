@@ -66,6 +66,15 @@ const ownAddress = ({ username, host }) =>
     ? username.toLowerCase()
     : `${username.toLowerCase()}@${host.replace(/^imap\./, "")}`;
 
+/** The mail's address, if the provider vouches for its domain. */
+export function vouchedSender({ sender, trace }, { serverName }) {
+  const host = domainOf(sender);
+  const isPassed = passedDomains(trace, serverName).some(
+    (domain) => isWithin(host, domain) || isWithin(domain, host),
+  );
+  return isPassed && !GUEST_RELAY.test(host) ? sender : undefined;
+}
+
 export function isFromChannel({ sender, trace }, code, mailbox) {
   const senderHost = domainOf(sender);
   // Imweb sends from the owner's own address.

@@ -19,7 +19,7 @@ import {
   noteProgress,
   takenAmong,
 } from "./progress.js";
-import { isFromChannel, serverNameIn } from "./sender.js";
+import { isFromChannel, serverNameIn, vouchedSender } from "./sender.js";
 
 const MAILS_PER_STEP = 50;
 const MAILS_TO_LEARN_FROM = 30;
@@ -97,14 +97,18 @@ async function keptOf(app, mail, { mailbox, folder, property, channels }) {
   const isOld =
     mail.uid <= folder.lastOldUid || mail.sentAt < mailbox.watchedSince;
   const today = todayIn(property.timeZone);
+  const sender = vouchedSender(mail, mailbox);
+  // The catalogue knows few channels' addresses, so a taught layout remembers its own.
+  const isVerified = ({ channelCode, taught }) =>
+    (sender && taught?.sender === sender) ||
+    isFromChannel(mail, taught?.channelCode ?? channelCode, mailbox);
   const messages = (await messagesInMail(app, property, mail))
     .filter((message) => !(isOld && isHistory(message, mail.sentAt, today)))
     .map((message) => ({
       ...message,
       channel: channelFor(message, channels),
-      trust: isFromChannel(mail, message.channelCode, mailbox)
-        ? "owner"
-        : "unverified",
+      sender,
+      trust: isVerified(message) ? "verified" : "unverified",
     }));
   return worthKeeping(app.db, channels, messages);
 }

@@ -74,9 +74,9 @@ async function pollFirst(app, channel, reports) {
   ]);
 }
 
-function reportOf({ report, channel, channelCode }) {
+function reportOf({ report, channel, channelCode, sender }) {
   const isBrand = channel && catalogueEntry(channelCode)?.via === channel.code;
-  return isBrand ? { ...report, soldVia: channelCode } : report;
+  return { ...report, sender, ...(isBrand && { soldVia: channelCode }) };
 }
 
 /**
