@@ -41,9 +41,11 @@ export const staySchema = z.object(stay).superRefine(stayDates);
 // Not a field of the stay: it books over an open question's hold, this once.
 const despiteDoubt = z.boolean().optional();
 
+// Channels write their numbers in capitals, and "#" is no part of one.
 const externalId = text(LIMITS.code)
+  .toUpperCase()
   .nullable()
-  .transform((number) => number || null)
+  .transform((number) => number?.replace(/[#\s]/g, "") || null)
   .optional();
 
 /** With `source` "channel" it is a booking that a connected channel sold. */

@@ -16,6 +16,7 @@ import {
   findReservation,
   insertReservation,
   isIdTaken,
+  numberTaken,
   updateReservation,
 } from "./write.js";
 
@@ -87,11 +88,7 @@ async function requireUnusedNumber(trx, { channelId }, externalId) {
     .where("externalId", "=", externalId)
     .where("byHand", "=", 0)
     .executeTakeFirst();
-  if (!other) return;
-  throw brokenRule("number_taken", "Another stay has this booking number", {
-    field: "externalId",
-    reservationId: other.id,
-  });
+  if (other) throw numberTaken(other.id);
 }
 
 async function withPrice(change, stay, edits, sentAmount) {

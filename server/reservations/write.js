@@ -6,7 +6,7 @@ import { hasArrived } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
-import { notFound } from "../http/refusal.js";
+import { brokenRule, notFound } from "../http/refusal.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./occupancy.js";
@@ -122,6 +122,12 @@ const touchNights = (change, stay) =>
 
 export const findReservation = async ({ trx, property }, id) =>
   reservationFromRow(await findOwned(trx, "reservations", property.id, id));
+
+export const numberTaken = (reservationId) =>
+  brokenRule("number_taken", "Another stay has this booking number", {
+    field: "externalId",
+    reservationId,
+  });
 
 /** Whether a client's id is a stay of this property already. Another property's is refused. */
 export async function isIdTaken({ trx, property }, id) {

@@ -87,6 +87,7 @@ export async function complete(change, owner, question, answer) {
     channel,
     kind: report.kind === "booked" && isChange ? "changed" : report.kind,
     report: { ...report, units: roomCodesOf(report).length },
+    isKindAssumed: !given.kind && !question.report?.kind,
     roomId,
     text: arrival.text,
     sender: question.sender,

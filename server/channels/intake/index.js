@@ -6,6 +6,7 @@ export { claimListedStays } from "./ownList.js";
 export { applyPolls, hasLostAStay, reviewLink } from "./polls.js";
 export {
   applyReports,
+  claimMessages,
   rereadInputs,
   reviewWaiting,
   unreadMessages,

@@ -4,7 +4,7 @@ import { todayIn } from "../../../rules/dates.js";
 import { readWhereIn } from "../../db/batches.js";
 import { newId } from "../../db/ids.js";
 import { findOwned } from "../../db/owned.js";
-import { isIdTaken } from "../../reservations/write.js";
+import { isIdTaken, numberTaken } from "../../reservations/write.js";
 import { inputOf } from "./receive.js";
 import { markEdits } from "./reconcile/editedRows.js";
 import { fingerprint } from "./report.js";
@@ -17,7 +17,7 @@ const NO_CHANNEL = { channelId: null, channelCode: null };
 function editableRows(db, propertyId, channel) {
   const rows = db
     .selectFrom("inputs")
-    .select(["inputs.id", "listId", "inputs.answer"])
+    .select(["inputs.id", "listId", "editOf", "inputs.answer"])
     .where("inputs.propertyId", "=", propertyId);
   if (!channel) return rows.where("route", "=", "list").execute();
   return rows
@@ -39,22 +39,29 @@ export async function findEdits(db, { propertyId, channel }, inputs) {
   );
   const keptIds = new Set(kept.map(({ id }) => id));
   const fresh = inputs.filter(({ id }) => !keptIds.has(id));
-  const listIds = new Set(kept.flatMap(({ listId }) => listId ?? []));
-  const goneIds = lacking.flatMap(({ id, answer }) =>
+  // An edit that could not be read waits beside its row, and goes when that row is there again.
+  const [spoilt, others] = partition(lacking, ({ editOf }) => editOf);
+  const goneIds = others.flatMap(({ id, answer }) =>
     answer === "dismiss" || answer === "complete" ? [] : id,
   );
-  if (fresh.length > 0 && goneIds.length > 0) {
-    const rows = db.selectFrom("inputs").selectAll();
-    const gone = (await readWhereIn(rows, "id", goneIds)).map(inputFromRow);
-    const { timeZone } = await db
-      .selectFrom("properties")
-      .select("timeZone")
-      .where("id", "=", propertyId)
-      .executeTakeFirstOrThrow();
-    markEdits({ fresh, gone, listIds, today: todayIn(timeZone) });
+  const rows = db.selectFrom("inputs").selectAll();
+  const gone = await readWhereIn(rows, "id", fresh.length > 0 ? goneIds : []);
+  const { timeZone } = await db
+    .selectFrom("properties")
+    .select("timeZone")
+    .where("id", "=", propertyId)
+    .executeTakeFirstOrThrow();
+  const [listId = newId()] = markEdits({
+    fresh: gone.length > 0 ? fresh : [],
+    kept,
+    gone: gone.map(inputFromRow),
+    today: todayIn(timeZone),
+  });
+  const spoiltIds = new Map(spoilt.map(({ id, editOf }) => [editOf, id]));
+  for (const input of inputs) {
+    input.mends = spoiltIds.get(input.editOf ?? input.id);
+    if (!channel) input.listId = listId;
   }
-  const [listId = newId()] = listIds;
-  if (!channel) for (const input of inputs) input.listId = listId;
 }
 
 /** A channel has just been connected, and gets the stays that the owner's list put down to it. */
@@ -89,7 +96,14 @@ export function recordByHand(app, propertyId, actor, booking) {
       ...inputOf(report, { route: "hand", trust: "owner", channelCode: null }),
       ...{ id: fingerprint(propertyId, id), stayId: id, roomId },
     };
-    await run(change, NO_CHANNEL, { arriving: [input] }, actor);
+    const { draft } = await run(
+      change,
+      NO_CHANNEL,
+      { arriving: [input] },
+      actor,
+    );
+    const other = draft.inputs.find((it) => it.id === input.id).numberTakenBy;
+    if (other) throw numberTaken(other.id);
     // The channel's link may since have put the booking on a record of its own.
     const stays = await trx
       .selectFrom("inputs")

@@ -129,7 +129,13 @@ export function withArrivals(change, stored, arriving) {
       Object.assign(revised, arrival());
     }
     const isRevised = before.isRevised || Object.keys(revised).length > 0;
-    byId.set(input.id, { ...before, ...revised, isRevised, isRepeat: true });
+    byId.set(input.id, {
+      ...before,
+      ...revised,
+      isRevised,
+      isRepeat: true,
+      mends: input.mends,
+    });
   }
   return [...byId.values()].sort((a, b) => a.position - b.position);
 }

@@ -1,5 +1,7 @@
 // Takes what readers made of messages, files and the open feed through intake.
 import { chunk, partition } from "es-toolkit";
+import { precompiled } from "../../db/precompiled.js";
+import { unindexed } from "../../db/unindexed.js";
 import { setChannelColumns } from "../stored.js";
 import { emptyOutcome, resultsOf } from "./outcome.js";
 import { findEdits } from "./ownList.js";
@@ -134,6 +136,25 @@ export async function rereadInputs(app, channel, inputs) {
     await run(change, sourceOf(channel), { inputIds: some.map((it) => it.id) });
   });
   await inSteps((work) => changeByIntake(app, channel.propertyId, work), steps);
+}
+
+const readUnclaimed = precompiled((db, { propertyId }) =>
+  db
+    .selectFrom("questions")
+    .innerJoin("inputs", "inputs.id", "questions.inputId")
+    .selectAll("inputs")
+    .where(unindexed("questions.propertyId"), "=", propertyId)
+    .where("questions.channelId", "is", null)
+    .where("route", "=", "message"),
+);
+
+/** The owner has pasted `reports` as `channel`'s. The same texts may have been waiting as nobody's. */
+export async function claimMessages(app, channel, reports) {
+  const waiting = await readUnclaimed(app.db, channel);
+  const same = waiting.filter((it) =>
+    reports.some(({ text }) => text === it.text),
+  );
+  await rereadInputs(app, channel, same.map(inputFromRow));
 }
 
 function countsOf(results) {

@@ -49,13 +49,11 @@ export const giveSender = (db, channelId, sender) =>
     .where("sender", "is", null)
     .execute();
 
-const SHOWN_AS = { lastNight: "checkOut", requests: "other" };
-
 function shownPart({ text, choices, fields }) {
   if (choices) return { text: choices.filter(Boolean).join(" / ") };
   if (!fields) return { text };
   const [field = "other"] = fields;
-  return { field: SHOWN_AS[field] ?? field };
+  return { field: field === "lastNight" ? "checkOut" : field };
 }
 
 export async function listLayouts(db, propertyId, { channelId }) {

@@ -274,7 +274,11 @@ test("after any edits of one sheet, the stays are the sheet's rows", async (t) =
     const sheet = new Map();
     for (const round of rounds) {
       for (const [guest, at] of round) sheet.set(guest, at);
-      const rows = [{ ...KIM, roomCode: "Ocean", paidAmount: 0 }];
+      const rows = [KIM, LEE].map((it) => ({
+        ...it,
+        roomCode: "Ocean",
+        paidAmount: 0,
+      }));
       rows.push(...[...sheet].map(rowOf));
       await importInto(owner, rows);
       assert.deepEqual(

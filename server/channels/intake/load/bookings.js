@@ -19,7 +19,7 @@ const numbersIn = ({ report }) => [
   report.replacesExternalId,
 ];
 
-const editedBy = ({ editOf, mayBeEditOf }) => [editOf, mayBeEditOf];
+const editedBy = (row) => [row.editOf, row.mayBeEditOf, row.mends];
 
 /** Adds every input and stay of the bookings in hand, and of those that they replace or are replaced by. */
 async function completeBookings(found, arriving, bookingIds = []) {

@@ -1,6 +1,6 @@
 // Tells which rows of an import are edits of rows that an earlier import had. A sheet gives its
 // rows no identity, and row numbers shift, so this goes by what the rows say.
-import { intersection, isEqual } from "es-toolkit";
+import { countBy, intersection, isEqual } from "es-toolkit";
 import { roomNameKey } from "../../../../rules/rooms.js";
 import { isSameGuest, lastDigits } from "./guests.js";
 import { indexBy, match } from "./match.js";
@@ -47,12 +47,27 @@ function finderAmong(rows) {
   ];
 }
 
+/** The lists of which the import still has a fair share of the rows. Two months' sheets may share one. */
+function listsAmong(kept, gone, today) {
+  const lacking = countBy(
+    gone.filter(({ report }) => !(report.checkOut < today)),
+    ({ listId }) => listId,
+  );
+  return Object.entries(
+    countBy(
+      kept.filter((it) => it.listId),
+      (it) => it.listId,
+    ),
+  )
+    .filter(([listId, count]) => 2 * count >= (lacking[listId] ?? 0))
+    .map(([listId]) => listId);
+}
+
 /**
- * `fresh` are the rows that are new in this import, and `gone` the earlier rows that it lacks.
- * `listIds` are those of its unchanged rows. Gives the fresh rows their `editOf` or `mayBeEditOf`,
- * and adds to `listIds` the lists that the import turns out to be.
+ * `fresh` are the rows that are new in this import, `kept` the earlier rows that it has too, and `gone`
+ * those that it lacks. Gives fresh rows their `editOf` or `mayBeEditOf`, and returns the ids of the lists that it is.
  */
-export function markEdits({ fresh, gone, listIds, today }) {
+export function markEdits({ fresh, kept, gone, today }) {
   const [goneLike, freshLike] = [gone, fresh].map(finderAmong);
   const where = (fits) => (row) => goneLike(row).filter((it) => fits(row, it));
   const unmoved = match(fresh, [
@@ -66,14 +81,13 @@ export function markEdits({ fresh, gone, listIds, today }) {
       ),
     },
   ]).stayOf;
-  for (const [row, old] of unmoved) {
-    row.editOf = old.id;
-    if (old.listId) listIds.add(old.listId);
-  }
+  for (const [row, old] of unmoved) row.editOf = old.id;
+  const paired = new Set(unmoved.values());
+  const unpaired = gone.filter((it) => !paired.has(it));
+  const listIds = listsAmong([...kept, ...paired], unpaired, today);
 
   // Another list may well have the same guest again, in a further room or month.
-  const isThisList = (old) => listIds.has(old.listId);
-  const paired = new Set(unmoved.values());
+  const isThisList = (old) => listIds.includes(old.listId);
   const pass = (fits, isSure) => ({
     find: where((row, old) => !paired.has(old) && fits(row, old)),
     isSure: ([old, rival], row) =>
@@ -130,4 +144,5 @@ export function markEdits({ fresh, gone, listIds, today }) {
   for (const [row, olds] of candidatesOf) {
     row.mayBeEditOf = olds.find((it) => it.bookingId && !taken.has(it))?.id;
   }
+  return listIds;
 }

@@ -219,12 +219,15 @@ function reasonToIgnore(draft, input, others) {
 /** An earlier row gives way to its edit, but keeps its stay while the edit waits. */
 function replaceEditedRows(draft) {
   const byId = new Map(draft.inputs.map((input) => [input.id, input]));
-  for (const input of draft.inputs) {
-    const earlier = !isSetAside(input) && byId.get(input.editOf);
-    if (!earlier || (earlier.bookingId && !input.bookingId)) continue;
-    earlier.answer = "replaced";
-    draft.questions.delete(earlier.id);
-    input.editOf = input.bookingId ? null : earlier.editOf;
+  for (const input of draft.inputs.filter((it) => !isSetAside(it))) {
+    const earlier = byId.get(input.editOf);
+    const givesWay = earlier && (input.bookingId || !earlier.bookingId);
+    for (const row of [givesWay && earlier, byId.get(input.mends)]) {
+      if (!row) continue;
+      row.answer = "replaced";
+      draft.questions.delete(row.id);
+    }
+    if (givesWay) input.editOf = null;
   }
 }
 

@@ -12,6 +12,7 @@ import {
   hasVanished,
   isExpected,
   isLive,
+  isSameNumber,
   isWithin,
   numberOf,
   overlaps,
@@ -243,7 +244,13 @@ export function matchNewRooms(draft, parts, input) {
         !found.some((stay) => mayBeSomebodyElse(stay, part)),
     },
     {
-      // People may have entered it in the room that they gave the guest, or before its dates changed.
+      find: (part) =>
+        draft.stays.filter(
+          (it) => it.byHand && isSameNumber(it.externalId, part.externalId),
+        ),
+    },
+    {
+      // People may have entered it with a slip, in the room that they gave the guest, or before its dates changed.
       find: (part) =>
         draft.stays.filter(
           (stay) =>
@@ -251,8 +258,9 @@ export function matchNewRooms(draft, parts, input) {
             isLive(stay) &&
             overlaps(stay, part) &&
             (isSameGuest(stay.guestName, part.guestName) ||
-              (hasSameDates(stay, part) && stay.roomId === part.room?.id)) &&
-            !stay.externalId,
+              (hasSameDates(stay, part) &&
+                stay.roomId === part.room?.id &&
+                !stay.externalId)),
         ),
       isSure: () => false,
     },
@@ -266,84 +274,5 @@ export function matchNewRooms(draft, parts, input) {
         !writtenAt && part.room && part.checkOut && cancelledLike(part),
       isSure: () => false,
     },
-  ]);
-}
-
-/**
- * For the rooms of what people told. `earlier` pairs the rooms of the row that it edits with
- * their stays. A stay that a link lists without a name is sure only if the row names its channel.
- */
-export function matchListedRooms(draft, parts, { input, earlier }) {
-  const { chosen, route } = input;
-  const free = (fits) => (part) =>
-    draft.stays.filter(
-      (it) => !draft.claimed.has(it.id) && !it.ownBlock && fits(it, part),
-    );
-  const isGuest = (stay, part) =>
-    isSameGuest(stay.guestName, part.guestName) ||
-    (!stay.guestName && !part.guestName);
-  const isInPlace = (stay, part) =>
-    stay.roomId === part.roomId && hasSameDates(stay, part);
-  const isOfChannel = (stay, { channelId }) =>
-    Boolean(channelId) && stay.channelId === channelId;
-  const hasNumber = (stay, part) =>
-    isOfChannel(stay, part) && numberOf(stay) === part.externalId;
-  const mayBeIt = (stay, part) =>
-    isLive(stay) &&
-    part.status !== "cancelled" &&
-    !(part.externalId && numberOf(stay));
-  const isNamelessInPlace = (stay, part) =>
-    mayBeIt(stay, part) && !stay.guestName && isInPlace(stay, part);
-  const ofEarlier = (fits) => (part) =>
-    earlier.flatMap((it) => (fits(it.part, part) ? it.stay : []));
-
-  const sure = [
-    ofEarlier((before, part) => before.roomId === part.roomId),
-    ofEarlier(() => true),
-    () => draft.stays.filter(({ id }) => id === chosen?.reservationId),
-    free((stay, part) => hasNumber(stay, part) && isInPlace(stay, part)),
-    // A number that the desk enters again in another room is a further room of that booking.
-    free(
-      (stay, part) =>
-        hasNumber(stay, part) && !(stay.byHand && route === "hand"),
-    ),
-    free(
-      (stay, part) => isOfChannel(stay, part) && isNamelessInPlace(stay, part),
-    ),
-  ];
-  if (route === "hand") {
-    const isSame = (stay, part) =>
-      isOfChannel(stay, part) &&
-      mayBeIt(stay, part) &&
-      isGuest(stay, part) &&
-      isInPlace(stay, part) &&
-      !stay.byHand;
-    return match(
-      parts,
-      [...sure, free(isSame)].map((find) => ({ find })),
-    );
-  }
-
-  const likely = [
-    (stay, part) =>
-      isInPlace(stay, part) && isLive(stay) === (part.status !== "cancelled"),
-    (stay, part) => isInPlace(stay, part) && earlier.length === 0,
-    (stay, part) =>
-      isOfChannel(stay, part) &&
-      !stay.byHand &&
-      stay.guestName &&
-      !(part.externalId && numberOf(stay)) &&
-      overlaps(stay, part),
-  ].map((fits) => free((...pair) => isGuest(...pair) && fits(...pair)));
-  const maybe = free(
-    (stay, part) =>
-      chosen?.action !== "new_stay" &&
-      stay.channelId &&
-      !part.soldOn &&
-      isNamelessInPlace(stay, part),
-  );
-  return match(parts, [
-    ...[...sure, ...likely].map((find) => ({ find })),
-    { find: maybe, isSure: () => false },
   ]);
 }

@@ -9,13 +9,16 @@ import { catalogueEntry } from "../../catalogue/index.js";
 import { addStay, cancel, revive } from "./draft.js";
 import { GUEST_FIELDS, isMasked } from "./guests.js";
 import { addBooking, askAbout, isSetAside } from "./inputs.js";
-import { matchListedRooms, matchOwnRooms } from "./match.js";
+import { matchOwnRooms } from "./match.js";
+import { hasNumber, matchByHand, matchListedRooms } from "./matchOwn.js";
 import { partsOf } from "./rooms.js";
-import { datesOf, isLive, numberOf } from "./stays.js";
+import { datesOf, isLive, numberOf, overlaps } from "./stays.js";
 import { isForeign, isOwn } from "./word.js";
 
 const PLACE = ["roomId", "checkIn", "checkOut"];
 const DETAILS = [...GUEST_FIELDS, "amount", "paidAmount", "paymentMethod"];
+
+const isTheDesks = (stay) => editableFields(stay).includes("checkIn");
 
 function statusOf({ kind, noShow }) {
   if (kind === "cancelled") return "cancelled";
@@ -64,10 +67,11 @@ function giveToChannel(stay, channelId) {
 }
 
 /** A channel that is not connected yet is noted as `soldVia`, and gets the stay once it is. */
-function noteSeller(stay, { channelId, soldOn }) {
-  if (!soldOn || (stay.channelId && !stay.byHand)) return;
-  if (channelId) giveToChannel(stay, channelId);
-  else if (!stay.channelId) stay.soldVia = soldOn;
+function noteSeller(stay, { channelId, soldOn = null, source = "phone" }) {
+  if (stay.channelId && !stay.byHand) return;
+  if (channelId) return giveToChannel(stay, channelId);
+  const direct = { channelId: null, soldRoomId: null, byHand: false };
+  Object.assign(stay, direct, { source, soldVia: soldOn });
 }
 
 function addListedStay(draft, part, id) {
@@ -75,8 +79,6 @@ function addListedStay(draft, part, id) {
     ...DIRECT_DEFAULTS,
     ...pick(part, [...PLACE, "status", "foreignAmount"]),
     ...(id && { id }),
-    source: part.source ?? "phone",
-    soldRoomId: null,
     adults: null,
     children: null,
     amountIsTyped: true,
@@ -99,7 +101,7 @@ function memoAfter({ memo }, was = "", now = "") {
 function takeChanges(draft, stay, earlier, part) {
   const isChanged = (field) =>
     part[field] !== undefined && part[field] !== earlier[field];
-  if (isChanged("soldOn")) noteSeller(stay, part);
+  if (part.soldOn !== earlier.soldOn) noteSeller(stay, part);
   const editable = editableFields(stay);
   for (const field of [...DETAILS, "externalId"].filter(isChanged)) {
     if (editable.includes(field) || !stay.channelId) stay[field] = part[field];
@@ -112,7 +114,7 @@ function takeChanges(draft, stay, earlier, part) {
   }
 
   const moves = [...PLACE, "status"].filter(isChanged);
-  if (!editable.includes("checkIn")) {
+  if (!isTheDesks(stay)) {
     return moves.every((field) => stay[field] === part[field]);
   }
   if (moves.includes("roomId")) {
@@ -122,9 +124,12 @@ function takeChanges(draft, stay, earlier, part) {
   if (isChanged("checkIn") || isChanged("checkOut")) {
     Object.assign(stay, datesOf(part));
   }
-  if (!moves.includes("status")) return true;
-  if (part.status === "confirmed") revive(draft, stay);
-  else if (stay.status === "confirmed") stay.status = part.status;
+  if (part.status !== "confirmed") {
+    const isNews = moves.includes("status") && stay.status === "confirmed";
+    if (isNews) stay.status = part.status;
+  } else if (moves.length > 0) {
+    revive(draft, stay);
+  }
   return true;
 }
 
@@ -136,7 +141,11 @@ function asFilledIn(stay, part) {
   const filled = [...DETAILS, "externalId"].filter((it) => !isBlank(it));
   return {
     ...pick(part, [...PLACE, ...filled]),
-    status: part.status === "confirmed" ? part.status : stay.status,
+    // The desk knows better than the list who has come, and whose stay fell through.
+    status:
+      part.status === "confirmed" && (isLive(stay) || !stay.channelId)
+        ? part.status
+        : stay.status,
   };
 }
 
@@ -155,8 +164,8 @@ function attach(draft, input, stays) {
     else stay.note = { code: "imported" };
   }
   const sold = stays.find((it) => it.channelId && it.booking === booking);
+  booking.channelId = sold?.channelId ?? null;
   if (sold) {
-    booking.channelId = sold.channelId;
     booking.datesFrom ??= "report";
     // While the desk can still mend a stay's number, only the stay has it.
     if (!sold.byHand && !numberOf(sold) && input.report.externalId) {
@@ -185,17 +194,32 @@ function staysOfRow(draft, earlier) {
   }));
 }
 
+/** A number that a stay on other nights has is a slip. Taking it would make two guests one booking. */
+function withOwnNumber(draft, input, part) {
+  const others = draft.stays.filter(
+    (it) => hasNumber(it, part) && (isLive(it) || !it.byHand),
+  );
+  const isFurtherRoom = others.some((it) => isLive(it) && overlaps(it, part));
+  if (others.length === 0 || isFurtherRoom) return part;
+  input.numberTakenBy = others[0];
+  return { ...part, externalId: undefined };
+}
+
 function applyRow(draft, input, parts) {
   const rowWithId = (id) => draft.inputs.find((it) => it.id === id);
   const { action } = input.chosen ?? {};
   const doubted = action !== "new_stay" && rowWithId(input.mayBeEditOf);
   const mayHaveMoved = doubted && !isSetAside(doubted) && doubted;
   if (action === "join" && mayHaveMoved) input.editOf = mayHaveMoved.id;
-  const earlier = staysOfRow(draft, rowWithId(input.editOf));
-  const { stayOf, candidatesOf } = matchListedRooms(draft, parts, {
-    input,
-    earlier,
-  });
+  // Only a stay that is still the desk's to move can be the row on quite other nights.
+  const isStillIts = ({ stay }) =>
+    overlaps(stay, input.report) ||
+    (isTheDesks(stay) && ["confirmed", "cancelled"].includes(stay.status));
+  const earlier = staysOfRow(draft, rowWithId(input.editOf)).filter(isStillIts);
+  const { stayOf, candidatesOf } =
+    input.route === "hand"
+      ? matchByHand(draft, parts)
+      : matchListedRooms(draft, parts, { chosen: input.chosen, earlier });
 
   const [reason, candidates] =
     candidatesOf.size > 0
@@ -208,7 +232,12 @@ function applyRow(draft, input, parts) {
 
   const placed = parts.map((part) => {
     const stay = stayOf.get(part);
-    if (!stay) return addListedStay(draft, part, input.stayId);
+    if (!stay)
+      return addListedStay(
+        draft,
+        withOwnNumber(draft, input, part),
+        input.stayId,
+      );
     const before = earlier.find((it) => it.stay === stay)?.part;
     if (!takeChanges(draft, stay, before ?? asFilledIn(stay, part), part)) {
       input.ignored = "set_by_channel";
@@ -216,8 +245,7 @@ function applyRow(draft, input, parts) {
     return stay;
   });
   for (const { stay } of earlier) {
-    const isTheDesks = editableFields(stay).includes("roomId");
-    if (placed.includes(stay) || !isTheDesks) continue;
+    if (placed.includes(stay) || !isTheDesks(stay)) continue;
     if (stay.status === "confirmed") cancel(draft, stay);
     placed.push(stay);
   }

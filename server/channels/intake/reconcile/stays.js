@@ -45,6 +45,12 @@ export const comingNights = ({ checkIn, checkOut }, today) =>
 export const numberOf = ({ booking, onLink, externalId }) =>
   booking?.externalId ?? (onLink && !onLink.isCode ? null : externalId);
 
+const bareNumber = (number) => number.toUpperCase().replace(/[\s#-]/g, "");
+
+/** People type a number with or without its dashes and capitals. */
+export const isSameNumber = (a, b) =>
+  Boolean(a && b) && bareNumber(a) === bareNumber(b);
+
 /** Each occurrence of a repeating event has the event's UID and its own date. */
 export const hasUid = ({ onLink }, uid) =>
   Boolean(uid) && (onLink.uid === uid || onLink.uid?.startsWith(`${uid}/`));

@@ -5,26 +5,34 @@ import { fit, stepsOf } from "./fit.js";
 
 // A message is in a layout's dress if this share of the fixed words is there.
 const LEAST_SHARE = 0.55;
-const MOST_DIFFERENCES = 200;
+const MOST_DIFFERENCES = 120;
 const NEAREST_TRIED = 3;
 const OPENING_TOKENS = 4;
+const TOKENS_AFTER_CORE = 2;
 
-/** What fitting needs of a layout's stored `parts`. */
-export function prepare(json) {
-  const { parts, isCut } = JSON.parse(json);
-  const steps = stepsOf(parts);
+function runOf(steps, isCut) {
   const fixed = steps.flatMap(({ key }) => key ?? []);
+  return { steps, isCut, size: fixed.length, keys: [...new Set(fixed)] };
+}
+
+/** What fitting needs of a layout's stored `parts`. Its `core` ends with its last value, before any footer. */
+export function prepare(json) {
+  const { parts, isCut, undoings } = JSON.parse(json);
+  const steps = stepsOf(parts);
+  const lastValue = steps.findLastIndex(({ part }) => part?.fields?.length);
   return {
-    steps,
-    isCut,
+    whole: runOf(steps, isCut),
+    core: runOf(steps.slice(0, lastValue + 1 + TOKENS_AFTER_CORE), true),
+    undoings,
     opening: takeWhile(steps, ({ key }) => key)
       .slice(0, OPENING_TOKENS)
       .map(({ key }) => key),
-    size: fixed.length,
-    keys: [...new Set(fixed)],
     hasRoomSlot: parts.some(({ shape }) => shape === "room"),
   };
 }
+
+export const opens = ({ opening }, { tokens }) =>
+  opening.length > 0 && opening.every((key, i) => tokens[i]?.key === key);
 
 /** By the key of each name that `channelId` has for a room, that room's id. */
 export const roomIdsFor = (roomCodes, channelId) =>
@@ -36,38 +44,44 @@ export const roomIdsFor = (roomCodes, channelId) =>
 
 const differencesIn = ({ moves }) => moves.filter((it) => it.differs).length;
 
-/** Returns `exact()` and `nearest()`, which give fits as `{ layout, moves }`. `layouts` are prepared. */
-export function fitsOf(message, layouts, { roomCodes, isLenient }) {
+/** Returns `exact()` and `nearest()`, which give fits as `{ layout, moves, isWhole }`. `layouts` are prepared. */
+export function fitsOf(message, layouts, { roomCodes }) {
   const present = new Set(message.tokens.map(({ key }) => key));
   const shareOf = ({ keys }) =>
     keys.filter((key) => present.has(key)).length / keys.length;
 
-  function tried(layout, allowed) {
-    const moves = fit(layout, message, allowed, {
-      roomIds: roomIdsFor(roomCodes, layout.channelId),
-      isLenient: isLenient || layout.kind === "cancelled",
-    });
-    return moves ? { layout, moves } : [];
+  function tried(layout, run, allowed) {
+    const roomIds = roomIdsFor(roomCodes, layout.channelId);
+    const moves = fit(run, message, allowed, { roomIds });
+    const same = moves?.filter((it) => it.step?.key && !it.differs).length;
+    const isWhole = run === layout.whole;
+    return same >= LEAST_SHARE * run.size
+      ? { layout, moves, isWhole }
+      : undefined;
   }
-  const isInItsDress = ({ layout, moves }) =>
-    moves.filter((it) => it.step?.key && !it.differs).length >=
-    LEAST_SHARE * layout.size;
+  function nearestBy(part) {
+    const fits = layouts
+      .map((layout) => ({ layout, share: shareOf(layout[part]) }))
+      .filter(({ share }) => share >= LEAST_SHARE)
+      .sort((a, b) => b.share - a.share)
+      .slice(0, NEAREST_TRIED)
+      .flatMap(({ layout }) => {
+        const allowed = Math.min(MOST_DIFFERENCES, 20 + layout[part].size);
+        return tried(layout, layout[part], allowed) ?? [];
+      });
+    return minBy(fits, differencesIn);
+  }
+  // The end of a long mail is not compared word for word, but may not newly speak of cancelling.
+  const mayBeExact = ({ whole, undoings }) =>
+    whole.keys.every((key) => present.has(key)) &&
+    (!whole.isCut || undoings === message.undoings);
 
   return {
     exact: () =>
       layouts
-        .filter(({ keys }) => keys.every((key) => present.has(key)))
-        .flatMap((layout) => tried(layout, 0)),
-    nearest() {
-      const fits = layouts
-        .map((layout) => ({ layout, share: shareOf(layout) }))
-        .filter(({ share }) => share >= LEAST_SHARE)
-        .sort((a, b) => b.share - a.share)
-        .slice(0, NEAREST_TRIED)
-        .flatMap(({ layout }) =>
-          tried(layout, Math.min(MOST_DIFFERENCES, 20 + layout.size)),
-        );
-      return minBy(fits.filter(isInItsDress), differencesIn);
-    },
+        .filter(mayBeExact)
+        .flatMap((layout) => tried(layout, layout.whole, 0) ?? [])
+        .sort((a, b) => b.layout.whole.size - a.layout.whole.size),
+    nearest: () => nearestBy("whole") ?? nearestBy("core"),
   };
 }

@@ -23,6 +23,9 @@ export function stepsOf(parts) {
   });
 }
 
+const isMidWord = (tokens, at) =>
+  tokens[at]?.isGlued && !/\d/.test(tokens[at].key + tokens[at - 1].key);
+
 /** `[to, cost]` for each way in which `step` can take the tokens from `from` on. */
 function waysToTake(step, next, message, from, context) {
   const { tokens } = message;
@@ -33,15 +36,11 @@ function waysToTake(step, next, message, from, context) {
   }
   const { most, isOptional, cost } = step.shape;
   const ways = isOptional ? [[from, 1]] : [];
+  if (isMidWord(tokens, from) && !step.part.isGlued) return ways;
   for (let to = from + 1; to <= from + most && to <= tokens.length; to++) {
     if (tokens[to - 1].cell !== tokens[from].cell) break;
     // Nothing but a gap tells where one value ends and the next begins.
-    if (
-      next?.shape &&
-      tokens[to]?.isGlued &&
-      !/\d/.test(tokens[to].key + tokens[to - 1].key)
-    )
-      continue;
+    if (next?.shape && isMidWord(tokens, to)) continue;
     const unusual = cost(textOf(message, { from, to }), step.part, context);
     if (unusual !== undefined) ways.push([to, unusual]);
   }
@@ -60,7 +59,7 @@ function movesTo(state) {
 /**
  * The cheapest way through `steps`, or null if more than `allowed` tokens differ. It is a list of
  * moves `{ step, from, to, differs }`: one with no step is a token that the layout lacks.
- * `context` has the known `roomIds` by name, and `isLenient` lets a guest's note say anything.
+ * `context` has the known `roomIds` by name. With `isCut`, anything may follow the last step.
  */
 export function fit({ steps, isCut }, message, allowed, context) {
   const { length } = message.tokens;
@@ -86,6 +85,11 @@ export function fit({ steps, isCut }, message, allowed, context) {
           differs,
         });
       };
+      // Passing over a word that fits never helps, and trying it would multiply the ways.
+      if (step?.key && step.key === message.tokens[position]?.key) {
+        go(step, position + 1, 0, false);
+        continue;
+      }
       if (position < length) go(undefined, position + 1, DIFFERENCE, true);
       if (!step) continue;
       const ways = waysToTake(

@@ -2,9 +2,9 @@
 import { pick } from "es-toolkit";
 import { readMessages } from "../messages/index.js";
 import { withoutBlanks } from "../values/index.js";
-import { fitsOf } from "./choose.js";
+import { fitsOf, opens } from "./choose.js";
 import { differencesOf, mayBeValue } from "./differences.js";
-import { openMessage } from "./tokens.js";
+import { openMessage } from "./open.js";
 import { filledSlots, readSlots } from "./values.js";
 
 const KIND_FIELDS = {
@@ -12,6 +12,9 @@ const KIND_FIELDS = {
   changed: { kind: "booked", isChange: true },
   cancelled: { kind: "cancelled" },
 };
+
+const taughtBy = (layout) =>
+  pick(layout, ["channelId", "channelCode", "sender"]);
 
 function reasonToAsk(found, isSure) {
   if (!found.kind) return "no_kind";
@@ -22,13 +25,15 @@ function reasonToAsk(found, isSure) {
 }
 
 /** Where its words differ from the layout's, they may be what makes it a cancellation. */
-function keepsItsKind(message, { layout, moves }, exact) {
+function keepsItsKind(message, { layout, moves, isWhole }, exact) {
   if (exact.length > 0) {
     return exact.every((it) => it.layout.kind === layout.kind);
   }
   // One example does not show which of its words are values.
   return (
     !layout.isConfirmed &&
+    isWhole &&
+    (!layout.whole.isCut || layout.undoings === message.undoings) &&
     differencesOf(message, moves).every(({ text, was }) =>
       [text, ...was].every(mayBeValue),
     )
@@ -39,12 +44,9 @@ function keepsItsKind(message, { layout, moves }, exact) {
 function cutByLayouts(text, layouts, context) {
   const pieces = [];
   for (const line of text.split("\n")) {
-    const keys = openMessage(line).tokens.map(({ key }) => key);
-    const opens = layouts.some(
-      ({ opening }) =>
-        opening.length > 0 && opening.every((key, i) => keys[i] === key),
-    );
-    if (opens || pieces.length === 0) pieces.push(line);
+    const start = openMessage(line);
+    if (!pieces.length || layouts.some((it) => opens(it, start)))
+      pieces.push(line);
     else pieces[pieces.length - 1] += `\n${line}`;
   }
   // Words that are left over at the end of one may belong to the top of the next.
@@ -65,9 +67,7 @@ export function readByLayouts(
   const { text } = earlier;
   const message = openMessage(text);
   const isUnread = earlier.kind === "unreadable";
-  const exact = fitsOf(message, layouts, context)
-    .exact()
-    .sort((a, b) => b.layout.size - a.layout.size);
+  const exact = fitsOf(message, layouts, context).exact();
   const mayBeIts = (it) => (channelCode ?? it.channelCode) === it.channelCode;
   const best =
     exact[0] ??
@@ -88,6 +88,7 @@ export function readByLayouts(
       : isCalledOff && KIND_FIELDS.cancelled),
     roomCode: (isExact && !layout.hasRoomSlot && layout.roomName) || undefined,
     ...values,
+    requests: message.requests,
   });
   const reason = reasonToAsk(found, isExact && isSure && layout.isConfirmed);
   const report = reason
@@ -95,7 +96,7 @@ export function readByLayouts(
     : { ...found, text };
   return {
     report,
-    taught: pick(layout, ["channelId", "channelCode", "sender"]),
+    taught: taughtBy(layout),
   };
 }
 
@@ -113,6 +114,11 @@ export function withLayouts(message, layouts, context) {
   }
   // A reminder or an advert may come in the same dress.
   const isOtherMail = message.likeness === "none" && !message.numbers.length;
-  if (!read || (isOtherMail && reason === "no_kind")) return message;
-  return { ...message, ...read, isTaught: true, likeness: "booking" };
+  if (isOtherMail && (!read || reason === "no_kind")) return message;
+  if (read) return { ...message, ...read, isTaught: true, likeness: "booking" };
+  // Any other message that starts as a layout does is at least that channel's.
+  const start = !message.channelCode && openMessage(text);
+  const dress =
+    start && layouts.find((it) => it.opening.length > 2 && opens(it, start));
+  return dress ? { ...message, taught: taughtBy(dress) } : message;
 }

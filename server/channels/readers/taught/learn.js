@@ -1,18 +1,12 @@
 // Makes a layout of a message and what the owner said it means, or improves the one that it is like.
-import { omit, uniq } from "es-toolkit";
+import { omit, pick, uniq } from "es-toolkit";
 import { roomNameKey } from "../../../../rules/rooms.js";
 import { fitsOf, roomIdsFor } from "./choose.js";
 import { differencesOf, mayBeValue } from "./differences.js";
-import {
-  agrees,
-  figuresIn,
-  findersFor,
-  notesIn,
-  overlap,
-  valuesOf,
-} from "./locate.js";
-import { isDateAt, tellsState, traitsOf } from "./slots.js";
-import { openMessage, textOf } from "./tokens.js";
+import { agrees, figuresIn, findersFor, overlap, valuesOf } from "./locate.js";
+import { openMessage } from "./open.js";
+import { isDateAt, SHAPES, tellsState, traitsOf, UNDOING } from "./slots.js";
+import { textOf } from "./tokens.js";
 import { filledSlots } from "./values.js";
 
 const LEAST_FIXED_TOKENS = 3;
@@ -20,9 +14,11 @@ const LEAST_FIXED_TOKENS = 3;
 const KEPT_OF_LONG_MAIL = 2000;
 const MOST_CHOICES = 20;
 const ROOM_WORDS =
-  /\d ?호|[동룸실채방관]$|스위트|디럭스|스탠다드|도미토리|글램핑|카라반|room|suite|dorm|villa|cabin|studio/i;
+  /\d ?호|[동룸실채방관]$|스위트|디럭스|스탠다드|온돌|도미토리|글램핑|카라반|room|suite|dorm|villa|cabin|studio|double|twin|deluxe|standard/i;
+const isLikeRoom = ({ text, was }) =>
+  [text, ...was].every((it) => ROOM_WORDS.test(it));
 // The owner may spell these another way, and the place is still right.
-const KEPT_IF_RETYPED = ["guestName", "guestPhone", "requests"];
+const KEPT_IF_RETYPED = ["guestName", "guestPhone", "roomCode"];
 
 /** The slots of the layout that is being made, none overlapping another. */
 function placesIn(message) {
@@ -91,9 +87,7 @@ function roomAmong(differences, isAnotherRoom) {
   const names = differences.filter(({ text, was }) =>
     [text, ...was].every(mayBeValue),
   );
-  const likely = names.filter(({ text, was }) =>
-    [text, ...was].some((it) => ROOM_WORDS.test(it)),
-  );
+  const likely = names.filter(isLikeRoom);
   const candidates = likely.length > 0 || !isAnotherRoom ? likely : names;
   return candidates.length === 1 ? candidates[0] : undefined;
 }
@@ -101,14 +95,14 @@ function roomAmong(differences, isAnotherRoom) {
 /** Any value may stand where two have. Other wordings, and what may yet be the room, must have been seen. */
 function varying({ from, to, text, was }, mayBeRoom) {
   const forms = uniq([text, ...was].map((it) => it.trim()));
-  return !mayBeRoom && forms.every(mayBeValue)
-    ? {
-        from,
-        to,
-        shape: "other",
-        hasSeparator: forms.some((it) => /[/|]/.test(it)) || undefined,
-      }
-    : { from, to, choices: forms.slice(0, MOST_CHOICES) };
+  const isParty = (it) => !it || SHAPES.party.cost(it) !== undefined;
+  if (forms.includes("") && forms.every(isParty))
+    return { from, to, shape: "party" };
+  if (mayBeRoom || !forms.every(mayBeValue)) {
+    return { from, to, choices: forms.slice(0, MOST_CHOICES) };
+  }
+  const hasSeparator = forms.some((it) => /[/|]/.test(it)) || undefined;
+  return { from, to, shape: "other", hasSeparator };
 }
 
 function partsOf({ text, tokens, isCut }, spans) {
@@ -125,6 +119,7 @@ function partsOf({ text, tokens, isCut }, spans) {
     addFixed(from < to ? tokens[from].start : end);
     done = end;
     const slot = omit(span, ["from", "to", "text", "before", "after", "slot"]);
+    slot.isGlued = (from < to && tokens[from].isGlued) || undefined;
     parts.push(
       choices ? { choices } : { ...slot, ...traitsOf(shape, span.text) },
     );
@@ -138,16 +133,17 @@ function fixedTokensIn({ tokens }, spans) {
 }
 
 /**
- * `report` and `roomId` are the owner's word on `text`, and `layouts` the channel's of that kind, prepared.
+ * A `lesson`'s `report` and `roomId` are the owner's word on its `text`, and `layouts` the channel's of that kind, prepared.
  * Gives null if nothing can be learnt, or else:
  *   parts, roomId  the layout, and the room that it stands for if its messages name none
  *   earlier        the layout that it replaces; `isConfirmed` if that one had read this message rightly
  *   rooms          `{ code, roomId }` for what the channel calls rooms
  */
-export function learn({ text, report, roomId, channelId }, layouts, context) {
+export function learn(lesson, layouts, context) {
+  const { text, report, roomId, channelId, isKindAssumed } = lesson;
   const message = openMessage(text);
   const values = valuesOf(report);
-  const fits = fitsOf(message, layouts, { ...context, isLenient: true });
+  const fits = fitsOf(message, layouts, context);
   const { layout: earlier, moves = [] } =
     fits.exact()[0] ?? fits.nearest() ?? {};
   const roomIds = roomIdsFor(context.roomCodes, channelId);
@@ -158,6 +154,8 @@ export function learn({ text, report, roomId, channelId }, layouts, context) {
     isOtherRoom: (code) => roomId && isOtherRoom(code),
   });
   const differences = differencesOf(message, moves);
+  const mayCancel = differences.some(({ text }) => UNDOING.test(text));
+  if (isKindAssumed && mayCancel) return null;
   const places = placesIn(message);
   const has = (field) => places.having(field).length > 0;
   const rooms = [];
@@ -172,9 +170,7 @@ export function learn({ text, report, roomId, channelId }, layouts, context) {
     places.add(span);
   }
   const wasRight = known.every(({ slot }) =>
-    slot.fields.every(
-      (it) => has(it) || [...KEPT_IF_RETYPED, "roomCode"].includes(it),
-    ),
+    slot.fields.every((it) => has(it) || KEPT_IF_RETYPED.includes(it)),
   );
 
   const roomCodes = context.roomCodes
@@ -204,17 +200,22 @@ export function learn({ text, report, roomId, channelId }, layouts, context) {
   }
   for (const { slot, ...span } of known) {
     const fields = slot.fields.filter(
-      (it) => !has(it) && [...KEPT_IF_RETYPED, "roomCode"].includes(it),
+      (it) => !has(it) && KEPT_IF_RETYPED.includes(it),
     );
     if (fields.length > 0 || slot.shape !== "room") places.add(span, fields);
   }
   const mayBeRoom = report.kind === "booked" && !has("roomCode");
-  for (const difference of open) places.add(varying(difference, mayBeRoom));
+  // What was taken for the room has not varied, and may be the property's name.
+  const isRoomUntried = places
+    .having("roomCode")
+    .every(({ text, slot }) => text === slot?.roomCode);
+  for (const it of open) {
+    places.add(varying(it, mayBeRoom || (isRoomUntried && isLikeRoom(it))));
+  }
   for (const { step, from, to, differs } of moves) {
     if (step?.part?.choices && !differs) places.add({ from, to, ...step.part });
   }
-  for (const span of [...notesIn(message), ...figuresIn(message)])
-    places.add(span);
+  for (const span of figuresIn(message, mayBeRoom)) places.add(span);
 
   const isOfUse =
     (has("checkIn") || (report.kind === "cancelled" && has("externalId"))) &&
@@ -228,7 +229,7 @@ export function learn({ text, report, roomId, channelId }, layouts, context) {
   return {
     parts: JSON.stringify({
       parts: partsOf(message, places.spans),
-      isCut: message.isCut,
+      ...pick(message, ["isCut", "undoings"]),
     }),
     roomId: (isOneRoom && roomId) || null,
     earlier,

@@ -1,7 +1,6 @@
 // Finds where the values that the owner typed stand in a message, and what else is bound to vary.
 import { addDays, nightsBetween } from "../../../../rules/dates.js";
 import { DATE_ORDERS } from "../../../../rules/imports.js";
-import { NOTE } from "../messages/labels.js";
 import { hasDate, readPhone } from "../values/index.js";
 import { BARE_DAY, isDateAt, SHAPES, valueAt } from "./slots.js";
 import { textOf } from "./tokens.js";
@@ -181,32 +180,15 @@ export function findersFor(message, values, { currency, roomCodes }) {
 // "4인실" is a room.
 const partiesIn = (message) =>
   outermost(spansShaped(message, "party")).filter(
-    ({ after }) => !/^[실용]/.test(after),
+    ({ after }) =>
+      !/^(?:[실용]| ?(?:객실|룸|방|도미|room|dorm|suite))/i.test(after),
   );
-
-/** What follows a label such as "요청사항:", in its cell or the next. */
-export function notesIn(message) {
-  const { text, tokens } = message;
-  const label = new RegExp(`(?:${NOTE.source}|옵션)[ \\]]?:?`, "gi");
-  return [...text.matchAll(label)].flatMap(({ 0: words, index }) => {
-    const from = tokens.findIndex(({ start }) => start >= index + words.length);
-    const isOnItsLine = tokens[from]?.cell === tokens[from - 1]?.cell;
-    if (from < 0 || (isOnItsLine && !/[:\]]$/.test(words))) return [];
-    const to = tokens.findLastIndex((it) => it.cell === tokens[from].cell) + 1;
-    // The label is empty, and the next one follows.
-    if (!isOnItsLine && textOf(message, { from, to }).includes(":")) {
-      return { from, to: from, shape: "note", fields: ["requests"] };
-    }
-    const fields = /취소/.test(words) ? [] : ["requests"];
-    return { from, to, shape: "note", fields };
-  });
-}
 
 /**
  * The figures that differ in each message although the owner typed none of them. A short number
  * is not among them unless its words explain it, since it may name the room or count rooms.
  */
-export function figuresIn(message) {
+export function figuresIn(message, mayBeRoom) {
   const withDigits = (least) => (span) =>
     span.text.replace(/\D/g, "").length >= least;
   const shaped = (shape, test) => spansShaped(message, shape).filter(test);
@@ -220,8 +202,10 @@ export function figuresIn(message) {
       "money",
       (it) => /[,.만]/.test(it.text) || /^ ?원/.test(it.after),
     ),
-    ...shaped("id", withDigits(5)),
-    ...partiesIn(message),
+    ...shaped("id", withDigits(mayBeRoom ? 7 : 5)),
+    ...partiesIn(message).filter(
+      (it) => !mayBeRoom || !/인$|person$/.test(it.text),
+    ),
     ...shaped(
       "number",
       (it) => /박 ?$/.test(it.before) && /^일/.test(it.after),

@@ -12,12 +12,12 @@ import {
 } from "../values/index.js";
 import { WEEKDAY } from "./tokens.js";
 
-const UNDOING = new RegExp(
-  String.raw`${CANCEL_WORD.source}|철회|환불|거절|거부|무효|해지|해제|만료|파기|불가|실패|refund|declin|reject|withdr[ae]w|expired|\bvoid`,
+export const UNDOING = new RegExp(
+  String.raw`${CANCEL_WORD.source}|캔슬|삭제|반려|미입금|철회|환불|거절|거부|무효|해지|해제|만료|파기|불가|실패|\bcxl\b|delet|anula|refund|declin|reject|withdr[ae]w|expired|\bvoid`,
   "i",
 );
 const STATE =
-  /확정|완료|접수|신청|대기|변경|수정|연장|않|안 (?:오|하|됩|돼)|confirm|pending|request|modif|amend|chang|updat|\bnot\b/i;
+  /확정|완료|요청|접수|신청|대기|변경|수정|연장|않|안 (?:오|하|됩|돼)|confirm|pending|request|modif|amend|chang|updat|\bnot\b/i;
 
 /** Words that may say what became of a booking. They are never taken for part of a name. */
 export const tellsState = (text) => UNDOING.test(text) || STATE.test(text);
@@ -37,6 +37,7 @@ const DATE = whole(
     String.raw`${MONTH}[ -]?${DAY}(?:,? \d{4})?`,
   ),
 );
+const WORDY_DATE = /^\d{1,2}\.? (?:de )?\p{L}{3,10}\.?(?:(?: de)? \d{4})?$/u;
 /** The short end of "7월 9일~11일". */
 export const BARE_DAY = whole(withWeekday(String.raw`\d{1,2}일?(?:, \d{4})?`));
 
@@ -48,7 +49,7 @@ const PARTY = whole(
   String.raw`\d{1,2}\+\d`,
 );
 const MONEY = whole(
-  String.raw`(?:\d{1,3}(?:[,.]\d{3})+|\d+)(?:[.,]\d{1,2})?(?: ?만(?: ?\d ?천)?)?`,
+  String.raw`(?:\d{1,3}(?:[,. ]\d{3})+|\d+)(?:[.,]\d{1,2})?(?: ?만(?: ?\d ?천)?)?`,
 );
 const ID = /^(?=.*\d|[A-Z]{5,}$)[A-Za-z\d](?:[\w.-]{0,60}[A-Za-z\d])?$/;
 const PHONE = /^[+(]?[\d*][\d*. ()-]{6,18}[\d*]$/;
@@ -62,11 +63,16 @@ const costIf = (isPossible, isUnusual) =>
 const isFreeText = (text, { hasSeparator }) =>
   !tellsState(text) && (hasSeparator || !SEPARATOR.test(text));
 
+/** A Korean name is one word, so a second is more likely a remark such as "노쇼". */
 function nameCost(text, slot) {
-  const words = text.replace(/ 외 ?\d.*/, "").split(" ").length;
+  const words = text.replace(/^\S | 외 ?\d.*/g, "").split(" ").length;
   const isKorean = /[가-힣]/.test(text);
-  const isName = NAME.test(text) && words <= (isKorean ? 2 : 6);
-  return costIf(isName && isFreeText(text, slot), isKorean && words > 1);
+  const most = isKorean ? 1 + Number(Boolean(slot.hasSpace)) : 6;
+  const isName = NAME.test(text) && words <= most && !text.includes(" -");
+  return costIf(
+    isName && isFreeText(text, slot),
+    isKorean && text.includes(" "),
+  );
 }
 
 /**
@@ -79,13 +85,22 @@ export const SHAPES = {
     most: 10,
     cost: (text, { numbers }) =>
       costIf(
-        DATE.test(text) || BARE_DAY.test(text),
+        DATE.test(text) ||
+          BARE_DAY.test(text) ||
+          (WORDY_DATE.test(text) && hasDate(text)),
         numbersIn(text).length !== numbers,
       ),
   },
   number: { most: 1, cost: (text) => costIf(/^\d{1,4}$/.test(text)) },
-  money: { most: 11, cost: (text) => costIf(MONEY.test(text)) },
-  party: { most: 24, cost: (text) => costIf(PARTY.test(text)) },
+  money: {
+    most: 11,
+    cost: (text) => costIf(MONEY.test(text), /\d \d{3}/.test(text)),
+  },
+  party: {
+    most: 24,
+    isOptional: true,
+    cost: (text) => costIf(PARTY.test(text)),
+  },
   phone: {
     most: 20,
     isOptional: true,
@@ -102,18 +117,12 @@ export const SHAPES = {
     isOptional: true,
     cost: (text, slot) => costIf(isFreeText(text, slot), true),
   },
-  // A guest's own words.
-  note: {
-    most: 300,
-    isOptional: true,
-    cost: (text, _, { isLenient }) =>
-      costIf(isLenient || !UNDOING.test(text), true),
-  },
 };
 
 /** What a slot must remember of the `text` that stood in it. */
 export const traitsOf = (shape, text) => ({
   ...(shape === "date" && { numbers: numbersIn(text).length }),
+  ...(shape === "name" && /[가-힣] [가-힣]/.test(text) && { hasSpace: true }),
   ...(shape === "room" && { roomCode: text }),
   ...(["name", "room", "other"].includes(shape) &&
     SEPARATOR.test(text) && { hasSeparator: true }),
@@ -133,11 +142,9 @@ export function isDateAt(text, date, order) {
   return readDate(asDateText(text), { reference, order }).date === date;
 }
 
-const NOTHING = /^(?:[-.]|없음|none|n\/a)?$/i;
-
 /** The value of a field that is not a date; undefined if the slot is empty. */
 export function valueAt(text, field, slot, currency) {
-  if (NOTHING.test(text)) return undefined;
+  if (text === "" || text === "-") return undefined;
   switch (slot.shape) {
     case "number":
       return Number(text);

@@ -1,7 +1,5 @@
 // A message as the small pieces that layouts are compared by. Spacing and line ends do not count,
 // since forwarders change them. Korean glues words together, so each syllable is a piece.
-import { unwrapLines } from "../messages/envelope.js";
-import { plainLines } from "../messages/plainText.js";
 
 // A booking's details come long before this. What follows is terms and footers.
 const MOST_TOKENS = 2500;
@@ -52,15 +50,6 @@ export function tokenise(raw) {
     });
   }
   return { text, tokens, isCut: false };
-}
-
-/** A stored message as tokens, without what forwarders wrap around it. They may give its `sentOn`. */
-export function openMessage(text) {
-  const lines = unwrapLines(plainLines(text));
-  return {
-    ...tokenise(lines.flatMap((line) => line.text || []).join("\n")),
-    sentOn: lines.findLast((line) => line.sentOn)?.sentOn,
-  };
 }
 
 /** The text of the tokens from `from` up to `to`. */

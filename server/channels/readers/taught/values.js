@@ -6,7 +6,7 @@ import { asDateText, BARE_DAY, valueAt } from "./slots.js";
 import { textOf } from "./tokens.js";
 
 const PLAIN_FIELDS = [
-  ...["externalId", "roomCode", "guestName", "guestPhone", "requests"],
+  ...["externalId", "roomCode", "guestName", "guestPhone"],
   ...["adults", "children", "units", "amount"],
 ];
 
@@ -67,9 +67,8 @@ export function readSlots(filled, { sentOn, currency }) {
     const values = slotsFor(field)
       .map(({ text, slot }) => valueAt(text, field, slot, currency))
       .filter((value) => value !== undefined);
-    found[field] =
-      field === "requests" ? values.join("\n") || undefined : values.at(-1);
-    isSure &&= field === "requests" || uniq(values).length <= 1;
+    found[field] = values.at(-1);
+    isSure &&= uniq(values).length <= 1;
   }
   const [price] = slotsFor("amount");
   if (found.amount !== undefined) {

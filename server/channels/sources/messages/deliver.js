@@ -1,7 +1,11 @@
 // Hands messages that were read to intake, each under its channel.
 import { setTimeout as sleep } from "node:timers/promises";
 import { catalogueEntry, OTHER } from "../../catalogue/index.js";
-import { applyReports, emptyOutcome } from "../../intake/index.js";
+import {
+  applyReports,
+  claimMessages,
+  emptyOutcome,
+} from "../../intake/index.js";
 import { hasName } from "../../readers/messages/brands.js";
 import { syncChannel } from "../index.js";
 
@@ -75,6 +79,11 @@ async function pollFirst(app, channel, reports) {
 }
 
 function reportOf({ report, channel, channelCode, sender }) {
+  // Completing it says whose it is, and teaches that.
+  if (!channel && !channelCode && report.kind !== "unreadable") {
+    const { text, ...found } = report;
+    return { kind: "unreadable", reason: "no_channel", found, text, sender };
+  }
   const isBrand = channel && catalogueEntry(channelCode)?.via === channel.code;
   return { ...report, sender, ...(isBrand && { soldVia: channelCode }) };
 }
@@ -105,6 +114,8 @@ export async function deliver(app, propertyId, messages) {
       reports,
       trust,
     });
+    if (channel && trust === "owner")
+      await claimMessages(app, channel, reports);
     for (const key of Object.keys(counts)) counts[key] += outcome[key];
     group.forEach((message, i) => results.set(message, outcome.results[i]));
   }

@@ -1,0 +1,127 @@
+// Finds the stay that a row of the owner's list, or a booking entered by hand, is about.
+import { areDifferentGuests, isSameGuest } from "./guests.js";
+import { match } from "./match.js";
+import {
+  hasSameDates,
+  isLive,
+  isSameNumber,
+  numberOf,
+  overlaps,
+} from "./stays.js";
+
+const isGuest = (stay, part) =>
+  isSameGuest(stay.guestName, part.guestName) ||
+  (!stay.guestName && !part.guestName);
+
+const isOtherGuest = (stay, part) =>
+  areDifferentGuests(stay.guestName, part.guestName);
+
+const isInPlace = (stay, part) =>
+  stay.roomId === part.roomId && hasSameDates(stay, part);
+
+const isOfChannel = (stay, { channelId }) =>
+  Boolean(channelId) && stay.channelId === channelId;
+
+export const hasNumber = (stay, part) =>
+  isOfChannel(stay, part) && isSameNumber(numberOf(stay), part.externalId);
+
+const mayBeIt = (stay, part) =>
+  isLive(stay) &&
+  part.status !== "cancelled" &&
+  !(part.externalId && numberOf(stay));
+
+/** A channel cannot sell a one-unit room twice, so on a link of bookings a shared night will do. */
+const isOnItsLink = (stay, part) =>
+  isOfChannel(stay, part) &&
+  mayBeIt(stay, part) &&
+  !stay.guestName &&
+  stay.roomId === part.roomId &&
+  (hasSameDates(stay, part) ||
+    (stay.onLink?.key && part.room.units === 1 && overlaps(stay, part)));
+
+const passFor = (draft) => (fits, isSure) => ({
+  find: (part) =>
+    draft.stays.filter(
+      (it) => !draft.claimed.has(it.id) && !it.ownBlock && fits(it, part),
+    ),
+  isSure,
+});
+
+/** Nobody is asked: the form's answer shows the stay that it was taken for. */
+export function matchByHand(draft, parts) {
+  const pass = passFor(draft);
+  // A further unit of the booking is entered under its own guest's name.
+  const mayShareAUnit = (stay, part) =>
+    isLive(stay) &&
+    stay.roomId === part.roomId &&
+    (part.room.units === 1 || !isOtherGuest(stay, part));
+  return match(parts, [
+    pass(
+      (...pair) =>
+        hasNumber(...pair) && overlaps(...pair) && mayShareAUnit(...pair),
+    ),
+    pass(isOnItsLink),
+    pass(
+      (stay, part) =>
+        isOfChannel(stay, part) &&
+        mayBeIt(stay, part) &&
+        hasSameDates(stay, part) &&
+        mayShareAUnit(stay, part) &&
+        (!stay.byHand ||
+          (isGuest(stay, part) && (part.externalId || part.room.units === 1))),
+    ),
+  ]);
+}
+
+/** `earlier` pairs the rooms of the row that this one edits with their stays, and `chosen` is the owner's answer. */
+export function matchListedRooms(draft, parts, { chosen, earlier }) {
+  const pass = passFor(draft);
+  const ofGuest = (fits) =>
+    pass((...pair) => isGuest(...pair) && fits(...pair));
+  const ofEarlier = (fits) => ({
+    find: (part) =>
+      earlier.flatMap((it) => (fits(it.part, part) ? it.stay : [])),
+  });
+  const isNumbered = (...pair) => hasNumber(...pair) && !isOtherGuest(...pair);
+  const isChannels = (stay, part) =>
+    isOfChannel(stay, part) &&
+    !stay.byHand &&
+    !(part.externalId && numberOf(stay));
+  // Another name may be another spelling, and a link gives no name at all.
+  const mayBeChannels = (stay, part) =>
+    chosen?.action !== "new_stay" &&
+    mayBeIt(stay, part) &&
+    isInPlace(stay, part) &&
+    (part.soldOn ? isChannels(stay, part) : stay.channelId && !stay.guestName);
+
+  return match(parts, [
+    ofEarlier((before, part) => before.roomId === part.roomId),
+    ofEarlier(() => true),
+    {
+      find: () => draft.stays.filter(({ id }) => id === chosen?.reservationId),
+    },
+    pass((...pair) => isNumbered(...pair) && isInPlace(...pair)),
+    pass(isNumbered),
+    pass(isOnItsLink),
+    ofGuest(
+      (stay, part) =>
+        isInPlace(stay, part) && isLive(stay) === (part.status !== "cancelled"),
+    ),
+    // A guest who was cancelled here and is in the list again may have booked anew.
+    ofGuest(
+      (stay, part) =>
+        isInPlace(stay, part) &&
+        (isLive(stay) ||
+          stay.checkOut <= draft.today ||
+          isChannels(stay, part)),
+    ),
+    ofGuest(
+      (stay, part) =>
+        isChannels(stay, part) &&
+        isLive(stay) &&
+        stay.guestName &&
+        overlaps(stay, part),
+    ),
+    pass(mayBeChannels, () => false),
+  ]);
+}

@@ -1,0 +1,40 @@
+// A stored message as layouts see it: without what forwarders wrap around it, or what its guest wrote.
+import { unwrapLines } from "../messages/envelope.js";
+import { plainLines } from "../messages/plainText.js";
+import { tellsStay } from "../messages/signs.js";
+import { UNDOING } from "./slots.js";
+import { tokenise } from "./tokens.js";
+
+const LABEL = String.raw`(?:고객 ?)?(?<label>요청 ?사항|전달 ?사항|취소 ?사유|메모|비고|옵션|special requests?|remarks?|notes?|comments?|reason)`;
+// It ends with its cell, or at the next label where a forwarder has dropped the line ends.
+const WORDS = String.raw`(?<words>[^\n\t/|]{0,1000}?)(?=$|[\t/|]| \p{L}{1,8} ?: )`;
+const NOTE = new RegExp(
+  String.raw`(?:^[^\p{L}\p{N}\n]{0,3}|(?<!\p{L}))${LABEL}(?: ?:[ \t]?|\]?[\t\n]|\] ?)${WORDS}`,
+  "gimu",
+);
+const NOTHING = /^(?:[-.]|없음|none|n\/a)?$/i;
+const EVERY_UNDOING = new RegExp(UNDOING, "gi");
+
+/** The message's tokens, with its `requests`, the `sentOn` that its envelope gives, and its count of `undoings`. */
+export function openMessage(stored) {
+  const lines = unwrapLines(plainLines(stored));
+  const notes = [];
+  const text = lines
+    .flatMap((line) => line.text || [])
+    .join("\n")
+    .replace(NOTE, (all, label, words) => {
+      if (/사유|reason/i.test(label)) return "";
+      // These may be the channel's words after all, or the next message.
+      const isDoubtful =
+        UNDOING.test(words) || /\d{5}/.test(words) || tellsStay(words);
+      if (isDoubtful) return all;
+      if (!NOTHING.test(words.trim())) notes.push(words.trim());
+      return "";
+    });
+  return {
+    ...tokenise(text),
+    requests: notes.join("\n") || undefined,
+    sentOn: lines.findLast((line) => line.sentOn)?.sentOn,
+    undoings: text.match(EVERY_UNDOING)?.length ?? 0,
+  };
+}
