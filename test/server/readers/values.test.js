@@ -128,6 +128,10 @@ test("phones keep their spelling, in domestic form", () => {
   assert.equal(readPhone("******4821"), "******4821");
   assert.equal(readPhone("+82 10-5550-1234"), "010-5550-1234");
   assert.equal(readPhone("1055501234"), "01055501234");
+  assert.equal(readPhone("10-5550-1234"), "010-5550-1234");
+  assert.equal(readPhone("1,055,501,234"), "01055501234");
+  assert.equal(readPhone("1055501234.0"), "01055501234");
+  assert.equal(readPhone("1.05550123E+09"), undefined);
   assert.equal(readPhone("+1 (415) 555-0100"), "+1 (415) 555-0100");
   assert.equal(readPhone("안심번호 만료"), undefined);
   assert.equal(readPhone("2028-03-03 15:00"), undefined);
@@ -150,6 +154,31 @@ test("guests are counted by kind", () => {
   ];
   for (const [text, guests] of cases)
     assert.deepEqual(readGuests(text), guests);
+});
+
+test("a count reads the same however it is formatted, and is never made up", () => {
+  const cases = [
+    ...["2", "2.0", "2,0", "2.00E+00", "2.0명", "２"].map((text) => [
+      text,
+      { adults: 2 },
+    ]),
+    ["1.20E+01", { adults: 12 }],
+    ...[
+      "4+1",
+      "4 + 1명",
+      "4명+유아1",
+      "5명(아이 1명)",
+      "성인4.0 아동1.0",
+      "성인 4, 아기 1 (아기 18개월)",
+    ].map((text) => [text, { adults: 4, children: 1 }]),
+    ["성인2 아동1", { adults: 2, children: 1 }],
+    ...["many", "2.5", "2.5명", "미정", "150000", "-2"].map((text) => [
+      text,
+      {},
+    ]),
+  ];
+  for (const [text, guests] of cases)
+    assert.deepEqual(readGuests(text), guests, text);
 });
 
 test("a status is known whole or not at all", () => {

@@ -16,6 +16,9 @@ const DAYS_AHEAD = 731;
 // "27.07.16 ~ 27.07.17" read day first is exactly a year; nobody means that.
 const YEAR_NIGHTS = 365;
 
+/** A year in which every day and month exists, to read a date before its year is known. */
+export const LEAP_YEAR = 2028;
+
 const twoDigits = (number) => String(number).padStart(2, "0");
 
 function dateOf({ month, day }, year) {
@@ -155,6 +158,21 @@ export function readStay(texts, given = {}) {
   const hasEnd = written.length > 1 || options.nights !== undefined;
   if (hasEnd || stay.problem) return stay;
   return { problem: "no_dates", checkIn: stay.checkIn };
+}
+
+/**
+ * The check-in as `{ year?, month, day, weekday? }`, with no year unless one is
+ * written; null if it cannot be read or fits several orders. Options as readStay.
+ */
+export function readStart(texts, given) {
+  const { written, options } = writtenStay(texts, given);
+  if (!written.length) return null;
+  const { checkIn } = settle(written, { ...options, year: LEAP_YEAR });
+  if (!checkIn) return null;
+  const [year, month, day] = checkIn.split("-").map(Number);
+  const hasYear = written.some(({ orders }) => Object.values(orders)[0]?.year);
+  const { weekday } = written[0];
+  return { year: hasYear ? year : undefined, month, day, weekday };
 }
 
 /** The DATE_ORDERS in which a stay reads best; null if it says nothing about order. */

@@ -6,10 +6,12 @@ export {
   countDates,
   fittingOrders,
   hasDate,
+  LEAP_YEAR,
   readDate,
   readNights,
+  readStart,
   readStay,
 } from "./dates.js";
-export { readGuests } from "./guests.js";
+export { readCount, readGuests } from "./guests.js";
 export { findPhone, readPhone } from "./phones.js";
 export { readPaid, readStatus, STATUS_FIELDS } from "./statuses.js";

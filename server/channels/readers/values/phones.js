@@ -5,7 +5,9 @@ const PHONE =
 const DATE = /^(?:19|20)\d\d[-./]\d\d?[-./]\d/;
 const KOREAN_FROM_ABROAD = /^(?:\+ ?82|82(?=(?:\D*\d){9}))[-. ()]*0?[ )]*/;
 // A spreadsheet takes 01012345678 for a number and drops the zero.
-const LOST_ZERO = /^(?:1[016-9]\d{8}|50[2-8]\d{8})$/;
+const LOST_ZERO = /^(?:1[016-9]|50[2-8])[- ]?\d{4}[- ]?\d{4}$/;
+const NUMBER_FORMAT = /^\d{1,3}(?:,\d{3}){3}(?:\.0+)?$|^\d{10,}\.0+$/;
+const ROUNDED = /^\d\.\d+e\+\d+$/i;
 
 /** The first phone number in `text` and the text around it: `{ phone, rest }`, or null. */
 export function findPhone(raw) {
@@ -22,4 +24,8 @@ export function findPhone(raw) {
 }
 
 /** Undefined where a channel writes "-" or "안심번호 만료" in its place. */
-export const readPhone = (text) => findPhone(text)?.phone;
+export function readPhone(text) {
+  if (ROUNDED.test(text)) return undefined;
+  const isNumber = NUMBER_FORMAT.test(text);
+  return findPhone(isNumber ? text.replace(/,|\.0+$/g, "") : text)?.phone;
+}

@@ -15,7 +15,7 @@ const whole = (...patterns) =>
 // Where a value has several parts, the first meaning here wins.
 const STATUS_WORDS = {
   cancelled: whole(
-    "(?:고객|이용자|사용자|예약자|게스트|호스트|업체|업주|숙소|제휴점|사업자|관리자|자동|미입금|입금대기|대기|결제|당일|무료)?(?:가|이)?취소(?:됨|함|완료|접수완료)?",
+    "(?:고객|이용자|사용자|예약자|게스트|호스트|업체|업주|숙소|제휴점|사업자|관리자|자동|미입금|입금대기|대기|결제|당일|무료)?(?:가|이|에의해)?취소(?:됨|함|완료|접수완료)?",
     "환불완료|거절(?:됨)?",
     "cancell?(?:ed|ation)?(?:by(?:the)?(?:guest|host|hotel|you|airbnb|property|admin)|with(?:out)?(?:fee|penalty))?",
     "declined|rejected",
@@ -28,11 +28,11 @@ const STATUS_WORDS = {
   booked: whole(
     "(?:확정|변경)(?:됨|완료)?|예약(?:됨)?|완료|정상|성사|승인(?:완료)?",
     "(?:이용|입실|퇴실|숙박|투숙|체크인|체크아웃)(?:완료|예정|중)|입실|퇴실|(?:결제|입금)완료",
-    "현재호스팅중|(?:이전|지난)게스트",
+    "현재호스팅중|(?:이전|지난)게스트|(?:오늘|내일|\\d+일후)(?:도착|체크인|체크아웃)(?:예정)?",
     "ok|confirmed|booked|reserved|accepted|new|amended|modified|completed?|stayed",
     "prestay|poststay|inhouse|checked(?:in|out)|upcoming",
-    "currentlyhosting|pastguest|reviewguest|awaitingguestreview|tripchange(?:requested|sent)",
-    "(?:arriving|checkingout)(?:today|tomorrow|in\\d+days?)",
+    "currentlyhosting|pastguest|reviewguest(?:expiressoon)?|awaitingguestreview|tripchange(?:requested|sent)",
+    "(?:arriving|departing|checkingout)(?:today|tomorrow|in\\d+days?)",
   ),
 };
 
