@@ -38,6 +38,12 @@ export const STATUS_MEANINGS = [
   "skip",
 ];
 
+/** The status word under which rows that are only partly struck through are asked about. */
+export const PARTLY_STRUCK = "(partly struck through)";
+
+/** How many won a bare 15 in the owner's list can stand for, each. */
+export const AMOUNT_UNITS = [10_000, 1000, 1];
+
 const STAY_COLUMNS = [
   "roomCode",
   "checkIn",
@@ -57,12 +63,15 @@ export const CHANNEL_COLUMNS = [
   ...STAY_COLUMNS,
   "netAmount",
   "currency",
+  "requests",
 ];
-export const LIST_COLUMNS = [...STAY_COLUMNS, "paidAmount", "memo"];
-
-/** The fields without which no row can be read. A check-in cell may hold the whole range. */
-export const missingColumns = (columns) =>
-  ["roomCode", "checkIn"].filter((field) => columns[field] == null);
+export const LIST_COLUMNS = [
+  ...STAY_COLUMNS,
+  "paidAmount",
+  "balance",
+  "source",
+  "memo",
+];
 
 // A multipart field is text, so an object arrives as JSON.
 const json = (schema) =>
@@ -88,6 +97,7 @@ export const importOptionsSchema = z
     rooms: json(z.record(text(LIMITS.code), id)),
     dateOrder: z.enum(DATE_ORDERS),
     year: z.string().regex(/^(?:20\d\d|upcoming)$/),
+    amountUnit: z.coerce.number().pipe(z.literal(AMOUNT_UNITS)),
     preview: flag,
     closedElsewhere: flag,
   })

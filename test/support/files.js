@@ -1,6 +1,13 @@
 // Files as spreadsheets save them, and their upload.
 import * as XLSX from "@e965/xlsx";
 
+/** Rows from lines of cells between bars. */
+export const table = (text) =>
+  text
+    .trim()
+    .split("\n")
+    .map((line) => line.split("|"));
+
 export function csvOf(rows, { separator = ",", newline = "\n" } = {}) {
   const quoted = (cell) =>
     /["\n]/.test(cell) || String(cell).includes(separator)
@@ -10,8 +17,8 @@ export function csvOf(rows, { separator = ",", newline = "\n" } = {}) {
   return Buffer.from(lines.join(newline) + newline);
 }
 
-/** `sheets` is rows, or `{ name: rows }`. `merges` are ranges such as "A2:A3". */
-export function workbookOf(sheets, { bookType = "xlsx", merges = [] } = {}) {
+/** `sheets` is rows, or `{ name: rows }`. `merges` are ranges such as "A2:A3"; the other options are SheetJS's. */
+export function workbookOf(sheets, { merges = [], ...saving } = {}) {
   const book = XLSX.utils.book_new();
   const named = Array.isArray(sheets) ? { Sheet1: sheets } : sheets;
   for (const [name, rows] of Object.entries(named)) {
@@ -19,7 +26,12 @@ export function workbookOf(sheets, { bookType = "xlsx", merges = [] } = {}) {
     sheet["!merges"] = merges.map(XLSX.utils.decode_range);
     XLSX.utils.book_append_sheet(book, sheet, name);
   }
-  return XLSX.write(book, { type: "buffer", bookType, compression: true });
+  return XLSX.write(book, {
+    type: "buffer",
+    bookType: "xlsx",
+    compression: true,
+    ...saving,
+  });
 }
 
 /** Posts `bytes` with `fields` as a browser would; gives `{ status, body }`. */

@@ -3,13 +3,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import office from "officecrypto-tool";
 import { readFile } from "../../../server/channels/readers/files/index.js";
-import { csvOf, workbookOf } from "../../support/files.js";
-
-const table = (text) =>
-  text
-    .trim()
-    .split("\n")
-    .map((line) => line.split("|"));
+import { csvOf, table, workbookOf } from "../../support/files.js";
 
 const read = (reader, bytes, options) =>
   readFile(bytes, { reader, encoding: "utf-8", currency: "KRW", ...options });
@@ -42,6 +36,8 @@ test("Naver: options join their order, and the visitor is the guest", async () =
       paid: true,
       guestPhone: "******7101",
       otherRoomCodes: undefined,
+      requests: "조식 ×3",
+      noRoomCount: undefined,
     },
     { externalId: "1288000102", kind: "cancelled", amount: 130000 },
     {
@@ -142,6 +138,111 @@ Book number|Booked by|Guest name(s)|Check-in|Check-out|Status|Rooms|Persons|Adul
   );
 });
 
+const BOOKING = table(`
+Book Number|Booked by|Guest Name(s)|Check-in|Check-out|Booked on|Status|Rooms|People|Adults|Children|Children's age(s)|Price|Commission %|Commission Amount|Payment Status|Payment Method|Remarks|Booker country|Travel purpose|Device|Unit type|Duration (nights)
+5510002203|Roth, Eva|Eva Roth|2028-03-03|2028-03-05|2028-01-09 10:12:40|ok|3|7|4|1|6|540000 KRW|15|81000 KRW|||Late arrival|de|Leisure|Mobile|Twin, Loft|2
+5510002204|Diaz, Leo||2028-03-06|2028-03-07|2028-01-11 21:03:02|no_show|1|2||||90000 KRW|15|||||es||Mobile|Loft|1`);
+
+const BOOKING_ORDERS = [
+  {
+    externalId: "5510002203",
+    guestName: "Eva Roth",
+    adults: 6,
+    children: 1,
+    amount: 540000,
+  },
+  {
+    externalId: "5510002204",
+    guestName: "Diaz, Leo",
+    adults: 2,
+    noShow: true,
+    checkOut: "2028-03-07",
+  },
+];
+
+test("Booking.com: everyone is counted, and an order holds as many rooms as it says", async () => {
+  const file = await read("booking", workbookOf(BOOKING));
+  assertReports(file, BOOKING_ORDERS);
+  const [{ roomCode, otherRoomCodes, requests }] = file.reports;
+  assert.deepEqual(
+    [roomCode, ...otherRoomCodes, requests],
+    ["Twin", "Loft", "Twin", "Twin, Loft (3)\nLate arrival"],
+  );
+  const knownRooms = ["Twin, Loft"];
+  const oneKind = await read("booking", workbookOf(BOOKING), { knownRooms });
+  assert.deepEqual(oneKind.reports[0].otherRoomCodes, [
+    "Twin, Loft",
+    "Twin, Loft",
+  ]);
+});
+
+test("Booking.com without a room column gives the number of rooms", async () => {
+  const rows = BOOKING.map((cells) => cells.slice(0, 18));
+  const file = await read("booking", workbookOf(rows));
+  assertReports(file, BOOKING_ORDERS);
+  assertReports(file, [
+    { kind: "booked", roomCode: undefined, units: 3, noRoomCount: undefined },
+    { kind: "booked", roomCode: undefined, units: 1 },
+  ]);
+  assert.deepEqual(file.required, ["checkIn"]);
+
+  const ofSeveralProperties = table(`
+Property Name|Location|Booker Name|Genius Booker|Arrival|Departure|Booked on|Status|Total Payment|Commission|Currency|Reservation Number
+Sea Pine|Jeju|Eva Roth|No|March 3, 2028|March 5, 2028|January 9, 2028|OK|300000|45000|KRW|5510002205`);
+  assertReports(await read("booking", csvOf(ofSeveralProperties)), [
+    {
+      externalId: "5510002205",
+      guestName: "Eva Roth",
+      checkOut: "2028-03-05",
+      amount: 300000,
+      noRoomCount: true,
+    },
+  ]);
+});
+
+test("translated headers are read by where the columns stand", async () => {
+  const translated = ([header, ...rows]) => [
+    header.map((name, i) => (name === "Booker country" ? name : `열 ${i}`)),
+    ...rows,
+  ];
+  const booking = await read("booking", workbookOf(translated(BOOKING)));
+  assertReports(booking, BOOKING_ORDERS);
+  assert.equal(booking.reports[1].roomCode, "Loft");
+  const noRoom = translated(BOOKING).map((cells) => cells.toSpliced(21, 1));
+  assert.equal(
+    (await read("booking", csvOf(noRoom))).reports[1].roomCode,
+    undefined,
+  );
+
+  const airbnb = table(`
+a|b|c|d|e|f|g|h|i|j|k|l|m
+HMQ7T2K9ZD|게스트에 의해 취소됨|오 하늘||2|0|0|2028. 3. 3.|2028. 3. 5.|2|2028-01-09|솔방|₩0
+HMQ7T2K9ZE|확정됨|노 을|+82 10-5550-7105|2|1|0|2028. 3. 6.|2028. 3. 7.|1|2028-01-10|솔방|₩97,000`);
+  assertReports(await read("airbnb", csvOf(translated(airbnb))), [
+    { kind: "cancelled", externalId: "HMQ7T2K9ZD" },
+    {
+      kind: "booked",
+      roomCode: "솔방",
+      children: 1,
+      amount: 97000,
+      amountIsNet: true,
+      noRoomCount: undefined,
+    },
+  ]);
+});
+
+test("an order with a row for each room has the party of them all", async () => {
+  const rows = table(`
+Order no|Guest|Room|Check-in|Check-out|Adults|Special requests
+D-1|Mia Lund|Twin|2028-03-03|2028-03-05|2|Quiet room
+D-1|Mia Lund|Loft|2028-03-03|2028-03-05|3|Quiet room
+D-2|Ola Berg|Loft|2028-03-06|2028-03-07|many|`);
+  assertReports(await read(undefined, csvOf(rows)), [
+    { adults: 5, requests: "Quiet room", noRoomCount: undefined },
+    { adults: undefined, requests: undefined, noRoomCount: true },
+  ]);
+});
+
 test("Agoda: gross is the net rate plus commission, and a translated status is asked about", async () => {
   const full = table(`
 BookingIDExternal_reference_ID|Status|StayDateFrom|StayDateTo|Customer_Name|RoomType|Total_inclusive_rate|Currency|ReferenceSellInclusive|Commission
@@ -166,10 +267,10 @@ test("Expedia's amount is net when Expedia collects it", async () => {
   const rows = table(`
 Guest|Reservation ID|Confirmation #|Check-in|Check-out|Room|Payment type|Booking amount|Status
 Ann Cole|2610004401|A1|Mar 3, 2028|Mar 4, 2028|Loft|Expedia Collect|85000|prestay
-Bo Hale|2610004402|A2|Mar 5, 2028|Mar 6, 2028|Loft|Hotel Collect|100000|prestay`);
+Bo Hale|2610004402|A2|Mar 5, 2028|Mar 6, 2028|Loft|Hotel Collect|100000|departingToday`);
   assertReports(await read("expedia", csvOf(rows)), [
     { externalId: "2610004401", amountIsNet: true },
-    { externalId: "2610004402", amountIsNet: false },
+    { externalId: "2610004402", kind: "booked", amountIsNet: false },
   ]);
 });
 

@@ -31,7 +31,7 @@ export const GENERAL_NAMES = {
   children:
     "아동|아동수|어린이|소인|children|child|kids|# of children|no of children",
   infants: "유아|영아|infants|# of infants",
-  rooms: "객실수|number of rooms|no of rooms|room count",
+  rooms: "객실수|객실개수|number of rooms|no of rooms|room count",
   amount:
     "판매금액|판매가|판매가격|총금액|총결제금액|결제금액|예약금액|숙박요금|숙박비|객실요금|금액|요금|가격|총액|합계|gross amount|gross|total amount|total price|booking amount|amount|price|total",
   netAmount:
@@ -39,8 +39,34 @@ export const GENERAL_NAMES = {
   currency: "통화|통화단위|currency|currency code",
   payment: "결제상태|입금상태|payment status",
   cancelledAt: "취소일|취소일시|예약취소일시|cancellation date|cancelled on",
+};
+
+const REQUESTS =
+  "요청사항|고객요청사항|특별요청|특별요청사항|special requests|special request|guest requests|requests|remarks|comments";
+const MEMO = "메모|비고|특이사항|참고|참고사항|기타|memo|notes|note";
+
+/** What only a channel's export has. Its `memo` is found so that it is not taken for a status. */
+export const EXPORT_NAMES = { requests: REQUESTS, memo: MEMO };
+
+/** What only the owner's own list has, and names that would mean something else in an export. */
+export const LIST_NAMES = {
+  checkIn:
+    "날짜|일자|숙박날짜|숙박일자|이용날짜|투숙일|기간|일정|예약기간|월일|date|dates|예약날짜|예약일자|예약일|일",
+  month: "월",
+  weekday: "요일|weekday",
+  nights: "숙박|일수|연박",
+  roomCode: "호수|방번호|객실번호|동|숙소",
+  guestName: "손님이름|고객이름|예약자성함|입금자|입금자명",
+  amount: "숙박료|객실료|방값|총요금|합계금액|매출",
   paidAmount:
-    "받은금액|입금액|입금금액|예약금|선금|paid amount|amount paid|paid|deposit",
-  memo: "메모|비고|요청사항|memo|notes|note|remarks|comments",
-  source: "예약경로|경로|source",
+    "받은금액|입금액|입금금액|예약금|계약금|선금|선입금|paid amount|amount paid|deposit",
+  balance: "잔금|잔액|미수금|미수|남은금액|balance|balance due",
+  payment: "입금여부|입금확인|결제여부|완납여부|입금|결제|완납|paid",
+  cancelMark: "취소여부|취소|cancelled|canceled",
+  memo: `${MEMO}|${REQUESTS}`,
+  source:
+    "예약경로|경로|예약채널|판매채널|채널|예약처|판매처|플랫폼|예약사이트|예약방법|유입경로|source|channel|platform|구분",
+  // Found so that they are not taken for a check-out under an unknown name.
+  bookedAt: "예약일|예약일자|예약날짜|접수일|예약한날|booked|booked on",
+  paidAt: "입금일|입금일자|입금날짜|결제일|paid on",
 };

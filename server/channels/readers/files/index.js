@@ -3,12 +3,17 @@ import {
   IMPORT_LIMITS,
   LIST_COLUMNS,
 } from "../../../../rules/imports.js";
+import { roomNameKey } from "../../../../rules/rooms.js";
 import { judgeIds, plainId } from "./ids.js";
+import { isGrid } from "./ledger/grid.js";
+import { joinNights } from "./ledger/nights.js";
+import { ledgerRecords } from "./ledger/records.js";
 import { groupOrders, reportOf } from "./orders.js";
 import { FileProblem } from "./problems.js";
 import { isBooking, placeOf, recordOf } from "./records.js";
-import { readRow, statusKey } from "./rows.js";
+import { readRow } from "./rows.js";
 import { readSheets } from "./sheets.js";
+import { statusKey } from "./status.js";
 import { readStayDates } from "./stayDates.js";
 import { describeColumns, tableOf } from "./tables.js";
 
@@ -26,6 +31,13 @@ function findTables(sheets, options) {
   const fields = options.isList ? LIST_COLUMNS : CHANNEL_COLUMNS;
   const picker = describeColumns(shown, fields);
   if (!tables.length) {
+    const mayBeGrid = options.isList && !options.columns;
+    if (
+      mayBeGrid &&
+      sheets.some((sheet, i) => isGrid(sheet, all[i], options.knownRooms))
+    ) {
+      throw new FileProblem("file_is_grid");
+    }
     const { missing } = shown;
     throw new FileProblem("file_columns_needed", { missing, ...picker });
   }
@@ -57,52 +69,60 @@ function statusQuestions(rows) {
     .map(([word, count]) => ({ word, count }));
 }
 
-function readOrders(tables, records, options) {
-  const orders = groupOrders(records, options);
-  const dates = new Map(
-    tables.map((table) => {
-      const own = records.filter((record) => record.table === table);
-      return [table, readStayDates(table, own, options)];
-    }),
+function readOrders(records, options) {
+  const grouped = groupOrders(records, options);
+  const { stayOf, ...aboutDates } = readStayDates(records, options);
+  const orders = grouped.map((order) =>
+    order.map((record) => readRow(record, stayOf(record), options)),
   );
-  const read = (record) =>
-    readRow(record, dates.get(record.table).stayOf(record.cells), options);
   return {
-    orders: orders.map((order) => order.map(read)),
-    dateQuestions: [...dates.values()].find((one) => one.questions)?.questions,
+    orders: options.isList ? joinNights(orders) : orders,
+    ...aboutDates,
   };
 }
+
+const recordsOf = (table, { isList }) =>
+  isList ? ledgerRecords(table) : table.rows.map((row) => recordOf(table, row));
+
+const lookUpsOf = ({ knownRooms = [], statuses = {} }) => ({
+  knownRooms: new Set(knownRooms.map(roomNameKey)),
+  statuses: new Map(
+    Object.entries(statuses).map(([word, meaning]) => [
+      statusKey(word),
+      meaning,
+    ]),
+  ),
+});
 
 /**
  * Reads an export or the owner's own list (`isList`) into one report an order,
  * or throws a FileProblem. Options are the import's, and: `reader` (the channel
  * whose layouts to expect), `currency`, `today`, `remembered` (columns picked
- * before) and `knownDamaged` (ids). `places[i]` is where `reports[i]` stands.
+ * before), `knownDamaged` (ids), `knownRooms` (names and codes), `onlyRoom` (its
+ * name) and `ownChannels` (`{ name, soldOn }` for each connected one).
+ * `places[i]` is where `reports[i]` stands.
  */
 export async function readFile(bytes, given) {
-  const sheets = await readSheets(bytes, given);
-  const { tables, picker, skippedSheets } = findTables(sheets, given);
-  const all = tables.flatMap((table) =>
-    table.rows.map((row) => recordOf(table, row)),
-  );
+  const settings = { ...given, ...lookUpsOf(given) };
+  const sheets = await readSheets(bytes, settings);
+  const { tables, picker, skippedSheets } = findTables(sheets, settings);
+  const all = tables.flatMap((table) => recordsOf(table, settings));
   if (all.length > IMPORT_LIMITS.rows) {
     throw new FileProblem("file_too_many_rows");
   }
   const records = all.filter(isBooking);
   const { damagedIds, doubtfulIds } = checkIds(records, given.knownDamaged);
-  const statuses = new Map(
-    Object.entries(given.statuses ?? {}).map(([word, meaning]) => [
-      statusKey(word),
-      meaning,
-    ]),
-  );
-  const options = { ...given, damagedIds, statuses };
-  const { orders, dateQuestions } = readOrders(tables, records, options);
+  const { orders, dateQuestions, inferredYears } = readOrders(records, {
+    ...settings,
+    damagedIds,
+  });
 
   const kept = orders
     .map((rows) => rows.filter((row) => !row.isSkipped))
     .filter((rows) => rows.length > 0);
-  const taken = new Set(kept.flat().map(({ record }) => record));
+  const rows = kept.flat();
+  const taken = new Set(rows.map(({ record }) => record));
+  const example = rows.find((row) => row.smallFigure)?.smallFigure;
   const { channel } = tables[0].layout;
   return {
     reports: kept.map(reportOf),
@@ -110,7 +130,12 @@ export async function readFile(bytes, given) {
     skippedRows: all.filter((record) => !taken.has(record)).map(placeOf),
     skippedSheets,
     doubtfulIds,
-    questions: { statuses: statusQuestions(kept.flat()), ...dateQuestions },
+    questions: {
+      statuses: statusQuestions(rows),
+      ...dateQuestions,
+      ...(example && { amountUnit: { example } }),
+    },
+    inferredYears,
     looksLike: channel && channel !== given.reader ? channel : null,
     ...picker,
   };

@@ -5,8 +5,18 @@
 //   decimalMark  "." if 1.234 is never a thousand
 //   addsRows     every row of an order is a further charge, equal ones too
 //   isStay, isNet  tests of a row's cells, by field
+//   mayLackRoom  some of its column sets name no room
+//   isOneRoom    an order is never for several rooms
+//   shape        for headers in any language: `[field, pattern]` for each of
+//                its first columns, which a row must fit
+//   following    `{ field: [header, n] }`: the nth column after an untranslated header
 // `amount` is gross and `netAmount` the payout. `commission` is the gap between
-// them, and `orderAmount` a total that each row of an order repeats.
+// them, and `orderAmount` a total that each row of an order repeats. `party`
+// counts everyone, and `option` names what a row of an order sells.
+
+const ANY = /^/;
+const COUNT = /^\d{0,3}$/;
+const DATE = /\d{4}|\d[-./]\d/;
 
 export const LAYOUTS = [
   {
@@ -19,6 +29,7 @@ export const LAYOUTS = [
       visitorName: "방문자",
       visitorPhone: "방문자전화번호",
       rooms: "수량",
+      option: "가격분류 및 옵션",
       amount: "결제금액",
       orderAmount: "실결제금액",
     },
@@ -39,7 +50,23 @@ export const LAYOUTS = [
   {
     channel: "airbnb",
     signature: ["Confirmation code", "Listing", "Earnings"],
+    isOneRoom: true,
     names: { roomCode: "리스팅|숙소", netAmount: "Earnings|수입" },
+    shape: [
+      ["externalId", /^HM[A-Z\d]{8}$/],
+      ["status", /\p{L}/u],
+      ["guestName", ANY],
+      ["guestPhone", ANY],
+      ["adults", COUNT],
+      ["children", COUNT],
+      ["infants", COUNT],
+      ["checkIn", DATE],
+      ["checkOut", DATE],
+      ["nights", COUNT],
+      ["bookedAt", DATE],
+      ["roomCode", /./],
+      ["netAmount", /\d/],
+    ],
   },
   ...[
     ["Confirmation code", "Listing", "Type", "Amount"],
@@ -48,6 +75,7 @@ export const LAYOUTS = [
     channel: "airbnb",
     signature,
     dateOrder: "mdy",
+    isOneRoom: true,
     addsRows: true,
     isStay: ({ rowType }) => /^(?:reservation|예약)$/i.test(rowType),
     names: {
@@ -62,14 +90,45 @@ export const LAYOUTS = [
     channel: "booking",
     signature: ["Book number", "Booked by"],
     decimalMark: ".",
+    mayLackRoom: true,
     names: {
       externalId: "Book number",
       guestName: "Guest name(s)",
       bookerName: "Booked by",
-      roomCode: "Unit type",
+      roomCode: "Unit type|Tipo de unidad|ユニットタイプ",
       rooms: "Rooms",
+      party: "Persons|People",
       nights: "Duration (nights)",
     },
+    shape: [
+      ["externalId", /^\d{9,10}$/],
+      ["bookerName", ANY],
+      ["guestName", ANY],
+      ["checkIn", DATE],
+      ["checkOut", DATE],
+      ["bookedAt", DATE],
+      ["status", /^(?:ok|no_show|cancelled\w*|fraudulent)$/],
+      ["rooms", COUNT],
+      ["party", COUNT],
+      ["adults", COUNT],
+      ["children", COUNT],
+      ["ages", ANY],
+      ["amount", /\d [A-Z]{3}$/],
+      ["commissionPct", ANY],
+      ["commissionAmount", ANY],
+      ["payment", ANY],
+      ["paymentMethod", ANY],
+      ["requests", ANY],
+    ],
+    following: { roomCode: ["Booker country", 3] },
+  },
+  {
+    // The list of an account with several properties.
+    channel: "booking",
+    signature: ["Property name", "Booker name", "Reservation number"],
+    decimalMark: ".",
+    mayLackRoom: true,
+    names: { guestName: "Booker name", amount: "Total payment" },
   },
   {
     channel: "agoda",
@@ -77,6 +136,7 @@ export const LAYOUTS = [
     decimalMark: ".",
     names: {
       externalId: "BookingIDExternal_reference_ID",
+      roomCode: "RoomType",
       checkIn: "StayDateFrom",
       checkOut: "StayDateTo",
       nights: "No_of_night",

@@ -1,5 +1,6 @@
 // Makes one report of the rows that share a booking number: options, further
 // rooms, single nights, instalments, or the same row twice.
+import { sumBy, uniq } from "es-toolkit";
 import { laterOf } from "../../../../rules/dates.js";
 import { withoutBlanks } from "../values/index.js";
 import { textOf } from "./records.js";
@@ -68,6 +69,33 @@ function priceOf(rows) {
   return { ...charges[0].price, amount };
 }
 
+/** The party and payment of the whole order, where each of its rooms has a row. */
+function totalsOf(rows, rowOfEachRoom) {
+  if (rows.length === 1) return {};
+  const total = (some, field) =>
+    some.some(({ fields }) => fields[field] !== undefined)
+      ? sumBy(some, ({ fields }) => fields[field] ?? 0)
+      : undefined;
+  const texts = (field) =>
+    uniq(rows.flatMap(({ fields }) => fields[field] ?? [])).join("\n") ||
+    undefined;
+  return {
+    adults: total(rowOfEachRoom, "adults"),
+    children: total(rowOfEachRoom, "children"),
+    paidAmount: total(distinctBy(rows, stayOf), "paidAmount"),
+    guestPhone: rows.find(({ fields }) => fields.guestPhone)?.fields.guestPhone,
+    memo: texts("memo"),
+    ...(rowOfEachRoom.length > 1 && { noRoomCount: undefined }),
+  };
+}
+
+/** The options that were ordered, and then what the guest asked for. */
+function requestsOf(rows) {
+  const options = uniq(rows.flatMap(({ option }) => option ?? []));
+  const asked = uniq(rows.flatMap(({ requests }) => requests));
+  return [options.join(", "), ...asked].filter(Boolean).join("\n") || undefined;
+}
+
 function merge(rows) {
   const [cancelled, live] = [true, false].map((wanted) =>
     rows.filter(({ fields }) => (fields.kind === "cancelled") === wanted),
@@ -94,13 +122,20 @@ export function reportOf(rows) {
     dates,
     problem = rowProblem,
   } = isSettled ? { kept: rows } : merge(rows);
-  const [roomCode, ...otherRoomCodes] = distinctBy(kept, unitOf).flatMap(
+  // An option's row counts breakfasts, not rooms, so the room's own row leads.
+  const roomsFirst = kept.toSorted(
+    (a, b) => Boolean(a.option) - Boolean(b.option),
+  );
+  const rowOfEachRoom = distinctBy(roomsFirst, unitOf);
+  const [roomCode, ...otherRoomCodes] = rowOfEachRoom.flatMap(
     ({ rooms }) => rooms,
   );
   const found = withoutBlanks({
     ...kept[0].fields,
     ...dates,
     ...priceOf(kept),
+    ...totalsOf(kept, rowOfEachRoom),
+    requests: requestsOf(kept),
     roomCode,
     ...(otherRoomCodes.length > 0 && { otherRoomCodes }),
   });

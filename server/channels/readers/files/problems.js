@@ -37,6 +37,10 @@ const PROBLEMS = {
     say: ({ missing, headers }) =>
       `No column was found for ${missing.join(", ")}; pick columns from: ${headers.map(({ name }) => name).join(", ")}`,
   },
+  file_is_grid: {
+    say: () =>
+      "The sheet is a grid of dates by rooms; copy it into a list with one booking a row, under the headers Check-in, Check-out, Room and Guest",
+  },
   file_ids_damaged: {
     say: ({ row, example }) =>
       `A spreadsheet has cut digits off the booking numbers (row ${row}: ${example}); download the file again and import it without saving it first`,

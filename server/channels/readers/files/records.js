@@ -3,11 +3,15 @@ import { LIMITS } from "../../../../rules/limits.js";
 import { hasDate, removeCardNumbers } from "../values/index.js";
 import { headerKey } from "./columnNames.js";
 
-// A cell merged over several rows is one charge, not one for each.
-const CHARGES = ["amount", "netAmount", "commission", "paidAmount"];
+// A cell merged over several rows counts once, not once for each.
+const ADDED_UP = [
+  ...["amount", "netAmount", "commission", "paidAmount", "balance"],
+  ...["adults", "children", "infants"],
+];
+const FREE_TEXT = ["memo", "requests"];
 const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음)$/i;
 const TOTAL =
-  /^(?:[합총소] ?계|총 ?합계?|(?:grand |sub)?totals?|sum)[\s\d:(),건]*$/i;
+  /^[\s\d년월[(<]*(?:[합총소월누] ?계|총 ?(?:합계?|매출|액)|매출 ?합계|계|(?:grand |sub)?totals?|sum)[\s\d:(),건\]>]*$/i;
 const CARD_HEADER = /card|cv[cv]|expir|카드 ?번호|유효 ?기간|보안 ?코드/i;
 const GAPS = /[\s\p{Cc}]+/gu;
 const MOST_TEXT = 4000;
@@ -17,20 +21,25 @@ export function recordOf(table, row) {
   for (const [field, index] of Object.entries(table.columns)) {
     if (index == null) continue;
     const written = (row.cells[index] ?? "").slice(0, LIMITS.memo);
-    const cell = field === "memo" ? written : written.replace(GAPS, " ").trim();
+    const cell = FREE_TEXT.includes(field)
+      ? written
+      : written.replace(GAPS, " ").trim();
     const isRepeat =
-      row.mergedColumns?.includes(index) && CHARGES.includes(field);
+      row.mergedColumns?.includes(index) && ADDED_UP.includes(field);
     cells[field] = isRepeat || NOTHING.test(cell) ? "" : cell;
   }
   return { table, row, cells };
 }
 
-/** False for totals, footnotes, repeated headers and the rows that a layout rules out. */
-export function isBooking({ table, row, cells }) {
+export const saysTotal = (row) => row.cells.some((cell) => TOTAL.test(cell));
+
+/** False for totals, footnotes, repeated headers, vacant nights and the rows that a layout rules out. */
+export function isBooking({ table, row, cells, isVacant }) {
+  if (isVacant) return false;
   if (table.layout.isStay && !table.layout.isStay(cells)) return false;
   const filled = row.cells.filter(Boolean);
   if (filled.length === 1) return /^[\w-]*\d[\w-]*$/.test(cells.externalId);
-  if (filled.some((cell) => TOTAL.test(cell))) return hasDate(cells.checkIn);
+  if (saysTotal(row)) return hasDate(cells.checkIn);
   if (/\d/.test(cells.checkIn)) return true;
   const header = table.names[table.columns.checkIn];
   if (headerKey(cells.checkIn) === headerKey(header)) return false;

@@ -1,102 +1,93 @@
 // Reads one record into a report's fields, and the `problem` that stops it, if any.
-import { LIMITS } from "../../../../rules/limits.js";
+import { roomNameKey } from "../../../../rules/rooms.js";
 import {
-  readAmount,
-  readCurrency,
+  readCount,
   readGuests,
   readPaid,
   readPhone,
-  readStatus,
   removeCardNumbers,
-  STATUS_FIELDS,
 } from "../values/index.js";
+import { listMoneyOf } from "./ledger/money.js";
+import { sourceOf } from "./ledger/sources.js";
+import { moneyIn, priceOf } from "./prices.js";
 import { isShifted } from "./records.js";
+import { exportRoomsOf, listRoomsOf } from "./roomCodes.js";
+import { exportStatusOf, listStatusOf } from "./status.js";
 
-const WALK_IN = /현장|방문|워크 ?인|walk|on-?site/i;
+/** The count that a cell is or starts with, as in "2명" or "1 (5 years)". */
+const countIn = (cell) =>
+  cell ? readCount(/^[\d.,+e]*/i.exec(cell)[0].replace(/\D+$/, "")) : undefined;
 
-/** The spelling under which a status word is asked about and remembered. */
-export const statusKey = (word) =>
-  word.toLowerCase().slice(0, LIMITS.name).trim();
-
-function statusOf({ status, cancelledAt }, { statuses, isList }) {
-  if (!status && cancelledAt) return STATUS_FIELDS.cancelled;
-  // A file with no status says nothing of whether a stay is still pending.
-  if (status === undefined || (isList && !status)) return { kind: "booked" };
-  const word = statusKey(status);
-  const meaning = statuses.get(word);
-  if (meaning === "skip") return { isSkipped: true };
-  return STATUS_FIELDS[meaning] ?? readStatus(status) ?? { unknownWord: word };
-}
-
-function currencyOf({ table, cells }, field, expected) {
-  const inHeader = /[([]\s*(\S+?)\s*[)\]]$/.exec(
-    table.names[table.columns[field]],
-  );
-  return readCurrency(cells.currency || inHeader?.[1], expected);
-}
-
-function moneyIn(record, field, options) {
-  if (!record.cells[field]) return null;
-  const named = currencyOf(record, field, options.currency);
-  const money = readAmount(record.cells[field], {
-    currency: named ?? options.currency,
-    decimalMark: record.table.layout.decimalMark,
-    signed: field === "commission",
-  });
-  return money && { currency: named, ...money };
-}
-
-/** The gross price if the row gives or implies it, else the payout. */
-function priceOf(record, options) {
-  const read = (field) => moneyIn(record, field, options);
-  const total = read("orderAmount");
-  if (total?.amount) return { ...total, isOrderTotal: true };
-  const gross = read("amount");
-  if (gross?.problem) return gross;
-  if (gross?.amount) {
-    const amountIsNet = record.table.layout.isNet?.(record.cells) ?? false;
-    return { ...gross, amountIsNet };
-  }
-  const net = read("netAmount");
-  if (!net?.amount) return net ?? gross ?? {};
-  const commission = read("commission")?.amount;
-  return commission
-    ? { ...net, amount: net.amount + Math.abs(commission), amountIsNet: false }
-    : { ...net, amountIsNet: true };
-}
-
-const countIn = (cell = "") => {
-  const digits = /^\d{1,3}(?!\d)/.exec(cell);
-  return digits ? Number(digits[0]) : undefined;
-};
-
-function guestOf(cells) {
-  const guests = readGuests(cells.adults ?? "");
+function partyOf(cells) {
+  const guests = cells.adults ? readGuests(cells.adults) : {};
   const young = [cells.children, cells.infants].map(countIn);
   if (young.some((count) => count !== undefined)) {
     guests.children = (young[0] ?? 0) + (young[1] ?? 0);
   }
+  // Booking.com's count of everyone can be above its adults and children together.
+  const rest = countIn(cells.party) - (guests.children ?? 0);
+  if (rest > (guests.adults ?? 0)) guests.adults = rest;
+  return guests;
+}
+
+function guestOf(cells) {
   const name = cells.visitorName || cells.guestName || cells.bookerName;
+  const phone = cells.visitorPhone || cells.guestPhone;
   return {
     guestName: name ? removeCardNumbers(name) : undefined,
-    guestPhone: readPhone(cells.visitorPhone || cells.guestPhone || ""),
-    ...guests,
+    guestPhone: phone ? readPhone(phone) : undefined,
+    ...partyOf(cells),
   };
 }
 
-/** One code for each room. Booking.com lists different ones with commas. */
-function roomsOf({ roomCode, rooms }) {
-  if (!roomCode) return [];
-  const count = Math.min(countIn(rooms) || 1, LIMITS.units);
-  const listed = roomCode.split(",").map((code) => code.trim());
-  return listed.length === count ? listed : new Array(count).fill(roomCode);
+function optionOf({ option, roomCode = "" }, count) {
+  if (!option || roomNameKey(option) === roomNameKey(roomCode))
+    return undefined;
+  return count > 1 ? `${option} ×${count}` : option;
 }
 
-const listFieldsOf = (record, options) => ({
-  paidAmount: moneyIn(record, "paidAmount", options)?.amount,
-  memo: record.cells.memo ? removeCardNumbers(record.cells.memo) : undefined,
-  source: WALK_IN.test(record.cells.source) ? "onsite" : "phone",
-});
+function readExportRow(record, count, options) {
+  const { table, cells } = record;
+  const { rooms = [], isGuessed } = cells.roomCode
+    ? exportRoomsOf(cells.roomCode, count || 1, options.knownRooms)
+    : {};
+  return {
+    status: exportStatusOf(record, options),
+    price: priceOf(record, (field) => moneyIn(record, field, options)),
+    rooms,
+    option: optionOf(cells, count),
+    requests: [
+      // So that the owner sees what the file said, and can move a stay.
+      isGuessed && `${cells.roomCode} (${count})`,
+      cells.requests && removeCardNumbers(cells.requests),
+    ].filter(Boolean),
+    fields: {
+      units: rooms.length ? undefined : count,
+      noRoomCount: !count && !table.layout.isOneRoom ? true : undefined,
+      paid: cells.payment ? readPaid(cells.payment) : undefined,
+    },
+  };
+}
+
+function readListRow(record, count, options) {
+  const { roomCode, memo } = record.cells;
+  const { price, smallFigure, ...payment } = listMoneyOf(record, options);
+  const { rooms = [] } = roomCode
+    ? listRoomsOf(roomCode, count || 1, options.knownRooms)
+    : {};
+  return {
+    status: listStatusOf(record, options),
+    price,
+    smallFigure,
+    rooms,
+    requests: [],
+    fields: {
+      ...payment,
+      ...sourceOf(record.cells, options),
+      memo: memo ? removeCardNumbers(memo) : undefined,
+    },
+  };
+}
 
 function idProblem({ externalId }, { damagedIds, isList }) {
   if (damagedIds.has(externalId)) return "damaged_id";
@@ -104,17 +95,15 @@ function idProblem({ externalId }, { damagedIds, isList }) {
 }
 
 export function readRow(record, stay, options) {
-  const { cells } = record;
-  const { unknownWord, isSkipped, ...status } = statusOf(cells, options);
-  const {
-    problem: priceProblem,
-    isOrderTotal,
-    ...price
-  } = priceOf(record, options);
-  const rooms = roomsOf(cells);
+  const { table, cells } = record;
+  const read = options.isList ? readListRow : readExportRow;
+  const row = read(record, countIn(cells.rooms), options);
+  const { unknownWord, isSkipped, ...status } = row.status;
+  const { problem: priceProblem, isOrderTotal, ...price } = row.price;
   const badId = idProblem(cells, options);
   const externalId = (!badId && cells.externalId) || undefined;
   const isCancelled = status.kind === "cancelled";
+  const lacksRoom = !row.rooms.length && !table.layout.mayLackRoom;
 
   const problems = [
     isShifted(record) && "bad_booking",
@@ -123,11 +112,14 @@ export function readRow(record, stay, options) {
     // Its id is all that a cancellation needs.
     ...(isCancelled && externalId
       ? []
-      : [stay.problem, !rooms.length && "no_room", priceProblem]),
+      : [stay.problem, lacksRoom && "no_room", priceProblem]),
   ];
   return {
     record,
-    rooms,
+    rooms: row.rooms,
+    option: row.option,
+    requests: row.requests,
+    smallFigure: row.smallFigure,
     problem: problems.find(Boolean),
     unknownWord,
     isSkipped,
@@ -140,8 +132,7 @@ export function readRow(record, stay, options) {
       checkOut: stay.checkOut,
       ...status,
       ...guestOf(cells),
-      paid: cells.payment ? readPaid(cells.payment) : undefined,
-      ...(options.isList && listFieldsOf(record, options)),
+      ...row.fields,
     },
   };
 }

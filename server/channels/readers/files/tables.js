@@ -1,7 +1,12 @@
 // Finds a sheet's header, its layout, and the column of each field.
-import { missingColumns } from "../../../../rules/imports.js";
+import { roomNameKey } from "../../../../rules/rooms.js";
 import { hasDate, readStatus, removeCardNumbers } from "../values/index.js";
-import { GENERAL_NAMES, headerKey } from "./columnNames.js";
+import {
+  EXPORT_NAMES,
+  GENERAL_NAMES,
+  headerKey,
+  LIST_NAMES,
+} from "./columnNames.js";
 import { LAYOUTS } from "./layouts.js";
 import { HEAD_ROWS } from "./sheets.js";
 
@@ -22,34 +27,70 @@ function namesOf(cells) {
   });
 }
 
-function layoutOf(keys, reader) {
+const keysOf = (known = {}) =>
+  Object.entries(known).map(([field, choices]) => [
+    field,
+    choices.split("|").map(headerKey),
+  ]);
+
+const GENERAL_KEYS = keysOf(GENERAL_NAMES);
+const EXPORT_KEYS = keysOf(EXPORT_NAMES);
+const LIST_KEYS = keysOf(LIST_NAMES);
+
+/** The layout that the header signs, or else the one whose shape the row `below` has. */
+function layoutOf(keys, below, reader) {
   const isSigned = ({ signature }) =>
     signature.every((name) => keys.includes(headerKey(name)));
+  const fitsShape = ({ shape }) =>
+    shape?.every(([, pattern], i) => pattern.test(below[i] ?? ""));
   const own = LAYOUTS.filter(({ channel }) => channel === reader);
-  return own.find(isSigned) ?? LAYOUTS.find(isSigned) ?? own[0] ?? {};
+  const signed = own.find(isSigned) ?? LAYOUTS.find(isSigned);
+  const shaped = !signed && below && LAYOUTS.find(fitsShape);
+  if (shaped) return { ...shaped, isByShape: true };
+  // What an export may lack is known only of an export that is recognised.
+  return signed ?? { ...own[0], mayLackRoom: false };
 }
 
-/** The owner's picks win over the layout's names, and those over the general ones. */
-function columnsOf(names, layout, picks) {
+/** The columns of a translated export, by where they stand. */
+function placedColumns({ isByShape, shape, following = {} }, keys, below) {
+  if (!isByShape) return [];
+  const later = Object.entries(following).flatMap(([field, [name, n]]) => {
+    const index = keys.indexOf(headerKey(name)) + n;
+    // Where the column is left out, a count has moved into its place.
+    return index >= n && /\p{L}/u.test(below[index] ?? "")
+      ? [[field, index]]
+      : [];
+  });
+  const first = shape.slice(0, keys.length).map(([field], i) => [field, i]);
+  return [...first, ...later];
+}
+
+/** The owner's picks win over the layout, and that over the general names. */
+function columnsOf(names, layout, picks, { below, isList }) {
   const keys = names.map(headerKey);
   const withoutUnits = names.map((name) => headerKey(name.replace(UNIT, "")));
   const columns = {};
+  const isFree = (index) =>
+    index >= 0 && !Object.values(columns).includes(index);
   for (const [field, name] of Object.entries(picks)) {
     const index = name ? keys.indexOf(headerKey(name)) : -1;
     columns[field] = index < 0 ? null : index;
   }
+  for (const [field, index] of placedColumns(layout, keys, below)) {
+    if (!(field in columns) && isFree(index)) columns[field] = index;
+  }
+  const particular = isList ? LIST_KEYS : EXPORT_KEYS;
   const passes = [
-    [layout.names ?? {}, keys],
-    [GENERAL_NAMES, keys],
-    [GENERAL_NAMES, withoutUnits],
+    [keysOf(layout.names), keys],
+    [GENERAL_KEYS, keys],
+    [GENERAL_KEYS, withoutUnits],
+    [particular, keys],
+    [particular, withoutUnits],
   ];
   for (const [known, written] of passes) {
-    for (const [field, choices] of Object.entries(known)) {
+    for (const [field, choices] of known) {
       if (field in columns) continue;
-      const index = choices
-        .split("|")
-        .map((name) => written.indexOf(headerKey(name)))
-        .find((i) => i >= 0 && !Object.values(columns).includes(i));
+      const index = choices.map((key) => written.indexOf(key)).find(isFree);
       if (index !== undefined) columns[field] = index;
     }
   }
@@ -66,12 +107,13 @@ function picksThatFit(names, { columns = {}, among = [] } = {}) {
   return isAsBefore ? columns : Object.fromEntries(chosen);
 }
 
-function readHeader(cells, { reader, columns: picked, remembered }) {
+function readHeader(cells, options, below) {
+  const { reader, columns: picked, remembered, isList } = options;
   const names = namesOf(cells);
   const keys = names.map(headerKey);
-  const layout = layoutOf(keys, reader);
+  const layout = layoutOf(keys, below, reader);
   const picks = picked ?? picksThatFit(names, remembered);
-  const columns = columnsOf(names, layout, picks);
+  const columns = columnsOf(names, layout, picks, { below, isList });
   const found = Object.values(columns).filter((index) => index !== null);
   return { names, layout, picks, columns, score: found.length };
 }
@@ -81,12 +123,12 @@ const filledCount = ({ cells }) => cells.filter(Boolean).length;
 /** The row that names the most fields; failing that, the last wide row above the first date. */
 function findHeader(rows, options) {
   const head = rows.slice(0, HEAD_ROWS);
-  const headers = head.map(({ cells }, index) => ({
-    ...readHeader(cells, options),
-    index,
-  }));
-  const best = headers.reduce((a, b) => (b.score > a.score ? b : a));
   const holdsDate = ({ cells }) => cells.some(hasDate);
+  const headers = head.map((row, index) => {
+    const below = holdsDate(row) ? undefined : rows[index + 1]?.cells;
+    return { ...readHeader(row.cells, options, below), index };
+  });
+  const best = headers.reduce((a, b) => (b.score > a.score ? b : a));
   if (best.score >= 2 && !holdsDate(head[best.index])) return best;
 
   const width = Math.max(...head.map(filledCount));
@@ -113,16 +155,28 @@ function columnWithCancellations({ names, columns }, rows) {
   return index < 0 ? undefined : index;
 }
 
-/** A sheet as `{ names, layout, columns: { field: index }, missing, rows }`. */
+/** A list of guests needs no room column if its sheet is named after a room, or there is only one. */
+function impliedRoomOf({ name = "" }, { columns }, options) {
+  const { isList, knownRooms, onlyRoom } = options;
+  if (!isList || columns.roomCode != null || columns.guestName == null) return;
+  return knownRooms.has(roomNameKey(name)) ? name : onlyRoom;
+}
+
+/** A sheet as `{ names, layout, columns: { field: index }, required, missing, titles, rows }`. */
 export function tableOf(sheet, options) {
   const header = findHeader(sheet.rows, options);
   const rows = sheet.rows.slice(header.index + 1);
   const { columns, picks } = header;
-  if (!("status" in columns)) {
+  // In the owner's list, every cell is searched for a word of cancellation.
+  if (!("status" in columns) && !options.isList) {
     columns.status = columnWithCancellations(header, rows);
   }
 
-  const missing = missingColumns(columns);
+  const impliedRoom = impliedRoomOf(sheet, header, options);
+  const needsRoom = !impliedRoom && !header.layout.mayLackRoom;
+  // A check-in cell may hold the whole range.
+  const required = needsRoom ? ["roomCode", "checkIn"] : ["checkIn"];
+  const missing = required.filter((field) => columns[field] == null);
   const notFound = Object.keys(picks).filter(
     (field) => picks[field] && columns[field] === null,
   );
@@ -133,12 +187,17 @@ export function tableOf(sheet, options) {
     ...sheet,
     ...header,
     rows,
+    titles: sheet.rows
+      .slice(0, Math.max(0, header.index))
+      .map(({ cells }) => cells.join(" ").trim()),
+    impliedRoom,
+    required,
     missing: [...new Set([...missing, ...notFound])],
   };
 }
 
 /** What the column picker shows: each header with a value under it, and the choices so far. */
-export function describeColumns({ names, columns, rows }, fields) {
+export function describeColumns({ names, columns, required, rows }, fields) {
   const exampleIn = (i) => rows.find(({ cells }) => cells[i])?.cells[i] ?? "";
   return {
     headers: names.map((name, i) => ({
@@ -148,5 +207,6 @@ export function describeColumns({ names, columns, rows }, fields) {
     columns: Object.fromEntries(
       fields.map((field) => [field, names[columns[field]] ?? null]),
     ),
+    required,
   };
 }

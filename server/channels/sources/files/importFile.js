@@ -1,15 +1,21 @@
+import { pick } from "es-toolkit";
 import { todayIn } from "../../../../rules/dates.js";
 import { listRooms } from "../../../rooms/rooms.js";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { applyReports } from "../../intake/index.js";
 import { addMapping } from "../../mappings.js";
 import { applyClosedElsewhere } from "../../outbound/reminders.js";
-import { mappingsOf } from "../../stored.js";
+import { liveChannels, mappingsOf } from "../../stored.js";
 import { rememberChoices, rememberedChoices } from "./choices.js";
 import { idsCutShort } from "./cutIds.js";
 import { listRows } from "./listing.js";
 import { readInWorker } from "./readInWorker.js";
 import { roomQuestions, withRoomNames } from "./rooms.js";
+
+const TOLD_OF_FILE = [
+  ...["skippedSheets", "looksLike", "inferredYears"],
+  ...["headers", "columns", "required"],
+];
 
 /** This import's answers over the earlier ones. A channel keeps its rooms as mappings. */
 const choicesOf = (earlier, options, channel) => ({
@@ -18,7 +24,19 @@ const choicesOf = (earlier, options, channel) => ({
   rooms: channel ? {} : { ...earlier.rooms, ...options.rooms },
 });
 
-async function read(app, { property, channel, bytes, options }, choices) {
+/** What the owner calls each connected channel, for the source column of their own list. */
+async function ownChannelsOf(db, propertyId) {
+  const channels = await liveChannels(db)
+    .where("propertyId", "=", propertyId)
+    .execute();
+  return channels.map(({ id, code, displayName }) => ({
+    name: displayName,
+    soldOn: code === "other" ? `other:${id}` : code,
+  }));
+}
+
+async function read(app, upload, choices, rooms) {
+  const { property, channel, bytes, options } = upload;
   const entry = channel && catalogueEntry(channel.code);
   const settings = {
     ...options,
@@ -30,6 +48,12 @@ async function read(app, { property, channel, bytes, options }, choices) {
     today: todayIn(property.timeZone),
     remembered: choices.picked,
     statuses: choices.statuses,
+    knownRooms: [
+      ...(await knownRoomCodes(app.db, channel, rooms)),
+      ...Object.keys({ ...choices.rooms, ...options.rooms }),
+    ],
+    onlyRoom: rooms.length === 1 ? rooms[0].name : undefined,
+    ownChannels: channel ? [] : await ownChannelsOf(app.db, property.id),
   };
   const file = await readInWorker(bytes, settings);
   const knownDamaged = channel ? await idsCutShort(app.db, channel, file) : [];
@@ -63,13 +87,13 @@ export async function importFile(app, upload) {
   const { property, channel, options, onProgress } = upload;
   const earlier = await rememberedChoices(app.db, property.id, channel);
   const choices = choicesOf(earlier, options, channel);
-  const file = await read(app, upload, choices);
+  const rooms = await listRooms(app.db, property.id);
+  const file = await read(app, upload, choices, rooms);
   if (options.columns) {
     const among = file.headers.map(({ name }) => name);
     choices.picked = { columns: options.columns, among };
   }
 
-  const rooms = await listRooms(app.db, property.id);
   const unsaved = await settleRooms(app, upload, choices);
   const reports = withRoomNames(file.reports, unsaved, rooms);
   const apply = () =>
@@ -87,15 +111,14 @@ export async function importFile(app, upload) {
     ? applyClosedElsewhere(app, property.id, apply)
     : apply());
 
-  const { headers, columns, skippedSheets, looksLike, questions } = file;
   const known = await knownRoomCodes(app.db, channel, rooms);
   return {
     ...counts,
     rows: listRows(file, results),
-    questions: { ...questions, rooms: roomQuestions(reports, results, known) },
-    skippedSheets,
-    looksLike,
-    headers,
-    columns,
+    questions: {
+      ...file.questions,
+      rooms: roomQuestions(reports, results, known),
+    },
+    ...pick(file, TOLD_OF_FILE),
   };
 }

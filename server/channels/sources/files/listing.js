@@ -1,30 +1,27 @@
 // Sets what intake did beside the rows of the file, for the owner to read.
+import { pick } from "es-toolkit";
 import { IMPORT_LIMITS } from "../../../../rules/imports.js";
 
-function rowOf(report, place, { outcome, reason, changed }) {
-  const {
-    externalId,
-    guestName,
-    roomCode,
-    checkIn,
-    checkOut,
-    amount,
-    currency,
-  } = report.found ?? report;
-  return {
-    ...place,
-    outcome,
-    reason: report.reason ?? reason,
-    changed,
-    externalId,
-    guestName,
-    roomCode,
-    checkIn,
-    checkOut,
-    amount,
-    currency,
-  };
-}
+const SHOWN = [
+  ...["externalId", "guestName", "roomCode", "otherRoomCodes", "units"],
+  ...[
+    "checkIn",
+    "checkOut",
+    "amount",
+    "currency",
+    "soldOn",
+    "isStruck",
+    "cancelNote",
+  ],
+];
+
+const rowOf = (report, place, { outcome, reason, changed }) => ({
+  ...place,
+  outcome,
+  reason: report.reason ?? reason,
+  changed,
+  ...pick(report.found ?? report, SHOWN),
+});
 
 /** Every row that changes a stay or is not taken, and the first of those that make one. */
 export function listRows({ reports, places, skippedRows }, results) {
