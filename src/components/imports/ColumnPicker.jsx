@@ -1,7 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { missingColumns } from "../../../rules/imports.js";
 import Button from "../Button";
 import Card from "../Card";
 import Dialog from "../Dialog";
@@ -11,6 +10,7 @@ import ColumnLine from "./ColumnLine";
 export default function ColumnPicker({
   headers,
   columns,
+  required,
   busy,
   onAnswer,
   onClose,
@@ -18,7 +18,7 @@ export default function ColumnPicker({
   const { t } = useTranslation();
   const [picks, setPicks] = useState(columns);
   const [openField, setOpenField] = useState(null);
-  const missing = missingColumns(picks);
+  const missing = required.filter((field) => !picks[field]);
   const exampleOf = (name) => headers.find((one) => one.name === name)?.example;
 
   function pick(name) {

@@ -4,6 +4,7 @@ import { useChannelName } from "../../lib/api/catalogue";
 import Banner from "../Banner";
 import Button from "../Button";
 import ColumnPicker from "./ColumnPicker";
+import InferredYears from "./InferredYears";
 import Outcome from "./Outcome";
 import Questions from "./Questions";
 
@@ -20,6 +21,7 @@ export default function Preview({ flow, children }) {
       <ColumnPicker
         headers={preview.headers}
         columns={preview.columns}
+        required={preview.required}
         busy={busy}
         onAnswer={(picked) => answer(picked).then(() => setPicking(false))}
         onClose={() => setPicking(false)}
@@ -38,6 +40,12 @@ export default function Preview({ flow, children }) {
         />
       )}
       <Outcome outcome={preview} step="preview">
+        <InferredYears
+          inferred={preview.inferredYears}
+          canChange={!asked.year}
+          disabled={busy}
+          onAnswer={answer}
+        />
         <Questions
           asked={asked}
           answers={answers}

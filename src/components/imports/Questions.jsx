@@ -1,10 +1,19 @@
 import { useTranslation } from "react-i18next";
-import { STATUS_MEANINGS } from "../../../rules/imports.js";
+import {
+  AMOUNT_UNITS,
+  PARTLY_STRUCK,
+  STATUS_MEANINGS,
+} from "../../../rules/imports.js";
 import { useRooms } from "../../lib/api/rooms";
 import { useFormat } from "../../lib/format";
 import { useToday } from "../../lib/today";
 import Card from "../Card";
 import ChoiceField from "../fields/ChoiceField";
+
+const STATUS_QUESTIONS = new Map([
+  ["", "noStatus"],
+  [PARTLY_STRUCK, "partlyStruck"],
+]);
 
 /** What the file could not settle. Each answer previews the file again. */
 export default function Questions({ asked, answers, disabled, onAnswer }) {
@@ -12,8 +21,9 @@ export default function Questions({ asked, answers, disabled, onAnswer }) {
   const format = useFormat();
   const ownRooms = useRooms().data ?? [];
   const thisYear = Number(useToday().slice(0, 4));
-  const { statuses, rooms, dateOrder, year } = asked;
-  if (!statuses.length && !rooms.length && !dateOrder && !year) return null;
+  const { statuses, rooms, dateOrder, year, amountUnit } = asked;
+  const isOfWholeFile = dateOrder || year || amountUnit;
+  if (!statuses.length && !rooms.length && !isOfWholeFile) return null;
 
   const years = [thisYear - 1, thisYear, thisYear + 1].map(String);
   return (
@@ -49,10 +59,22 @@ export default function Questions({ asked, answers, disabled, onAnswer }) {
           disabled={disabled}
         />
       )}
+      {amountUnit && (
+        <ChoiceField
+          label={t("imports.ask.amountUnit", { example: amountUnit.example })}
+          options={AMOUNT_UNITS.map((unit) => ({
+            value: unit,
+            label: format.money(Math.round(amountUnit.example * unit), "KRW"),
+          }))}
+          value={answers.amountUnit}
+          onChange={(value) => onAnswer({ amountUnit: value })}
+          disabled={disabled}
+        />
+      )}
       {statuses.map(({ word, count }) => (
         <ChoiceField
           key={word}
-          label={t(`imports.ask.${word ? "status" : "noStatus"}`, {
+          label={t(`imports.ask.${STATUS_QUESTIONS.get(word) ?? "status"}`, {
             word,
             count,
           })}

@@ -1,12 +1,35 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useChannels } from "../../lib/api/channels";
 import { useFormat } from "../../lib/format";
 import { useProperty } from "../../lib/today";
 import styles from "../../styles/imports/RowLine.styles";
+import ChannelBadge from "../ChannelBadge";
 import Row from "../Row";
 import Text from "../Text";
 
 const joined = (...parts) => parts.filter(Boolean).join(" · ");
+
+/** The channel that a row of the owner's own list names. */
+function SoldOn({ soldOn }) {
+  const [code, id] = soldOn.split(":");
+  const channel = useChannels().data?.find((it) =>
+    id ? it.id === id : it.code === code,
+  );
+  return (
+    <ChannelBadge code={code} name={channel?.displayName} size={20} showName />
+  );
+}
+
+/** "Ocean ×2, Forest" */
+function roomsText({ roomCode, otherRoomCodes = [] }) {
+  const codes = [roomCode, ...otherRoomCodes];
+  const counted = (code) => {
+    const { length } = codes.filter((it) => it === code);
+    return length > 1 ? `${code} ×${length}` : code;
+  };
+  return [...new Set(codes)].map(counted).join(", ");
+}
 
 export default function RowLine({ row }) {
   const { t } = useTranslation();
@@ -16,6 +39,9 @@ export default function RowLine({ row }) {
   const dates =
     checkIn &&
     (checkOut ? format.range(checkIn, checkOut) : format.day(checkIn));
+  const rooms = row.roomCode
+    ? roomsText(row)
+    : row.units && t("imports.units", { count: row.units });
   const changed = (row.changed ?? []).map((field) =>
     t(`imports.changed.${field}`, field),
   );
@@ -34,9 +60,8 @@ export default function RowLine({ row }) {
           <Text variant="label">{format.money(amount, row.currency)}</Text>
         )}
       </Row>
-      {Boolean(row.roomCode || dates) && (
-        <Text>{joined(row.roomCode, dates)}</Text>
-      )}
+      {Boolean(rooms || dates) && <Text>{joined(rooms, dates)}</Text>}
+      {row.soldOn && <SoldOn soldOn={row.soldOn} />}
       {Boolean(row.guestName ?? row.externalId) && (
         <Text variant="caption">
           {joined(place, row.guestName && row.externalId)}
@@ -45,6 +70,13 @@ export default function RowLine({ row }) {
       {outcome === "updated" && changed.length > 0 && (
         <Text variant="label" tone="info">
           {t("imports.changes", { fields: [...new Set(changed)].join(", ") })}
+        </Text>
+      )}
+      {Boolean(row.isStruck || row.cancelNote) && (
+        <Text variant="label" tone="danger">
+          {row.isStruck
+            ? t("imports.struck")
+            : t("imports.cancelNote", { note: row.cancelNote })}
         </Text>
       )}
       {isTaken && isForeign && (

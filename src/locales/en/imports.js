@@ -4,7 +4,7 @@ export default {
   ownList: "My own list",
   noChannels: "To import a channel's file, connect it under Channels first.",
   where: {
-    list: "Your own spreadsheet of phone and walk-in bookings, one a row. It needs a room and the dates; name, phone, price and memo come along if they are there.",
+    list: "Your own spreadsheet, with one booking a row. It needs a room and a date; the guest, price, deposit, channel and cancellations come along if they are there.",
     naver:
       "In Naver's partner centre, open 예약자관리 and choose 상세 내려받기. If the file is locked, you are asked for its password.",
     airbnb:
@@ -56,7 +56,10 @@ export default {
     netAmount: "Payout after commission",
     currency: "Currency",
     paidAmount: "Paid so far",
+    balance: "Still to pay",
+    source: "Channel or source",
     memo: "Memo",
+    requests: "Guest's requests",
   },
   ask: {
     title: "Answer these before you import",
@@ -65,12 +68,22 @@ export default {
     upcoming: "All are still to come",
     inYear: "{{year}}",
     dateOrder: "Which dates are “{{example}}”?",
-    status_one: "What does the status “{{word}}” mean? (1 row)",
-    status_other: "What does the status “{{word}}” mean? ({{count}} rows)",
+    status_one: "What does “{{word}}” mean for the booking? (1 row)",
+    status_other: "What does “{{word}}” mean for the booking? ({{count}} rows)",
     noStatus_one: "What does an empty status mean? (1 row)",
     noStatus_other: "What does an empty status mean? ({{count}} rows)",
+    partlyStruck_one:
+      "What does it mean when only the name or the date is struck through? (1 row)",
+    partlyStruck_other:
+      "What does it mean when only the name or the date is struck through? ({{count}} rows)",
+    amountUnit: "How much is “{{example}}”?",
     room_one: "Which room is “{{roomCode}}”? (1 booking)",
     room_other: "Which room is “{{roomCode}}”? ({{count}} bookings)",
+  },
+  years: {
+    title: "Dates without a year are read as {{years}}",
+    found: "From the sheet's title, its weekdays or its other dates.",
+    guessed: "A guess from the order of the rows and today's date.",
   },
   meanings: {
     booked: "Booked",
@@ -110,6 +123,10 @@ export default {
   },
   inboxHint: "Not in the list until you settle them.",
   row: "Row {{number}}",
+  units_one: "1 room",
+  units_other: "{{count}} rooms",
+  struck: "Cancelled: the row is struck through",
+  cancelNote: "Cancelled: it says “{{note}}”",
   listedOf: "{{rows}} rows shown, of {{total}} stays",
   foreign: "Another currency: the figure goes into the history, not the price.",
   changes: "Changed: {{fields}}",
@@ -124,12 +141,15 @@ export default {
     amount: "price",
     status: "status",
     pending: "status",
+    paidAmount: "payment",
+    memo: "memo",
+    requests: "requests",
   },
   reasons: {
     inbox: "It needs your decision",
     ignored: "It changes nothing",
     skipped:
-      "Not a booking: a total, a note, a payout or a status that you leave out",
+      "Not a booking: a total, a note, a vacant night, a payout or a status that you leave out",
     no_id: "No booking number",
     damaged_id: "A spreadsheet has cut digits off its booking number",
     no_room: "No room",
@@ -143,7 +163,9 @@ export default {
     bad_amount: "Its price cannot be read",
     unknown_status: "It is not clear whether it is booked or cancelled",
     bad_booking: "Its rows disagree, or its cells have slipped a column",
-    ambiguous: "It fits more than one booking",
+    ambiguous: "It is not certain which booking in your list this is",
+    too_many_guests:
+      "More guests than the room takes, so it may be for several rooms",
     cancel_unsure: "It is not certain which booking this cancels",
     cancel_checked_in: "It cancels a guest who has checked in",
     shorten_checked_in: "It takes nights from a guest who has checked in",
@@ -180,6 +202,8 @@ export default {
     file_password_wrong: "That password does not open the file.",
     file_encoding: "Its letters come out broken. Choose how it was saved.",
     file_columns_needed: "Choose which columns hold the room and the dates.",
+    file_is_grid:
+      "It is a grid of dates by rooms, which does not show where one stay ends and the next begins. Copy it into a new sheet with one booking a row, under the headers Check-in, Check-out, Room and Guest, and choose the file again.",
     file_ids_damaged:
       "A spreadsheet has cut digits off its booking numbers (row {{row}}: {{example}}). Download it again, and import it without saving it in Excel.",
   },

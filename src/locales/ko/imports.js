@@ -5,7 +5,7 @@ export default {
   noChannels:
     "채널에서 받은 파일은 채널을 먼저 연결한 뒤에 가져올 수 있습니다.",
   where: {
-    list: "전화·현장 예약을 한 줄에 하나씩 적어 둔 엑셀 파일입니다. 객실과 날짜만 있으면 되고, 이름·연락처·금액·메모도 있으면 함께 가져옵니다.",
+    list: "예약을 한 줄에 하나씩 적어 둔 엑셀 파일입니다. 객실과 날짜만 있으면 되고, 이름, 금액, 예약금, 예약 경로, 취소 표시도 함께 읽습니다.",
     naver:
       "네이버 예약 파트너센터의 예약자관리에서 ‘상세 내려받기’로 받은 파일을 고르세요. 잠겨 있으면 비밀번호를 여쭤봅니다.",
     airbnb:
@@ -57,7 +57,10 @@ export default {
     netAmount: "정산 금액",
     currency: "통화",
     paidAmount: "받은 금액",
+    balance: "잔금",
+    source: "예약 경로",
     memo: "메모",
+    requests: "요청 사항",
   },
   ask: {
     title: "가져오기 전에 골라 주세요",
@@ -68,7 +71,15 @@ export default {
     dateOrder: "‘{{example}}’, 어느 날짜인가요?",
     status: "‘{{word}}’, 어떤 상태인가요? ({{count}}행)",
     noStatus: "상태가 빈 행은 어떻게 할까요? ({{count}}행)",
+    partlyStruck:
+      "이름이나 날짜 한쪽에만 취소선이 있습니다. 어떤 상태인가요? ({{count}}행)",
+    amountUnit: "‘{{example}}’, 얼마인가요?",
     room: "‘{{roomCode}}’, 어느 객실인가요? ({{count}}건)",
+  },
+  years: {
+    title: "연도가 없는 날짜는 {{years}}으로 읽었습니다",
+    found: "시트 제목, 요일, 다른 행의 날짜를 보고 정했습니다.",
+    guessed: "행의 순서와 오늘 날짜로 짐작했습니다.",
   },
   meanings: {
     booked: "예약 확정",
@@ -108,6 +119,9 @@ export default {
   },
   inboxHint: "확인하시기 전에는 예약 목록에 올라가지 않습니다.",
   row: "{{number}}행",
+  units: "객실 {{count}}개",
+  struck: "취소선이 있어 취소로 읽었습니다",
+  cancelNote: "취소로 읽었습니다: ‘{{note}}’",
   listedOf: "모두 {{total}}건 가운데 {{rows}}행을 보여 드립니다",
   foreign: "다른 통화라서 금액에는 넣지 않고 기록에만 남깁니다.",
   changes: "바뀐 내용: {{fields}}",
@@ -122,11 +136,14 @@ export default {
     amount: "금액",
     status: "상태",
     pending: "상태",
+    paidAmount: "받은 금액",
+    memo: "메모",
+    requests: "요청 사항",
   },
   reasons: {
     inbox: "직접 확인해 주셔야 합니다",
     ignored: "바뀌는 내용이 없습니다",
-    skipped: "합계, 안내 문구, 입금 내역이거나 빼기로 한 상태입니다",
+    skipped: "합계, 안내 문구, 빈 날, 입금 내역이거나 빼기로 한 상태입니다",
     no_id: "예약번호가 없습니다",
     damaged_id: "엑셀에서 예약번호 뒷자리가 잘렸습니다",
     no_room: "객실이 적혀 있지 않습니다",
@@ -140,7 +157,8 @@ export default {
     bad_amount: "금액을 읽을 수 없습니다",
     unknown_status: "예약인지 취소인지 분명하지 않습니다",
     bad_booking: "같은 예약의 행끼리 내용이 다르거나 칸이 밀렸습니다",
-    ambiguous: "들어맞는 예약이 여러 건입니다",
+    ambiguous: "목록의 어느 예약과 같은 건인지 확실하지 않습니다",
+    too_many_guests: "정원보다 인원이 많아 여러 객실의 예약일 수 있습니다",
     cancel_unsure: "어느 예약의 취소인지 확실하지 않습니다",
     cancel_checked_in: "이미 입실한 손님의 취소입니다",
     shorten_checked_in: "이미 입실한 손님의 숙박일이 줄어듭니다",
@@ -176,6 +194,8 @@ export default {
     file_password_wrong: "비밀번호가 맞지 않습니다.",
     file_encoding: "글자가 깨져서 읽힙니다. 저장한 형식을 골라 주세요.",
     file_columns_needed: "객실과 날짜가 있는 열을 골라 주세요.",
+    file_is_grid:
+      "날짜와 객실을 가로세로로 놓은 달력형 표라서, 예약이 어디서 시작하고 끝나는지 알 수 없습니다. 새 시트에 입실일, 퇴실일, 객실, 이름 열을 만들고 예약을 한 줄에 하나씩 옮겨 적은 뒤 다시 골라 주세요.",
     file_ids_damaged:
       "엑셀에서 예약번호 뒷자리가 잘렸습니다({{row}}행: {{example}}). 다시 내려받아 엑셀에서 저장하지 말고 그대로 올려 주세요.",
   },
