@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { IMPORT_LIMITS } from "../../rules/imports.js";
 import { addOwner, freezeClock, openDesk } from "../support/desk.js";
-import { csvOf, upload, workbookOf } from "../support/files.js";
+import { csvOf, table, upload, workbookOf } from "../support/files.js";
 
 const HEADER = [
   "예약번호",
@@ -253,6 +253,76 @@ test("the owner's own list becomes direct stays, once", async (t) => {
     [source, guestPhone, checkOut, amount, paidAmount, memo],
     ["phone", "01055507101", "2028-03-05", 300000, 50000, "늦게 도착"],
   );
+});
+
+test("a ledger's rows go to their channels, and its cancelled ones hold no room", async (t) => {
+  const { owner, channel } = await openChannel(t);
+  await owner.addRoom({ name: "Forest" });
+  const agency = await owner.post("/channels", {
+    code: "other",
+    displayName: "숲길여행사",
+    externalAccount: "sea-pine",
+    commissionPct: 5,
+  });
+  const file = workbookOf({
+    "3월": table(`
+2028년 3월 예약 장부
+번호|입실일|퇴실일|객실|예약자|인원|금액(만원)|예약금|예약경로|비고
+1|3/3|3/4|Ocean A, Forest|한결|4+2|40|완납|전화|
+2|3/10|3/11|Ocean A|노을|2|15||전화|2/18 취소
+3|3/10|3/11|Ocean A|서지안|2|15||야놀자|취소 불가
+4|3/17|3/18|Forest|배소율|many|12.5|5|숲길여행사|
+합계||||||82.5`),
+  });
+  const send = async (fields) =>
+    (await upload(owner, "/reservations/import", file, fields)).body;
+  const { rows, inferredYears } = await send({ preview: true });
+  assert.deepEqual(
+    rows.map((it) => [
+      it.outcome,
+      it.soldOn ?? it.cancelNote ?? it.otherRoomCodes,
+    ]),
+    [
+      ["created", ["Forest"]],
+      ["cancelled", "2/18 취소"],
+      ["created", "yanolja"],
+      ["created", `other:${agency.id}`],
+      ["skipped", undefined],
+    ],
+  );
+  assert.deepEqual(inferredYears, { years: [2028] });
+
+  await send();
+  assert.equal((await send()).unchanged, 4);
+  const stays = await owner.stays("status=confirmed");
+  assert.deepEqual(
+    stays
+      .map((it) => [
+        it.checkIn,
+        it.channelId,
+        it.adults,
+        it.amount,
+        it.paidAmount,
+      ])
+      .sort(),
+    [
+      ["2028-03-03", null, 2, 200000, 200000],
+      ["2028-03-03", null, 2, 200000, 200000],
+      ["2028-03-10", channel.id, 2, 150000, 0],
+      ["2028-03-17", agency.id, null, 125000, 50000],
+    ],
+  );
+});
+
+test("a small price is imported once the owner has given its unit", async (t) => {
+  const { owner } = await openChannel(t);
+  const file = csvOf(table(`날짜|이름|금액\n2028-03-03|한결|15`));
+  const send = (fields) => upload(owner, "/reservations/import", file, fields);
+  const { body } = await send({ preview: true });
+  assert.deepEqual(body.questions.amountUnit, { example: "15" });
+  assert.equal((await send({ amountUnit: 7 })).body.field, "amountUnit");
+  await send({ amountUnit: 10000 });
+  assert.equal((await owner.stays())[0].amount, 150000);
 });
 
 test("a bad request names its cause, and only the owner may import", async (t) => {

@@ -164,6 +164,9 @@ export default {
     unknown_status: "It is not clear whether it is booked or cancelled",
     bad_booking: "Its rows disagree, or its cells have slipped a column",
     ambiguous: "It is not certain which booking in your list this is",
+    edited_row: "It may be an earlier row that was edited, or a new booking",
+    channel_stay: "It may be a booking that a channel has already sent",
+    set_by_channel: "Its channel says otherwise, and the channel's word stands",
     too_many_guests:
       "More guests than the room takes, so it may be for several rooms",
     cancel_unsure: "It is not certain which booking this cancels",

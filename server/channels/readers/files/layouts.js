@@ -77,7 +77,7 @@ export const LAYOUTS = [
     dateOrder: "mdy",
     isOneRoom: true,
     addsRows: true,
-    isStay: ({ rowType }) => /^(?:reservation|예약)$/i.test(rowType),
+    isStay: ({ rowType }) => /^(?:reservation|예약)\.?$/i.test(rowType),
     names: {
       rowType: "Type|종류",
       roomCode: "리스팅",

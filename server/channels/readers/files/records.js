@@ -9,7 +9,7 @@ const ADDED_UP = [
   ...["adults", "children", "infants"],
 ];
 const FREE_TEXT = ["memo", "requests"];
-const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음)$/i;
+const NOTHING = /^(?:[-–—]+|n\/?a|null|none|없음|#[A-Z/0]+[!?]|#N\/A)$/i;
 const TOTAL =
   /^[\s\d년월[(<]*(?:[합총소월누] ?계|총 ?(?:합계?|매출|액)|매출 ?합계|계|(?:grand |sub)?totals?|sum)[\s\d:(),건\]>]*$/i;
 const CARD_HEADER = /card|cv[cv]|expir|카드 ?번호|유효 ?기간|보안 ?코드/i;

@@ -51,6 +51,7 @@ async function rawSheets(bytes, { password, encoding }) {
   return isMarkup ? workbookSheets(text) : readDelimited(text, MOST_ROWS);
 }
 
+const FULL_WIDTH = /[！-～]/g;
 const CLEAN = /^$|^[\w가-힣](?:[ -~가-힣]*[!-~가-힣])?$/;
 
 // ="0123" and '0123 are how exports keep a spreadsheet from eating zeros.
@@ -60,6 +61,7 @@ const tidy = (cell) =>
     : cell
         .normalize("NFC")
         .replace(/[\u200B\u200E\u200F\uFEFF]/g, "")
+        .replace(FULL_WIDTH, (letter) => letter.normalize("NFKC"))
         .trim()
         .replace(/^="(.*)"$|^'(?=[\d+])/, "$1");
 

@@ -1,14 +1,18 @@
 // Knows a sheet that is a grid of dates by rooms, so that the owner is told so
 // and not asked for a room column that it cannot have.
+import { range } from "es-toolkit";
 import { roomNameKey } from "../../../../../rules/rooms.js";
-import { hasDate } from "../../values/index.js";
+import { hasDate, readStart } from "../../values/index.js";
 import { spelledOut } from "../stayDates.js";
 
 const SAMPLE_ROWS = 40;
-const LEAST_DAYS_ACROSS = 3;
+const LEAST_DAYS_ACROSS = 4;
 const DAY = /^\d\d? ?일?(?: ?\(.\))?$/;
 
-const isDay = (cell = "") => DAY.test(cell) || hasDate(spelledOut(cell));
+const dayIn = (cell) =>
+  DAY.test(cell)
+    ? parseInt(cell, 10)
+    : readStart(spelledOut(cell), { order: "ymd" })?.day;
 
 /** Dates down and rooms across, whose names may not be ours: no column of them is ever full. */
 function hasSparseColumns({ names, columns, rows }, isRoom) {
@@ -24,11 +28,12 @@ function hasSparseColumns({ names, columns, rows }, isRoom) {
   return hasOnlyDates && others.length >= 2 && others.every(isSparse);
 }
 
-/** A row of days after at most one label, as over a month's chart or a wall calendar. */
+/** Days that follow each other, as over a month's chart or in a wall calendar. */
 function isRowOfDays(cells) {
-  const filled = cells.filter(Boolean);
-  const days = filled.filter(isDay).length;
-  return days >= LEAST_DAYS_ACROSS && days >= filled.length - 1;
+  const days = cells.map(dayIn);
+  return days.some((_, i) =>
+    range(LEAST_DAYS_ACROSS).every((n) => days[i + n] === days[i] + n),
+  );
 }
 
 /** `table` is what was made of `sheet` in the search for a list. */
@@ -37,7 +42,7 @@ export function isGrid(sheet, table, knownRooms) {
   const isRowOfRooms = (cells) =>
     cells.filter(isRoom).length >= 2 && !cells.some(hasDate);
   const lines = sheet.rows.slice(0, SAMPLE_ROWS).map(({ cells }) => cells);
-  const hasDaysDown = lines.some((cells) => cells.slice(0, 2).some(isDay));
+  const hasDaysDown = lines.some((cells) => cells.slice(0, 2).some(dayIn));
   return (
     (hasDaysDown && lines.some(isRowOfRooms)) ||
     lines.some(isRowOfDays) ||

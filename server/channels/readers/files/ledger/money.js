@@ -12,7 +12,6 @@ const LEAST_WON = 1000;
 // Under "(만원)", a figure this large was typed in full.
 const LEAST_IN_FULL = 10_000;
 
-const BARE = /^\d[\d,]*(?:\.\d+)?$/;
 const NOT_MONEY = /\d+\/\d+|\d+월 ?\d+일|\d+ ?[박명인](?: ?\d+일)?|\d+ ?%/g;
 const IN_FULL =
   /(?:완납|완불|전액 ?(?:입금|결제)|paid in full)(?! ?(?:예정|요청|안|전|필요|아님|시|\?))/i;
@@ -35,14 +34,13 @@ function termOf(text, record, field, options) {
   const isWon = (money?.currency ?? options.currency) === "KRW";
   if (!isWon || !money || money.problem || money.amount >= LEAST_IN_FULL)
     return money;
-  const figure = /\d[\d,]*(?:\.\d+)?/.exec(spelled)[0];
-  if (!money.amount || (!BARE.test(spelled) && /[원₩]/.test(spelled)))
-    return money;
+  const figure = /\d[\d,]*(?:\.\d+)?/.exec(spelled)[0].replace(",", ".");
+  if (!money.amount || /[만원₩]/.test(spelled)) return money;
   const isSmall = money.amount < LEAST_WON;
   const unit =
     unitOf(record.table, field) ?? (isSmall ? options.amountUnit : 1);
   if (!unit) return { problem: "bad_amount", smallFigure: figure };
-  // A lone dot before three digits groups thousands, and is in the amount already.
+  // As won, 32.5 has lost its fraction.
   const size = isSmall ? Number(figure) : money.amount;
   return { ...money, amount: Math.round(size * unit) };
 }

@@ -25,7 +25,7 @@ function hasOtherDates({ columns, names, rows }) {
 export function nightsFillerOf(table) {
   const isNightly = table.columns.checkOut == null && !hasOtherDates(table);
   const isOneDate = memoize(
-    (cell) => countDates(spelledOut(cell)) === 1 && !NIGHTS.test(cell),
+    (cell) => countDates(cell) === 1 && !NIGHTS.test(cell),
   );
   return (record) => {
     const { row, cells } = record;

@@ -73,7 +73,7 @@ function statedIn(clause) {
     .split(/[()[\]:→-]/)
     .map(fold)
     .find(Boolean);
-  if (NO_SHOW.test(lead)) return "no_show";
+  if (NO_SHOW.test(lead) || NO_SHOW.test(fold(clause))) return "no_show";
   const isStated = CANCELLED.test(lead) || CANCELLED.test(fold(clause));
   return isStated ? "cancelled" : undefined;
 }

@@ -7,6 +7,9 @@ const MONTH = /(?<!\d)(\d\d?) ?월|(?<!\d)20\d\d ?[-./_] ?(\d\d?)(?!\d)/g;
 // A sheet named "27.01" or "202701".
 const SHORT = /^(?:20)?([2-9]\d)[-._ ]?(0[1-9]|1[0-2])$/;
 
+// "3월부터 요금 인상" is a note, and begins no new month.
+const HEADING = /^(?:[^\p{L}]|[년월]|예약|장부|현황|내역|손님)+$/u;
+
 /** A title of several years or months names none. */
 function theOne(text, pattern) {
   const found = uniq(
@@ -38,8 +41,8 @@ export const periodOf = ({ name, titles }) =>
 
 /** The period under a heading such as "2월", which follows `period`. */
 export function periodAfter(period, heading) {
-  const next = periodIn(heading);
+  const next = HEADING.test(heading) ? periodIn(heading) : {};
   if (!next.year && !next.month) return period;
-  const isNewYear = period.year && next.month < period.month;
+  const isNewYear = period.year && period.month - next.month > 6;
   return { year: isNewYear ? period.year + 1 : period.year, ...next };
 }

@@ -3,6 +3,7 @@
 import { findPhone } from "../../values/index.js";
 import { headerKey, LIST_NAMES } from "../columnNames.js";
 import { recordOf, saysTotal } from "../records.js";
+import { spelledOut } from "../stayDates.js";
 import { isDitto } from "./marks.js";
 import { nightsFillerOf } from "./nights.js";
 import { periodAfter, periodOf } from "./periods.js";
@@ -52,6 +53,7 @@ function repeatDate({ table, cells, row }, above) {
 
 function spellDates(record) {
   const { cells, row, period } = record;
+  cells.checkIn = spelledOut(cells.checkIn);
   const month = parseInt(cells.month, 10) || period.month;
   const [firstDay, lastDay] = [cells.checkIn, cells.checkOut].map(
     (cell = "") =>
