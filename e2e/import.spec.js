@@ -1,6 +1,6 @@
 import office from "officecrypto-tool";
-import { addDays, todayIn } from "../rules/dates.js";
-import { workbookOf } from "../test/support/files.js";
+import { addDays, calendarDay, todayIn } from "../rules/dates.js";
+import { table, workbookOf } from "../test/support/files.js";
 import { expect, test } from "./support/test.js";
 
 test("a locked file with unknown columns is opened, explained, previewed and imported", async ({
@@ -59,4 +59,43 @@ test("a locked file with unknown columns is opened, explained, previewed and imp
   await expect(
     page.getByText("Mia Lund").filter({ visible: true }),
   ).toBeVisible();
+});
+
+test("a ledger's preview shows its years, channels and cancelled rows", async ({
+  page,
+  open,
+  owner,
+}) => {
+  await owner.addRoom();
+  const day = (days) =>
+    calendarDay(addDays(todayIn("Asia/Seoul"), days)).format("M/D");
+  const rows = table(`
+날짜|객실|이름|금액|예약경로|비고
+${day(3)}|Ocean A|한결|15|에어|2박
+${day(6)}|Ocean A|노을|12|전화|취소(환불완료)`);
+  const group = (name) => page.getByRole("group", { name, exact: true });
+
+  await open("import");
+  await page.getByRole("radio", { name: "My own list" }).click();
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Choose a file" }).click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "ledger.xlsx",
+    mimeType: "application/octet-stream",
+    buffer: workbookOf(rows),
+  });
+  await expect(
+    page.getByText(/Dates without a year are read as 20/),
+  ).toBeVisible();
+  await page.getByRole("radio", { name: "₩150,000" }).click();
+  await expect(group("Will be added")).toContainText(/한결.*₩150,000.*Airbnb/);
+  await expect(group("Will be cancelled")).toContainText(
+    /노을.*취소\(환불완료\)/,
+  );
+
+  await page.getByRole("button", { name: "Import these rows" }).click();
+  await expect(group("Added")).toContainText("한결");
+  expect(await owner.stays("status=confirmed")).toHaveLength(1);
 });

@@ -335,11 +335,17 @@ test("with one date column a row is a night, and a guest's nights in a row are o
   );
 });
 
-test("a check-out under an unknown header does not make every stay one night", async () => {
+test("dates under an unknown header are not made up from the others", async () => {
   const file = await readText(
     `입실일|가는 날|객실\n2028-03-03|2028-03-06|솔방`,
   );
   assert.deepEqual(spansOf(file), ["no_dates"]);
+  await assert.rejects(
+    readText(
+      `예약일|오는 날|퇴실일|객실\n2028-02-01|2028-03-03|2028-03-06|솔방`,
+    ),
+    ({ details }) => details.missing.join() === "checkIn",
+  );
 });
 
 const listOf = (dates) => [

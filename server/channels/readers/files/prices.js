@@ -1,4 +1,5 @@
 // A row's price: `{ amount?, currency?, amountIsNet?, isOrderTotal? }` or `{ problem }`.
+import { memoize } from "es-toolkit";
 import { readAmount, readCurrency } from "../values/index.js";
 
 function currencyOf({ table, cells }, field, expected) {
@@ -8,16 +9,24 @@ function currencyOf({ table, cells }, field, expected) {
   return readCurrency(cells.currency || inHeader?.[1], expected);
 }
 
+// A file has few different prices, and reading one is the slowest part of a row.
+const readSoFar = memoize(() => new Map(), { cache: new WeakMap() });
+
 /** As readAmount, for `text` that stands in the column of `field`. */
 export function moneyIn(record, field, options, text = record.cells[field]) {
   if (!text) return null;
-  const named = currencyOf(record, field, options.currency);
-  const money = readAmount(text, {
-    currency: named ?? options.currency,
-    decimalMark: record.table.layout.decimalMark,
-    signed: field === "commission",
-  });
-  return money && { currency: named, ...money };
+  const known = readSoFar(record.table);
+  const key = `${field}|${record.cells.currency}|${text}`;
+  if (!known.has(key)) {
+    const named = currencyOf(record, field, options.currency);
+    const money = readAmount(text, {
+      currency: named ?? options.currency,
+      decimalMark: record.table.layout.decimalMark,
+      signed: field === "commission",
+    });
+    known.set(key, money && { currency: named, ...money });
+  }
+  return known.get(key);
 }
 
 /** The gross price if the row gives or implies it, else the payout. `read(field)` gives a column's money. */

@@ -8,6 +8,7 @@ import {
   LIST_NAMES,
 } from "./columnNames.js";
 import { LAYOUTS } from "./layouts.js";
+import { hasOtherDates } from "./ledger/nights.js";
 import { HEAD_ROWS } from "./sheets.js";
 
 const EXAMPLE_LENGTH = 60;
@@ -36,6 +37,7 @@ const keysOf = (known = {}) =>
 const GENERAL_KEYS = keysOf(GENERAL_NAMES);
 const EXPORT_KEYS = keysOf(EXPORT_NAMES);
 const LIST_KEYS = keysOf(LIST_NAMES);
+const VAGUE_DATES = new Map(LIST_KEYS).get("checkIn");
 
 /** The layout that the header signs, or else the one whose shape the row `below` has. */
 function layoutOf(keys, below, reader) {
@@ -171,6 +173,12 @@ export function tableOf(sheet, options) {
   if (!("status" in columns) && !options.isList) {
     columns.status = columnWithCancellations(header, rows);
   }
+
+  // "날짜" beside other dates may be the day on which the booking was taken.
+  const isVague =
+    !picks.checkIn &&
+    VAGUE_DATES.includes(headerKey(header.names[columns.checkIn] ?? ""));
+  if (isVague && hasOtherDates({ ...header, rows })) columns.checkIn = null;
 
   const impliedRoom = impliedRoomOf(sheet, header, options);
   const needsRoom = !impliedRoom && !header.layout.mayLackRoom;

@@ -14,7 +14,8 @@ const LEAST_IN_FULL = 10_000;
 
 const NOT_MONEY = /\d+\/\d+|\d+월 ?\d+일|\d+ ?[박명인](?: ?\d+일)?|\d+ ?%/g;
 const IN_FULL =
-  /(?:완납|완불|전액 ?(?:입금|결제)|paid in full)(?! ?(?:예정|요청|안|전|필요|아님|시|\?))/i;
+  /(?<!(?:예약금|계약금|선금) ?)(?:완납|완불|전액 ?(?:입금|결제)|paid in full)(?! ?(?:예정|요청|안|전|필요|아님|시|\?))/i;
+const OF_A_PART = /예약금|계약금|선금|\d/;
 const RECEIVED =
   /^(?:[\d.,만천원\s/(]*)(?:완|완료|받음|입금|입금함|입금됨|수령|(?:입금|결제) ?완료?)\)?$/;
 
@@ -27,7 +28,7 @@ function unitOf({ names, columns, titles }, field) {
   return UNITS[found?.[1]];
 }
 
-/** One figure of a cell, in full. `isSmall` if nothing says what it counts. */
+/** One figure of a cell, in full. It is a problem, with its `smallFigure`, if nothing gives its unit. */
 function termOf(text, record, field, options) {
   const spelled = text.replace(/^(\d+) ?천 ?원?$/, "$1000원");
   const money = moneyIn(record, field, options, spelled);
@@ -65,22 +66,16 @@ const saysReceived = (cell) =>
   Boolean(cell) &&
   (isYes(cell) || RECEIVED.test(cell) || readPaid(cell) === true);
 
-function isPaidInFull(cells) {
-  const { paidAmount, balance, payment, memo, amount, status = "" } = cells;
-  const isOfDeposit = (text) => /예약금|계약금|선금|\d/.test(text);
-  return (
-    [paidAmount, balance, payment, memo, amount, status].some(
-      (text) =>
-        text &&
-        IN_FULL.test(text) &&
-        !/(?:예약금|계약금|선금) ?완납/.test(text),
-    ) ||
-    saysReceived(balance) ||
-    // With a balance still due, "received" is said of the deposit.
-    (!/[1-9]/.test(balance ?? "") &&
-      !paidAmount &&
-      ((saysReceived(payment) && !isOfDeposit(payment)) ||
-        (readPaid(status) === true && !isOfDeposit(status))))
+function isPaidInFull({ amount, paidAmount, balance, payment, status, memo }) {
+  const cells = [amount, paidAmount, balance, payment, status, memo];
+  if (cells.some((cell) => cell && IN_FULL.test(cell))) return true;
+  if (saysReceived(balance)) return true;
+  // Beside a deposit or a balance, "received" may be said of the deposit.
+  if (paidAmount || /[1-9]/.test(balance ?? "")) return false;
+  const isOfAll = (cell) => cell && !OF_A_PART.test(cell);
+  return Boolean(
+    (isOfAll(payment) && saysReceived(payment)) ||
+    (isOfAll(status) && readPaid(status)),
   );
 }
 

@@ -9,8 +9,8 @@ const NIGHTS = /\d ?(?:박|nights?\b)/i;
 const UNSETTLED =
   /박\S* ?(?:추가|더|연장|문의|가능|예정|취소|할인|이상|시\b)|박.*\d ?박|(?:extra|more) night/i;
 
-/** A check-out under a header that is not known must not turn every stay into one night. */
-function hasOtherDates({ columns, names, rows }) {
+/** Whether a column under an unknown header holds dates, which may be the check-in or check-out. */
+export function hasOtherDates({ columns, names, rows }) {
   const taken = Object.values(columns);
   const sample = rows.slice(0, SAMPLE_ROWS);
   return names.some(

@@ -40,8 +40,14 @@ const ownNamesOf = memoize(
 function channelNamedIn(text, lists) {
   if (!text) return undefined;
   const find = (name) => lists.map((it) => it.get(nameKey(name))).find(Boolean);
-  const parts = DIRECT.test(text) ? [] : text.split(/[,/()\n]/);
-  return [text, ...parts].map(find).find(Boolean);
+  if (DIRECT.test(text)) return find(text);
+  return (
+    find(text) ??
+    text
+      .split(/[,/()\n]/)
+      .map(find)
+      .find(Boolean)
+  );
 }
 
 /** `{ source, soldOn? }`. Where the source cell is blank, a memo may name the channel. */
