@@ -17,6 +17,11 @@ export default function RowGroup({ title, hint, tone, rows, count }) {
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_ROWS);
   const hasMore = rows.length > shown;
+  const listedStays = rows.reduce(
+    (sum, { units, otherRoomCodes = [] }) =>
+      sum + (units || 1 + otherRoomCodes.length),
+    0,
+  );
   return (
     <Card
       title={title}
@@ -36,7 +41,7 @@ export default function RowGroup({ title, hint, tone, rows, count }) {
           onPress={() => setShown(shown + MORE_ROWS)}
         />
       )}
-      {!hasMore && count > rows.length && (
+      {!hasMore && count > listedStays && (
         <Text variant="caption">
           {t("imports.listedOf", {
             rows: format.number(rows.length),

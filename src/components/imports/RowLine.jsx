@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useCatalogueEntry } from "../../lib/api/catalogue";
 import { useChannels } from "../../lib/api/channels";
 import { useFormat } from "../../lib/format";
 import { useProperty } from "../../lib/today";
@@ -12,12 +13,24 @@ const joined = (...parts) => parts.filter(Boolean).join(" · ");
 
 /** The channel that a row of the owner's own list names. */
 function SoldOn({ soldOn }) {
+  const { t } = useTranslation();
   const [code, id] = soldOn.split(":");
-  const channel = useChannels().data?.find((it) =>
-    id ? it.id === id : it.code === code,
-  );
+  const seller = useCatalogueEntry()(code)?.via;
+  const channels = useChannels().data ?? [];
+  const channel = channels.find((it) => (id ? it.id === id : it.code === code));
+  const isConnected = channel || channels.some((it) => it.code === seller);
   return (
-    <ChannelBadge code={code} name={channel?.displayName} size={20} showName />
+    <>
+      <ChannelBadge
+        code={code}
+        name={channel?.displayName}
+        size={20}
+        showName
+      />
+      {!isConnected && (
+        <Text variant="caption">{t("imports.notConnected")}</Text>
+      )}
+    </>
   );
 }
 
@@ -38,7 +51,7 @@ export default function RowLine({ row }) {
   const place = joined(row.sheet, t("imports.row", { number: row.row }));
   const dates =
     checkIn &&
-    (checkOut ? format.range(checkIn, checkOut) : format.day(checkIn));
+    (checkOut ? format.stay(checkIn, checkOut) : format.day(checkIn));
   const rooms = row.roomCode
     ? roomsText(row)
     : row.units && t("imports.units", { count: row.units });

@@ -76,7 +76,7 @@ export default {
       "What does it mean when only the name or the date is struck through? (1 row)",
     partlyStruck_other:
       "What does it mean when only the name or the date is struck through? ({{count}} rows)",
-    amountUnit: "How much is “{{example}}”?",
+    amountUnit: "How much is a price of “{{example}}”?",
     room_one: "Which room is “{{roomCode}}”? (1 booking)",
     room_other: "Which room is “{{roomCode}}”? ({{count}} bookings)",
   },
@@ -125,6 +125,7 @@ export default {
   row: "Row {{number}}",
   units_one: "1 room",
   units_other: "{{count}} rooms",
+  notConnected: "Listed as a direct stay until you connect this channel",
   struck: "Cancelled: the row is struck through",
   cancelNote: "Cancelled: it says “{{note}}”",
   listedOf: "{{rows}} rows shown, of {{total}} stays",

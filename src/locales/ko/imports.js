@@ -73,7 +73,7 @@ export default {
     noStatus: "상태가 빈 행은 어떻게 할까요? ({{count}}행)",
     partlyStruck:
       "이름이나 날짜 한쪽에만 취소선이 있습니다. 어떤 상태인가요? ({{count}}행)",
-    amountUnit: "‘{{example}}’, 얼마인가요?",
+    amountUnit: "금액 ‘{{example}}’, 얼마인가요?",
     room: "‘{{roomCode}}’, 어느 객실인가요? ({{count}}건)",
   },
   years: {
@@ -120,6 +120,7 @@ export default {
   inboxHint: "확인하시기 전에는 예약 목록에 올라가지 않습니다.",
   row: "{{number}}행",
   units: "객실 {{count}}개",
+  notConnected: "이 채널을 연결하기 전까지는 직접 받은 예약으로 둡니다",
   struck: "취소선이 있어 취소로 읽었습니다",
   cancelNote: "취소로 읽었습니다: ‘{{note}}’",
   listedOf: "모두 {{total}}건 가운데 {{rows}}행을 보여 드립니다",
