@@ -323,6 +323,7 @@ test("a small price is imported once the owner has given its unit", async (t) =>
   assert.equal((await send({ amountUnit: 7 })).body.field, "amountUnit");
   await send({ amountUnit: 10000 });
   assert.equal((await owner.stays())[0].amount, 150000);
+  assert.equal((await send()).body.unchanged, 1);
 });
 
 test("a bad request names its cause, and only the owner may import", async (t) => {

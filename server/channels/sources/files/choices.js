@@ -1,7 +1,7 @@
 // What the owner answered about a channel's files, or their own list, last time.
 const subjectOf = (channel) => channel?.id ?? "list";
 
-/** `{ picked?, statuses?, rooms? }` */
+/** `{ picked?, amountUnit?, statuses?, rooms? }` */
 export async function rememberedChoices(db, propertyId, channel) {
   const row = await db
     .selectFrom("importChoices")

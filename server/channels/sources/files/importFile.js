@@ -20,6 +20,7 @@ const TOLD_OF_FILE = [
 /** This import's answers over the earlier ones. A channel keeps its rooms as mappings. */
 const choicesOf = (earlier, options, channel) => ({
   picked: earlier.picked,
+  amountUnit: options.amountUnit ?? earlier.amountUnit,
   statuses: { ...earlier.statuses, ...options.statuses },
   rooms: channel ? {} : { ...earlier.rooms, ...options.rooms },
 });
@@ -48,6 +49,7 @@ async function read(app, upload, choices, rooms) {
     today: todayIn(property.timeZone),
     remembered: choices.picked,
     statuses: choices.statuses,
+    amountUnit: choices.amountUnit,
     knownRooms: [
       ...(await knownRoomCodes(app.db, channel, rooms)),
       ...Object.keys({ ...choices.rooms, ...options.rooms }),
