@@ -348,6 +348,19 @@ test("dates under an unknown header are not made up from the others", async () =
   );
 });
 
+test("the month and the day may have a column each", async () => {
+  const file = await readText(`
+월|일|요일|호수|성함|기간
+3|3|금|솔방|한결|1박2일
+|||달방|노을|2박
+|11|토|솔방|서지안|`);
+  assert.deepEqual(spansOf(file), [
+    "2028-03-03 2028-03-04",
+    "2028-03-03 2028-03-05",
+    "2028-03-11 2028-03-12",
+  ]);
+});
+
 const listOf = (dates) => [
   ["날짜", "객실", "이름"],
   ...dates.map((date, i) => [date, "솔방", `손님${i}`]),

@@ -51,7 +51,7 @@ export const EXPORT_NAMES = { requests: REQUESTS, memo: MEMO };
 /** What only the owner's own list has, and names that would mean something else in an export. */
 export const LIST_NAMES = {
   checkIn:
-    "날짜|일자|숙박날짜|숙박일자|이용날짜|투숙일|기간|일정|예약기간|월일|date|dates|예약날짜|예약일자|예약일|일",
+    "날짜|일자|숙박날짜|숙박일자|이용날짜|투숙일|월일|일|기간|일정|예약기간|date|dates|예약날짜|예약일자|예약일",
   month: "월",
   weekday: "요일|weekday",
   nights: "숙박|일수|연박",
