@@ -130,20 +130,26 @@ export function reportOf(rows) {
   const [roomCode, ...otherRoomCodes] = rowOfEachRoom.flatMap(
     ({ rooms }) => rooms,
   );
-  const found = withoutBlanks({
-    ...kept[0].fields,
-    ...dates,
-    ...priceOf(kept),
-    ...totalsOf(kept, rowOfEachRoom),
-    requests: requestsOf(kept),
-    roomCode,
-    ...(otherRoomCodes.length > 0 && { otherRoomCodes }),
-  });
+  // Spreading this many objects into one is several times slower.
+  const found = withoutBlanks(
+    Object.assign(
+      {},
+      kept[0].fields,
+      dates,
+      priceOf(kept),
+      totalsOf(kept, rowOfEachRoom),
+      {
+        requests: requestsOf(kept),
+        roomCode,
+        otherRoomCodes: otherRoomCodes.length > 0 ? otherRoomCodes : undefined,
+      },
+    ),
+  );
   const text = rows
     .slice(0, 5)
     .map(({ record }) => textOf(record))
     .join("\n\n");
-  if (!problem) return { ...found, text };
+  if (!problem) return Object.assign(found, { text });
   if (problem === "unknown_status") delete found.kind;
   return { kind: "unreadable", reason: problem, text, found };
 }

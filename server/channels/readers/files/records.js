@@ -52,10 +52,12 @@ export const isShifted = ({ table, row }) =>
 
 /** The row as "header: value" lines for the owner to read, without card details. */
 export function textOf({ table, row }) {
-  const lines = row.cells.flatMap((cell, i) => {
-    const name = table.names[i] ?? "?";
-    return cell && !CARD_HEADER.test(name) ? [`${name}: ${cell}`] : [];
-  });
+  const lines = row.cells
+    .map((cell, i) => {
+      const name = table.names[i] ?? "?";
+      return cell && !CARD_HEADER.test(name) && `${name}: ${cell}`;
+    })
+    .filter(Boolean);
   return removeCardNumbers(lines.join("\n")).slice(0, MOST_TEXT);
 }
 
