@@ -335,6 +335,16 @@ test("with one date column a row is a night, and a guest's nights in a row are o
   );
 });
 
+test("a guest's cancelled nights are one cancelled stay", async () => {
+  const file = await readText(
+    `날짜|객실|이름|비고\n2028-03-03|솔방|한결|취소\n2028-03-04|솔방|한결|〃`,
+  );
+  assert.deepEqual(
+    [...spansOf(file), file.reports[0].kind],
+    ["2028-03-03 2028-03-05", "cancelled"],
+  );
+});
+
 test("dates under an unknown header are not made up from the others", async () => {
   const file = await readText(
     `입실일|가는 날|객실\n2028-03-03|2028-03-06|솔방`,

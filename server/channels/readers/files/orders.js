@@ -100,7 +100,12 @@ function merge(rows) {
   const [cancelled, live] = [true, false].map((wanted) =>
     rows.filter(({ fields }) => (fields.kind === "cancelled") === wanted),
   );
-  if (!live.length) return { kept: rows };
+  if (!live.length) {
+    const areNights = rows.every(
+      ({ record, fields }) => record.isNightly && fields.checkOut,
+    );
+    return { kept: rows, dates: areNights ? spanOf(rows) : undefined };
+  }
   // Another room or date may be cancelled alone. The same one both ways is a question.
   const liveStays = new Set(live.map(stayOf));
   if (cancelled.some((row) => liveStays.has(stayOf(row)))) {
