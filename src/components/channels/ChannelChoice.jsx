@@ -1,10 +1,10 @@
 import { useChannelName } from "../../lib/api/catalogue";
-import { useChannels } from "../../lib/api/channels";
+import { useChannelNames } from "../../lib/api/reservations";
 import ChoiceField from "../fields/ChoiceField";
 
 /** A form's `channelId`, from the connected channels. With `noneLabel` it may stay null. */
 export default function ChannelChoice({ noneLabel, ...field }) {
-  const { data: channels = [] } = useChannels();
+  const { data: channels = [] } = useChannelNames();
   const nameOf = useChannelName();
   if (channels.length === 0) return null;
 

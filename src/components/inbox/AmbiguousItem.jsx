@@ -10,6 +10,7 @@ export default function AmbiguousItem({ item, channel }) {
   const isCancellation = item.report?.kind === "cancelled";
   const isWhichGuest = item.details.reason === "which_guest";
   const about = isCancellation ? "cancellation" : item.details.reason;
+  const origin = item.details.isOwnList ? "inbox.ownRow" : "inbox.sent";
   const say = (key) =>
     t([`inbox.ambiguous.${about}.${key}`, `inbox.ambiguous.${key}`], {
       channel,
@@ -17,7 +18,7 @@ export default function AmbiguousItem({ item, channel }) {
   return (
     <ItemCard item={item} title={say("title")} message={say("message")}>
       {!isWhichGuest && (
-        <ReportBox report={item.report} label={t("inbox.sent", { channel })} />
+        <ReportBox report={item.report} label={t(origin, { channel })} />
       )}
       {item.stays.map((stay) => (
         <StayBox key={stay.id} stay={stay}>

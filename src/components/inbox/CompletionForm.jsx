@@ -2,13 +2,19 @@ import { useNavigation } from "@react-navigation/native";
 import { useContext, useEffect } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { isDate } from "../../../rules/dates.js";
-import { completionSchema } from "../../../rules/inbox.js";
-import { useChannels } from "../../lib/api/channels";
 import { useResolve } from "../../lib/api/inbox";
+import { useChannelNames } from "../../lib/api/reservations";
 import { useRooms } from "../../lib/api/rooms";
 import { UnsavedItems } from "../../lib/channels/unsavedItems";
 import { useForm } from "../../lib/form";
+import {
+  answerOf,
+  asksChannel,
+  asksUnits,
+  formSchemaOf,
+  MESSAGE_KINDS,
+  valuesFound,
+} from "../../lib/inbox/completion";
 import { useProperty } from "../../lib/today";
 import Banner from "../Banner";
 import Button from "../Button";
@@ -23,37 +29,19 @@ import Row from "../Row";
 import Text from "../Text";
 import DiscardAnswer from "./DiscardAnswer";
 
-function valuesFound({ report, details, channelId }, currency) {
-  const found = report ?? {};
-  const { checkIn, checkOut } = found;
-  return {
-    channelId,
-    kind: found.kind ?? "booked",
-    externalId: found.externalId ?? "",
-    roomId: details.roomId ?? null,
-    checkIn: isDate(checkIn) ? checkIn : null,
-    checkOut: isDate(checkOut) && checkOut !== checkIn ? checkOut : null,
-    guestName: found.guestName ?? "",
-    guestPhone: found.guestPhone ?? "",
-    adults: found.adults ?? null,
-    children: found.children ?? null,
-    amount:
-      (found.currency ?? currency) === currency ? (found.amount ?? null) : null,
-  };
-}
-
-/** What the reader found, for the owner to complete. */
-export default function CompletionForm({ item }) {
+/** What the reader found, for the owner to complete. `children` stand above the fields that are typed. */
+export default function CompletionForm({ item, children }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currency } = useProperty();
   const { data: rooms = [] } = useRooms();
-  const { data: channels } = useChannels();
+  const { data: channels } = useChannelNames();
   const resolve = useResolve(item);
   const form = useForm({
-    schema: completionSchema,
+    schema: formSchemaOf(item),
     defaultValues: valuesFound(item, currency),
-    onSubmit: (values) => resolve("complete", values, t("common.saved")),
+    toInput: answerOf,
+    onSubmit: (answer) => resolve("complete", answer, t("common.saved")),
   });
   const unsaved = useContext(UnsavedItems);
   const { isDirty } = form.formState;
@@ -62,9 +50,8 @@ export default function CompletionForm({ item }) {
     return () => void unsaved.delete(item.id);
   }, [unsaved, isDirty, item.id]);
 
-  const isBooking =
-    useWatch({ control: form.control, name: "kind" }) === "booked";
-  const asksChannel = !item.channelId && !item.details.isOwnList;
+  const kind = useWatch({ control: form.control, name: "kind" });
+  const cancels = kind === "cancelled";
   const code = item.report?.roomCode;
   const field = (name) => ({
     form,
@@ -74,8 +61,8 @@ export default function CompletionForm({ item }) {
 
   return (
     <>
-      {asksChannel && <ChannelChoice {...field("channelId")} />}
-      {asksChannel && channels?.length === 0 && (
+      {asksChannel(item) && <ChannelChoice {...field("channelId")} />}
+      {asksChannel(item) && channels?.length === 0 && (
         <Banner
           tone="warning"
           message={t("inbox.unreadable.needsChannel")}
@@ -87,9 +74,9 @@ export default function CompletionForm({ item }) {
       )}
       <ChoiceField
         {...field("kind")}
-        options={["booked", "cancelled"].map((value) => ({
+        options={MESSAGE_KINDS.map((value) => ({
           value,
-          label: t(`inbox.unreadable.${value}`),
+          label: t(`inbox.messageKinds.${value}`),
         }))}
       />
       <ChoiceField
@@ -97,17 +84,24 @@ export default function CompletionForm({ item }) {
         hint={code && t("inbox.unreadable.roomHint", { code })}
         options={rooms.map(({ id, name }) => ({ value: id, label: name }))}
       />
+      {asksUnits(item) && !cancels && (
+        <NumberField
+          {...field("units")}
+          hint={t("inbox.unreadable.unitsHint")}
+        />
+      )}
       <DateRangeField
         form={form}
         names={["checkIn", "checkOut"]}
         labels={[t("inbox.unreadable.checkIn"), t("inbox.unreadable.checkOut")]}
       />
+      {children}
       <TextField
         {...field("externalId")}
         kind="code"
         hint={t("inbox.unreadable.externalIdHint")}
       />
-      {isBooking && (
+      {!cancels && (
         <>
           <Row equal>
             <TextField {...field("guestName")} />
@@ -116,6 +110,9 @@ export default function CompletionForm({ item }) {
           <Row equal>
             <NumberField {...field("adults")} />
             <NumberField {...field("children")} />
+            {!asksUnits(item) && (
+              <NumberField {...field("units")} placeholder="1" />
+            )}
           </Row>
           <MoneyField {...field("amount")} />
         </>
@@ -124,12 +121,8 @@ export default function CompletionForm({ item }) {
       <FormError form={form} />
       <Row wrap>
         <Button
-          kind={isBooking ? "primary" : "danger"}
-          label={t(
-            isBooking
-              ? "inbox.unreadable.save"
-              : "inbox.held.applyCancellation",
-          )}
+          kind={cancels ? "danger" : "primary"}
+          label={t(kind ? `inbox.unreadable.save.${kind}` : "common.save")}
           needsServer
           loading={form.busy}
           onPress={form.submit}

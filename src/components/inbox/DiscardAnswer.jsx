@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
+import { messageKindOf } from "../../lib/inbox/completion";
 import Answer from "./Answer";
+
+const WORDS = {
+  cancelled: "inbox.ignoreCancellation",
+  changed: "inbox.ignoreChange",
+};
 
 /** Throws away what may be a booking or its cancellation, so it asks first. */
 export default function DiscardAnswer({ item, isExplained }) {
   const { t } = useTranslation();
-  const words =
-    item.report?.kind === "cancelled"
-      ? "inbox.ignoreCancellation"
-      : "inbox.discard";
+  const words = WORDS[messageKindOf(item.report)] ?? "inbox.discard";
   return (
     <Answer
       item={item}

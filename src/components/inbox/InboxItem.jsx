@@ -5,6 +5,7 @@ import AmbiguousItem from "./AmbiguousItem";
 import ChangeItem from "./ChangeItem";
 import CloseByHandItem from "./CloseByHandItem";
 import ClosedNightsItem from "./ClosedNightsItem";
+import ConfirmLayoutItem from "./ConfirmLayoutItem";
 import HeldItem from "./HeldItem";
 import MissingItem from "./MissingItem";
 import OverbookedItem from "./OverbookedItem";
@@ -24,14 +25,16 @@ const CARDS = {
   closed_nights: ClosedNightsItem,
 };
 
-const CHANGE_REASONS = ["shorten_checked_in", "change_unsure"];
+const CARDS_BY_REASON = {
+  shorten_checked_in: ChangeItem,
+  change_unsure: ChangeItem,
+  confirm_layout: ConfirmLayoutItem,
+};
 
 function InboxItem({ item, isFirst }) {
   const { t } = useTranslation();
   const nameOf = useChannelName();
-  const KindCard = CHANGE_REASONS.includes(item.details.reason)
-    ? ChangeItem
-    : CARDS[item.kind];
+  const KindCard = CARDS_BY_REASON[item.details.reason] ?? CARDS[item.kind];
   const channel = item.channelCode
     ? nameOf(item.channelCode, item.channelName)
     : t("inbox.someChannel");

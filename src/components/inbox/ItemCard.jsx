@@ -18,7 +18,7 @@ const TONES = {
 };
 
 /** What every Inbox item shares: whose it is, what happened and what that means. */
-export default function ItemCard({ item, title, message, children }) {
+export default function ItemCard({ item, label, title, message, children }) {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -43,7 +43,7 @@ export default function ItemCard({ item, title, message, children }) {
           ) : null}
         </Row>
         <Pill
-          label={t(`inbox.kinds.${item.kind}`)}
+          label={label ?? t(`inbox.kinds.${item.kind}`)}
           tone={TONES[item.kind] ?? "info"}
         />
       </Row>

@@ -4,19 +4,19 @@ import styles from "../../styles/inbox/RawText.styles";
 import Text from "../Text";
 
 /** A message as it came, to read and copy from. */
-export default function RawText({ text, tall }) {
+export default function RawText({ text, tall, label, style }) {
   const { t } = useTranslation();
   if (!text) return null;
   return (
     <ScrollView
       role="group"
-      aria-label={t("inbox.originalText")}
+      aria-label={label ?? t("inbox.originalText")}
       tabIndex={0}
       nestedScrollEnabled
       style={[styles.frame, tall && styles.tall]}
       contentContainerStyle={styles.content}
     >
-      <Text variant="caption" selectable>
+      <Text variant="caption" selectable style={style}>
         {text}
       </Text>
     </ScrollView>

@@ -1,56 +1,53 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useIsWide } from "../../lib/layout";
-import styles from "../../styles/inbox/UnreadableItem.styles";
+import { isBareChange } from "../../lib/inbox/completion";
 import Button from "../Button";
-import Fold from "../Fold";
-import CompletionForm from "./CompletionForm";
+import Completion from "./Completion";
 import DiscardAnswer from "./DiscardAnswer";
 import Explained from "./Explained";
 import ItemCard from "./ItemCard";
-import RawText from "./RawText";
-import ReportBox from "./ReportBox";
+import Original from "./Original";
+import StayBox from "./StayBox";
 
-const CALENDAR_TEXT = /^(BEGIN:V|UID[:;]|DTSTART[:;])/m;
-
-export default function UnreadableItem({ item, isFirst }) {
+export default function UnreadableItem({ item, channel, isFirst }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const { reason } = item.details;
-  const isDayUse = reason === "day_use";
+  const about = isBareChange(item) ? "bare_change" : reason;
+  const say = (key, ...otherwise) =>
+    t(
+      [
+        `inbox.unreadable.${about}.${key}`,
+        `inbox.unreadable.${key}`,
+        ...otherwise,
+      ],
+      { channel },
+    );
+  const mayNeedNoForm = ["day_use", "bare_change"].includes(about);
   const [isOpen, setOpen] = useState(false);
   // It stays open if a more urgent item arrives above it, so that nothing typed is lost.
-  if (isFirst && !isDayUse && !isOpen) setOpen(true);
-  const raw = <RawText text={item.text} tall={isOpen} />;
-  // A calendar's own text means little to a person.
-  const original = CALENDAR_TEXT.test(item.text) ? (
-    <Fold title={t("inbox.unreadable.calendarText")}>{raw}</Fold>
-  ) : item.text ? (
-    raw
-  ) : (
-    <ReportBox report={item.report} />
-  );
+  if (isFirst && !mayNeedNoForm && !isOpen) setOpen(true);
   return (
     <ItemCard
       item={item}
-      title={t(isDayUse ? "inbox.unreadable.dayUse" : "inbox.unreadable.title")}
-      message={t([`inbox.reasons.${reason}`, "inbox.reasons.no_layout"])}
+      title={say("title")}
+      message={say(
+        "message",
+        `inbox.reasons.${reason}`,
+        "inbox.reasons.no_layout",
+      )}
     >
+      {item.stays.map((stay) => (
+        <StayBox key={stay.id} stay={stay} />
+      ))}
       {isOpen ? (
-        <View style={styles.sideBySide}>
-          <View style={styles.side}>{original}</View>
-          <View style={[styles.side, isWide && styles.form]}>
-            <CompletionForm item={item} />
-          </View>
-        </View>
+        <Completion item={item} />
       ) : (
         <>
-          {original}
-          <Explained means={t("inbox.unreadable.fillInMeans")}>
+          <Original item={item} />
+          <Explained means={say("fillInMeans")}>
             <Button
               icon="pencil-outline"
-              label={t("inbox.unreadable.fillIn")}
+              label={say("fillIn")}
               onPress={() => setOpen(true)}
             />
           </Explained>

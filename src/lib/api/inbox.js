@@ -35,12 +35,21 @@ export function useResolve(item) {
       const {
         outcome,
         reservationIds: [id],
+        layout,
+        reread,
       } = await api.post(path, { action, ...fields });
+      const learnt = [
+        layout && t(`inbox.layout.${layout}`),
+        reread > 0 && t("inbox.layout.reread", { count: reread }),
+      ].filter(Boolean);
+      const say = (text, look) => toast([text, ...learnt].join("\n"), look);
       if (outcome === "inbox")
-        return toast(t("inbox.oneMoreQuestion"), { tone: "warning" });
+        return say(t("inbox.oneMoreQuestion"), { tone: "warning" });
       if (typeof done === "function") return done();
       const open = () => navigation.navigate("ReservationDetail", { id });
-      toast(done, {
+      say(done, {
+        // A plain success is gone too soon to read several lines.
+        tone: learnt.length > 0 ? "info" : "success",
         action: id && { label: t("inbox.paste.open"), onPress: open },
       });
     } finally {

@@ -75,16 +75,17 @@ export const useFeedActions = (id, enabled) =>
     enabled,
   });
 
-/** Only what a filter chip needs, since this reply is stored on the device. */
+/** Only what tells channels apart, since this reply is stored on the device. */
 export const useChannelNames = () =>
   useQuery({
     queryKey: ["channels", "names"],
     queryFn: async () => {
       const { items } = await api.get("/channels");
-      return items.map(({ id, code, displayName }) => ({
+      return items.map(({ id, code, displayName, externalAccount }) => ({
         id,
         code,
         displayName,
+        externalAccount,
       }));
     },
   });

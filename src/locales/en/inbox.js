@@ -25,6 +25,13 @@ export default {
   originalText: "Original message",
   someChannel: "This channel",
   sent: "What {{channel}} sent",
+  ownRow: "The row in your own list",
+  read: "What was read",
+  messageKinds: {
+    booked: "New booking",
+    changed: "Change",
+    cancelled: "Cancellation",
+  },
   nightsHeld: "These nights are held until you answer.",
   nightsNotHeld: "Not held: these nights can still be sold.",
   cancel: {
@@ -54,6 +61,12 @@ export default {
     label: "Do not cancel",
     ask: "Ignore this cancellation?",
     means: "The booking stays in your list and keeps its nights.",
+  },
+  ignoreChange: {
+    label: "Change nothing",
+    ask: "Ignore this change?",
+    means:
+      "Your reservations stay as they are. If the room or dates did change, your list will not show it.",
   },
   overbooked: {
     title: "{{room}} is overbooked on {{date}}",
@@ -272,6 +285,20 @@ export default {
         "{{channel}} sent a cancellation that fits more than one booking. The one that you pick is cancelled, and nothing until then.",
       join: "This one was cancelled",
     },
+    edited_row: {
+      title: "An edited row, or a new booking?",
+      message:
+        "A row of your own list is much like a reservation that you have already. You may have edited that row, or it may be another booking.",
+      join: "Same booking, update it",
+      newStay: "It is a new booking",
+    },
+    channel_stay: {
+      title: "Is this row the channel's booking?",
+      message:
+        "A row of your own list has the nights of a channel's booking that came without a name. If they are the same guest, that booking takes the row's details instead of being doubled.",
+      join: "Yes, the same guest",
+      newStay: "No, another guest",
+    },
     which_guest: {
       title: "Which guest is on this {{channel}} calendar?",
       message:
@@ -357,7 +384,18 @@ export default {
   },
   unreadable: {
     title: "A booking could not be read in full",
-    dayUse: "A day-use booking came in",
+    day_use: { title: "A day-use booking came in" },
+    too_many_guests: { title: "How many rooms is this booking for?" },
+    bare_change: {
+      title: "A booking was changed on {{channel}}",
+      message:
+        "The message does not say what changed. Look at the booking on {{channel}}. Your list is as it was until you answer.",
+      fillIn: "Enter the change",
+      fillInMeans: "You enter its room and dates as they are now.",
+    },
+    learns:
+      "The app learns this kind of message from your answer. Type each value as the message has it.",
+    textAgain: "See the message here",
     fillIn: "Fill in and save",
     fillInMeans: "You add what is missing, and it goes into your list.",
     answersMean:
@@ -365,13 +403,13 @@ export default {
     calendarText: "The calendar's own text",
     channelId: "Channel",
     kind: "This is a",
-    booked: "Booking",
-    cancelled: "Cancellation",
     externalId: "Booking number",
     externalIdHint:
       "With it, a later change or cancellation finds this booking.",
     roomId: "Room",
     roomHint: "The message says “{{code}}”",
+    units: "Rooms or beds",
+    unitsHint: "How many the party booked. The guests are shared among them.",
     checkIn: "Check-in",
     checkOut: "Check-out",
     guestName: "Guest name",
@@ -379,11 +417,37 @@ export default {
     adults: "Adults",
     children: "Children",
     amount: "Amount",
-    save: "Save booking",
+    save: {
+      booked: "Save booking",
+      changed: "Save the change",
+      cancelled: "Apply the cancellation",
+    },
     needsChannel:
       "Connect the channel that sent this first. Its bookings are kept under its name.",
   },
+  confirmLayout: {
+    label: "To check",
+    title: "Was this message read right?",
+    message:
+      "It looks like one that you filled in before. Check it once, and messages like it apply by themselves from then on.",
+    right: "That's right",
+    correct: "Correct it",
+    correctMeans: "You put right what was misread, then save.",
+    finish: "Check and fill in",
+    finishMeans:
+      "Its room or channel is not known yet. You pick it, then save.",
+  },
+  layout: {
+    learnt: "The next message like this will come filled in.",
+    confirmed: "From now on, messages like this apply by themselves.",
+    reread_one: "1 waiting message was read again.",
+    reread_other: "{{count}} waiting messages were read again.",
+  },
   reasons: {
+    confirm_layout:
+      "It was read like one that was filled in before, and needs checking once.",
+    too_many_guests:
+      "It has more guests than its room takes, and the file does not say how many rooms or beds they booked.",
     no_layout: "The message is laid out in a way that we do not know.",
     no_kind: "It does not say clearly whether it books or cancels.",
     no_id: "No booking number was found.",

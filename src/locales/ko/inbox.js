@@ -25,6 +25,9 @@ export default {
   originalText: "받은 원문",
   someChannel: "이 채널",
   sent: "{{channel}}에서 온 내용",
+  ownRow: "예약 장부에 적힌 내용",
+  read: "읽어 낸 내용",
+  messageKinds: { booked: "새 예약", changed: "변경", cancelled: "취소" },
   nightsHeld: "두 번 팔리지 않도록, 답하실 때까지 잡아 둡니다.",
   nightsNotHeld: "잡아 두지 않은 날짜라 지금도 판매될 수 있습니다.",
   cancel: {
@@ -54,6 +57,12 @@ export default {
     label: "취소하지 않기",
     ask: "이 취소를 무시할까요?",
     means: "예약은 그대로 남고, 그 날짜도 계속 잡아 둡니다.",
+  },
+  ignoreChange: {
+    label: "바꾸지 않기",
+    ask: "이 변경을 무시할까요?",
+    means:
+      "예약 목록은 그대로입니다. 객실이나 날짜가 실제로 바뀌었어도 목록에는 반영되지 않습니다.",
   },
   overbooked: {
     title: "{{date}} {{room}} 예약이 겹쳤습니다",
@@ -265,6 +274,20 @@ export default {
         "{{channel}}에서 온 취소에 맞는 예약이 여러 건입니다. 고르신 예약만 취소하고, 그 전에는 취소하지 않습니다.",
       join: "이 예약이 취소됐어요",
     },
+    edited_row: {
+      title: "고친 예약인가요, 새 예약인가요?",
+      message:
+        "장부의 한 줄이 이미 있는 예약과 비슷합니다. 그 예약을 장부에서 고치신 것일 수도, 다른 예약일 수도 있습니다.",
+      join: "같은 예약이에요, 고치기",
+      newStay: "새 예약이에요",
+    },
+    channel_stay: {
+      title: "장부의 이 손님이 채널 예약의 손님인가요?",
+      message:
+        "장부의 한 줄이 이름 없이 들어온 채널 예약과 날짜가 겹칩니다. 같은 손님이면 두 번 넣지 않고 그 예약에 장부 내용을 채웁니다.",
+      join: "네, 같은 손님이에요",
+      newStay: "아니요, 다른 손님이에요",
+    },
     which_guest: {
       title: "{{channel}} 달력에 나온 손님은 누구인가요?",
       message:
@@ -346,7 +369,18 @@ export default {
   },
   unreadable: {
     title: "예약 내용을 다 읽지 못했습니다",
-    dayUse: "대실 예약이 들어왔습니다",
+    day_use: { title: "대실 예약이 들어왔습니다" },
+    too_many_guests: { title: "객실을 몇 개 예약한 건가요?" },
+    bare_change: {
+      title: "{{channel}}에서 예약이 변경됐습니다",
+      message:
+        "무엇이 바뀌었는지는 적혀 있지 않습니다. {{channel}}에서 그 예약을 확인해 주세요. 답하시기 전까지 예약 목록은 그대로입니다.",
+      fillIn: "바뀐 내용 입력",
+      fillInMeans: "바뀐 뒤의 객실과 날짜를 입력합니다.",
+    },
+    learns:
+      "채워 주신 내용으로 이 문자 읽는 법을 배웁니다. 원문에 적힌 그대로 입력해 주세요.",
+    textAgain: "여기서 원문 보기",
     fillIn: "채워서 등록하기",
     fillInMeans: "빠진 내용을 채우면 예약 목록에 반영됩니다.",
     answersMean:
@@ -354,12 +388,12 @@ export default {
     calendarText: "채널 달력의 원문",
     channelId: "채널",
     kind: "구분",
-    booked: "예약",
-    cancelled: "취소",
     externalId: "예약번호",
     externalIdHint: "적어 두면 나중에 오는 변경·취소가 이 예약에 반영됩니다.",
     roomId: "객실",
     roomHint: "원문의 객실: {{code}}",
+    units: "객실·침대 수",
+    unitsHint: "일행이 예약한 개수입니다. 인원은 나눠서 넣습니다.",
     checkIn: "입실일",
     checkOut: "퇴실일",
     guestName: "예약자",
@@ -367,11 +401,35 @@ export default {
     adults: "성인",
     children: "아동",
     amount: "금액",
-    save: "예약 등록",
+    save: {
+      booked: "예약 등록",
+      changed: "변경 반영하기",
+      cancelled: "취소 반영하기",
+    },
     needsChannel:
       "이 내용을 보낸 채널을 먼저 연결해 주세요. 예약은 그 채널 이름으로 들어갑니다.",
   },
+  confirmLayout: {
+    label: "내용 확인",
+    title: "이렇게 읽었는데 맞나요?",
+    message:
+      "전에 채워 주신 문자와 같은 형식입니다. 한 번만 확인해 주시면 다음부터는 자동으로 반영합니다.",
+    right: "맞아요",
+    correct: "고치기",
+    correctMeans: "잘못 읽은 곳을 고쳐서 저장합니다.",
+    finish: "확인하고 채우기",
+    finishMeans: "객실이나 채널을 아직 모릅니다. 골라서 저장해 주세요.",
+  },
+  layout: {
+    learnt: "다음에 같은 형식의 문자가 오면 미리 채워 드립니다.",
+    confirmed: "이제부터 같은 형식의 문자는 자동으로 반영합니다.",
+    reread: "기다리던 문자 {{count}}건을 다시 읽었습니다.",
+  },
   reasons: {
+    confirm_layout:
+      "전에 채운 문자와 같은 형식으로 읽었습니다. 한 번만 확인이 필요합니다.",
+    too_many_guests:
+      "객실 정원보다 인원이 많은데, 파일에 객실이나 침대 수가 적혀 있지 않습니다.",
     no_layout: "처음 보는 형식입니다.",
     no_kind: "예약인지 취소인지 분명하지 않습니다.",
     no_id: "예약번호를 찾지 못했습니다.",
