@@ -9,6 +9,7 @@ import QueryState from "../QueryState";
 import Row from "../Row";
 import ChannelHealth from "./ChannelHealth";
 import ExportCard from "./ExportCard";
+import LayoutsCard from "./LayoutsCard";
 import MappingsCard from "./MappingsCard";
 import MessagesWay from "./MessagesWay";
 import RecentSyncs from "./RecentSyncs";
@@ -61,6 +62,7 @@ export default function ChannelDetails({ channel, name }) {
           </QueryState>
         )}
       </QueryState>
+      <LayoutsCard channelId={channelId} />
       <RecentSyncs syncs={channel.recentSyncs} />
       {channel.linkCount > 0 && routes.includes("message") && <MessagesWay />}
       <WayCard

@@ -42,6 +42,33 @@ export default {
     needs_link: "Waiting for the first message, or for a calendar link",
     paused: "Nothing is fetched, and its messages wait in the Inbox",
   },
+  layouts: {
+    title: "Messages that the app has learnt",
+    intro:
+      "From the messages that you filled in. The labels show where each value is read.",
+    shape: "The message's wording",
+    confirmed: "Applies by itself",
+    unconfirmed: "You check the next one",
+    learnt: "Learnt {{when}}",
+    askDelete: "Forget this kind of message?",
+    deleteMeans:
+      "The next one waits in the Inbox for you to fill in. Your reservations stay as they are.",
+    deleted: "Deleted",
+    fields: {
+      externalId: "Booking number",
+      roomCode: "Room",
+      checkIn: "Check-in",
+      checkOut: "Check-out",
+      nights: "Nights",
+      units: "Rooms or beds",
+      guestName: "Guest name",
+      guestPhone: "Phone",
+      adults: "Adults",
+      children: "Children",
+      amount: "Amount",
+      other: "Not used",
+    },
+  },
   closing: {
     byHand: "Close sold dates there by hand. The Inbox tells you which.",
     byHandUnmapped:

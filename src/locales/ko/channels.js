@@ -67,6 +67,33 @@ export default {
     needs_link: "달력 링크를 넣거나 첫 예약 메일이 와야 예약이 들어옵니다",
     paused: "예약을 가져오지 않고, 들어온 문자는 ‘확인할 일’에 보관합니다",
   },
+  layouts: {
+    title: "배워 둔 문자 형식",
+    intro:
+      "채워 주신 문자에서 배운 형식입니다. 표시된 자리에서 예약 내용을 읽습니다.",
+    shape: "문자 형식",
+    confirmed: "자동 반영",
+    unconfirmed: "다음 문자에서 확인",
+    learnt: "{{when}}에 배움",
+    askDelete: "이 문자 형식을 삭제할까요?",
+    deleteMeans:
+      "다음에 이런 문자가 오면 ‘확인할 일’에서 다시 채워 주셔야 합니다. 이미 들어온 예약은 그대로입니다.",
+    deleted: "삭제했습니다",
+    fields: {
+      externalId: "예약번호",
+      roomCode: "객실",
+      checkIn: "입실일",
+      checkOut: "퇴실일",
+      nights: "숙박일 수",
+      units: "객실·침대 수",
+      guestName: "예약자",
+      guestPhone: "연락처",
+      adults: "성인",
+      children: "아동",
+      amount: "금액",
+      other: "안 읽음",
+    },
+  },
   closing: {
     byHand: "방막기는 직접 해 주세요. 막을 날짜는 그때그때 알려 드립니다.",
     byHandUnmapped:
