@@ -16,6 +16,7 @@ import { openDesk } from "../support/desk.js";
 
 const LATER = { sendNow: false };
 const NOW = { sendNow: true };
+const IDLE = { waiting: [], refused: [], listedIds: {} };
 
 const storageOver = (map) => ({
   getAllKeys: async () => [...map.keys()],
@@ -27,6 +28,7 @@ const storageOver = (map) => ({
 /** One run of the app. `faults` lists what befalls its next calls: "lost", "replyLost" or a status. */
 function openApp(owner, disk = new Map(), account = "home") {
   const faults = [];
+  const announced = [];
   async function send(write, version) {
     const fault = faults.shift();
     if (fault && fault !== "replyLost") throw { status: Number(fault) || 0 };
@@ -45,11 +47,12 @@ function openApp(owner, disk = new Map(), account = "home") {
     store,
     send,
     onRecord() {},
+    onAlreadyListed: (record) => announced.push(record.id),
     newId: randomUUID,
   });
   const shown = (id, stays = []) =>
     withWrites(stays, queue.getState().waiting).find((stay) => stay.id === id);
-  return { ...queue, faults, shown };
+  return { ...queue, faults, announced, shown };
 }
 
 async function setUp(t) {
@@ -80,7 +83,7 @@ test("a create, an edit and a check-in made offline survive a restart", async (t
     [stay.memo, stay.status, stay.amount, stay.version],
     ["Late", "checked_in", 300000, 3],
   );
-  assert.deepEqual(restarted.getState(), { waiting: [], refused: [] });
+  assert.deepEqual(restarted.getState(), IDLE);
 });
 
 test("after a lost reply, the next edit does not overwrite a change that it never saw", async (t) => {
@@ -100,6 +103,63 @@ test("after a lost reply, the next edit does not overwrite a change that it neve
   const [entry] = notSavedEntries(app.getState().refused);
   assert.equal(entry.refusal.code, "changed_elsewhere");
   assert.deepEqual(entry.fields, { memo: "Phone" });
+});
+
+/** A channel's booking that one device entered offline, and another has saved meanwhile. */
+async function enteredTwice(t) {
+  const { owner, booking } = await setUp(t);
+  const { id: channelId } = await owner.post("/channels", { code: "naver" });
+  const ofChannel = { source: "channel", channelId, externalId: "1044871" };
+  const disk = new Map();
+  const app = openApp(owner, disk);
+  const entered = booking(10, { ...ofChannel, guestPhone: "010-4402-9917" });
+  await app.submit(createWrite(entered), LATER);
+  const listed = await owner.post("/reservations", booking(10, ofChannel));
+  return { owner, disk, app, seen: () => app.shown(entered.id), listed };
+}
+
+test("edits of a booking that the list already had go to that record, across a lost reply and a restart", async (t) => {
+  const { owner, disk, app, seen, listed } = await enteredTwice(t);
+  await app.submit(editWrite(seen(), { memo: "Late" }), LATER);
+  await app.submit(editWrite(seen(), { status: "checked_in" }), LATER);
+  app.faults.push("replyLost", undefined, "lost");
+  await app.flush();
+  await app.flush();
+  assert.deepEqual(app.announced, [listed.id]);
+  assert.equal(seen(), undefined);
+  assert.equal(app.shown(listed.id).memo, "Late");
+
+  const restarted = openApp(owner, disk);
+  await restarted.flush();
+  assert.deepEqual(restarted.getState().refused, []);
+  assert.deepEqual(
+    (await owner.stays()).map((it) => [
+      it.id,
+      it.guestPhone,
+      it.memo,
+      it.status,
+    ]),
+    [[listed.id, "010-4402-9917", "Late", "checked_in"]],
+  );
+});
+
+test("cancelling a double entry offline does not cancel the booking that the list already had", async (t) => {
+  const { owner, app, seen, listed } = await enteredTwice(t);
+  await app.submit(editWrite(seen(), { status: "cancelled" }), LATER);
+  await app.flush();
+  const [stay] = await owner.stays();
+  assert.equal(stay.status, "confirmed");
+  const [entry] = notSavedEntries(app.getState().refused);
+  assert.deepEqual(
+    [entry.id, entry.refusal.code],
+    [listed.id, "cancel_of_listed"],
+  );
+
+  const { record } = await app.submit(
+    editWrite(stay, { status: "cancelled" }),
+    NOW,
+  );
+  assert.equal(record.status, "cancelled");
 });
 
 test("a form opened on a waiting write still saves after that write went", async (t) => {
@@ -190,7 +250,7 @@ test("a refusal goes to the operator who is waiting for it, and is not kept", as
   await assert.rejects(app.submit(createWrite(booking()), NOW), {
     code: "room_full",
   });
-  assert.deepEqual(app.getState(), { waiting: [], refused: [] });
+  assert.deepEqual(app.getState(), IDLE);
 });
 
 test("a full device gives up the cache for a write, and fails loudly if that is not enough", async () => {
@@ -298,7 +358,7 @@ test("two tabs on a bad line save every write exactly once", async (t) => {
     );
     const app = openApp(owner, disk);
     await app.flush();
-    assert.deepEqual(app.getState(), { waiting: [], refused: [] });
+    assert.deepEqual(app.getState(), IDLE);
     for (const { id, edits } of made) {
       const { children, events } = await owner.get(`/reservations/${id}`);
       assert.deepEqual([children, events.length], [edits, edits + 1]);

@@ -72,9 +72,10 @@ export function useStayList(filter) {
 }
 
 /** One stay, shaped like a query for `QueryState`. `events` and `hasInputs` are missing until the server sent them. */
-export function useStay(id) {
+export function useStay(askedId) {
   const { data: snapshot } = useSnapshot();
-  const { waiting } = useWrites();
+  const { waiting, listedIds } = useWrites();
+  const id = listedIds[askedId] ?? askedId;
   const writes = useMemo(
     () => waiting.filter((write) => write.reservationId === id),
     [waiting, id],

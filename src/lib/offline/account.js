@@ -4,6 +4,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient } from "@tanstack/react-query";
 import { DAY_MS } from "../../../rules/dates.js";
 import { request } from "../api/client";
+import { announceAlreadyListed } from "../desk/alreadyListed";
 import { newId } from "../newId";
 import { getSession } from "../session";
 import { boundedCacheText } from "./boundedCache";
@@ -107,6 +108,7 @@ function createAccount(scope) {
       store: openWriteStore(AsyncStorage, scope, dropCache),
       send: (write, version) => sendAs(scope, write, version),
       onRecord: (record) => keepRecord(queryClient, record),
+      onAlreadyListed: announceAlreadyListed,
       newId,
     }),
     forgetCache() {

@@ -2,6 +2,13 @@
 import { nightsBetween } from "../../../rules/dates.js";
 import { DIRECT_DEFAULTS } from "../../../rules/reservations.js";
 
+/** Where a channel's booking, entered by hand, starts otherwise than a direct one. */
+export const BY_HAND_DEFAULTS = {
+  adults: null,
+  children: null,
+  paymentMethod: "channel",
+};
+
 /** `preview` is what only the server can settle, such as the room's name and an estimate. */
 export const createWrite = (fields, preview) => ({
   kind: "create",
@@ -9,6 +16,7 @@ export const createWrite = (fields, preview) => ({
   fields,
   stay: {
     ...DIRECT_DEFAULTS,
+    ...(fields.source === "channel" && { ...BY_HAND_DEFAULTS, byHand: true }),
     id: fields.id,
     status: "confirmed",
     version: 1,

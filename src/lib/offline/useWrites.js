@@ -11,7 +11,7 @@ import { editWrite, notSavedEntries, withWrites } from "./overlay";
 
 export const QueueContext = createContext(null);
 
-/** `{ waiting, refused }`: the queued writes, oldest first. */
+/** `{ waiting, refused, listedIds }`: the queued writes, oldest first, and the ids that the server replaced. */
 export function useWrites() {
   const queue = useContext(QueueContext);
   return useSyncExternalStore(queue.subscribe, queue.getState);

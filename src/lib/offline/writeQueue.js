@@ -13,24 +13,52 @@ const isVerdict = ({ status }) =>
 const isReceipt = (write) => "savedVersion" in write;
 const isWaiting = (write) => !isReceipt(write) && !write.refusal;
 
+/** For each booking that the list already had: the id that it was entered under, to that record's id. */
+const listedIdsOf = (writes) =>
+  Object.fromEntries(
+    writes.filter((it) => it.listedId).map((it) => [it.enteredId, it.listedId]),
+  );
+
+function redirected(write, listedIds) {
+  const id = listedIds[write.reservationId];
+  if (!id) return write;
+  const stay = { ...write.stay, id };
+  return { ...write, reservationId: id, stay, isRedirected: true };
+}
+
+// The operator may have meant to take back a double entry, not to cancel the guest.
+const cancelsUnseen = (write) =>
+  write.isRedirected && write.fields.status === "cancelled";
+const CANCEL_UNSURE = { status: 409, code: "cancel_of_listed" };
+
 /**
  * `send(write, version)` resolves to `{ record, savedVersion }`, or throws `{ status, code, details }`.
- * `onRecord` is given each record that the server answers with.
+ * `onRecord` is given each record that the server answers with, and `onAlreadyListed` one that
+ * stands in for a create whose author no longer waits.
  */
-export function createWriteQueue({ store, send, onRecord, newId }) {
+export function createWriteQueue({
+  store,
+  send,
+  onRecord,
+  onAlreadyListed,
+  newId,
+}) {
   const listeners = new Set();
   // The outcomes of writes whose author is still waiting at the screen.
   const attended = new Map();
-  let state = { waiting: [], refused: [] };
+  let state = { waiting: [], refused: [], listedIds: {} };
   let lastRound = Promise.resolve();
   let lastOrder = 0;
 
   async function reload() {
-    const writes = await store.all();
+    const stored = await store.all();
+    const listedIds = listedIdsOf(stored);
+    const writes = stored.map((write) => redirected(write, listedIds));
     lastOrder = Math.max(lastOrder, writes.at(-1)?.order ?? 0);
     const next = {
       waiting: writes.filter(isWaiting),
       refused: writes.filter((write) => write.refusal),
+      listedIds,
     };
     if (JSON.stringify(next) !== JSON.stringify(state)) {
       state = next;
@@ -54,8 +82,9 @@ export function createWriteQueue({ store, send, onRecord, newId }) {
 
   /** False if the write has to wait. */
   async function deliver(write, earlier) {
-    if (earlier?.refusal) {
-      await refuse(write, earlier.refusal);
+    const refusal = earlier?.refusal ?? (cancelsUnseen(write) && CANCEL_UNSURE);
+    if (refusal) {
+      await refuse(write, refusal);
       return true;
     }
     let reply;
@@ -68,8 +97,15 @@ export function createWriteQueue({ store, send, onRecord, newId }) {
     }
     const { record, savedVersion } = reply;
     onRecord(record);
+    const wasListed = record.id !== write.reservationId;
     if (attended.has(write.id)) attended.set(write.id, { record });
-    await store.put({ id: write.id, order: write.order, savedVersion });
+    else if (wasListed) onAlreadyListed(record);
+    await store.put({
+      id: write.id,
+      order: write.order,
+      savedVersion,
+      ...(wasListed && { enteredId: write.reservationId, listedId: record.id }),
+    });
     return true;
   }
 

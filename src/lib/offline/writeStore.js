@@ -8,6 +8,8 @@
 //     after     the id of the earlier write whose resulting version it builds on
 //     refusal   why the server would not take it }
 // A saved write shrinks to a receipt, { format, id, order, savedVersion }, for those `after` it.
+// If a create was answered with a record that the list already had, its receipt also has
+// `enteredId` and `listedId`, and writes to the first go to the second.
 const FORMAT = 1;
 
 const inOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);

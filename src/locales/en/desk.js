@@ -8,6 +8,10 @@ export default {
   netAmount: "{{amount}} net",
   call: "Call {{guest}}",
   queued: "Kept on this device. It is sent when the server is back.",
+  alreadyListed:
+    "This booking was already on the list ({{guest}}), so it was not added twice.",
+  alreadyCancelled:
+    "This booking is on the list as cancelled ({{guest}}), and holds no room. Check it on the channel.",
   noRooms: "Add a room first. Reservations go into rooms.",
   noRoomsForStaff: "There are no rooms yet. Ask the owner to add them.",
   addRoom: "Add a room",
@@ -26,6 +30,8 @@ export default {
     discountId: "Discount",
     externalId: "Booking number",
     soldVia: "Sold through",
+    channelId: "Channel",
+    requests: "Guest's requests",
     memo: "Memo",
     status: "Status",
   },
@@ -139,6 +145,7 @@ export default {
       "The channel gave this amount with its commission already taken off.",
     locked:
       "The room, the dates and all else that {{channel}} sent change only there. Edit fills in the rest.",
+    byHand: "Entered by hand. {{channel}} has not told of it yet.",
     addNights: "Add nights",
     toInbox: "Settle it in the Inbox",
     tellOwner: "Please tell the owner.",
@@ -190,6 +197,7 @@ export default {
       file: "Row of a channel's file",
       feed: "Booking feed",
       list: "Row of your own list",
+      hand: "Entered by hand",
     },
     wrongRoom: "Wrong room? Check the mapping",
   },
@@ -199,6 +207,7 @@ export default {
     left: "{{count}} left",
     freeRooms: "{{count}} of {{total}} free",
     allRooms: "Show all {{count}} rooms",
+    pickChannel: "Choose the channel that sold it.",
     pickRoom: "Choose a room",
     pickOther: "Choose another room or other dates.",
     refused: "Not saved. Choose another room or other dates.",
@@ -212,6 +221,23 @@ export default {
       "These dates are not on this device. The server checks them once it is back.",
     locked:
       "The room, the dates and all else that {{channel}} sent are locked. You can fill in what it left out.",
+    byHand: "Entered by hand. You can change it until {{channel}} tells of it.",
+    whichChannel: "Which channel?",
+    externalIdHint:
+      "With it, the channel's later messages find this booking for certain. Without it, they go by room, dates and name.",
+    soldFor:
+      "The amount is what the channel sold it for. Leave it empty if you do not know.",
+    soldOver: {
+      full: {
+        title: "This room is full on {{date}}",
+        message:
+          "You can still save. If this very booking is on the list already, perhaps without a name, it is filled in. Otherwise the room shows as overbooked.",
+      },
+      doubt: {
+        title: "A question in the Inbox holds {{date}}",
+        message: "It may be about this very booking. You can still save.",
+      },
+    },
     yoursKept: "What you entered is still here. Check it and save again.",
   },
   warning: {
@@ -331,6 +357,9 @@ export default {
     set_by_channel: "This comes from the channel and cannot be edited here",
     not_from_closed_nights:
       "This stay can no longer be split, joined or marked as a block",
+    cancel_of_listed:
+      "Not cancelled: this booking turned out to be on the list already. Apply again only if the guest is not coming",
+    number_taken: "Another reservation has this booking number",
     status_move: "The reservation's status no longer allows this",
     no_show_too_early: "A no-show can be marked only after the check-in date",
   },

@@ -8,6 +8,9 @@ export default {
   netAmount: "{{amount}} (입금가)",
   call: "{{guest}}에게 전화",
   queued: "이 기기에 보관했습니다. 연결되면 바로 보냅니다.",
+  alreadyListed: "이미 목록에 있는 예약({{guest}})이라 새로 넣지 않았습니다.",
+  alreadyCancelled:
+    "이미 취소된 예약({{guest}})이라 객실을 잡지 않았습니다. 채널에서 확인해 주세요.",
   noRooms: "예약을 받으려면 객실부터 등록해 주세요.",
   noRoomsForStaff: "아직 등록된 객실이 없습니다. 사장님께 요청해 주세요.",
   addRoom: "객실 등록",
@@ -26,6 +29,8 @@ export default {
     discountId: "할인",
     externalId: "예약번호",
     soldVia: "판매처",
+    channelId: "채널",
+    requests: "손님 요청사항",
     memo: "메모",
     status: "상태",
   },
@@ -136,6 +141,8 @@ export default {
     netMeans: "채널 수수료를 이미 뺀 금액입니다.",
     locked:
       "객실과 날짜처럼 {{channel}}에서 받은 내용은 그쪽에서만 바꿀 수 있습니다. 빠진 내용은 ‘수정’에서 채울 수 있습니다.",
+    byHand:
+      "직접 입력한 예약입니다. {{channel}}에서 받은 내용은 아직 없습니다.",
     addNights: "숙박 연장",
     toInbox: "확인하러 가기",
     tellOwner: "사장님께 알려 주세요.",
@@ -186,6 +193,7 @@ export default {
       file: "채널 파일의 행",
       feed: "예약 피드",
       list: "예약 장부의 행",
+      hand: "직접 입력",
     },
     wrongRoom: "객실이 틀렸나요? 객실 연결 고치기",
   },
@@ -195,6 +203,7 @@ export default {
     left: "{{count}}실 남음",
     freeRooms: "{{total}}개 중 {{count}}개 가능",
     allRooms: "객실 {{count}}개 모두 보기",
+    pickChannel: "예약이 들어온 채널을 골라 주세요.",
     pickRoom: "객실을 골라 주세요",
     pickOther: "다른 객실이나 날짜를 골라 주세요.",
     refused: "저장하지 못했습니다. 다른 객실이나 날짜를 골라 주세요.",
@@ -208,6 +217,24 @@ export default {
       "이 날짜의 예약은 기기에 없습니다. 연결되면 빈방인지 확인합니다.",
     locked:
       "객실과 날짜처럼 {{channel}}에서 받은 내용은 바꿀 수 없습니다. 빠진 내용만 채워 주세요.",
+    byHand:
+      "직접 입력한 예약입니다. {{channel}}에서 내용을 받기 전까지는 고칠 수 있습니다.",
+    whichChannel: "어느 채널인가요?",
+    externalIdHint:
+      "적어 두면 나중에 오는 문자가 이 예약에 정확히 반영됩니다. 없으면 객실, 날짜, 이름으로 찾습니다.",
+    soldFor: "금액은 채널에서 판매된 금액입니다. 모르면 비워 두세요.",
+    soldOver: {
+      full: {
+        title: "{{date}}에는 이 객실이 다 찼습니다",
+        message:
+          "그대로 저장할 수 있습니다. 같은 예약이 이름 없이라도 이미 들어와 있으면 그 예약을 채우고, 아니면 중복 예약으로 표시됩니다.",
+      },
+      doubt: {
+        title: "{{date}}은 확인 중인 날짜입니다",
+        message:
+          "‘확인할 일’에 있는 내용이 바로 이 예약일 수 있습니다. 그대로 저장할 수 있습니다.",
+      },
+    },
     yoursKept: "입력한 내용은 그대로 있습니다. 확인하고 다시 저장해 주세요.",
   },
   warning: {
@@ -315,6 +342,9 @@ export default {
     set_by_channel: "채널에서 받은 내용이라 여기서는 바꿀 수 없습니다",
     not_from_closed_nights:
       "이제는 나누거나 합치거나 막은 날로 바꿀 수 없는 예약입니다",
+    cancel_of_listed:
+      "이미 목록에 있던 예약이라 취소하지 않았습니다. 손님이 정말 오지 않을 때만 다시 적용해 주세요",
+    number_taken: "이 예약번호의 예약이 이미 있습니다",
     status_move: "지금 예약 상태에서는 할 수 없습니다",
     no_show_too_early: "노쇼는 입실일이 지난 뒤에 처리할 수 있습니다",
   },

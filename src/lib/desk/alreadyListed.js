@@ -1,0 +1,17 @@
+import { navigator } from "../../navigation/navigator";
+import { toast } from "../feedback";
+import { i18n } from "../i18n";
+import { guestLabel } from "./stayWords";
+
+/** Says that a booking entered by hand was on the list before, as `stay`. */
+export function announceAlreadyListed(stay) {
+  const isCancelled = stay.status === "cancelled";
+  const key = isCancelled ? "desk.alreadyCancelled" : "desk.alreadyListed";
+  toast(i18n.t(key, { guest: guestLabel(stay, i18n) }), {
+    tone: isCancelled ? "warning" : "info",
+    action: {
+      label: i18n.t("desk.form.view"),
+      onPress: () => navigator.navigate("ReservationDetail", { id: stay.id }),
+    },
+  });
+}
