@@ -19,7 +19,7 @@ export const rows = (page) =>
 
 export const rowOf = (page, guest) => rows(page).filter({ hasText: guest });
 
-async function pickDay(page, date) {
+export async function pickDay(page, date) {
   const cell = page.getByTestId(`day-${date}`);
   await expect(button(page, "Next month")).toBeVisible();
   if (!(await cell.isVisible())) await button(page, "Next month").click();

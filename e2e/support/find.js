@@ -6,6 +6,9 @@ export const field = (page, label) =>
 export const button = (scope, name) =>
   scope.getByRole("button", { name, exact: true });
 
+export const radio = (page, name) =>
+  page.getByRole("radio", { name, exact: true });
+
 export const heading = (page, name) =>
   page.getByRole("heading", { name, exact: true });
 

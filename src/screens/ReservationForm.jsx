@@ -6,6 +6,7 @@ import StayForm from "../components/reservationForm/StayForm";
 import NoRooms from "../components/reservations/NoRooms";
 import Screen from "../components/Screen";
 import { useRooms } from "../lib/api/rooms";
+import { announceAlreadyListed } from "../lib/desk/alreadyListed";
 import { newStayOf } from "../lib/desk/stayForm";
 import { useStay } from "../lib/desk/useStays";
 import { toast } from "../lib/feedback";
@@ -38,7 +39,11 @@ export default function ReservationForm({ navigation, route }) {
     setStart({ stay, retry });
   }
 
-  function leave(saved) {
+  function leave(saved, { wasListed }) {
+    if (wasListed) {
+      announceAlreadyListed(saved);
+      return navigation.goBack();
+    }
     const view = {
       label: t("desk.form.view"),
       onPress: () => navigation.navigate("ReservationDetail", { id: saved.id }),

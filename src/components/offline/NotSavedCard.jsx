@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useAction } from "../../lib/action";
 import { doubtSentence } from "../../lib/desk/doubtWords";
 import { isBlank, valueText } from "../../lib/desk/history";
-import { guestLabel, placeLabel } from "../../lib/desk/stayWords";
+import { guestLabel, placeLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
 import { confirm, toast } from "../../lib/feedback";
@@ -16,7 +16,11 @@ import Text from "../Text";
 
 const IN_HEADING = ["guestName", "roomId", "checkIn", "checkOut"];
 
-function enteredFacts({ isNew, fields, statuses }, words) {
+function enteredFacts({ isNew, fields, statuses, stay }, words) {
+  const textOf = (field, value) =>
+    field === "channelId"
+      ? sourceLabel(stay, words)
+      : valueText(field, value, words);
   const isNews = ([field, value]) =>
     !isNew || (!IN_HEADING.includes(field) && !isBlank(value) && value !== 0);
   return [
@@ -24,7 +28,7 @@ function enteredFacts({ isNew, fields, statuses }, words) {
     ...statuses.map((status) => ["status", status]),
   ].map(
     ([field, value]) =>
-      `${words.t(`desk.field.${field}`)}: ${valueText(field, value, words)}`,
+      `${words.t(`desk.field.${field}`)}: ${textOf(field, value)}`,
   );
 }
 

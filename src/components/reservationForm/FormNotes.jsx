@@ -10,14 +10,14 @@ const NIGHT_REFUSALS = ["room_full", "room_in_doubt"];
 export default function FormNotes({
   form,
   offer,
-  needsPrice,
+  needsFreeNights,
   changedElsewhere,
   words,
 }) {
   const { t } = words;
   const failed = form.failure?.code;
-  const fullOn = needsPrice && offer.fullOn;
-  const doubtOn = needsPrice && offer.doubtOn;
+  const fullOn = needsFreeNights && offer.fullOn;
+  const doubtOn = needsFreeNights && offer.doubtOn;
 
   if (changedElsewhere) {
     const theirs = changeSentences(changedElsewhere, words).slice(
@@ -31,6 +31,10 @@ export default function FormNotes({
         message={[...theirs, t("desk.form.yoursKept")].join("\n")}
       />
     );
+  }
+  // The choice is at the top of the page, and takes no focus.
+  if (form.formState.errors.channelId) {
+    return <Banner tone="danger" message={t("desk.form.pickChannel")} />;
   }
   const isAboutNights = !failed || NIGHT_REFUSALS.includes(failed);
   if (fullOn && isAboutNights) {

@@ -25,7 +25,7 @@ export default function PaymentFields({
   const methods = PAYMENT_METHODS.filter(
     (method) =>
       method !== "channel" ||
-      editing?.source === "channel" ||
+      values.source === "channel" ||
       editing?.paymentMethod === method,
   );
 
@@ -50,6 +50,9 @@ export default function PaymentFields({
         <MoneyField {...field("amount")} onChange={() => setTyped(true)} />
         <MoneyField {...field("paidAmount")} />
       </Row>
+      {values.source === "channel" && (!editing || editing.byHand) && (
+        <Text variant="caption">{t("desk.form.soldFor")}</Text>
+      )}
       {price && values.amountIsTyped && (
         <Button
           kind="quiet"

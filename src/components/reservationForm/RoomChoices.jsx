@@ -35,7 +35,7 @@ export default function RoomChoices({
     isUnfolded || choices.length <= FOLDED_COUNT
       ? choices
       : folded(choices, value);
-  const knowsVacancy = isComplete && choices[0]?.price;
+  const knowsVacancy = isComplete && offer.hasDates;
   const freeCount = choices.filter((it) => vacancyOf(it) === "free").length;
 
   function vacancyText({ room, fullOn, doubtOn, left }) {

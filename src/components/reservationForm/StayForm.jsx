@@ -1,15 +1,10 @@
 import { LIMITS } from "../../../rules/limits.js";
-import {
-  DETAIL_FIELDS,
-  DIRECT_SOURCES,
-  editableFields,
-} from "../../../rules/reservations.js";
+import { editableFields } from "../../../rules/reservations.js";
 import { sourceLabel } from "../../lib/desk/stayWords";
 import { useStayForm } from "../../lib/desk/useStayForm";
 import { useWords } from "../../lib/desk/useWords";
 import Button from "../Button";
 import Card from "../Card";
-import ChoiceField from "../fields/ChoiceField";
 import Field from "../fields/Field";
 import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
@@ -22,23 +17,25 @@ import FormNotes from "./FormNotes";
 import OfferWarnings from "./OfferWarnings";
 import PaymentFields from "./PaymentFields";
 import RoomChoices from "./RoomChoices";
+import SoldOverNote from "./SoldOverNote";
+import SourceFields from "./SourceFields";
 import StayDates from "./StayDates";
 
-const SOURCE_ICONS = { phone: "phone-outline", onsite: "walk" };
-const GUESTS = { min: 0, max: LIMITS.guests };
+const GUESTS = { stepper: { min: 0, max: LIMITS.guests }, placeholder: "?" };
 
 export default function StayForm(props) {
   const words = useWords();
   const { t } = words;
   const state = useStayForm(props);
   const { form, values, offer, editing } = state;
-  const isFromChannel = editing?.source === "channel";
-  const editable = editing ? editableFields(editing) : DETAIL_FIELDS;
+  const isChannels = values.source === "channel";
+  const isEditable = (name) =>
+    !editing || editableFields(editing).includes(name);
   const field = (name) => ({
     form,
     name,
     label: t(`desk.field.${name}`),
-    disabled: !editable.includes(name),
+    disabled: !isEditable(name),
   });
 
   const footer = (
@@ -54,37 +51,49 @@ export default function StayForm(props) {
 
   return (
     <Page footer={footer}>
-      {isFromChannel ? (
-        <Card>
-          <StayHeading stay={editing} words={words} />
-          <Text variant="caption" muted>
-            {t("desk.form.locked", { channel: sourceLabel(editing, words) })}
-          </Text>
-        </Card>
-      ) : (
-        <Card>
-          <ChoiceField
-            {...field("source")}
-            options={DIRECT_SOURCES.map((value) => ({
-              value,
-              label: t(`source.${value}`),
-              icon: SOURCE_ICONS[value],
-            }))}
+      <Card>
+        {editing?.source === "channel" ? (
+          <>
+            <StayHeading stay={editing} words={words} />
+            <Text variant="caption" muted>
+              {t(editing.byHand ? "desk.form.byHand" : "desk.form.locked", {
+                channel: sourceLabel(editing, words),
+              })}
+            </Text>
+          </>
+        ) : (
+          <SourceFields {...state} field={field} words={words} />
+        )}
+        {isChannels && isEditable("externalId") && (
+          <TextField
+            {...field("externalId")}
+            kind="code"
+            hint={t("desk.form.externalIdHint")}
           />
-          <StayDates form={form} values={values} editing={editing} />
-          <Field form={form} name="roomId">
-            {(room) => <RoomChoices field={room} offer={offer} words={words} />}
-          </Field>
-          <DoubtNotes doubts={offer.doubts} words={words} />
-          <OfferWarnings warnings={offer.nightWarnings} words={words} />
-        </Card>
-      )}
+        )}
+        {isEditable("roomId") && (
+          <>
+            <StayDates form={form} values={values} editing={editing} />
+            <Field form={form} name="roomId">
+              {(room) => (
+                <RoomChoices field={room} offer={offer} words={words} />
+              )}
+            </Field>
+            {isChannels && !editing ? (
+              <SoldOverNote offer={offer} words={words} />
+            ) : (
+              <DoubtNotes doubts={offer.doubts} words={words} />
+            )}
+            <OfferWarnings warnings={offer.nightWarnings} words={words} />
+          </>
+        )}
+      </Card>
       <Card>
         <TextField {...field("guestName")} />
         <TextField {...field("guestPhone")} kind="phone" />
         <Row equal gap="lg">
-          <NumberField {...field("adults")} stepper={GUESTS} />
-          <NumberField {...field("children")} stepper={GUESTS} />
+          <NumberField {...field("adults")} {...GUESTS} />
+          <NumberField {...field("children")} {...GUESTS} />
         </Row>
         <OfferWarnings warnings={offer.guestWarnings} words={words} />
       </Card>

@@ -32,7 +32,9 @@ export default function StayDetail({ id, onClose }) {
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />
-      {stay.source === "channel" && <FeedActions stay={stay} words={words} />}
+      {stay.source === "channel" && !stay.byHand && (
+        <FeedActions stay={stay} words={words} />
+      )}
       <StayInputs stay={stay} words={words} />
     </>
   );

@@ -48,10 +48,13 @@ export default function StayFacts({ stay, words }) {
         {fact("source", sourceLabel(stay, words))}
         {stay.soldVia && fact("soldVia")}
         {stay.externalId && fact("externalId")}
+        {stay.requests && fact("requests")}
         {stay.memo !== "" && fact("memo")}
         {isFromChannel && (
           <Text variant="caption" muted>
-            {t("desk.detail.locked", { channel: sourceLabel(stay, words) })}
+            {t(stay.byHand ? "desk.detail.byHand" : "desk.detail.locked", {
+              channel: sourceLabel(stay, words),
+            })}
           </Text>
         )}
       </Card>

@@ -1,6 +1,7 @@
 // A reservation's history in words. `words` is `{ t, format, roomName, channelName }`.
 
 const MONEY_FIELDS = ["amount", "paidAmount"];
+const PARTY_FIELDS = ["adults", "children"];
 const FLAGS = ["overbooked", "pending", "missing"];
 const TOLD_FIELDS = [
   "roomId",
@@ -15,6 +16,7 @@ const TOLD_FIELDS = [
   "source",
   "externalId",
   "soldVia",
+  "requests",
   "memo",
 ];
 
@@ -22,7 +24,9 @@ export const isBlank = (value) => value == null || value === "";
 
 export function valueText(field, value, words) {
   const { t, format } = words;
-  if (isBlank(value)) return t("desk.none");
+  if (isBlank(value)) {
+    return t(PARTY_FIELDS.includes(field) ? "common.unknown" : "desk.none");
+  }
   if (MONEY_FIELDS.includes(field)) return format.money(value);
   switch (field) {
     case "checkIn":

@@ -17,7 +17,8 @@ import {
 } from "../../../rules/reservations.js";
 
 export const PLACE_FIELDS = ["roomId", "checkIn", "checkOut"];
-const TEXT_FIELDS = ["guestName", "guestPhone", "memo"];
+export const FORM_FIELDS = [...DETAIL_FIELDS, "channelId", "externalId"];
+const TEXT_FIELDS = ["externalId", "guestName", "guestPhone", "memo"];
 
 const stayDates = nightRange("checkIn", "checkOut");
 
@@ -31,7 +32,7 @@ export const editFormSchema = reservationEditSchema
 
 export const formValuesOf = (stay) => ({
   ...Object.fromEntries(
-    DETAIL_FIELDS.map((field) => [
+    FORM_FIELDS.map((field) => [
       field,
       stay[field] ?? (TEXT_FIELDS.includes(field) ? "" : null),
     ]),
@@ -60,6 +61,10 @@ export function newStayOf({ params = {}, after, rooms, today }) {
   };
 }
 
+/** A channel and number that were entered before the source was changed back are left out. */
+export const newInputOf = ({ channelId, externalId, ...values }) =>
+  values.source === "channel" ? { ...values, channelId, externalId } : values;
+
 export const isMoved = (values, stay) =>
   PLACE_FIELDS.some((field) => values[field] !== stay[field]);
 
@@ -71,9 +76,10 @@ export function changedFields(values, stay) {
   );
 }
 
-/** What `editFormSchema` checks: only the changes, but a move as a whole and with its amount. */
+/** What `editFormSchema` checks: only the changes, but a move as a whole, and a direct stay's with its amount. */
 export function editInputOf(values, stay) {
-  const moved = isMoved(values, stay) ? [...PLACE_FIELDS, "amount"] : [];
+  const priced = stay.source === "channel" ? [] : ["amount"];
+  const moved = isMoved(values, stay) ? [...PLACE_FIELDS, ...priced] : [];
   // An emptied field must be refused, not left out as if it were unchanged.
   const emptied = (field) => (field === "paidAmount" ? 0 : "");
   return Object.fromEntries(
@@ -87,7 +93,7 @@ export function editInputOf(values, stay) {
 /** `{ field: { from, to } }` for what differs between two states of a stay. */
 export const differences = (before, after) =>
   Object.fromEntries(
-    [...DETAIL_FIELDS, "status"]
+    [...FORM_FIELDS, "status"]
       .filter((field) => (before[field] ?? null) !== (after[field] ?? null))
       .map((field) => [field, { from: before[field], to: after[field] }]),
   );

@@ -15,16 +15,17 @@ import { useRoomNights } from "./useRoomNights";
 
 /**
  * What is free on the picked dates and at what price: from this device at once, and for the
- * picked room from the server. `editing` is the stay being changed; a channel's has no offer.
+ * picked room from the server. `editing` is the stay being changed. A channel's has no price.
  */
 export function useOffer(
-  { roomId, checkIn, checkOut, adults, children },
+  { source, roomId, checkIn, checkOut, adults, children },
   editing,
 ) {
   const today = useToday();
   const isOnline = useOnline();
   const queryClient = useQueryClient();
   const discounts = useEstimateDiscounts();
+  const isDirect = source !== "channel";
   const hasDates = stayDatesSchema.safeParse({ checkIn, checkOut }).success;
   const [from, to] = hasDates
     ? [checkIn, checkOut]
@@ -36,6 +37,8 @@ export function useOffer(
       rooms.map((room) => {
         if (!hasDates) return { room };
         const dates = { checkIn, checkOut };
+        const vacancy = roomVacancy(room, dates, editing);
+        if (!isDirect) return { room, ...vacancy };
         const price = priceStay({ room, ...dates, discounts, today });
         const discountName = discounts.find(
           ({ id }) => id === price.discountId,
@@ -43,15 +46,14 @@ export function useOffer(
         return {
           room,
           price: { ...price, discountName, isEstimate: true },
-          ...roomVacancy(room, dates, editing),
+          ...vacancy,
         };
       }),
-    [rooms, hasDates, checkIn, checkOut, discounts, today, editing],
+    [rooms, hasDates, isDirect, checkIn, checkOut, discounts, today, editing],
   );
 
   const picked = choices.find(({ room }) => room.id === roomId);
-  const isDirect = editing?.source !== "channel";
-  const asksServer = isOnline && isDirect && Boolean(picked?.price);
+  const asksServer = isOnline && Boolean(picked?.price);
   const quoting = useQuote(
     { roomId, checkIn, checkOut, excludeId: editing?.id },
     asksServer,
@@ -71,9 +73,10 @@ export function useOffer(
 
   return {
     choices,
+    hasDates,
     isComplete,
     room: picked?.room,
-    price: isDirect ? (quote ?? picked?.price) : undefined,
+    price: quote ?? picked?.price,
     fullOn,
     doubtOn,
     doubts,

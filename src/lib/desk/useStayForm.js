@@ -1,10 +1,8 @@
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
-import {
-  DETAIL_FIELDS,
-  newReservationSchema,
-} from "../../../rules/reservations.js";
+import { newReservationSchema } from "../../../rules/reservations.js";
 import { ApiError } from "../api/client";
+import { useChannelNames } from "../api/reservations";
 import { useForm } from "../form";
 import { newId } from "../newId";
 import { createWrite, editWrite } from "../offline/overlay";
@@ -15,13 +13,21 @@ import {
   differences,
   editFormSchema,
   editInputOf,
+  FORM_FIELDS,
   formValuesOf,
   isMoved,
+  newInputOf,
   PLACE_FIELDS,
 } from "./stayForm";
 import { useOffer } from "./useOffer";
 
-const WATCHED = [...PLACE_FIELDS, "adults", "children", "amountIsTyped"];
+const WATCHED = [
+  "source",
+  ...PLACE_FIELDS,
+  "adults",
+  "children",
+  "amountIsTyped",
+];
 
 function startingValues(stay, retry) {
   const typed = retry?.fields;
@@ -36,6 +42,7 @@ function startingValues(stay, retry) {
  */
 export function useStayForm({ stay, retry, onSaved }) {
   const { save, settle } = useWriter();
+  const { data: channels } = useChannelNames();
   // One id for every try, so that a try whose reply was lost cannot double the booking.
   const [id] = useState(() => stay.id ?? retry?.id ?? newId());
   // The edit builds on what the operator has seen, never on a live update behind the form.
@@ -57,16 +64,20 @@ export function useStayForm({ stay, retry, onSaved }) {
     schema: editing ? editFormSchema : newReservationSchema,
     defaultValues: startingValues(stay, retry),
     toInput: (values) =>
-      editing ? editInputOf(values, editing) : { ...values, id },
+      editing ? editInputOf(values, editing) : { ...newInputOf(values), id },
     onSubmit: (fields, choice) => send(fields, choice),
-    onSaved,
+    onSaved: (saved) =>
+      onSaved(saved, { wasListed: !editing && saved.id !== id }),
   });
   const watched = useWatch({ control: form.control, name: WATCHED });
   const values = Object.fromEntries(
     WATCHED.map((field, index) => [field, watched[index]]),
   );
   const offer = useOffer(values, editing);
-  const needsPrice = !editing || isMoved(values, editing);
+  const isDirect = values.source !== "channel";
+  // A channel's new booking is sold already, so only a later move can be refused.
+  const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
+  const needsPrice = needsFreeNights && isDirect;
 
   const { setValue, forgetFailure } = form;
   // A refusal is about one room and its nights, and ends once nothing is in the way.
@@ -75,7 +86,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     if (!isInTheWay) forgetFailure();
   }, [isInTheWay, forgetFailure]);
 
-  const ownAmount = needsPrice ? (offer.price?.amount ?? null) : editing.amount;
+  const ownAmount = (needsPrice ? offer.price : editing)?.amount ?? null;
   useEffect(() => {
     if (!values.amountIsTyped) setValue("amount", ownAmount);
   }, [values.amountIsTyped, ownAmount, setValue]);
@@ -88,7 +99,12 @@ export function useStayForm({ stay, retry, onSaved }) {
       !isTyped &&
       !editing?.amountIsTyped &&
       (amount === undefined || Boolean(offer.price?.isEstimate));
+    const channel = channels?.find((it) => it.id === fields.channelId);
     const preview = {
+      ...(channel && {
+        channelCode: channel.code,
+        channelName: channel.displayName,
+      }),
       roomName: offer.room?.name ?? editing?.roomName,
       ...((needsPrice || amount !== undefined) && {
         amount: ownAmount,
@@ -110,7 +126,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     const kept = changedFields(form.getValues(), editing);
     const theirs = formValuesOf(current);
     const isOwnAmount = values.amountIsTyped && kept.includes("amount");
-    for (const field of DETAIL_FIELDS) {
+    for (const field of FORM_FIELDS) {
       if (!kept.includes(field)) setValue(field, theirs[field]);
     }
     if (!isOwnAmount) setValue("amountIsTyped", theirs.amountIsTyped);
@@ -121,10 +137,10 @@ export function useStayForm({ stay, retry, onSaved }) {
   /** `choice` is `{ despiteDoubt: true }` only for the press that asks for it. */
   async function send(fields, choice) {
     setChangedElsewhere(null);
-    if (!isOnline() && needsPrice && offer.fullOn) {
+    if (!isOnline() && needsFreeNights && offer.fullOn) {
       throw new ApiError(422, { code: "room_full", date: offer.fullOn });
     }
-    if (!isOnline() && needsPrice && offer.doubtOn && !choice) {
+    if (!isOnline() && needsFreeNights && offer.doubtOn && !choice) {
       throw new ApiError(422, { code: "room_in_doubt", date: offer.doubtOn });
     }
     const write = writeOf({ ...fields, ...choice });
@@ -140,5 +156,13 @@ export function useStayForm({ stay, retry, onSaved }) {
     return notSaved ? settle(notSaved, saved) : saved;
   }
 
-  return { form, values, offer, editing, needsPrice, changedElsewhere };
+  return {
+    form,
+    values,
+    offer,
+    editing,
+    needsFreeNights,
+    needsPrice,
+    changedElsewhere,
+  };
 }
