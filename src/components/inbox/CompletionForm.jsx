@@ -44,7 +44,7 @@ export default function CompletionForm({ item, children }) {
     onSubmit: (answer) => resolve("complete", answer, t("common.saved")),
   });
   const unsaved = useContext(UnsavedItems);
-  const { isDirty } = form.formState;
+  const { isDirty, errors } = form.formState;
   useEffect(() => {
     if (isDirty) unsaved.add(item.id);
     return () => void unsaved.delete(item.id);
@@ -110,15 +110,23 @@ export default function CompletionForm({ item, children }) {
           <Row equal>
             <NumberField {...field("adults")} />
             <NumberField {...field("children")} />
+          </Row>
+          <Row equal>
+            <MoneyField {...field("amount")} />
             {!asksUnits(item) && (
               <NumberField {...field("units")} placeholder="1" />
             )}
           </Row>
-          <MoneyField {...field("amount")} />
         </>
       )}
       <Text variant="caption">{t("inbox.unreadable.answersMean")}</Text>
       <FormError form={form} />
+      {/* A choice takes no focus, so on a phone its error is out of sight. */}
+      {Object.keys(errors).length > 0 && (
+        <Text variant="label" tone="danger">
+          {t("inbox.unreadable.seeAbove")}
+        </Text>
+      )}
       <Row wrap>
         <Button
           kind={cancels ? "danger" : "primary"}

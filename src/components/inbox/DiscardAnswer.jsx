@@ -1,16 +1,16 @@
 import { useTranslation } from "react-i18next";
-import { messageKindOf } from "../../lib/inbox/completion";
+import { isBareChange } from "../../lib/inbox/completion";
 import Answer from "./Answer";
 
-const WORDS = {
-  cancelled: "inbox.ignoreCancellation",
-  changed: "inbox.ignoreChange",
-};
+function wordsFor(item) {
+  if (item.report?.kind === "cancelled") return "inbox.ignoreCancellation";
+  return isBareChange(item) ? "inbox.ignoreChange" : "inbox.discard";
+}
 
 /** Throws away what may be a booking or its cancellation, so it asks first. */
 export default function DiscardAnswer({ item, isExplained }) {
   const { t } = useTranslation();
-  const words = WORDS[messageKindOf(item.report)] ?? "inbox.discard";
+  const words = wordsFor(item);
   return (
     <Answer
       item={item}
