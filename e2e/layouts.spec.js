@@ -58,9 +58,11 @@ test("a layout is taught in two messages, applies by itself, and is deleted", as
     page.getByRole("group", { name: "What was read" }),
   ).toContainText(/New booking.*KS70988.*Ocean A.*남궁하늘.*₩95,000/);
   await button(page, "That's right").click();
-  await expect(
-    page.getByText(/messages like this apply by themselves/),
-  ).toBeVisible();
+  const learnt = page
+    .getByRole("status")
+    .filter({ hasText: "messages like this apply by themselves" });
+  await expect(learnt).toBeVisible();
+  await button(learnt, "Close").click();
 
   const third = await paste(message("KS71203", "Mia Park", 9, 12, "1,020,000"));
   expect(third.outcome).toBe("created");

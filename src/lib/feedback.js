@@ -16,10 +16,19 @@ export function confirm(question) {
   });
 }
 
-export const toast = (text, { tone = "success", action } = {}) =>
-  openToast.set({ text, tone, action });
+let waitingToast = null;
 
-export const dismissToast = () => openToast.set(null);
+/** A toast replaces the one before, unless it `canWait` and that one `isSaidOnce`. */
+export function toast(text, { tone = "success", canWait, ...more } = {}) {
+  const next = { text, tone, ...more };
+  if (canWait && openToast.get()?.isSaidOnce) waitingToast = next;
+  else openToast.set(next);
+}
+
+export function dismissToast() {
+  openToast.set(waitingToast);
+  waitingToast = null;
+}
 
 export const toastError = (error) =>
   toast(errorText(error), { tone: "danger" });

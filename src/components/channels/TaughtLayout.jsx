@@ -9,6 +9,10 @@ import Row from "../Row";
 import Text from "../Text";
 import ActionButton from "./ActionButton";
 
+// Padded and kept on one line by no-break characters: on a phone, text within text takes no box styles.
+const chipText = (label) =>
+  ` ${label} `.replaceAll(" ", "\u00a0").replaceAll("-", "\u2011");
+
 /** A message's fixed words, with a label wherever a value stands. */
 export default function TaughtLayout({ layout }) {
   const { t } = useTranslation();
@@ -17,7 +21,6 @@ export default function TaughtLayout({ layout }) {
   const say = (key, facts) => t(`channels.layouts.${key}`, facts);
   const kind = t(`inbox.messageKinds.${layout.kind}`);
 
-  // No-break spaces pad the label and keep it on one line: text within text takes no padding on a phone.
   const shown = ({ text, field }, index) =>
     text ?? (
       <Text
@@ -25,7 +28,7 @@ export default function TaughtLayout({ layout }) {
         variant="label"
         style={field === "other" ? styles.unused : styles.value}
       >
-        {` ${say(`fields.${field}`)} `.replaceAll(" ", "\u00a0")}
+        {chipText(say(`fields.${field}`))}
       </Text>
     );
 

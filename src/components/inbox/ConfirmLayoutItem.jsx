@@ -29,7 +29,7 @@ export default function ConfirmLayoutItem({ item }) {
         <Completion item={item} />
       ) : (
         <>
-          <RawText text={item.text} />
+          <RawText text={item.text} tall />
           <ReadFacts item={item} />
           {answer && (
             <Answer

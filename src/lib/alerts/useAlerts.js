@@ -14,6 +14,7 @@ async function tellOfFresh(session) {
     const target = alerts.length === 1 && path ? path : "alerts";
     toast([title, facts].filter(Boolean).join("\n"), {
       tone,
+      canWait: true,
       action: { label: i18n.t("alerts.open"), onPress: () => openPath(target) },
     });
   }

@@ -42,14 +42,17 @@ export function useResolve(item) {
         layout && t(`inbox.layout.${layout}`),
         reread > 0 && t("inbox.layout.reread", { count: reread }),
       ].filter(Boolean);
-      const say = (text, look) => toast([text, ...learnt].join("\n"), look);
+      // The alert for the booking that was just saved must not hide what was learnt.
+      const isSaidOnce = learnt.length > 0;
+      const say = (text, look) =>
+        toast([text, ...learnt].join("\n"), { ...look, isSaidOnce });
       if (outcome === "inbox")
         return say(t("inbox.oneMoreQuestion"), { tone: "warning" });
       if (typeof done === "function") return done();
       const open = () => navigation.navigate("ReservationDetail", { id });
       say(done, {
         // A plain success is gone too soon to read several lines.
-        tone: learnt.length > 0 ? "info" : "success",
+        tone: isSaidOnce ? "info" : "success",
         action: id && { label: t("inbox.paste.open"), onPress: open },
       });
     } finally {

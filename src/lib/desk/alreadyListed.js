@@ -9,6 +9,7 @@ export function announceAlreadyListed(stay) {
   const key = isCancelled ? "desk.alreadyCancelled" : "desk.alreadyListed";
   toast(i18n.t(key, { guest: guestLabel(stay, i18n) }), {
     tone: isCancelled ? "warning" : "info",
+    isSaidOnce: true,
     action: {
       label: i18n.t("desk.form.view"),
       onPress: () => navigator.navigate("ReservationDetail", { id: stay.id }),

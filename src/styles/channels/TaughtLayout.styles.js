@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, space, tones } from "../theme";
+import { colors, space, tones } from "../theme";
 import sectionStyles from "./Section.styles";
 
-const chip = { borderRadius: radius.sm, lineHeight: 24 };
+const chip = { borderRadius: 4, lineHeight: 24 };
 
 export default StyleSheet.create({
   layout: { ...sectionStyles.section, gap: space.sm },
