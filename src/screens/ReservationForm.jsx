@@ -41,8 +41,8 @@ export default function ReservationForm({ navigation, route }) {
 
   function leave(saved, { wasListed }) {
     if (wasListed) {
-      announceAlreadyListed(saved);
-      return navigation.goBack();
+      announceAlreadyListed(saved, { isOpened: true });
+      return navigation.replace("ReservationDetail", { id: saved.id });
     }
     const view = {
       label: t("desk.form.view"),

@@ -53,7 +53,7 @@ export function useResolve(item) {
       say(done, {
         // A plain success is gone too soon to read several lines.
         tone: isSaidOnce ? "info" : "success",
-        action: id && { label: t("inbox.paste.open"), onPress: open },
+        action: id && { label: t("desk.form.view"), onPress: open },
       });
     } finally {
       // After a refusal too, which mostly means that the item is out of date.
