@@ -61,6 +61,7 @@ test("a channel's booking is entered by hand, and its message then joins it", as
   await expect(field(page, "Amount")).toHaveValue("");
   await expect(shown(page, "Room price")).toBeHidden();
   await button(page, "Save").click();
+  await expect(page).toHaveURL(/reservations$/);
   await expect(rowOf(page, "배도윤")).toContainText("Coolstay");
   const [entered] = await desk.stays();
   expect(entered).toMatchObject({
@@ -79,6 +80,7 @@ test("a channel's booking is entered by hand, and its message then joins it", as
   await pickDay(page, day(2));
   await pickDay(page, day(4));
   await button(page, "Save").click();
+  await expect(page).toHaveURL(new RegExp(`${entered.id}$`));
   await expect
     .poll(desk.stays)
     .toMatchObject([{ checkOut: day(4), amount: null }]);
