@@ -1,13 +1,16 @@
 import { useTranslation } from "react-i18next";
+import { isBareChange } from "../../lib/inbox/completion";
 import Answer from "./Answer";
+
+function wordsFor(item) {
+  if (item.report?.kind === "cancelled") return "inbox.ignoreCancellation";
+  return isBareChange(item) ? "inbox.ignoreChange" : "inbox.discard";
+}
 
 /** Throws away what may be a booking or its cancellation, so it asks first. */
 export default function DiscardAnswer({ item, isExplained }) {
   const { t } = useTranslation();
-  const words =
-    item.report?.kind === "cancelled"
-      ? "inbox.ignoreCancellation"
-      : "inbox.discard";
+  const words = wordsFor(item);
   return (
     <Answer
       item={item}

@@ -35,13 +35,25 @@ export function useResolve(item) {
       const {
         outcome,
         reservationIds: [id],
+        layout,
+        reread,
       } = await api.post(path, { action, ...fields });
+      const learnt = [
+        layout && t(`inbox.layout.${layout}`),
+        reread > 0 && t("inbox.layout.reread", { count: reread }),
+      ].filter(Boolean);
+      // The alert for the booking that was just saved must not hide what was learnt.
+      const isSaidOnce = learnt.length > 0;
+      const say = (text, look) =>
+        toast([text, ...learnt].join("\n"), { ...look, isSaidOnce });
       if (outcome === "inbox")
-        return toast(t("inbox.oneMoreQuestion"), { tone: "warning" });
+        return say(t("inbox.oneMoreQuestion"), { tone: "warning" });
       if (typeof done === "function") return done();
       const open = () => navigation.navigate("ReservationDetail", { id });
-      toast(done, {
-        action: id && { label: t("inbox.paste.open"), onPress: open },
+      say(done, {
+        // A plain success is gone too soon to read several lines.
+        tone: isSaidOnce ? "info" : "success",
+        action: id && { label: t("desk.form.view"), onPress: open },
       });
     } finally {
       // After a refusal too, which mostly means that the item is out of date.
