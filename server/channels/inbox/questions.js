@@ -88,6 +88,7 @@ async function describe(db, id, more) {
       ...(from && { from, to }),
       holdsNights: Boolean(question.holds),
       channelCode,
+      route: question.route ?? undefined,
       isOwnList: question.route === "list",
       ...more.details,
     },

@@ -6,11 +6,12 @@ import { isCancellation, isNews } from "./reconcile/word.js";
 const SHOWN_FIELDS = [
   ...["roomId", "checkIn", "checkOut", "status", "pending", "amount"],
   ...["guestName", "guestPhone", "adults", "children"],
+  ...["paidAmount", "memo", "requests"],
 ];
 const SEEN_FIELDS = [
   ...SHOWN_FIELDS,
-  ...["externalId", "soldVia", "amountIsNet", "paidAmount", "memo"],
-  ...["missing", "ownBlock", "requests", "channelId", "paymentMethod"],
+  ...["externalId", "soldVia", "amountIsNet"],
+  ...["missing", "ownBlock", "channelId", "paymentMethod"],
 ];
 const STAY_FIELDS = [
   ...SEEN_FIELDS,

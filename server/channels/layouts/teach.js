@@ -28,7 +28,7 @@ const saveLayout = (app, { channel, kind, sender }, learnt) =>
     await trx
       .insertInto("layouts")
       .values({
-        id: learnt.earlier ?? newId(),
+        id: learnt.replaces ?? newId(),
         propertyId: channel.propertyId,
         channelId: channel.id,
         kind,

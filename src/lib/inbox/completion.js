@@ -21,24 +21,11 @@ export function messageKindOf(report) {
 export const isBareChange = ({ report }) =>
   messageKindOf(report) === "changed" && !report.checkIn && !report.checkOut;
 
-// These come only of files, calendars and feeds, or of a message that was read in full.
-const TEACH_NOTHING = [
-  "bad_booking",
-  "bad_event",
-  "confirm_layout",
-  "damaged_id",
-  "day_use",
-  "repeating_event",
-  "too_many_guests",
-  "unknown_status",
-];
-
-/** Whether completing the item can teach a layout. */
+/** Whether completing the item teaches a layout that the app does not know yet. */
 export const teaches = (item) =>
-  Boolean(item.text) &&
-  !item.details.isOwnList &&
+  item.details.route === "message" &&
   !isBareChange(item) &&
-  !TEACH_NOTHING.includes(item.details.reason);
+  !["confirm_layout", "day_use"].includes(item.details.reason);
 
 export const asksUnits = (item) => item.details.reason === "too_many_guests";
 

@@ -453,6 +453,7 @@ export default {
     no_kind: "It does not say clearly whether it books or cancels.",
     no_id: "No booking number was found.",
     damaged_id: "A spreadsheet cut digits off its booking number.",
+    no_channel: "The message does not say which channel it is from.",
     no_room: "No room was found.",
     unknown_room: "Its room is not one of yours.",
     no_dates: "The check-in or check-out date was not found.",

@@ -142,8 +142,10 @@ export async function addBookingsOfInputs(found, arriving) {
     await addSellersStays(found, reports);
   }
   const hasNumberless = reports.some(({ externalId }) => !externalId);
-  const mayBeJoined = ({ bookingId, linkId, externalId }) =>
-    found.channel && bookingId && (hasNumberless || linkId || !externalId);
+  const mayBeJoined = ({ bookingId, linkId, externalId, byHand }) =>
+    found.channel &&
+    bookingId &&
+    (hasNumberless || linkId || byHand || !externalId);
   const ids = alike.filter(mayBeJoined).map(({ bookingId }) => bookingId);
   if (ids.length > 0) await completeBookings(found, arriving, ids);
   return roomIds;

@@ -28,6 +28,9 @@ function isSamePhone(...rows) {
   return a && b ? a === b : undefined;
 }
 
+const hasSameDetails = (a, b) =>
+  ["amount", "paidAmount", "memo"].every((it) => a.report[it] === b.report[it]);
+
 const keysOf = ({ text, report }) =>
   [
     text,
@@ -126,7 +129,10 @@ export function markEdits({ fresh, kept, gone, today }) {
       pass(
         (row, old) =>
           isSameBooker(row, old) && (mayMove(row, old) || !old.bookingId),
-        (old) => isThisList(old) || !old.report.checkOut,
+        (old, row) =>
+          !old.report.checkOut ||
+          (isThisList(old) &&
+            (kept.length + paired.size > 1 || hasSameDetails(row, old))),
       ),
       // The name was mended, or the line was used again for another guest.
       pass(

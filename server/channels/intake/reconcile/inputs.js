@@ -250,7 +250,14 @@ export function askAboutTheRest(draft) {
     if (input.problem) {
       input.ignored = reasonToIgnore(draft, input, others);
       if (input.ignored) continue;
-      askAbout(draft, input, "unreadable", { reason: input.problem, mayHold });
+      const stays = draft.stays.filter(
+        (it) => externalId && numberOf(it) === externalId && isLive(it),
+      );
+      askAbout(draft, input, "unreadable", {
+        reason: input.problem,
+        stays,
+        mayHold,
+      });
     } else if (heldFor) {
       if (others.some((it) => it.bookingId && saysTheSame(it, input))) continue;
       askAbout(draft, input, "held", { reason: heldFor, mayHold });

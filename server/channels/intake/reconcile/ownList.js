@@ -63,7 +63,7 @@ function giveToChannel(stay, channelId) {
     discountId: null,
     byHand: true,
   });
-  if (stay.paidAmount === 0) stay.paymentMethod = "channel";
+  if (stay.isNew || stay.paidAmount === 0) stay.paymentMethod = "channel";
 }
 
 /** A channel that is not connected yet is noted as `soldVia`, and gets the stay once it is. */
@@ -83,7 +83,6 @@ function addListedStay(draft, part, id) {
     children: null,
     amountIsTyped: true,
   });
-  stay.paidAmount = part.paidAmount ?? 0;
   noteSeller(stay, part);
   for (const field of [...DETAILS, "externalId", "memo"]) {
     stay[field] = part[field] ?? stay[field];

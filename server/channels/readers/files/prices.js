@@ -6,7 +6,10 @@ function currencyOf({ table, cells }, field, expected) {
   const inHeader = /[([]\s*(\S+?)\s*[)\]]$/.exec(
     table.names[table.columns[field]],
   );
-  return readCurrency(cells.currency || inHeader?.[1], expected);
+  return readCurrency(
+    cells.currency?.replace(/[\s.]/g, "") || inHeader?.[1],
+    expected,
+  );
 }
 
 // A file has few different prices, and reading one is the slowest part of a row.
@@ -24,7 +27,11 @@ export function moneyIn(record, field, options, text = record.cells[field]) {
       decimalMark: record.table.layout.decimalMark,
       signed: field === "commission",
     });
-    known.set(key, money && { currency: named, ...money });
+    const isUnknown = record.cells.currency && !named && !money?.currency;
+    const read = isUnknown
+      ? { problem: "bad_amount" }
+      : { currency: named, ...money };
+    known.set(key, money && read);
   }
   return known.get(key);
 }

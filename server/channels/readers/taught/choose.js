@@ -11,8 +11,7 @@ const OPENING_TOKENS = 4;
 const TOKENS_AFTER_CORE = 2;
 
 function runOf(steps, isCut) {
-  const fixed = steps.flatMap(({ key }) => key ?? []);
-  return { steps, isCut, size: fixed.length, keys: [...new Set(fixed)] };
+  return { steps, isCut, keys: steps.flatMap(({ key }) => key ?? []) };
 }
 
 /** What fitting needs of a layout's stored `parts`. Its `core` ends with its last value, before any footer. */
@@ -55,7 +54,7 @@ export function fitsOf(message, layouts, { roomCodes }) {
     const moves = fit(run, message, allowed, { roomIds });
     const same = moves?.filter((it) => it.step?.key && !it.differs).length;
     const isWhole = run === layout.whole;
-    return same >= LEAST_SHARE * run.size
+    return same >= LEAST_SHARE * run.keys.length
       ? { layout, moves, isWhole }
       : undefined;
   }
@@ -66,7 +65,10 @@ export function fitsOf(message, layouts, { roomCodes }) {
       .sort((a, b) => b.share - a.share)
       .slice(0, NEAREST_TRIED)
       .flatMap(({ layout }) => {
-        const allowed = Math.min(MOST_DIFFERENCES, 20 + layout[part].size);
+        const allowed = Math.min(
+          MOST_DIFFERENCES,
+          20 + layout[part].keys.length,
+        );
         return tried(layout, layout[part], allowed) ?? [];
       });
     return minBy(fits, differencesIn);
@@ -81,7 +83,9 @@ export function fitsOf(message, layouts, { roomCodes }) {
       layouts
         .filter(mayBeExact)
         .flatMap((layout) => tried(layout, layout.whole, 0) ?? [])
-        .sort((a, b) => b.layout.whole.size - a.layout.whole.size),
+        .sort(
+          (a, b) => b.layout.whole.keys.length - a.layout.whole.keys.length,
+        ),
     nearest: () => nearestBy("whole") ?? nearestBy("core"),
   };
 }

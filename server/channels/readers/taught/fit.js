@@ -5,6 +5,7 @@ import { textOf, tokenise } from "./tokens.js";
 
 // One differing token outweighs any number of values that are merely unusual.
 const DIFFERENCE = 20;
+const NEW_DIFFERENCE = 5;
 const MISSING_VALUE = 3;
 
 const keysIn = (text) => tokenise(text).tokens.map(({ key }) => key);
@@ -75,7 +76,10 @@ export function fit({ steps, isCut }, message, allowed, context) {
       const step = steps[index];
       if (!step && (isCut || position === length)) return movesTo(state);
 
-      const go = (taken, to, extra, differs) => {
+      const go = (taken, to, price, differs) => {
+        // Differences that lie together are likelier than scattered ones.
+        const extra =
+          price + Number(differs && !state.differs) * NEW_DIFFERENCE;
         if (cost + extra >= limit) return;
         const next = { index: index + Number(Boolean(taken)), position: to };
         (byCost[cost + extra] ??= []).push({
@@ -100,7 +104,12 @@ export function fit({ steps, isCut }, message, allowed, context) {
         context,
       );
       for (const [to, unusual] of ways) go(step, to, unusual, false);
-      go(step, position, DIFFERENCE * (step.shape ? MISSING_VALUE : 1), true);
+      go(
+        step,
+        position,
+        DIFFERENCE * (step.part?.fields?.length ? MISSING_VALUE : 1),
+        true,
+      );
     }
   }
   return null;

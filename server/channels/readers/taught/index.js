@@ -57,10 +57,10 @@ function cutByLayouts(text, layouts, context) {
 
 /**
  * `{ report, taught }` for a message in the dress of one of the prepared `layouts`, or undefined.
- * If the other readers' `report` of it is whole, only a confirmed layout overrules that.
+ * One that a channel's built-in layout has read whole is left as it is.
  */
 export function readByLayouts(
-  { report: earlier, channelCode },
+  { report: earlier, channelCode, isBranded },
   layouts,
   context,
 ) {
@@ -72,7 +72,7 @@ export function readByLayouts(
   const best =
     exact[0] ??
     (isUnread && fitsOf(message, layouts.filter(mayBeIts), context).nearest());
-  if (!best || !(isUnread || best.layout.isConfirmed)) return undefined;
+  if (!best || (isBranded && !isUnread)) return undefined;
 
   const { layout, moves } = best;
   const { values, isSure } = readSlots(filledSlots(message, moves), {

@@ -92,10 +92,11 @@ function roomAmong(differences, isAnotherRoom) {
   return candidates.length === 1 ? candidates[0] : undefined;
 }
 
+const isParty = (text) => !text || SHAPES.party.cost(text) !== undefined;
+
 /** Any value may stand where two have. Other wordings, and what may yet be the room, must have been seen. */
 function varying({ from, to, text, was }, mayBeRoom) {
   const forms = uniq([text, ...was].map((it) => it.trim()));
-  const isParty = (it) => !it || SHAPES.party.cost(it) !== undefined;
   if (forms.includes("") && forms.every(isParty))
     return { from, to, shape: "party" };
   if (mayBeRoom || !forms.every(mayBeValue)) {
@@ -136,12 +137,13 @@ function fixedTokensIn({ tokens }, spans) {
  * A `lesson`'s `report` and `roomId` are the owner's word on its `text`, and `layouts` the channel's of that kind, prepared.
  * Gives null if nothing can be learnt, or else:
  *   parts, roomId  the layout, and the room that it stands for if its messages name none
- *   earlier        the layout that it replaces; `isConfirmed` if that one had read this message rightly
+ *   replaces       the id of the layout that it improves
+ *   isConfirmed    if the layout that it is like had read this message rightly
  *   rooms          `{ code, roomId }` for what the channel calls rooms
  */
 export function learn(lesson, layouts, context) {
   const { text, report, roomId, channelId, isKindAssumed } = lesson;
-  const message = openMessage(text);
+  const message = openMessage(text, { isUnderstood: true });
   const values = valuesOf(report);
   const fits = fitsOf(message, layouts, context);
   const { layout: earlier, moves = [] } =
@@ -209,7 +211,14 @@ export function learn(lesson, layouts, context) {
   const isRoomUntried = places
     .having("roomCode")
     .every(({ text, slot }) => text === slot?.roomCode);
-  for (const it of open) {
+  // A figure that comes and goes, as the end of a one-night stay may, makes a second layout.
+  const isVariant =
+    moves.some(({ differs, step }) => differs && step?.shape) ||
+    open.some(
+      (it) =>
+        /\d/.test(it.text) && !it.was.join("").trim() && !isParty(it.text),
+    );
+  for (const it of isVariant ? [] : open) {
     places.add(varying(it, mayBeRoom || (isRoomUntried && isLikeRoom(it))));
   }
   for (const { step, from, to, differs } of moves) {
@@ -232,7 +241,7 @@ export function learn(lesson, layouts, context) {
       ...pick(message, ["isCut", "undoings"]),
     }),
     roomId: (isOneRoom && roomId) || null,
-    earlier,
+    replaces: isVariant ? undefined : earlier?.id,
     isConfirmed: Boolean(earlier) && wasRight,
     rooms: rooms.filter(
       ({ code, roomId }) =>

@@ -9,14 +9,17 @@ const LABEL = String.raw`(?:고객 ?)?(?<label>요청 ?사항|전달 ?사항|취
 // It ends with its cell, or at the next label where a forwarder has dropped the line ends.
 const WORDS = String.raw`(?<words>[^\n\t/|]{0,1000}?)(?=$|[\t/|]| \p{L}{1,8} ?: )`;
 const NOTE = new RegExp(
-  String.raw`(?:^[^\p{L}\p{N}\n]{0,3}|(?<!\p{L}))${LABEL}(?: ?:[ \t]?|\]?[\t\n]|\] ?)${WORDS}`,
+  String.raw`(?:^[^\p{L}\p{N}\n]{0,3}|(?<!\p{L}))${LABEL}(?: ?:[ \t]?|\]?[\t\n]|\] ?|(?<=^.{2,6}) )${WORDS}`,
   "gimu",
 );
 const NOTHING = /^(?:[-.]|없음|none|n\/a)?$/i;
 const EVERY_UNDOING = new RegExp(UNDOING, "gi");
 
-/** The message's tokens, with its `requests`, the `sentOn` that its envelope gives, and its count of `undoings`. */
-export function openMessage(stored) {
+/**
+ * The message's tokens, with its `requests`, the `sentOn` that its envelope gives, and its count of
+ * `undoings`. It `isUnderstood` once the owner has said what it means.
+ */
+export function openMessage(stored, { isUnderstood } = {}) {
   const lines = unwrapLines(plainLines(stored));
   const notes = [];
   const text = lines
@@ -25,9 +28,8 @@ export function openMessage(stored) {
     .replace(NOTE, (all, label, words) => {
       if (/사유|reason/i.test(label)) return "";
       // These may be the channel's words after all, or the next message.
-      const isDoubtful =
-        UNDOING.test(words) || /\d{5}/.test(words) || tellsStay(words);
-      if (isDoubtful) return all;
+      const isDoubtful = UNDOING.test(words) || tellsStay(words);
+      if (/\d{5}/.test(words) || (isDoubtful && !isUnderstood)) return all;
       if (!NOTHING.test(words.trim())) notes.push(words.trim());
       return "";
     });

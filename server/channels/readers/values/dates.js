@@ -13,6 +13,7 @@ import { findDates } from "./dateSpellings.js";
 // How far from the reference date a weekday may place a date that has no year.
 const DAYS_BACK = 183;
 const DAYS_AHEAD = 731;
+const DAYS_LATE = 14;
 // "27.07.16 ~ 27.07.17" read day first is exactly a year; nobody means that.
 const YEAR_NIGHTS = 365;
 
@@ -53,7 +54,10 @@ function withInferredYear([first, second], stays, reference) {
   const endsWithin = (days) => (stay) =>
     nightsBetween(stay.checkOut, reference) <= days;
   const hasWeekday = (first.weekday ?? second?.weekday) !== undefined;
-  return fitting.find(endsWithin(hasWeekday ? DAYS_BACK : 1));
+  if (hasWeekday) return fitting.find(endsWithin(DAYS_BACK));
+  // A stay that has just ended may be a late message's, or next year's.
+  const nearest = fitting.find(endsWithin(DAYS_LATE));
+  return nearest && endsWithin(1)(nearest) ? nearest : undefined;
 }
 
 function readInOrder(written, order, { reference, nights, year: assumed }) {

@@ -1,6 +1,6 @@
-const ADULTS = "성인|어른|대인|adults?";
+const ADULTS = "大人|성인|어른|대인|adults?";
 const CHILDREN =
-  "청소년|아동|어린이|소인|소아|유아|영아|아이|아기|애기|초등(?:학?생)?|child(?:ren)?|kids?|infants?|bab(?:y|ies)";
+  "子ども|子供|乳幼児|청소년|아동|어린이|소인|소아|유아|영아|아이|아기|애기|초등(?:학?생)?|child(?:ren)?|kids?|infants?|bab(?:y|ies)";
 
 // Not a part of a longer figure, as the 5 of "2.5" is.
 const COUNT = String.raw`(?<!\d|\d[.,])(?<count>\d{1,3})(?:\.0+)?(?!\d|\.\d)`;

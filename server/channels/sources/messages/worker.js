@@ -37,8 +37,7 @@ const TASKS = {
     );
   },
   learn({ lesson, options, known: { layouts, roomCodes } }) {
-    const learnt = learn(lesson, prepared(layouts), { ...options, roomCodes });
-    return learnt && { ...learnt, earlier: learnt.earlier?.id };
+    return learn(lesson, prepared(layouts), { ...options, roomCodes });
   },
 };
 
