@@ -12,7 +12,9 @@ const FORWARDER_LINE =
 const DAY_DIVIDER = new RegExp(String.raw`^-{3,40} ?${DAY}`);
 const FORWARD_DIVIDER =
   /^(?:-{2,40} ?(?:forwarded|original|message|mensaje|weitergeleitete|ursprüngliche|전달|원본|転送|元の|转发|原始)|begin forwarded message|전달된 메시지)/i;
-// What stands under the subject when Gmail's page is copied.
+// A copy of Gmail's page starts so, and has the folder and then the sender under the subject.
+const PAGE_TOP = /^(?:None selected|Skip to content|콘텐츠로 건너뛰기)$/;
+const PAGE_SENDER = /^[^<>:]{0,60}<[^\s<>]{3,100}>$/;
 const UNDER_SUBJECT = /^(?:Inbox|받은 ?편지함)(?: x)?$/;
 const MOST_WRAPPED_LINES = 2;
 
@@ -45,7 +47,9 @@ const subjectLine = (subject) => ({
 });
 
 function readMailHeader(line, next, isInHeader) {
-  if (FORWARD_DIVIDER.test(line)) return { isHeader: true, opens: "mail" };
+  if (FORWARD_DIVIDER.test(line) || PAGE_TOP.test(line)) {
+    return { isHeader: true, opens: "mail" };
+  }
   const from = FROM.exec(line)?.[1];
   const sender = from && ADDRESS.exec(from)?.[0].toLowerCase();
   // Outlook leaves out the address of a sender that it knows by name.
@@ -56,9 +60,13 @@ function readMailHeader(line, next, isInHeader) {
   if (subject) {
     return { isHeader: true, ...subjectLine(subject) };
   }
-  if (UNDER_SUBJECT.test(next)) return subjectLine(line);
+  if (UNDER_SUBJECT.test(next)) return { isHeader: true, ...subjectLine(line) };
   // Anywhere else, "Date" and "To" may be the stay's.
   if (!isInHeader) return null;
+  if (UNDER_SUBJECT.test(line)) return { isHeader: true };
+  if (PAGE_SENDER.test(line)) {
+    return { isHeader: true, sender: ADDRESS.exec(line)?.[0].toLowerCase() };
+  }
   const sent = SENT.exec(line)?.[1];
   if (sent) return { isHeader: true, sentOn: dayIn(sent) };
   return RECIPIENT.test(line) ? { isHeader: true } : null;

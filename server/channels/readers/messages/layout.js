@@ -40,6 +40,8 @@ export const either = (...patterns) => ({
  * - `lacks`: fields that this form never has. `isOtherMail(message)`: the sender's mail that is no booking.
  * - `subjectDecides`: a guest writes near the top, so plain words give no kind. `hasGuestTotal`: "Total" is not the host's.
  * - `unbranded`: the text does not name the channel, so the owner's choice comes first.
+ * - `aboveHeadline`: what the line before the headline looks like, if it is part of the message.
+ * - `isBilingual`: it may say everything twice, in two languages.
  * - `writesToTravellers`: the sender's mail in any other form may be about the owner's own trip.
  */
 export function defineLayout({

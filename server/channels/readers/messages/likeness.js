@@ -60,7 +60,7 @@ export function likenessOf(message, reading, source) {
 
   // A number that we know outweighs words that seem to address a traveller.
   const numbers = reading.reason || !layout ? tokensIn(text) : [];
-  if (!layout && isOwnTrip(message, family)) {
+  if (!layout && isOwnTrip(message, source.channelCode)) {
     return { likeness: "none", numbers };
   }
   const likeness = readsAsBooking(reading, source)

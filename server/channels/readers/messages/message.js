@@ -6,7 +6,7 @@ import { findHeadline, mayBeHeadline } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
 import { likenessOf } from "./likeness.js";
-import { looseFields } from "./signs.js";
+import { CANCEL_WORD, looseFields } from "./signs.js";
 
 // A booking's details come long before this. What follows is terms and footers.
 const MOST_READ_CHARS = 20_000;
@@ -61,13 +61,18 @@ function ownHeadline(layout, { template = "", subject, top }) {
 function headlineOf(layout, message) {
   const { subject, top } = message;
   if (layout?.subjectDecides) return ownHeadline(layout, message);
-  const plainTop = top.slice(0, TOP_LINES).filter(mayBeHeadline);
-  return (
+  const titled =
     (layout && findHeadline(layout, [subject])) ??
-    findHeadline(general, [subject]) ??
+    findHeadline(general, [subject]);
+  if (titled) return titled;
+  const plainTop = top.slice(0, TOP_LINES).filter(mayBeHeadline);
+  const headline =
     (layout && ownHeadline(layout, message)) ??
-    findHeadline(general, top.length === 1 ? [top[0].split(":")[0]] : plainTop)
-  );
+    findHeadline(general, top.length === 1 ? [top[0].split(":")[0]] : plainTop);
+  // A request to cancel may quote the booking, headline and all.
+  const isQuoted =
+    headline?.status !== "cancelled" && CANCEL_WORD.test(subject);
+  return isQuoted ? {} : headline;
 }
 
 /** A status that is written out must agree with the headline about a cancellation. */

@@ -1,6 +1,7 @@
 // What channels send that is known not to be a booking. It is never stored.
 import { isGuestRelay } from "./brands.js";
 import { NOTE } from "./labels.js";
+import { LAYOUTS } from "./layouts/index.js";
 
 const HEADING_CHARS = 200;
 
@@ -16,16 +17,19 @@ export const ADVERT_MARK = /[([]광고[)\]]/;
 const SAYS_OTHER = anyOf(
   SIGN_IN_CODE,
   /(?:새|새로운|신규) ?(?:후기|리뷰|문의|메시지)|(?:후기|리뷰|문의|메시지)[가를]? ?(?:등록|작성|도착|접수|남겼|남기셨|보냈|왔)|(?:예약|숙박) ?문의(?! ?[:\d는])|님의 메시지/,
-  /(?:new |a |-star )review\b|(?:message|[ie]nquiry) from|new (?:message|[ie]nquiry)|sent you a message|メッセージが届/,
+  /(?:new |a |-star )review\b|(?:message|[ie]nquiry) from|^[ie]nquiry for|new (?:message|[ie]nquiry)|sent you a message|メッセージが届/,
   /정산 ?(?:안내|완료|내역|명세)|(?:정산금|대금)[이을]? ?.{0,15}(?:입금|지급)(?:되었|됐|했| ?완료)|세금 ?계산서|sent a payout|payout (?:was |has been )?sent|payment (?:is created|sent)/,
   /변경 ?요청(?!.{0,6}(?:수락|승인|완료|반영))|변경하고 싶|wants to change|(?:change|alteration|modification) request(?!.{0,12}(?:accepted|confirmed))/,
   /(?:비밀번호|약관|처리 ?방침)[이가]? ?(?:변경|개정|재설정)|배송(?:이| ?(?:완료|출발|시작|예정))|택배|\[네이버 ?페이\]|일간 보고서/,
+  /^대기 중: .{0,150}예약 요청|^Pending: Reservation Request/,
   // Airbnb's app shows a chat under the stay's dates and listing.
   /\d일 • [^:]{1,120}:/,
 );
 // These may stand in a booking's message too, so news anywhere outweighs them.
 const REMINDER =
   /(?:내일|오늘|금일|\d일 후).{0,12}(?:입실|체크인|도착)(?: ?(?:예정|안내)|합니다|하는)|리마인[드더]|reminder/i;
+const CHAT_NOTICE =
+  /always communicate through Airbnb|항상 에어비앤비를 통해 대화/;
 const OTHER_SUBJECT =
   /후기|리뷰|정산|문의|로그인|review|invoice|statement|payout|remittance|[ie]nquiry|password|privacy|terms of|\breport\b/i;
 const OFFER =
@@ -34,7 +38,7 @@ const NEWS =
   /예약[이을]? ?(?:하셨|했|되었|됐|들어왔|확정|완료|접수|변경(?! ?요청))|(?:신규|새로운|새) ?예약(?! ?문의)|취소(?! ?(?:규정|정책|가능|불가))|(?<!free )cancel(?!lation polic)|new (?:booking|reservation)\b(?! [ie]nquiry)|confirmed|modified|amended/i;
 
 const OWN_TRIP_HEADING =
-  /\byour (?:upcoming )?(?:trip|stay|flight|receipt|itinerary|voucher)\b|\byour (?:booking|reservation) (?:is confirmed )?(?:at|in|to) |travel confirmation|confirmation with Agoda|항공권|전자 ?항공/i;
+  /\byour (?:[\w ,–-]{1,20} )?(?:trip(?!\.com)|flight|receipt)\b|\byour (?:upcoming )?(?:stay|itinerary|voucher)\b|\byour (?:booking|reservation) (?:is confirmed )?(?:at|in|to) |travel confirmation|confirmation with Agoda|항공권|전자 ?항공/i;
 const OWN_TRIP_BODY =
   /\bPIN(?: ?(?:code|코드|번호))? ?:?\s?\d{4}\b|manage (?:my|your) (?:booking|trip)\b|내 예약 (?:관리|확인)/i;
 
@@ -49,6 +53,7 @@ export function isOtherMail(message, found, hasDetails) {
   const { subject, sender, whole } = message;
   const opening = openingOf(message);
   if (isGuestRelay(sender) || ADVERT_MARK.test(opening)) return true;
+  if (!found.kind && CHAT_NOTICE.test(whole)) return true;
   const [otherAt, newsAt] = [SAYS_OTHER, NEWS].map((it) => opening.search(it));
   if (otherAt >= 0 && (newsAt < 0 || otherAt <= newsAt)) return true;
   if (newsAt >= 0) return false;
@@ -62,6 +67,7 @@ export function isOtherMail(message, found, hasDetails) {
 }
 
 /** Whether it speaks to a traveller. Only the body of a big agency's mail is known well enough to tell by. */
-export const isOwnTrip = (message, family) =>
+export const isOwnTrip = (message, channelCode) =>
   OWN_TRIP_HEADING.test(openingOf(message)) ||
-  Boolean(family?.writesToTravellers && OWN_TRIP_BODY.test(message.body));
+  (LAYOUTS.some((it) => it.code === channelCode && it.writesToTravellers) &&
+    OWN_TRIP_BODY.test(message.body));

@@ -72,7 +72,7 @@ export function plainLines(raw) {
     .replaceAll("：", ":")
     .toWellFormed()
     .normalize("NFC")
-    .replace(BOLD, "$1")
+    .replace(BOLD, (_, words) => words.replaceAll("\n", " "))
     .split("\n")
     .map(tidyLine)
     .join("\n")

@@ -8,14 +8,14 @@ import { LAYOUTS } from "./layouts/index.js";
 import { NOL_ID } from "./layouts/yanolja.js";
 import { SIGN_IN_CODE } from "./otherMail.js";
 import { findIds } from "./signs.js";
-import { endsUnknown, leadOf, opensUnknown } from "./strays.js";
+import { endsUnknown, followsUnknown, leadOf, opensUnknown } from "./strays.js";
 
 const LOOK_AHEAD_LINES = 12;
 const LOOK_FAR_LINES = 40;
 const FACT_CHARS = 200;
 
 const HEADLINES = LAYOUTS.flatMap((layout) =>
-  layout.headlines.map((headline) => ({ ...headline, code: layout.code })),
+  layout.headlines.map((headline) => ({ ...headline, layout })),
 );
 const BARE_NOL_ID = new RegExp(`^${NOL_ID.source}$`);
 const LONG_ID = /\d{8,20}|HM[A-Z\d]{8}/;
@@ -91,13 +91,18 @@ function headlineOpens(piece, { headline, id, text }, ahead) {
   // One word, such as "Cancellation", may as well head a paragraph of the terms.
   if (/^[a-z]+$/i.test(text) && !idAhead(ahead)) return false;
   if (piece.titles.has(text)) return true;
-  if (!piece.headline) return piece.hasFacts || endsUnknown(piece);
-  if (piece.headline.code !== headline.code) return true;
-  if (piece.headline !== headline) return piece.hasFacts;
-  // The body's headline repeats the subject's, and a bilingual mail has it twice.
   const nextId = ahead.find((line) => line.id)?.id;
-  const isSameMail = piece.hasSubject && nextId && nextId === piece.id;
-  return (piece.hasBody || (piece.hasFacts && Boolean(id))) && !isSameMail;
+  const isOwnId = () =>
+    nextId && piece.lines.some((line) => line.text.includes(nextId));
+  const isTranslation = headline.layout.isBilingual && isOwnId();
+  if (!piece.headline) {
+    return !isTranslation && (piece.hasFacts || endsUnknown(piece));
+  }
+  if (piece.headline.layout.code !== headline.layout.code) return true;
+  if (piece.headline !== headline) return piece.hasFacts;
+  // The body's headline repeats the subject's.
+  if (isTranslation || (piece.hasSubject && isOwnId())) return false;
+  return piece.hasBody || (piece.hasFacts && Boolean(id));
 }
 
 const looksLikeHeadline = ({ text }) =>
@@ -124,7 +129,10 @@ const isButton = ({ text }, [next]) =>
 /** A mail may give its number first in the subject or a link, and only later under a label. */
 const isOtherBooking = (piece, id) =>
   Boolean(id) &&
-  !(id === piece.id && (piece.hasSubject || AIRBNB_CODE.test(id)));
+  !(
+    id === piece.id &&
+    (piece.hasSubject || !piece.hasBody || AIRBNB_CODE.test(id))
+  );
 
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
@@ -153,6 +161,12 @@ function opensMessage(piece, line, ahead) {
   );
 }
 
+const mayStartDetails = (line, ahead) =>
+  line.idLabel ||
+  BARE_NOL_ID.test(line.text) ||
+  line.text === "Booking ID" ||
+  (idAhead(ahead) && looksLikeHeadline(line));
+
 /** `lines` are unwrapped ones. Each message is a list of them, marked with `isFact`. */
 export function splitMessages(lines, { isOneMessage }) {
   const described = lines.map(describe);
@@ -162,8 +176,11 @@ export function splitMessages(lines, { isOneMessage }) {
     const piece = pieces.at(-1);
     const far = described.slice(i + 1, i + 1 + LOOK_FAR_LINES);
     const ahead = far.slice(0, LOOK_AHEAD_LINES);
-    if (opensMessage(piece, line, ahead) || opensUnknown(piece, line, far)) {
-      const lead = piece.lines.splice(leadOf(piece, line));
+    const isKnown =
+      opensMessage(piece, line, ahead) ||
+      (mayStartDetails(line, ahead) && followsUnknown(piece, line, far));
+    if (isKnown || opensUnknown(piece, line, far)) {
+      const lead = isKnown ? piece.lines.splice(leadOf(piece, line)) : [];
       pieces.push(newPiece());
       for (const moved of lead) addLine(pieces.at(-1), moved);
     }

@@ -1,6 +1,7 @@
 import { hasDate, readGuests } from "../../values/index.js";
-import { asNet, firstOf, oneLine, priceOf, stayIn } from "../fields.js";
+import { asNet, oneLine, priceOf, stayIn } from "../fields.js";
 import { defineLayout, either } from "../layout.js";
+import { CANCEL_WORD } from "../signs.js";
 
 export const AIRBNB_CODE = /(?<![A-Za-z\d])HM[A-Z\d]{8}(?![A-Za-z\d])/;
 
@@ -35,7 +36,10 @@ function isOtherMail({ template = "", subject, heading, whole }, hasHeadline) {
   if (OTHER_TEMPLATE.test(template)) return true;
   if (hasHeadline && subject) return false;
   const isOwnTrip = TRAVELLERS_SIGN.test(whole) && !HOSTS_SIGN.test(whole);
-  return isOwnTrip || (!hasHeadline && OTHER_HEADING.test(heading));
+  const mayCancel = CANCEL_WORD.test(heading) && !/^re:/i.test(heading);
+  return (
+    isOwnTrip || (!hasHeadline && !mayCancel && OTHER_HEADING.test(heading))
+  );
 }
 
 /** The listing has no label: it stands above its number, its type, or else the dates. */
@@ -63,7 +67,9 @@ function guestOf({ subject, lines }) {
     line.toLowerCase().startsWith(first.toLowerCase()) &&
     line.length < 60 &&
     !/님|[.!?]$/.test(line);
-  return namedIn(subject) ?? (first && oneLine(top.find(isFullName) ?? first));
+  return oneLine(
+    namedIn(subject) ?? (first && (top.find(isFullName) ?? first)),
+  );
 }
 
 /** What the guest paid includes Airbnb's fee to the guest. The host's gross is payout plus host fee. */
@@ -154,13 +160,15 @@ const PUSH_DATES = /(?:님이|예약은) (\d[^\n]{4,50}?)에 (?:호스트님|예
 /** The app's push has a first name and dates but no code, so the owner is asked. */
 const push = defineLayout({
   code: "airbnb",
-  marks: /호스트님의 숙소를 예약했습니다|취소된 예약은 .{4,50}에 예정된/,
+  marks:
+    /호스트님의 숙소를 예약했습니다|취소된 예약은 .{4,50}에 예정된|^\s예약 변경 완료[\s/:-]{1,3}.{1,40}님의 예약이 변경되었습니다\.?\s$/,
   headlines: {
     cancelled: /취소된 예약은 .{4,50}에 예정된/,
     booked: /호스트님의 숙소를 예약했습니다/,
   },
+  aboveHeadline: /님이 예약/,
   read: (text) => ({
-    guestName: /([^\n/:\]]{1,40}?) ?님이 /.exec(text.body)?.[1].trim(),
+    guestName: /([^\n/:\]]{1,40}?) ?님[이의] /.exec(text.body)?.[1].trim(),
     roomCode: /예정된 (.{1,150}) 리스팅에/.exec(text.body)?.[1],
     ...stayIn(PUSH_DATES.exec(text.body)?.[1], text),
   }),

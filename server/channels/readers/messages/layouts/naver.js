@@ -53,8 +53,10 @@ export const naver = defineLayout({
     cancelled: /고객님이 예약을 취소 (?:하셨|했)습니다/,
     pending: /새로운 예약이 접수 (?:되었습니다|되어 입금대기)/,
     changed: /고객님이 예약을 변경 하셨습니다/,
-    booked: /새로운 예약이 확정 되었습니다|입금이 완료되어 예약이 확정/,
+    booked: /새로운 예약이 확정 되었습니다(?!!)|입금이 완료되어 예약이 확정/,
   },
+  // The business's name.
+  aboveHeadline: /^[^\d:]{1,30}(?<![다요.!]|방문|예약완료)$/,
   flowing: true,
   labels: {
     id: "예약 번호",

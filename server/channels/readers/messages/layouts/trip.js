@@ -43,9 +43,11 @@ export const trip = defineLayout({
     changed:
       /(?:(?:modification|change) (?:request)? (?:accepted|confirmed)|(?:booking|reservation) (?:modified|changed)).{0,40}#\d+#|#\d+# (?:has been)? modified/,
     booked:
-      /^(?!.*(?:cancel|modif|change))(?:.*booking no\. #\d+# (?:accepted|confirmed)|.*new booking received)/,
+      /^(?!.*(?:cancel|modif|change))(?:.*booking no\. #\d+# (?:accepted|confirmed)|.*new booking received)|^新しい予約が入りました/,
+    unknown: /\(booking no\. #\d+#\)|^booking no\. #\d+#.{3}/,
   },
   lacks: ["roomCode"],
+  isBilingual: true,
   hasGuestTotal: true,
   writesToTravellers: true,
   labels: {
