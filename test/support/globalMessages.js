@@ -51,6 +51,46 @@ ${id}
 호스트 서비스 수수료(3.0% + VAT) -₩10,560
 호스트 수익 ₩309,440`,
   },
+  airbnbUk: {
+    code: "airbnb",
+    id: "HMP2N6VB9K",
+    sender: "automated@airbnb.com",
+    gives: { guestName: "Nora Quill", adults: 3 },
+    subject: ({ id, cancels }) =>
+      cancels
+        ? `Cancelled: Reservation ${id} for 20–22 Aug 2027`
+        : "Reservation confirmed - Nora Quill arrives 20 Aug",
+    write: ({ id, room, cancels }) =>
+      cancels
+        ? `RESERVATION CANCELLED
+${room}
+Listing #48151623
+20–22 Aug, 3 guests
+Unfortunately, your guest Nora had to cancel reservation
+${id} for 20–22 Aug 2027.`
+        : `NEW BOOKING CONFIRMED! NORA ARRIVES 20 AUG.
+https://www.airbnb.co.uk/hosting/reservations/details/${id}   Nora Quill
+We booked a tour for 25–27 Aug, and will be
+5 adults there.
+${room}
+Entire cottage
+Check-in
+Fri 20 Aug
+Checkout
+Sun 22 Aug
+Guests
+3 adults, 1 pet
+Confirmation code
+${id}
+Guest paid
+Total (KRW)
+₩320,000
+Host payout
+Host service fee (15.5% + VAT)
+-₩54,560
+You earn
+₩265,440`,
+  },
   booking: {
     code: "booking",
     id: "5566778899",
@@ -63,6 +103,30 @@ ${id}
     subject: ({ id, cancels }) =>
       `Booking.com - ${cancels ? "Cancelled" : "New"} booking! (${id}, Friday, 20 August 2027)`,
     write: ({ id }) => `https://admin.booking.com/booking.html?res_id=${id}`,
+  },
+  bookingKorean: {
+    code: "booking",
+    id: "5566778801",
+    sender: "noreply@booking.com",
+    gives: {
+      roomCode: undefined,
+      checkOut: undefined,
+      guestName: undefined,
+      amount: undefined,
+    },
+    subject: ({ id, cancels }) =>
+      `Booking.com - ${cancels ? "취소된" : "신규"} 예약 안내! (${id}, 2027년 8월 20일 금요일)`,
+    write: ({ id, cancels }) =>
+      `솔향스테이\n${cancels ? "Cancellation" : "Booking confirmation"} — ${id}`,
+  },
+  bookingPush: {
+    code: "booking",
+    id: "5566778802",
+    gives: { guestName: undefined },
+    write: ({ id, room, cancels }) =>
+      cancels
+        ? `취소\n#${id} (Nora Quill) \n1 x ${room}`
+        : `신규 예약: 2027년 8월 20일 (금)부터 2박 \n#${id} 1 x ${room}\n 총 요금: KRW 320000.00`,
   },
   agoda: {
     code: "agoda",
@@ -82,6 +146,44 @@ ${id}
         ...["Reference sell rate (incl. taxes & fees)", "KRW", "320,000.00"],
         ...["Net rate (incl. taxes & fees)", "KRW 272,000.00"],
       ].join("\n"),
+  },
+  agodaKorean: {
+    code: "agoda",
+    id: "1822334456",
+    sender: "no-reply@agoda.com",
+    gives: { guestName: "Nora Quill", children: 1, requests: "HighFloor" },
+    subject: ({ id, cancels }) =>
+      `아고다 예약 ID ${id} - ${cancels ? "취소" : "확정"}`,
+    write: ({ id, room }) => `Booking ID
+예약 번호
+${id}
+예약 정보
+(Property ID 70012345)
+Customer First Name 고객 이름 Nora
+Customer Last Name 고객 성 Quill
+Country of Residence 거주 국가 Ireland
+Check-in 체크인 2027년 8월 20일
+Check-out 체크아웃 2027년 8월 22일
+Room Type
+객실 종류
+No. of Rooms
+객실 수
+Occupancy
+인원
+No. of Extra Bed
+간이 침대 수 :
+${room}
+1
+2 Adults, 1 Child
+0
+Special Requests 특별 요청 ( All special requests are subject to availability upon arrival. 보장되지 않습니다. )
+HighFloor
+Cancellation Policy 취소 정책
+부담 없이 예약하세요! 2027년 8월 13일까지는 요금이 없습니다.
+August 20, 2027 KRW 136,000.00
+August 21, 2027 KRW 136,000.00
+Reference sell rate (incl. taxes & fees) 판매 요금 KRW 320,000.00
+Net rate (incl. taxes & fees) 입금 금액 KRW 272,000.00`,
   },
   expedia: {
     code: "expedia",
@@ -119,6 +221,71 @@ Total Cost: 320,000 KRW`,
 Room Type: ${room}
 Staying period:Aug 20, 2027 - Aug 22, 2027
 Guests (estimated):2 adults`,
+  },
+  tripScreen: {
+    code: "trip",
+    id: "1128143300556688",
+    gives: { guestName: "NORA QUILL", amountIsNet: true, adults: undefined },
+    write: ({
+      id,
+      room,
+      cancels,
+    }) => `Reservation: ${id} · ${cancels ? "Cancelled" : "Confirmed"}
+Guest name:
+QUILL/NORA
+Stay period:
+Aug 20, 2027 - Aug 22, 2027 2 night(s)
+Room type:
+${room} 1 room(s)
+Final room rate
+(incl. taxes and fees)
+320000.00
+Your payout
+KRW
+320000.00`,
+  },
+  traveloka: {
+    code: "traveloka",
+    id: "20270099887766",
+    sender: "hotel@traveloka.com",
+    gives: { guestName: "Nora Quill", amountIsNet: true, adults: 2 },
+    subject: ({ id, cancels }) =>
+      `${cancels ? "CANCELLED" : "CONFIRMED"} - Traveloka Itinerary ID ${id} (Sea Pine, SOUTH KOREA)`,
+    write: ({ id, room }) => `Itinerary ID
+${id}
+Customer First Name
+Nora
+Customer Last Name
+Quill
+Check-in\tAug 20, 2027
+Check-out\tAug 22, 2027
+Room Information\tGuest Information\tExtra Bed Information
+(1 × ) ${room}\t2 Adult(s)
+0 Child (0 - 11) y.o.\t0 per room
+Special Request\t-
+Subtotal Rates\tKRW 340,000
+Total you will receive\tKRW 320,000`,
+  },
+  hostelworld: {
+    code: "hostelworld",
+    id: "310555-588001122",
+    sender: "support@hostelworld.com",
+    gives: { guestName: "Nora Quill", adults: 1 },
+    subject: ({ cancels }) =>
+      `Hostelworld ${cancels ? "Cancelled" : "Confirmed"} Booking - Sea Pine, Gangneung`,
+    write: ({
+      id,
+      room,
+    }) => `This booking was made on 30th Jun 2027 by the customer (ref: ${id}):
+Nora Quill
+Arrival: 20th Aug 2027
+Nights: 2
+Guests: 1
+Room Details:
+20th Aug 2027: 1 Bed reserved in ${room}
+21st Aug 2027: 1 Bed reserved in ${room}
+Total Price: KRW 320000.00
+Deposit Paid: KRW 48000.00`,
   },
   generalKorean: {
     code: "ddnayo",

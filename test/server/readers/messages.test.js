@@ -25,10 +25,23 @@ const JOURNEYS = {
   quoted: (text) => text.replace(/^/gm, "> "),
   "with entities": escaped,
   "as HTML": (text) =>
-    `<p>${escaped(text).replaceAll("\t", "</td><td>").replaceAll("\n", "<br>")}</p>`,
+    `<table><tr><td>${escaped(text).replaceAll("\t", "</td><td>").replaceAll("\n", "<br>")}</td></tr></table>`,
   "from KakaoTalk": (text) =>
     text.startsWith("Subject") ? text : `[알림톡] [오후 1:05] ${text}`,
   "from a forwarder": (text) => `[발신번호] 15440000\n[Web발신]\n${text}`,
+  "forwarded by Gmail": (text) =>
+    `---------- Forwarded message ---------\n보낸사람: 숙소 <inn@example.com>\n${text
+      .replace(/^(Subject: .{20,40}) (.*)/, "$1\n$2\nTo: <me@example.com>")
+      .replace(/^(Check-?in|Reservation ID:|Total Price:) /gim, "*$1* ")}`,
+  "forwarded by Outlook": (text) =>
+    `________\n보낸 사람: 숙소\n보낸 날짜: 2027년 6월 30일 수요일 오후 1:05\n받는 사람: 나\n${text.replace(/^Subject:/, "제목:")}`,
+  "forwarded in German": (text) =>
+    `Von: Inn <inn@example.com>\nAn: me@example.com\n${text.replace(/^Subject:/, "Betreff: WG:")}`,
+  "copied from Gmail's page": (text) =>
+    text.replace(
+      /^Subject: (.*)/,
+      "Skip to content\n4 of 912\n$1\nInbox\nJun 30, 2027, 1:05 PM\nto me",
+    ),
   "forwarded by hand": (text) =>
     `예약 취소된 건가요?\n----- Original Message -----\nFrom: Inn <inn@example.com>\nTo: me@example.com\n${text}`,
 };
@@ -232,9 +245,47 @@ test("sign-in codes, chatter, requests and reminders are no bookings", () => {
   }
 });
 
+test("options and requests are read, and what stands for none is not", () => {
+  const { naver, stayfolio, stayfolioMail, yeogiMail, generalKorean } = FORMS;
+  const { expedia, trip, traveloka } = FORMS;
+  const firewood = "불멍 세트 (장작, 토치)(1)";
+  for (const [text, requests] of [
+    [
+      messageText(naver),
+      `${firewood} / 비가 오면 예약을 취소 하고 싶어요. 결제금액 환불되나요?`,
+    ],
+    [messageText(naver).replace(/요청사항 .*/, "요청사항 -"), firewood],
+    [`${messageText(stayfolio)}\n옵션 : 자전거 * 2`, "자전거 * 2"],
+    [messageText(stayfolioMail), "취소 규정이 궁금합니다"],
+    [
+      messageText(stayfolioMail).replace(/취소 .*니다/, "요청사항이 없습니다."),
+      undefined,
+    ],
+    [`${messageText(yeogiMail)}\n전달사항\n밤 10시 도착`, "밤 10시 도착"],
+    [`${messageText(generalKorean)}\n요청사항: 수건 추가`, "수건 추가"],
+    [`${messageText(generalKorean)}\n요청사항: 없음`, undefined],
+    [`${messageText(expedia)}\nSpecial Request\nA cot`, "A cot"],
+    [
+      `${messageText(expedia)}\nSpecial Request\nDaily Rate - 160,000 KRW`,
+      undefined,
+    ],
+    [`${messageText(trip)}\nOther requests:\nQuiet room`, "Quiet room"],
+    [messageText(traveloka), undefined],
+  ]) {
+    assert.equal(readOne(text).report.requests, requests, text);
+  }
+});
+
 test("card details are gone from the text that is kept", () => {
   const { text } = readOne(messageText(FORMS.expedia)).report;
   assert.doesNotMatch(text, /5555|09\/30|737/);
+  for (const card of [
+    "Card Number\tCVV-code\tExpiry Date\nMaster\t5555555555554444\t737\t09/30",
+    "*Validation Code* 737\nValid Until\n09/30",
+  ]) {
+    const { report } = readOne(`${messageText(FORMS.agoda)}\n${card}`);
+    assert.doesNotMatch(report.text, /5555|09\/30|737/);
+  }
 });
 
 test("a mangled booking never throws, and never reads as a cancellation", () => {

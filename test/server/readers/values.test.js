@@ -33,6 +33,12 @@ test("every spelling of a stay gives the same dates", () => {
     "20280303-20280305",
     "Mar 3, 2028 - Mar 5, 2028",
     "Mar 3 – 5, 2028",
+    "Cancelled for Mar 3 – 5. Sorry",
+    "3–5 Mar 2028",
+    "3.3~3.5",
+    "3月3日(金)～5日",
+    ["vendredi 3 mars 2028", "5. März 2028"],
+    ["3 tháng 3 năm 2028", "5 de marzo de 2028"],
     "3-Mar-2028 (03-03-2028) 5-Mar-2028 (05-03-2028)",
     "03/03/2028 - 03/05/2028 (2 nights)",
     ["3/3 (금) 17:00", "3/5 (일) 12:00 (2박)"],
@@ -121,6 +127,7 @@ test("amounts come out in the currency's smallest unit", () => {
   assert.equal(readAmount("€1.234", { decimalMark: "." }).amount, 123);
   assert.equal(readAmount("-₩4,500", { signed: true }).amount, -4500);
   assert.equal(readAmount("-"), null);
+  assert.equal(readAmount("(3.0% + VAT) 9,600").amount, 9600);
 });
 
 test("phones keep their spelling, in domestic form", () => {

@@ -53,9 +53,10 @@ export function likenessOf(message, reading, source) {
   const { layout, family, hasHeadline } = source;
   const text = `${message.subject}\n${message.body}`.slice(0, MOST_CHARS);
   const hasDetails = () => numbersIn(text).length > 0 || tellsStay(text);
+  const isInItsLayout = hasHeadline || (layout && !reading.reason);
   const isOther =
     family?.isOtherMail?.(message, hasHeadline) ||
-    (!hasHeadline && isOtherMail(message, reading.found, hasDetails));
+    (!isInItsLayout && isOtherMail(message, reading.found, hasDetails));
   if (isOther) return { likeness: "none", numbers: [] };
 
   // A number that we know outweighs words that seem to address a traveller.

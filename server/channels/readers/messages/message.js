@@ -55,7 +55,7 @@ function assemble(allLines, context) {
 function ownHeadline(layout, { template = "", subject, top }) {
   const titled = findHeadline(layout, [template, subject]);
   if (!layout.subjectDecides) return titled ?? findHeadline(layout, top);
-  return subject ? titled : findHeadline(layout, top.slice(0, TOP_LINES));
+  return subject ? titled : findHeadline(layout, top.slice(0, 2 * TOP_LINES));
 }
 
 function headlineOf(layout, message) {

@@ -16,10 +16,10 @@ export const ADVERT_MARK = /[([]광고[)\]]/;
 // These say what a message is, unless news of a booking comes before them.
 const SAYS_OTHER = anyOf(
   SIGN_IN_CODE,
-  /(?:새|새로운|신규) ?(?:후기|리뷰|문의|메시지)|(?:후기|리뷰|문의|메시지)[가를]? ?(?:등록|작성|도착|접수|남겼|남기셨|보냈|왔)|(?:예약|숙박) ?문의(?! ?[:\d는])|님의 메시지/,
+  /(?:새|새로운|신규) ?(?:후기|리뷰|문의|메시지)|(?:후기|리뷰|문의|메시지)[가를]? ?(?:등록|작성|도착|접수|남겼|남기셨|보냈|왔)|(?:예약|숙박) ?문의(?! ?[:\d는])|(?:님의|고객|게스트) 메시지|예약 ?(?:가능한가요|가능할까요|되나요)/,
   /(?:new |a |-star )review\b|(?:message|[ie]nquiry) from|^[ie]nquiry for|new (?:message|[ie]nquiry)|sent you a message|メッセージが届/,
   /정산 ?(?:안내|완료|내역|명세)|(?:정산금|대금)[이을]? ?.{0,15}(?:입금|지급)(?:되었|됐|했| ?완료)|세금 ?계산서|sent a payout|payout (?:was |has been )?sent|payment (?:is created|sent)/,
-  /변경 ?요청(?!.{0,6}(?:수락|승인|완료|반영))|변경하고 싶|wants to change|(?:change|alteration|modification) request(?!.{0,12}(?:accepted|confirmed))/,
+  /(?:예약 ?)?변경을? ?요청(?!.{0,6}(?:수락|승인|완료|반영))|변경하고 싶|wants to change|(?:change|alteration|modification) request(?!.{0,12}(?:accepted|confirmed))/,
   /(?:비밀번호|약관|처리 ?방침)[이가]? ?(?:변경|개정|재설정)|배송(?:이| ?(?:완료|출발|시작|예정))|택배|\[네이버 ?페이\]|일간 보고서/,
   /^대기 중: .{0,150}예약 요청|^Pending: Reservation Request/,
   // Airbnb's app shows a chat under the stay's dates and listing.
@@ -35,7 +35,7 @@ const OTHER_SUBJECT =
 const OFFER =
   /할인|쿠폰|혜택|이벤트|프로모션|특가|뉴스레터|\d ?% off|\bdeals?\b|promotion|newsletter|webinar|\btips\b|\bboost\b/i;
 const NEWS =
-  /예약[이을]? ?(?:하셨|했|되었|됐|들어왔|확정|완료|접수|변경(?! ?요청))|(?:신규|새로운|새) ?예약(?! ?문의)|취소(?! ?(?:규정|정책|가능|불가))|(?<!free )cancel(?!lation polic)|new (?:booking|reservation)\b(?! [ie]nquiry)|confirmed|modified|amended/i;
+  /예약[이을]? ?(?:하셨|했|되었|됐|들어왔|확정|완료|접수|변경(?!을? ?요청))|(?:신규|새로운|새) ?예약(?! ?문의)|취소(?! ?(?:규정|정책|가능|불가))|(?<!free )cancel(?!lation polic)|new (?:booking|reservation)\b(?! [ie]nquiry)|confirmed|modified|amended/i;
 
 const OWN_TRIP_HEADING =
   /\byour (?:[\w ,–-]{1,20} )?(?:trip(?!\.com)|flight|receipt)\b|\byour (?:upcoming )?(?:stay|itinerary|voucher)\b|\byour (?:booking|reservation) (?:is confirmed )?(?:at|in|to) |travel confirmation|confirmation with Agoda|항공권|전자 ?항공/i;

@@ -8,7 +8,7 @@ import { LAYOUTS } from "./layouts/index.js";
 import { NOL_ID } from "./layouts/yanolja.js";
 import { SIGN_IN_CODE } from "./otherMail.js";
 import { findIds } from "./signs.js";
-import { endsUnknown, followsUnknown, leadOf, opensUnknown } from "./strays.js";
+import { endsUnknown, leadOf, opensAtDetails, opensUnknown } from "./strays.js";
 
 const LOOK_AHEAD_LINES = 12;
 const LOOK_FAR_LINES = 40;
@@ -30,13 +30,13 @@ const findDates = labelFinder({
 });
 
 /** The subject of a mail that carries another says nothing that the inner one does not. */
-const isOuterSubject = ({ isSubject, isForwarded, text }, lines, i) => {
+function isOuterSubject({ isSubject, isForwarded, text }, lines, i) {
   if (!isSubject) return false;
   const ahead = lines.slice(i + 1, i + 1 + LOOK_AHEAD_LINES);
   const inner = ahead.find((line) => line.isSubject);
   const isCarrier = isForwarded || (i === 0 && inner?.text === text);
   return isCarrier && inner && ahead.some((line) => line.opens === "mail");
-};
+}
 
 /** Adds what a line tells: a channel's `headline`, an `idLabel` and its `id`, or that the details have begun. */
 function describe(line, i, lines) {
@@ -63,6 +63,7 @@ function describe(line, i, lines) {
   };
 }
 
+/** `hasFacts` once a number or date has come, and `hasBody` once one has come below the subject and headline. */
 function newPiece() {
   return { lines: [], titles: new Set(), ids: new Map(), idsToCome: 0 };
 }
@@ -123,8 +124,10 @@ function idAhead(ahead) {
 }
 
 /** A copied screen ends in buttons such as "예약완료", just above the next message's headline. */
-const isButton = ({ text }, [next]) =>
-  text === "예약완료" && next && looksLikeHeadline(next);
+const isButton = (piece, { text }, [next]) =>
+  text === "예약완료" &&
+  ((next && looksLikeHeadline(next)) ||
+    piece.lines.slice(-4).some((line) => line.text.startsWith("입금예정가")));
 
 /** A mail may give its number first in the subject or a link, and only later under a label. */
 const isOtherBooking = (piece, id) =>
@@ -156,16 +159,16 @@ function opensMessage(piece, line, ahead) {
   return (
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&
-    (isTagged || (looksLikeHeadline(line) && !isButton(line, ahead))) &&
+    (isTagged || (looksLikeHeadline(line) && !isButton(piece, line, ahead))) &&
     isOtherBooking(piece, idAhead(ahead))
   );
 }
 
-const mayStartDetails = (line, ahead) =>
+const mayStartDetails = (piece, line, ahead) =>
   line.idLabel ||
   BARE_NOL_ID.test(line.text) ||
-  line.text === "Booking ID" ||
-  (idAhead(ahead) && looksLikeHeadline(line));
+  /^(?:Booking|Itinerary) ID$/.test(line.text) ||
+  (idAhead(ahead) && looksLikeHeadline(line) && !isButton(piece, line, ahead));
 
 /** `lines` are unwrapped ones. Each message is a list of them, marked with `isFact`. */
 export function splitMessages(lines, { isOneMessage }) {
@@ -178,7 +181,7 @@ export function splitMessages(lines, { isOneMessage }) {
     const ahead = far.slice(0, LOOK_AHEAD_LINES);
     const isKnown =
       opensMessage(piece, line, ahead) ||
-      (mayStartDetails(line, ahead) && followsUnknown(piece, line, far));
+      (mayStartDetails(piece, line, ahead) && opensAtDetails(piece, line, far));
     if (isKnown || opensUnknown(piece, line, far)) {
       const lead = isKnown ? piece.lines.splice(leadOf(piece, line)) : [];
       pieces.push(newPiece());

@@ -2,14 +2,22 @@
 // A `piece` is the message so far, and its lines are those that split.js describes.
 import { catalogueEntry } from "../../catalogue/index.js";
 import { findDates } from "../values/dateSpellings.js";
-import { channelOfTag } from "./brands.js";
-import { labelFinder } from "./labels.js";
 import { findHeadline } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
+import {
+  blockOf,
+  isChannelTag,
+  labelAtStart,
+  mayOpen,
+  PRICE,
+  restOf,
+  signsOf,
+  TERMS,
+  textOf,
+} from "./lineSigns.js";
 import { ADVERT_MARK, SIGN_IN_CODE } from "./otherMail.js";
 import {
-  BOOKING_WORD,
   CANCEL_WORD,
   CHANGE_WORD,
   hasKindWord,
@@ -18,46 +26,14 @@ import {
   tellsStay,
 } from "./signs.js";
 
-const LINE_CHARS = 300;
-const BLOCK_LINES = 12;
+const TOP_LINES = 3;
 const MOST_LEAD_LINES = 2;
 // A longer message is judged by its first lines, which bounds the work for each line of a paste.
 const PIECE_LINES = 60;
 
-const TAG = /^[^\p{L}\p{N}[【<(]{0,3}([[【<(])([^\]】>)]{1,40})[\]】>)]/u;
 const PERSON =
   /(?<!고객|사장|호스트|파트너|대표|회원|손)(?<=([\p{L}*]{1,4}) ?)님/gu;
-const LINK = /https?:\/\/\S+/g;
-const PRICE = /\d ?만? ?원|[₩$] ?\d|KRW/;
-const TERMS =
-  /^※|규정|정책|약관|수수료|유의|주의|안내 ?사항|취소 ?시|%|policy|\bfees?\b|free cancel|\buntil\b|\bbefore\b/i;
-const ANY_LABEL = /^[^:[\]]{1,20}(?<!\d):/;
-
-const findLabels = labelFinder({
-  any: [general, ...LAYOUTS]
-    .flatMap(({ labels }) => Object.values(labels))
-    .join("|"),
-});
-
-/** What a line shows of a booking. It is worked out once, and only for lines that are asked about. */
-function signsOf(line) {
-  if (line.signs) return line.signs;
-  const text = line.text.replace(LINK, "").slice(0, LINE_CHARS).trim();
-  const [opening, bracket = "", name] = TAG.exec(text) ?? [];
-  const channelCode = name && channelOfTag(name);
-  // Round and angle brackets have other uses.
-  const isTag = channelCode || /[[【]/.test(bracket) || name === "광고";
-  line.signs = {
-    text,
-    tag: isTag ? name : undefined,
-    channelCode,
-    isTagOnly: opening === text || /logo/i.test(name),
-    hasWord: BOOKING_WORD.test(text) || CANCEL_WORD.test(text),
-  };
-  return line.signs;
-}
-
-const textOf = (lines) => lines.map((line) => signsOf(line).text).join("\n");
+const FOOTER = /고객 ?센터|바로 ?가기|문의|드림/;
 
 const bodyOf = (piece) =>
   textOf(piece.lines.slice(0, PIECE_LINES).filter((it) => !it.isSubject));
@@ -68,50 +44,10 @@ const daysIn = (text) =>
     return `${month}/${day}`;
   });
 
-const labelAtStart = (text) =>
-  findLabels(text)("any").find(({ start }) => start < 4);
-
 /** Whether the next line is a value: a room's name may start with a tag, and a guest's note may say anything. */
 function awaitsValue({ lines }) {
   const { text } = lines.at(-1);
   return /^\d{16}$/.test(text) || labelAtStart(text)?.end === text.length;
-}
-
-const isChannelTag = (line) => Boolean(signsOf(line).channelCode);
-
-const isBoundary = (line) =>
-  line.opens || line.isSubject || line.headline || isChannelTag(line);
-
-/** A line that a message could start with: a tag, a title, or the whole booking at once. */
-function mayOpen(line) {
-  const { text, tag, hasWord } = signsOf(line);
-  if (!tag && !hasWord && !/\d[^]*[/|,]/.test(text)) return false;
-  const isPersonal = () => /님/.test(text) || numbersIn(text).length > 0;
-  if (TERMS.test(text) && !isPersonal()) return false;
-  if (tag) return true;
-  if (!hasWord && !(tellsStay(text) && (isPersonal() || PRICE.test(text)))) {
-    return false;
-  }
-  const isLabelled =
-    labelAtStart(text) ||
-    (ANY_LABEL.test(text) && !(tellsStay(text) && isPersonal()));
-  return !isLabelled;
-}
-
-const upTo = (lines, isEnd) => {
-  const end = lines.findIndex(isEnd);
-  return end < 0 ? lines : lines.slice(0, end);
-};
-
-/** The lines that would be the message which `line` opens. A later start takes them, unless it is in the same paragraph. */
-function blockOf(line, rest) {
-  const ownsParagraph = line.isAfterGap || signsOf(line).tag;
-  const isNextStart = (next) =>
-    ownsParagraph
-      ? signsOf(next).tag ||
-        (next.isAfterGap && !signsOf(line).tag && mayOpen(next))
-      : mayOpen(next);
-  return textOf([line, ...upTo(rest.slice(0, BLOCK_LINES), isNextStart)]);
 }
 
 /** A tag with a channel's name starts a message, unless it is a logo, a room's name, or repeats the name above it. */
@@ -126,9 +62,11 @@ function opensAtChannelTag(piece, line, rest) {
     (piece.hasSubject ||
       (piece.lines.length === 1 && (ownCode || isChannelTag(piece.lines[0]))));
   if (isOnlyHeading && !isOtherChannel) return false;
-  const isWhole =
-    hasKindWord(text) || numbersIn(text).length || tellsStay(text);
-  if (isWhole) return true;
+  if (numbersIn(text).length || tellsStay(text)) return true;
+  if (FOOTER.test(text) && !findHeadline(general, [text])) {
+    return tellsStay(blockOf(line, rest));
+  }
+  if (hasKindWord(text)) return true;
 
   if (awaitsValue(piece) || (piece.id && textOf(rest).includes(piece.id))) {
     return false;
@@ -148,15 +86,42 @@ const peopleIn = (text) =>
 function hasToldStay(piece) {
   const { headline } = piece;
   if (!headline) return tellsStay(bodyOf(piece));
-  // Booking.com's headline is all that it has to say.
-  if (headline.layout.code === "booking") return true;
+  // A push, and Booking.com's subject, say all that there is in the headline.
+  const hasLabels = Object.keys(headline.layout.labels).length > 0;
+  if (!hasLabels && piece.lines.some((it) => it.headline && it.isFact)) {
+    return true;
+  }
   const lines = piece.lines
     .slice(0, PIECE_LINES)
     .filter((it) => !it.isSubject && !it.headline);
   const details = lines.findIndex((it) => it.isFact);
-  return details < 0
-    ? tellsStay(textOf(lines))
-    : daysIn(textOf(lines.slice(details))).length > 0;
+  return (
+    (details >= 0 && daysIn(textOf(lines.slice(details))).length > 0) ||
+    ((details < 0 || !piece.hasSubject) && tellsStay(textOf(lines)))
+  );
+}
+
+/** One sender's messages have the same tag, or the same first line. */
+function startsAlike(piece, line) {
+  const [first, { text, tag }] = [piece.lines[0], line].map(signsOf);
+  return tag ? tag === first.tag : !piece.headline && text === first.text;
+}
+
+/** A cancellation needs no dates. It names a number or a guest, and may be about the very booking above it. */
+function isOwnCancellation(piece, text, told) {
+  if (!CANCEL_WORD.test(text)) return false;
+  const isNew = (value) => !told.includes(value);
+  const numbers = numbersIn(text);
+  const isNumbered = piece.id || numbersIn(told).length > 0;
+  if (isNumbered && numbers.some(isNew) && !text.includes(piece.id))
+    return true;
+  const isBelowBooking =
+    !piece.hasSubject &&
+    !CANCEL_WORD.test(textOf(piece.lines.slice(0, TOP_LINES))) &&
+    !TERMS.test(text) &&
+    hasToldStay(piece);
+  const isNamed = (isNumbered && numbers.length) || peopleIn(text).length;
+  return isBelowBooking && text.includes("취소") && Boolean(isNamed);
 }
 
 /** Without a channel's name, it takes a stay, guest or number that the message so far has not told. */
@@ -164,24 +129,26 @@ function opensAtNews(piece, line, rest) {
   const { text, tag, hasWord } = signsOf(line);
   const block = blockOf(line, rest);
   const hasStay = tellsStay(block);
-  if (!hasStay && !(hasWord && numbersIn(text).length)) return false;
+  if (!hasStay && !hasWord && !tag) return false;
 
   const told = textOf(piece.lines.slice(0, PIECE_LINES));
-  if (tag && tag === signsOf(piece.lines[0]).tag) return /\d/.test(told);
+  if (startsAlike(piece, line)) {
+    return /\d/.test(told) && (hasStay || numbersIn(block).length > 0);
+  }
+  if (!hasStay) return isOwnCancellation(piece, text, told);
   if (piece.id && textOf([line, ...rest]).includes(piece.id)) return false;
   const isNew = (value) => !told.includes(value);
-  if (!hasStay) {
-    const isNumbered = piece.id || numbersIn(told).length > 0;
-    return isNumbered && CANCEL_WORD.test(text) && numbersIn(text).some(isNew);
-  }
+  const isNumbered = Boolean(piece.id) || numbersIn(told).length > 0;
 
   // In a mail of no known kind, such as a guest's chat, anything may be said.
   if (piece.hasSubject && !piece.headline && !piece.hasBody) return false;
-  const hasNewGuest = [...numbersIn(block), ...peopleIn(block)].some(isNew);
+  const news = tellsStay(text) ? text : block;
+  const hasNewGuest =
+    peopleIn(news).some(isNew) || (isNumbered && numbersIn(block).some(isNew));
   // A change tells two stays of one guest.
   if (CHANGE_WORD.test(told) && !hasNewGuest) return false;
   const toldDays = daysIn(told);
-  const hasNewDay = daysIn(block).some((day) => !toldDays.includes(day));
+  const hasNewDay = daysIn(news).some((day) => !toldDays.includes(day));
   if (tellsStay(text)) {
     const isDone =
       (piece.headline && (piece.hasFacts || piece.id)) || hasToldStay(piece);
@@ -201,10 +168,12 @@ export function opensUnknown(piece, line, following) {
   if (line.opens || line.isSubject || line.headline) return false;
   const { text, tag, channelCode } = signsOf(line);
   if (tag && (SIGN_IN_CODE.test(text) || ADVERT_MARK.test(text))) return true;
-  const rest = () => upTo(following, isBoundary);
+  const rest = () => restOf(following);
   if (channelCode) return opensAtChannelTag(piece, line, rest());
   return (
-    mayOpen(line) && !awaitsValue(piece) && opensAtNews(piece, line, rest())
+    (mayOpen(line) || (text && startsAlike(piece, line))) &&
+    !awaitsValue(piece) &&
+    opensAtNews(piece, line, rest())
   );
 }
 
@@ -223,14 +192,22 @@ export function endsUnknown(piece) {
     : hasWord && hasNumber;
 }
 
-/** Whether `line`, a number or a status, starts a screen's copy or a labelled message below an unknown one. */
-export function followsUnknown(piece, line, following) {
-  if (piece.headline || piece.id || !endsUnknown(piece)) return false;
-  const told = bodyOf(piece);
-  const lines = [line, ...upTo(following, isBoundary)];
+/** Whether `line`, a number or a status, starts a message that has no headline, such as a screen's copy. */
+export function opensAtDetails(piece, line, following) {
+  const lines = [line, ...restOf(following)];
+  const isKnown = piece.headline || piece.id;
+  const isDone = isKnown
+    ? piece.id && piece.hasFacts && !textOf(lines).includes(piece.id)
+    : endsUnknown(piece);
+  if (!isDone || piece.idsToCome > 0) return false;
+  const told = textOf(piece.lines.slice(0, PIECE_LINES));
   const block = textOf(lines);
-  const fits = ({ marks }) => marks.test(block) && !marks.test(told);
+  const fits = ({ marks, code }) =>
+    code !== piece.headline?.layout.code &&
+    marks.test(block) &&
+    !marks.test(told);
   if (LAYOUTS.some(fits)) return true;
+  if (isKnown) return false;
   const stay = ["checkIn", "stay"].flatMap(general.findLabels(block))[0];
   const [arrival] = daysIn(stay?.block ?? "");
   if (!arrival) return false;
@@ -244,7 +221,8 @@ export function followsUnknown(piece, line, following) {
 export function leadOf({ lines }, line) {
   const last = lines.length - 1;
   if (line.opens || line.isSubject || last < 1) return lines.length;
-  const isPlain = ({ text }) => !/\d|:|방문$/.test(text) && !labelAtStart(text);
+  const isPlain = ({ text }) =>
+    !/\d|:|방문$|^예약완료$/.test(text) && !labelAtStart(text);
   const start = lines.findLastIndex((it) => it.isAfterGap);
   const isInParagraph =
     !line.isAfterGap &&

@@ -9,6 +9,7 @@ const LISTING_TYPE =
   /^(?:entire [\w/ ]{2,25}|(?:private|shared|hotel) room(?: in [\w ]{2,25})?|room|[가-힣 ]{1,12} 전체|개인실|다인실|호텔 객실|방|chambre|ゲストルーム|個室|.{0,8}貸切)$/i;
 const LISTING_NUMBER = /^(?:listing|리스팅 ?(?:번호)?|リスティング) ?#\d/i;
 const DATES_LABEL = /^(?:check-?in|체크인|チェックイン)(?:\s|$)/i;
+const CANCELLED_SENTENCE = /예약 ?건?\(HM\w{8}\).{0,20}취소(?:되었|했|됐)/;
 const PAYOUT_HEADING =
   /^(?:host payout|호스트 (?:대금|수령액|정산금)|ホストの受取金)$/im;
 const TOTAL_IN = /(?:total|총 ?금액|합계|合計) ?[(（]([A-Z]{3})[)）]/gi;
@@ -104,7 +105,7 @@ const mail = defineLayout({
     cancelled: either(
       /^CANCELLATIONS_RESERVATION_CANCELL?ED\w*_TO_HOST$/,
       /^cancell?ed: reservation|^reservation (?:HM\w{8})? (?:has been|was|on .{1,25})? cancell?ed/,
-      /^취소됨|예약 건?\(HM\w{8}\).{0,20}취소(?:되었|했|됐)|^キャンセルのお知らせ/,
+      /^취소됨|^キャンセルのお知らせ/,
     ),
     changed: either(
       /^ALTERATION_ACCEPTED/,
@@ -137,13 +138,20 @@ const mail = defineLayout({
       "Confirmation code|예약 번호|예약 코드|Guest paid|Guest service fee|게스트 서비스 수수료",
   },
   read(text, { roomCode, guestName }) {
-    const { subject, links, body, lines, status } = text;
+    const { subject, links, body, lines } = text;
+    // A copy of the Korean cancellation has only a heading that any channel might use.
+    const isCancelledCopy =
+      !subject &&
+      lines.some((line) => LISTING_NUMBER.test(line)) &&
+      CANCELLED_SENTENCE.test(body);
+    const status = isCancelledCopy ? "cancelled" : text.status;
     // Below the dates, since a guest's note above them may count heads too.
     const details = body.slice(
       Math.max(0, body.search(/^(?:check-?in|체크인)\s/im)),
     );
     const party = /^(?:\d{1,2} adults?|성인 \d{1,2}명).*/im.exec(details);
     return {
+      status,
       externalId: [subject, links, body]
         .map((part) => AIRBNB_CODE.exec(part)?.[0])
         .find(Boolean),

@@ -56,7 +56,7 @@ export const naver = defineLayout({
     booked: /새로운 예약이 확정 되었습니다(?!!)|입금이 완료되어 예약이 확정/,
   },
   // The business's name.
-  aboveHeadline: /^[^\d:]{1,30}(?<![다요.!]|방문|예약완료)$/,
+  aboveHeadline: /^[^\d:]{1,30}(?<![다요.!])$/,
   flowing: true,
   labels: {
     id: "예약 번호",
