@@ -159,16 +159,16 @@ function opensMessage(piece, line, ahead) {
   return (
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&
-    (isTagged || (looksLikeHeadline(line) && !isButton(piece, line, ahead))) &&
+    (isTagged || looksLikeHeadline(line)) &&
     isOtherBooking(piece, idAhead(ahead))
   );
 }
 
-const mayStartDetails = (piece, line, ahead) =>
+const mayStartDetails = (line, ahead) =>
   line.idLabel ||
   BARE_NOL_ID.test(line.text) ||
   /^(?:Booking|Itinerary) ID$/.test(line.text) ||
-  (idAhead(ahead) && looksLikeHeadline(line) && !isButton(piece, line, ahead));
+  (idAhead(ahead) && looksLikeHeadline(line));
 
 /** `lines` are unwrapped ones. Each message is a list of them, marked with `isFact`. */
 export function splitMessages(lines, { isOneMessage }) {
@@ -179,9 +179,10 @@ export function splitMessages(lines, { isOneMessage }) {
     const piece = pieces.at(-1);
     const far = described.slice(i + 1, i + 1 + LOOK_FAR_LINES);
     const ahead = far.slice(0, LOOK_AHEAD_LINES);
+    if (isButton(piece, line, ahead)) return addLine(piece, line);
     const isKnown =
       opensMessage(piece, line, ahead) ||
-      (mayStartDetails(piece, line, ahead) && opensAtDetails(piece, line, far));
+      (mayStartDetails(line, ahead) && opensAtDetails(piece, line, far));
     if (isKnown || opensUnknown(piece, line, far)) {
       const lead = isKnown ? piece.lines.splice(leadOf(piece, line)) : [];
       pieces.push(newPiece());
