@@ -60,7 +60,10 @@ function readMailHeader(line, next, isInHeader) {
   if (subject) {
     return { isHeader: true, ...subjectLine(subject) };
   }
-  if (UNDER_SUBJECT.test(next)) return { isHeader: true, ...subjectLine(line) };
+  const isAboveForward =
+    FORWARD_PREFIX.test(line) && FORWARD_DIVIDER.test(next);
+  if (UNDER_SUBJECT.test(next) || isAboveForward)
+    return { isHeader: true, ...subjectLine(line) };
   // Anywhere else, "Date" and "To" may be the stay's.
   if (!isInHeader) return null;
   if (UNDER_SUBJECT.test(line)) return { isHeader: true };

@@ -6,6 +6,7 @@ import { LAYOUTS } from "./layouts/index.js";
 import { BOOKING_WORD, CANCEL_WORD, numbersIn, tellsStay } from "./signs.js";
 
 const LINE_CHARS = 300;
+const LABEL_CHARS = 60;
 const BLOCK_LINES = 12;
 
 const TAG = /^[^\p{L}\p{N}[【<(]{0,3}([[【<(])([^\]】>)]{1,40})[\]】>)]/u;
@@ -43,7 +44,7 @@ export const textOf = (lines) =>
   lines.map((line) => signsOf(line).text).join("\n");
 
 export const labelAtStart = (text) =>
-  findLabels(text)("any").find(({ start }) => start < 4);
+  findLabels(text.slice(0, LABEL_CHARS))("any").find(({ start }) => start < 4);
 
 export const isChannelTag = (line) => Boolean(signsOf(line).channelCode);
 
@@ -57,13 +58,11 @@ export function mayOpen(line) {
   const isPersonal = () => /님/.test(text) || numbersIn(text).length > 0;
   if (TERMS.test(text) && !isPersonal()) return false;
   if (tag) return true;
-  if (!hasWord && !(tellsStay(text) && (isPersonal() || PRICE.test(text)))) {
+  if (ANY_LABEL.test(text) && !(isPersonal() && tellsStay(text))) return false;
+  if (!hasWord && !((isPersonal() || PRICE.test(text)) && tellsStay(text))) {
     return false;
   }
-  const isLabelled =
-    labelAtStart(text) ||
-    (ANY_LABEL.test(text) && !(tellsStay(text) && isPersonal()));
-  return !isLabelled;
+  return !labelAtStart(text);
 }
 
 const upTo = (lines, isEnd) => {

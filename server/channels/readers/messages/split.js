@@ -137,6 +137,10 @@ const isOtherBooking = (piece, id) =>
     (piece.hasSubject || !piece.hasBody || AIRBNB_CODE.test(id))
   );
 
+/** "Booking confirmation — 5566778899" below that booking's subject. */
+const repeatsId = (piece, line) =>
+  piece.hasSubject && piece.id && line.text.includes(piece.id);
+
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
   if (piece.isSignInCode && !piece.id && isHeadline()) return true;
@@ -154,6 +158,7 @@ function opensMessage(piece, line, ahead) {
     const isOwnId = !piece.hasFacts && piece.id === line.text;
     return previous.id !== line.text && !isOwnId;
   }
+  if (repeatsId(piece, line)) return false;
   const isTagged = /^\[[^\]]{1,30}\]/.test(line.text);
   if (!isTagged && BARE_NOTE_LABEL.test(piece.lines.at(-1).text)) return false;
   return (

@@ -1,5 +1,6 @@
 // Where a message in no known layout begins and ends within a paste.
 // A `piece` is the message so far, and its lines are those that split.js describes.
+import { uniqBy } from "es-toolkit";
 import { catalogueEntry } from "../../catalogue/index.js";
 import { findDates } from "../values/dateSpellings.js";
 import { findHeadline } from "./layout.js";
@@ -129,12 +130,19 @@ function opensAtNews(piece, line, rest) {
   const { text, tag, hasWord } = signsOf(line);
   const block = blockOf(line, rest);
   const hasStay = tellsStay(block);
-  if (!hasStay && !hasWord && !tag) return false;
+  if (!hasStay && !CANCEL_WORD.test(text) && !startsAlike(piece, line))
+    return false;
 
   const told = textOf(piece.lines.slice(0, PIECE_LINES));
   if (startsAlike(piece, line)) {
     return /\d/.test(told) && (hasStay || numbersIn(block).length > 0);
   }
+  const news = tellsStay(text) ? text : block;
+  const toldDays = daysIn(told);
+  const hasNewDay = daysIn(news).some((day) => !toldDays.includes(day));
+  // Airbnb's cancellation gives its code last, in a sentence that repeats the dates.
+  const bringsId = !piece.id && (line.id || rest[0]?.id);
+  if (bringsId && !hasNewDay) return false;
   if (!hasStay) return isOwnCancellation(piece, text, told);
   if (piece.id && textOf([line, ...rest]).includes(piece.id)) return false;
   const isNew = (value) => !told.includes(value);
@@ -142,20 +150,19 @@ function opensAtNews(piece, line, rest) {
 
   // In a mail of no known kind, such as a guest's chat, anything may be said.
   if (piece.hasSubject && !piece.headline && !piece.hasBody) return false;
-  const news = tellsStay(text) ? text : block;
   const hasNewGuest =
     peopleIn(news).some(isNew) || (isNumbered && numbersIn(block).some(isNew));
   // A change tells two stays of one guest.
   if (CHANGE_WORD.test(told) && !hasNewGuest) return false;
-  const toldDays = daysIn(told);
-  const hasNewDay = daysIn(news).some((day) => !toldDays.includes(day));
   if (tellsStay(text)) {
     const isDone =
       (piece.headline && (piece.hasFacts || piece.id)) || hasToldStay(piece);
     return isDone && (hasNewGuest || hasNewDay);
   }
   // An agency's long mail has dates and numbers all through its rates and terms.
-  const isTitle = /[가-힣]/.test(text) || findHeadline(general, [text]);
+  const isDeadline = daysIn(text).length > 0 && !peopleIn(text).length;
+  const isTitle =
+    !isDeadline && (/[가-힣]/.test(text) || findHeadline(general, [text]));
   const isNews = block.split("\n").some(tellsStay)
     ? hasNewDay || hasNewGuest
     : hasNewDay && (hasNewGuest || (tag && hasWord));
@@ -192,12 +199,22 @@ export function endsUnknown(piece) {
     : hasWord && hasNumber;
 }
 
+const numberOf = ({ id, text }) => id ?? /^\d{16}$/.exec(text)?.[0];
+
+/** The lines up to a second booking number. */
+function detailsFrom(line, following) {
+  const lines = [line, ...restOf(following)];
+  const [, second] = uniqBy(lines.filter(numberOf), numberOf);
+  return second ? lines.slice(0, lines.indexOf(second)) : lines;
+}
+
 /** Whether `line`, a number or a status, starts a message that has no headline, such as a screen's copy. */
 export function opensAtDetails(piece, line, following) {
-  const lines = [line, ...restOf(following)];
+  const lines = detailsFrom(line, following);
   const isKnown = piece.headline || piece.id;
   const isDone = isKnown
-    ? piece.id && piece.hasFacts && !textOf(lines).includes(piece.id)
+    ? piece.hasFacts &&
+      (piece.id ? !textOf(lines).includes(piece.id) : hasToldStay(piece))
     : endsUnknown(piece);
   if (!isDone || piece.idsToCome > 0) return false;
   const told = textOf(piece.lines.slice(0, PIECE_LINES));
@@ -212,9 +229,10 @@ export function opensAtDetails(piece, line, following) {
   const [arrival] = daysIn(stay?.block ?? "");
   if (!arrival) return false;
   const id = lines.find((it) => it.idLabel)?.id;
+  if (id && told.includes(id)) return false;
   return tellsStay(told)
     ? arrival !== daysIn(told)[0] && !CHANGE_WORD.test(told)
-    : Boolean(id) && numbersIn(told).length > 0 && !told.includes(id);
+    : Boolean(id) && numbersIn(told).length > 0;
 }
 
 /** The index from which the piece's last lines belong to the known message that `line` opens. */

@@ -7,7 +7,6 @@ const ID =
   /(?:no\.|번호|番号) ?# ?(\d{8,20}) ?#|Reservation(?: no\.|:)\s?(\d{8,20})/i;
 // The room's text ends in its rate plan, may wrap, and is followed by the count.
 const ROOM = /Room type:\s?([^:]{1,250}?)\s?[|｜]?\s(\d\d?)\sroom\(s\)/i;
-const SCREEN_STATUS = /Reservation: ?\d{8,20} ?· ?([^\n\t]{1,40})/;
 const REQUESTS =
   /(?:Other|Special) requests:\s?([^]{1,400}?)(?:\nThe guest's original|\n|$)/i;
 
@@ -39,12 +38,13 @@ export const trip = defineLayout({
     /(?:booking no\.|예약 ?번호|予約番号) ?# ?\d{8,20} ?#|Staying period ?:|Reservation:\s?\d{13,20}\b/i,
   headlines: {
     cancelled:
-      /(?:cancellation (?:request)? (?:accepted|confirmed)|(?:booking|reservation) cancell?ed).{0,40}#\d+#|#\d+# (?:has been)? cancell?ed/,
+      /(?:cancellation (?:request)? (?:accepted|confirmed)|(?:booking|reservation) cancell?ed).{0,40}#\d+#|#\d+# (?:has been)? cancell?ed|^Reservation: \d+ · Cancell?ed$/,
     changed:
       /(?:(?:modification|change) (?:request)? (?:accepted|confirmed)|(?:booking|reservation) (?:modified|changed)).{0,40}#\d+#|#\d+# (?:has been)? modified/,
     booked:
-      /^(?!.*(?:cancel|modif|change))(?:.*booking no\. #\d+# (?:accepted|confirmed)|.*new booking received)|^新しい予約が入りました/,
-    unknown: /\(booking no\. #\d+#\)|^booking no\. #\d+#.{3}/,
+      /^(?!.*(?:cancel|modif|change))(?:.*booking no\. #\d+# (?:accepted|confirmed)|.*new booking received)|^新しい予約が入りました|^Reservation: \d+ · Confirmed$/,
+    unknown:
+      /\(booking no\. #\d+#\)|^booking no\. #\d+#.{3}|^Reservation: \d+ ·/,
   },
   lacks: ["roomCode"],
   isBilingual: true,
@@ -69,7 +69,6 @@ export const trip = defineLayout({
     const [, room, count] = ROOM.exec(body) ?? [];
     return {
       ...reminderStatus(text),
-      statusWord: SCREEN_STATUS.exec(body)?.[1],
       externalId: number,
       // "LAST/FIRST", and one name for each room.
       guestName: guestName
