@@ -88,11 +88,12 @@ test("any two messages pasted together read as they do apart", () => {
     channelCode,
     report,
   ];
+  const apart = new Map(texts.map((text) => [text, gist(readOne(text))]));
   for (const first of texts) {
     for (const second of texts.filter((text) => text !== first)) {
       assert.deepEqual(
         read(`${first}\n${second}`).map(gist),
-        [readOne(first), readOne(second)].map(gist),
+        [apart.get(first), apart.get(second)],
         `${first}\n${second}`,
       );
     }

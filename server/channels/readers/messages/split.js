@@ -20,7 +20,7 @@ const HEADLINES = LAYOUTS.flatMap((layout) =>
 const BARE_NOL_ID = new RegExp(`^${NOL_ID.source}$`);
 const LONG_ID = /\d{8,20}|HM[A-Z\d]{8}/;
 const UNLABELLED_FACT =
-  /^\d{6,20}(?: ?\/|$)|[(（]\d{10}[,，、]|#\d{10} |\(ref: ?\d|체크인 \d|숙소를 예약했|리스팅에 대한/i;
+  /^\d{6,20}(?: ?\/|$)|[(（]\d{10}[,，、]|#\d{10} |\(ref: ?\d|^Reservation: ?\d|체크인 \d|숙소를 예약했|리스팅에 대한/i;
 // Trip.com writes its number with no space, between hashes, or after a bare "Reservation".
 const TRIP_ID = /(?:no\. ?#? ?|^Reservation: ?)(\d{13,20})/i;
 const SCREEN_STATUS = /^(?:예약 ?상태|예약 ?(?:확정|대기|취소)$|이용 ?완료$)/;
