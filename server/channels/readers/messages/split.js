@@ -8,19 +8,19 @@ import { LAYOUTS } from "./layouts/index.js";
 import { NOL_ID } from "./layouts/yanolja.js";
 import { SIGN_IN_CODE } from "./otherMail.js";
 import { findIds } from "./signs.js";
-import { endsUnknown, leadOf, opensUnknown } from "./strays.js";
+import { endsUnknown, leadOf, opensAtDetails, opensUnknown } from "./strays.js";
 
 const LOOK_AHEAD_LINES = 12;
 const LOOK_FAR_LINES = 40;
 const FACT_CHARS = 200;
 
 const HEADLINES = LAYOUTS.flatMap((layout) =>
-  layout.headlines.map((headline) => ({ ...headline, code: layout.code })),
+  layout.headlines.map((headline) => ({ ...headline, layout })),
 );
 const BARE_NOL_ID = new RegExp(`^${NOL_ID.source}$`);
 const LONG_ID = /\d{8,20}|HM[A-Z\d]{8}/;
 const UNLABELLED_FACT =
-  /^\d{6,20}(?: ?\/|$)|[(（]\d{10}[,，、]|#\d{10} |\(ref: ?\d|체크인 \d|숙소를 예약했|리스팅에 대한/i;
+  /^\d{6,20}(?: ?\/|$)|[(（]\d{10}[,，、]|#\d{10} |\(ref: ?\d|^Reservation: ?\d|체크인 \d|숙소를 예약했|리스팅에 대한/i;
 // Trip.com writes its number with no space, between hashes, or after a bare "Reservation".
 const TRIP_ID = /(?:no\. ?#? ?|^Reservation: ?)(\d{13,20})/i;
 const SCREEN_STATUS = /^(?:예약 ?상태|예약 ?(?:확정|대기|취소)$|이용 ?완료$)/;
@@ -30,13 +30,13 @@ const findDates = labelFinder({
 });
 
 /** The subject of a mail that carries another says nothing that the inner one does not. */
-const isOuterSubject = ({ isSubject, isForwarded, text }, lines, i) => {
+function isOuterSubject({ isSubject, isForwarded, text }, lines, i) {
   if (!isSubject) return false;
   const ahead = lines.slice(i + 1, i + 1 + LOOK_AHEAD_LINES);
   const inner = ahead.find((line) => line.isSubject);
   const isCarrier = isForwarded || (i === 0 && inner?.text === text);
   return isCarrier && inner && ahead.some((line) => line.opens === "mail");
-};
+}
 
 /** Adds what a line tells: a channel's `headline`, an `idLabel` and its `id`, or that the details have begun. */
 function describe(line, i, lines) {
@@ -63,6 +63,7 @@ function describe(line, i, lines) {
   };
 }
 
+/** `hasFacts` once a number or date has come, and `hasBody` once one has come below the subject and headline. */
 function newPiece() {
   return { lines: [], titles: new Set(), ids: new Map(), idsToCome: 0 };
 }
@@ -91,13 +92,18 @@ function headlineOpens(piece, { headline, id, text }, ahead) {
   // One word, such as "Cancellation", may as well head a paragraph of the terms.
   if (/^[a-z]+$/i.test(text) && !idAhead(ahead)) return false;
   if (piece.titles.has(text)) return true;
-  if (!piece.headline) return piece.hasFacts || endsUnknown(piece);
-  if (piece.headline.code !== headline.code) return true;
-  if (piece.headline !== headline) return piece.hasFacts;
-  // The body's headline repeats the subject's, and a bilingual mail has it twice.
   const nextId = ahead.find((line) => line.id)?.id;
-  const isSameMail = piece.hasSubject && nextId && nextId === piece.id;
-  return (piece.hasBody || (piece.hasFacts && Boolean(id))) && !isSameMail;
+  const isOwnId = () =>
+    nextId && piece.lines.some((line) => line.text.includes(nextId));
+  const isTranslation = headline.layout.isBilingual && isOwnId();
+  if (!piece.headline) {
+    return !isTranslation && (piece.hasFacts || endsUnknown(piece));
+  }
+  if (piece.headline.layout.code !== headline.layout.code) return true;
+  if (piece.headline !== headline) return piece.hasFacts;
+  // The body's headline repeats the subject's.
+  if (isTranslation || (piece.hasSubject && isOwnId())) return false;
+  return piece.hasBody || (piece.hasFacts && Boolean(id));
 }
 
 const looksLikeHeadline = ({ text }) =>
@@ -118,13 +124,22 @@ function idAhead(ahead) {
 }
 
 /** A copied screen ends in buttons such as "예약완료", just above the next message's headline. */
-const isButton = ({ text }, [next]) =>
-  text === "예약완료" && next && looksLikeHeadline(next);
+const isButton = (piece, { text }, [next]) =>
+  text === "예약완료" &&
+  ((next && looksLikeHeadline(next)) ||
+    piece.lines.slice(-4).some((line) => line.text.startsWith("입금예정가")));
 
 /** A mail may give its number first in the subject or a link, and only later under a label. */
 const isOtherBooking = (piece, id) =>
   Boolean(id) &&
-  !(id === piece.id && (piece.hasSubject || AIRBNB_CODE.test(id)));
+  !(
+    id === piece.id &&
+    (piece.hasSubject || !piece.hasBody || AIRBNB_CODE.test(id))
+  );
+
+/** "Booking confirmation — 5566778899" below that booking's subject. */
+const repeatsId = (piece, line) =>
+  piece.hasSubject && piece.id && line.text.includes(piece.id);
 
 function opensMessage(piece, line, ahead) {
   const isHeadline = () => line.headline || looksLikeHeadline(line);
@@ -143,15 +158,22 @@ function opensMessage(piece, line, ahead) {
     const isOwnId = !piece.hasFacts && piece.id === line.text;
     return previous.id !== line.text && !isOwnId;
   }
+  if (repeatsId(piece, line)) return false;
   const isTagged = /^\[[^\]]{1,30}\]/.test(line.text);
   if (!isTagged && BARE_NOTE_LABEL.test(piece.lines.at(-1).text)) return false;
   return (
     Boolean(piece.hasFacts) &&
     Boolean(piece.id || piece.headline) &&
-    (isTagged || (looksLikeHeadline(line) && !isButton(line, ahead))) &&
+    (isTagged || looksLikeHeadline(line)) &&
     isOtherBooking(piece, idAhead(ahead))
   );
 }
+
+const mayStartDetails = (line, ahead) =>
+  line.idLabel ||
+  BARE_NOL_ID.test(line.text) ||
+  /^(?:Booking|Itinerary) ID$/.test(line.text) ||
+  (idAhead(ahead) && looksLikeHeadline(line));
 
 /** `lines` are unwrapped ones. Each message is a list of them, marked with `isFact`. */
 export function splitMessages(lines, { isOneMessage }) {
@@ -162,8 +184,12 @@ export function splitMessages(lines, { isOneMessage }) {
     const piece = pieces.at(-1);
     const far = described.slice(i + 1, i + 1 + LOOK_FAR_LINES);
     const ahead = far.slice(0, LOOK_AHEAD_LINES);
-    if (opensMessage(piece, line, ahead) || opensUnknown(piece, line, far)) {
-      const lead = piece.lines.splice(leadOf(piece, line));
+    if (isButton(piece, line, ahead)) return addLine(piece, line);
+    const isKnown =
+      opensMessage(piece, line, ahead) ||
+      (mayStartDetails(line, ahead) && opensAtDetails(piece, line, far));
+    if (isKnown || opensUnknown(piece, line, far)) {
+      const lead = isKnown ? piece.lines.splice(leadOf(piece, line)) : [];
       pieces.push(newPiece());
       for (const moved of lead) addLine(pieces.at(-1), moved);
     }

@@ -1,6 +1,7 @@
 import { hasDate, readGuests } from "../../values/index.js";
-import { asNet, firstOf, oneLine, priceOf, stayIn } from "../fields.js";
+import { asNet, oneLine, priceOf, stayIn } from "../fields.js";
 import { defineLayout, either } from "../layout.js";
+import { CANCEL_WORD } from "../signs.js";
 
 export const AIRBNB_CODE = /(?<![A-Za-z\d])HM[A-Z\d]{8}(?![A-Za-z\d])/;
 
@@ -8,6 +9,7 @@ const LISTING_TYPE =
   /^(?:entire [\w/ ]{2,25}|(?:private|shared|hotel) room(?: in [\w ]{2,25})?|room|[가-힣 ]{1,12} 전체|개인실|다인실|호텔 객실|방|chambre|ゲストルーム|個室|.{0,8}貸切)$/i;
 const LISTING_NUMBER = /^(?:listing|리스팅 ?(?:번호)?|リスティング) ?#\d/i;
 const DATES_LABEL = /^(?:check-?in|체크인|チェックイン)(?:\s|$)/i;
+const CANCELLED_SENTENCE = /예약 ?건?\(HM\w{8}\).{0,20}취소(?:되었|했|됐)/;
 const PAYOUT_HEADING =
   /^(?:host payout|호스트 (?:대금|수령액|정산금)|ホストの受取金)$/im;
 const TOTAL_IN = /(?:total|총 ?금액|합계|合計) ?[(（]([A-Z]{3})[)）]/gi;
@@ -35,7 +37,10 @@ function isOtherMail({ template = "", subject, heading, whole }, hasHeadline) {
   if (OTHER_TEMPLATE.test(template)) return true;
   if (hasHeadline && subject) return false;
   const isOwnTrip = TRAVELLERS_SIGN.test(whole) && !HOSTS_SIGN.test(whole);
-  return isOwnTrip || (!hasHeadline && OTHER_HEADING.test(heading));
+  const mayCancel = CANCEL_WORD.test(heading) && !/^re:/i.test(heading);
+  return (
+    isOwnTrip || (!hasHeadline && !mayCancel && OTHER_HEADING.test(heading))
+  );
 }
 
 /** The listing has no label: it stands above its number, its type, or else the dates. */
@@ -63,7 +68,9 @@ function guestOf({ subject, lines }) {
     line.toLowerCase().startsWith(first.toLowerCase()) &&
     line.length < 60 &&
     !/님|[.!?]$/.test(line);
-  return namedIn(subject) ?? (first && oneLine(top.find(isFullName) ?? first));
+  return oneLine(
+    namedIn(subject) ?? (first && (top.find(isFullName) ?? first)),
+  );
 }
 
 /** What the guest paid includes Airbnb's fee to the guest. The host's gross is payout plus host fee. */
@@ -98,7 +105,7 @@ const mail = defineLayout({
     cancelled: either(
       /^CANCELLATIONS_RESERVATION_CANCELL?ED\w*_TO_HOST$/,
       /^cancell?ed: reservation|^reservation (?:HM\w{8})? (?:has been|was|on .{1,25})? cancell?ed/,
-      /^취소됨|예약 건?\(HM\w{8}\).{0,20}취소(?:되었|했|됐)|^キャンセルのお知らせ/,
+      /^취소됨|^キャンセルのお知らせ/,
     ),
     changed: either(
       /^ALTERATION_ACCEPTED/,
@@ -131,13 +138,20 @@ const mail = defineLayout({
       "Confirmation code|예약 번호|예약 코드|Guest paid|Guest service fee|게스트 서비스 수수료",
   },
   read(text, { roomCode, guestName }) {
-    const { subject, links, body, lines, status } = text;
+    const { subject, links, body, lines } = text;
+    // A copy of the Korean cancellation has only a heading that any channel might use.
+    const isCancelledCopy =
+      !subject &&
+      lines.some((line) => LISTING_NUMBER.test(line)) &&
+      CANCELLED_SENTENCE.test(body);
+    const status = isCancelledCopy ? "cancelled" : text.status;
     // Below the dates, since a guest's note above them may count heads too.
     const details = body.slice(
       Math.max(0, body.search(/^(?:check-?in|체크인)\s/im)),
     );
     const party = /^(?:\d{1,2} adults?|성인 \d{1,2}명).*/im.exec(details);
     return {
+      status,
       externalId: [subject, links, body]
         .map((part) => AIRBNB_CODE.exec(part)?.[0])
         .find(Boolean),
@@ -154,13 +168,15 @@ const PUSH_DATES = /(?:님이|예약은) (\d[^\n]{4,50}?)에 (?:호스트님|예
 /** The app's push has a first name and dates but no code, so the owner is asked. */
 const push = defineLayout({
   code: "airbnb",
-  marks: /호스트님의 숙소를 예약했습니다|취소된 예약은 .{4,50}에 예정된/,
+  marks:
+    /호스트님의 숙소를 예약했습니다|취소된 예약은 .{4,50}에 예정된|^\s예약 변경 완료[\s/:-]{1,3}.{1,40}님의 예약이 변경되었습니다\.?\s$/,
   headlines: {
     cancelled: /취소된 예약은 .{4,50}에 예정된/,
     booked: /호스트님의 숙소를 예약했습니다/,
   },
+  aboveHeadline: /님이 예약/,
   read: (text) => ({
-    guestName: /([^\n/:\]]{1,40}?) ?님이 /.exec(text.body)?.[1].trim(),
+    guestName: /([^\n/:\]]{1,40}?) ?님[이의] /.exec(text.body)?.[1].trim(),
     roomCode: /예정된 (.{1,150}) 리스팅에/.exec(text.body)?.[1],
     ...stayIn(PUSH_DATES.exec(text.body)?.[1], text),
   }),
