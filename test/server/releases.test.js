@@ -97,7 +97,7 @@ async function serveSites(t, { owner, sites }) {
   return { calendars, syncAll };
 }
 
-for (const format of ["format-1-channels", "format-2"]) {
+for (const format of ["format-1-channels", "format-2", "format-3"]) {
   test(`syncing on from ${format} changes nothing and asks nothing new`, async (t) => {
     const release = await openRelease(t, format);
     const { app, owner, clock } = release;
@@ -183,3 +183,38 @@ for (const format of ["format-1-channels", "format-2"]) {
     assert.equal((await stayOf("N-WAIT")).guestName, "Guest Three");
   });
 }
+
+test("format-3's taught layout, booking by hand and own list go on working", async (t) => {
+  const { app, owner } = await openRelease(t, "format-3");
+  for (const text of [
+    "<별밤> 51003/9.25/1박/Yard/홍길동/90,000원",
+    "<별밤> 51005/11.3/3박/Yard/이솔/300,000원",
+  ]) {
+    await owner.post("/intake/messages", { text });
+  }
+  const { id: propertyId } = await owner.get("/properties/current");
+  const row = (guestName, span) =>
+    on(span, { kind: "booked", roomCode: "Yard", guestName });
+  await applyReports(app, {
+    propertyId,
+    route: "list",
+    reports: [
+      row("Listed One", "10-01/10-02"),
+      row("Listed Two", "10-20/10-21"),
+    ],
+  });
+
+  const { items } = await owner.get("/reservations?from=2027-09-25");
+  assert.deepEqual(
+    items
+      .filter(({ roomName }) => roomName === "Yard")
+      .map((it) => [it.checkIn.slice(5), it.amount]),
+    [
+      ["09-25", 90000],
+      ["09-27", null],
+      ["10-01", null],
+      ["10-20", null],
+      ["11-03", 300000],
+    ],
+  );
+});

@@ -207,3 +207,41 @@ test("it needs a channel of this property", async (t) => {
   assert.equal(await statusWith(undefined), 400);
   assert.equal(await statusWith(crypto.randomUUID()), 404);
 });
+
+test("a number that another guest's stay has is refused, and that stay is left alone", async (t) => {
+  const desk = await openDeskWith(t, "naver");
+  await desk.report("naver", on("07-10/07-12", { externalId: "N1" }));
+  const before = await desk.stays();
+  const slip = desk.bodyFor("09-01/09-02", { externalId: "n1", paidAmount: 5 });
+  const { body } = await desk.send("POST", "/reservations", slip);
+  assert.deepEqual(
+    [body.code, body.reservationId],
+    ["number_taken", before[0].id],
+  );
+  assert.deepEqual(await desk.stays(), before);
+});
+
+test("entered twice it is one stay; in another room, or after the desk cancelled it, it holds that room", async (t) => {
+  const desk = await openDeskWith(t, "naver");
+  const { id: roomId } = await desk.addRoom({ name: "Forest" });
+  const first = await desk.enter("07-10/07-12", { externalId: "N1" });
+  const again = await desk.enter("07-10/07-13", { externalId: "N1" });
+  assert.equal(again.id, first.id);
+  await desk.enter("07-10/07-12", { externalId: "N1", roomId });
+  await desk.edit(again, { status: "cancelled" });
+  await desk.enter("07-10/07-12", { externalId: "N1" });
+  assert.deepEqual((await desk.live()).map((it) => it.roomName).sort(), [
+    "Forest",
+    "Ocean A",
+  ]);
+});
+
+test("a number typed with dashes is the message's number", async (t) => {
+  const desk = await openDeskWith(t, "naver");
+  await desk.enter("07-10/07-12", { externalId: "#1234-5678" });
+  await desk.report("naver", on("07-10/07-12", { externalId: "12345678" }));
+  assert.deepEqual(
+    (await desk.stays()).map((it) => it.externalId),
+    ["12345678"],
+  );
+});

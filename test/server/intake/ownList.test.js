@@ -238,6 +238,79 @@ test("a row names the guest of a link's stay if it names the channel, and asks i
   );
 });
 
+test("a live row never joins a cancelled stay of the same guest", async (t) => {
+  const desk = await openLedger(t);
+  const sold = { ...LEE, externalId: "N1" };
+  await desk.report("naver", [sold, { ...sold, kind: "cancelled" }]);
+  await desk.take(KIM, LEE);
+  await desk.editArriving("07-03", { status: "cancelled" });
+  await desk.take({ ...KIM, ...on("07-05/07-06") }, LEE);
+  assert.deepEqual(await desk.brief(), [
+    "07-05/07-06",
+    "07-10/07-11",
+    "07-10/07-11 cancelled",
+  ]);
+});
+
+test("a row's later dates do not take a guest out of the house", async (t) => {
+  const desk = await openLedger(t);
+  await desk.take(KIM, row("이두리", "07-01/07-03"));
+  await desk.editArriving("07-01", { status: "checked_in" });
+  await desk.take(KIM, row("이두리", "08-20/08-22"));
+  assert.deepEqual(await desk.brief(), [
+    "07-01/07-03 checked_in",
+    "07-03/07-04",
+    "08-20/08-22",
+  ]);
+});
+
+test("two months' sheets that share a row are not one list", async (t) => {
+  const desk = await openLedger(t);
+  const shared = row("박세나", "07-31/08-02");
+  await desk.take(LEE, shared);
+  await desk.take(shared, row("이두리", "08-20/08-22"));
+  assert.deepEqual(await desk.why(), ["ambiguous edited_row"]);
+  assert.ok(await desk.arriving("07-10"));
+});
+
+test("a channel's stay under another spelling is asked about, and a row's number takes no other guest's", async (t) => {
+  const desk = await openLedger(t);
+  await desk.report("agoda", {
+    ...LEE,
+    externalId: "1",
+    guestName: "Duri Lee",
+  });
+  await desk.take(
+    { ...LEE, soldOn: "agoda" },
+    { ...KIM, soldOn: "agoda", externalId: "1" },
+  );
+  assert.deepEqual(await desk.why(), ["ambiguous channel_stay"]);
+  assert.deepEqual(await desk.brief(), ["07-03/07-04", "07-10/07-11"]);
+});
+
+test("a row whose channel is corrected goes to the right one", async (t) => {
+  const desk = await openLedger(t);
+  await desk.connect("naver");
+  await desk.take({ ...LEE, soldOn: "naver" });
+  await desk.take({ ...LEE, soldOn: "yanolja" });
+  await desk.report("yanolja", { ...LEE, externalId: "Y1" });
+  assert.deepEqual(
+    (await desk.stays()).map((it) => it.channelCode),
+    ["yanolja"],
+  );
+});
+
+test("the question about a spoilt edit goes when the row is mended, or put back", async (t) => {
+  const desk = await openLedger(t);
+  for (const mended of [LEE, { ...LEE, ...on("07-10/07-13") }]) {
+    await desk.take(KIM, LEE);
+    await desk.take(KIM, { ...LEE, roomCode: "Oecan" });
+    assert.deepEqual(await desk.why(), ["unreadable unknown_room"]);
+    await desk.take(KIM, mended);
+    assert.deepEqual([(await desk.stays()).length, await desk.why()], [2, []]);
+  }
+});
+
 test("after any edits of one sheet, the stays are the sheet's rows", async (t) => {
   const { app } = await openChannelDesk(t);
   const place = fc.record({

@@ -143,3 +143,26 @@ test("a paste applies what it knows and asks about the rest, wherever it stands"
   assert.deepEqual(asked.sort(), unknown.sort());
   assert.deepEqual(await desk.brief(), Array(3).fill("08-20/08-22"));
 });
+
+test("an unknown message below a cancellation that has no dates is not taken for part of it", async (t) => {
+  const desk = await openKeepingDesk(t);
+  const cancellations = [
+    "[떠나요] 예약이 취소되었습니다\n예약번호: 58210437",
+    "Subject: Canceled: Reservation HMAAAA1111",
+  ];
+  const unknown = [
+    "정다운님 9/19부터 2박 별채 예약하셨어요",
+    "새 손님 알림\n정다운 / 별채 / 2027.09.19~2027.09.21 / 15만원",
+    "Guest Dawn Jung booked Ocean from 19 Sep to 21 Sep 2027",
+  ];
+  for (const above of cancellations) {
+    for (const text of unknown) {
+      const { messages } = await desk.paste(`${above}\n${text}`);
+      assert.deepEqual(
+        [messages.length, messages[1]?.outcome],
+        [2, "inbox"],
+        `${above} ${text}`,
+      );
+    }
+  }
+});

@@ -14,6 +14,7 @@ const LINK = /https?:\/\/\S+/g;
 export const PRICE = /\d ?만? ?원|[₩$] ?\d|KRW/;
 export const TERMS =
   /^※|규정|정책|약관|수수료|유의|주의|안내 ?사항|취소 ?시|무료 ?취소|기한|%|policy|\bfees?\b|free cancel|\buntil\b|\bbefore\b/i;
+const PERSON_LABEL = /^(?:guest|customer|게스트|예약자|투숙객)$/;
 const ANY_LABEL = /^[^:[\]]{1,20}(?<!\d):/;
 
 const findLabels = labelFinder({
@@ -62,7 +63,11 @@ export function mayOpen(line) {
   if (!hasWord && !((isPersonal() || PRICE.test(text)) && tellsStay(text))) {
     return false;
   }
-  return !labelAtStart(text);
+  // "Guest Kim booked 19 to 21 Sep" is a sentence.
+  const label = labelAtStart(text);
+  return (
+    !label || (PERSON_LABEL.test(label.name) && hasWord && tellsStay(text))
+  );
 }
 
 const upTo = (lines, isEnd) => {

@@ -153,20 +153,28 @@ function opensAtNews(piece, line, rest) {
   const hasNewGuest =
     peopleIn(news).some(isNew) || (isNumbered && numbersIn(block).some(isNew));
   // A change tells two stays of one guest.
-  if (CHANGE_WORD.test(told) && !hasNewGuest) return false;
+  const isChange = ["booked", "cancelled"].includes(piece.headline?.says)
+    ? false
+    : CHANGE_WORD.test(told);
+  if (isChange && !hasNewGuest) return false;
+  // A cancellation is whole without any dates.
+  const isCalledOff =
+    piece.id && CANCEL_WORD.test(textOf(piece.lines.slice(0, TOP_LINES)));
   if (tellsStay(text)) {
     const isDone =
-      (piece.headline && (piece.hasFacts || piece.id)) || hasToldStay(piece);
-    return isDone && (hasNewGuest || hasNewDay);
+      (piece.headline && (piece.hasFacts || piece.id)) || isCalledOff;
+    return (isDone || hasToldStay(piece)) && (hasNewGuest || hasNewDay);
   }
   // An agency's long mail has dates and numbers all through its rates and terms.
   const isDeadline = daysIn(text).length > 0 && !peopleIn(text).length;
   const isTitle =
     !isDeadline && (/[가-힣]/.test(text) || findHeadline(general, [text]));
-  const isNews = block.split("\n").some(tellsStay)
+  const hasStayLine = block.split("\n").some(tellsStay);
+  const isNews = hasStayLine
     ? hasNewDay || hasNewGuest
     : hasNewDay && (hasNewGuest || (tag && hasWord));
-  return Boolean(isTitle && isNews) && hasToldStay(piece);
+  const isDone = (isCalledOff && hasStayLine) || hasToldStay(piece);
+  return Boolean(isTitle && isNews && isDone);
 }
 
 /** Whether a message in no known layout starts at `line`. `following` are the lines after it. */

@@ -100,7 +100,9 @@ export function agrees(text, field, slot, values, currency) {
     );
   }
   const value = valueAt(text, field, slot, currency);
-  if (typeof value !== "string") return (value ?? given ?? 0) === (given ?? 0);
+  // A slot may be empty this time, and a party may leave out its children.
+  if (value === undefined) return text.length <= 1 || slot.shape === "party";
+  if (typeof value === "number") return value === (given ?? 0);
   const plain = slot.shape === "phone" ? readPhone(given ?? "") : given;
   return squeezed(value) === squeezed(plain ?? "");
 }

@@ -5,7 +5,9 @@ import { roomNameKey } from "../../../../rules/rooms.js";
 import { CANCEL_WORD } from "../messages/signs.js";
 import {
   hasDate,
+  LEAP_YEAR,
   readAmount,
+  readStart,
   readDate,
   readGuests,
   readPhone,
@@ -60,6 +62,9 @@ const numbersIn = (text) => text.match(/\d+/g) ?? [];
 const costIf = (isPossible, isUnusual) =>
   isPossible ? Number(Boolean(isUnusual)) : undefined;
 
+const isPhone = (text) =>
+  PHONE.test(text) && text.includes("(") === text.includes(")");
+
 const isFreeText = (text, { hasSeparator }) =>
   !tellsState(text) && (hasSeparator || !SEPARATOR.test(text));
 
@@ -87,7 +92,7 @@ export const SHAPES = {
       costIf(
         DATE.test(text) ||
           BARE_DAY.test(text) ||
-          (WORDY_DATE.test(text) && hasDate(text)),
+          (WORDY_DATE.test(text) && hasDate(asDateText(text))),
         numbersIn(text).length !== numbers,
       ),
   },
@@ -104,7 +109,7 @@ export const SHAPES = {
   phone: {
     most: 20,
     isOptional: true,
-    cost: (text) => costIf(PHONE.test(text) || text === "-", /\s/.test(text)),
+    cost: (text) => costIf(isPhone(text) || text === "-", /\s/.test(text)),
   },
   name: { most: 20, cost: nameCost },
   room: {
@@ -128,9 +133,13 @@ export const traitsOf = (shape, text) => ({
     SEPARATOR.test(text) && { hasSeparator: true }),
 });
 
-/** "7.9", "7-9" and "0709" are dates only because the owner showed one there. */
+/** "7.9", "7-9", "0709" and "9 juil." are dates only because the owner showed one there. */
 export function asDateText(text) {
   if (hasDate(text)) return text;
+  if (WORDY_DATE.test(text)) {
+    const start = readStart(`${text} ${LEAP_YEAR}`, {});
+    return start ? `${start.month}월 ${start.day}일` : "";
+  }
   const numbers = numbersIn(text);
   return (numbers.length > 1 ? numbers : (text.match(/\d\d/g) ?? [])).join("/");
 }
