@@ -481,3 +481,18 @@ imapTest(
     assert.deepEqual(await desk.why(), []);
   },
 );
+
+test("a site that writes nearly as a taught one does keeps its own messages", async (t) => {
+  const desk = await openClassroom(t);
+  await desk.teach(SENTENCE);
+  const { id: channelId } = await desk.connect("coolstay", {
+    commissionPct: 9,
+  });
+  const text = SENTENCE(THIRD).replace("달빛여행", "별빛숙소");
+  await desk.post("/intake/messages", { text, channelId });
+  const [item] = await desk.inbox();
+  assert.deepEqual(
+    [item.channelId, item.report.checkIn],
+    [channelId, THIRD.checkIn],
+  );
+});

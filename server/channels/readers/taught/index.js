@@ -96,7 +96,7 @@ export function readByLayouts(
     : { ...found, text };
   return {
     report,
-    taught: taughtBy(layout),
+    taught: { ...taughtBy(layout), isExact },
   };
 }
 

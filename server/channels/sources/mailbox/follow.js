@@ -8,7 +8,7 @@ import { noteLook } from "./progress.js";
 import { learnServerName, takeNextMail } from "./takeMail.js";
 
 // Each folder costs a command a round, and providers limit how many they answer.
-const SHORTEST_PAUSE_MS = 2000;
+const SHORTEST_PAUSE_MS = 1000;
 const PAUSE_PER_FOLDER_MS = 300;
 // Now and then every folder is opened, whatever its counters say.
 const FULL_LOOK_MS = MINUTE_MS;

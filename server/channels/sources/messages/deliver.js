@@ -38,9 +38,9 @@ function channelMentioned({ mentioned, report }, channels) {
 /** Null if the message's channel is not known or not connected. `chosen` is the owner's pick. */
 export function channelFor(message, channels, chosen) {
   const { channelCode, isBranded, heading, report } = message;
-  if (message.taught) {
-    return channels.find(({ id }) => id === message.taught.channelId) ?? null;
-  }
+  const taught = channels.find(({ id }) => id === message.taught?.channelId);
+  // Several sites may write nearly alike, so only an exact fit outranks a name.
+  if (message.taught?.isExact) return taught ?? null;
   const withCode = (code) => channels.find((it) => it.code === code);
   const named =
     withCode(channelCode) ??
@@ -58,6 +58,7 @@ export function channelFor(message, channels, chosen) {
     (message.isNamed ? named : (chosen ?? named)) ??
     ownName ??
     chosen ??
+    taught ??
     (channelCode ? null : channelMentioned(message, channels))
   );
 }
