@@ -311,6 +311,17 @@ test("the question about a spoilt edit goes when the row is mended, or put back"
   }
 });
 
+test("a channel's cancellation leaves the room of the same row that was taken by phone", async (t) => {
+  const desk = await openLedger(t);
+  await desk.report("naver", { ...LEE, externalId: "N1" });
+  await desk.take({ ...LEE, otherRoomCodes: ["Forest"] });
+  await desk.report("naver", { kind: "cancelled", externalId: "N1" });
+  assert.deepEqual(
+    (await desk.live()).map((it) => it.roomName),
+    ["Forest"],
+  );
+});
+
 test("after any edits of one sheet, the stays are the sheet's rows", async (t) => {
   const { app } = await openChannelDesk(t);
   const place = fc.record({

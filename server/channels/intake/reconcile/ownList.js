@@ -1,24 +1,20 @@
 // What people tell of a stay: a row of the owner's own list, or a channel's booking entered by hand.
 // The stay is then the desk's to edit, so a row is applied once, and an edit of it only where it differs.
-import { pick } from "es-toolkit";
-import {
-  DIRECT_DEFAULTS,
-  editableFields,
-} from "../../../../rules/reservations.js";
 import { catalogueEntry } from "../../catalogue/index.js";
-import { addStay, cancel, revive } from "./draft.js";
-import { GUEST_FIELDS, isMasked } from "./guests.js";
+import { cancel } from "./draft.js";
 import { addBooking, askAbout, isSetAside } from "./inputs.js";
 import { matchOwnRooms } from "./match.js";
 import { hasNumber, matchByHand, matchListedRooms } from "./matchOwn.js";
+import {
+  addListedStay,
+  asFilledIn,
+  giveToChannel,
+  isTheDesks,
+  takeChanges,
+} from "./ownFields.js";
 import { partsOf } from "./rooms.js";
-import { datesOf, isLive, numberOf, overlaps } from "./stays.js";
+import { isLive, numberOf, overlaps } from "./stays.js";
 import { isForeign, isOwn } from "./word.js";
-
-const PLACE = ["roomId", "checkIn", "checkOut"];
-const DETAILS = [...GUEST_FIELDS, "amount", "paidAmount", "paymentMethod"];
-
-const isTheDesks = (stay) => editableFields(stay).includes("checkIn");
 
 function statusOf({ kind, noShow }) {
   if (kind === "cancelled") return "cancelled";
@@ -53,125 +49,36 @@ function roomsIn(draft, { report, roomId }) {
   });
 }
 
-/** It is the channel's from now on, and the channel's own word will outrank what people typed. */
-function giveToChannel(stay, channelId) {
-  Object.assign(stay, {
-    source: "channel",
-    channelId,
-    soldRoomId: stay.roomId,
-    soldVia: null,
-    discountId: null,
-    byHand: true,
-  });
-  if (stay.isNew || stay.paidAmount === 0) stay.paymentMethod = "channel";
-}
-
-/** A channel that is not connected yet is noted as `soldVia`, and gets the stay once it is. */
-function noteSeller(stay, { channelId, soldOn = null, source = "phone" }) {
-  if (stay.channelId && !stay.byHand) return;
-  if (channelId) return giveToChannel(stay, channelId);
-  const direct = { channelId: null, soldRoomId: null, byHand: false };
-  Object.assign(stay, direct, { source, soldVia: soldOn });
-}
-
-function addListedStay(draft, part, id) {
-  const stay = addStay(draft, {
-    ...DIRECT_DEFAULTS,
-    ...pick(part, [...PLACE, "status", "foreignAmount"]),
-    ...(id && { id }),
-    adults: null,
-    children: null,
-    amountIsTyped: true,
-  });
-  noteSeller(stay, part);
-  for (const field of [...DETAILS, "externalId", "memo"]) {
-    stay[field] = part[field] ?? stay[field];
-  }
-  return stay;
-}
-
-/** What the desk wrote since the row's last import stays. */
-function memoAfter({ memo }, was = "", now = "") {
-  if (was && memo.includes(was)) return memo.replace(was, () => now).trim();
-  return memo.includes(now) ? memo : `${memo}\n${now}`.trim();
-}
-
-/** Gives `stay` what `part` says otherwise than `earlier`. False if the channel's word overrules some of it. */
-function takeChanges(draft, stay, earlier, part) {
-  const isChanged = (field) =>
-    part[field] !== undefined && part[field] !== earlier[field];
-  if (part.soldOn !== earlier.soldOn) noteSeller(stay, part);
-  const editable = editableFields(stay);
-  for (const field of [...DETAILS, "externalId"].filter(isChanged)) {
-    if (editable.includes(field) || !stay.channelId) stay[field] = part[field];
-  }
-  if (isChanged("amount") && editable.includes("amount")) {
-    Object.assign(stay, { amountIsTyped: true, discountId: null });
-  }
-  if (part.memo !== earlier.memo) {
-    stay.memo = memoAfter(stay, earlier.memo, part.memo);
-  }
-
-  const moves = [...PLACE, "status"].filter(isChanged);
-  if (!isTheDesks(stay)) {
-    return moves.every((field) => stay[field] === part[field]);
-  }
-  if (moves.includes("roomId")) {
-    stay.roomId = part.roomId;
-    stay.soldRoomId &&= part.roomId;
-  }
-  if (isChanged("checkIn") || isChanged("checkOut")) {
-    Object.assign(stay, datesOf(part));
-  }
-  if (part.status !== "confirmed") {
-    const isNews = moves.includes("status") && stay.status === "confirmed";
-    if (isNews) stay.status = part.status;
-  } else if (moves.length > 0) {
-    revive(draft, stay);
-  }
-  return true;
-}
-
-/** As the earlier row of a stay that no row made, this leaves only its blanks to be filled. */
-function asFilledIn(stay, part) {
-  const isBlank = (field) =>
-    [null, 0].includes(stay[field]) ||
-    (field === "guestName" && isMasked(stay.guestName));
-  const filled = [...DETAILS, "externalId"].filter((it) => !isBlank(it));
-  return {
-    ...pick(part, [...PLACE, ...filled]),
-    // The desk knows better than the list who has come, and whose stay fell through.
-    status:
-      part.status === "confirmed" && (isLive(stay) || !stay.channelId)
-        ? part.status
-        : stay.status,
-  };
-}
-
 /** The row's stays get a booking, by which its edits and the channel's messages find them. */
 function attach(draft, input, stays) {
-  const booking =
-    stays.find((it) => it.booking)?.booking ??
-    Object.assign(addBooking(draft), {
-      state: "booked",
-      position: input.position,
-    });
   for (const stay of stays) {
-    stay.booking ??= booking;
+    // A room that the guest took by phone is no part of a channel's order.
+    const sibling = stays.find(
+      (it) => it.booking && it.channelId === stay.channelId,
+    );
+    stay.booking ??=
+      sibling?.booking ??
+      Object.assign(addBooking(draft), {
+        state: "booked",
+        position: input.position,
+      });
+    const { booking, channelId } = stay;
+    booking.channelId = channelId;
+    if (channelId) booking.datesFrom ??= "report";
+    // While the desk can still mend a stay's number, only the stay has it.
+    if (
+      channelId &&
+      !stay.byHand &&
+      !numberOf(stay) &&
+      input.report.externalId
+    ) {
+      stay.externalId = booking.externalId = input.report.externalId;
+    }
     draft.claimed.add(stay.id);
     if (input.route === "hand") stay.by = "owner";
     else stay.note = { code: "imported" };
   }
-  const sold = stays.find((it) => it.channelId && it.booking === booking);
-  booking.channelId = sold?.channelId ?? null;
-  if (sold) {
-    booking.datesFrom ??= "report";
-    // While the desk can still mend a stay's number, only the stay has it.
-    if (!sold.byHand && !numberOf(sold) && input.report.externalId) {
-      sold.externalId = booking.externalId = input.report.externalId;
-    }
-  }
-  Object.assign(input, { bookingId: booking.id, stays });
+  Object.assign(input, { bookingId: stays[0].booking.id, stays });
 }
 
 function whatIsLacking(report, parts) {
