@@ -166,3 +166,62 @@ test("an unknown message below a cancellation that has no dates is not taken for
     }
   }
 });
+
+test("news of a booking is kept, whatever else its words are like", async (t) => {
+  const desk = await openKeepingDesk(t);
+  for (const text of [
+    "[떠나요] 당일예약 / 오늘 15시 입실 예정 / 한예린 / 7/1~7/2",
+    "[떠나요] 내일 입실 예정인 한예린 고객의 일정이 7/5~7/6으로 변경되었습니다",
+    "[떠나요] 예약 변경 요청이 처리되었습니다. 한예린 8/21~8/23",
+    "새 메시지: [떠나요] 예약이 취소되었습니다 한예린 8/20~8/22",
+    "[떠나요] 예약알림\n한예린 8/20~8/22 / 예약문의 ☎1588-0000",
+    "[떠나요] 이벤트룸 8/20 입실일이 변경되었습니다",
+    "[떠나요] 한예린님 환불 완료 8/20",
+    "떠나요에서는 8/20 한예린 예약을 취소 처리했습니다",
+  ]) {
+    assert.equal((await desk.forward(text)).inbox, 1, text);
+  }
+  const subject = "Nora accepted your change request";
+  const mail = { from: "automated@airbnb.com", subject, text: "HMZX12CV34" };
+  assert.equal((await desk.upload(mail)).inbox, 1);
+});
+
+test("other businesses' texts are not stored, though they cancel or name a channel", async (t) => {
+  const desk = await openKeepingDesk(t);
+  for (const text of [
+    "[바른치과] 예약이 취소되었습니다.\n예약번호: 20481234",
+    "[G마켓] 반품/취소 접수 완료 주문번호 4012345678",
+    "우리카드(1234)승인취소 150,000원 07/01 12:30 야놀자",
+    "[떠나요] 시스템 점검 안내 7/5 02:00~7/5 04:00",
+    "우리 7/20에 떠나요! 7/23에 와요",
+  ]) {
+    assert.equal((await desk.forward(text)).outcome, "not_a_booking", text);
+  }
+});
+
+test("a headline that says two things neither books nor cancels", async (t) => {
+  const desk = await openKeepingDesk(t);
+  const under = (headline, id) =>
+    `[떠나요] ${headline}\n예약번호: ${id}\n객실: Ocean A\n입실: 2027-09-03\n퇴실: 2027-09-05`;
+  await desk.forward(under("예약이 확정되었습니다 (무료취소)", "DN-1001"));
+  const before = await desk.stays();
+  assert.equal(before.length, 2);
+  for (const headline of [
+    "예약 신청이 취소되었습니다",
+    "예약완료 건 환불 처리",
+    "입금대기 예약 자동취소",
+    "미입금 시 예약이 취소됨을 알려드립니다",
+    "예약 취소 안내 - 오늘 18시 자동 취소 예정",
+    "예약이 확정되었습니다. 예약 취소 안내는 아래 참고",
+    "예약 취소 완료 건 복구 안내",
+  ]) {
+    for (const id of ["DN-1001", "DN-1002"]) {
+      assert.equal(
+        (await desk.forward(under(headline, id))).inbox,
+        1,
+        headline,
+      );
+    }
+  }
+  assert.deepEqual(await desk.stays(), before);
+});

@@ -252,3 +252,45 @@ test("an agency's mail in another form never books, since it may be the owner's 
   const text = messageText(FORMS.generalEnglish, { brand: "Harbour Hotel" });
   assertReads(text, { sender: "noreply@booking.com" }, UNKNOWN);
 });
+
+test("dates in an Airbnb guest's note are not the stay's", () => {
+  const mail = {
+    sender: AIRBNB,
+    subject: "Reservation confirmed - Nora Quill arrives Aug 20",
+  };
+  for (const note of [
+    "Check-in on Aug 19 would suit us better",
+    "Checkout Aug 21 is fine for my friend",
+    "체크인 8월 19일로 당길 수 있을까요?",
+  ]) {
+    const text = `${note}\nOcean A\nEntire home/apt\nCheck-in\nFri, Aug 20\nCheckout\nSun, Aug 22\nConfirmation code\nHMZX12CV34`;
+    assertReads(text, mail, { ...BOOKED, ...STAY });
+  }
+});
+
+test("a change that gives the old dates beside the new is asked about", () => {
+  const subject =
+    "Modification request accepted (booking no. #1650000000000099#)";
+  const text = ["Aug 20, 2027 - Aug 22, 2027", "Aug 21, 2027 - Aug 23, 2027"]
+    .map((dates) => `Staying period: ${dates}`)
+    .join("\n");
+  assertReads(
+    text,
+    { subject, sender: "noreply_htl@trip.com" },
+    { ...CHANGED, reason: "ambiguous_dates" },
+  );
+});
+
+test("Agoda's cancellation may be followed by the property's name", () => {
+  for (const name of ["Harbour Hotel", "바다숲 펜션"]) {
+    const subject = `Agoda Booking ID 1822334456 - CANCELLED ${name} / Language_English`;
+    assertReads("", { subject, sender: "no-reply@agoda.com" }, CANCELLED);
+  }
+});
+
+test("Expedia's total is read where it runs on after the taxes", () => {
+  const text = messageText(FORMS.expedia);
+  const runOn = text.replace(/\n(Total(?: Cost)?:)\s*/, "\nTaxes: 0 KRW $1");
+  assert.notEqual(runOn, text);
+  assertReads(runOn, {}, { amount: 320000 });
+});

@@ -5,7 +5,7 @@ import { CATALOGUE } from "../../catalogue/index.js";
 // Anyone can have an address at these, so one says nothing about a channel.
 const PUBLIC_MAIL = ["naver.com", "kakao.com", "daum.net", "gmail.com"];
 
-// Names that are also ordinary words or other services. They count only in a tag.
+// Names that are also ordinary words or other services. They count in a tag, or where the grammar makes them a site.
 const EVERYDAY = [
   "네이버",
   "Naver",
@@ -15,9 +15,11 @@ const EVERYDAY = [
   "Auction",
   "EAN",
   "쿠팡",
+  "떠나요",
 ];
 // What Korean joins to a name without a space.
-const JOINED = "(?:에서|으로|입니다|예약|고객|파트너|[로의를을가이는은에])?";
+const JOINED =
+  "(?:(?:앱|닷컴)?(?:에서[는도]?)?|으로|입니다|예약|고객|파트너|[로의를을가이는은에])?";
 // Channels pass on what guests write from addresses of their own.
 const GUEST_RELAY =
   /@(?:(?:guest|mchat)\.(?:booking|trip)|reply\.airbnb|agoda-messaging|m\.expediapartnercentral)\.com$/;
@@ -68,6 +70,9 @@ const ANY_NAME = wholeName(
   NAMES.map(({ written }) => written).filter((it) => !EVERYDAY.includes(it)),
 );
 
+const AS_A_SITE =
+  /(?<!\p{L})(쿠팡|떠나요)(?:에서|입니다|닷컴|앱| ?예약| ?파트너| 드림)|(?<=^[-– ]{0,3})(떠나요)(?!\S)/gmu;
+
 /** Whether `name` stands anywhere in `text`, and not as part of a longer word. */
 export const hasName = (text, name) => wholeName([name]).test(text);
 
@@ -77,6 +82,7 @@ export function channelsMentioned(text, sender = "") {
   const names = [
     ...(PUBLIC_MAIL.includes(host) ? [] : host.split(".")),
     ...Array.from(text.matchAll(ANY_NAME), ([, name]) => name),
+    ...Array.from(text.matchAll(AS_A_SITE), ([, a, b]) => a ?? b),
   ];
   const codes = [...new Set(names.map(fold))].flatMap(
     (folded) =>

@@ -1,5 +1,7 @@
 // From a message's labelled values to the fields of a report.
+import { nightsBetween } from "../../../../rules/dates.js";
 import {
+  countDates,
   findPhone,
   hasDate,
   readAmount,
@@ -50,7 +52,7 @@ function datedText(value, { block }) {
   return !/\d/.test(value) && hasDate(nearby) ? nearby : undefined;
 }
 
-function readStayFields(message) {
+export function readStayFields(message) {
   const checkIn = firstOf(message, "checkIn", datedText);
   const checkOut = firstOf(message, "checkOut", datedText);
   const nights = firstOf(message, "nights", readNights);
@@ -65,6 +67,26 @@ function readStayFields(message) {
   return (
     readings.find(({ problem }) => !problem) ??
     readings[0] ?? { problem: "no_dates" }
+  );
+}
+
+export const isRepeated = (labels) =>
+  labels.some(
+    ({ name, value }) => name === labels[0].name && value !== labels[0].value,
+  );
+
+/** A change may give the old dates beside the new, and some sites write the last night as the end. */
+export function hasRivalDates({ find, status }, { checkIn, checkOut }) {
+  if (!checkOut || status === "cancelled") return false;
+  const [arrivals, departures, stays] = ["checkIn", "checkOut", "stay"].map(
+    (field) => find(field).filter(({ value }) => hasDate(value)),
+  );
+  const nights = stays.length === 1 ? readNights(stays[0].value) : undefined;
+  return (
+    [arrivals, departures, stays].some(isRepeated) ||
+    departures.some(({ value }) => countDates(value) > 1) ||
+    stays.some(({ value }) => countDates(value) > 2) ||
+    (nights > 0 && nights !== nightsBetween(checkIn, checkOut))
   );
 }
 

@@ -35,6 +35,7 @@ export const either = (...patterns) => ({
  * - `headlines`: `{ cancelled, pending, changed, booked }` patterns, in which spaces mean nothing.
  *   The first that fits a line wins. `opener` starts a message but says no kind;
  *   `unknown` is the headline's shape with other words in it, which the owner must read.
+ * - `isMixed(line, says)`: the line fits that headline, but says something else as well.
  * - `labels`, `flowing`: see labelFinder. The fields are those of fields.js.
  * - `focus(body)`: the part to read. `read(message, fields)`: what labels cannot give. It may name the `status`.
  * - `lacks`: fields that this form never has. `isOtherMail(message)`: the sender's mail that is no booking.
@@ -74,7 +75,8 @@ export function findHeadline(layout, lines) {
       ) ?? {};
     if (!says) continue;
     const undoing = says === "cancelled" ? NOT_CANCELLED : NOT_BOOKED;
-    if (says === "unknown" || undoing.test(text)) return {};
+    const isUnsure = undoing.test(text) || layout.isMixed?.(text, says);
+    if (says === "unknown" || isUnsure) return {};
     return says === "changed"
       ? { status: "booked", isChange: true }
       : { status: says };

@@ -1,6 +1,6 @@
 // How much a message looks like a booking, which decides whether it is kept.
 import { hasDate } from "../values/index.js";
-import { isOtherMail, isOwnTrip } from "./otherMail.js";
+import { FIRM_NEWS, isOtherMail, isOwnTrip } from "./otherMail.js";
 import {
   BOOKING_WORD,
   hasKindWord,
@@ -11,10 +11,12 @@ import {
 } from "./signs.js";
 
 const MOST_CHARS = 4000;
+const INVITATION = /(?:받으|참여하|신청하|누리|예약하)세요|[하시]면 /;
 
 function readsAsBooking({ found, reason }, { layout, channelCode }) {
-  if (!reason) return true;
   const { kind, externalId, roomCode, checkIn, checkOut } = found;
+  // A dentist or a railway cancels by number too.
+  if (!reason) return Boolean(layout || channelCode || checkIn);
   if (layout) return Boolean(externalId || checkIn || kind);
   const signs = [kind, externalId, roomCode, checkOut].filter(Boolean).length;
   return channelCode ? signs >= 2 : Boolean(checkOut) && signs >= 3;
@@ -30,6 +32,7 @@ function likenessOfText(message, { found }, { channelCode }, text) {
     found.kind ||
     hasKindWord(title) ||
     (hasWord && hasDate(text)) ||
+    FIRM_NEWS.test(text) ||
     tellsStay(text);
   if (isLikely) return "likely";
   const hasNumber = numbersIn(text).length > 0;
@@ -52,8 +55,18 @@ function likenessOfText(message, { found }, { channelCode }, text) {
 export function likenessOf(message, reading, source) {
   const { layout, family, hasHeadline } = source;
   const text = `${message.subject}\n${message.body}`.slice(0, MOST_CHARS);
-  const hasDetails = () => numbersIn(text).length > 0 || tellsStay(text);
-  const isInItsLayout = hasHeadline || (layout && !reading.reason);
+  const hasDetails = () =>
+    !INVITATION.test(message.heading) &&
+    (numbersIn(text).length > 0 ||
+      tellsStay(text) ||
+      (!message.subject &&
+        hasDate(text) &&
+        (hasKindWord(text) || STAY_WORD.test(text))));
+  // A body that was copied without its subject opens with names, which may hold any word.
+  const { externalId, checkOut } = reading.found;
+  const isWhole =
+    !reading.reason || (!message.subject && externalId && checkOut);
+  const isInItsLayout = hasHeadline || (layout && isWhole);
   const isOther =
     family?.isOtherMail?.(message, hasHeadline) ||
     (!isInItsLayout && isOtherMail(message, reading.found, hasDetails));

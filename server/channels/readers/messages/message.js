@@ -1,7 +1,7 @@
 // Reads one message: picks its layout, and judges whether what was found is enough.
 import { readStatus, STATUS_FIELDS, withoutBlanks } from "../values/index.js";
 import { channelOfSender, channelOfTag, channelsMentioned } from "./brands.js";
-import { labelledFields } from "./fields.js";
+import { hasRivalDates, labelledFields } from "./fields.js";
 import { findHeadline, mayBeHeadline } from "./layout.js";
 import { general } from "./layouts/general.js";
 import { LAYOUTS } from "./layouts/index.js";
@@ -107,8 +107,12 @@ function readWith(layout, message, { status, isChange } = {}) {
   };
   const { status: said, statusWord, problem, doubt, ...fields } = read;
   const found = withoutBlanks({ ...kindFields(said, statusWord), ...fields });
-  const reason = missingFrom(found, layout.lacks, problem) ?? doubt;
-  return { found, reason, isDoubted: Boolean(doubt) };
+  // Naver's change gives the old dates under the old number.
+  const mayBeOldDates =
+    found.isChange && !found.replacesExternalId && hasRivalDates(text, found);
+  const doubted = doubt ?? (mayBeOldDates ? "ambiguous_dates" : undefined);
+  const reason = missingFrom(found, layout.lacks, problem) ?? doubted;
+  return { found, reason, isDoubted: Boolean(doubted) };
 }
 
 /** What a channel's own layout missed, the general reader may have found. */

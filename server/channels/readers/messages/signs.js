@@ -9,8 +9,9 @@ export const BOOKING_WORD =
 export const CANCEL_WORD =
   /취소|노쇼|cancel|no-?show|annul|storn|キャンセル|取消|hủy|huỷ|batal/i;
 export const CHANGE_WORD = /변경|modif|amend|\bchanged?\b|変更/i;
+const DEAL_WORD = /새 ?주문|신규 ?주문|환불|캔슬|계약|결제(?:했|하셨| ?완료)/;
 export const STAY_WORD =
-  /숙박|투숙|입실|체크인|객실|\d ?박|check-?in|\d nights?/i;
+  /숙박|투숙|입실|체크인|객실|\d ?박(?!스)|check-?in|\d nights?/i;
 
 const MOST_NUMBERS = 40;
 const MOST_LINES = 40;
@@ -23,7 +24,9 @@ const DATE_OR_PHONE =
 export const findIds = labelFinder({ id: ID_LABELS }, { flowing: true });
 
 export const hasKindWord = (text) =>
-  [BOOKING_WORD, CANCEL_WORD, CHANGE_WORD].some((word) => word.test(text));
+  [BOOKING_WORD, CANCEL_WORD, CHANGE_WORD, DEAL_WORD].some((word) =>
+    word.test(text),
+  );
 
 /** Everything in `text` that could be the number of a booking that we know. */
 export const tokensIn = (text) =>

@@ -120,7 +120,9 @@ function settle(written, options) {
 
 /** The count in "(2박 3일)", "2 nights" or a bare "2"; undefined if there is none. */
 export function readNights(text) {
-  const match = /(?<!\d)(\d{1,3}) ?(?:박|泊|nights?\b)|^(\d{1,3})$/i.exec(text);
+  const match = /(?<!\d)(\d{1,3}) ?(?:박(?!스)|泊|nights?\b)|^(\d{1,3})$/i.exec(
+    text,
+  );
   return match ? Number(match[1] ?? match[2]) : undefined;
 }
 

@@ -1,5 +1,5 @@
 import { hasDate, readGuests } from "../../values/index.js";
-import { asNet, oneLine, priceOf, stayIn } from "../fields.js";
+import { asNet, oneLine, priceOf, readStayFields, stayIn } from "../fields.js";
 import { defineLayout, either } from "../layout.js";
 import { CANCEL_WORD } from "../signs.js";
 
@@ -9,6 +9,8 @@ const LISTING_TYPE =
   /^(?:entire [\w/ ]{2,25}|(?:private|shared|hotel) room(?: in [\w ]{2,25})?|room|[가-힣 ]{1,12} 전체|개인실|다인실|호텔 객실|방|chambre|ゲストルーム|個室|.{0,8}貸切)$/i;
 const LISTING_NUMBER = /^(?:listing|리스팅 ?(?:번호)?|リスティング) ?#\d/i;
 const DATES_LABEL = /^(?:check-?in|체크인|チェックイン)(?:\s|$)/i;
+const TABLE_TOP =
+  /^(?:check-?in|체크인|チェックイン)(?:\s(?:check-?out|체크아웃|チェックアウト))?$/i;
 const CANCELLED_SENTENCE = /예약 ?건?\(HM\w{8}\).{0,20}취소(?:되었|했|됐)/;
 const PAYOUT_HEADING =
   /^(?:host payout|호스트 (?:대금|수령액|정산금)|ホストの受取金)$/im;
@@ -27,6 +29,7 @@ const OTHER_TEMPLATE =
   /_TO_GUEST$|REMINDER|INQUIR|_RTB_|REVIEW|MESSAGING|PAYOUT|ALTERATION_REQUEST/;
 const OTHER_HEADING =
   /^re:|^pending|reminder|request|[ie]nquiry|pre-approv|payout|review|message|wants to change|대기 ?중|요청|문의|후기|대금|메시지|리마인더|곧 |변경하고 싶|保留中|リクエスト|リマインダー|ご希望|お問い?合わ?せ|レビュー/i;
+const ACCEPTED = /\baccepted\b|수락(?:되었|됐|했)/i;
 const HOSTS_SIGN =
   /\/hosting\/|listing #|your guest|you earn|host payout|리스팅|호스트 수익/i;
 const TRAVELLERS_SIGN =
@@ -37,9 +40,11 @@ function isOtherMail({ template = "", subject, heading, whole }, hasHeadline) {
   if (OTHER_TEMPLATE.test(template)) return true;
   if (hasHeadline && subject) return false;
   const isOwnTrip = TRAVELLERS_SIGN.test(whole) && !HOSTS_SIGN.test(whole);
-  const mayCancel = CANCEL_WORD.test(heading) && !/^re:/i.test(heading);
+  const mayBeNews =
+    (CANCEL_WORD.test(heading) || ACCEPTED.test(heading)) &&
+    !/^re:/i.test(heading);
   return (
-    isOwnTrip || (!hasHeadline && !mayCancel && OTHER_HEADING.test(heading))
+    isOwnTrip || (!hasHeadline && !mayBeNews && OTHER_HEADING.test(heading))
   );
 }
 
@@ -87,6 +92,14 @@ function hostAmount(text) {
   const fee = priceOf(section, "fee", { signed: true });
   if (!net || !fee) return asNet(net);
   return { ...net, amount: net.amount + Math.abs(fee.amount) };
+}
+
+/** From the table of dates on. A guest's note stands above it, and may name dates and count heads too. */
+function tableOf({ lines, body }) {
+  const start = lines.findLastIndex(
+    (line, i) => TABLE_TOP.test(line) && lines.slice(i, i + 3).some(hasDate),
+  );
+  return start < 0 ? body : lines.slice(start).join("\n");
 }
 
 /** A cancellation has no table. Its dates stand in the sentence with the code, and in the subject. */
@@ -145,10 +158,7 @@ const mail = defineLayout({
       lines.some((line) => LISTING_NUMBER.test(line)) &&
       CANCELLED_SENTENCE.test(body);
     const status = isCancelledCopy ? "cancelled" : text.status;
-    // Below the dates, since a guest's note above them may count heads too.
-    const details = body.slice(
-      Math.max(0, body.search(/^(?:check-?in|체크인)\s/im)),
-    );
+    const details = tableOf(text);
     const party = /^(?:\d{1,2} adults?|성인 \d{1,2}명).*/im.exec(details);
     return {
       status,
@@ -157,6 +167,7 @@ const mail = defineLayout({
         .find(Boolean),
       roomCode: roomCode ?? listingIn(lines),
       guestName: guestName ?? guestOf(text),
+      ...readStayFields({ ...text, find: mail.findLabels(details) }),
       ...(party && readGuests(party[0])),
       ...(status === "cancelled" ? cancelledStay(text) : hostAmount(text)),
     };

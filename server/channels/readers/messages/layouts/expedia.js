@@ -1,11 +1,12 @@
 import { readPhone } from "../../values/index.js";
 import { brandIn } from "../brands.js";
-import { asNet, firstOf, priceOf } from "../fields.js";
+import { asNet, firstOf, priceIn, priceOf } from "../fields.js";
 import { defineLayout } from "../layout.js";
 
 const TITLE = /^(?:New Reservation|Cancell?ation|Change|Modif\w+)$/i;
 // A change repeats the whole booking twice: as it was, then as it is.
 const NEW_VERSION = /^Updated Reservation\b/im;
+const TOTAL = /(?<![A-Za-z])Total(?: Cost)? ?:\s?([^\n\t:]{1,30})/;
 const PARTY = /\d,? \d{4}\s(\d\d?)\s(\d\d?)\b/;
 
 /** The selling brand's logo or name stands between the title and the property's name. */
@@ -19,7 +20,8 @@ function brandOf({ lines }) {
 
 /** "Total Booking Amount" is what the guest pays. A plain total is net when Expedia collects. */
 function priceOfStay(text, isPrepaid) {
-  const total = priceOf(text, "total");
+  // The text part may run the total on after the taxes.
+  const total = priceIn(TOTAL.exec(text.body)?.[1], text);
   return (
     priceOf(text, "gross") ??
     (isPrepaid ? asNet(total ?? priceOf(text, "payout")) : total)
@@ -58,11 +60,10 @@ export const expedia = defineLayout({
     adults: "Adults",
     kids: "Kids/Ages",
     gross: "Total Booking Amount",
-    total: "Total Cost|Total",
     payout: "Amount to Charge Expedia Group|Amount to Charge Expedia",
     requests: "Special Request|Special Requests",
     other:
-      "Booked on|Changed on|Cancelled on|Guest Email|Room Type Code|Pricing Model|Payment Instructions|Room Nights|Hotel Conf|Hotel Cancel Conf|Daily Rate|Daily Base Rate|Additional Booking Info",
+      "Total Cost|Total|Booked on|Changed on|Cancelled on|Guest Email|Room Type Code|Pricing Model|Payment Instructions|Room Nights|Hotel Conf|Hotel Cancel Conf|Daily Rate|Daily Base Rate|Additional Booking Info",
   },
   read(text) {
     const isPrepaid = /Expedia collects?\b|Guest has PRE-?PAID/i.test(

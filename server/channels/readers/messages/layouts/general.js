@@ -1,7 +1,5 @@
 // For any channel whose layout is not known: the usual Korean and English words.
-import { nightsBetween } from "../../../../../rules/dates.js";
-import { countDates, hasDate, readNights } from "../../values/index.js";
-import { firstOf, idIn } from "../fields.js";
+import { firstOf, hasRivalDates, idIn, isRepeated } from "../fields.js";
 import { defineLayout, either } from "../layout.js";
 
 export const ID_LABELS =
@@ -27,25 +25,17 @@ const KO_BOOKED =
 const EN_BOOKED =
   /new (?:booking|reservation|order)|(?:booking|reservation|order)(?:[#\w.-]{0,30}?) (?<!not|un|be)confirmed|(?:booking|reservation) confirmation(?!code|n)|confirmed (?:booking|reservation)/;
 
-const isRepeated = (labels) =>
-  labels.some(
-    ({ name, value }) => name === labels[0].name && value !== labels[0].value,
-  );
+const TERMS =
+  /무료취소|(?:취소|환불)(?:\(환불\))?(?:불가|가능|규정|정책)|freecancell?ation|cancell?ationpolicy|(?:non-?)?refundable/gi;
+const CALLS_OFF = /취소|환불|철회|노쇼|cancel|refund/i;
+const NOT_FINAL =
+  /예정|불가|복구|(?:[었됐했되]나|까|인가)요|\?|(?:입금|완료|취소)시(?![간각])|[하되으]면|안내[는를]|확정(?:되었|됐)(?!던)|willbe|unless|reinstat/i;
 
-/** A change may give the old dates beside the new, and some sites write the last night as the end. */
-function hasRivalDates({ find, status }, { checkIn, checkOut }) {
-  if (!checkOut || status === "cancelled") return false;
-  const [arrivals, departures, stays] = ["checkIn", "checkOut", "stay"].map(
-    (field) => find(field).filter(({ value }) => hasDate(value)),
-  );
-  const nights = stays.length === 1 ? readNights(stays[0].value) : undefined;
-  return (
-    [arrivals, departures, stays].some(isRepeated) ||
-    departures.some(({ value }) => countDates(value) > 1) ||
-    stays.some(({ value }) => countDates(value) > 2) ||
-    (nights > 0 && nights !== nightsBetween(checkIn, checkOut))
-  );
-}
+/** "예약 신청이 취소되었습니다" books nothing, and "미입금 시 예약이 취소됨" cancels nothing. */
+const isMixed = (line, says) =>
+  says === "cancelled"
+    ? NOT_FINAL.test(line)
+    : CALLS_OFF.test(line.replace(TERMS, ""));
 
 export const general = defineLayout({
   headlines: {
@@ -54,6 +44,7 @@ export const general = defineLayout({
     changed: either(KO_CHANGED, EN_CHANGED),
     booked: either(KO_BOOKED, EN_BOOKED),
   },
+  isMixed,
   labels: {
     id: ID_LABELS,
     status: "상태|예약 상태|진행 상태|Status|Booking status|Reservation status",

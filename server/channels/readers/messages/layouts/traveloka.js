@@ -1,8 +1,8 @@
 import { readGuests } from "../../values/index.js";
 import { firstOf, oneLine, roomsOf } from "../fields.js";
-import { defineLayout } from "../layout.js";
+import { defineLayout, either } from "../layout.js";
 
-const ID = /Itinerary ID:?\s?(\d{8,20})/i;
+const ID = /(?:Itinerary ID:?|Traveloka CANCELLATION)\s?(\d{8,20})/i;
 // "(2 × ) Deluxe Double", then the party.
 const ROOM_ROW =
   /\((\d\d?) ?[×x] ?\)\s?([^]{1,150}?)\s(\d\d? Adult\(s\))(?:,?\s(\d\d? Child))?/gi;
@@ -13,9 +13,13 @@ const subjectWith = (words) => ({
 
 export const traveloka = defineLayout({
   code: "traveloka",
-  marks: /- Traveloka Itinerary ID|Itinerary ID[^]{0,400}Customer First Name/i,
+  marks:
+    /- Traveloka Itinerary ID|Traveloka CANCELLATION \d|Itinerary ID[^]{0,400}Customer First Name/i,
   headlines: {
-    cancelled: subjectWith("CANCELL?ED|(?:Booking)? Cancellation"),
+    cancelled: either(
+      subjectWith("CANCELL?ED|(?:Booking)? Cancellation"),
+      /^Traveloka CANCELLATION \d{8,20}$/,
+    ),
     changed: subjectWith("AMENDED|MODIFIED"),
     booked: subjectWith("CONFIRMED"),
     unknown: subjectWith(".{1,40}"),
