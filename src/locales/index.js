@@ -2,6 +2,7 @@ import enAccount from "./en/account";
 import enAlerts from "./en/alerts";
 import enChannels from "./en/channels";
 import enDesk from "./en/desk";
+import enGrid from "./en/grid";
 import enImports from "./en/imports";
 import enInbox from "./en/inbox";
 import enRooms from "./en/rooms";
@@ -11,6 +12,7 @@ import koAccount from "./ko/account";
 import koAlerts from "./ko/alerts";
 import koChannels from "./ko/channels";
 import koDesk from "./ko/desk";
+import koGrid from "./ko/grid";
 import koImports from "./ko/imports";
 import koInbox from "./ko/inbox";
 import koRooms from "./ko/rooms";
@@ -39,6 +41,7 @@ export const WORDS = {
     alerts: enAlerts,
     channels: enChannels,
     desk: enDesk,
+    grid: enGrid,
     imports: enImports,
     inbox: enInbox,
     rooms: enRooms,
@@ -49,6 +52,7 @@ export const WORDS = {
     alerts: koAlerts,
     channels: koChannels,
     desk: koDesk,
+    grid: koGrid,
     imports: koImports,
     inbox: koInbox,
     rooms: koRooms,

@@ -6,6 +6,7 @@ import { nightsOf } from "../../../rules/dates.js";
 import { precompiled } from "../../db/precompiled.js";
 import { changeProperty } from "../../properties/change.js";
 import { setMappingColumns } from "../stored.js";
+import { markSetByHand } from "./reconcile/closedNights.js";
 import { datesKey } from "./reconcile/stays.js";
 import { asRuns, byNight, saveRuns } from "./tables.js";
 
@@ -116,33 +117,47 @@ export async function attachLink(change, mapping, before) {
   await follow(trx, mapping, own, link);
 }
 
+/** Lets `edit` change the Map of what `table` has for each coming night of the mapping's link. */
+async function editNights(change, mapping, table, edit) {
+  const { trx, today } = change;
+  const link =
+    (await findLink(trx, mapping.id)) ?? (await addLink(change, mapping));
+  const rows = await trx
+    .selectFrom(table)
+    .selectAll()
+    .where("linkId", "=", link.id)
+    .execute();
+  const nights = byNight(rows, today);
+  edit(nights);
+  await saveRuns(trx, table, link.id, asRuns(nights));
+}
+
 /**
  * The channel has just read that `ranges` are closed, and that all other nights are free.
  * `isBlind` says that its link could not be read just before, so a guest may hide in those nights.
  */
 export function noteExportRead(app, mapping, ranges, { isBlind }) {
   return changeProperty(app, mapping.propertyId, async (change) => {
-    const { trx, now, today } = change;
-    const link =
-      (await findLink(trx, mapping.id)) ?? (await addLink(change, mapping));
-    const rows = await trx
-      .selectFrom("exportedNights")
-      .selectAll()
-      .where("linkId", "=", link.id)
-      .execute();
-    const nights = byNight(rows, today);
-    const closed = new Set(
-      ranges.flatMap(({ from, to }) => nightsOf(from, to)),
-    );
-    for (const [night, read] of nights) {
-      if (!closed.has(night))
-        nights.set(night, { ...read, freedAt: read.freedAt ?? now });
-    }
-    const justRead = { readAt: now, freedAt: null, isBlind: Number(isBlind) };
-    for (const night of closed) {
-      if (!nights.has(night) || nights.get(night).freedAt)
-        nights.set(night, justRead);
-    }
-    await saveRuns(trx, "exportedNights", link.id, asRuns(nights));
+    const { now } = change;
+    await editNights(change, mapping, "exportedNights", (nights) => {
+      const closed = new Set(
+        ranges.flatMap(({ from, to }) => nightsOf(from, to)),
+      );
+      for (const [night, read] of nights) {
+        if (!closed.has(night))
+          nights.set(night, { ...read, freedAt: read.freedAt ?? now });
+      }
+      const justRead = { readAt: now, freedAt: null, isBlind: Number(isBlind) };
+      for (const night of closed) {
+        if (!nights.has(night) || nights.get(night).freedAt)
+          nights.set(night, justRead);
+      }
+    });
   });
 }
+
+/** The owner has `closed` and `reopened` these nights on the listing's own page. Call it in an intake turn. */
+export const noteSetByHand = (change, mapping, { closed, reopened }) =>
+  editNights(change, mapping, "linkNights", (nights) =>
+    markSetByHand({ nights }, closed, reopened, change.now),
+  );

@@ -2,6 +2,7 @@
 //   guest      a stay has it
 //   echo       our export coming back, or with the reason "other_link", another link's stay
 //   own_block  the owner says that no guest has it
+//   by_hand    the owner closed it there because it is taken here; "awaited" until the link lists it
 //   closure    the channel's own block, or dates not yet on sale
 //   given_up   its stay was cancelled or moved, and the link should reopen it soon
 //   doubt      the owner is asked, for `reason`
@@ -14,6 +15,7 @@ import {
 import { fingerprint } from "../report.js";
 import { ask, restore } from "./draft.js";
 import {
+  CATCH_UP_MS,
   isEchoing,
   isExported,
   learnFromUnlistedRanges,
@@ -100,12 +102,28 @@ function reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent) {
   }
 }
 
+/** What the link lists already is somebody else's, and what is reopened should soon be gone from it. */
+export function markSetByHand(link, closed, reopened, since) {
+  mark(link, unmarked(link, closed), "by_hand", { reason: "awaited", since });
+  for (const night of reopened) {
+    if (link.nights.get(night)?.takenFor !== "by_hand") continue;
+    mark(link, [night], "given_up", { since });
+  }
+}
+
+const isAwaited = (link, { reason, since }) =>
+  reason === "awaited" && isWithin(CATCH_UP_MS, since, link.polledAt);
+
 /** Forgets the nights that have passed or reopened, and keeps the marks of the latter in `link.reopened`. */
 export function forgetOpenNights(draft, link, closed, isInShortEvent) {
   const { reopened } = link;
   for (const [night, it] of link.nights) {
     if (night < draft.today) link.nights.delete(night);
-    else if (!closed.has(night) && !link.isUncertain) reopened.set(night, it);
+    else if (closed.has(night)) {
+      if (it.reason === "awaited") mark(link, [night], "by_hand");
+    } else if (!link.isUncertain && !isAwaited(link, it)) {
+      reopened.set(night, it);
+    }
   }
   if (!link.isUncertain) {
     const wasBlocked = nightsTakenFor(link, "own_block");

@@ -1,0 +1,36 @@
+// Database format 4 begins here: whole houses, named units, and stays that are moved or released.
+import { createIndex, startsAt } from "../columns.js";
+
+export async function up(db) {
+  const add = (table, ...column) =>
+    db.schema
+      .alterTable(table)
+      .addColumn(...column)
+      .execute();
+
+  // Lists, as JSON, or null where there is none: the ids of the rooms that a whole house takes, and names.
+  await add("rooms", "includes", "text");
+  await add("rooms", "unitNames", "text");
+  await createIndex(db, "rooms", "wholes", ["propertyId", "includes"])
+    .where("includes", "is not", null)
+    .execute();
+  await add("closures", "unit", "text");
+
+  await add("reservations", "units", "integer", startsAt(1));
+  await add("reservations", "unitNames", "text");
+  await add("reservations", "unitPinned", "integer", startsAt(0));
+  await add("reservations", "unitClash", "integer", startsAt(0));
+  // Where the guest sleeps from later dates on, as JSON: [{ from, roomId, units, unitNames, unitPinned }].
+  await add("reservations", "moves", "text");
+  await add("reservations", "releasedFrom", "text");
+  await createIndex(db, "reservations", "moved", [
+    "propertyId",
+    "checkOut",
+    "moves",
+  ])
+    .where("moves", "is not", null)
+    .execute();
+
+  // When the owner last pressed Done on the channel's nights to close or reopen.
+  await add("channels", "setByHandAt", "text");
+}
