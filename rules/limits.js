@@ -13,6 +13,8 @@ export const LIMITS = Object.freeze({
   stayNights: 366,
   calendarNights: 400,
   units: 200,
+  unitName: 20,
+  includedRooms: 200,
   guests: 200,
   money: 1_000_000_000_000,
   page: 500,

@@ -27,12 +27,13 @@ export function priceStay({
   room,
   checkIn,
   checkOut,
+  units = 1,
   discounts,
   today,
   channelId = null,
 }) {
   const nights = nightsOf(checkIn, checkOut);
-  const base = nights.length * room.basePrice;
+  const base = nights.length * room.basePrice * units;
   let saving = 0;
   let discountId = null;
   for (const discount of discounts) {

@@ -22,6 +22,7 @@ export const PROBLEMS = {
   before_start: "The end date must not be before the start date",
   too_many_nights: "Choose at most {{limit}} nights",
   too_many_decimals: "Use at most {{limit}} decimal places",
+  repeated_name: "Give each name only once",
   above_base_price: "The discount must not be more than the room's base price",
 };
 

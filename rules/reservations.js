@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { date, id, money, name, nightRange, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
+import { unitCount, unitName, unitNameList } from "./rooms.js";
 import { STATUSES } from "./status.js";
 
 export const DIRECT_SOURCES = ["phone", "onsite"];
@@ -18,11 +19,18 @@ export const DIRECT_DEFAULTS = {
 const guests = z.int().min(0).max(LIMITS.guests);
 
 const stay = { roomId: id, checkIn: date, checkOut: date };
+// A person's choice of one unit by name, or of several. Null or none leaves the choice to the server.
+const units = {
+  units: unitCount.optional(),
+  unit: unitName.nullish(),
+  unitNames: unitNameList.optional(),
+};
 const stayDates = nightRange("checkIn", "checkOut");
 
 const details = z.object({
   source: z.enum(DIRECT_SOURCES),
   ...stay,
+  ...units,
   guestName: name,
   guestPhone: text(LIMITS.phone)
     .nullable()
@@ -63,37 +71,60 @@ export const newReservationSchema = details
     error: "required",
   });
 
-export const reservationEditSchema = details.partial().extend({
+/** Every change names the version that it builds on. With a `changeId` it is safe to send again. */
+export const changeSchema = z.object({
   version: z.int().min(1),
   changeId: text(LIMITS.code).min(1).optional(),
-  status: z.enum(STATUSES).optional(),
-  externalId,
   despiteDoubt,
+});
+
+export const reservationEditSchema = details.partial().extend({
+  ...changeSchema.shape,
+  status: z.enum(STATUSES).optional(),
+  release: z.boolean().optional(),
+  externalId,
+});
+
+export const moveSchema = changeSchema.extend({
+  roomId: id,
+  from: date.optional(),
+  ...units,
 });
 
 export const DETAIL_FIELDS = Object.keys(details.shape);
 
-const CHANNEL_OWNS = ["source", "roomId", "checkIn", "checkOut"];
+const CHANNEL_OWNS = ["source", "roomId", "units", "checkIn", "checkOut"];
 
 /** What the channel sent is locked; what it left out may be filled in. */
 export function editableFields(reservation) {
   if (reservation.source !== "channel") return DETAIL_FIELDS;
   if (reservation.byHand) {
-    return [...DETAIL_FIELDS.filter((it) => it !== "source"), "externalId"];
+    const isFixed = (field) => field === "source" || field === "units";
+    return [...DETAIL_FIELDS.filter((it) => !isFixed(it)), "externalId"];
   }
   const locked = [...CHANNEL_OWNS, ...reservation.lockedFields];
   return DETAIL_FIELDS.filter((field) => !locked.includes(field));
 }
 
+export const ATTENTION_FLAGS = [
+  "overbooked",
+  "missing",
+  "pending",
+  "unitClash",
+];
+
 /** Something about a stay that is not over yet wants a person's eye. */
 export const needsAttention = (stay, today) =>
-  (stay.overbooked || stay.missing || stay.pending) &&
+  ATTENTION_FLAGS.some((flag) => stay[flag]) &&
   ["confirmed", "checked_in"].includes(stay.status) &&
   stay.checkOut >= today;
 
-export function stayWarnings(room, { adults, children }) {
-  const isCrowded = (adults ?? 0) + (children ?? 0) > room.maxGuests;
-  return isCrowded
-    ? [{ code: "too_many_guests", maxGuests: room.maxGuests }]
+export const partyOf = ({ adults, children }) =>
+  (adults ?? 0) + (children ?? 0);
+
+export function stayWarnings(room, stay) {
+  const maxGuests = room.maxGuests * (stay.units ?? 1);
+  return partyOf(stay) > maxGuests
+    ? [{ code: "too_many_guests", maxGuests }]
     : [];
 }

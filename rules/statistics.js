@@ -1,6 +1,7 @@
-import { freeByNight } from "./availability.js";
+import { freeByNight, holdOf, legsOf } from "./availability.js";
 import { calendarDay, nightsBetween } from "./dates.js";
 import { splitEvenly } from "./money.js";
+import { roomsWithin } from "./rooms.js";
 import { sumOf } from "./settlement.js";
 
 export const PERIODS = ["day", "month", "year"];
@@ -56,6 +57,20 @@ export function totalOf(buckets) {
   return { revenue, nights, nightsOnSale, occupancy };
 }
 
+const isWhole = ({ includes }) => includes?.length > 0;
+
+/** A Map from each whole house's id to the units that it fills. It has none of its own. */
+function sizesOfWholeHouses(rooms) {
+  const sizeOf = ({ id }) => {
+    const within = roomsWithin(rooms, id);
+    return sumOf(
+      rooms.filter((it) => within.has(it.id) && !isWhole(it)),
+      "units",
+    );
+  };
+  return new Map(rooms.filter(isWhole).map((it) => [it.id, sizeOf(it)]));
+}
+
 /** Unit-nights that `room` had on sale, for each night of the span. */
 function onSaleByNight(room, { from, to }) {
   const { units, closures, opensOn, closesOn } = room;
@@ -67,7 +82,9 @@ function onSaleByNight(room, { from, to }) {
 
 /** `edges` are where the buckets begin and the last one ends, in nights from the span's start. */
 function addOccupancy(buckets, edges, rooms, span) {
-  const byRoom = rooms.map((room) => onSaleByNight(room, span));
+  const byRoom = rooms
+    .filter((room) => !isWhole(room))
+    .map((room) => onSaleByNight(room, span));
   for (const [at, bucket] of buckets.entries()) {
     bucket.nightsOnSale = 0;
     for (const units of byRoom) {
@@ -105,8 +122,9 @@ const NO_SALES = { bookings: 0, nights: 0, revenue: 0, unknownAmounts: 0 };
  * Revenue and occupancy for each `period` of `span`, and each channel's part of the whole.
  * `stays` have a night in the span, and their amounts are spread over their nights.
  * `subtotals` are further stays, already added up by channel, each within the bucket of its `date`.
+ * Both count one unit a night. The `uneven` among them come again, to be counted by the units that they fill.
  */
-export function tally({ period, span, rooms, stays, subtotals }) {
+export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
   const buckets = emptyBuckets(period, span);
   const numberOf = nightNumbersFrom(span.from);
   const edges = [0, ...buckets.map((bucket) => numberOf(bucket.to))];
@@ -145,6 +163,21 @@ export function tally({ period, span, rooms, stays, subtotals }) {
       const amounts = nightly.slice(start, edges[at + 1] - first);
       const revenue = amounts.reduce((sum, amount) => sum + amount, 0);
       countNights(channel, buckets[at], amounts.length, revenue);
+    }
+  }
+  function countUnits(channel, { from, to }, units) {
+    const [first, end] = [numberOf(from), numberOf(to)];
+    for (let at = indexOf(first); buckets[at] && edges[at] < end; at++) {
+      const nights = Math.min(end, edges[at + 1]) - Math.max(first, edges[at]);
+      countNights(channel, buckets[at], nights * units, 0);
+    }
+  }
+  const sizes = sizesOfWholeHouses(rooms);
+  for (const stay of uneven) {
+    const channel = countBookings(stay, 0, 0);
+    countUnits(channel, holdOf(stay), -1);
+    for (const leg of legsOf(stay)) {
+      countUnits(channel, leg, sizes.get(leg.roomId) ?? leg.units);
     }
   }
   addOccupancy(buckets, edges, rooms, span);

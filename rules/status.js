@@ -19,3 +19,12 @@ export function statusMoveProblem(stay, status, today) {
 
 export const nextStatuses = (stay, today) =>
   STATUSES.filter((status) => !statusMoveProblem(stay, status, today));
+
+export const RELEASING_STATUSES = ["checked_out", "no_show"];
+
+/** Whether nights would be left to free once the guest has gone, or has not come. */
+export const hasNightsLeft = (stay, today) =>
+  !stay.releasedFrom && stay.checkOut > today;
+
+export const canRelease = (stay, today) =>
+  RELEASING_STATUSES.includes(stay.status) && hasNightsLeft(stay, today);

@@ -1,22 +1,42 @@
+import { heldUntil } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
 import { listRooms } from "../rooms/rooms.js";
 import { freeUnitsIn, occupancyOfRooms } from "./occupancy.js";
 import { channelsById } from "./stored.js";
 
-/** Only what a bar shows. What is blank or false is left out. */
-const barOf = (row, channels) => ({
-  id: row.id,
-  checkIn: row.checkIn,
-  checkOut: row.checkOut,
-  status: row.status,
-  source: row.source,
-  guestName: row.guestName ?? undefined,
-  channelCode: channels.get(row.channelId)?.code,
-  soldVia: row.soldVia ?? undefined,
-  overbooked: row.overbooked === 1 || undefined,
-  pending: row.pending === 1 || undefined,
-  missing: row.missing === 1 || undefined,
+/** Only what a leg's bar shows. What is blank or false is left out. */
+const barOf = (leg, channels) => ({
+  id: leg.id,
+  checkIn: leg.from,
+  checkOut: leg.to,
+  status: leg.status,
+  source: leg.source,
+  guestName: leg.guestName ?? undefined,
+  channelCode: channels.get(leg.channelId)?.code,
+  soldVia: leg.soldVia ?? undefined,
+  overbooked: leg.overbooked === 1 || undefined,
+  pending: leg.pending === 1 || undefined,
+  missing: leg.missing === 1 || undefined,
+  units: leg.units > 1 ? leg.units : undefined,
+  unitNames: leg.unitNames.length > 0 ? leg.unitNames : undefined,
+  unitPinned: Boolean(leg.unitPinned) || undefined,
+  unitClash: leg.unitClash === 1 || undefined,
+  movesIn: leg.from > leg.checkIn || undefined,
+  movesOn: leg.to < heldUntil(leg) || undefined,
 });
+
+const own = (holds) => holds.filter(({ isShared }) => !isShared);
+
+const sharedAs = (kind, holds) =>
+  holds
+    .filter(({ isShared }) => isShared)
+    .map(({ questionId, id = questionId, roomId, from, to }) => ({
+      kind,
+      id,
+      roomId,
+      from,
+      to,
+    }));
 
 /** Each room's stays, closures, doubts and free units, for the nights `from` to `to`, both included. */
 export async function roomsByNight(db, propertyId, { from, to }) {
@@ -29,9 +49,14 @@ export async function roomsByNight(db, propertyId, { from, to }) {
     to,
     rooms: occupancies.map((occupancy, index) => ({
       ...rooms[index],
-      stays: occupancy.stays.map((stay) => barOf(stay, channels)),
-      closures: occupancy.closures,
-      doubts: occupancy.doubts,
+      stays: own(occupancy.stays).map((leg) => barOf(leg, channels)),
+      closures: own(occupancy.closures),
+      doubts: own(occupancy.doubts),
+      shared: [
+        ...sharedAs("stay", occupancy.stays),
+        ...sharedAs("closure", occupancy.closures),
+        ...sharedAs("doubt", occupancy.doubts),
+      ],
       free: freeUnitsIn(occupancy),
     })),
   };

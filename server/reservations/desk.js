@@ -1,17 +1,25 @@
 // What the owner and staff do to reservations.
+import { legsOf } from "../../rules/availability.js";
+import { laterOf } from "../../rules/dates.js";
+import { chosenNames } from "../../rules/moves.js";
 import {
   DIRECT_DEFAULTS,
   editableFields,
   staySchema,
 } from "../../rules/reservations.js";
-import { statusMoveProblem } from "../../rules/status.js";
-import { findOwned } from "../db/owned.js";
+import {
+  hasNightsLeft,
+  RELEASING_STATUSES,
+  statusMoveProblem,
+} from "../../rules/status.js";
 import { brokenRule, Refusal } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
+import { findRoom } from "../rooms/stored.js";
 import { memberActor } from "./history.js";
 import { priceDirectStay } from "./quote.js";
 import { shownReservation } from "./stored.js";
+import { requireChosenUnits } from "./unitChoices.js";
 import {
   findReservation,
   insertReservation,
@@ -22,7 +30,7 @@ import {
 
 /** An amount other than the computed one was typed: it bears no discount and is never repriced. */
 async function priceFields({ trx, property }, stay, amount) {
-  const room = await findOwned(trx, "rooms", property.id, stay.roomId);
+  const room = await findRoom(trx, property.id, stay.roomId);
   const price = await priceDirectStay(trx, property, room, stay);
   return amount === undefined || amount === price.amount
     ? {
@@ -35,17 +43,20 @@ async function priceFields({ trx, property }, stay, amount) {
 
 async function makeDirectStay(app, caller, body) {
   const { propertyId } = caller;
-  const { despiteDoubt, channelId, externalId, ...input } = body;
+  const { despiteDoubt, channelId, externalId, unit, ...input } = body;
+  const unitNames = chosenNames(body) ?? [];
   const isNew = await changeProperty(app, propertyId, async (change) => {
     if (await isIdTaken(change, input.id)) return false;
     const fields = {
       ...DIRECT_DEFAULTS,
       ...input,
+      ...{ unitNames, unitPinned: unitNames.length > 0 },
       ...(await priceFields(change, input, input.amount)),
     };
     await insertReservation(change, memberActor(caller), fields, {
       despiteDoubt,
     });
+    await requireChosenUnits(change, fields, legsOf(fields)[0]);
     return true;
   });
   return { isNew, stayId: input.id };
@@ -92,9 +103,12 @@ async function requireUnusedNumber(trx, { channelId }, externalId) {
 }
 
 async function withPrice(change, stay, edits, sentAmount) {
-  if (["roomId", "checkIn", "checkOut"].some((field) => field in edits)) {
+  if (
+    ["roomId", "units", "checkIn", "checkOut"].some((field) => field in edits)
+  ) {
     const moved = checked(staySchema, { ...stay, ...edits });
-    if (stay.byHand) return { ...edits, soldRoomId: moved.roomId };
+    moved.units = edits.units ?? stay.units;
+    if (stay.byHand) return { ...edits, soldRoomId: edits.roomId };
     const amount = sentAmount ?? (stay.amountIsTyped ? stay.amount : undefined);
     return { ...edits, ...(await priceFields(change, moved, amount)) };
   }
@@ -102,11 +116,21 @@ async function withPrice(change, stay, edits, sentAmount) {
   return { ...edits, amountIsTyped: true, discountId: null };
 }
 
-/** Returns the record, and the version that this edit made, also when it is a replay. */
-export async function editReservation(app, caller, id, input) {
+/**
+ * Runs `work(change, stay)`, which gives the stay as it saved it, if `version` is still the stay's and `changeId` is new.
+ * Returns the record, and the version that this change made, also when it is a replay.
+ */
+export async function changeReservation(
+  app,
+  caller,
+  id,
+  input,
+  work,
+  transact = changeProperty,
+) {
   const { propertyId } = caller;
-  const { version, changeId, despiteDoubt, ...fields } = input;
-  const savedVersion = await changeProperty(app, propertyId, async (change) => {
+  const { version, changeId } = input;
+  const savedVersion = await transact(app, propertyId, async (change) => {
     const { trx } = change;
     const stay = await findReservation(change, id);
     const applied =
@@ -124,19 +148,7 @@ export async function editReservation(app, caller, id, input) {
       });
     }
 
-    const edits = Object.fromEntries(
-      Object.entries(fields).filter(([field, value]) => value !== stay[field]),
-    );
-    requireAllowed(stay, edits, change.today);
-    if (edits.externalId)
-      await requireUnusedNumber(trx, stay, edits.externalId);
-    const saved = await updateReservation(
-      change,
-      memberActor(caller),
-      stay,
-      await withPrice(change, stay, edits, fields.amount),
-      { despiteDoubt },
-    );
+    const saved = await work(change, stay);
     if (changeId) {
       await trx
         .insertInto("appliedEdits")
@@ -147,4 +159,66 @@ export async function editReservation(app, caller, id, input) {
   });
   const reservation = await shownReservation(app.db, propertyId, id);
   return { savedVersion, reservation };
+}
+
+function releaseFields(stay, today) {
+  if (!RELEASING_STATUSES.includes(stay.status)) {
+    throw brokenRule(
+      "release_too_early",
+      "Nights can be released only with a check-out or a no-show",
+      { field: "release" },
+    );
+  }
+  return hasNightsLeft(stay, today)
+    ? { releasedFrom: laterOf(today, stay.checkIn) }
+    : {};
+}
+
+/** An edit's room is for all nights. So is its count, where a move has not set another. */
+function movesAfter(stay, { roomId, units = stay.units }) {
+  if (roomId) return [];
+  return stay.moves.map((move) =>
+    move.units === stay.units
+      ? { ...move, units, unitNames: move.unitNames.slice(0, units) }
+      : move,
+  );
+}
+
+export function editReservation(app, caller, id, input) {
+  const {
+    version,
+    changeId,
+    despiteDoubt,
+    release,
+    unit,
+    unitNames,
+    ...fields
+  } = input;
+  const chosen = chosenNames(input);
+  return changeReservation(app, caller, id, input, async (change, stay) => {
+    const edits = Object.fromEntries(
+      Object.entries(fields).filter(([field, value]) => value !== stay[field]),
+    );
+    requireAllowed(stay, edits, change.today);
+    if (edits.externalId)
+      await requireUnusedNumber(change.trx, stay, edits.externalId);
+    const saved = await updateReservation(
+      change,
+      memberActor(caller),
+      stay,
+      {
+        ...(await withPrice(change, stay, edits, fields.amount)),
+        ...(release && releaseFields({ ...stay, ...edits }, change.today)),
+        ...(chosen && { unitPinned: chosen.length > 0 }),
+        ...(chosen?.length > 0 && { unitNames: chosen }),
+        moves: movesAfter(stay, edits),
+      },
+      { despiteDoubt },
+    );
+    const [first] = legsOf(saved);
+    if (chosen && first) {
+      await requireChosenUnits(change, stay, { ...first, unitNames: chosen });
+    }
+    return saved;
+  });
 }

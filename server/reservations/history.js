@@ -16,6 +16,10 @@ export const channelActor = (channel) => ({
 
 export const SYSTEM_ACTOR = { kind: "system", id: "system", name: null };
 
+/** `channelId` is that of the event's stay. */
+export const isByPerson = ({ actorId, actorName }, channelId) =>
+  actorName !== null && actorId !== channelId;
+
 async function insertEvents({ trx }, events) {
   for (const batch of inBatches(events)) {
     await trx.insertInto("reservationEvents").values(batch).execute();

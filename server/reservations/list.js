@@ -1,5 +1,6 @@
 import { addDays, todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
+import { ATTENTION_FLAGS } from "../../rules/reservations.js";
 import { searchTermOf } from "../../rules/search.js";
 import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";
@@ -13,9 +14,7 @@ const needingAttention = (db, { id, timeZone }) =>
     .where("propertyId", "=", id)
     .where("checkOut", ">=", todayIn(timeZone))
     .where("status", "in", ["confirmed", "checked_in"])
-    .where((row) =>
-      row.or(["overbooked", "missing", "pending"].map((f) => row(f, "=", 1))),
-    );
+    .where((row) => row.or(ATTENTION_FLAGS.map((f) => row(f, "=", 1))));
 
 // The bound on `checkIn` follows from the longest stay; it lets the scan start late.
 const endingFrom = (query, from) =>

@@ -1,35 +1,64 @@
 // What takes a unit of a room on a night: stays, closures and doubt. Whatever needs to know asks here.
 // An occupancy is `{ units, from, to, stays, closures, doubts }`, for the nights `from` up to `to`.
+// Its `stays` are legs, each with its stay's fields. The holds of sharing rooms are among them, with `isShared`.
 // The arithmetic is in rules/availability.js.
-import { keyBy } from "es-toolkit";
+import { keyBy, memoize, range as upTo } from "es-toolkit";
 import {
   afterDoubt,
   firstFullNight,
   freeByNight,
-  holdsOf,
+  legsOf,
   overbookedIds,
+  shareANight,
 } from "../../rules/availability.js";
 import { laterOf, nightsOf, runsOf } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
+import { allLegsOf } from "../../rules/moves.js";
+import { roomsSharingWith } from "../../rules/rooms.js";
 import { readWhereIn } from "../db/batches.js";
+import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule } from "../http/refusal.js";
+import { sharingRoomsOf } from "../rooms/stored.js";
 import { nightSpan, withNightsIn } from "./stored.js";
 
 const liveStays = (db) =>
   db
     .selectFrom("reservations")
-    .select(["id", "checkIn", "checkOut", "status", "channelId", "overbooked"])
+    .select(["id", "roomId", "checkIn", "checkOut", "status", "channelId"])
+    .select(["checkIn as from", "checkOut as to", "moves", "releasedFrom"])
+    .select(["units", "unitNames", "unitPinned", "unitClash", "overbooked"])
     .where("status", "!=", "cancelled");
 
 const staysQuery = (db, span) => liveStays(db).$call(withNightsIn(span));
+
+function withLists(row) {
+  row.unitNames = listFromColumn(row.unitNames);
+  row.moves = listFromColumn(row.moves);
+  return row;
+}
+
+/** Most rows are their stay's only leg as they stand. Others' legs have the whole `stay`. */
+function legsIn(rows, span) {
+  const legs = [];
+  for (const row of rows) {
+    if (withLists(row).moves.length === 0 && !row.releasedFrom) legs.push(row);
+    else {
+      const inSpan = legsOf(row).filter((leg) => shareANight(leg, span));
+      legs.push(...inSpan.map((leg) => ({ ...row, ...leg, stay: row })));
+    }
+  }
+  return legs;
+}
+
+export const stayOfLeg = (leg) => leg.stay ?? leg;
 
 /** A closure stored without units closes the whole room, however many units it has by now. */
 export const closuresQuery = (db) =>
   db
     .selectFrom("closures")
     .innerJoin("rooms", "rooms.id", "closures.roomId")
-    .select(["closures.id", "roomId", "from", "to", "note"])
+    .select(["closures.id", "roomId", "from", "to", "unit", "note"])
     .select((row) =>
       row.fn.coalesce("closures.units", "rooms.units").as("units"),
     );
@@ -44,83 +73,122 @@ const doubtsQuery = (db) =>
     .select("displayName as channelName")
     .where("holds", "=", 1);
 
-/** Reads a table's rows with a night in a span, for the room or property that `owner` names. */
-const rangesOf = (query, table, owner) =>
-  precompiled((db, { id, from, to }) =>
+/** Reads a table's rows with a night in a span, of those that `isOwn(values)` gives the condition for. */
+const rangesOf = (query, table, isOwn) =>
+  precompiled((db, values) =>
     query(db)
-      .where(`${table}.${owner}`, "=", id)
-      .where(`${table}.to`, ">", from)
-      .where(`${table}.from`, "<", to),
+      .where(...isOwn(table, values))
+      .where(`${table}.to`, ">", values.from)
+      .where(`${table}.from`, "<", values.to),
   );
 
-const OF_ROOM = [
-  precompiled((db, span) =>
-    staysQuery(db, span)
-      .select(["soldRoomId", "linkId", "claim"])
-      .where("roomId", "=", span.id)
-      .where("linkId", "is distinct from", span.exceptLinkId),
-  ),
-  rangesOf(closuresQuery, "closures", "roomId"),
-  rangesOf(doubtsQuery, "doubts", "roomId"),
+const ofProperty = (table, { propertyId }) => [
+  `${table}.propertyId`,
+  "=",
+  propertyId,
 ];
+
+/** The queries for `count` rooms, whose ids are the values 0, 1 and so on. A moved stay may be in any room. */
+const ofRooms = memoize((count) => {
+  const inRooms = (table, values) => [
+    `${table}.roomId`,
+    "in",
+    upTo(count).map((at) => values[at]),
+  ];
+  return [
+    precompiled((db, values) => {
+      const stays = staysQuery(db, values)
+        .select(["soldRoomId", "linkId", "claim"])
+        .where("linkId", "is distinct from", values.exceptLinkId);
+      return stays
+        .where(...inRooms("reservations", values))
+        .where("moves", "is", null)
+        .unionAll(
+          stays
+            .where(...ofProperty("reservations", values))
+            .where("moves", "is not", null),
+        );
+    }),
+    rangesOf(closuresQuery, "closures", inRooms),
+    rangesOf(doubtsQuery, "doubts", inRooms),
+  ];
+});
 
 const OF_PROPERTY = [
   precompiled((db, span) =>
     staysQuery(db, span)
-      .select(["roomId", "guestName", "source", "soldVia"])
-      .select(["pending", "missing"])
-      .where("propertyId", "=", span.id),
+      .select(["guestName", "source", "soldVia", "pending", "missing"])
+      .where("propertyId", "=", span.propertyId),
   ),
-  rangesOf(closuresQuery, "closures", "propertyId"),
-  rangesOf(doubtsQuery, "doubts", "propertyId"),
+  rangesOf(closuresQuery, "closures", ofProperty),
+  rangesOf(doubtsQuery, "doubts", ofProperty),
 ];
 
-/** A question that may be about a stay takes no second unit on that stay's nights. */
-async function withoutHeldNights(db, doubts) {
+/** A question that may be about a stay takes no second unit on that stay's nights, nor on those of a `returning` one. */
+async function withoutHeldNights(db, doubts, returning) {
   const ids = doubts.flatMap(({ heldBy }) => JSON.parse(heldBy) ?? []);
   const stays =
-    ids.length > 0
-      ? await readWhereIn(liveStays(db).select("roomId"), "id", ids)
-      : [];
-  const byId = keyBy(stays, ({ id }) => id);
+    ids.length > 0 ? await readWhereIn(liveStays(db), "id", ids) : [];
+  const byId = keyBy(stays.map(withLists), ({ id }) => id);
+  if (returning) byId[returning.id] = returning;
   return doubts.flatMap(({ heldBy, ...doubt }) => {
     if (!heldBy) return doubt;
-    const holders = JSON.parse(heldBy).flatMap((id) =>
-      byId[id]?.roomId === doubt.roomId ? byId[id] : [],
-    );
+    const held = JSON.parse(heldBy)
+      .flatMap((id) => (byId[id] ? allLegsOf(byId[id]) : []))
+      .filter(({ roomId }) => roomId === doubt.roomId);
     const isUnheld = (night) =>
-      !holders.some((it) => it.checkIn <= night && night < it.checkOut);
+      !held.some(({ from, to }) => from <= night && night < to);
     const nights = nightsOf(doubt.from, doubt.to).filter(isUnheld);
     return runsOf(nights).map((run) => ({ ...doubt, ...run }));
   });
 }
 
-async function read(db, [stays, closures, doubts], id, range) {
-  const { from, to, exceptLinkId = "" } = range;
-  const span = { id, exceptLinkId, ...nightSpan(from, to) };
-  return {
-    stays: await stays(db, span),
+/** A Map from each of `roomIds` to its own holds. */
+async function read(db, [stays, closures, doubts], propertyId, roomIds, range) {
+  const { from, to, exceptLinkId = "", returning } = range;
+  const span = { ...roomIds, propertyId, exceptLinkId, ...nightSpan(from, to) };
+  const all = {
+    stays: legsIn(await stays(db, span), span),
     closures: await closures(db, span),
-    doubts: await withoutHeldNights(db, await doubts(db, span)),
+    doubts: await withoutHeldNights(db, await doubts(db, span), returning),
+  };
+  const byRoom = new Map(
+    roomIds.map((id) => [id, { stays: [], closures: [], doubts: [] }]),
+  );
+  for (const [kind, holds] of Object.entries(all)) {
+    for (const hold of holds) byRoom.get(hold.roomId)?.[kind].push(hold);
+  }
+  return byRoom;
+}
+
+function assemble({ id, units }, sharingIds, { from, to }, byRoom) {
+  const own = byRoom.get(id);
+  const holds = (kind) =>
+    own[kind].concat(
+      ...sharingIds.map((other) =>
+        byRoom.get(other)[kind].map((hold) => ({ ...hold, isShared: true })),
+      ),
+    );
+  return {
+    units,
+    from,
+    to,
+    stays: holds("stays"),
+    closures: holds("closures"),
+    doubts: holds("doubts"),
   };
 }
 
-const assemble = ({ units }, { from, to }, holds) => ({
-  units,
-  from,
-  to,
-  ...holds,
-});
+// Outbound code reads its rooms through here.
+export { readRoom } from "../rooms/stored.js";
 
-const readUnits = precompiled((db, { id }) =>
-  db.selectFrom("rooms").select(["id", "units"]).where("id", "=", id),
-);
-
-/** What `occupancyOf` needs of a room, also of one that has been removed. */
-export const readRoom = async (db, id) => (await readUnits(db, { id }))[0];
-
-export const occupancyOf = async (db, room, range) =>
-  assemble(room, range, await read(db, OF_ROOM, room.id, range));
+export async function occupancyOf(db, room, range) {
+  const { id, propertyId } = room;
+  const sharingIds = await sharingRoomsOf(db, room);
+  const ids = [id, ...sharingIds];
+  const byRoom = await read(db, ofRooms(ids.length), propertyId, ids, range);
+  return assemble(room, sharingIds, range, byRoom);
+}
 
 /**
  * From `today` to the last night that anything holds. `readBy`, if given, is the `{ linkId, channelId }` that it
@@ -139,26 +207,23 @@ export async function comingOccupancyOf(db, room, today, readBy) {
       (reason === "no_dates" && channelId === readBy.channelId));
   const occupancy = without(await occupancyOf(db, room, all), isOwn);
   const { stays, closures, doubts } = occupancy;
-  const ends = holdsOf(stays, [...closures, ...doubts]).map(({ to }) => to);
+  const ends = [...stays, ...closures, ...doubts].map(({ to }) => to);
   return { ...occupancy, to: ends.reduce(laterOf, today) };
 }
 
-/** The occupancy of each of `rooms`, in their order. Its stays have what a calendar shows. */
+/** The occupancy of each of `rooms`, which are all the property's, in their order. Its stays have what a calendar shows. */
 export async function occupancyOfRooms(db, propertyId, rooms, range) {
-  const all = await read(db, OF_PROPERTY, propertyId, range);
-  const byRoom = new Map(
-    rooms.map(({ id }) => [id, { stays: [], closures: [], doubts: [] }]),
+  const ids = rooms.map(({ id }) => id);
+  const byRoom = await read(db, OF_PROPERTY, propertyId, ids, range);
+  return rooms.map((room) =>
+    assemble(room, roomsSharingWith(rooms, room.id), range, byRoom),
   );
-  for (const [kind, rows] of Object.entries(all)) {
-    for (const row of rows) byRoom.get(row.roomId)?.[kind].push(row);
-  }
-  return rooms.map((room) => assemble(room, range, byRoom.get(room.id)));
 }
 
 /** The property's doubts with a night from `today` on, soonest first. */
 export async function doubtsFrom(db, propertyId, today) {
   const [, , readDoubts] = OF_PROPERTY;
-  const all = { id: propertyId, from: today, to: LIMITS.lastDate };
+  const all = { propertyId, from: today, to: LIMITS.lastDate };
   return (await withoutHeldNights(db, await readDoubts(db, all)))
     .filter(({ to }) => to > today)
     .sort((a, b) => a.from.localeCompare(b.from));
@@ -171,7 +236,7 @@ const without = (occupancy, isLeftOut) => ({
 });
 
 const freeButForDoubt = ({ units, stays, closures, from, to }) =>
-  freeByNight(units, holdsOf(stays, closures), from, to);
+  freeByNight(units, stays.concat(closures), from, to);
 
 /** Units left on each night; negative where overbooked. */
 export const freeUnitsIn = (occupancy) =>
@@ -189,21 +254,23 @@ export function overbookedIn({ units, stays, closures, from, to }) {
  * `editing` is the stay being changed: nights that it already has there are not checked.
  */
 export function obstaclesTo(occupancy, wanted, editing) {
-  const others = without(occupancy, (it) => editing && it.id === editing.id);
-  const [alreadyHeld] = holdsOf(
-    occupancy.stays.filter(({ id }) => id === editing?.id),
+  const isEdited = ({ id }) => editing && id === editing.id;
+  const others = editing ? without(occupancy, isEdited) : occupancy;
+  const alreadyHeld = occupancy.stays.filter(
+    (leg) => isEdited(leg) && !leg.isShared,
   );
-  const firstIn = (free) => firstFullNight(free, wanted, alreadyHeld);
+  const firstIn = (free) => firstFullNight(free, wanted, ...alreadyHeld);
   const fullOn = firstIn(freeButForDoubt(others));
   const doubtOn = fullOn ? null : firstIn(freeUnitsIn(others));
   return { fullOn, doubtOn, doubts: doubtOn ? others.doubts : [] };
 }
 
 export async function requireFreeNights(db, room, wanted, options) {
+  const { editing, returning } = options;
   const { fullOn, doubtOn, doubts } = obstaclesTo(
-    await occupancyOf(db, room, wanted),
+    await occupancyOf(db, room, { ...wanted, returning }),
     wanted,
-    options.editing,
+    editing,
   );
   if (fullOn) {
     throw brokenRule("room_full", `Room full on ${fullOn}`, { date: fullOn });

@@ -2,9 +2,10 @@ import { holdOf } from "../../rules/availability.js";
 import { todayIn } from "../../rules/dates.js";
 import { priceStay } from "../../rules/pricing.js";
 import { stayWarnings } from "../../rules/reservations.js";
-import { findOwned } from "../db/owned.js";
 import { listDiscounts } from "../discounts/stored.js";
+import { findRoom } from "../rooms/stored.js";
 import { obstaclesTo, occupancyOf } from "./occupancy.js";
+import { unitChoicesIn } from "./unitChoices.js";
 
 export async function priceDirectStay(db, property, room, stay) {
   const discounts = await listDiscounts(db, property.id);
@@ -12,6 +13,7 @@ export async function priceDirectStay(db, property, room, stay) {
     room,
     checkIn: stay.checkIn,
     checkOut: stay.checkOut,
+    units: stay.units,
     discounts,
     today: todayIn(property.timeZone),
   });
@@ -21,15 +23,8 @@ export async function priceDirectStay(db, property, room, stay) {
 
 export async function quoteStay(app, property, { excludeId, ...stay }) {
   const { db } = app;
-  const room = await findOwned(db, "rooms", property.id, stay.roomId);
-  const editing =
-    excludeId &&
-    (await db
-      .selectFrom("reservations")
-      .select(["id", "roomId", "checkIn", "checkOut", "status"])
-      .where("id", "=", excludeId)
-      .where("propertyId", "=", property.id)
-      .executeTakeFirst());
+  const room = await findRoom(db, property.id, stay.roomId);
+  const editing = excludeId && { id: excludeId };
   const wanted = holdOf(stay);
   const occupancy = await occupancyOf(db, room, wanted);
   const obstacles = obstaclesTo(occupancy, wanted, editing);
@@ -40,6 +35,7 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
   return {
     available: !obstacles.fullOn && !obstacles.doubtOn,
     ...obstacles,
+    ...unitChoicesIn(occupancy, room, editing, todayIn(property.timeZone)),
     ...(await priceDirectStay(db, property, room, stay)),
     warnings,
   };

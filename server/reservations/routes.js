@@ -3,6 +3,8 @@ import { addDays, todayIn } from "../../rules/dates.js";
 import { date, flag, id, nightRange, text } from "../../rules/fields.js";
 import { LIMITS } from "../../rules/limits.js";
 import {
+  changeSchema,
+  moveSchema,
   newReservationSchema,
   reservationEditSchema,
   staySchema,
@@ -14,9 +16,11 @@ import { roomsByNight } from "./calendar.js";
 import { createReservation, editReservation } from "./desk.js";
 import { historyOf } from "./history.js";
 import { listReservations } from "./list.js";
+import { moveChoices, moveReservation } from "./moves.js";
 import { doubtsFrom } from "./occupancy.js";
 import { quoteStay } from "./quote.js";
 import { shownReservation } from "./stored.js";
+import { lastStatusMove, undoStatusMove } from "./undo.js";
 
 const listQuery = z.object({
   from: date.optional(),
@@ -33,6 +37,7 @@ const listQuery = z.object({
 const guestCount = z.coerce.number().int().min(0).optional();
 const quoteQuery = staySchema.safeExtend({
   excludeId: id.optional(),
+  units: z.coerce.number().int().min(1).max(LIMITS.units).optional(),
   adults: guestCount,
   children: guestCount,
 });
@@ -43,6 +48,14 @@ const calendarQuery = z
     const nights = { from, to: addDays(to, 1) };
     nightRange("from", "to", LIMITS.calendarNights)(nights, context);
   });
+
+const choicesQuery = z.object({ from: date.optional() });
+
+const CHANGES = [
+  ["patch", "", reservationEditSchema, editReservation],
+  ["post", "/move", moveSchema, moveReservation],
+  ["post", "/undo", changeSchema, undoStatusMove],
+];
 
 export default async function reservationRoutes(app) {
   const config = FOR_STAFF;
@@ -59,6 +72,7 @@ export default async function reservationRoutes(app) {
     async ({ caller, params }) => {
       const stay = await shownReservation(app.db, caller.propertyId, params.id);
       stay.events = await historyOf(app.db, params.id);
+      stay.undo = lastStatusMove(stay);
       for (const factsOf of app.stayFacts) {
         Object.assign(stay, await factsOf(caller, stay));
       }
@@ -79,13 +93,24 @@ export default async function reservationRoutes(app) {
     },
   );
 
-  app.patch(
-    "/reservations/:id",
-    { config, schema: { params: idParams, body: reservationEditSchema } },
-    async ({ caller, params, body }, reply) => {
-      const saved = await editReservation(app, caller, params.id, body);
-      reply.header("Saved-Version", saved.savedVersion);
-      return saved.reservation;
+  for (const [method, path, schema, save] of CHANGES) {
+    app[method](
+      `/reservations/:id${path}`,
+      { config, schema: { params: idParams, body: schema } },
+      async ({ caller, params, body }, reply) => {
+        const saved = await save(app, caller, params.id, body);
+        reply.header("Saved-Version", saved.savedVersion);
+        return saved.reservation;
+      },
+    );
+  }
+
+  app.get(
+    "/reservations/:id/move-choices",
+    { config, schema: { params: idParams, querystring: choicesQuery } },
+    async ({ caller: { property }, params, query }) => {
+      const stay = await shownReservation(app.db, property.id, params.id);
+      return wholeList(await moveChoices(app.db, property, stay, query.from));
     },
   );
 

@@ -1,6 +1,7 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
 import { addDays, earlierOf, nightsBetween } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
+import { listFromColumn, listToColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
 import { notFound } from "../http/refusal.js";
@@ -13,6 +14,8 @@ const FLAGS = [
   "overbooked",
   "ownBlock",
   "byHand",
+  "unitPinned",
+  "unitClash",
 ];
 
 /** The longest stay bounds the check-outs, which ends the index scan early. */
@@ -35,6 +38,8 @@ export const withNightsIn =
 export function reservationFromRow(row) {
   for (const flag of FLAGS) row[flag] = row[flag] === 1;
   row.lockedFields = JSON.parse(row.lockedFields);
+  row.unitNames = listFromColumn(row.unitNames);
+  row.moves = listFromColumn(row.moves);
   return row;
 }
 
@@ -42,6 +47,8 @@ export function rowFromFields(fields) {
   const row = { ...fields };
   for (const flag of FLAGS) if (flag in row) row[flag] = Number(row[flag]);
   if (row.lockedFields) row.lockedFields = JSON.stringify(row.lockedFields);
+  if (row.unitNames) row.unitNames = listToColumn(row.unitNames);
+  if (row.moves) row.moves = listToColumn(row.moves);
   return row;
 }
 
@@ -49,6 +56,7 @@ const SHOWN_COLUMNS = [
   ...["id", "roomId", "channelId", "source", "externalId", "soldVia"],
   ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
   ...["amount", "paidAmount", "paymentMethod", "discountId", "status", "memo"],
+  ...["units", "unitNames", "moves", "releasedFrom"],
   ...[
     "requests",
     "lockedFields",
@@ -84,12 +92,23 @@ async function shown(db, propertyId, narrow) {
   const rows = await narrow(all).execute();
   const rooms = byId(await readRooms(db, { propertyId }));
   const channels = await channelsById(db, propertyId);
+  const withRoomName = (move) => ({
+    ...move,
+    roomName: rooms.get(move.roomId).name,
+  });
   // Spelled out, because one object literal is far quicker to make and to serialise.
   return rows.map((row) => ({
     id: row.id,
     propertyId,
     roomId: row.roomId,
     roomName: rooms.get(row.roomId).name,
+    units: row.units,
+    unit: row.unitNames && JSON.parse(row.unitNames)[0],
+    unitNames: row.unitNames ? JSON.parse(row.unitNames) : undefined,
+    unitPinned: row.unitPinned === 1 || undefined,
+    unitClash: row.unitClash === 1 || undefined,
+    moves: row.moves ? JSON.parse(row.moves).map(withRoomName) : undefined,
+    releasedFrom: row.releasedFrom ?? undefined,
     channelId: row.channelId,
     channelCode: channels.get(row.channelId)?.code ?? null,
     channelName: channels.get(row.channelId)?.displayName ?? null,

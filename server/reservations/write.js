@@ -1,6 +1,8 @@
 // The only code that writes a reservation, for people and channels alike.
 import { isDeepStrictEqual } from "node:util";
-import { holdOf, holdsNights } from "../../rules/availability.js";
+import { pick } from "es-toolkit";
+import { heldUntil, holdsNights, holdsOf } from "../../rules/availability.js";
+import { fieldsThatFollow } from "../../rules/moves.js";
 import { searchTextOf } from "../../rules/search.js";
 import { hasArrived } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
@@ -8,9 +10,10 @@ import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule, notFound } from "../http/refusal.js";
 import { raiseStayNotice } from "../notices/raise.js";
+import { findRoom } from "../rooms/stored.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./occupancy.js";
-import { nightsChanged } from "./overbooking.js";
+import { nightsChanged } from "./review.js";
 import { reservationFromRow, rowFromFields } from "./stored.js";
 
 const BLANK_STAY = {
@@ -18,6 +21,12 @@ const BLANK_STAY = {
   propertyId: null,
   source: null,
   roomId: null,
+  units: 1,
+  unitNames: [],
+  unitPinned: false,
+  unitClash: false,
+  moves: [],
+  releasedFrom: null,
   checkIn: null,
   checkOut: null,
   channelId: null,
@@ -75,8 +84,17 @@ const UNSEEN = [
   "amountIsTyped",
   "byHand",
 ];
-const NO_FLAGS = { overbooked: false, missing: false, pending: false };
+const NO_FLAGS = { missing: false, pending: false };
+const NO_CLASHES = { overbooked: false, unitClash: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
+const HOLD = [
+  ...PLACE,
+  "units",
+  "unitNames",
+  "unitPinned",
+  "moves",
+  "releasedFrom",
+];
 
 /** The `[field, value]` pairs of `fields` that `before` does not have already. */
 function differences(before, fields, names = Object.keys(fields)) {
@@ -99,26 +117,36 @@ function describe(before, changes) {
   return changed;
 }
 
-const takesNewNights = (before, after) =>
-  holdsNights(after) &&
-  (!holdsNights(before) ||
-    after.roomId !== before.roomId ||
-    after.checkIn < before.checkIn ||
-    after.checkOut > before.checkOut);
+const covers = (held, leg) =>
+  held.roomId === leg.roomId &&
+  held.units >= leg.units &&
+  held.from <= leg.from &&
+  leg.to <= held.to;
+
+/** The legs of `after` that take something which `before` did not have. */
+function grownLegs(before, after) {
+  const held = holdsOf([before]);
+  return holdsOf([after]).filter((leg) => !held.some((it) => covers(it, leg)));
+}
 
 const givesUpNights = (before, after) =>
   (holdsNights(before) && !holdsNights(after)) ||
   after.checkIn > before.checkIn ||
-  after.checkOut < before.checkOut;
+  after.checkOut < heldUntil(before);
 
-async function requireRoomFor(change, stay, options) {
-  const { trx, property } = change;
-  const room = await findOwned(trx, "rooms", property.id, stay.roomId);
-  await requireFreeNights(trx, room, holdOf(stay), options);
+/** Gives the rooms of `legs`. */
+async function requireRoomFor({ trx, property }, legs, options) {
+  const rooms = [];
+  for (const leg of legs) {
+    rooms.push(await findRoom(trx, property.id, leg.roomId));
+    await requireFreeNights(trx, rooms.at(-1), leg, options);
+  }
+  return rooms;
 }
 
-const touchNights = (change, stay) =>
-  nightsChanged(change, stay.roomId, stay.checkIn, stay.checkOut);
+function touchNights(change, stay) {
+  for (const leg of holdsOf([stay])) nightsChanged(change, leg);
+}
 
 export const findReservation = async ({ trx, property }, id) =>
   reservationFromRow(await findOwned(trx, "reservations", property.id, id));
@@ -149,7 +177,10 @@ export async function isIdTaken({ trx, property }, id) {
 export async function insertReservation(change, actor, fields, options = {}) {
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
-  const given = differences(BLANK_STAY, fields, GIVEN_AT_INSERT);
+  const placed = fields.moves?.length
+    ? { ...fields, ...fieldsThatFollow({ ...BLANK_STAY, ...fields }, {}) }
+    : fields;
+  const given = differences(BLANK_STAY, placed, GIVEN_AT_INSERT);
   const stay = { ...BLANK_STAY };
   for (const [field, value] of given) stay[field] = value;
   stay.id ??= newId();
@@ -158,9 +189,12 @@ export async function insertReservation(change, actor, fields, options = {}) {
   stay.claim ??= change.nextPosition();
   stay.search = searchTextOf(stay);
   stay.createdAt = stay.updatedAt = change.now;
-  if (holdsNights(stay)) {
-    if (mayOverbook) touchNights(change, stay);
-    else await requireRoomFor(change, stay, options);
+  const rooms = mayOverbook
+    ? null
+    : await requireRoomFor(change, holdsOf([stay]), options);
+  // A stay that fits changes nothing for the others, unless it needs a named unit.
+  if (!rooms || rooms.some(({ unitNames }) => unitNames.length > 0)) {
+    touchNights(change, stay);
   }
 
   await insertRow(change.trx, rowFromFields(stay));
@@ -189,7 +223,12 @@ export async function updateReservation(
 ) {
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
-  const changes = differences(before, fields);
+  const asked = Object.fromEntries(differences(before, fields));
+  const isPlaced = HOLD.some((field) => field in asked);
+  const following =
+    isPlaced &&
+    fieldsThatFollow(before, { ...asked, ...pick(fields, ["unitNames"]) });
+  const changes = differences(before, { ...asked, ...following });
   if (changes.length === 0) return before;
 
   const edits = Object.fromEntries(changes);
@@ -198,11 +237,19 @@ export async function updateReservation(
   if (byChannel && hasArrived(before) && givesUpNights(before, after)) {
     throw new Error("A channel may not take nights from a guest who arrived");
   }
-  if (takesNewNights(before, after)) {
-    if (mayOverbook) edits.claim = fields.claim ?? change.nextPosition();
-    else await requireRoomFor(change, after, { ...options, editing: before });
+  const grown = grownLegs(before, after);
+  if (!mayOverbook) {
+    const returning = holdsNights(before) ? undefined : after;
+    await requireRoomFor(change, grown, {
+      ...options,
+      editing: before,
+      returning,
+    });
+  } else if (grown.length > 0) {
+    edits.claim = fields.claim ?? change.nextPosition();
   }
   if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
+  if (holdsOf([after]).length === 0) Object.assign(edits, NO_CLASHES);
   if (before.missing || after.missing || before.overbooked) {
     change.touch("inbox");
   }
@@ -218,8 +265,12 @@ export async function updateReservation(
     .where("id", "=", before.id)
     .execute();
 
-  const moved = PLACE.some((field) => field in changed);
-  if (moved || holdsNights(before) !== holdsNights(after)) {
+  // With a status goes the right to keep a unit, which may end a clash.
+  if (
+    isPlaced ||
+    holdsNights(before) !== holdsNights(after) ||
+    before.unitClash
+  ) {
     touchNights(change, before);
     touchNights(change, after);
   }

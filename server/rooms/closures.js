@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { findOwned } from "../db/owned.js";
 import { closuresQuery, requireFreeNights } from "../reservations/occupancy.js";
-import { nightsChanged } from "../reservations/overbooking.js";
+import { nightsChanged } from "../reservations/review.js";
+import { requireChosenUnits } from "../reservations/unitChoices.js";
+import { findRoom } from "./stored.js";
 
 /** Closures with a night from `from` to `to`, both included and both optional. */
 export const listClosures = (db, propertyId, { from, to }) =>
@@ -14,10 +16,20 @@ export const listClosures = (db, propertyId, { from, to }) =>
 
 export async function closeNights(change, details) {
   const { trx, property } = change;
-  const room = await findOwned(trx, "rooms", property.id, details.roomId);
-  const row = { id: randomUUID(), ...details };
-  const closure = { ...row, units: details.units ?? room.units };
+  const room = await findRoom(trx, property.id, details.roomId);
+  const { unit = null } = details;
+  const row = {
+    id: randomUUID(),
+    ...details,
+    unit,
+    units: unit ? 1 : details.units,
+  };
+  const closure = { ...row, units: row.units ?? room.units };
   await requireFreeNights(trx, room, closure, { despiteDoubt: true });
+  if (unit) {
+    await requireChosenUnits(change, null, { ...closure, unitNames: [unit] });
+    nightsChanged(change, closure);
+  }
   await trx
     .insertInto("closures")
     .values({ ...row, propertyId: property.id })
@@ -30,6 +42,6 @@ export async function reopenNights(change, id) {
   const { trx, property } = change;
   const closure = await findOwned(trx, "closures", property.id, id);
   await trx.deleteFrom("closures").where("id", "=", id).execute();
-  nightsChanged(change, closure.roomId, closure.from, closure.to);
+  nightsChanged(change, closure);
   change.touch("closures");
 }

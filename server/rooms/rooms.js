@@ -1,26 +1,27 @@
 import { randomUUID } from "node:crypto";
+import { isEqual, uniq } from "es-toolkit";
 import { LIMITS } from "../../rules/limits.js";
 import { ROOM_DEFAULTS, roomNameKey } from "../../rules/rooms.js";
-import { findOwned } from "../db/owned.js";
+import { listToColumn } from "../db/lists.js";
 import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { comingOccupancyOf, obstaclesTo } from "../reservations/occupancy.js";
-import { nightsChanged } from "../reservations/overbooking.js";
+import { nightsChanged } from "../reservations/review.js";
+import { findRoom, roomFromRow, roomsQuery, sharingRoomsOf } from "./stored.js";
+import { renameUnits, withUnitCount } from "./unitNames.js";
+import { requireIncludable, takeOutOfWholeHouses } from "./wholeHouses.js";
 
-const SHOWN = ["id", "propertyId", "name", "units", "basePrice", "maxGuests"];
-
-export const listRooms = (db, propertyId) =>
-  db
-    .selectFrom("rooms")
-    .select(SHOWN)
-    .where("propertyId", "=", propertyId)
-    .where("archivedAt", "is", null)
-    .orderBy("position")
-    .execute();
+export const listRooms = async (db, propertyId) =>
+  (
+    await roomsQuery(db)
+      .where("propertyId", "=", propertyId)
+      .where("archivedAt", "is", null)
+      .orderBy("position")
+      .execute()
+  ).map(roomFromRow);
 
 // Channels map a room by its name, so two of one name would be a guess.
-async function requireFreeName({ trx, property }, name, ownId) {
-  const rooms = await listRooms(trx, property.id);
+function requireFreeName(rooms, { id: ownId, name }) {
   const key = roomNameKey(name);
   if (rooms.some((it) => it.id !== ownId && roomNameKey(it.name) === key)) {
     throw brokenRule("room_name_taken", "Another room has this name", {
@@ -29,22 +30,40 @@ async function requireFreeName({ trx, property }, name, ownId) {
   }
 }
 
+/** The room that `details` make of `before`, if the property can have it. */
+async function checkedRoom({ trx, property }, before, details) {
+  const room = withUnitCount(before, details);
+  room.includes = uniq(room.includes);
+  const rooms = await listRooms(trx, property.id);
+  if (details.name) requireFreeName(rooms, room);
+  requireIncludable(rooms, room);
+  return room;
+}
+
+const rowOf = (room) => ({
+  ...room,
+  includes: listToColumn(room.includes),
+  unitNames: listToColumn(room.unitNames),
+});
+
 export function createRoom(app, propertyId, details) {
   return changeProperty(app, propertyId, async (change) => {
-    await requireFreeName(change, details.name);
-    change.touch("rooms");
-    return change.trx
+    const blank = { id: randomUUID(), propertyId, includes: [], unitNames: [] };
+    const room = await checkedRoom(
+      change,
+      { ...blank, ...ROOM_DEFAULTS },
+      details,
+    );
+    await change.trx
       .insertInto("rooms")
       .values({
-        id: randomUUID(),
-        propertyId,
-        ...ROOM_DEFAULTS,
-        ...details,
+        ...rowOf(room),
         position: change.nextPosition(),
         createdAt: change.now,
       })
-      .returning(SHOWN)
-      .executeTakeFirst();
+      .execute();
+    change.touch("rooms");
+    return room;
   });
 }
 
@@ -61,20 +80,29 @@ async function requireStaysToFit({ trx, today }, room) {
   }
 }
 
+function reviewComingNights(change, roomIds) {
+  for (const roomId of roomIds) {
+    nightsChanged(change, { roomId, from: change.today, to: LIMITS.lastDate });
+  }
+}
+
 export function updateRoom(app, propertyId, id, details) {
   return changeProperty(app, propertyId, async (change) => {
-    const before = await findOwned(change.trx, "rooms", propertyId, id);
-    if (details.name) await requireFreeName(change, details.name, id);
-    const room = await change.trx
+    const { trx } = change;
+    const before = await findRoom(trx, propertyId, id);
+    const wasSharing = await sharingRoomsOf(trx, before);
+    const room = await checkedRoom(change, before, details);
+    await trx
       .updateTable("rooms")
-      .set({ name: before.name, ...details })
+      .set(rowOf(room))
       .where("id", "=", id)
-      .returning(SHOWN)
-      .executeTakeFirst();
+      .execute();
     if (room.units < before.units) await requireStaysToFit(change, room);
-    if (room.units > before.units) {
-      nightsChanged(change, id, change.today, LIMITS.lastDate);
-    }
+    await renameUnits(change, before, room);
+    const isReshaped = ["units", "includes", "unitNames"].some(
+      (field) => !isEqual(before[field], room[field]),
+    );
+    if (isReshaped) reviewComingNights(change, [id, ...wasSharing]);
     change.touch("rooms");
     return room;
   });
@@ -84,9 +112,10 @@ export function updateRoom(app, propertyId, id, details) {
 export function removeRoom(app, propertyId, id) {
   return changeProperty(app, propertyId, async (change) => {
     const { trx } = change;
-    const room = await findOwned(trx, "rooms", propertyId, id);
+    const room = await findRoom(trx, propertyId, id);
     const { stays } = await comingOccupancyOf(trx, room, change.today);
-    const count = stays.length;
+    const own = stays.filter(({ isShared }) => !isShared);
+    const count = uniq(own.map((stay) => stay.id)).length;
     if (count > 0) {
       throw brokenRule(
         "room_has_reservations",
@@ -94,6 +123,8 @@ export function removeRoom(app, propertyId, id) {
         { count },
       );
     }
+    reviewComingNights(change, await sharingRoomsOf(trx, room));
+    await takeOutOfWholeHouses(change, room);
     for (const forgetRoom of app.onRoomRemoved) await forgetRoom(change, id);
     await trx
       .deleteFrom("closures")

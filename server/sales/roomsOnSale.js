@@ -1,5 +1,7 @@
 import { addDays, dateIn, earlierOf } from "../../rules/dates.js";
+import { roomsSharingWith } from "../../rules/rooms.js";
 import { listClosures } from "../rooms/closures.js";
+import { roomFromRow } from "../rooms/stored.js";
 
 // A room entered this soon after the property was there before the app was.
 const SET_UP_DAYS = 30;
@@ -9,9 +11,9 @@ const SET_UP_DAYS = 30;
  * and, where it was added or removed since set-up, the night that it `opensOn` or `closesOn`.
  */
 export async function roomsOnSale(db, property, span) {
-  const rooms = await db
+  const rows = await db
     .selectFrom("rooms")
-    .select(["id", "units", "createdAt", "archivedAt"])
+    .select(["id", "units", "includes", "createdAt", "archivedAt"])
     .select((room) =>
       room
         .selectFrom("reservations")
@@ -23,6 +25,7 @@ export async function roomsOnSale(db, property, span) {
     )
     .where("propertyId", "=", property.id)
     .execute();
+  const rooms = rows.map(roomFromRow);
   const closures = await listClosures(db, property.id, span);
 
   const dateOf = (instant) => dateIn(property.timeZone, instant);
@@ -31,9 +34,17 @@ export async function roomsOnSale(db, property, span) {
   return rooms.filter(wasEverUsed).map((room) => {
     const addedOn = dateOf(room.createdAt);
     const opensOn = earlierOf(addedOn, room.firstStayOn ?? addedOn);
+    const sharing = roomsSharingWith(rooms, room.id);
     return {
+      id: room.id,
       units: room.units,
-      closures: closures.filter(({ roomId }) => roomId === room.id),
+      includes: room.includes,
+      closures: closures.flatMap((closure) => {
+        if (closure.roomId === room.id) return closure;
+        return sharing.includes(closure.roomId)
+          ? { ...closure, isShared: true }
+          : [];
+      }),
       opensOn: addedOn > setUpEnds ? opensOn : null,
       closesOn: room.archivedAt && dateOf(room.archivedAt),
     };

@@ -2,6 +2,8 @@ import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
+import { readWhereIn } from "../db/batches.js";
+import { listFromColumn } from "../db/lists.js";
 import { nightSpan, withNightsIn } from "../reservations/stored.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
@@ -32,6 +34,31 @@ const subtotalsByMonth = (stays, { from, to }) =>
     .where(monthOf("checkOut"), "<", to.slice(0, 7))
     .groupBy([monthOf("checkOut"), "channelId"])
     .execute();
+
+// The same expression as in the partial index that serves it.
+const IS_UNEVEN = sql`(units > 1 or moves is not null or "releasedFrom" is not null)`;
+
+/** The stays that do not fill exactly one unit on each of their nights. */
+async function unevenStaysIn(db, propertyId, rooms, { from, to }) {
+  const stays = db
+    .selectFrom("reservations")
+    .select(["channelId", "roomId", "checkIn", "checkOut"])
+    .select(["units", "moves", "releasedFrom"])
+    .where("status", "not in", UNSOLD_STATUSES)
+    .$call(withNightsIn(nightSpan(from, to)));
+  const wholeIds = rooms.flatMap((it) => (it.includes.length > 0 ? it.id : []));
+  return [
+    ...(await stays
+      .where("propertyId", "=", propertyId)
+      .where(IS_UNEVEN)
+      .execute()),
+    ...(await readWhereIn(
+      stays.where(sql`not ${IS_UNEVEN}`),
+      "roomId",
+      wholeIds,
+    )),
+  ].map((row) => ({ ...row, moves: listFromColumn(row.moves) }));
+}
 
 async function salesIn(db, propertyId, period, span) {
   const sold = soldStays(db, propertyId);
@@ -65,10 +92,12 @@ async function withNames(db, propertyId, figures) {
 
 /** The figures for each `period` of `span`, whose `to` is exclusive. */
 export async function figuresFor(db, property, period, span) {
+  const rooms = await roomsOnSale(db, property, span);
   const figures = tally({
     period,
     span,
-    rooms: await roomsOnSale(db, property, span),
+    rooms,
+    uneven: await unevenStaysIn(db, property.id, rooms, span),
     ...(await salesIn(db, property.id, period, span)),
   });
   const channels = await withNames(db, property.id, figures.channels);

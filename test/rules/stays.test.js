@@ -5,6 +5,8 @@ import fc from "fast-check";
 import {
   firstFullNight,
   freeByNight,
+  holdOf,
+  holdsNights,
   holdsOf,
   overbookedIds,
 } from "../../rules/availability.js";
@@ -64,7 +66,10 @@ test("without the flagged stays no night is over, and none is flagged without a 
       units,
       fc.uniqueArray(stay, { selector: (it) => it.id }),
       (count, stays) => {
-        const flagged = overbookedIds(count, stays, [], day(0), day(30));
+        const legs = stays
+          .filter(holdsNights)
+          .map((it) => ({ ...holdOf(it), id: it.id }));
+        const flagged = overbookedIds(count, legs, [], day(0), day(30));
         const rest = stays.filter(({ id }) => !flagged.has(id));
         assert.ok(
           nightsOf(day(0), day(30)).every(

@@ -1,18 +1,21 @@
 // An overbooked stay's flag is its Inbox item, which so goes by itself when the flag clears.
-import { holdOf } from "../../../rules/availability.js";
-import { addDays } from "../../../rules/dates.js";
+import { uniq, uniqBy } from "es-toolkit";
+import { legsOf, shareANight } from "../../../rules/availability.js";
+import { addDays, runsOf } from "../../../rules/dates.js";
 import { hasArrived } from "../../../rules/status.js";
 import { checked } from "../../http/schemas.js";
+import { findProperty } from "../../properties/properties.js";
+import { moveChoices, moveStay } from "../../reservations/moves.js";
+import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
 import {
-  freeUnitsIn,
-  occupancyOf,
-  readRoom,
-} from "../../reservations/occupancy.js";
+  shownReservationsById,
+  reservationFromRow,
+} from "../../reservations/stored.js";
 import {
   findReservation,
   updateReservation,
 } from "../../reservations/write.js";
-import { listRooms } from "../../rooms/rooms.js";
+import { readRoom } from "../../rooms/stored.js";
 import { correct } from "../intake/corrections.js";
 import {
   alreadyAnswered,
@@ -23,39 +26,48 @@ import {
 
 const MOST_STAYS_SIDE_BY_SIDE = 4;
 
-async function freeRoomsFor(db, rooms, stay) {
-  const free = [];
-  for (const room of rooms) {
-    const units = freeUnitsIn(await occupancyOf(db, room, holdOf(stay)));
-    if (units.every((left) => left > 0))
-      free.push({ id: room.id, name: room.name });
+/** The first of the stay's legs that is over: its `occupancy`, and those nights as `runs`. */
+async function firstClash(db, stay) {
+  for (const leg of legsOf(stay)) {
+    const occupancy = await occupancyOf(
+      db,
+      await readRoom(db, leg.roomId),
+      leg,
+    );
+    const over = freeUnitsIn(occupancy).flatMap((left, night) =>
+      left < 0 ? addDays(leg.from, night) : [],
+    );
+    if (over.length > 0) return { occupancy, runs: runsOf(over) };
   }
-  return free;
+  return { occupancy: { stays: [], closures: [] }, runs: [] };
 }
 
 /** The first night that is over, who else has it, and where each of them could go. */
 async function describeClash(db, stay) {
-  const rooms = await listRooms(db, stay.propertyId);
-  const room = await readRoom(db, stay.roomId);
-  const occupancy = await occupancyOf(db, room, holdOf(stay));
-  const overNights = freeUnitsIn(occupancy).flatMap((left, i) =>
-    left < 0 ? [addDays(stay.checkIn, i)] : [],
-  );
-  const clashes = ({ from, to }) =>
-    overNights.some((it) => from <= it && it < to);
+  const property = await findProperty(db, stay.propertyId);
+  const { occupancy, runs } = await firstClash(db, stay);
+  const clashes = (hold) => runs.some((run) => shareANight(run, hold));
+  const isOther = ({ id }) => id !== stay.id;
+  const legs = uniqBy(
+    occupancy.stays
+      .filter(clashes)
+      .sort((a, b) => isOther(a) - isOther(b) || b.claim - a.claim),
+    ({ id }) => id,
+  ).slice(0, MOST_STAYS_SIDE_BY_SIDE);
+  const stayIds = uniq([stay.id, ...legs.map(({ id }) => id)]);
+  const stays = await shownReservationsById(db, property.id, stayIds);
 
-  const others = occupancy.stays
-    .filter((it) => it.id !== stay.id && clashes(holdOf(it)))
-    .sort((a, b) => b.claim - a.claim);
-  const shown = [stay, ...others].slice(0, MOST_STAYS_SIDE_BY_SIDE);
-  const otherRooms = rooms.filter(({ id }) => id !== room.id);
   const freeRooms = {};
-  for (const it of shown)
-    freeRooms[it.id] = await freeRoomsFor(db, otherRooms, it);
+  for (const { id, roomId, from } of legs) {
+    const shown = stays.find((it) => it.id === id);
+    freeRooms[id] = (await moveChoices(db, property, shown, from))
+      .filter((it) => it.available && it.roomId !== roomId)
+      .map(({ roomId, name, units }) => ({ id: roomId, name, units, from }));
+  }
   return {
-    stayIds: shown.map(({ id }) => id),
+    stayIds,
     details: {
-      date: overNights[0],
+      date: runs[0]?.from,
       closures: occupancy.closures.filter(clashes),
       freeRooms,
     },
@@ -73,8 +85,10 @@ export async function overbookedItems(db, propertyId, today) {
     .where("propertyId", "=", propertyId)
     .where("checkOut", ">", today)
     .where("overbooked", "=", 1)
+    .where("releasedFrom", "is", null)
     .execute();
   return stays
+    .map(reservationFromRow)
     .sort((a, b) => a.checkIn.localeCompare(b.checkIn) || a.claim - b.claim)
     .map((stay) => ({
       id: `overbooked:${stay.id}`,
@@ -98,7 +112,7 @@ export async function answerOverbooked(change, owner, id, answer) {
   );
   const item = items.find((it) => it.id === id);
   if (!item) throw alreadyAnswered();
-  const { stayIds } = await item.describe();
+  const { stayIds, details } = await item.describe();
   const { action, reservationId: stayId = stayIds[0], despiteDoubt } = answer;
   if (!stayIds.includes(stayId)) throw alreadyAnswered();
   const stay = await findReservation(change, stayId);
@@ -108,14 +122,10 @@ export async function answerOverbooked(change, owner, id, answer) {
   if (action === "own_block") {
     await correct(change, owner, { action, stayId });
   } else if (action === "move") {
-    const options = { note: { code: "moved" }, despiteDoubt };
-    await updateReservation(
-      change,
-      owner,
-      stay,
-      checked(roomAnswer, answer),
-      options,
-    );
+    const { roomId } = checked(roomAnswer, answer);
+    const offer = details.freeRooms[stayId]?.find((it) => it.id === roomId);
+    const { from, units } = offer ?? {};
+    await moveStay(change, owner, stay, { roomId, from, units, despiteDoubt });
   } else if (hasArrived(stay)) {
     throw guestIsHere();
   } else {

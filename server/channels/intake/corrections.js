@@ -5,6 +5,7 @@ import { findOwned } from "../../db/owned.js";
 import { shownReservationsById } from "../../reservations/stored.js";
 import { listOwnBlocks } from "./blocks.js";
 import { canJoin, canMarkOwnBlock, canSplit } from "./reconcile/corrections.js";
+import { isLive } from "./reconcile/stays.js";
 import { changeByIntake, decide, run } from "./run.js";
 
 /** `correction` is `{ action, stayId or linkId, ... }`. Gives the `channel`, and the `correctedIds` of the stays that remain. */
@@ -70,3 +71,38 @@ export async function correctionsOffered(app, property, stayId) {
         : [],
   };
 }
+
+/**
+ * Runs `undo(change)`, which gives a cancelled stay its nights back, and decides its booking and link again.
+ * If the channel has since cancelled it too, nothing is kept.
+ */
+export const restoreUnlessCancelled = (app, propertyId, stayId, undo) =>
+  changeByIntake(app, propertyId, async (change) => {
+    const { trx } = change;
+    const result = await undo(change);
+    const { channelId, linkId, bookingId } = await findOwned(
+      trx,
+      "reservations",
+      propertyId,
+      stayId,
+    );
+    const inputs = await trx
+      .selectFrom("inputs")
+      .select("id")
+      .where("bookingId", "=", bookingId)
+      .where("channelId", "is not", null)
+      .execute();
+    const news = {
+      stayIds: [stayId],
+      linkIds: [linkId],
+      inputIds: inputs.map(({ id }) => id),
+    };
+    const { draft } = await run(change, { channelId }, news);
+    if (!isLive(draft.stays.find(({ id }) => id === stayId))) {
+      throw brokenRule(
+        "cancelled_on_channel",
+        "The channel has cancelled this booking too",
+      );
+    }
+    return result;
+  });

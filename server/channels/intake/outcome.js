@@ -16,7 +16,7 @@ const SEEN_FIELDS = [
 const STAY_FIELDS = [
   ...SEEN_FIELDS,
   ...["soldRoomId", "linkId", "lockedFields", "byHand", "source"],
-  ...["amountIsTyped", "discountId"],
+  ...["amountIsTyped", "discountId", "moves"],
 ];
 const BY_WEIGHT = ["created", "cancelled", "updated", "unchanged"];
 

@@ -1,9 +1,12 @@
 // Takes what people tell of stays through intake: the owner's own list, and channels' bookings entered by hand.
 import { chunk, partition } from "es-toolkit";
+import { holdOf } from "../../../rules/availability.js";
 import { todayIn } from "../../../rules/dates.js";
+import { chosenNames } from "../../../rules/moves.js";
 import { readWhereIn } from "../../db/batches.js";
 import { newId } from "../../db/ids.js";
 import { findOwned } from "../../db/owned.js";
+import { requireChosenUnits } from "../../reservations/unitChoices.js";
 import { isIdTaken, numberTaken } from "../../reservations/write.js";
 import { inputOf } from "./receive.js";
 import { markEdits } from "./reconcile/editedRows.js";
@@ -92,9 +95,17 @@ export function recordByHand(app, propertyId, actor, booking) {
     const soldOn =
       channel.code === "other" ? `other:${channelId}` : channel.code;
     const report = { ...fields, kind: "booked", soldOn };
+    const unitNames = chosenNames(booking) ?? [];
+    const wanted = { ...holdOf(booking), roomId, unitNames };
+    await requireChosenUnits(change, null, wanted);
+    const pinned = unitNames.map((it) => ({
+      unitNames: [it],
+      unitPinned: true,
+    }));
+    const forNewStays = [{ id, ...pinned[0] }, ...pinned.slice(1)];
     const input = {
       ...inputOf(report, { route: "hand", trust: "owner", channelCode: null }),
-      ...{ id: fingerprint(propertyId, id), stayId: id, roomId },
+      ...{ id: fingerprint(propertyId, id), forNewStays, roomId },
     };
     const { draft } = await run(
       change,

@@ -8,7 +8,11 @@ import { memberActor } from "../../reservations/history.js";
 import { shownReservation } from "../../reservations/stored.js";
 import { liveChannels } from "../stored.js";
 import { blockWarnings, listOwnBlocks } from "./blocks.js";
-import { correct, correctionsOffered } from "./corrections.js";
+import {
+  correct,
+  correctionsOffered,
+  restoreUnlessCancelled,
+} from "./corrections.js";
 import { forgetOldInputs, inputsOfStay } from "./inputs.js";
 import { recordByHand } from "./ownList.js";
 import { reviewMissing } from "./polls.js";
@@ -57,6 +61,9 @@ export default async function intakeRoutes(app) {
     await reviewAsked(app, channel, { alsoUnmapped: true });
     return made;
   };
+
+  app.channelStays.restore = (...about) =>
+    restoreUnlessCancelled(app, ...about);
 
   async function correctAs(caller, correction) {
     const { channel, correctedIds } = await changeByIntake(

@@ -2,7 +2,11 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
-import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
+import {
+  freeUnitsIn,
+  occupancyOf,
+  stayOfLeg,
+} from "../../reservations/occupancy.js";
 import { nightSpan, withNightsIn } from "../../reservations/stored.js";
 
 // An announcement of more stays may not name them all, so every room is read again.
@@ -86,9 +90,9 @@ async function readStock(db, propertyId, room, ahead) {
   const { stays } = occupancy;
   return {
     units,
-    stays: byId(stays),
+    stays: byId(stays.map(stayOfLeg)),
     sales: byId([
-      ...stays.filter(({ soldRoomId }) => soldRoomId === id),
+      ...stays.filter(({ soldRoomId }) => soldRoomId === id).map(stayOfLeg),
       ...(await movedOutOf(db, propertyId, id, ahead)),
     ]),
     free: freeUnitsIn(occupancy),

@@ -1,4 +1,5 @@
 // Database format 4 begins here: whole houses, named units, and stays that are moved or released.
+import { sql } from "kysely";
 import { createIndex, startsAt } from "../columns.js";
 
 export async function up(db) {
@@ -23,12 +24,14 @@ export async function up(db) {
   // Where the guest sleeps from later dates on, as JSON: [{ from, roomId, units, unitNames, unitPinned }].
   await add("reservations", "moves", "text");
   await add("reservations", "releasedFrom", "text");
-  await createIndex(db, "reservations", "moved", [
+  // The few stays that are not simply one unit of their room on each of their nights.
+  await createIndex(db, "reservations", "uneven", [
     "propertyId",
     "checkOut",
+    "checkIn",
     "moves",
   ])
-    .where("moves", "is not", null)
+    .where(sql`(units > 1 or moves is not null or "releasedFrom" is not null)`)
     .execute();
 
   // When the owner last pressed Done on the channel's nights to close or reopen.

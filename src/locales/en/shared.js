@@ -123,6 +123,7 @@ export default {
     mail_not_set_up:
       "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
     mail_failed: "The mail server did not take the message ({{reason}})",
+    room_removed: "Its room has been deleted since",
     room_full: "Room full on {{date}}",
     room_in_doubt: "A channel may have sold this room on {{date, day}}",
     changed_elsewhere: "Changed elsewhere",

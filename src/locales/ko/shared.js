@@ -118,6 +118,7 @@ export default {
     mail_not_set_up:
       "서버에 메일 발송 설정이 없습니다. SMTP_URL과 MAIL_FROM을 설정해 주세요.",
     mail_failed: "메일 서버가 발송을 받아 주지 않았습니다 ({{reason}})",
+    room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
     room_full: "{{date, day}}에는 빈 객실이 없습니다",
     room_in_doubt: "{{date, day}}에는 채널에서 이미 팔렸을 수 있습니다",
     changed_elsewhere: "다른 곳에서 먼저 변경되었습니다",
@@ -144,6 +145,7 @@ export default {
     before_start: "끝 날짜가 시작 날짜보다 앞설 수 없습니다",
     too_many_nights: "{{limit}}박까지 선택할 수 있습니다",
     too_many_decimals: "소수점 아래 {{limit}}자리까지 입력할 수 있습니다",
+    repeated_name: "같은 이름은 한 번만 쓸 수 있습니다",
     above_base_price: "할인액이 객실 기본 요금보다 클 수 없습니다",
   },
 };

@@ -29,6 +29,7 @@ export const canJoin = (a, b) =>
   isReshapable(b) &&
   a.linkId === b.linkId &&
   a.roomId === b.roomId &&
+  a.moves.length + b.moves.length === 0 &&
   (a.checkOut === b.checkIn || b.checkOut === a.checkIn) &&
   canMarkOwnBlock(inJoiningOrder(a, b)[1]);
 

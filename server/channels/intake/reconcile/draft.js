@@ -1,9 +1,10 @@
 // The working copy that reconciling edits, and the edits that all its steps share.
 // A stay's `note` explains its history row, and `by` is "owner" or "system" if the channel did not do it.
+import { heldUntil } from "../../../../rules/availability.js";
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { fingerprint } from "../report.js";
-import { datesOf, hasSameDates, isLive } from "./stays.js";
+import { datesOf, isLive } from "./stays.js";
 
 /** An earlier row of the file, or one that was imported before, has its stay, which no other row can be. */
 function claimedStays({ inputs, stays, claimed }) {
@@ -70,6 +71,8 @@ export function addStay(draft, fields) {
     source: "channel",
     channelId: draft.channel?.id ?? null,
     soldRoomId: fields.roomId,
+    unitNames: [],
+    moves: [],
     externalId: null,
     soldVia: null,
     requests: null,
@@ -112,8 +115,9 @@ export function revive(draft, stay, why) {
   if (!isLive(stay)) stay.status = "confirmed";
   Object.assign(stay, { ownBlock: false }, why);
   // The room that the owner had moved it to may have been removed since.
-  if (!draft.rooms.some(({ id }) => id === stay.roomId))
-    stay.roomId = stay.soldRoomId;
+  const isThere = ({ roomId }) => draft.rooms.some(({ id }) => id === roomId);
+  if (!isThere(stay)) stay.roomId = stay.soldRoomId;
+  if (!stay.moves.every(isThere)) stay.moves = stay.moves.filter(isThere);
   if (stay.onLink) Object.assign(stay.onLink, { goneAt: null, absence: null });
 }
 
@@ -135,7 +139,9 @@ export function changeDates(draft, stay, dates, about) {
     checkIn: earlierOf(stay.checkIn, dates.checkIn),
     checkOut: laterOf(stay.checkOut, dates.checkOut),
   };
-  if (!hasArrived(stay) || hasSameDates(widest, dates)) {
+  const keepsHeldNights =
+    dates.checkIn <= stay.checkIn && dates.checkOut >= heldUntil(stay);
+  if (!hasArrived(stay) || keepsHeldNights) {
     Object.assign(stay, datesOf(dates));
     return true;
   }

@@ -59,7 +59,7 @@ function isNewerThanLink(input, { onLink }) {
 function moveToRoom(draft, stay, roomId) {
   // Its link has those nights closed, and until they reopen they are somebody's.
   if (stay.onLink && !stay.onLink.key && !stay.wasCancelled) {
-    const left = { ...stay, roomId: stay.soldRoomId };
+    const left = { ...stay, roomId: stay.soldRoomId, unitNames: [], moves: [] };
     addPiece(draft, left, datesOf(stay), TAKEN_OVER);
   }
   sellAs(stay, roomId);

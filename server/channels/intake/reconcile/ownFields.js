@@ -34,11 +34,10 @@ function noteSeller(stay, { channelId, soldOn = null, source = "phone" }) {
   Object.assign(stay, direct, { source, soldVia: soldOn });
 }
 
-export function addListedStay(draft, part, id) {
+export function addListedStay(draft, part) {
   const stay = addStay(draft, {
     ...DIRECT_DEFAULTS,
     ...pick(part, [...PLACE, "status", "foreignAmount"]),
-    ...(id && { id }),
     adults: null,
     children: null,
     amountIsTyped: true,

@@ -136,14 +136,14 @@ function applyRow(draft, input, parts) {
     return askAbout(draft, input, "ambiguous", { reason, stays });
   }
 
+  // What the desk's form gave for each stay that it makes.
+  const forNewStays = [...(input.forNewStays ?? [])];
   const placed = parts.map((part) => {
     const stay = stayOf.get(part);
-    if (!stay)
-      return addListedStay(
-        draft,
-        withOwnNumber(draft, input, part),
-        input.stayId,
-      );
+    if (!stay) {
+      const added = addListedStay(draft, withOwnNumber(draft, input, part));
+      return Object.assign(added, forNewStays.shift());
+    }
     const before = earlier.find((it) => it.stay === stay)?.part;
     if (!takeChanges(draft, stay, before ?? asFilledIn(stay, part), part)) {
       input.ignored = "set_by_channel";

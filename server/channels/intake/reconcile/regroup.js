@@ -9,8 +9,8 @@ import { datesOf, putOnLink, sellAs, workOn } from "./stays.js";
 /** A further stay on some of the nights of one that was made from closed nights. */
 export function addPiece(draft, stay, dates, why) {
   if (dates.checkIn >= dates.checkOut) return;
-  const { roomId, soldRoomId, claim } = stay;
-  const place = { roomId, soldRoomId, claim, ...dates };
+  const { roomId, unitNames, moves, soldRoomId, claim } = stay;
+  const place = { roomId, unitNames, moves, soldRoomId, claim, ...dates };
   const piece = addStay(draft, { ...place, isQuiet: true, ...why });
   putOnLink(piece, stay.linkId);
   piece.onLink.blinks = stay.onLink.blinks;

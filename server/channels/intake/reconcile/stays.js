@@ -63,10 +63,14 @@ export const isFromNights = ({ onLink, booking }) =>
 export const isPlaceholder = (stay) =>
   isLive(stay) && isFromNights(stay) && !stay.booking;
 
-/** It may hide a guest who arrives on `checkIn`. One with a number is known to begin on its own first night. */
+/**
+ * It may hide a guest who arrives on `checkIn`. One with a number is known to begin on its own first night,
+ * and whoever comes on a released night is not its guest.
+ */
 export const mayHide = (stay, checkIn) =>
   claimsItsNights(stay) &&
   isFromNights(stay) &&
+  !(stay.releasedFrom <= checkIn) &&
   (!stay.booking || stay.checkIn < checkIn);
 
 /** It is cancelled only because its link stopped listing it. */
@@ -84,10 +88,14 @@ export const isSomebody = (stay) =>
 export function workOn(stay) {
   const isTyped = (field) =>
     stay[field] !== null && !stay.lockedFields.includes(field);
+  const isMoved =
+    stay.roomId !== stay.soldRoomId ||
+    stay.moves.length > 0 ||
+    Boolean(stay.unitPinned);
   return (
     8 * (stay.status !== "confirmed") +
     4 * (stay.paidAmount > 0 && !stay.isNew) +
-    2 * (stay.memo !== "" || stay.roomId !== stay.soldRoomId) +
+    2 * (stay.memo !== "" || isMoved) +
     (!stay.booking && ["guestName", "guestPhone", "amount"].some(isTyped))
   );
 }

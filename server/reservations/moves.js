@@ -1,0 +1,89 @@
+// Moving a stay is the house's own business: its dates, its amount and the room that a channel sold stay as they are.
+import { heldUntil, holdsNights } from "../../rules/availability.js";
+import { todayIn } from "../../rules/dates.js";
+import {
+  allLegsOf,
+  chosenNames,
+  fieldsAfterMove,
+  legAfterMove,
+} from "../../rules/moves.js";
+import { partyOf } from "../../rules/reservations.js";
+import { brokenRule } from "../http/refusal.js";
+import { listRooms } from "../rooms/rooms.js";
+import { findRoom } from "../rooms/stored.js";
+import { changeReservation } from "./desk.js";
+import { memberActor } from "./history.js";
+import { obstaclesTo, occupancyOfRooms } from "./occupancy.js";
+import { requireChosenUnits, unitChoicesIn } from "./unitChoices.js";
+import { updateReservation } from "./write.js";
+
+function requireMovable(stay, from = stay.checkIn) {
+  if (!holdsNights(stay)) {
+    throw brokenRule("not_movable", "A cancelled stay cannot be moved");
+  }
+  if (from < stay.checkIn || from >= heldUntil(stay)) {
+    throw brokenRule(
+      "move_outside_stay",
+      `The stay holds no night on ${from}`,
+      { field: "from", date: from },
+    );
+  }
+}
+
+/** `move` is `{ roomId, from?, units?, unit? or unitNames?, despiteDoubt? }`. */
+export async function moveStay(change, actor, stay, move) {
+  const { from, despiteDoubt } = move;
+  requireMovable(stay, from);
+  await findRoom(change.trx, change.property.id, move.roomId);
+  const note = { code: "moved", from: from > stay.checkIn ? from : undefined };
+  const fields = fieldsAfterMove(stay, move);
+  const saved = await updateReservation(change, actor, stay, fields, {
+    note,
+    despiteDoubt,
+  });
+  await requireChosenUnits(change, stay, {
+    ...legAfterMove(stay, move),
+    to: heldUntil(stay),
+    unitNames: chosenNames(move) ?? [],
+  });
+  return saved;
+}
+
+export const moveReservation = (app, caller, id, move) =>
+  changeReservation(app, caller, id, move, (change, stay) =>
+    moveStay(change, memberActor(caller), stay, move),
+  );
+
+/** Four beds may become one family room, and a family room four beds. */
+function unitsIn(room, leg, party) {
+  if (room.id === leg.roomId) return leg.units;
+  const needed = Math.ceil(party / room.maxGuests);
+  const wanted = room.maxGuests === 1 ? Math.max(needed, leg.units) : leg.units;
+  return Math.min(wanted, room.units);
+}
+
+/** Each room as a place for the stay's nights from `from` on: first the free ones, and among those the ones that fit the party. */
+export async function moveChoices(db, property, stay, from = stay.checkIn) {
+  requireMovable(stay, from);
+  const nights = { from, to: heldUntil(stay) };
+  const rooms = await listRooms(db, property.id);
+  const occupancies = await occupancyOfRooms(db, property.id, rooms, nights);
+  const current = allLegsOf(stay).findLast((leg) => leg.from <= from);
+  const choices = rooms.map((room, at) => {
+    const { id: roomId, name, maxGuests, unitNames } = room;
+    const units = unitsIn(room, current, partyOf(stay));
+    const wanted = { ...nights, units };
+    const { fullOn, doubtOn } = obstaclesTo(occupancies[at], wanted, stay);
+    return {
+      ...{ roomId, name, maxGuests, units, unitNames, fullOn, doubtOn },
+      available: !fullOn && !doubtOn,
+      fitsParty: partyOf(stay) <= maxGuests * units,
+      freeUnits: [],
+      takenUnits: [],
+      ...unitChoicesIn(occupancies[at], room, stay, todayIn(property.timeZone)),
+    };
+  });
+  return choices.sort(
+    (a, b) => b.available - a.available || b.fitsParty - a.fitsParty,
+  );
+}

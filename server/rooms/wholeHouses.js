@@ -1,0 +1,43 @@
+// A whole house is a room that includes others.
+import { uniq } from "es-toolkit";
+import { roomsWithin } from "../../rules/rooms.js";
+import { listToColumn } from "../db/lists.js";
+import { brokenRule, notFound } from "../http/refusal.js";
+import { wholeHousesOf } from "./stored.js";
+
+/** `rooms` are the property's as they are stored, and `room` is about to be. */
+export function requireIncludable(rooms, room) {
+  if (room.includes.length === 0) return;
+  if (!room.includes.every((id) => rooms.some((it) => it.id === id))) {
+    throw notFound();
+  }
+  if (room.includes.some((id) => roomsWithin(rooms, id).has(room.id))) {
+    throw brokenRule(
+      "includes_itself",
+      "A room cannot include itself, directly or through another room",
+      { field: "includes" },
+    );
+  }
+  if (room.units > 1 || room.unitNames.length > 0) {
+    throw brokenRule(
+      "whole_house_units",
+      "A room that includes others has one unit, with no name",
+      { field: room.units > 1 ? "units" : "unitNames" },
+    );
+  }
+}
+
+/** What a removed room itself included stays part of the larger house. */
+export async function takeOutOfWholeHouses({ trx, property }, room) {
+  for (const { id, includes } of await wholeHousesOf(trx, property.id)) {
+    if (!includes.includes(room.id)) continue;
+    const left = includes.flatMap((it) =>
+      it === room.id ? room.includes : it,
+    );
+    await trx
+      .updateTable("rooms")
+      .set({ includes: listToColumn(uniq(left)) })
+      .where("id", "=", id)
+      .execute();
+  }
+}
