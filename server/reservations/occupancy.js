@@ -1,6 +1,7 @@
 // What takes a unit of a room on a night: stays, closures and doubt. Whatever needs to know asks here.
-// An occupancy is `{ units, from, to, stays, closures, doubts }`, for the nights `from` up to `to`.
-// Its `stays` are legs, each with its stay's fields. The holds of sharing rooms are among them, with `isShared`.
+// An occupancy is `{ roomIds, units, from, to, stays, closures, doubts }`, for the nights `from` up to `to`.
+// Its `stays` are legs, each with its stay's fields. The holds of the other `roomIds`, which
+// share with the room, are among them with `isShared`.
 // The arithmetic is in rules/availability.js.
 import { keyBy, memoize, range as upTo } from "es-toolkit";
 import {
@@ -170,6 +171,7 @@ function assemble({ id, units }, sharingIds, { from, to }, byRoom) {
       ),
     );
   return {
+    roomIds: [id, ...sharingIds],
     units,
     from,
     to,

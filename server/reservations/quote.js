@@ -30,7 +30,9 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
   const obstacles = obstaclesTo(occupancy, wanted, editing);
   const warnings = stayWarnings(room, stay);
   for (const warningsFor of app.stayWarnings) {
-    warnings.push(...(await warningsFor(property, stay)));
+    warnings.push(
+      ...(await warningsFor(property, { ...stay, roomIds: occupancy.roomIds })),
+    );
   }
   return {
     available: !obstacles.fullOn && !obstacles.doubtOn,

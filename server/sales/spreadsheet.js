@@ -65,6 +65,9 @@ function summarySheet({ lines, total }, { currency, language }) {
   return sheetOf(words.summary, columns, lines, totalLine);
 }
 
+const roomOf = ({ roomName, units }) =>
+  units > 1 ? `${roomName} ×${units}` : roomName;
+
 function staysSheet(stays, { currency, language }) {
   const words = SETTLEMENT_WORDS[language];
   const moneyCell = moneyCellIn(currency);
@@ -76,7 +79,7 @@ function staysSheet(stays, { currency, language }) {
     [words.channel, 24, (it) => textCell(sellerName(it, language))],
     [words.bookingNumber, 22, (it) => textCell(it.externalId)],
     [words.guest, 20, (it) => textCell(it.guestName)],
-    [words.room, 20, (it) => textCell(it.roomName)],
+    [words.room, 20, (it) => textCell(roomOf(it))],
     [words.checkIn, 12, (it) => dateCell(it.checkIn)],
     [words.checkOut, 12, (it) => dateCell(it.checkOut)],
     [words.nights, 8, (it) => numberCell(it.nights)],

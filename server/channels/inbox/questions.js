@@ -1,5 +1,5 @@
 // Inbox items for the questions that intake stored.
-import { groupBy } from "es-toolkit";
+import { groupBy, isEqual, uniqWith } from "es-toolkit";
 import { precompiled } from "../../db/precompiled.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { questionFromRow } from "../intake/tables.js";
@@ -148,24 +148,26 @@ export async function questionItems(db, propertyId, today) {
 export const hasId = (item, id) =>
   item.id === id || Boolean(item.questionIds?.includes(id));
 
-const readWarnings = precompiled(
-  (db, { propertyId, roomId, checkIn, checkOut }) =>
-    db
-      .selectFrom("doubts")
-      .innerJoin("questions", "questions.id", "doubts.questionId")
-      .leftJoin("channels", "channels.id", "questions.channelId")
-      .select(["kind", "channelCode", "displayName as channelName"])
-      .distinct()
-      .where("doubts.propertyId", "=", propertyId)
-      .where("to", ">", checkIn)
-      .where("from", "<", checkOut)
-      .where(({ or, eb }) =>
-        or([eb("doubts.roomId", "is", null), eb("doubts.roomId", "=", roomId)]),
-      ),
+const readWarnings = precompiled((db, { propertyId, checkIn, checkOut }) =>
+  db
+    .selectFrom("doubts")
+    .innerJoin("questions", "questions.id", "doubts.questionId")
+    .leftJoin("channels", "channels.id", "questions.channelId")
+    .select(["kind", "channelCode", "displayName as channelName"])
+    .select("doubts.roomId")
+    .distinct()
+    .where("doubts.propertyId", "=", propertyId)
+    .where("to", ">", checkIn)
+    .where("from", "<", checkOut),
 );
 
-/** Open questions on a stay's nights, for the reservation form to warn of. */
+/** Open questions on a stay's nights in the `roomIds` that it takes, for the reservation form to warn of. */
 export async function openQuestionWarnings(db, property, stay) {
   const rows = await readWarnings(db, { ...stay, propertyId: property.id });
-  return rows.map((row) => ({ code: "open_question", ...row }));
+  const warnings = rows.flatMap(({ roomId, ...row }) =>
+    !roomId || stay.roomIds.includes(roomId)
+      ? { code: "open_question", ...row }
+      : [],
+  );
+  return uniqWith(warnings, isEqual);
 }

@@ -4,6 +4,7 @@ import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { MINUTE_MS, timestamp } from "../../../rules/dates.js";
 import { callsAreStopped } from "../../net/call.js";
 import { perServer } from "../../net/perServer.js";
+import { sharingRoomsOf } from "../../rooms/stored.js";
 import { FEED } from "../health.js";
 import { activeChannels, findActiveChannel } from "../stored.js";
 import { runRound } from "./round.js";
@@ -78,8 +79,9 @@ export async function syncsInHand(app) {
   await pollsInHand(app);
 }
 
-/** Starts a poll of whatever sells this room, at most twice a minute. */
-export async function refreshRoom(app, roomId) {
+/** Starts a poll of whatever sells this room or one that shares with it, at most twice a minute. */
+export async function refreshRoom(app, room) {
+  const { id: roomId } = room;
   const { refreshedAt } = syncsOf(app);
   if (Math.abs(Date.now() - refreshedAt.get(roomId)) < REFRESH_GAP_MS) return;
   refreshedAt.set(roomId, Date.now());
@@ -87,7 +89,7 @@ export async function refreshRoom(app, roomId) {
     .selectFrom("mappings")
     .innerJoin("channels", "channels.id", "mappings.channelId")
     .select(["mappings.id", "channelId", "sealedFeedUrl", "sealedBookingFeed"])
-    .where("roomId", "=", roomId)
+    .where("roomId", "in", [roomId, ...(await sharingRoomsOf(app.db, room))])
     .execute();
   const polled = sellers.filter(
     (it) => it.sealedFeedUrl || it.sealedBookingFeed,

@@ -48,8 +48,13 @@ export default async function sourceRoutes(app) {
     "/rooms/:id/refresh",
     { config: FOR_STAFF, schema: { params: idParams } },
     async ({ caller, params }, reply) => {
-      await findOwned(app.db, "rooms", caller.propertyId, params.id);
-      await refreshRoom(app, params.id);
+      const room = await findOwned(
+        app.db,
+        "rooms",
+        caller.propertyId,
+        params.id,
+      );
+      await refreshRoom(app, room);
       return reply.code(202).send({});
     },
   );
