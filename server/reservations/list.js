@@ -49,7 +49,11 @@ export async function listReservations(db, property, filter) {
     }
     if (channel === "direct") query = query.where("source", "!=", "channel");
     else if (channel) query = query.where(unindexed("channelId"), "=", channel);
-    if (roomId) query = query.where("roomId", "=", roomId);
+    if (roomId) {
+      query = query.where(({ or, eb }) =>
+        or([eb("roomId", "=", roomId), eb("moves", "like", `%${roomId}%`)]),
+      );
+    }
     if (status) query = query.where("status", "=", status);
     if (term) query = query.where("search", "like", `%${term}%`);
     // Nights that the owner blocked on a channel were never a guest.

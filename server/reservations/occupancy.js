@@ -21,13 +21,13 @@ import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule } from "../http/refusal.js";
 import { sharingRoomsOf } from "../rooms/stored.js";
-import { nightSpan, withNightsIn } from "./stored.js";
+import { monthOf, nightSpan, withNightsIn } from "./stored.js";
 
 const liveStays = (db) =>
   db
     .selectFrom("reservations")
     .select(["id", "roomId", "checkIn", "checkOut", "status", "channelId"])
-    .select(["checkIn as from", "checkOut as to", "moves", "releasedFrom"])
+    .select(["moves", "releasedFrom"])
     .select(["units", "unitNames", "unitPinned", "unitClash", "overbooked"])
     .where("status", "!=", "cancelled");
 
@@ -43,8 +43,11 @@ function withLists(row) {
 function legsIn(rows, span) {
   const legs = [];
   for (const row of rows) {
-    if (withLists(row).moves.length === 0 && !row.releasedFrom) legs.push(row);
-    else {
+    if (withLists(row).moves.length === 0 && !row.releasedFrom) {
+      row.from = row.checkIn;
+      row.to = row.checkOut;
+      legs.push(row);
+    } else {
       const inSpan = legsOf(row).filter((leg) => shareANight(leg, span));
       legs.push(...inSpan.map((leg) => ({ ...row, ...leg, stay: row })));
     }
@@ -98,17 +101,27 @@ const ofRooms = memoize((count) => {
   ];
   return [
     precompiled((db, values) => {
-      const stays = staysQuery(db, values)
-        .select(["soldRoomId", "linkId", "claim"])
-        .where("linkId", "is distinct from", values.exceptLinkId);
-      return stays
-        .where(...inRooms("reservations", values))
-        .where("moves", "is", null)
-        .unionAll(
-          stays
-            .where(...ofProperty("reservations", values))
-            .where("moves", "is not", null),
-        );
+      const { from, to, monthEnd, lastCheckOut, exceptLinkId } = values;
+      const leavingIn = (after, until) =>
+        staysQuery(db, { from: after, to, lastCheckOut: until })
+          .select(["soldRoomId", "linkId", "claim"])
+          .where("linkId", "is distinct from", exceptLinkId);
+      const unmoved = (stays) =>
+        stays
+          .where(...inRooms("reservations", values))
+          .where("moves", "is", null);
+      // Whoever is here and leaves in a later month is in a small index. That halves a quote for a full dormitory.
+      const later = leavingIn(monthEnd, lastCheckOut).where(
+        monthOf("checkOut"),
+        "!=",
+        monthOf("checkIn"),
+      );
+      const moved = leavingIn(from, lastCheckOut)
+        .where(...ofProperty("reservations", values))
+        .where("moves", "is not", null);
+      return unmoved(leavingIn(from, monthEnd))
+        .unionAll(unmoved(later))
+        .unionAll(moved);
     }),
     rangesOf(closuresQuery, "closures", inRooms),
     rangesOf(doubtsQuery, "doubts", inRooms),
@@ -147,7 +160,14 @@ async function withoutHeldNights(db, doubts, returning) {
 /** A Map from each of `roomIds` to its own holds. */
 async function read(db, [stays, closures, doubts], propertyId, roomIds, range) {
   const { from, to, exceptLinkId = "", returning } = range;
-  const span = { ...roomIds, propertyId, exceptLinkId, ...nightSpan(from, to) };
+  const monthEnd = `${to.slice(0, 7)}-31`;
+  const span = {
+    ...roomIds,
+    propertyId,
+    exceptLinkId,
+    monthEnd,
+    ...nightSpan(from, to),
+  };
   const all = {
     stays: legsIn(await stays(db, span), span),
     closures: await closures(db, span),

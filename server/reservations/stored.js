@@ -1,4 +1,5 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
+import { sql } from "kysely";
 import { addDays, earlierOf, nightsBetween } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { listFromColumn, listToColumn } from "../db/lists.js";
@@ -17,6 +18,9 @@ const FLAGS = [
   "unitPinned",
   "unitClash",
 ];
+
+// The partial indexes by month serve only this expression, with checkOut on the left.
+export const monthOf = (column) => sql`substr(${sql.ref(column)}, 1, 7)`;
 
 /** The longest stay bounds the check-outs, which ends the index scan early. */
 export const nightSpan = (from, to) => ({

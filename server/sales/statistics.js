@@ -4,11 +4,9 @@ import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
 import { readWhereIn } from "../db/batches.js";
 import { listFromColumn } from "../db/lists.js";
-import { nightSpan, withNightsIn } from "../reservations/stored.js";
+import { monthOf, nightSpan, withNightsIn } from "../reservations/stored.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
-// The partial indexes of the sales migration serve only this expression, with checkOut on the left.
-const monthOf = (column) => sql`substr(${sql.ref(column)}, 1, 7)`;
 const dayOf = (column) =>
   sql`cast(substr(${sql.ref(column)}, 9, 2) as integer)`;
 

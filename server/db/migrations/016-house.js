@@ -34,6 +34,14 @@ export async function up(db) {
     .where(sql`(units > 1 or moves is not null or "releasedFrom" is not null)`)
     .execute();
 
+  await createIndex(db, "reservations", "heldAcrossMonths", [
+    "roomId",
+    "checkOut",
+    "checkIn",
+  ])
+    .where(sql`substr("checkOut", 1, 7) != substr("checkIn", 1, 7)`)
+    .execute();
+
   // When the owner last pressed Done on the channel's nights to close or reopen.
   await add("channels", "setByHandAt", "text");
 }

@@ -21,6 +21,7 @@ test("a move from a date on splits the nights, keeps dates and amount, and can b
   assert.deepEqual(await desk.free(a, "07-10/07-14"), [0, 0, 1, 1]);
   assert.deepEqual(await desk.free(b, "07-10/07-14"), [1, 1, 0, 0]);
   assert.equal(await desk.take(b, "07-13/07-15"), "room_full 07-13");
+  assert.equal((await desk.stays(`roomId=${b.id}`))[0].id, stay.id);
   assert.equal(
     (await desk.send("DELETE", `/rooms/${b.id}`)).body.code,
     "room_has_reservations",
