@@ -16,10 +16,6 @@ export const channelActor = (channel) => ({
 
 export const SYSTEM_ACTOR = { kind: "system", id: "system", name: null };
 
-/** `channelId` is that of the event's stay. */
-export const isByPerson = ({ actorId, actorName }, channelId) =>
-  actorName !== null && actorId !== channelId;
-
 async function insertEvents({ trx }, events) {
   for (const batch of inBatches(events)) {
     await trx.insertInto("reservationEvents").values(batch).execute();
@@ -46,10 +42,15 @@ export function recordEvent(change, actor, reservationId, event) {
 export async function historyOf(db, reservationId) {
   const rows = await db
     .selectFrom("reservationEvents")
-    .select(["id", "reservationId", "at", "kind", "actorId", "actorName"])
-    .select(["change", "note"])
+    .leftJoin("channels", "channels.id", "actorId")
+    .select(["reservationEvents.id", "reservationId", "at", "kind"])
+    .select(["actorId", "actorName", "change", "note", "channels.code"])
     .where("reservationId", "=", reservationId)
     .orderBy("position")
     .execute();
-  return rows.map((row) => ({ ...row, note: JSON.parse(row.note) }));
+  return rows.map(({ code, ...row }) => ({
+    ...row,
+    byPerson: row.actorName !== null && code === null,
+    note: JSON.parse(row.note),
+  }));
 }

@@ -72,7 +72,7 @@ export default async function reservationRoutes(app) {
     async ({ caller, params }) => {
       const stay = await shownReservation(app.db, caller.propertyId, params.id);
       stay.events = await historyOf(app.db, params.id);
-      stay.undo = lastStatusMove(stay);
+      stay.undo = lastStatusMove(stay.events);
       for (const factsOf of app.stayFacts) {
         Object.assign(stay, await factsOf(caller, stay));
       }

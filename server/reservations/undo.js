@@ -4,22 +4,18 @@ import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
 import { readRoom } from "../rooms/stored.js";
 import { changeReservation } from "./desk.js";
-import { historyOf, isByPerson, memberActor } from "./history.js";
+import { historyOf, memberActor } from "./history.js";
 import { updateReservation } from "./write.js";
 
 /** `{ from, to }` of the move that an undo would take back, or null. What a channel did ends all undoing. */
-export function lastStatusMove({ events, channelId }) {
+export function lastStatusMove(events) {
   let moves = [];
   for (const event of events) {
     const { status } = JSON.parse(event.change);
     if (!status) continue;
     if (event.note?.code === "undone") moves.pop();
     // A status that came with a note is part of something larger, such as a join.
-    else if (
-      event.kind === "changed" &&
-      !event.note &&
-      isByPerson(event, channelId)
-    )
+    else if (event.kind === "changed" && !event.note && event.byPerson)
       moves.push(status);
     else moves = [];
   }
@@ -35,8 +31,7 @@ async function requireItsRooms(trx, stay) {
 
 export async function undoStatusMove(app, caller, id, input) {
   async function undo(change, stay) {
-    const events = await historyOf(change.trx, id);
-    const move = lastStatusMove({ ...stay, events });
+    const move = lastStatusMove(await historyOf(change.trx, id));
     if (!move) {
       throw brokenRule(
         "nothing_to_undo",

@@ -272,7 +272,7 @@ test("a clash is flagged and told once; a moved stay stays where the owner put i
     ["2027-07-11", phone.id],
   );
   assert.deepEqual(item.details.freeRooms[item.reservationId], [
-    { id: spare.id, name: "Forest B" },
+    { id: spare.id, name: "Forest B", units: 1, from: "2027-07-10" },
   ]);
 
   await desk.answer("move", { roomId: spare.id });
