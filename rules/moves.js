@@ -1,5 +1,6 @@
 // A stay's own fields say where its first night is spent, and each of its `moves` where the nights from a later date on are.
 import { legsOf } from "./availability.js";
+import { RELEASING_STATUSES } from "./status.js";
 
 const placeOf = ({ roomId, units, unitNames, unitPinned }) => ({
   roomId,
@@ -34,27 +35,53 @@ export function fieldsOfLegs(legs, { checkIn, checkOut }) {
 export const chosenNames = ({ unit, unitNames }) =>
   unitNames ?? (unit === undefined ? undefined : unit ? [unit] : []);
 
-/** The leg that a move makes, up to the stay's check-out. */
-export function legAfterMove(stay, move) {
-  const { roomId, from = stay.checkIn } = move;
-  const legs = allLegsOf(stay);
-  const current = legs.findLast((leg) => leg.from <= from);
-  const units = move.units ?? current.units;
-  const chosen = chosenNames(move);
-  const keepsNames = current === legs.at(-1) && current.roomId === roomId;
-  const kept = keepsNames ? current.unitNames.slice(0, units) : [];
+/** `leg` in a room with so many `units`. In its own room it keeps its names, after those that are `chosen`. */
+export function placeAfter(leg, { roomId, units = leg.units }, chosen) {
+  const isSameRoom = roomId === leg.roomId;
+  const names = new Set([
+    ...(chosen ?? []),
+    ...(isSameRoom ? leg.unitNames : []),
+  ]);
   return {
-    ...{ roomId, from, to: stay.checkOut, units },
-    unitNames: chosen?.length ? chosen : kept,
-    unitPinned: chosen ? chosen.length > 0 : keepsNames && current.unitPinned,
+    roomId,
+    units,
+    unitNames: [...names].slice(0, units),
+    unitPinned: chosen ? chosen.length > 0 : isSameRoom && leg.unitPinned,
   };
 }
 
-/** The fields that `move`, which is `{ roomId, from?, units?, unit? or unitNames? }`, gives `stay`. */
+/** The leg that a move makes. */
+export function legAfterMove(stay, move) {
+  const { from = stay.checkIn, to = stay.checkOut } = move;
+  const current = allLegsOf(stay).findLast((leg) => leg.from <= from);
+  return { from, to, ...placeAfter(current, move, chosenNames(move)) };
+}
+
+/** The fields that `move`, which is `{ roomId, from?, to?, units?, unit? or unitNames? }`, gives `stay`. */
 export function fieldsAfterMove(stay, move) {
   const leg = legAfterMove(stay, move);
-  const before = allLegsOf(stay).filter(({ from }) => from < leg.from);
-  return fieldsOfLegs([...before, leg], stay);
+  const legs = allLegsOf(stay);
+  const before = legs.filter(({ from }) => from < leg.from);
+  const after = legs.filter(({ from }) => from >= leg.to);
+  return fieldsOfLegs([...before, leg, ...after], stay);
+}
+
+/** An edit's room is for all nights, and so is its count where no move set another. Its names are the first leg's. */
+export function fieldsAfterEdit(stay, edit) {
+  const { roomId = stay.roomId } = edit;
+  const first = placeAfter(stay, { ...edit, roomId }, chosenNames(edit));
+  const isDropped = (name) =>
+    stay.unitNames.includes(name) && !first.unitNames.includes(name);
+  const recounted = (move) => {
+    if (move.units !== stay.units || move.units === first.units) return move;
+    const unitNames = move.unitNames.filter((name) => !isDropped(name));
+    return {
+      ...move,
+      ...placeAfter({ ...move, unitNames }, { ...move, units: first.units }),
+    };
+  };
+  const moves = roomId === stay.roomId ? stay.moves.map(recounted) : [];
+  return { ...first, moves };
 }
 
 /** What follows from `edits` for the unit names, moves and release of `stay`. */
@@ -64,16 +91,27 @@ export function fieldsThatFollow(stay, edits) {
   if (after.roomId !== stay.roomId && !edits.unitNames) {
     Object.assign(first, { unitNames: [], unitPinned: false });
   }
-  first.unitNames = first.unitNames.slice(0, first.units);
   // A move was made for those nights, and says nothing of wholly other ones.
   const isPutOff =
     after.checkIn >= stay.checkOut || after.checkOut <= stay.checkIn;
   const legs = [first, ...(isPutOff ? [] : after.moves)];
-  // Nights that are added after a release are a guest's again.
+  // A guest who is expected again, stays on or now comes on a released night needs the nights.
   const isReleased =
-    after.releasedFrom < after.checkOut && after.checkOut <= stay.checkOut;
+    RELEASING_STATUSES.includes(after.status) &&
+    after.releasedFrom < after.checkOut &&
+    after.checkOut <= stay.checkOut &&
+    (after.checkIn === stay.checkIn || after.checkIn < after.releasedFrom);
   return {
     ...fieldsOfLegs(legs, after),
     releasedFrom: isReleased ? after.releasedFrom : null,
   };
 }
+
+/** Where `stay` would sleep on other `dates`. */
+export const legsOnDates = (stay, { checkIn, checkOut }) =>
+  legsOf({
+    ...stay,
+    checkIn,
+    checkOut,
+    ...fieldsThatFollow(stay, { checkIn, checkOut }),
+  });

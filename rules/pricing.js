@@ -1,5 +1,6 @@
 import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
-import { percentOf } from "./money.js";
+import { percentOf, splitEvenly } from "./money.js";
+import { legsOnDates } from "./moves.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
@@ -45,4 +46,27 @@ export function priceStay({
   }
   const amount = base - saving;
   return { nights: nights.length, base, saving, discountId, amount };
+}
+
+/** A move costs nothing, so on other `dates` the nights that `stay` keeps cost what was agreed. An added one costs its own room's price. */
+export function priceMovedStay(stay, dates, rooms) {
+  const before = nightsOf(stay.checkIn, stay.checkOut);
+  const agreed = splitEvenly(stay.amount ?? 0, before.length);
+  const nightly = legsOnDates({ ...stay, releasedFrom: null }, dates).flatMap(
+    ({ roomId, from, to, units }) => {
+      const { basePrice = 0 } = rooms.find(({ id }) => id === roomId) ?? {};
+      return nightsOf(from, to).map(
+        (night) => agreed[before.indexOf(night)] ?? basePrice * units,
+      );
+    },
+  );
+  const amount = nightly.reduce((sum, it) => sum + it, 0);
+  const { discountId = null } = stay;
+  return {
+    nights: nightly.length,
+    base: amount,
+    saving: 0,
+    discountId,
+    amount,
+  };
 }

@@ -1,5 +1,5 @@
 import { freeByNight, holdOf, legsOf } from "./availability.js";
-import { calendarDay, nightsBetween } from "./dates.js";
+import { calendarDay, earlierOf, laterOf, nightsBetween } from "./dates.js";
 import { splitEvenly } from "./money.js";
 import { roomsWithin } from "./rooms.js";
 import { sumOf } from "./settlement.js";
@@ -59,16 +59,21 @@ export function totalOf(buckets) {
 
 const isWhole = ({ includes }) => includes?.length > 0;
 
-/** A Map from each whole house's id to the units that it fills. It has none of its own. */
-function sizesOfWholeHouses(rooms) {
-  const sizeOf = ({ id }) => {
+/** Gives what a leg fills: for a whole house, which has no units of its own, each of its rooms while that was there. */
+function fillingIn(rooms) {
+  const partsOf = ({ id }) => {
     const within = roomsWithin(rooms, id);
-    return sumOf(
-      rooms.filter((it) => within.has(it.id) && !isWhole(it)),
-      "units",
-    );
+    return rooms.filter((it) => within.has(it.id) && !isWhole(it));
   };
-  return new Map(rooms.filter(isWhole).map((it) => [it.id, sizeOf(it)]));
+  const parts = new Map(
+    rooms.filter(isWhole).map((it) => [it.id, partsOf(it)]),
+  );
+  return (leg) =>
+    parts.get(leg.roomId)?.map(({ units, opensOn, closesOn }) => ({
+      units,
+      from: laterOf(leg.from, opensOn ?? leg.from),
+      to: earlierOf(leg.to, closesOn ?? leg.to),
+    })) ?? leg;
 }
 
 /** Unit-nights that `room` had on sale, for each night of the span. */
@@ -172,12 +177,12 @@ export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
       countNights(channel, buckets[at], nights * units, 0);
     }
   }
-  const sizes = sizesOfWholeHouses(rooms);
+  const filledBy = fillingIn(rooms);
   for (const stay of uneven) {
     const channel = countBookings(stay, 0, 0);
     countUnits(channel, holdOf(stay), -1);
-    for (const leg of legsOf(stay)) {
-      countUnits(channel, leg, sizes.get(leg.roomId) ?? leg.units);
+    for (const hold of legsOf(stay).flatMap(filledBy)) {
+      if (hold.from < hold.to) countUnits(channel, hold, hold.units);
     }
   }
   addOccupancy(buckets, edges, rooms, span);

@@ -117,7 +117,7 @@ export async function buildApp(settings, { logStream } = {}) {
   app.decorate("stayWarnings", []);
   app.decorate("stayFacts", []);
   app.decorate("onRoomRemoved", []);
-  app.decorate("channelStays", { record: null, restore: null });
+  app.decorate("channelStays", { record: null, catchUp: null, transact: null });
 
   await addStorage(app);
   app.addHook("onClose", () => app.jobs.stop());

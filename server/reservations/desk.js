@@ -1,7 +1,7 @@
 // What the owner and staff do to reservations.
 import { legsOf } from "../../rules/availability.js";
 import { laterOf } from "../../rules/dates.js";
-import { chosenNames } from "../../rules/moves.js";
+import { chosenNames, fieldsAfterEdit } from "../../rules/moves.js";
 import {
   DIRECT_DEFAULTS,
   editableFields,
@@ -15,7 +15,6 @@ import {
 import { brokenRule, Refusal } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
-import { findRoom } from "../rooms/stored.js";
 import { memberActor } from "./history.js";
 import { priceDirectStay } from "./quote.js";
 import { shownReservation } from "./stored.js";
@@ -29,9 +28,8 @@ import {
 } from "./write.js";
 
 /** An amount other than the computed one was typed: it bears no discount and is never repriced. */
-async function priceFields({ trx, property }, stay, amount) {
-  const room = await findRoom(trx, property.id, stay.roomId);
-  const price = await priceDirectStay(trx, property, room, stay);
+async function priceFields({ trx, property }, stay, amount, editing) {
+  const price = await priceDirectStay(trx, property, stay, editing);
   return amount === undefined || amount === price.amount
     ? {
         amount: price.amount,
@@ -110,7 +108,9 @@ async function withPrice(change, stay, edits, sentAmount) {
     moved.units = edits.units ?? stay.units;
     if (stay.byHand) return { ...edits, soldRoomId: edits.roomId };
     const amount = sentAmount ?? (stay.amountIsTyped ? stay.amount : undefined);
-    return { ...edits, ...(await priceFields(change, moved, amount)) };
+    const price = await priceFields(change, moved, amount, stay);
+    // In another room it is booked anew, not moved.
+    return { ...edits, ...price, ...(edits.roomId && { soldRoomId: null }) };
   }
   if (!("amount" in edits)) return edits;
   return { ...edits, amountIsTyped: true, discountId: null };
@@ -174,16 +174,6 @@ function releaseFields(stay, today) {
     : {};
 }
 
-/** An edit's room is for all nights. So is its count, where a move has not set another. */
-function movesAfter(stay, { roomId, units = stay.units }) {
-  if (roomId) return [];
-  return stay.moves.map((move) =>
-    move.units === stay.units
-      ? { ...move, units, unitNames: move.unitNames.slice(0, units) }
-      : move,
-  );
-}
-
 export function editReservation(app, caller, id, input) {
   const {
     version,
@@ -209,9 +199,7 @@ export function editReservation(app, caller, id, input) {
       {
         ...(await withPrice(change, stay, edits, fields.amount)),
         ...(release && releaseFields({ ...stay, ...edits }, change.today)),
-        ...(chosen && { unitPinned: chosen.length > 0 }),
-        ...(chosen?.length > 0 && { unitNames: chosen }),
-        moves: movesAfter(stay, edits),
+        ...fieldsAfterEdit(stay, { ...edits, unitNames: chosen }),
       },
       { despiteDoubt },
     );

@@ -1,6 +1,6 @@
 // Moving a stay is the house's own business: its dates, its amount and the room that a channel sold stay as they are.
 import { heldUntil, holdsNights } from "../../rules/availability.js";
-import { todayIn } from "../../rules/dates.js";
+import { earlierOf, todayIn } from "../../rules/dates.js";
 import {
   allLegsOf,
   chosenNames,
@@ -30,20 +30,22 @@ function requireMovable(stay, from = stay.checkIn) {
   }
 }
 
-/** `move` is `{ roomId, from?, units?, unit? or unitNames?, despiteDoubt? }`. */
+/** `move` is `{ roomId, from?, to?, units?, unit? or unitNames?, despiteDoubt? }`. */
 export async function moveStay(change, actor, stay, move) {
   const { from, despiteDoubt } = move;
   requireMovable(stay, from);
   await findRoom(change.trx, change.property.id, move.roomId);
   const note = { code: "moved", from: from > stay.checkIn ? from : undefined };
-  const fields = fieldsAfterMove(stay, move);
+  const soldRoomId = stay.soldRoomId ?? stay.roomId;
+  const fields = { ...fieldsAfterMove(stay, move), soldRoomId };
   const saved = await updateReservation(change, actor, stay, fields, {
     note,
     despiteDoubt,
   });
+  const leg = legAfterMove(stay, move);
   await requireChosenUnits(change, stay, {
-    ...legAfterMove(stay, move),
-    to: heldUntil(stay),
+    ...leg,
+    to: earlierOf(leg.to, heldUntil(stay)),
     unitNames: chosenNames(move) ?? [],
   });
   return saved;
@@ -62,10 +64,15 @@ function unitsIn(room, leg, party) {
   return Math.min(wanted, room.units);
 }
 
-/** Each room as a place for the stay's nights from `from` on: first the free ones, and among those the ones that fit the party. */
-export async function moveChoices(db, property, stay, from = stay.checkIn) {
+/** Each room as a place for the stay's nights from `from` up to `to`: first the free ones, and among those the ones that fit the party. */
+export async function moveChoices(
+  db,
+  property,
+  stay,
+  { from = stay.checkIn, to = heldUntil(stay) },
+) {
   requireMovable(stay, from);
-  const nights = { from, to: heldUntil(stay) };
+  const nights = { from, to };
   const rooms = await listRooms(db, property.id);
   const occupancies = await occupancyOfRooms(db, property.id, rooms, nights);
   const current = allLegsOf(stay).findLast((leg) => leg.from <= from);

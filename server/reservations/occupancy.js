@@ -288,12 +288,12 @@ export function obstaclesTo(occupancy, wanted, editing) {
 }
 
 export async function requireFreeNights(db, room, wanted, options) {
-  const { editing, returning } = options;
-  const { fullOn, doubtOn, doubts } = obstaclesTo(
-    await occupancyOf(db, room, { ...wanted, returning }),
-    wanted,
-    editing,
-  );
+  const { editing, returning, isClosure } = options;
+  const occupancy = await occupancyOf(db, room, { ...wanted, returning });
+  // A house can be closed while one of its rooms is, and the other way round.
+  if (isClosure)
+    occupancy.closures = occupancy.closures.filter((it) => !it.isShared);
+  const { fullOn, doubtOn, doubts } = obstaclesTo(occupancy, wanted, editing);
   if (fullOn) {
     throw brokenRule("room_full", `Room full on ${fullOn}`, { date: fullOn });
   }

@@ -1,44 +1,85 @@
 import { holdOf } from "../../rules/availability.js";
 import { todayIn } from "../../rules/dates.js";
-import { priceStay } from "../../rules/pricing.js";
+import { legsOnDates } from "../../rules/moves.js";
+import { priceMovedStay, priceStay } from "../../rules/pricing.js";
 import { stayWarnings } from "../../rules/reservations.js";
 import { listDiscounts } from "../discounts/stored.js";
-import { findRoom } from "../rooms/stored.js";
+import { listRooms } from "../rooms/rooms.js";
+import { findRoom, readRoom } from "../rooms/stored.js";
 import { obstaclesTo, occupancyOf } from "./occupancy.js";
+import { reservationFromRow } from "./stored.js";
 import { unitChoicesIn } from "./unitChoices.js";
 
-export async function priceDirectStay(db, property, room, stay) {
+/** Only the dates of a stay that was moved are to change, so its moves stand. */
+const keepsMoves = (editing, { roomId, units = editing.units }) =>
+  (editing.moves.length > 0 ||
+    editing.roomId !== (editing.soldRoomId ?? editing.roomId)) &&
+  roomId === editing.roomId &&
+  units === editing.units;
+
+/** The price of `stay`, which is new or what an edit makes of `editing`. */
+export async function priceDirectStay(db, property, stay, editing) {
   const discounts = await listDiscounts(db, property.id);
-  const price = priceStay({
-    room,
-    checkIn: stay.checkIn,
-    checkOut: stay.checkOut,
-    units: stay.units,
-    discounts,
-    today: todayIn(property.timeZone),
-  });
+  const price =
+    editing && keepsMoves(editing, stay)
+      ? priceMovedStay(editing, stay, await listRooms(db, property.id))
+      : priceStay({
+          room: await findRoom(db, property.id, stay.roomId),
+          checkIn: stay.checkIn,
+          checkOut: stay.checkOut,
+          units: stay.units,
+          discounts,
+          today: todayIn(property.timeZone),
+        });
   const discount = discounts.find(({ id }) => id === price.discountId);
   return { ...price, discountName: discount?.name ?? null };
 }
 
+async function findEdited(db, property, id) {
+  const row = await db
+    .selectFrom("reservations")
+    .selectAll()
+    .where("id", "=", id)
+    .where("propertyId", "=", property.id)
+    .executeTakeFirst();
+  return row && reservationFromRow(row);
+}
+
 export async function quoteStay(app, property, { excludeId, ...stay }) {
   const { db } = app;
-  const room = await findRoom(db, property.id, stay.roomId);
-  const editing = excludeId && { id: excludeId };
-  const wanted = holdOf(stay);
-  const occupancy = await occupancyOf(db, room, wanted);
-  const obstacles = obstaclesTo(occupancy, wanted, editing);
+  const editing = excludeId && (await findEdited(db, property, excludeId));
+  // First, as it refuses a room that is not the property's.
+  const price = await priceDirectStay(db, property, stay, editing);
+  const legs =
+    editing && keepsMoves(editing, stay)
+      ? legsOnDates({ ...editing, releasedFrom: null }, stay)
+      : [{ ...holdOf(stay), roomId: stay.roomId }];
+  const checked = [];
+  for (const leg of legs) {
+    const room = await readRoom(db, leg.roomId);
+    const occupancy = await occupancyOf(db, room, leg);
+    checked.push({
+      room,
+      occupancy,
+      obstacles: obstaclesTo(occupancy, leg, editing),
+    });
+  }
+  const [{ room, occupancy }] = checked;
+  const { obstacles } =
+    checked.find((it) => it.obstacles.fullOn) ??
+    checked.find((it) => it.obstacles.doubtOn) ??
+    checked[0];
+
   const warnings = stayWarnings(room, stay);
+  const roomIds = checked.flatMap((it) => it.occupancy.roomIds);
   for (const warningsFor of app.stayWarnings) {
-    warnings.push(
-      ...(await warningsFor(property, { ...stay, roomIds: occupancy.roomIds })),
-    );
+    warnings.push(...(await warningsFor(property, { ...stay, roomIds })));
   }
   return {
     available: !obstacles.fullOn && !obstacles.doubtOn,
     ...obstacles,
     ...unitChoicesIn(occupancy, room, editing, todayIn(property.timeZone)),
-    ...(await priceDirectStay(db, property, room, stay)),
+    ...price,
     warnings,
   };
 }

@@ -60,7 +60,9 @@ async function lookAt({ trx, today }, roomId, nights) {
   const room = await readRoom(trx, roomId);
   const occupancy = await occupancyOf(trx, room, nights);
   const over = overbookedIn(occupancy);
-  const hasNames = room.unitNames.length > 0;
+  const hasNames = [room, ...occupancy.stays].some(
+    (it) => !it.isShared && it.unitNames.length > 0,
+  );
   const names = hasNames ? arrangeIn(room, occupancy, over, today) : new Map();
   return { ...nights, legs: occupancy.stays, over, names };
 }

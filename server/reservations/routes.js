@@ -110,7 +110,7 @@ export default async function reservationRoutes(app) {
     { config, schema: { params: idParams, querystring: choicesQuery } },
     async ({ caller: { property }, params, query }) => {
       const stay = await shownReservation(app.db, property.id, params.id);
-      return wholeList(await moveChoices(app.db, property, stay, query.from));
+      return wholeList(await moveChoices(app.db, property, stay, query));
     },
   );
 

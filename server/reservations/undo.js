@@ -1,8 +1,6 @@
 // Taking back a person's status move. The history says which one is next.
-import { allLegsOf } from "../../rules/moves.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
-import { readRoom } from "../rooms/stored.js";
 import { changeReservation } from "./desk.js";
 import { historyOf, memberActor } from "./history.js";
 import { updateReservation } from "./write.js";
@@ -22,14 +20,16 @@ export function lastStatusMove(events) {
   return moves.at(-1) ?? null;
 }
 
-async function requireItsRooms(trx, stay) {
-  for (const { roomId } of allLegsOf(stay)) {
-    if (!(await readRoom(trx, roomId)).archivedAt) continue;
-    throw brokenRule("room_removed", "Its room has been deleted since");
-  }
-}
-
 export async function undoStatusMove(app, caller, id, input) {
+  const { channelId, status } = await findOwned(
+    app.db,
+    "reservations",
+    caller.propertyId,
+    id,
+  );
+  // If the stay changes after this look, its version refuses the undo.
+  const intake = channelId && status === "cancelled" ? app.channelStays : null;
+
   async function undo(change, stay) {
     const move = lastStatusMove(await historyOf(change.trx, id));
     if (!move) {
@@ -38,25 +38,15 @@ export async function undoStatusMove(app, caller, id, input) {
         "No person has changed this stay's status",
       );
     }
-    if (stay.checkOut > change.today) await requireItsRooms(change.trx, stay);
-    return updateReservation(
+    const saved = await updateReservation(
       change,
       memberActor(caller),
       stay,
-      { status: move.from, releasedFrom: null },
+      { status: move.from },
       { note: { code: "undone" }, despiteDoubt: input.despiteDoubt },
     );
+    await intake?.catchUp(change, saved);
+    return saved;
   }
-  const { channelId, status } = await findOwned(
-    app.db,
-    "reservations",
-    caller.propertyId,
-    id,
-  );
-  const transact =
-    channelId && status === "cancelled"
-      ? (_app, propertyId, work) =>
-          app.channelStays.restore(propertyId, id, work)
-      : undefined;
-  return changeReservation(app, caller, id, input, undo, transact);
+  return changeReservation(app, caller, id, input, undo, intake?.transact);
 }

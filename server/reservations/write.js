@@ -10,7 +10,7 @@ import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule, notFound } from "../http/refusal.js";
 import { raiseStayNotice } from "../notices/raise.js";
-import { findRoom } from "../rooms/stored.js";
+import { readRoom } from "../rooms/stored.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./occupancy.js";
 import { nightsChanged } from "./review.js";
@@ -138,8 +138,13 @@ const givesUpNights = (before, after) =>
 async function requireRoomFor({ trx, property }, legs, options) {
   const rooms = [];
   for (const leg of legs) {
-    rooms.push(await findRoom(trx, property.id, leg.roomId));
-    await requireFreeNights(trx, rooms.at(-1), leg, options);
+    const room = await readRoom(trx, leg.roomId);
+    if (room?.propertyId !== property.id) throw notFound();
+    if (room.archivedAt) {
+      throw brokenRule("room_removed", "Its room has been deleted since");
+    }
+    await requireFreeNights(trx, room, leg, options);
+    rooms.push(room);
   }
   return rooms;
 }
@@ -224,7 +229,9 @@ export async function updateReservation(
   const byChannel = actor.kind === "channel";
   const { mayOverbook = byChannel, notify = byChannel, note } = options;
   const asked = Object.fromEntries(differences(before, fields));
-  const isPlaced = HOLD.some((field) => field in asked);
+  const isPlaced =
+    HOLD.some((field) => field in asked) ||
+    (before.releasedFrom && asked.status);
   const following =
     isPlaced &&
     fieldsThatFollow(before, { ...asked, ...pick(fields, ["unitNames"]) });

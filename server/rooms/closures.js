@@ -25,7 +25,10 @@ export async function closeNights(change, details) {
     units: unit ? 1 : details.units,
   };
   const closure = { ...row, units: row.units ?? room.units };
-  await requireFreeNights(trx, room, closure, { despiteDoubt: true });
+  await requireFreeNights(trx, room, closure, {
+    despiteDoubt: true,
+    isClosure: true,
+  });
   if (unit) {
     await requireChosenUnits(change, null, { ...closure, unitNames: [unit] });
     nightsChanged(change, closure);

@@ -29,8 +29,15 @@ export function requireIncludable(rooms, room) {
 
 /** What a removed room itself included stays part of the larger house. */
 export async function takeOutOfWholeHouses({ trx, property }, room) {
-  for (const { id, includes } of await wholeHousesOf(trx, property.id)) {
-    if (!includes.includes(room.id)) continue;
+  const wholes = (await wholeHousesOf(trx, property.id)).filter(
+    ({ includes }) => includes.includes(room.id),
+  );
+  await trx
+    .updateTable("rooms")
+    .set({ wasPartOf: listToColumn(wholes.map(({ id }) => id)) })
+    .where("id", "=", room.id)
+    .execute();
+  for (const { id, includes } of wholes) {
     const left = includes.flatMap((it) =>
       it === room.id ? room.includes : it,
     );

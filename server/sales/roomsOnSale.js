@@ -1,10 +1,25 @@
+import { groupBy } from "es-toolkit";
 import { addDays, dateIn, earlierOf } from "../../rules/dates.js";
 import { roomsSharingWith } from "../../rules/rooms.js";
+import { listFromColumn } from "../db/lists.js";
 import { listClosures } from "../rooms/closures.js";
-import { roomFromRow } from "../rooms/stored.js";
 
 // A room entered this soon after the property was there before the app was.
 const SET_UP_DAYS = 30;
+
+/** All the property's moves, by the room that they led to. */
+async function movesOf(db, propertyId) {
+  const rows = await db
+    .selectFrom("reservations")
+    .select("moves")
+    .where("propertyId", "=", propertyId)
+    .where("moves", "is not", null)
+    .execute();
+  return groupBy(
+    rows.flatMap(({ moves }) => listFromColumn(moves)),
+    (it) => it.roomId,
+  );
+}
 
 /**
  * The rooms that count towards occupancy, archived ones too, each with its closures in the span
@@ -13,7 +28,7 @@ const SET_UP_DAYS = 30;
 export async function roomsOnSale(db, property, span) {
   const rows = await db
     .selectFrom("rooms")
-    .select(["id", "units", "includes", "createdAt", "archivedAt"])
+    .select(["id", "units", "includes", "wasPartOf", "createdAt", "archivedAt"])
     .select((room) =>
       room
         .selectFrom("reservations")
@@ -25,7 +40,21 @@ export async function roomsOnSale(db, property, span) {
     )
     .where("propertyId", "=", property.id)
     .execute();
-  const rooms = rows.map(roomFromRow);
+  const moves = await movesOf(db, property.id);
+  const removed = rows.filter(({ wasPartOf }) => wasPartOf);
+  const rooms = rows.map((row) => ({
+    ...row,
+    includes: [
+      ...listFromColumn(row.includes),
+      ...removed.flatMap((it) =>
+        listFromColumn(it.wasPartOf).includes(row.id) ? it.id : [],
+      ),
+    ],
+    firstStayOn: (moves[row.id] ?? [])
+      .map(({ from }) => from)
+      .concat(row.firstStayOn ?? [])
+      .sort()[0],
+  }));
   const closures = await listClosures(db, property.id, span);
 
   const dateOf = (instant) => dateIn(property.timeZone, instant);

@@ -1,5 +1,7 @@
 // A channel desk with shortcuts for whole houses, named units, moves and undoing.
+import { legsOf } from "../../rules/availability.js";
 import { on, openChannelDesk } from "./channelDesk.js";
+import { csvOf, upload } from "./files.js";
 
 export async function openHouse(t, options) {
   const desk = await openChannelDesk(t, options);
@@ -41,6 +43,24 @@ export async function openHouse(t, options) {
       Promise.all(
         stays.map(async (it) => (await read(it)).unitNames?.join() ?? null),
       ),
+    /** Where every live stay sleeps, as "07-10/07-12 Twin 201, 07-12/07-13 Loft". */
+    places: async () => (await desk.live()).map(placesOf).sort(),
+    /** Imports the owner's list. A row is guest, room, "07-10/07-12", and a count of rooms and a channel if any. */
+    importList: (...rows) =>
+      upload(
+        desk,
+        "/reservations/import",
+        csvOf([
+          ["Guest", "Room", "Check-in", "Check-out", "객실수", "예약경로"],
+          ...rows.map(([guest, room, span, units = "1", channel = ""]) => [
+            guest,
+            room,
+            ...Object.values(on(span)),
+            units,
+            channel,
+          ]),
+        ]),
+      ),
     /** The desk's room, two more, and the house that is all three. */
     async pension() {
       await desk.addRoom({ name: "Ocean B" });
@@ -62,3 +82,16 @@ const outcomeOf = ({ status, body }) =>
   status < 300
     ? body
     : [body.code, body.date?.slice(5)].filter(Boolean).join(" ");
+
+const placesOf = (stay) =>
+  legsOf(stay)
+    .map(({ from, to, roomName, unitNames }) =>
+      [`${from.slice(5)}/${to.slice(5)}`, roomName, ...unitNames].join(" "),
+    )
+    .join(", ") + (stay.overbooked ? " overbooked" : "");
+
+/** A desk with `pension()`'s rooms. */
+export async function openPension(t) {
+  const desk = await openHouse(t);
+  return { desk, ...(await desk.pension()) };
+}

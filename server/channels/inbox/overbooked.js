@@ -1,7 +1,7 @@
 // An overbooked stay's flag is its Inbox item, which so goes by itself when the flag clears.
 import { uniq, uniqBy } from "es-toolkit";
-import { legsOf, shareANight } from "../../../rules/availability.js";
-import { addDays, runsOf } from "../../../rules/dates.js";
+import { heldUntil, legsOf, shareANight } from "../../../rules/availability.js";
+import { addDays, laterOf, runsOf, todayIn } from "../../../rules/dates.js";
 import { hasArrived } from "../../../rules/status.js";
 import { checked } from "../../http/schemas.js";
 import { findProperty } from "../../properties/properties.js";
@@ -58,11 +58,23 @@ async function describeClash(db, stay) {
   const stays = await shownReservationsById(db, property.id, stayIds);
 
   const freeRooms = {};
-  for (const { id, roomId, from } of legs) {
-    const shown = stays.find((it) => it.id === id);
-    freeRooms[id] = (await moveChoices(db, property, shown, from))
-      .filter((it) => it.available && it.roomId !== roomId)
-      .map(({ roomId, name, units }) => ({ id: roomId, name, units, from }));
+  const today = todayIn(property.timeZone);
+  for (const leg of legs) {
+    const shown = stays.find(({ id }) => id === leg.id);
+    // A guest in the house has slept where they slept.
+    const from =
+      hasArrived(leg) && leg.to > today ? laterOf(leg.from, today) : leg.from;
+    const to = leg.to < heldUntil(leg) ? leg.to : undefined;
+    freeRooms[leg.id] = (await moveChoices(db, property, shown, { from, to }))
+      .filter((it) => it.available && it.roomId !== leg.roomId)
+      .filter(({ fitsParty, units }) => fitsParty || units === leg.units)
+      .map(({ roomId, name, units }) => ({
+        id: roomId,
+        name,
+        units,
+        from,
+        to,
+      }));
   }
   return {
     stayIds,
@@ -124,8 +136,14 @@ export async function answerOverbooked(change, owner, id, answer) {
   } else if (action === "move") {
     const { roomId } = checked(roomAnswer, answer);
     const offer = details.freeRooms[stayId]?.find((it) => it.id === roomId);
-    const { from, units } = offer ?? {};
-    await moveStay(change, owner, stay, { roomId, from, units, despiteDoubt });
+    const { from, to, units } = offer ?? {};
+    await moveStay(change, owner, stay, {
+      roomId,
+      from,
+      to,
+      units,
+      despiteDoubt,
+    });
   } else if (hasArrived(stay)) {
     throw guestIsHere();
   } else {

@@ -4,8 +4,9 @@ import { brokenRule, notFound } from "../../http/refusal.js";
 import { findOwned } from "../../db/owned.js";
 import { shownReservationsById } from "../../reservations/stored.js";
 import { listOwnBlocks } from "./blocks.js";
+import { markUnapplied } from "./inputs.js";
 import { canJoin, canMarkOwnBlock, canSplit } from "./reconcile/corrections.js";
-import { isLive } from "./reconcile/stays.js";
+import { isExpected, isLive, overlaps } from "./reconcile/stays.js";
 import { changeByIntake, decide, run } from "./run.js";
 
 /** `correction` is `{ action, stayId or linkId, ... }`. Gives the `channel`, and the `correctedIds` of the stays that remain. */
@@ -72,37 +73,32 @@ export async function correctionsOffered(app, property, stayId) {
   };
 }
 
-/**
- * Runs `undo(change)`, which gives a cancelled stay its nights back, and decides its booking and link again.
- * If the channel has since cancelled it too, nothing is kept.
- */
-export const restoreUnlessCancelled = (app, propertyId, stayId, undo) =>
-  changeByIntake(app, propertyId, async (change) => {
-    const { trx } = change;
-    const result = await undo(change);
-    const { channelId, linkId, bookingId } = await findOwned(
-      trx,
-      "reservations",
-      propertyId,
-      stayId,
+/** The desk has taken back its cancellation of `stay`, so what the channel said meanwhile counts now. Refuses if that ends it. */
+export async function catchUpOnRestored(change, stay) {
+  const { trx } = change;
+  const { channelId, linkId, bookingId } = stay;
+  const inputs = await trx
+    .selectFrom("inputs")
+    .select("id")
+    .where("bookingId", "=", bookingId)
+    .where("channelId", "is not", null)
+    .execute();
+  if (inputs.length > 0) await markUnapplied(trx, [bookingId]);
+  const inputIds = inputs.map(({ id }) => id);
+  const news = { stayIds: [stay.id], linkIds: [linkId], inputIds };
+  const { draft } = await run(change, { channelId }, news);
+
+  const now = draft.stays.find(({ id }) => id === stay.id);
+  const hasItsPlace = (other) =>
+    other !== now &&
+    now.linkId &&
+    other.linkId === now.linkId &&
+    isExpected(other) &&
+    overlaps(other, now);
+  if (!isLive(now) || draft.stays.some(hasItsPlace)) {
+    throw brokenRule(
+      "cancelled_on_channel",
+      "The channel has cancelled this booking too",
     );
-    const inputs = await trx
-      .selectFrom("inputs")
-      .select("id")
-      .where("bookingId", "=", bookingId)
-      .where("channelId", "is not", null)
-      .execute();
-    const news = {
-      stayIds: [stayId],
-      linkIds: [linkId],
-      inputIds: inputs.map(({ id }) => id),
-    };
-    const { draft } = await run(change, { channelId }, news);
-    if (!isLive(draft.stays.find(({ id }) => id === stayId))) {
-      throw brokenRule(
-        "cancelled_on_channel",
-        "The channel has cancelled this booking too",
-      );
-    }
-    return result;
-  });
+  }
+}

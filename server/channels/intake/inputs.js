@@ -39,6 +39,17 @@ export async function inputsOfStay(db, stayId) {
   return uniqBy(inputs, ({ route, text }) => `${route} ${text}`);
 }
 
+/** The next run takes all the inputs of these bookings as news. */
+export async function markUnapplied(trx, bookingIds) {
+  for (const some of inBatches(bookingIds)) {
+    await trx
+      .updateTable("bookings")
+      .set({ position: null })
+      .where("id", "in", some)
+      .execute();
+  }
+}
+
 /** A mapping was wrong. The coming bookings that it placed in `roomId` count as not yet applied. */
 export async function unplaceBookings(
   { trx, today },
@@ -60,13 +71,7 @@ export async function unplaceBookings(
     .map(inputFromRow)
     .filter(namesIt)
     .map(({ bookingId }) => bookingId);
-  for (const some of inBatches(ids)) {
-    await trx
-      .updateTable("bookings")
-      .set({ position: null })
-      .where("id", "in", some)
-      .execute();
-  }
+  await markUnapplied(trx, ids);
 }
 
 const expiredInputs = (db, { id, timeZone }) => {

@@ -16,7 +16,8 @@ const SEEN_FIELDS = [
 const STAY_FIELDS = [
   ...SEEN_FIELDS,
   ...["soldRoomId", "linkId", "lockedFields", "byHand", "source"],
-  ...["amountIsTyped", "discountId", "moves"],
+  ...["amountIsTyped", "discountId"],
+  ...["unitNames", "unitPinned", "moves"],
 ];
 const BY_WEIGHT = ["created", "cancelled", "updated", "unchanged"];
 

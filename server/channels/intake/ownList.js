@@ -102,10 +102,10 @@ export function recordByHand(app, propertyId, actor, booking) {
       unitNames: [it],
       unitPinned: true,
     }));
-    const forNewStays = [{ id, ...pinned[0] }, ...pinned.slice(1)];
+    const fromForm = [{ id, ...pinned[0] }, ...pinned.slice(1)];
     const input = {
       ...inputOf(report, { route: "hand", trust: "owner", channelCode: null }),
-      ...{ id: fingerprint(propertyId, id), forNewStays, roomId },
+      ...{ id: fingerprint(propertyId, id), fromForm, roomId },
     };
     const { draft } = await run(
       change,

@@ -11,7 +11,7 @@ import { blockWarnings, listOwnBlocks } from "./blocks.js";
 import {
   correct,
   correctionsOffered,
-  restoreUnlessCancelled,
+  catchUpOnRestored,
 } from "./corrections.js";
 import { forgetOldInputs, inputsOfStay } from "./inputs.js";
 import { recordByHand } from "./ownList.js";
@@ -62,8 +62,8 @@ export default async function intakeRoutes(app) {
     return made;
   };
 
-  app.channelStays.restore = (...about) =>
-    restoreUnlessCancelled(app, ...about);
+  app.channelStays.catchUp = catchUpOnRestored;
+  app.channelStays.transact = changeByIntake;
 
   async function correctAs(caller, correction) {
     const { channel, correctedIds } = await changeByIntake(

@@ -12,6 +12,8 @@ export async function up(db) {
   // Lists, as JSON, or null where there is none: the ids of the rooms that a whole house takes, and names.
   await add("rooms", "includes", "text");
   await add("rooms", "unitNames", "text");
+  // The whole houses that included a removed room, which their past stays still filled.
+  await add("rooms", "wasPartOf", "text");
   await createIndex(db, "rooms", "wholes", ["propertyId", "includes"])
     .where("includes", "is not", null)
     .execute();

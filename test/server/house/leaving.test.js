@@ -205,3 +205,93 @@ test("a channel's own cancellation cannot be undone, before or after the desk's"
   assert.equal(await desk.undo(second), "cancelled_on_channel");
   assert.equal((await desk.undo(third)).status, "confirmed");
 });
+
+test("a released stay that is expected again, or comes later, holds its nights", async (t) => {
+  const desk = await openHouse(t, { units: 2 });
+  const feed = await desk.feed();
+  const booking = on("06-30/07-05", { id: "A1" });
+  await feed.send(booking);
+  await desk.report("naver", on("06-30/07-05", { externalId: "1" }));
+  for (const stay of await desk.stays())
+    await desk.alter(stay, { status: "no_show", release: true });
+  await feed.send({
+    id: "A1",
+    status: "cancelled",
+    updatedAt: "2027-07-01T04:00:00Z",
+  });
+  await feed.send({ ...booking, updatedAt: "2027-07-01T05:00:00Z" });
+  await desk.report(
+    "naver",
+    on("07-03/07-05", { externalId: "1", isChange: true }),
+  );
+  assert.deepEqual(await desk.free(desk.room, "07-01/07-05"), [1, 1, 0, 0]);
+});
+
+test("another guest on the very dates of a released stay is not taken for it", async (t) => {
+  const desk = await openHouse(t);
+  await (await desk.link("booking")).close("07-01/07-03");
+  await desk.alter(
+    await desk.editArriving("07-01", { status: "checked_in" }),
+    LEAVE,
+  );
+  await desk.report(
+    "booking",
+    on("07-01/07-03", { externalId: "5", guestName: "Jo" }),
+  );
+  assert.deepEqual(await desk.brief(), [
+    "07-01/07-03",
+    "07-01/07-03 checked_out",
+  ]);
+});
+
+test("neither a blink of the link nor the channel's word of the early end makes a guest of released nights", async (t) => {
+  const desk = await openHouse(t);
+  const link = await desk.link("booking");
+  const spans = ["07-01/07-05", "08-01/08-02"];
+  await link.close(...spans);
+  await desk.alter(await nextMorning(desk), LEAVE);
+  await desk.take(desk.room, "07-02/07-04");
+  await link.close();
+  await link.close(...spans);
+  await desk.report(
+    "booking",
+    on("07-01/07-02", { externalId: "5", guestName: "Jo" }),
+  );
+  assert.deepEqual(await desk.brief(), [
+    "07-01/07-02 checked_out",
+    "07-02/07-04",
+    "08-01/08-02",
+  ]);
+});
+
+test("an undone cancellation takes what the channel has said meanwhile, and its replay changes nothing", async (t) => {
+  const desk = await openHouse(t);
+  await desk.report(
+    "naver",
+    on("07-10/07-12", { externalId: "1", pending: true }),
+  );
+  const stay = await desk.editArriving("07-10", { status: "cancelled" });
+  desk.clock.advance(60_000);
+  await desk.report(
+    "naver",
+    on("07-10/07-14", { externalId: "1", isChange: true, pending: true }),
+  );
+  await desk.undo(stay, { changeId: "u" });
+  assert.deepEqual(
+    [await desk.brief(), await desk.asked()],
+    [["07-10/07-14 pending"], []],
+  );
+  await desk.alter(stay, { status: "cancelled" });
+  assert.equal((await desk.undo(stay, { changeId: "u" })).status, "cancelled");
+});
+
+test("a cancellation cannot be undone once its listing has sold the nights again", async (t) => {
+  const desk = await openHouse(t, { units: 2 });
+  const link = await desk.link("booking");
+  await link.close("07-10/07-14");
+  const stay = await desk.editArriving("07-10", { status: "cancelled" });
+  await link.close();
+  desk.clock.set("2027-07-02T12:00:00+09:00");
+  await link.close("07-10/07-14");
+  assert.equal(await desk.undo(stay), "cancelled_on_channel");
+});

@@ -1,12 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { on } from "../../support/channelDesk.js";
-import { openHouse } from "../../support/house.js";
-
-async function openPension(t) {
-  const desk = await openHouse(t);
-  return { desk, ...(await desk.pension()) };
-}
+import { openHouse, openPension } from "../../support/house.js";
 
 const CODE = { code: "HMAAAAAAA1" };
 
@@ -169,4 +164,53 @@ test("rooms that are free and fit the party are offered first, with the units th
     (await desk.alter(stay, { roomId: a.id, units: 1 })).moves,
     undefined,
   );
+});
+
+test("a free upgrade stays free when a night is added, in the quote as in the save", async (t) => {
+  const { desk, a, b, whole } = await openPension(t);
+  const stay = await desk.take(a, "07-10/07-12");
+  await desk.move(stay, b, { from: "07-11" });
+  await desk.take(a, "07-11/07-12");
+  const quote = await desk.get(
+    `/quote?${new URLSearchParams(on("07-10/07-13", { roomId: a.id, excludeId: stay.id }))}`,
+  );
+  assert.deepEqual([quote.available, quote.amount], [true, 450000]);
+
+  const upgraded = await desk.move(await desk.take(a, "07-20/07-22"), whole);
+  assert.equal(
+    (await desk.alter(upgraded, { checkOut: "2027-07-23" })).amount,
+    300000 + 500000,
+  );
+});
+
+test("a guest who has moved on can stay longer after the first room is deleted", async (t) => {
+  const { desk, a, b } = await openPension(t);
+  const stay = await desk.move(await desk.take(a, "06-29/07-03"), b, {
+    from: "07-01",
+  });
+  await desk.delete(`/rooms/${a.id}`);
+  assert.equal(
+    (await desk.alter(stay, { checkOut: "2027-07-04" })).amount,
+    750000,
+  );
+});
+
+test("the Inbox moves only the leg that clashes, from today for a guest in the house, and squeezes no party", async (t) => {
+  const { desk, a, b, loft } = await openPension(t);
+  const stay = await desk.take(a, "06-29/07-06");
+  await desk.alter(stay, { status: "checked_in" });
+  await desk.move(stay, b, { from: "07-04" });
+  await desk.report("naver", on("07-02/07-03", { externalId: "1" }));
+  await desk.answer("move", { reservationId: stay.id, roomId: loft.id });
+  assert.equal(
+    (await desk.places())[0],
+    "06-29/07-01 Ocean A, 07-01/07-04 Loft, 07-04/07-06 Ocean B",
+  );
+
+  const party = await desk.take(loft, "07-20/07-21", { units: 2, adults: 4 });
+  await desk.report(
+    "naver",
+    on("07-20/07-21", { externalId: "2", roomCode: "Loft" }),
+  );
+  assert.deepEqual((await desk.inbox())[0].details.freeRooms[party.id], []);
 });

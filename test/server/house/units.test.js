@@ -212,3 +212,25 @@ test("naming, renaming and dropping units carries the stays along", async (t) =>
   assert.equal((await named()).units, 2);
   assert.deepEqual(await desk.units(...stays), [null, null]);
 });
+
+test("a move back and a dropped bed leave the other names as they were", async (t) => {
+  const { desk, twin } = await openTwins(t, ["1", "2", "3", "4"]);
+  const stay = await desk.take(twin, "06-29/07-05", { unit: "4" });
+  await desk.move(stay, desk.room, { from: "07-03" });
+  assert.equal((await desk.move(stay, twin)).unit, "4");
+
+  const party = await desk.take(twin, "07-10/07-14", { units: 3 });
+  await desk.move(party, twin, { from: "07-12", unitNames: ["1", "2", "4"] });
+  await desk.alter(party, { units: 2, unitNames: ["2", "3"] });
+  assert.equal(
+    (await desk.places())[1],
+    "07-10/07-12 Twin 2 3, 07-12/07-14 Twin 2 4",
+  );
+});
+
+test("a name that was given up does not come back with a longer stay", async (t) => {
+  const { desk, twin } = await openTwins(t);
+  const stay = await desk.take(twin, "06-29/07-01");
+  await desk.alterRoom(twin, { unitNames: [] });
+  assert.equal((await desk.alter(stay, { checkOut: "2027-07-03" })).unit, null);
+});

@@ -2,12 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { on } from "../../support/channelDesk.js";
 import { addOwner } from "../../support/desk.js";
-import { openHouse } from "../../support/house.js";
-
-async function openPension(t) {
-  const desk = await openHouse(t);
-  return { desk, ...(await desk.pension()) };
-}
+import { openPension } from "../../support/house.js";
 
 test("selling the house closes every unit of its rooms, until it is cancelled", async (t) => {
   const { desk, a, loft, whole } = await openPension(t);
@@ -174,4 +169,32 @@ test("occupancy counts each unit's night once", async (t) => {
     [8 + 2 + 1, 30 * 4, 4],
   );
   assert.equal(july.revenue, 1000000 + 300000 + 150000);
+});
+
+test("the house can be closed over a room's closure, but not over its guest", async (t) => {
+  const { desk, a, b, whole } = await openPension(t);
+  const close = ({ id: roomId }, from, to) =>
+    desk.send("POST", "/closures", { roomId, from, to });
+  await close(a, "2027-07-10", "2027-07-12");
+  await desk.take(b, "07-20/07-21");
+  assert.equal((await close(whole, "2027-07-05", "2027-07-15")).status, 201);
+  assert.equal(
+    (await close(whole, "2027-07-15", "2027-07-25")).body.date,
+    "2027-07-20",
+  );
+});
+
+test("a sold-out night stays at 100% when the house later gains or loses a room", async (t) => {
+  const { desk, a, b, loft, whole } = await openPension(t);
+  await desk.take(whole, "07-10/07-11");
+  await desk.move(await desk.take(a, "07-11/07-13"), loft, { from: "07-12" });
+  desk.clock.set("2027-08-15T12:00:00+09:00");
+  const annex = await desk.addRoom({ name: "Annex" });
+  await desk.alterRoom(whole, { includes: [a.id, b.id, loft.id, annex.id] });
+  await desk.delete(`/rooms/${loft.id}`);
+  const { buckets } = await desk.get("/statistics?period=day&date=2027-07-01");
+  assert.deepEqual(
+    buckets.slice(9, 12).map((it) => it.occupancy),
+    [100, 25, 25],
+  );
 });

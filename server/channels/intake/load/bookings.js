@@ -121,6 +121,19 @@ async function addSellersStays({ stays, channels }, reports) {
   stays.keep(await withNightsIn(nightSpan(from, to))(ofChannels).execute());
 }
 
+/** A row may name the room that a direct stay was moved out of, or only one of its legs. */
+async function addMovedStays({ stays, propertyId }, reports, roomIds) {
+  const { from, to } = spanOf(reports);
+  const inSpan = withNightsIn(nightSpan(from, to))(stays.query);
+  await stays.add("soldRoomId", roomIds, inSpan.where("channelId", "is", null));
+  stays.keep(
+    await inSpan
+      .where("propertyId", "=", propertyId)
+      .where("moves", "is not", null)
+      .execute(),
+  );
+}
+
 /** Adds what the `arriving` inputs and the stored ones in hand are about. Gives the ids of those rooms. */
 export async function addBookingsOfInputs(found, arriving) {
   await completeBookings(found, arriving);
@@ -140,6 +153,7 @@ export async function addBookingsOfInputs(found, arriving) {
     alike.push(...found.stays.keep(await readByHand(found.trx, near)));
   } else {
     await addSellersStays(found, reports);
+    await addMovedStays(found, reports, roomIds);
   }
   const hasNumberless = reports.some(({ externalId }) => !externalId);
   const mayBeJoined = ({ bookingId, linkId, externalId, byHand }) =>

@@ -121,7 +121,7 @@ export async function addStaysOfLinks(found, links) {
 }
 
 /** Two links that repeat each other list the same stays. That shows at a link's first poll. */
-export function loadOtherLinksStays({ trx, today }, links) {
+export function loadOtherLinksStays({ trx, today, channels }, links) {
   const hasCopies = ({ nights }) =>
     [...nights.values()].some(({ reason }) => reason === "other_link");
   const mayCopy = links.filter(
@@ -131,13 +131,18 @@ export function loadOtherLinksStays({ trx, today }, links) {
   const query = trx
     .selectFrom("reservations")
     .select(["id", "channelId", "linkId", "soldRoomId", "checkIn", "checkOut"])
+    .where(
+      "channelId",
+      "in",
+      channels.map(({ id }) => id),
+    )
     .where("checkOut", ">", today)
     .where("checkOut", "<=", addDays(today, 2 * LIMITS.stayNights))
     .where("status", "!=", "cancelled")
     .where(unindexed("linkId"), "is not", null);
   return readWhereIn(
     query,
-    "roomId",
+    "soldRoomId",
     mayCopy.map(({ roomId }) => roomId),
   );
 }

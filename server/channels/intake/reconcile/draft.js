@@ -2,8 +2,10 @@
 // A stay's `note` explains its history row, and `by` is "owner" or "system" if the channel did not do it.
 import { heldUntil } from "../../../../rules/availability.js";
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
+import { legsOnDates } from "../../../../rules/moves.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { fingerprint } from "../report.js";
+import { UNPLACED } from "./places.js";
 import { datesOf, isLive } from "./stays.js";
 
 /** An earlier row of the file, or one that was imported before, has its stay, which no other row can be. */
@@ -34,6 +36,7 @@ export function draftOf(known) {
     })),
     links: known.links.map((it) => ({ ...it, nights: new Map(it.nights) })),
     claimed: new Set(claimedStays(known)),
+    listedUnits: new Map(),
     answers: new Map(known.answers),
     askedBefore: new Map(known.questions.map((it) => [it.id, it])),
     questions: new Map(),
@@ -71,8 +74,7 @@ export function addStay(draft, fields) {
     source: "channel",
     channelId: draft.channel?.id ?? null,
     soldRoomId: fields.roomId,
-    unitNames: [],
-    moves: [],
+    ...UNPLACED,
     externalId: null,
     soldVia: null,
     requests: null,
@@ -151,15 +153,11 @@ export function changeDates(draft, stay, dates, about) {
     reason: "shorten_checked_in",
     stayIds: [stay.id],
     report: { kind: "booked", ...datesOf(dates) },
-    doubts: [
-      {
-        roomId: stay.roomId,
-        from: dates.checkIn,
-        to: dates.checkOut,
-        holds: true,
-        heldBy: [stay.id],
-      },
-    ],
+    doubts: legsOnDates(stay, dates).map(({ roomId, from, to }) => ({
+      ...{ roomId, from, to },
+      holds: true,
+      heldBy: [stay.id],
+    })),
     ...about,
   });
   if (answer?.action === "apply") {

@@ -79,7 +79,10 @@ function addGuest(draft, link, event) {
 
 /** The event's dates, except that nights which have passed stay as they were. */
 function datesFor(event, stay, today) {
-  const isPostponed = event.checkIn > today && stay.status === "confirmed";
+  const isPostponed =
+    event.checkIn > today &&
+    (stay.status === "confirmed" ||
+      (stay.status === "no_show" && stay.releasedFrom));
   if (!hasBegun(stay, today) || isPostponed) return event;
   const passedUntil = earlierOf(today, stay.checkOut);
   const checkOut =

@@ -4,6 +4,7 @@ import { ask, cancel, changeDates, revive } from "./draft.js";
 import { takeDetails } from "./guests.js";
 import { askAbout, askForRoom } from "./inputs.js";
 import { matchOwnRooms, staysLike } from "./match.js";
+import { UNPLACED } from "./places.js";
 import { addRoomOf, arrivalOnLink, takeArrival } from "./placing.js";
 import { addPiece, mergeWithListed, narrowTo, TAKEN_OVER } from "./regroup.js";
 import { isUnmapped, partsOf, roomCodesOf, sharedAmong } from "./rooms.js";
@@ -59,7 +60,7 @@ function isNewerThanLink(input, { onLink }) {
 function moveToRoom(draft, stay, roomId) {
   // Its link has those nights closed, and until they reopen they are somebody's.
   if (stay.onLink && !stay.onLink.key && !stay.wasCancelled) {
-    const left = { ...stay, roomId: stay.soldRoomId, unitNames: [], moves: [] };
+    const left = { ...stay, ...UNPLACED, roomId: stay.soldRoomId };
     addPiece(draft, left, datesOf(stay), TAKEN_OVER);
   }
   sellAs(stay, roomId);

@@ -26,7 +26,7 @@ function doubtsAbout(draft, input, report, stays, mayHold) {
     externalId && numberOf(stay)
       ? numberOf(stay) === externalId
       : (stay.linkId || stay.byHand) && stay.checkIn === from;
-  const heldBy = [...stays, ...draft.stays.filter(mayBeIts)].filter(isLive);
+  const heldBy = [...stays, ...draft.stays.filter(mayBeIts).filter(isLive)];
   return likelyRoomsOf(draft, input, report).map((room) => {
     const roomId = room?.id ?? stays[0]?.soldRoomId ?? null;
     return {

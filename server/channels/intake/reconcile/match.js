@@ -12,6 +12,7 @@ import {
   hasVanished,
   isExpected,
   isLive,
+  isReleasedBy,
   isSameNumber,
   isWithin,
   numberOf,
@@ -107,6 +108,9 @@ export function matchEvents(draft, link, events) {
   function isSameBooking(event, stay) {
     if (!isOwn(stay) && isListedByItsLink(draft, stay)) return false;
     if (event.code) return overlaps(event, stay) || !hasArrived(stay);
+    // Some sites cut off the nights that have passed, so only a start after today is a new arrival.
+    if (event.checkIn > draft.today && isReleasedBy(stay, event.checkIn))
+      return false;
     return (
       mayBeGuestOf(stay, event.guestName) &&
       (overlaps(event, stay) || (isOwn(stay) && stay.checkIn >= draft.today))
@@ -213,6 +217,8 @@ export function staysLike(draft, part, isWanted = () => true) {
       (!part.room || stay.soldRoomId === part.room.id) &&
       !(part.externalId && numberOf(stay)) &&
       (isLive(stay) ? claimsItsNights(stay) : stay.booking || stay.onLink) &&
+      (!isReleasedBy(stay, part.checkIn) ||
+        isSameGuest(stay.guestName, part.guestName)) &&
       !stay.ownBlock &&
       !draft.claimed.has(stay.id) &&
       isWanted(stay) &&

@@ -1,6 +1,8 @@
 // Finds the stay that a row of the owner's list, or a booking entered by hand, is about.
+import { allLegsOf } from "../../../../rules/moves.js";
 import { areDifferentGuests, isSameGuest } from "./guests.js";
 import { match } from "./match.js";
+import { hasRoom } from "./places.js";
 import {
   hasSameDates,
   isLive,
@@ -17,7 +19,7 @@ const isOtherGuest = (stay, part) =>
   areDifferentGuests(stay.guestName, part.guestName);
 
 const isInPlace = (stay, part) =>
-  stay.roomId === part.roomId && hasSameDates(stay, part);
+  hasRoom(stay, part.roomId) && hasSameDates(stay, part);
 
 const isOfChannel = (stay, { channelId }) =>
   Boolean(channelId) && stay.channelId === channelId;
@@ -35,7 +37,7 @@ const isOnItsLink = (stay, part) =>
   isOfChannel(stay, part) &&
   mayBeIt(stay, part) &&
   !stay.guestName &&
-  stay.roomId === part.roomId &&
+  hasRoom(stay, part.roomId) &&
   (hasSameDates(stay, part) ||
     (stay.onLink?.key && part.room.units === 1 && overlaps(stay, part)));
 
@@ -53,7 +55,7 @@ export function matchByHand(draft, parts) {
   // A further unit of the booking is entered under its own guest's name.
   const mayShareAUnit = (stay, part) =>
     isLive(stay) &&
-    stay.roomId === part.roomId &&
+    hasRoom(stay, part.roomId) &&
     (part.room.units === 1 || !isOtherGuest(stay, part));
   return match(parts, [
     pass(
@@ -124,4 +126,33 @@ export function matchListedRooms(draft, parts, { chosen, earlier }) {
     ),
     pass(mayBeChannels, () => false),
   ]);
+}
+
+/**
+ * A list may give each bed of a party, or each room of a guest who moves, a row of its own.
+ * Gives the stay that `parts` are such a share of, and counts their units as told of.
+ */
+export function takeShareOfStay(draft, parts) {
+  const [part] = parts;
+  if (
+    part.status === "cancelled" ||
+    parts.some((it) => it.roomId !== part.roomId)
+  )
+    return undefined;
+  const isShare = (stay) =>
+    isLive(stay) &&
+    (stay.units > 1 || (stay.moves.length > 0 && !hasSameDates(stay, part))) &&
+    isSameGuest(stay.guestName, part.guestName);
+  for (const stay of draft.stays.filter(isShare)) {
+    const leg = allLegsOf(stay).find(
+      ({ roomId, from, to }) =>
+        roomId === part.roomId && from === part.checkIn && to === part.checkOut,
+    );
+    const key = `${stay.id} ${part.checkIn}`;
+    const listed = (draft.listedUnits.get(key) ?? 0) + parts.length;
+    if (!leg || listed > leg.units) continue;
+    draft.listedUnits.set(key, listed);
+    return stay;
+  }
+  return undefined;
 }

@@ -24,6 +24,7 @@ import {
 } from "./closedNights.js";
 import { addStay } from "./draft.js";
 import { RETURN_MS } from "./match.js";
+import { placeFrom, UNPLACED } from "./places.js";
 import { absorb } from "./regroup.js";
 import {
   asDates,
@@ -84,7 +85,13 @@ export function readClosedNights(draft, link) {
   link.closed = new Set([...inShort, ...nightsOfAll(link.long, today)]);
 
   const own = staysOn(draft, link);
-  for (const stay of link.isEmpty ? [] : own) {
+  // If the coming guests have all gone too, the link may only have blinked.
+  const hasJustGone = ({ checkIn }) =>
+    checkIn > today && link.nights.has(checkIn) && !link.closed.has(checkIn);
+  const mayBlink =
+    link.isEmpty ||
+    (link.short.length === 0 && own.filter(isExpected).some(hasJustGone));
+  for (const stay of mayBlink ? [] : own) {
     const hasEnded = isLive(stay) && !isExpected(stay);
     if (
       hasEnded &&
@@ -161,7 +168,7 @@ function restoreShortened(draft, link) {
       isPlaceholder(it) &&
       it.createdAt === shortenedAt &&
       it.claim === stay.claim &&
-      workOn(it) === 0;
+      workOn({ ...it, ...UNPLACED, roomId: it.soldRoomId }) === 0;
     const pieces = staysOn(draft, link).filter(isItsPiece);
     const isLost = (night) =>
       ![stay, ...pieces].some((it) => hasNight(it, night));
@@ -169,12 +176,14 @@ function restoreShortened(draft, link) {
     if (lost.length === 0 || !lost.every((it) => isFresh(link, it))) continue;
     noteReturn(draft, link, stay, shortenedAt);
     onLink.shortenedAt = null;
+    const held = [{ ...stay }, ...pieces];
     stay.checkIn = earlierOf(stay.checkIn, lost[0]);
     stay.checkOut = [onLink, ...pieces]
       .map((it) => it.checkOut)
       .reduce(laterOf, stay.checkOut);
     for (const piece of pieces)
       absorb(draft, stay, piece, { note: { code: "joined" }, isQuiet: true });
+    Object.assign(stay, placeFrom(held, stay));
     mark(link, lost, "guest");
   }
 }

@@ -6,6 +6,7 @@ import {
 } from "../../../../rules/reservations.js";
 import { addStay, revive } from "./draft.js";
 import { GUEST_FIELDS, isMasked } from "./guests.js";
+import { UNPLACED } from "./places.js";
 import { datesOf, isLive } from "./stays.js";
 
 const PLACE = ["roomId", "checkIn", "checkOut"];
@@ -18,7 +19,7 @@ export function giveToChannel(stay, channelId) {
   Object.assign(stay, {
     source: "channel",
     channelId,
-    soldRoomId: stay.roomId,
+    soldRoomId: stay.soldRoomId ?? stay.roomId,
     soldVia: null,
     discountId: null,
     byHand: true,
@@ -30,7 +31,8 @@ export function giveToChannel(stay, channelId) {
 function noteSeller(stay, { channelId, soldOn = null, source = "phone" }) {
   if (stay.channelId && !stay.byHand) return;
   if (channelId) return giveToChannel(stay, channelId);
-  const direct = { channelId: null, soldRoomId: null, byHand: false };
+  const direct = { channelId: null, byHand: false };
+  if (stay.soldRoomId === stay.roomId) stay.soldRoomId = null;
   Object.assign(stay, direct, { source, soldVia: soldOn });
 }
 
@@ -76,7 +78,7 @@ export function takeChanges(draft, stay, earlier, part) {
     return moves.every((field) => stay[field] === part[field]);
   }
   if (moves.includes("roomId")) {
-    stay.roomId = part.roomId;
+    Object.assign(stay, UNPLACED, { roomId: part.roomId });
     stay.soldRoomId &&= part.roomId;
   }
   if (isChanged("checkIn") || isChanged("checkOut")) {

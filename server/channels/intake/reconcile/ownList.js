@@ -4,7 +4,12 @@ import { catalogueEntry } from "../../catalogue/index.js";
 import { cancel } from "./draft.js";
 import { addBooking, askAbout, isSetAside } from "./inputs.js";
 import { matchOwnRooms } from "./match.js";
-import { hasNumber, matchByHand, matchListedRooms } from "./matchOwn.js";
+import {
+  hasNumber,
+  matchByHand,
+  matchListedRooms,
+  takeShareOfStay,
+} from "./matchOwn.js";
 import {
   addListedStay,
   asFilledIn,
@@ -136,14 +141,16 @@ function applyRow(draft, input, parts) {
     return askAbout(draft, input, "ambiguous", { reason, stays });
   }
 
-  // What the desk's form gave for each stay that it makes.
-  const forNewStays = [...(input.forNewStays ?? [])];
+  // The id and the unit that the desk's form gave for each room.
+  const fromForm = [...(input.fromForm ?? [])];
   const placed = parts.map((part) => {
     const stay = stayOf.get(part);
+    const { id, ...unit } = fromForm.shift() ?? {};
     if (!stay) {
       const added = addListedStay(draft, withOwnNumber(draft, input, part));
-      return Object.assign(added, forNewStays.shift());
+      return Object.assign(added, id && { id }, unit);
     }
+    if (stay.roomId === part.roomId) Object.assign(stay, unit);
     const before = earlier.find((it) => it.stay === stay)?.part;
     if (!takeChanges(draft, stay, before ?? asFilledIn(stay, part), part)) {
       input.ignored = "set_by_channel";
@@ -164,7 +171,13 @@ export function reconcileOwnList(draft) {
     if (input.bookingId) continue;
     const parts = roomsIn(draft, input);
     const reason = whatIsLacking(input.report, parts);
+    const whole =
+      !reason &&
+      input.route === "list" &&
+      !input.editOf &&
+      takeShareOfStay(draft, parts);
     if (reason) askAbout(draft, input, "unreadable", { reason });
+    else if (whole) input.stays = [whole];
     else applyRow(draft, input, parts);
   }
 

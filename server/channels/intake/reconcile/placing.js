@@ -1,8 +1,10 @@
 // Finds or makes the stays of a booking that has none yet.
 import { addDays } from "../../../../rules/dates.js";
+import { allLegsOf } from "../../../../rules/moves.js";
 import { addStay } from "./draft.js";
 import { askAbout, askForRoom, join } from "./inputs.js";
 import { matchNewRooms } from "./match.js";
+import { isPlacedByPeople, placeFrom } from "./places.js";
 import { takeOver } from "./regroup.js";
 import { isUnmapped, onlyRoomOf, partsOf } from "./rooms.js";
 import {
@@ -13,6 +15,7 @@ import {
   LINK_LAG_MS,
   mayHide,
   numberOf,
+  overlaps,
   putOnLink,
 } from "./stays.js";
 import { timeOf } from "./word.js";
@@ -91,14 +94,26 @@ const isTooManyFor = ({ today }, part) =>
   part.checkOut > today &&
   (part.adults ?? 0) + (part.children ?? 0) > part.room?.maxGuests;
 
-/** "This number replaces that one": the owner's memo goes on to the new record. */
+/** "This number replaces that one": the owner's memo and moves go on to the new record. */
 function inheritFromReplaced(draft, booking, { inputs }) {
   const externalId = inputs.findLast((it) => it.report.replacesExternalId)
     ?.report.replacesExternalId;
-  const old =
-    externalId && draft.stays.find((it) => numberOf(it) === externalId);
+  const replaced = externalId
+    ? draft.stays.filter((it) => numberOf(it) === externalId)
+    : [];
+  const [old] = replaced;
   if (!old || old.booking === booking) return;
+  const hasRooms = (stay) =>
+    allLegsOf(stay).every(({ roomId }) =>
+      draft.rooms.some(({ id }) => id === roomId),
+    );
   for (const stay of draft.stays.filter((it) => it.booking === booking)) {
+    const at = replaced.findIndex(
+      (it) =>
+        it.soldRoomId === stay.soldRoomId && overlaps(it, stay) && hasRooms(it),
+    );
+    if (at >= 0 && !isPlacedByPeople(stay))
+      Object.assign(stay, placeFrom(replaced.splice(at, 1), stay));
     stay.memo ||= old.memo;
     stay.note = { code: "replaces", externalId };
   }

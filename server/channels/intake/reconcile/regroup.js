@@ -1,16 +1,25 @@
 // A link of closed nights cannot tell where one guest ends and the next begins. These edits put
 // its nights on other records once that is known, and keep the owner's work.
+import { heldUntil } from "../../../../rules/availability.js";
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { addStay, cancel } from "./draft.js";
 import { GUEST_FIELDS } from "./guests.js";
+import { isPlacedByPeople, placeFrom } from "./places.js";
 import { datesOf, putOnLink, sellAs, workOn } from "./stays.js";
 
 /** A further stay on some of the nights of one that was made from closed nights. */
 export function addPiece(draft, stay, dates, why) {
   if (dates.checkIn >= dates.checkOut) return;
-  const { roomId, unitNames, moves, soldRoomId, claim } = stay;
-  const place = { roomId, unitNames, moves, soldRoomId, claim, ...dates };
+  const { roomId, unitNames, soldRoomId, claim } = stay;
+  const place = {
+    roomId,
+    unitNames,
+    soldRoomId,
+    claim,
+    ...dates,
+    ...placeFrom([stay], dates),
+  };
   const piece = addStay(draft, { ...place, isQuiet: true, ...why });
   putOnLink(piece, stay.linkId);
   piece.onLink.blinks = stay.onLink.blinks;
@@ -27,7 +36,10 @@ export function narrowTo(draft, stay, dates) {
   const { checkIn, checkOut } = stay;
   if (dates.checkIn > checkIn || dates.checkOut < checkOut) {
     const before = { checkIn, checkOut: earlierOf(dates.checkIn, checkOut) };
-    const after = { checkIn: laterOf(dates.checkOut, checkIn), checkOut };
+    const after = {
+      checkIn: laterOf(dates.checkOut, checkIn),
+      checkOut: heldUntil(stay),
+    };
     for (const rest of [before, after]) addPiece(draft, stay, rest, TAKEN_OVER);
     Object.assign(stay, regrouping(stay));
   }
@@ -43,6 +55,7 @@ export function absorb(draft, kept, gone, why = regrouping(gone)) {
   if (isSent("amount")) kept.amountIsNet = gone.amountIsNet;
   const locked = new Set([...kept.lockedFields, ...gone.lockedFields]);
   kept.lockedFields = [...locked].sort();
+  if (!isPlacedByPeople(kept)) Object.assign(kept, placeFrom([gone], kept));
   kept.memo = [kept.memo, gone.memo].filter(Boolean).join("\n");
   kept.claim = Math.min(...[kept, gone].map((it) => it.claim ?? Infinity));
   kept.keepsClaim = kept.claim < Infinity;
@@ -77,6 +90,7 @@ export function mergeWithListed(draft, stay, listed) {
  */
 export function takeOver(draft, booked, others, isItsGuest) {
   const dates = datesOf(booked);
+  const place = isPlacedByPeople(booked) ? {} : placeFrom(others, dates);
   const ownRecords = others.filter(isItsGuest);
   const inLine = booked.isNew
     ? [...ownRecords, booked]
@@ -88,10 +102,10 @@ export function takeOver(draft, booked, others, isItsGuest) {
     narrowTo(draft, stay, { checkIn, checkOut });
   }
   for (const stay of gone) absorb(draft, kept, stay);
-  Object.assign(kept, dates);
+  Object.assign(kept, dates, place);
 
   for (const stay of others.filter((it) => !ownRecords.includes(it))) {
-    const after = { checkIn: dates.checkOut, checkOut: stay.checkOut };
+    const after = { checkIn: dates.checkOut, checkOut: heldUntil(stay) };
     addPiece(draft, stay, after, TAKEN_OVER);
     Object.assign(stay, { checkOut: dates.checkIn }, regrouping(stay));
     // Its nights were on the list already.

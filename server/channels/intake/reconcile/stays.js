@@ -2,6 +2,7 @@
 //   booking  the channel's order, once a report has told of it
 //   onLink   what its link last showed of it, a row of `linkStays`
 import { HOUR_MS, laterOf, nightsOf } from "../../../../rules/dates.js";
+import { isPlacedByPeople } from "./places.js";
 
 /** How long a link may trail the channel's own messages. */
 export const LINK_LAG_MS = HOUR_MS;
@@ -63,14 +64,14 @@ export const isFromNights = ({ onLink, booking }) =>
 export const isPlaceholder = (stay) =>
   isLive(stay) && isFromNights(stay) && !stay.booking;
 
-/**
- * It may hide a guest who arrives on `checkIn`. One with a number is known to begin on its own first night,
- * and whoever comes on a released night is not its guest.
- */
+/** Whoever arrives on `checkIn` comes on nights that `stay` has given up. */
+export const isReleasedBy = (stay, checkIn) => stay.releasedFrom <= checkIn;
+
+/** It may hide a guest who arrives on `checkIn`. One with a number is known to begin on its own first night. */
 export const mayHide = (stay, checkIn) =>
   claimsItsNights(stay) &&
   isFromNights(stay) &&
-  !(stay.releasedFrom <= checkIn) &&
+  !isReleasedBy(stay, checkIn) &&
   (!stay.booking || stay.checkIn < checkIn);
 
 /** It is cancelled only because its link stopped listing it. */
@@ -88,14 +89,10 @@ export const isSomebody = (stay) =>
 export function workOn(stay) {
   const isTyped = (field) =>
     stay[field] !== null && !stay.lockedFields.includes(field);
-  const isMoved =
-    stay.roomId !== stay.soldRoomId ||
-    stay.moves.length > 0 ||
-    Boolean(stay.unitPinned);
   return (
     8 * (stay.status !== "confirmed") +
     4 * (stay.paidAmount > 0 && !stay.isNew) +
-    2 * (stay.memo !== "" || isMoved) +
+    2 * (stay.memo !== "" || isPlacedByPeople(stay)) +
     (!stay.booking && ["guestName", "guestPhone", "amount"].some(isTyped))
   );
 }
