@@ -4,7 +4,7 @@ import { issueSetupToken } from "../../server/accounts/signUp.js";
 import { addOwner, freezeClock } from "../../test/support/desk.js";
 import { startStandInChannel } from "../../test/support/standInChannel.js";
 import { bookingMessage, connectSellers } from "./sellers.js";
-import { DIRECT, planStays, ROOMS } from "./stays.js";
+import { CLEAR_UNTIL, DIRECT, planStays, ROOMS } from "./stays.js";
 
 const ROUND_DAYS = 14;
 // The last round is this long ago, and sells all that is still to come.
@@ -62,6 +62,26 @@ async function playYear(house, clock, stays, { opening, today }) {
     await runDesk(house, clock, from, to);
     from = to;
   }
+}
+
+/** Two parties that need more than one room: one takes the upper floor, one two doubles. */
+async function bookParties({ owner, rooms }, today) {
+  const floor = await owner.addRoom({
+    name: "2층 독채",
+    basePrice: 280000,
+    maxGuests: 4,
+    includes: ["오션 A", "오션 B"].map((name) => rooms.get(name).id),
+  });
+  const nightsFrom = (day) => [addDays(today, day), addDays(today, day + 2)];
+  await owner.book(rooms.get("스탠다드 더블"), ...nightsFrom(3), {
+    guestName: "한결 산악회",
+    adults: 4,
+    units: 2,
+  });
+  await owner.book(floor, ...nightsFrom(CLEAR_UNTIL - 2), {
+    guestName: "윤세아",
+    adults: 4,
+  });
 }
 
 async function closeAllByHand({ owner }) {
@@ -154,6 +174,7 @@ export async function buildDemoProperty(scope, app) {
     to: addDays(today, 5),
     note: "보일러 교체",
   });
+  await bookParties(house, today);
   await bringNews(house, clock, today);
   scope.mock.timers.reset();
   await app.jobs.run("oldNotices");

@@ -6,17 +6,23 @@ export const DIRECT = "direct";
 const BY_MESSAGE = ["naver", "naver", "naver", "yanolja", "yeogi"];
 const USUAL_SELLERS = [...BY_MESSAGE, "other", DIRECT, DIRECT];
 
-const room = (name, basePrice, maxGuests, units, links = []) => ({
-  details: { name, basePrice, maxGuests, units },
+const room = (name, basePrice, maxGuests, unitNames, links = []) => ({
+  details: {
+    name,
+    basePrice,
+    maxGuests,
+    unitNames,
+    units: unitNames.length || 1,
+  },
   links,
 });
 
 export const ROOMS = [
-  room("오션 A", 150000, 2, 1, ["airbnb", "booking"]),
-  room("오션 B", 150000, 2, 1, ["airbnb", "booking"]),
-  room("솔숲 온돌", 120000, 4, 1, ["airbnb"]),
-  room("가족 독채", 260000, 6, 1, ["airbnb"]),
-  room("스탠다드 더블", 85000, 2, 3),
+  room("오션 A", 150000, 2, [], ["airbnb", "booking"]),
+  room("오션 B", 150000, 2, [], ["airbnb", "booking"]),
+  room("솔숲 온돌", 120000, 4, [], ["airbnb"]),
+  room("가족 독채", 260000, 6, [], ["airbnb"]),
+  room("스탠다드 더블", 85000, 2, ["101", "102", "103"]),
 ];
 
 /** For each unit, its stays around today as [first night, check-out], in days from today. */
@@ -38,6 +44,8 @@ const AROUND_TODAY = [
 const FIRST_DAY = -365;
 const LAST_DAY = 45;
 const CLEAR_DAYS = 3;
+/** The days up to this one are left for stays that tell a story. */
+export const CLEAR_UNTIL = 8;
 
 const SURNAMES = [..."김김김이이박박최정강조윤장임한오서신권황"];
 const GIVEN_NAMES =
@@ -107,7 +115,7 @@ export function planStays(today) {
   }
   for (const inRoom of units) {
     fill(inRoom, FIRST_DAY, -CLEAR_DAYS);
-    fill(inRoom, CLEAR_DAYS + 3, LAST_DAY);
+    fill(inRoom, CLEAR_UNTIL, LAST_DAY);
   }
   return stays;
 }

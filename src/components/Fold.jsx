@@ -5,8 +5,13 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 /** A row that unfolds its children. They are not mounted before that. */
-export default function Fold({ title, variant = "label", children }) {
-  const [isOpen, setOpen] = useState(false);
+export default function Fold({
+  title,
+  variant = "label",
+  startsOpen = false,
+  children,
+}) {
+  const [isOpen, setOpen] = useState(startsOpen);
   return (
     <>
       <Touchable

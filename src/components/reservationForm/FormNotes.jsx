@@ -6,6 +6,11 @@ import BookAnyway from "./BookAnyway";
 const MOST_SENTENCES = 4;
 const NIGHT_REFUSALS = ["room_full", "room_in_doubt"];
 
+const fullTitle = ({ fullOn: date, left, units }, { t }) =>
+  left > 0 && left < units
+    ? t("rooms.form.tooFew", { units, date })
+    : t("errors.room_full", { date });
+
 /** What stands between the form and a save, shown above the Save button. */
 export default function FormNotes({
   form,
@@ -16,6 +21,7 @@ export default function FormNotes({
 }) {
   const { t } = words;
   const failed = form.failure?.code;
+  const { fullThrough } = offer;
   const fullOn = needsFreeNights && offer.fullOn;
   const doubtOn = needsFreeNights && offer.doubtOn;
 
@@ -32,17 +38,27 @@ export default function FormNotes({
       />
     );
   }
-  // The choice is at the top of the page, and takes no focus.
+  // These choices are at the top of the page, and take no focus.
   if (form.formState.errors.channelId) {
     return <Banner tone="danger" message={t("desk.form.pickChannel")} />;
   }
+  const unitError = form.formState.errors.unitNames;
+  if (unitError) return <Banner tone="danger" message={unitError.message} />;
   const isAboutNights = !failed || NIGHT_REFUSALS.includes(failed);
   if (fullOn && isAboutNights) {
     return (
       <Banner
         tone={failed ? "danger" : "warning"}
-        title={t("errors.room_full", { date: fullOn })}
-        message={t(failed ? "desk.form.refused" : "desk.form.pickOther")}
+        title={fullTitle(offer, words)}
+        message={[
+          fullThrough &&
+            t(`rooms.house.because.${fullThrough.kind}`, {
+              room: fullThrough.roomName,
+            }),
+          t(failed ? "desk.form.refused" : "desk.form.pickOther"),
+        ]
+          .filter(Boolean)
+          .join(" ")}
       />
     );
   }

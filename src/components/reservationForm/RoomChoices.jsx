@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { useOnline } from "../../lib/online";
+import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
 import Button from "../Button";
 import Text from "../Text";
@@ -26,6 +27,7 @@ function folded(choices, pickedId) {
 export default function RoomChoices({
   field: { value, onChange, error },
   offer,
+  onPick,
   words: { t, format },
 }) {
   const isOnline = useOnline();
@@ -39,16 +41,16 @@ export default function RoomChoices({
   const freeCount = choices.filter((it) => vacancyOf(it) === "free").length;
 
   function vacancyText({ room, fullOn, doubtOn, left }) {
-    if (fullOn) return t("picker.full");
+    const counted = (key) =>
+      t(`rooms.${unitKind(room)}.${key}`, { count: left });
+    if (fullOn) return left > 0 ? counted("onlyLeft") : t("picker.full");
     if (doubtOn) return t("desk.doubt.label");
     if (!knowsVacancy) return null;
-    return room.units > 1 && left > 0
-      ? t("desk.form.left", { count: left })
-      : t("desk.form.free");
+    return room.units > 1 && left > 0 ? counted("left") : t("desk.form.free");
   }
 
   function option(choice) {
-    const { room, price } = choice;
+    const { room, price, fullThrough } = choice;
     const vacancy = vacancyOf(choice);
     const isPicked = room.id === value;
     const amount = isPicked ? offer.price?.amount : price?.amount;
@@ -58,7 +60,10 @@ export default function RoomChoices({
         <Touchable
           role="radio"
           selected={isPicked}
-          onPress={() => onChange(room.id)}
+          onPress={() => {
+            onPick(room);
+            onChange(room.id);
+          }}
           style={[styles.option, styles[vacancy], isPicked && styles.picked]}
         >
           <Text variant="label" numberOfLines={2} style={ink}>
@@ -71,6 +76,8 @@ export default function RoomChoices({
             {price &&
               vacancy === "free" &&
               `${knowsVacancy ? " · " : ""}${format.money(amount)}`}
+            {fullThrough &&
+              ` · ${t(`rooms.house.through.${fullThrough.kind}`, { room: fullThrough.roomName })}`}
           </Text>
         </Touchable>
       </View>

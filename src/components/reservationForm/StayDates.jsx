@@ -1,15 +1,15 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "../../../rules/dates.js";
-import { takenNights } from "../../lib/desk/stayForm";
 import { useRoomNights } from "../../lib/desk/useRoomNights";
+import { takenNights } from "../../lib/desk/vacancy";
 import DateRangeField from "../fields/DateRangeField";
 
 // A month, and the days of its neighbours that fill its first and last week.
 const [DAYS_BEFORE, DAYS_AFTER] = [7, 42];
 
-/** Marks the nights on which the picked room, or else every room, is full or in doubt. */
-export default function StayDates({ form, values, editing }) {
+/** Marks the nights on which the picked room, or else every room, has too few units left, or is in doubt. */
+export default function StayDates({ form, values, units, editing }) {
   const { t } = useTranslation();
   const [month, setMonth] = useState(`${values.checkIn?.slice(0, 7)}-01`);
   const from = addDays(month, -DAYS_BEFORE);
@@ -19,8 +19,8 @@ export default function StayDates({ form, values, editing }) {
 
   const taken = useMemo(() => {
     const wanted = rooms.filter(({ id }) => !roomId || id === roomId);
-    return takenNights(wanted, from, to, editing);
-  }, [rooms, roomId, from, to, editing]);
+    return takenNights(wanted, from, to, editing, units);
+  }, [rooms, roomId, from, to, editing, units]);
 
   return (
     <DateRangeField

@@ -14,12 +14,15 @@ import Row from "../Row";
 import Text from "../Text";
 import DoubtNotes from "./DoubtNotes";
 import FormNotes from "./FormNotes";
+import MovesNote from "./MovesNote";
 import OfferWarnings from "./OfferWarnings";
 import PaymentFields from "./PaymentFields";
 import RoomChoices from "./RoomChoices";
 import SoldOverNote from "./SoldOverNote";
 import SourceFields from "./SourceFields";
 import StayDates from "./StayDates";
+import UnitChoice from "./UnitChoice";
+import UnitCount from "./UnitCount";
 
 const GUESTS = { stepper: { min: 0, max: LIMITS.guests }, placeholder: "?" };
 
@@ -73,12 +76,29 @@ export default function StayForm(props) {
         )}
         {isEditable("roomId") && (
           <>
-            <StayDates form={form} values={values} editing={editing} />
+            <StayDates
+              form={form}
+              values={values}
+              units={offer.units}
+              editing={editing}
+            />
             <Field form={form} name="roomId">
               {(room) => (
-                <RoomChoices field={room} offer={offer} words={words} />
+                <RoomChoices
+                  field={room}
+                  offer={offer}
+                  onPick={state.pickRoom}
+                  words={words}
+                />
               )}
             </Field>
+            <MovesNote {...state} words={words} />
+            {isEditable("units") && <UnitCount {...state} words={words} />}
+          </>
+        )}
+        <UnitChoice {...state} words={words} />
+        {isEditable("roomId") && (
+          <>
             {isChannels && !editing ? (
               <SoldOverNote offer={offer} words={words} />
             ) : (

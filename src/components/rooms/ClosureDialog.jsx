@@ -2,17 +2,20 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { addDays, nightsBetween } from "../../../rules/dates.js";
-import { closureSchema } from "../../../rules/rooms.js";
+import { closureSchema, roomsSharingWith } from "../../../rules/rooms.js";
 import { closeNights } from "../../lib/api/rooms";
 import { useForm } from "../../lib/form";
 import { useFormat } from "../../lib/format";
+import { unitKind } from "../../lib/rooms/words";
 import { useToday } from "../../lib/today";
+import Banner from "../Banner";
+import ChoiceField from "../fields/ChoiceField";
 import DateRangeField from "../fields/DateRangeField";
 import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
 import FormDialog from "../FormDialog";
 
-export default function ClosureDialog({ room, onClose }) {
+export default function ClosureDialog({ room, rooms, onClose }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -24,18 +27,26 @@ export default function ClosureDialog({ room, onClose }) {
       from: today,
       to: addDays(today, 1),
       units: room.units,
+      unit: null,
       note: "",
     },
-    // Without units, the closure also covers units that are added later.
-    toInput: (values) =>
-      values.units === room.units ? { ...values, units: null } : values,
+    toInput({ unit, units, ...values }) {
+      if (unit) return { ...values, unit, units: 1 };
+      // Without units, the closure also covers units that are added later.
+      return units === room.units ? values : { ...values, units };
+    },
     onSubmit: closeNights,
     onSaved() {
       queryClient.invalidateQueries({ queryKey: ["closures"] });
       onClose();
     },
   });
-  const [from, to] = useWatch({ control: form.control, name: ["from", "to"] });
+  const [from, to, unit] = useWatch({
+    control: form.control,
+    name: ["from", "to", "unit"],
+  });
+  const sharing = roomsSharingWith(rooms, room.id);
+  const alsoClosed = rooms.filter(({ id }) => sharing.includes(id));
 
   return (
     <FormDialog
@@ -53,11 +64,29 @@ export default function ClosureDialog({ room, onClose }) {
         })}
         min={today}
       />
-      {room.units > 1 && (
+      {alsoClosed.length > 0 && (
+        <Banner
+          message={t("rooms.house.alsoCloses", {
+            names: alsoClosed.map(({ name }) => name).join(", "),
+          })}
+        />
+      )}
+      {room.units > 1 && room.unitNames?.length > 0 && (
+        <ChoiceField
+          form={form}
+          name="unit"
+          label={t("rooms.closedUnit")}
+          options={[
+            { value: null, label: t("rooms.byCount") },
+            ...room.unitNames.map((name) => ({ value: name, label: name })),
+          ]}
+        />
+      )}
+      {room.units > 1 && !unit && (
         <NumberField
           form={form}
           name="units"
-          label={t("rooms.closedUnits")}
+          label={t(`rooms.${unitKind(room)}.toClose`)}
           stepper={{ min: 1, max: room.units }}
         />
       )}

@@ -6,6 +6,7 @@ import { useAction } from "../../lib/action";
 import { reopenNights } from "../../lib/api/rooms";
 import { confirm } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
+import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/rooms/ClosureRow.styles";
 import Button from "../Button";
 import Icon from "../Icon";
@@ -16,20 +17,22 @@ export default function ClosureRow({ room, closure }) {
   const { t } = useTranslation();
   const format = useFormat();
   const queryClient = useQueryClient();
-  const { id, from, to, units, note } = closure;
+  const { id, from, to, units, unit, note } = closure;
   const nights = nightsBetween(from, to);
   const dates =
     nights === 1 ? format.day(from) : format.range(from, addDays(to, -1));
   const facts = [
     t("rooms.closedFor", { nights: format.nights(nights) }),
-    units < room.units && t("rooms.unitCount", { count: units }),
+    unit ??
+      (units < room.units &&
+        t(`rooms.${unitKind(room)}.count`, { count: units })),
     note,
   ];
 
   const reopen = useAction(async () => {
     const question = {
       title: t("rooms.reopenTitle"),
-      message: `${room.name} · ${dates}`,
+      message: [room.name, unit, dates].filter(Boolean).join(" · "),
       confirmLabel: t("rooms.reopen"),
     };
     if (!(await confirm(question))) return;

@@ -4,14 +4,22 @@ import { useAction } from "../../lib/action";
 import { removeRoom } from "../../lib/api/rooms";
 import { confirm, toast } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
+import { unitKind } from "../../lib/rooms/words";
 import Button from "../Button";
 import Card from "../Card";
 import IconButton from "../IconButton";
 import Row from "../Row";
 import Text from "../Text";
 import ClosureRow from "./ClosureRow";
+import RoomFacts from "./RoomFacts";
 
-export default function RoomCard({ room, closures, onEdit, onCloseNights }) {
+export default function RoomCard({
+  room,
+  rooms,
+  closures,
+  onEdit,
+  onCloseNights,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const queryClient = useQueryClient();
@@ -35,7 +43,9 @@ export default function RoomCard({ room, closures, onEdit, onCloseNights }) {
       label={name}
       title={name}
       subtitle={[
-        t("rooms.unitCount", { count: room.units }),
+        room.includes?.length > 0
+          ? t("rooms.house.label")
+          : t(`rooms.${unitKind(room)}.count`, { count: room.units }),
         t("rooms.guestCount", { count: room.maxGuests }),
       ].join(" · ")}
       right={
@@ -45,6 +55,7 @@ export default function RoomCard({ room, closures, onEdit, onCloseNights }) {
         </Text>
       }
     >
+      <RoomFacts room={room} rooms={rooms} />
       {closures.map((closure) => (
         <ClosureRow key={closure.id} room={room} closure={closure} />
       ))}

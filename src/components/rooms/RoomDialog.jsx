@@ -1,31 +1,62 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
-import { ROOM_DEFAULTS, roomSchema } from "../../../rules/rooms.js";
+import { roomSchema } from "../../../rules/rooms.js";
 import { saveRoom } from "../../lib/api/rooms";
 import { useForm } from "../../lib/form";
+import {
+  includableRooms,
+  roomInputOf,
+  roomValuesOf,
+  typedNames,
+} from "../../lib/rooms/roomForm";
+import Field from "../fields/Field";
 import MoneyField from "../fields/MoneyField";
 import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
+import Fold from "../Fold";
 import FormDialog from "../FormDialog";
 import Row from "../Row";
 import Text from "../Text";
+import UnitNamesField from "./UnitNamesField";
+import WholeHouseFields from "./WholeHouseFields";
 
 const schema = roomSchema.required();
 
 /** Adds a room, or edits `room`. */
-export default function RoomDialog({ room, onClose }) {
+export default function RoomDialog({ room, rooms, onClose }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
   const form = useForm({
     schema,
-    defaultValues: room ?? { name: "", basePrice: null, ...ROOM_DEFAULTS },
+    defaultValues: roomValuesOf(room, t),
+    toInput: (values) => roomInputOf(values, room, t),
     onSubmit: (details) => saveRoom(room?.id, details),
     onSaved() {
       queryClient.invalidateQueries({ queryKey: ["rooms"] });
       onClose();
     },
   });
+  const [isWholeHouse, namesText] = useWatch({
+    control: form.control,
+    name: ["isWholeHouse", "unitNames"],
+  });
+  const names = isWholeHouse ? [] : typedNames(namesText, room, t);
+  const includable = includableRooms(rooms, room);
+  const offersWholeHouse = includable.length > 0;
+  // The typed count is kept meanwhile, and is back once the names are cleared.
+  const fixedUnits = isWholeHouse ? 1 : names.length;
+  const unitsField = {
+    label: t("rooms.units"),
+    stepper: { min: 1, max: LIMITS.units },
+  };
+  const unitsHint = isWholeHouse
+    ? "rooms.house.unitsHint"
+    : names.length > 0
+      ? "rooms.names.unitsHint"
+      : "rooms.unitsHint";
+
   return (
     <FormDialog
       title={t(room ? "rooms.edit" : "rooms.add")}
@@ -48,12 +79,20 @@ export default function RoomDialog({ room, onClose }) {
         onSubmitEditing={form.submit}
       />
       <Row equal gap="md">
-        <NumberField
-          form={form}
-          name="units"
-          label={t("rooms.units")}
-          stepper={{ min: 1, max: LIMITS.units }}
-        />
+        {fixedUnits ? (
+          <Field form={form} name="units">
+            {({ error }) => (
+              <NumberField
+                {...unitsField}
+                value={fixedUnits}
+                error={error}
+                disabled
+              />
+            )}
+          </Field>
+        ) : (
+          <NumberField {...unitsField} form={form} name="units" />
+        )}
         <NumberField
           form={form}
           name="maxGuests"
@@ -61,7 +100,22 @@ export default function RoomDialog({ room, onClose }) {
           stepper={{ min: 1, max: LIMITS.guests }}
         />
       </Row>
-      <Text variant="caption">{t("rooms.unitsHint")}</Text>
+      <Text variant="caption">{t(unitsHint)}</Text>
+      <Fold
+        title={t(offersWholeHouse ? "rooms.more" : "rooms.moreNames")}
+        startsOpen={room?.includes?.length > 0 || room?.unitNames?.length > 0}
+      >
+        {offersWholeHouse && (
+          <WholeHouseFields
+            form={form}
+            rooms={includable}
+            isWholeHouse={isWholeHouse}
+          />
+        )}
+        {!isWholeHouse && (
+          <UnitNamesField form={form} names={names} room={room} />
+        )}
+      </Fold>
     </FormDialog>
   );
 }

@@ -1,14 +1,8 @@
 // Between the reservation form's values and what is sent.
 import { z } from "zod";
-import {
-  afterDoubt,
-  firstFullNight,
-  freeByNight,
-  holdOf,
-  holdsOf,
-} from "../../../rules/availability.js";
-import { addDays, isDate, nightsOf } from "../../../rules/dates.js";
+import { addDays, isDate } from "../../../rules/dates.js";
 import { date, nightRange } from "../../../rules/fields.js";
+import { allLegsOf, chosenNames } from "../../../rules/moves.js";
 import {
   DETAIL_FIELDS,
   DIRECT_DEFAULTS,
@@ -16,9 +10,15 @@ import {
   reservationEditSchema,
 } from "../../../rules/reservations.js";
 
-export const PLACE_FIELDS = ["roomId", "checkIn", "checkOut"];
-export const FORM_FIELDS = [...DETAIL_FIELDS, "channelId", "externalId"];
+export const PLACE_FIELDS = ["roomId", "units", "checkIn", "checkOut"];
+export const FORM_FIELDS = [
+  ...DETAIL_FIELDS.filter((field) => field !== "unit"),
+  "channelId",
+  "externalId",
+];
 const TEXT_FIELDS = ["externalId", "guestName", "guestPhone", "memo"];
+
+const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const stayDates = nightRange("checkIn", "checkOut");
 
@@ -30,6 +30,7 @@ export const editFormSchema = reservationEditSchema
   .omit({ version: true })
   .superRefine(stayDates);
 
+/** `unitNames` are only those that a person chose, so that saving pins no others. */
 export const formValuesOf = (stay) => ({
   ...Object.fromEntries(
     FORM_FIELDS.map((field) => [
@@ -37,21 +38,40 @@ export const formValuesOf = (stay) => ({
       stay[field] ?? (TEXT_FIELDS.includes(field) ? "" : null),
     ]),
   ),
+  units: stay.units ?? 1,
+  unitNames: (stay.unitPinned && stay.unitNames) || [],
   amountIsTyped: Boolean(stay.amountIsTyped),
 });
 
-/** A new booking: from a link's `roomId`, `checkIn` and `checkOut`, or as more nights `after` a stay. */
+/** The form's values for `stay`, with what was entered in the "Not saved" entry `retry`. */
+export function startingValues(stay, retry) {
+  if (!retry) return formValuesOf(stay);
+  const typed = retry.fields;
+  const { amountIsTyped } = "amount" in typed ? retry.stay : stay;
+  const values = formValuesOf({ ...stay, ...typed, amountIsTyped });
+  const kept = values.roomId === stay.roomId ? values.unitNames : [];
+  return { ...values, unitNames: chosenNames(typed) ?? kept };
+}
+
+/** A new booking: from a link's `roomId`, `unit`, `checkIn` and `checkOut`, or as more nights `after` a stay. */
 export function newStayOf({ params = {}, after, rooms, today }) {
   const checkIn =
     after?.checkOut ?? (isDate(params.checkIn) ? params.checkIn : today);
   const hasEnd = isDate(params.checkOut) && params.checkOut > checkIn;
-  const wanted = after?.roomId ?? params.roomId;
+  const wanted = after
+    ? allLegsOf(after).at(-1)
+    : { roomId: params.roomId, unitNames: [params.unit] };
   const room =
-    rooms.length === 1 ? rooms[0] : rooms.find(({ id }) => id === wanted);
+    rooms.length === 1
+      ? rooms[0]
+      : rooms.find(({ id }) => id === wanted.roomId);
   return {
     ...DIRECT_DEFAULTS,
     source: after ? "onsite" : "phone",
     roomId: room?.id,
+    units: wanted.units,
+    unitNames: wanted.unitNames.filter((it) => room?.unitNames?.includes(it)),
+    unitPinned: true,
     checkIn,
     checkOut: hasEnd ? params.checkOut : addDays(checkIn, 1),
     guestName: after?.guestName,
@@ -65,14 +85,18 @@ export function newStayOf({ params = {}, after, rooms, today }) {
 export const newInputOf = ({ channelId, externalId, ...values }) =>
   values.source === "channel" ? { ...values, channelId, externalId } : values;
 
-export const isMoved = (values, stay) =>
-  PLACE_FIELDS.some((field) => values[field] !== stay[field]);
+export function isMoved(values, stay) {
+  const opened = formValuesOf(stay);
+  return PLACE_FIELDS.some((field) => values[field] !== opened[field]);
+}
 
 /** The fields of `values` that the operator changed from `stay`. */
 export function changedFields(values, stay) {
   const opened = formValuesOf(stay);
+  // A name belongs to its room: "3" in another dormitory is another bed.
+  if (values.roomId !== stay.roomId) opened.unitNames = [];
   return editableFields(stay).filter(
-    (field) => values[field] !== opened[field],
+    (field) => !isEqual(values[field], opened[field]),
   );
 }
 
@@ -93,45 +117,24 @@ export function editInputOf(values, stay) {
 /** `{ field: { from, to } }` for what differs between two states of a stay. */
 export const differences = (before, after) =>
   Object.fromEntries(
-    [...FORM_FIELDS, "status"]
-      .filter((field) => (before[field] ?? null) !== (after[field] ?? null))
+    [...FORM_FIELDS, "status", "moves"]
+      .filter((field) => !isEqual(before[field] ?? null, after[field] ?? null))
       .map((field) => [field, { from: before[field], to: after[field] }]),
   );
 
-/** A room's units left on each night: `free` beside its stays and closures, and `left` after doubt too. */
-function unitsIn(room, from, to, editing) {
-  const others = room.stays.filter(({ id }) => id !== editing?.id);
-  const holds = holdsOf(others, room.closures);
-  const free = freeByNight(room.units, holds, from, to);
-  return { free, left: afterDoubt(free, from, room.doubts) };
+/** Why the chosen names do not do, in the shape of a refusal; or null. */
+export function unitProblemOf({ unitNames }, { units, takenUnits = [] }) {
+  if (unitNames.length > units) {
+    return { code: "too_many_chosen", details: { units } };
+  }
+  const taken = unitNames.filter((name) => takenUnits.includes(name));
+  return taken.length > 0
+    ? { code: "chosen_is_taken", details: { names: taken.join(", ") } }
+    : null;
 }
 
-/** `{ fullOn, doubtOn, doubts, left }` for the dates in a room of `useRoomNights`, as the server would judge. */
-export function roomVacancy(room, dates, editing) {
-  const wanted = holdOf(dates);
-  const { from, to } = wanted;
-  const [alreadyHeld] = editing?.roomId === room.id ? holdsOf([editing]) : [];
-  const { free, left } = unitsIn(room, from, to, editing);
-  const fullOn = firstFullNight(free, wanted, alreadyHeld);
-  const doubtOn = fullOn ? null : firstFullNight(left, wanted, alreadyHeld);
-  const isInTheWay = (doubt) => doubtOn && doubt.from < to && from < doubt.to;
-  return {
-    fullOn,
-    doubtOn,
-    doubts: room.doubts.filter(isInTheWay),
-    left: Math.min(...left),
-  };
-}
-
-/** The nights from `from` up to `to` on which none of `rooms` has a unit left: those that are full, and those that doubt fills. */
-export function takenNights(rooms, from, to, editing) {
-  const units = rooms.map((room) => unitsIn(room, from, to, editing));
-  const isTaken = (count, night) => units.every((it) => it[count][night] <= 0);
-  const nights = rooms.length > 0 ? nightsOf(from, to) : [];
-  return {
-    fullNights: nights.filter((_, night) => isTaken("free", night)),
-    doubtNights: nights.filter(
-      (_, night) => isTaken("left", night) && !isTaken("free", night),
-    ),
-  };
+/** The count once `room` is picked: the edited stay's own in its room, and one where there is only one. */
+export function unitsOnPicking(room, units, editing) {
+  if (room.id === editing?.roomId) return editing.units ?? 1;
+  return room.units > 1 ? units : 1;
 }

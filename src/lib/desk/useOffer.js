@@ -3,6 +3,7 @@ import { useEffect, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
 import { priceStay } from "../../../rules/pricing.js";
 import { stayWarnings } from "../../../rules/reservations.js";
+import { unitCount } from "../../../rules/rooms.js";
 import {
   refreshRoom,
   useEstimateDiscounts,
@@ -10,17 +11,17 @@ import {
 } from "../api/reservations";
 import { useOnline } from "../online";
 import { useToday } from "../today";
-import { roomVacancy, stayDatesSchema } from "./stayForm";
+import { stayDatesSchema, unitsOnPicking } from "./stayForm";
 import { useRoomNights } from "./useRoomNights";
+import { legsIn, takenUnits, vacancyFor } from "./vacancy";
 
 /**
  * What is free on the picked dates and at what price: from this device at once, and for the
  * picked room from the server. `editing` is the stay being changed. A channel's has no price.
  */
-export function useOffer(
-  { source, roomId, checkIn, checkOut, adults, children },
-  editing,
-) {
+export function useOffer(values, editing) {
+  const { source, roomId, checkIn, checkOut, adults, children } = values;
+  const units = unitCount.safeParse(values.units).data ?? 1;
   const today = useToday();
   const isOnline = useOnline();
   const queryClient = useQueryClient();
@@ -36,10 +37,17 @@ export function useOffer(
     () =>
       rooms.map((room) => {
         if (!hasDates) return { room };
-        const dates = { checkIn, checkOut };
-        const vacancy = roomVacancy(room, dates, editing);
+        const place = {
+          roomId: room.id,
+          units:
+            room.id === roomId ? units : unitsOnPicking(room, units, editing),
+          checkIn,
+          checkOut,
+        };
+        const legs = legsIn(place, editing);
+        const vacancy = { legs, ...vacancyFor(legs, rooms, editing) };
         if (!isDirect) return { room, ...vacancy };
-        const price = priceStay({ room, ...dates, discounts, today });
+        const price = priceStay({ room, ...place, discounts, today });
         const discountName = discounts.find(
           ({ id }) => id === price.discountId,
         )?.name;
@@ -49,13 +57,24 @@ export function useOffer(
           ...vacancy,
         };
       }),
-    [rooms, hasDates, isDirect, checkIn, checkOut, discounts, today, editing],
+    [
+      rooms,
+      hasDates,
+      isDirect,
+      roomId,
+      units,
+      checkIn,
+      checkOut,
+      discounts,
+      today,
+      editing,
+    ],
   );
 
   const picked = choices.find(({ room }) => room.id === roomId);
   const asksServer = isOnline && Boolean(picked?.price);
   const quoting = useQuote(
-    { roomId, checkIn, checkOut, excludeId: editing?.id },
+    { roomId, units, checkIn, checkOut, excludeId: editing?.id },
     asksServer,
   );
   const quote = asksServer ? quoting.data : undefined;
@@ -66,7 +85,14 @@ export function useOffer(
     if (roomId && isDirect && isOnline) refreshRoom(roomId).catch(() => {});
   }, [roomId, isDirect, isOnline]);
 
-  const { fullOn, doubtOn, doubts = [] } = quote ?? picked ?? {};
+  // A quote is for all of the nights in one room.
+  const isInParts = editing?.moves?.length > 0 || editing?.releasedFrom;
+  const {
+    fullOn,
+    doubtOn,
+    doubts = [],
+  } = (!isInParts && quote) || picked || {};
+  const legs = picked?.legs ?? [];
   const isToldAsDoubt = ({ code, kind, channelCode }) =>
     code === "open_question" &&
     doubts.some((it) => it.kind === kind && it.channelCode === channelCode);
@@ -76,13 +102,22 @@ export function useOffer(
     hasDates,
     isComplete,
     room: picked?.room,
+    units,
+    legs,
+    left: picked?.left,
+    fullThrough: picked?.fullOn === fullOn ? picked?.fullThrough : undefined,
+    // Names are chosen for the first leg, and not at all once new dates leave it out.
+    takenUnits:
+      picked && legs[0]?.roomId === roomId
+        ? takenUnits(picked.room, legs[0], editing, today)
+        : undefined,
     price: quote ?? picked?.price,
     fullOn,
     doubtOn,
     doubts,
     nightWarnings: quote?.warnings.filter((it) => !isToldAsDoubt(it)) ?? [],
     guestWarnings: picked
-      ? stayWarnings(picked.room, { adults, children })
+      ? stayWarnings(picked.room, { adults, children, units })
       : [],
     refresh: () =>
       queryClient.invalidateQueries({

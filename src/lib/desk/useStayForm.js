@@ -18,23 +18,20 @@ import {
   isMoved,
   newInputOf,
   PLACE_FIELDS,
+  startingValues,
+  unitProblemOf,
+  unitsOnPicking,
 } from "./stayForm";
 import { useOffer } from "./useOffer";
 
 const WATCHED = [
   "source",
   ...PLACE_FIELDS,
+  "unitNames",
   "adults",
   "children",
   "amountIsTyped",
 ];
-
-function startingValues(stay, retry) {
-  const typed = retry?.fields;
-  const amountIsTyped =
-    retry && "amount" in typed ? retry.stay.amountIsTyped : stay.amountIsTyped;
-  return formValuesOf({ ...stay, ...typed, amountIsTyped });
-}
 
 /**
  * The reservation form's state. `stay` is the one being edited (it has an id) or a new one's
@@ -79,12 +76,28 @@ export function useStayForm({ stay, retry, onSaved }) {
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
   const needsPrice = needsFreeNights && isDirect;
 
-  const { setValue, forgetFailure } = form;
+  const unitProblem = unitProblemOf(values, offer);
+
+  const { setValue, clearErrors, forgetFailure } = form;
   // A refusal is about one room and its nights, and ends once nothing is in the way.
   const isInTheWay = Boolean(offer.fullOn || offer.doubtOn);
   useEffect(() => {
     if (!isInTheWay) forgetFailure();
   }, [isInTheWay, forgetFailure]);
+
+  const { roomId, units, checkIn, checkOut } = values;
+  useEffect(() => {
+    clearErrors("unitNames");
+  }, [roomId, units, checkIn, checkOut, clearErrors]);
+
+  /** Names belong to a room. Going back to the stay's own brings its names back. */
+  function pickRoom(room) {
+    if (room.id === roomId) return;
+    const isOwn = room.id === editing?.roomId;
+    setValue("unitNames", isOwn ? formValuesOf(editing).unitNames : []);
+    setValue("units", unitsOnPicking(room, offer.units, editing));
+    clearErrors("units");
+  }
 
   const ownAmount = (needsPrice ? offer.price : editing)?.amount ?? null;
   useEffect(() => {
@@ -115,8 +128,9 @@ export function useStayForm({ stay, retry, onSaved }) {
     const sent =
       isEstimate || amount === undefined ? fields : { ...fields, amount };
     if (!editing) return createWrite(sent, preview);
+    const opened = formValuesOf(editing);
     for (const field of PLACE_FIELDS) {
-      if (sent[field] === editing[field]) delete sent[field];
+      if (sent[field] === opened[field]) delete sent[field];
     }
     return Object.keys(sent).length > 0 && editWrite(editing, sent, preview);
   }
@@ -128,6 +142,12 @@ export function useStayForm({ stay, retry, onSaved }) {
     const isOwnAmount = values.amountIsTyped && kept.includes("amount");
     for (const field of FORM_FIELDS) {
       if (!kept.includes(field)) setValue(field, theirs[field]);
+    }
+    if (kept.includes("roomId")) {
+      // Their names are of another room, and ours too if only they changed it.
+      setValue("unitNames", values.unitNames);
+    } else if (current.roomId !== editing.roomId) {
+      setValue("unitNames", theirs.unitNames);
     }
     if (!isOwnAmount) setValue("amountIsTyped", theirs.amountIsTyped);
     setChangedElsewhere(differences(editing, current));
@@ -143,6 +163,11 @@ export function useStayForm({ stay, retry, onSaved }) {
     if (!isOnline() && needsFreeNights && offer.doubtOn && !choice) {
       throw new ApiError(422, { code: "room_in_doubt", date: offer.doubtOn });
     }
+    // A clash that was there before does not hold up an edit of something else.
+    if (unitProblem && (needsFreeNights || fields.unitNames)) {
+      const { code, details } = unitProblem;
+      throw new ApiError(422, { code, ...details, field: "unitNames" });
+    }
     const write = writeOf({ ...fields, ...choice });
     let saved = editing;
     try {
@@ -151,6 +176,7 @@ export function useStayForm({ stay, retry, onSaved }) {
       if (error.details?.current) rebase(error.details.current);
       // The doubt may be newer than the last live event.
       if (error.code === "room_in_doubt") offer.refresh();
+      if (error.details?.field === "unit") error.details.field = "unitNames";
       throw error;
     }
     return notSaved ? settle(notSaved, saved) : saved;
@@ -164,5 +190,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     needsFreeNights,
     needsPrice,
     changedElsewhere,
+    unitProblem,
+    pickRoom,
   };
 }

@@ -32,6 +32,7 @@ export default function Rooms() {
         <RoomCard
           key={room.id}
           room={room}
+          rooms={allRooms}
           closures={allClosures.filter(({ roomId }) => roomId === room.id)}
           onEdit={() => setDialog({ Form: RoomDialog, room })}
           onCloseNights={() => setDialog({ Form: ClosureDialog, room })}
@@ -69,7 +70,11 @@ export default function Rooms() {
         )}
       </Page>
       {dialog && (
-        <dialog.Form room={dialog.room} onClose={() => setDialog(null)} />
+        <dialog.Form
+          room={dialog.room}
+          rooms={rooms.data}
+          onClose={() => setDialog(null)}
+        />
       )}
     </Screen>
   );
