@@ -1,10 +1,7 @@
 import { useEffect, useId } from "react";
-import { useTranslation } from "react-i18next";
 import { openQuestion, openToast } from "../lib/feedback";
 import { createStore, useStore } from "../lib/store";
-import Button from "./Button";
-import DialogFrame from "./DialogFrame";
-import Text from "./Text";
+import Question from "./Question";
 import Toast from "./Toast";
 
 const layers = createStore([]);
@@ -14,7 +11,6 @@ const layers = createStore([]);
  * stacks only nested ones, so each dialog has a layer and the newest one draws.
  */
 export default function FeedbackLayer({ inDialog }) {
-  const { t } = useTranslation();
   const id = useId();
   const isTop = useStore(layers).at(-1) === id;
   const question = useStore(openQuestion);
@@ -29,29 +25,7 @@ export default function FeedbackLayer({ inDialog }) {
   return (
     <>
       {toast && <Toast toast={toast} atTop={inDialog} />}
-      {question && (
-        <DialogFrame
-          title={question.title}
-          closeButton={false}
-          onClose={() => question.answer(false)}
-          actions={
-            <>
-              <Button
-                kind="secondary"
-                label={question.cancelLabel ?? t("common.cancel")}
-                onPress={() => question.answer(false)}
-              />
-              <Button
-                kind={question.danger ? "danger" : "primary"}
-                label={question.confirmLabel}
-                onPress={() => question.answer(true)}
-              />
-            </>
-          }
-        >
-          {Boolean(question.message) && <Text>{question.message}</Text>}
-        </DialogFrame>
-      )}
+      {question && <Question question={question} />}
     </>
   );
 }

@@ -1,10 +1,10 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, View } from "react-native";
+import { AccessibilityInfo, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { dismissToast } from "../lib/feedback";
 import { colors, tones } from "../styles/theme";
-import styles from "../styles/Toast.styles";
+import styles, { liftOver } from "../styles/Toast.styles";
 import { TONE_ICONS } from "../styles/toneIcons";
 import Button from "./Button";
 import Icon from "./Icon";
@@ -13,18 +13,38 @@ import Text from "./Text";
 
 const BRIEF_MS = 3500;
 const LONG_MS = 9000;
+const ACTION_MS = 12_000;
 
+// Android has a setting for people who need longer to reach a button.
+const timeToAct = async (ms) =>
+  (await AccessibilityInfo.getRecommendedTimeoutMillis?.(ms)) ?? ms;
+
+/** It keeps off the height `clearOf`, where a finger has just tapped and may tap again. */
 export default function Toast({ toast, atTop }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const { text, tone, action } = toast;
+  const { height } = useWindowDimensions();
+  const [isHeld, setHeld] = useState(false);
+  const { text, tone, action, clearOf } = toast;
   const isLong = tone !== "success" || Boolean(action);
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(dismissToast, isLong ? LONG_MS : BRIEF_MS);
-    return () => clearTimeout(timer);
-  }, [toast, isLong]);
+  }, [toast]);
+
+  useEffect(() => {
+    if (isHeld && isLong) return;
+    let timer;
+    let isOver = false;
+    const shownMs = toast.action ? ACTION_MS : isLong ? LONG_MS : BRIEF_MS;
+    timeToAct(shownMs).then((ms) => {
+      if (!isOver) timer = setTimeout(dismissToast, ms);
+    });
+    return () => {
+      isOver = true;
+      clearTimeout(timer);
+    };
+  }, [toast, isLong, isHeld]);
 
   function act() {
     dismissToast();
@@ -35,12 +55,17 @@ export default function Toast({ toast, atTop }) {
     <View
       style={[
         styles.dock,
-        atTop ? styles.top : styles.bottom,
+        atTop ? styles.top : liftOver(height - bottom - clearOf),
         { marginTop: top, marginBottom: bottom },
       ]}
     >
       <View
         role={tone === "danger" ? "alert" : "status"}
+        // It stays while the pointer or the keyboard's focus is on it.
+        onPointerEnter={() => setHeld(true)}
+        onPointerLeave={() => setHeld(false)}
+        onFocus={() => setHeld(true)}
+        onBlur={() => setHeld(false)}
         style={[
           styles.toast,
           tone === "danger" && { backgroundColor: tones.danger.solid },

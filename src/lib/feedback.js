@@ -4,7 +4,10 @@ import { createStore } from "./store";
 export const openQuestion = createStore(null);
 export const openToast = createStore(null);
 
-/** Asks in the app's own dialog. Resolves to true only if the user agrees. */
+/**
+ * Asks in the app's own dialog. Resolves to false unless the user agrees: then to true,
+ * or to the `value` of the one of its `choices` that was pressed.
+ */
 export function confirm(question) {
   openQuestion.get()?.answer(false);
   return new Promise((resolve) => {

@@ -1,9 +1,17 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, space } from "./theme";
+import { colors, radius, space, TOUCH } from "./theme";
+
+// Above a form's Save and the floating button.
+const BOTTOM = 84;
+const TALLEST = 120;
+
+/** The toast's place: above a spot `height` over the bottom edge, if it would cover that. */
+export function liftOver(height) {
+  const covers = height > BOTTOM - TOUCH && height < BOTTOM + TALLEST + TOUCH;
+  return { bottom: covers ? height + TOUCH : BOTTOM };
+}
 
 export default StyleSheet.create({
-  // Above a form's Save and the floating button.
-  bottom: { bottom: 84 },
   // Clear of a tall dialog's buttons.
   top: { top: space.sm },
   dock: {

@@ -3,10 +3,10 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { test } from "node:test";
 import fc from "fast-check";
+import { notSavedEntries } from "../../src/lib/offline/notSaved.js";
 import {
   createWrite,
   editWrite,
-  notSavedEntries,
   withWrites,
 } from "../../src/lib/offline/overlay.js";
 import { createWriteQueue } from "../../src/lib/offline/writeQueue.js";
@@ -191,7 +191,9 @@ test("a refused create is kept whole with its edits, and holds up no other", asy
   const [entry, ...others] = notSavedEntries(app.getState().refused);
   assert.deepEqual(others, []);
   assert.deepEqual({ id: entry.id, ...entry.fields }, { ...lost, memo: "Dog" });
-  assert.deepEqual(entry.statuses, ["checked_in"]);
+  assert.deepEqual(entry.steps, [
+    { kind: "edit", fields: { status: "checked_in" } },
+  ]);
   assert.equal(entry.refusal.details.date, "2031-07-11");
 
   await app.discard(entry.writes);

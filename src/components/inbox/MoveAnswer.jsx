@@ -1,23 +1,28 @@
 import { useState } from "react";
 import { useResolve } from "../../lib/api/inbox";
 import { doubtSentence } from "../../lib/desk/doubtWords";
+import { splittingDate } from "../../lib/desk/moving";
+import { legsLabel, roomLabel } from "../../lib/desk/stayWords";
 import { useWords } from "../../lib/desk/useWords";
 import { confirm } from "../../lib/feedback";
 import { useIsWide } from "../../lib/layout";
 import Button from "../Button";
 import ActionButton from "../channels/ActionButton";
 import Dialog from "../Dialog";
+import MoveButton from "../reservations/MoveButton";
+import ReplacedMoves from "../reservations/ReplacedMoves";
 import Text from "../Text";
 import ReportBox from "./ReportBox";
 
-/** Offers the rooms that are free on all of a clashing stay's nights. */
-export default function MoveAnswer({ item, stay, kind }) {
+/** Offers the rooms that are free on a stay's nights, from the leg that clashes on `date` to its end. */
+export default function MoveAnswer({ item, stay, date, kind }) {
   const words = useWords();
-  const { t } = words;
+  const { t, format } = words;
   const resolve = useResolve(item);
   const isWide = useIsWide();
   const [isChoosing, setChoosing] = useState(false);
   const rooms = item.details.freeRooms?.[stay.id] ?? [];
+  const from = splittingDate(stay, rooms[0]?.from);
 
   async function moveTo({ id: roomId, name: room }) {
     const fields = { roomId, reservationId: stay.id };
@@ -41,9 +46,20 @@ export default function MoveAnswer({ item, stay, kind }) {
 
   if (rooms.length === 0) {
     return (
-      <Text variant="caption" muted>
-        {t("inbox.overbooked.noFreeRoom")}
-      </Text>
+      <>
+        <Text variant="caption" muted>
+          {t("inbox.overbooked.noFreeRoom")}
+        </Text>
+        {splittingDate(stay, date) && (
+          <MoveButton
+            stay={stay}
+            words={words}
+            icon={null}
+            label={t("desk.clash.movePart")}
+            initial={{ from: date }}
+          />
+        )}
+      </>
     );
   }
   const label = t("inbox.overbooked.move");
@@ -58,14 +74,22 @@ export default function MoveAnswer({ item, stay, kind }) {
       />
       {isChoosing && (
         <Dialog title={label} onClose={() => setChoosing(false)}>
-          <ReportBox report={stay} />
-          <Text muted>{t("inbox.overbooked.pickRoom")}</Text>
+          <ReportBox report={{ ...stay, roomName: legsLabel(stay, words) }} />
+          <Text muted>
+            {from
+              ? t("desk.clash.pickRoomFrom", { date: format.day(from) })
+              : t("inbox.overbooked.pickRoom")}
+          </Text>
+          <ReplacedMoves stay={stay} from={from} words={words} />
           {rooms.map((room) => (
             <ActionButton
               key={room.id}
               kind="secondary"
               icon="bed-outline"
-              label={room.name}
+              label={roomLabel(
+                { roomName: room.name, units: room.units },
+                words,
+              )}
               act={() => moveTo(room)}
             />
           ))}

@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { legsOf } from "../../../rules/availability.js";
+import { legOn } from "../../lib/desk/moving";
 import { announceOwnBlock } from "../../lib/desk/ownBlocks";
-import { useFormat } from "../../lib/format";
+import { useWords } from "../../lib/desk/useWords";
 import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/inbox/OverbookedItem.styles";
 import Banner from "../Banner";
@@ -13,20 +14,33 @@ import MoveAnswer from "./MoveAnswer";
 import StayBox from "./StayBox";
 
 export default function OverbookedItem({ item }) {
-  const { t } = useTranslation();
-  const format = useFormat();
+  const { t, format, roomName } = useWords();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const { date, closures = [] } = item.details;
   const [flagged] = item.stays;
+  const { date = flagged.checkIn, closures = [] } = item.details;
+  const over = legOn(flagged, date);
+  const isElsewhere = ({ roomId }) => roomId !== over.roomId;
+  // A whole house clashes with the rooms in it.
+  const sharing = item.stays
+    .filter((stay) => legsOf(stay).every(isElsewhere))
+    .map((stay) => legOn(stay, date).roomName);
+  const message = [
+    sharing.length > 0 &&
+      t("desk.clash.sharing", {
+        room: over.roomName,
+        others: [...new Set(sharing)].join(", "),
+      }),
+    t("inbox.overbooked.message"),
+  ];
   return (
     <ItemCard
       item={item}
       title={t("inbox.overbooked.title", {
-        room: flagged.roomName,
-        date: format.day(date ?? flagged.checkIn),
+        room: over.roomName,
+        date: format.day(date),
       })}
-      message={t("inbox.overbooked.message")}
+      message={message.filter(Boolean).join(" ")}
     >
       <View style={styles.sideBySide}>
         {item.stays.map((stay) => (
@@ -40,6 +54,7 @@ export default function OverbookedItem({ item }) {
             <MoveAnswer
               item={item}
               stay={stay}
+              date={date}
               kind={stay === flagged ? "primary" : "secondary"}
             />
             <CancelAnswer
@@ -56,9 +71,15 @@ export default function OverbookedItem({ item }) {
           key={closure.id}
           tone="neutral"
           icon="door-closed-lock"
-          title={t("inbox.overbooked.closure", {
-            dates: format.range(closure.from, closure.to),
-          })}
+          title={t(
+            closure.isShared
+              ? "desk.clash.closure"
+              : "inbox.overbooked.closure",
+            {
+              room: roomName(closure.roomId),
+              dates: format.range(closure.from, closure.to),
+            },
+          )}
           message={closure.note}
           action={{
             label: t("screens.Rooms"),

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { statusOf } from "../../lib/desk/stayWords";
+import { legsLabel, statusOf } from "../../lib/desk/stayWords";
+import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/inbox/StayBox.styles";
 import { colors } from "../../styles/theme";
 import ChannelBadge from "../ChannelBadge";
@@ -13,7 +13,8 @@ import BookingFacts from "./BookingFacts";
 
 /** A reservation that an item is about. It opens on a tap; `children` are the answers for it alone. */
 export default function StayBox({ stay, note, isNarrow, style, children }) {
-  const { t } = useTranslation();
+  const words = useWords();
+  const { t } = words;
   const navigation = useNavigation();
   return (
     <View style={[styles.box, style]}>
@@ -34,7 +35,7 @@ export default function StayBox({ stay, note, isNarrow, style, children }) {
           />
           {!isNarrow && <Icon name="chevron-right" color={colors.muted} />}
         </Row>
-        <BookingFacts booking={stay} />
+        <BookingFacts booking={{ ...stay, roomName: legsLabel(stay, words) }} />
         {stay.status !== "confirmed" && (
           <Text variant="label">{t(`status.${statusOf(stay)}`)}</Text>
         )}

@@ -1,7 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { holdsOf } from "../../../rules/availability.js";
 import { useAction } from "../../lib/action";
 import { doubtSentence } from "../../lib/desk/doubtWords";
-import { isBlank, valueText } from "../../lib/desk/history";
+import { isBlank, placeText, valueText } from "../../lib/desk/history";
 import { guestLabel, placeLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
@@ -11,25 +13,59 @@ import { useWriter } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
 import Pill from "../Pill";
+import MoveDialog from "../reservations/MoveDialog";
 import Row from "../Row";
 import Text from "../Text";
 
-const IN_HEADING = ["guestName", "roomId", "checkIn", "checkOut"];
+const IN_HEADING = [
+  "guestName",
+  "roomId",
+  "units",
+  "unit",
+  "unitNames",
+  "checkIn",
+  "checkOut",
+];
 
-function enteredFacts({ isNew, fields, statuses, stay }, words) {
+const ANYWAY = { move: "desk.moving.anyway", undo: "desk.undo.anyway" };
+
+function stepText({ kind, fields, undoes }, words) {
+  const { t, format } = words;
+  if (kind === "undo") return t(`desk.undo.action.${undoes}`);
+  if (fields.release) return t("desk.release.action");
+  if (fields.status)
+    return `${t("desk.field.status")}: ${t(`status.${fields.status}`)}`;
+  return t(fields.from ? "desk.notSaved.moveFrom" : "desk.notSaved.move", {
+    place: placeText(fields, words),
+    date: fields.from && format.day(fields.from),
+  });
+}
+
+function enteredFacts({ isNew, fields, steps, stay }, words) {
   const textOf = (field, value) =>
     field === "channelId"
       ? sourceLabel(stay, words)
       : valueText(field, value, words);
   const isNews = ([field, value]) =>
     !isNew || (!IN_HEADING.includes(field) && !isBlank(value) && value !== 0);
-  return [
-    ...Object.entries(fields).filter(isNews),
-    ...statuses.map((status) => ["status", status]),
-  ].map(
-    ([field, value]) =>
-      `${words.t(`desk.field.${field}`)}: ${textOf(field, value)}`,
-  );
+  const facts = [
+    ...Object.entries(fields)
+      .filter(isNews)
+      .map(
+        ([field, value]) =>
+          `${words.t(`desk.field.${field}`)}: ${textOf(field, value)}`,
+      ),
+    ...steps.map((step) => stepText(step, words)),
+  ];
+  return facts.join(" · ") || words.t("desk.notSaved.nothingLeft");
+}
+
+/** The way to put `entry` right, as the key of its button's label; null if there is nothing to redo. */
+function remedyOf({ isNew, fields, steps }) {
+  if (isNew) return "rebook";
+  if (Object.keys(fields).length > 0) return "review";
+  if (steps.length === 0) return null;
+  return steps[0].kind === "move" ? "moveAgain" : "applyAgain";
 }
 
 /** Writes that the server refused, with all that was entered, until they are redone or discarded. */
@@ -39,11 +75,17 @@ export default function NotSavedCard({ entry }) {
   const navigation = useNavigation();
   const { settle, bookAnyway, discard } = useWriter();
   const { data: current } = useStay(entry.isNew ? null : entry.id);
+  const [isMoving, setMoving] = useState(false);
   const guest = guestLabel(entry.stay, words);
-  const onlyMoves = Object.keys(entry.fields).length === 0;
+  const remedy = remedyOf(entry);
+  const [firstStep, ...laterSteps] = entry.steps;
   const isInDoubt = entry.refusal.code === "room_in_doubt";
+  const isPossible = {
+    applyAgain: Boolean(current),
+    moveAgain: Boolean(current) && holdsOf([current]).length > 0,
+  };
 
-  const moveAgain = useAction(() => settle(entry, current));
+  const applyAgain = useAction(() => settle(entry, current));
   const bookOver = useAction(async () => {
     const state = await bookAnyway(entry);
     if (state === "refused") return;
@@ -60,7 +102,8 @@ export default function NotSavedCard({ entry }) {
   });
 
   function redo() {
-    if (onlyMoves) return moveAgain.run();
+    if (remedy === "applyAgain") return applyAgain.run();
+    if (remedy === "moveAgain") return setMoving(true);
     const params = { retry: entry.id };
     if (entry.isNew) navigation.navigate("NewReservation", params);
     else navigation.navigate("EditReservation", { id: entry.id, ...params });
@@ -70,7 +113,11 @@ export default function NotSavedCard({ entry }) {
     <Card
       tone="danger"
       title={guest}
-      subtitle={placeLabel(entry.stay, words)}
+      // Where the guest still is, not where a refused move would have put them.
+      subtitle={placeLabel(
+        remedy === "moveAgain" && current ? current : entry.stay,
+        words,
+      )}
       right={<Pill tone="danger" label={t("desk.notSaved.label")} />}
     >
       <Text variant="label" tone="danger">
@@ -81,21 +128,21 @@ export default function NotSavedCard({ entry }) {
           <Text key={index}>{doubtSentence(doubt, words)}</Text>
         ))}
       <Text variant="caption" selectable>
-        {enteredFacts(entry, words).join(" · ")}
+        {enteredFacts(entry, words)}
       </Text>
       <Row wrap>
-        <Button
-          label={t(
-            `desk.notSaved.${entry.isNew ? "rebook" : onlyMoves ? "applyAgain" : "review"}`,
-          )}
-          onPress={redo}
-          loading={moveAgain.busy}
-          disabled={onlyMoves && !current}
-        />
+        {remedy && (
+          <Button
+            label={t(`desk.notSaved.${remedy}`)}
+            onPress={redo}
+            loading={applyAgain.busy}
+            disabled={isPossible[remedy] === false}
+          />
+        )}
         {isInDoubt && (
           <Button
             kind="secondary"
-            label={t("desk.doubt.bookAnyway")}
+            label={t(ANYWAY[entry.writes[0].kind] ?? "desk.doubt.bookAnyway")}
             onPress={bookOver.run}
           />
         )}
@@ -105,6 +152,14 @@ export default function NotSavedCard({ entry }) {
           onPress={drop.run}
         />
       </Row>
+      {isMoving && isPossible.moveAgain && (
+        <MoveDialog
+          stay={current}
+          initial={{ from: current.checkIn, ...firstStep.fields }}
+          onMoved={(saved) => settle({ ...entry, steps: laterSteps }, saved)}
+          onClose={() => setMoving(false)}
+        />
+      )}
     </Card>
   );
 }

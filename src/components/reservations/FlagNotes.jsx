@@ -1,13 +1,16 @@
 import { useNavigation } from "@react-navigation/native";
+import { legOn } from "../../lib/desk/moving";
 import { flagsOf, sourceLabel } from "../../lib/desk/stayWords";
 import { useSession } from "../../lib/session";
 import Banner from "../Banner";
+import Row from "../Row";
+import MoveButton from "./MoveButton";
 
 const SETTLED_IN_INBOX = ["overbooked", "missing"];
 
 /** Says what each flag means, and where it is settled. */
 export default function FlagNotes({ stay, words }) {
-  const { t } = words;
+  const { t, today } = words;
   const navigation = useNavigation();
   const { isOwner } = useSession();
   const toInbox = {
@@ -32,7 +35,18 @@ export default function FlagNotes({ stay, words }) {
             : meaning
         }
         action={isInInbox && isOwner ? toInbox : undefined}
-      />
+      >
+        {name === "unitClash" && (
+          <Row>
+            <MoveButton
+              stay={stay}
+              words={words}
+              label={t("desk.units.pickOther")}
+              initial={{ roomId: legOn(stay, today).roomId }}
+            />
+          </Row>
+        )}
+      </Banner>
     );
   });
 }

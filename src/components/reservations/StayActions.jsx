@@ -1,42 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
-import { nextStatuses } from "../../../rules/status.js";
+import { canRelease, nextStatuses } from "../../../rules/status.js";
+import { useJustMoved } from "../../lib/desk/justMoved";
 import { useStatusMove } from "../../lib/desk/useStatusMove";
 import Button from "../Button";
 import Row from "../Row";
+import MoveButton from "./MoveButton";
+import ReleaseButton from "./ReleaseButton";
+import StatusButton from "./StatusButton";
+import UndoButton from "./UndoButton";
 
 const ICONS = { checked_in: "login", checked_out: "logout" };
 
 export default function StayActions({ stay, words }) {
   const { t, today } = words;
   const navigation = useNavigation();
-  const { move, moving } = useStatusMove(stay, words);
-  const moves = nextStatuses(stay, today);
+  const move = useStatusMove(stay, words);
+  const moved = useJustMoved(stay.id);
+  const statuses = nextStatuses(stay, today);
+  const routine = statuses.find((status) => status in ICONS);
   const mayExtend =
     stay.source === "channel" &&
     stay.checkOut >= today &&
     ["confirmed", "checked_in"].includes(stay.status);
 
-  const moveButton = (status) => (
-    <Button
-      key={status}
-      kind={status in ICONS ? "primary" : "secondary"}
-      icon={ICONS[status]}
-      label={t(`desk.move.${status}`)}
-      loading={moving === status}
-      disabled={Boolean(moving) && moving !== status}
-      onPress={() => move(status)}
-    />
-  );
-
   return (
     <Row wrap>
-      {moves.filter((status) => status in ICONS).map(moveButton)}
+      <StatusButton
+        stay={stay}
+        status={routine}
+        words={words}
+        icon={ICONS[routine]}
+      />
       <Button
         kind="secondary"
         icon="pencil-outline"
         label={t("common.edit")}
         onPress={() => navigation.navigate("EditReservation", { id: stay.id })}
       />
+      <MoveButton stay={stay} words={words} />
       {mayExtend && (
         <Button
           kind="secondary"
@@ -46,7 +47,19 @@ export default function StayActions({ stay, words }) {
           }
         />
       )}
-      {moves.filter((status) => !(status in ICONS)).map(moveButton)}
+      {statuses
+        .filter((status) => status !== routine)
+        .map((status) => (
+          <Button
+            key={status}
+            kind="secondary"
+            label={t(`desk.move.${status}`)}
+            disabled={Boolean(moved)}
+            onPress={() => move(status)}
+          />
+        ))}
+      {canRelease(stay, today) && <ReleaseButton stay={stay} words={words} />}
+      {stay.canUndo && <UndoButton stay={stay} words={words} />}
     </Row>
   );
 }

@@ -6,6 +6,7 @@ import Card from "../Card";
 import Text from "../Text";
 import CallButton from "./CallButton";
 import Fact from "./Fact";
+import PlaceFacts from "./PlaceFacts";
 
 export default function StayFacts({ stay, words }) {
   const { t, format } = words;
@@ -39,9 +40,14 @@ export default function StayFacts({ stay, words }) {
   return (
     <>
       <Card title={t("desk.detail.stay")}>
-        {fact("roomId", stay.roomName)}
+        <PlaceFacts stay={stay} words={words} />
         {fact("checkIn", `${format.day(stay.checkIn)} · ${checkInTime}`)}
         {fact("checkOut", `${format.day(stay.checkOut)} · ${checkOutTime}`)}
+        {stay.releasedFrom &&
+          fact(
+            "releasedFrom",
+            t("desk.release.nights", { date: format.day(stay.releasedFrom) }),
+          )}
         {fact("guestPhone", null, <CallButton stay={stay} words={words} />)}
         {fact("adults")}
         {fact("children")}

@@ -39,6 +39,13 @@ export default function StayHeading({ stay, words, isTitle }) {
         <Text variant="caption" muted>
           {placeLabel(stay, words)}
         </Text>
+        {Boolean(stay.releasedFrom) && (
+          <Text variant="label" muted>
+            {words.t("desk.release.from", {
+              date: words.format.shortDay(stay.releasedFrom),
+            })}
+          </Text>
+        )}
       </View>
     </View>
   );

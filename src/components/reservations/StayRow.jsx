@@ -1,15 +1,14 @@
 import { memo } from "react";
 import { Pressable } from "react-native";
-import { amountLabel, guestLabel, sourceLabel } from "../../lib/desk/stayWords";
-import { useStatusMove } from "../../lib/desk/useStatusMove";
+import { amountLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/reservations/StayRow.styles";
-import Button from "../Button";
 import Row from "../Row";
 import Text from "../Text";
 import Touchable from "../Touchable";
 import CallButton from "./CallButton";
 import FlagPills from "./FlagPills";
+import StatusButton from "./StatusButton";
 import StayHeading from "./StayHeading";
 
 function moveFromRow({ status, checkIn, checkOut }, today) {
@@ -20,8 +19,7 @@ function moveFromRow({ status, checkIn, checkOut }, today) {
 
 function StayRow({ stay, isOpen, onOpen }) {
   const words = useWords();
-  const { t, today } = words;
-  const { move, moving } = useStatusMove(stay, words);
+  const { today } = words;
   const next = moveFromRow(stay, today);
   const isDue =
     next === "checked_in" ? stay.checkIn === today : stay.checkOut <= today;
@@ -48,15 +46,13 @@ function StayRow({ stay, isOpen, onOpen }) {
           {` · ${sourceLabel(stay, words)}`}
         </Text>
         <CallButton stay={stay} words={words} />
-        {next && (
-          <Button
-            kind={isDue ? "primary" : "secondary"}
-            label={t(`desk.move.${next}`)}
-            accessibilityLabel={`${t(`desk.move.${next}`)}: ${guestLabel(stay, words)}`}
-            loading={Boolean(moving)}
-            onPress={() => move(next)}
-          />
-        )}
+        <StatusButton
+          stay={stay}
+          status={next}
+          words={words}
+          kind={isDue ? "primary" : "secondary"}
+          namesGuest
+        />
       </Row>
     </Pressable>
   );

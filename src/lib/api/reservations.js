@@ -67,6 +67,17 @@ export const useQuote = (stay, enabled) =>
     enabled,
   });
 
+export const useMoveChoicesReply = (id, from, enabled) =>
+  useQuery({
+    queryKey: ["reservations", "moveChoices", id, from],
+    queryFn: async ({ signal }) =>
+      (await api.get(`/reservations/${id}/move-choices`, { from }, { signal }))
+        .items,
+    meta: { topics: HOLD_TOPICS },
+    gcTime: 0,
+    enabled,
+  });
+
 export const useFeedActions = (id, enabled) =>
   useQuery({
     queryKey: ["reservations", "feedActions", id],

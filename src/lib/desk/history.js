@@ -1,10 +1,13 @@
 // A reservation's history in words. `words` is `{ t, format, roomName, channelName }`.
+import { roomLabel } from "./stayWords.js";
 
 const MONEY_FIELDS = ["amount", "paidAmount"];
 const PARTY_FIELDS = ["adults", "children"];
-const FLAGS = ["overbooked", "pending", "missing"];
+const FLAGS = ["overbooked", "pending", "missing", "unitClash", "unitPinned"];
 const TOLD_FIELDS = [
   "roomId",
+  "units",
+  "unitNames",
   "checkIn",
   "checkOut",
   "guestName",
@@ -20,7 +23,7 @@ const TOLD_FIELDS = [
   "memo",
 ];
 
-export const isBlank = (value) => value == null || value === "";
+export const isBlank = (value) => value == null || value.length === 0;
 
 export function valueText(field, value, words) {
   const { t, format } = words;
@@ -34,6 +37,8 @@ export function valueText(field, value, words) {
       return format.day(value);
     case "roomId":
       return words.roomName(value) ?? t("desk.removedRoom");
+    case "unitNames":
+      return value.join(", ");
     case "soldVia":
       return words.channelName(value);
     case "status":
@@ -56,11 +61,42 @@ function fieldSentence(field, { from, to }, words) {
   });
 }
 
+/** A place that a move or a history row names, which may leave out its units. */
+export function placeText(place, words) {
+  const names = place.unitNames ?? (place.unit ? [place.unit] : []);
+  const room = roomLabel(place, words);
+  return names.length > 0 ? `${room} (${names.join(", ")})` : room;
+}
+
+function moveSentences({ from: before, to: after }, words) {
+  const { t, format } = words;
+  const told = (moves) =>
+    (moves ?? []).map((move) => ({
+      date: format.day(move.from),
+      place: placeText(move, words),
+    }));
+  const [were, are] = [told(before), told(after)];
+  const isOn = (date) => (move) => move.date === date;
+  return [
+    ...were
+      .filter(({ date }) => !are.some(isOn(date)))
+      .map((move) => t("desk.history.moveGone", move)),
+    ...are
+      .filter(({ date, place }) => were.find(isOn(date))?.place !== place)
+      .map((move) => t("desk.history.moveMade", move)),
+  ];
+}
+
+const releaseSentence = ({ from, to }, { t, format }) =>
+  t(`desk.history.released.${to ? "on" : "off"}`, {
+    date: format.day(to ?? from),
+  });
+
 /** `changed` is `{ field: { from, to } }`. */
 export function changeSentences(changed, words) {
   const { t } = words;
   const isChanged = (field) => field in changed;
-  const { status, ownBlock } = changed;
+  const { status, ownBlock, moves, releasedFrom } = changed;
   const statusText = (side) =>
     valueText("status", ownBlock?.[side] ? "own_block" : status[side], words);
   const statusSentence = () =>
@@ -73,6 +109,8 @@ export function changeSentences(changed, words) {
     ...TOLD_FIELDS.filter(isChanged).map((field) =>
       fieldSentence(field, changed[field], words),
     ),
+    ...(moves ? moveSentences(moves, words) : []),
+    ...(releasedFrom ? [releaseSentence(releasedFrom, words)] : []),
     ...[...FLAGS, "amountIsNet"]
       .filter(isChanged)
       .map((flag) =>
@@ -82,10 +120,14 @@ export function changeSentences(changed, words) {
 }
 
 function createdSentences(changed, words) {
-  const { roomId, checkIn, checkOut, amount, status } = changed;
+  const { roomId, units, unitNames, checkIn, checkOut, amount, status } =
+    changed;
   const { t, format } = words;
   const facts = [
-    valueText("roomId", roomId.to, words),
+    placeText(
+      { roomId: roomId.to, units: units?.to, unitNames: unitNames?.to },
+      words,
+    ),
     format.range(checkIn.to, checkOut.to),
     amount && format.money(amount.to),
     status && valueText("status", status.to, words),

@@ -4,7 +4,9 @@ const JUST_ADDED_MS = HOUR_MS;
 const MOST_JUST_ADDED = 3;
 
 const roomOrder = new Intl.Collator(undefined, { numeric: true });
-const byRoom = (a, b) => roomOrder.compare(a.roomName, b.roomName);
+const byRoom = (a, b) =>
+  roomOrder.compare(a.roomName, b.roomName) ||
+  roomOrder.compare(a.unit ?? "", b.unit ?? "");
 
 /** Stays that wait to be created, and the few that came in last, for whatever date. */
 export function justAdded(stays) {

@@ -1,4 +1,6 @@
 // How a stay is named and coloured, the same on every screen. The second argument is `useWords()`.
+import { legsOf } from "../../../rules/availability.js";
+import { allLegsOf } from "../../../rules/moves.js";
 
 export const STATUS_TONES = {
   confirmed: "success",
@@ -14,6 +16,7 @@ export const statusOf = (stay) => (stay.ownBlock ? "own_block" : stay.status);
 
 const FLAG_LOOKS = {
   overbooked: { tone: "danger", icon: "alert" },
+  unitClash: { tone: "danger", icon: "alert" },
   missing: { tone: "warning", icon: "help-circle-outline" },
   pending: { tone: "warning", icon: "timer-sand" },
   lastWriteId: {
@@ -43,14 +46,65 @@ export const sourceLabel = (stay, { t, channelName }) =>
 
 const unbroken = (text) => text.replaceAll(" ", "\u00a0");
 
-export const placeLabel = (stay, { format }) =>
-  [
-    stay.roomName,
+const MOST_NAMES_IN_A_ROW = 4;
+
+/** A stay's legs; its first one too if all its nights were released. */
+export function shownLegs(stay) {
+  const legs = legsOf(stay);
+  return legs.length > 0 ? legs : allLegsOf(stay).slice(0, 1);
+}
+
+/** A leg's room, with "×4" for several units. */
+export function roomLabel({ roomId, roomName, units }, words) {
+  const name =
+    roomName ?? words.roomName(roomId) ?? words.t("desk.removedRoom");
+  return units > 1 ? `${name}\u00a0×${units}` : name;
+}
+
+/** A leg's unit names, and whether some of its units have none yet; "" in a room without names. */
+export function unitsLabel(stay, leg, { t, roomOf }, most = Infinity) {
+  const { units, unitNames: names } = leg;
+  const shown = names.slice(0, most).join(", ");
+  const told = names.length > most ? `${shown} +${names.length - most}` : shown;
+  // A name that only waits for the server's answer is not missing.
+  const lacksNames =
+    names.length < units &&
+    roomOf(leg.roomId)?.unitNames?.length > 0 &&
+    ["confirmed", "checked_in"].includes(stay.status) &&
+    !stay.lastWriteId;
+  if (!lacksNames) return told;
+  if (names.length === 0) return t("desk.units.unassigned");
+  return `${told}, ${t("desk.units.someUnassigned", { count: units - names.length })}`;
+}
+
+export function legLabel(stay, leg, words, mostNames) {
+  const units = unitsLabel(stay, leg, words, mostNames);
+  return units ? `${roomLabel(leg, words)} (${units})` : roomLabel(leg, words);
+}
+
+export function legsLabel(stay, words) {
+  const labelOf = (leg, index) => {
+    const place = legLabel(stay, leg, words, MOST_NAMES_IN_A_ROW);
+    const date = unbroken(words.format.shortDay(leg.from));
+    return index === 0 ? place : words.t("desk.units.from", { place, date });
+  };
+  return shownLegs(stay).map(labelOf).join(" → ");
+}
+
+export function placeLabel(stay, words) {
+  const { format } = words;
+  return [
+    legsLabel(stay, words),
     unbroken(
       `${format.shortDay(stay.checkIn)} – ${format.shortDay(stay.checkOut)}`,
     ),
     unbroken(format.nights(stay.nights)),
   ].join(" · ");
+}
+
+/** `done`, and that it is only on this device if `saved` still waits. */
+export const savedText = (saved, done, { t }) =>
+  saved.lastWriteId ? `${done}\n${t("desk.queued")}` : done;
 
 export function amountLabel(stay, { t, format }) {
   const amount = format.money(stay.amount);

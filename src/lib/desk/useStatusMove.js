@@ -1,54 +1,54 @@
-import { useState } from "react";
 import { confirm, toast, toastError } from "../feedback";
 import { editWrite } from "../offline/overlay";
 import { useWriter } from "../offline/useWrites";
-import { guestLabel, sourceLabel } from "./stayWords";
+import { justMoved, whileMoving } from "./justMoved";
+import { statusTaps } from "./secondTap";
+import { firstFreedNight, statusQuestion } from "./statusQuestions";
+import { guestLabel, savedText } from "./stayWords";
+import { useUndo } from "./useUndo";
 
-// No move can be undone, so any that is not the day's routine is asked about first.
-function questionFor(stay, status, today) {
-  if (status === "checked_in") return stay.checkIn > today && "earlyCheckIn";
-  if (status === "checked_out") return stay.checkOut > today && "earlyCheckOut";
-  if (status === "no_show") return "noShow";
-  return stay.source === "channel" ? "cancelChannel" : "cancel";
-}
-
-/** `moving` is the status being saved, if any. */
+/** Gives `(status, tapY) => promise`; `tapY` is where on the screen the button was tapped, if known. */
 export function useStatusMove(stay, words) {
-  const { t, format, today } = words;
+  const { t, today } = words;
   const { save } = useWriter();
-  const [moving, setMoving] = useState(null);
-  const guest = guestLabel(stay, words);
+  const undo = useUndo(words);
 
-  const ask = (question, status) =>
-    confirm({
-      title: t(`desk.ask.${question}.title`),
-      message: t(`desk.ask.${question}.message`, {
-        guest,
-        channel: sourceLabel(stay, words),
-        dates: format.range(stay.checkIn, stay.checkOut),
-      }),
-      confirmLabel: t(`desk.move.${status}`),
-      cancelLabel: t("desk.ask.keep"),
-      danger: ["cancelled", "no_show"].includes(status),
+  const writeOf = (status, releases) =>
+    releases
+      ? editWrite(
+          stay,
+          { status, release: true },
+          { releasedFrom: firstFreedNight(stay, today) },
+        )
+      : editWrite(stay, { status });
+
+  function announce(saved, status, tapY) {
+    const done = [
+      t(`desk.moved.${status}`, { guest: guestLabel(stay, words) }),
+      saved.releasedFrom && t("desk.release.done"),
+    ];
+    toast(savedText(saved, done.filter(Boolean).join("\n"), words), {
+      isSaidOnce: true,
+      clearOf: tapY,
+      action: { label: t("common.undo"), onPress: () => undo(saved) },
     });
-
-  async function move(status) {
-    const question = questionFor(stay, status, today);
-    if (question && !(await ask(question, status))) return;
-    setMoving(status);
-    try {
-      const saved = await save(editWrite(stay, { status }));
-      toast(
-        t(saved.lastWriteId ? "desk.queued" : `desk.moved.${status}`, {
-          guest,
-        }),
-      );
-    } catch (error) {
-      toastError(error);
-    } finally {
-      setMoving(null);
-    }
   }
 
-  return { move, moving };
+  return async (status, tapY) => {
+    const tap = statusTaps.judge(tapY);
+    if (tap === "bounce" || justMoved(stay.id)) return;
+    const isRepeat = tap === "repeat";
+    const question = statusQuestion(stay, status, words, { isRepeat });
+    const answer = !question || (await confirm(question));
+    if (!answer) return;
+    const lastTapY = question ? undefined : tapY;
+    statusTaps.noteMove(lastTapY);
+    try {
+      const write = writeOf(status, answer === "release");
+      const saved = await whileMoving(stay.id, status, () => save(write));
+      announce(saved, status, lastTapY);
+    } catch (error) {
+      toastError(error);
+    }
+  };
 }

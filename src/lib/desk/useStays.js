@@ -71,10 +71,21 @@ export function useStayList(filter) {
   };
 }
 
+/** Only the server knows whether a person set the status. Without its word, only a channel's cancellation is doubted. */
+function isUndoable(stay, record, isOnline) {
+  if (stay.status === "confirmed") return false;
+  if (record?.status === stay.status && "undo" in record)
+    return Boolean(record.undo);
+  const mayBeChannels =
+    stay.source === "channel" && stay.status === "cancelled";
+  return Boolean(stay.lastWriteId) || (!isOnline && !mayBeChannels);
+}
+
 /** One stay, shaped like a query for `QueryState`. `events` and `hasInputs` are missing until the server sent them. */
 export function useStay(askedId) {
   const { data: snapshot } = useSnapshot();
   const { waiting, listedIds } = useWrites();
+  const isOnline = useOnline();
   const id = listedIds[askedId] ?? askedId;
   const writes = useMemo(
     () => waiting.filter((write) => write.reservationId === id),
@@ -87,8 +98,10 @@ export function useStay(askedId) {
     const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
     const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
     const { events, hasInputs } = record.data ?? {};
-    return stay && { ...stay, events, hasInputs };
-  }, [snapshot, id, record.data, writes]);
+    if (!stay) return undefined;
+    const canUndo = isUndoable(stay, record.data, isOnline);
+    return { ...stay, events, hasInputs, canUndo };
+  }, [snapshot, id, record.data, writes, isOnline]);
 
   return { ...record, data };
 }

@@ -8,11 +8,13 @@ import { useToday } from "../today";
 export function useWords() {
   const { t } = useTranslation();
   const { data: rooms } = useRooms();
+  const roomOf = (id) => rooms?.find((room) => room.id === id);
   return {
     t,
     format: useFormat(),
     today: useToday(),
     channelName: useChannelName(),
-    roomName: (id) => rooms?.find((room) => room.id === id)?.name,
+    roomOf,
+    roomName: (id) => roomOf(id)?.name,
   };
 }

@@ -1,6 +1,7 @@
 // How queued writes are made, and how they show over what the server last said.
 import { nightsBetween } from "../../../rules/dates.js";
 import { DIRECT_DEFAULTS } from "../../../rules/reservations.js";
+import { placeAfterMove, placeAfterEdit } from "./placePreview.js";
 
 /** Where a channel's booking, entered by hand, starts otherwise than a direct one. */
 export const BY_HAND_DEFAULTS = {
@@ -25,10 +26,11 @@ export const createWrite = (fields, preview) => ({
   preview,
 });
 
-export function editWrite(seen, fields, preview) {
-  const { events, hasInputs, lastWriteId, ...stay } = seen;
+/** A write that builds on `seen`, the stay as the operator saw it. */
+export function writeOn(seen, kind, fields, preview) {
+  const { events, hasInputs, undo, canUndo, lastWriteId, ...stay } = seen;
   return {
-    kind: "edit",
+    kind,
     reservationId: stay.id,
     version: stay.version,
     after: lastWriteId,
@@ -38,8 +40,31 @@ export function editWrite(seen, fields, preview) {
   };
 }
 
+export const editWrite = (seen, fields, preview) =>
+  writeOn(seen, "edit", fields, preview);
+
+/** `fields` are those of `POST /reservations/:id/move`; `preview` is `{ roomName }`. */
+export const moveWrite = (seen, fields, preview) =>
+  writeOn(seen, "move", fields, preview);
+
+/** The status that an undo of the last status move leads back to. */
+export const statusBefore = ({ status }) =>
+  status === "checked_out" ? "checked_in" : "confirmed";
+
+export const undoWrite = (seen, fields = {}) =>
+  writeOn(seen, "undo", fields, {
+    status: statusBefore(seen),
+    releasedFrom: null,
+  });
+
+function changesBy({ kind, fields, preview }, stay) {
+  if (kind === "move") return placeAfterMove(stay, fields, preview?.roomName);
+  const { release, ...edits } = fields;
+  return { ...preview, ...edits, ...placeAfterEdit(stay, edits) };
+}
+
 function applied(stay, write) {
-  const next = { ...stay, ...write.preview, ...write.fields };
+  const next = { ...stay, ...changesBy(write, stay) };
   return {
     ...next,
     nights: nightsBetween(next.checkIn, next.checkOut),
@@ -56,33 +81,4 @@ export function withWrites(stays, writes) {
     byId.set(write.reservationId, applied(stay, write));
   }
   return [...byId.values()];
-}
-
-/**
- * One entry for each reservation with refused writes, holding all that the operator entered.
- * A create that was saved, lost its reply and failed on the second try is among `saved`. It is
- * put right as an edit, since the server would answer another create with the first record.
- */
-export function notSavedEntries(refused, saved = []) {
-  const ids = new Set(refused.map((write) => write.reservationId));
-  return [...ids].map((id) => {
-    const writes = refused.filter((write) => write.reservationId === id);
-    const all = writes.map((write) => write.fields);
-    const {
-      id: sameId,
-      status,
-      despiteDoubt,
-      ...fields
-    } = Object.assign({}, ...all);
-    return {
-      id,
-      writes,
-      isNew:
-        writes[0].kind === "create" && !saved.some((stay) => stay.id === id),
-      refusal: writes[0].refusal,
-      stay: withWrites([], writes)[0],
-      fields,
-      statuses: [...new Set(all.flatMap((each) => each.status ?? []))],
-    };
-  });
 }

@@ -39,7 +39,10 @@ async function reloadSnapshot(queryClient) {
 }
 
 /** Shows a record that the server has just sent on every screen at once. */
-export function keepRecord(queryClient, { events, hasInputs, ...record }) {
+export function keepRecord(
+  queryClient,
+  { events, hasInputs, undo, ...record },
+) {
   const state = queryClient.getQueryState(SNAPSHOT_KEY);
   if (!state?.data) return void reloadSnapshot(queryClient);
   const items = newestOf(state.data.items, [record]);

@@ -5,9 +5,11 @@ import {
   useMemo,
   useSyncExternalStore,
 } from "react";
+import { ApiError } from "../api/client";
 import { useSnapshot } from "../api/reservations";
 import { isOnline } from "../online";
-import { editWrite, notSavedEntries, withWrites } from "./overlay";
+import { notSavedEntries, stepsLeft } from "./notSaved";
+import { withWrites, writeOn } from "./overlay";
 
 export const QueueContext = createContext(null);
 
@@ -25,6 +27,8 @@ export function useNotSaved() {
   return useMemo(() => notSavedEntries(refused, saved), [refused, saved]);
 }
 
+const shownAfter = (write, id) => withWrites([], [{ ...write, id }])[0];
+
 export function useWriter() {
   const queue = useContext(QueueContext);
   const queryClient = useQueryClient();
@@ -35,7 +39,7 @@ export function useWriter() {
       try {
         const sendNow = isOnline();
         const { writeId, record } = await queue.submit(write, { sendNow });
-        return record ?? withWrites([], [{ ...write, id: writeId }])[0];
+        return record ?? shownAfter(write, writeId);
       } finally {
         queryClient.invalidateQueries({ queryKey: ["reservations"] });
       }
@@ -43,28 +47,39 @@ export function useWriter() {
 
     const discard = (entry) => queue.discard(entry.writes);
 
-    /** Ends a "Not saved" entry whose fields are now in `saved`, by making its status moves. */
-    async function settle(entry, saved) {
-      const made = entry.statuses.indexOf(saved.status) + 1;
-      let stay = saved;
-      for (const status of entry.statuses.slice(made)) {
-        stay = await save(editWrite(stay, { status }));
-      }
-      await discard(entry);
-      return stay;
-    }
-
-    /**
-     * Sends an entry that doubt held up again. Only the write that met the doubt books over it:
-     * a later one may be for other nights. Resolves to "saved", "waiting" or "refused".
-     */
-    async function bookAnyway({ id, writes }) {
-      await queue.requeue(writes, { despiteDoubt: true });
+    /** Sends what waits. Resolves to "saved", "waiting" or "refused", for one reservation's writes. */
+    async function outcomeFor(id) {
       if (isOnline()) await queue.flush();
       queryClient.invalidateQueries({ queryKey: ["reservations"] });
       const isIn = (list) =>
         queue.getState()[list].some((write) => write.reservationId === id);
       return ["refused", "waiting"].find(isIn) ?? "saved";
+    }
+
+    /**
+     * Ends a "Not saved" entry whose fields are now in `saved`, by taking its steps again.
+     * A step that is refused comes back as an entry of its own.
+     */
+    async function settle(entry, saved) {
+      const steps = stepsLeft(entry.steps, saved);
+      if (!steps) throw new ApiError(422, { code: "status_move" });
+      let stay = saved;
+      for (const { kind, fields, preview } of steps) {
+        const write = writeOn(stay, kind, fields, preview);
+        const { writeId } = await queue.submit(write, { sendNow: false });
+        stay = shownAfter(write, writeId);
+      }
+      await discard(entry);
+      return (await outcomeFor(saved.id)) === "waiting" ? stay : saved;
+    }
+
+    /**
+     * Sends an entry that doubt held up again. Only the write that met the doubt books over it:
+     * a later one may be for other nights.
+     */
+    async function bookAnyway({ id, writes }) {
+      await queue.requeue(writes, { despiteDoubt: true });
+      return outcomeFor(id);
     }
 
     return { save, settle, bookAnyway, discard };

@@ -1,6 +1,7 @@
 // Every reservation write goes through here, online too: it is stored, then sent in order.
-// The server knows a create by its id and an edit by its changeId, so sending twice is harmless.
+// The server knows a create by its id and any other write by its changeId, so sending twice is harmless.
 import { DAY_MS } from "../../../rules/dates.js";
+import { isReceipt } from "./writeStore.js";
 
 // An open form may still build on a write that was saved a while ago.
 const RECEIPT_LIFE_MS = 2 * DAY_MS;
@@ -10,7 +11,6 @@ const TRY_AGAIN_STATUSES = [401, 408, 429, 502, 503, 504];
 const isVerdict = ({ status }) =>
   status >= 400 && !TRY_AGAIN_STATUSES.includes(status);
 
-const isReceipt = (write) => "savedVersion" in write;
 const isWaiting = (write) => !isReceipt(write) && !write.refusal;
 
 /** For each booking that the list already had: the id that it was entered under, to that record's id. */
@@ -101,6 +101,8 @@ export function createWriteQueue({
     if (attended.has(write.id)) attended.set(write.id, { record });
     else if (wasListed) onAlreadyListed(record);
     await store.put({
+      // A tab that still runs an older app may hold writes that build on this one.
+      format: write.format,
       id: write.id,
       order: write.order,
       savedVersion,

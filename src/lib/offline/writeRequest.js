@@ -1,9 +1,11 @@
 /** The HTTP call that saves a queued write. */
-export const writeRequest = ({ id, kind, reservationId, fields }, version) =>
-  kind === "create"
-    ? { method: "POST", path: "/reservations", body: fields }
-    : {
-        method: "PATCH",
-        path: `/reservations/${reservationId}`,
-        body: { ...fields, version, changeId: id },
-      };
+export function writeRequest({ id, kind, reservationId, fields }, version) {
+  if (kind === "create") {
+    return { method: "POST", path: "/reservations", body: fields };
+  }
+  const path = `/reservations/${reservationId}`;
+  const body = { ...fields, version, changeId: id };
+  return kind === "edit"
+    ? { method: "PATCH", path, body }
+    : { method: "POST", path: `${path}/${kind}`, body };
+}

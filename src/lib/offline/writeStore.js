@@ -10,7 +10,15 @@
 // A saved write shrinks to a receipt, { format, id, order, savedVersion }, for those `after` it.
 // If a create was answered with a record that the list already had, its receipt also has
 // `enteredId` and `listedId`, and writes to the first go to the second.
-const FORMAT = 1;
+//
+// Format 2 adds the kinds "move" and "undo", which an app that knows only format 1 would send as edits.
+const FORMAT = 2;
+const KINDS = ["create", "edit", "move", "undo"];
+
+export const isReceipt = (write) => "savedVersion" in write;
+
+const isKnown = (write) =>
+  write?.format <= FORMAT && (isReceipt(write) || KINDS.includes(write.kind));
 
 const inOrder = (a, b) => a.order - b.order || (a.id < b.id ? -1 : 1);
 
@@ -26,7 +34,7 @@ export function openWriteStore(storage, account, makeRoom) {
       );
       return pairs
         .map(([, text]) => JSON.parse(text))
-        .filter((write) => write?.format === FORMAT)
+        .filter(isKnown)
         .sort(inOrder);
     },
 

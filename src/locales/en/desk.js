@@ -18,6 +18,10 @@ export default {
   field: {
     source: "Source",
     roomId: "Room",
+    units: "Rooms or beds",
+    unit: "Unit",
+    unitNames: "Unit",
+    releasedFrom: "Released",
     checkIn: "Check-in",
     checkOut: "Check-out",
     guestName: "Guest name",
@@ -81,11 +85,14 @@ export default {
   },
   flag: {
     overbooked: "Overbooked",
+    unitClash: "Unit taken twice",
     pending: "Pending",
     missing: "Missing from channel",
     unconfirmed: "Not confirmed yet",
   },
   flagMeans: {
+    unitClash:
+      "Another guest has the same room or bed number on one of these nights. Move one of the two to another number.",
     overbooked:
       "The room has more stays than units on at least one of these nights. One of them has to move or be cancelled.",
     pending:
@@ -107,33 +114,155 @@ export default {
     cancelled: "Reservation cancelled: {{guest}}",
     no_show: "Marked as a no-show: {{guest}}",
   },
+  done: { checked_in: "Checked in", checked_out: "Checked out" },
   ask: {
     keep: "Go back",
     cancel: {
       title: "Cancel this reservation?",
-      message:
-        "{{guest}}, {{dates}}. The nights go back on sale. This cannot be undone.",
+      message: "{{guest}}, {{dates}}. The nights go back on sale.",
     },
     cancelChannel: {
       title: "Cancel this reservation?",
       message:
-        "{{guest}}, {{dates}}. This does not cancel it on {{channel}}: do that there too. The nights go back on sale, and this cannot be undone.",
+        "{{guest}}, {{dates}}. This does not cancel it on {{channel}}: do that there too. The nights go back on sale.",
     },
     noShow: {
       title: "Mark as a no-show?",
       message:
-        "{{guest}}, {{dates}}. The nights stay taken: to sell them again, cancel instead. This cannot be undone.",
+        "{{guest}} is booked for {{dates}}. The dates and the amount stay as they are.",
+    },
+    checkIn: {
+      title: "Check in {{guest}} too?",
+      message:
+        "Booked for {{dates}}. You changed another reservation a moment ago.",
+    },
+    checkOut: {
+      title: "Check out {{guest}} now?",
+      message: "Booked for {{dates}}. This asks in case of a second tap.",
     },
     earlyCheckIn: {
       title: "Check in before the arrival date?",
-      message:
-        "{{guest}} is booked for {{dates}}. A check-in cannot be undone.",
+      message: "{{guest}} is booked for {{dates}}.",
     },
     earlyCheckOut: {
       title: "Check out early?",
       message:
-        "{{guest}} is booked for {{dates}}. The remaining nights stay taken, and a check-out cannot be undone.",
+        "{{guest}} is booked for {{dates}}. The dates and the amount stay as they are.",
     },
+    release: {
+      title: "Release the remaining nights?",
+      message: "{{means}} The reservation's dates and amount stay as they are.",
+    },
+    undo: {
+      title: "Undo the {{what}}?",
+      message: "{{guest}}, {{dates}}, goes back to “{{status}}”.",
+    },
+    undoFreed: {
+      title: "Undo the {{what}}?",
+      message:
+        "{{guest}}, {{dates}}, goes back to “{{status}}” and takes the nights again, if they are still free.",
+    },
+  },
+  release: {
+    action: "Release the remaining nights",
+    confirm: "Release {{nights}}",
+    with: {
+      checked_out: "Check out and release {{nights}}",
+      no_show: "Mark no-show, release {{nights}}",
+    },
+    without: {
+      checked_out: "Check out, keep the nights",
+      no_show: "Mark no-show, keep the nights",
+    },
+    means: "The nights from {{date}} on go back on sale.",
+    onChannel:
+      "{{channel}} still has them as sold: change the booking there to sell them on {{channel}} too.",
+    keepMeans: "Nobody else can book them. You can release them later.",
+    done: "The remaining nights are back on sale.",
+    from: "Released from {{date}}",
+    nights: "The nights from {{date}} on",
+  },
+  undo: {
+    action: {
+      checked_in: "Undo check-in",
+      checked_out: "Undo check-out",
+      cancelled: "Undo cancellation",
+      no_show: "Undo no-show",
+    },
+    what: {
+      checked_in: "check-in",
+      checked_out: "check-out",
+      cancelled: "cancellation",
+      no_show: "no-show",
+    },
+    done: {
+      checked_in: "Check-in undone: {{guest}}",
+      checked_out: "Check-out undone: {{guest}}",
+      cancelled: "Cancellation undone: {{guest}}",
+      no_show: "No-show undone: {{guest}}",
+    },
+    notDone: "Not undone",
+    anyway: "Undo anyway",
+    refused: {
+      room_full:
+        "The room has been taken for {{date, day}} since. Free that night first.",
+      changed_elsewhere: "The reservation has changed since. Look at it first.",
+      cancelled_on_channel:
+        "{{channel}} has cancelled it too. Enter a new reservation if the guest is coming.",
+    },
+  },
+  units: {
+    unassigned: "Unassigned",
+    someUnassigned: "{{count}} unassigned",
+    unassignedMeans:
+      "No single room or bed is free for all of these nights. Use Move to choose one, or to change to another one from a date on.",
+    from: "{{place}} from {{date}}",
+    then: "Then",
+    pickOther: "Choose another unit",
+  },
+  moving: {
+    action: "Move",
+    title: "Move the guest",
+    confirm: "Move",
+    anyway: "Move anyway",
+    keeps: "The dates and the amount stay as they are.",
+    keepsOnChannel:
+      "The dates and the amount stay as they are, and {{channel}} is not told.",
+    nights: "Nights to move",
+    whole: "Whole stay",
+    part: "From a date on",
+    firstNight: "First night in the new room",
+    replaces: "This replaces the move to {{place}} on {{date}}.",
+    to: "Move to",
+    full: "Full on {{date}}",
+    tooFew: "Fewer than {{units}} left on {{date}}",
+    sameRoom: "Same room, another unit",
+    holds: "up to {{most}}",
+    tooSmall: "only up to {{most}}, and they are {{party}}",
+    noneFree: "No other room is free on all of these nights.",
+    anyUnit: "Any free one",
+    pickUnits: "Choose up to {{units}}, or none to have them assigned.",
+    swapUnits: "Tap the one to give up, then the one to take.",
+    givesWay: "The booking that has {{names}} now gets another unit.",
+    done: "{{guest}} moved to {{place}}",
+    doneFrom: "{{guest}} moves to {{place}} from {{date}}",
+  },
+  drop: {
+    action: "Drop one",
+    title: "Drop one from this booking?",
+    means: "It goes back on sale for all of the nights.",
+    meansFrom: "It goes back on sale from {{date}} on.",
+    which: "Which one goes",
+    amountStays:
+      "The amount stays as it is. To refund a part, change it with Edit.",
+    done: "One dropped. The booking now has {{left}}.",
+  },
+  clash: {
+    sharing: "{{room}} and {{others}} cannot both be sold for one night.",
+    closure: "You closed {{room}} {{dates}}, which closes this room too",
+    pickRoomFrom:
+      "These rooms are free from {{date}} on, and the nights before stay where they are. The channel is not told of the move, so let the guest know.",
+    movePart: "Move part",
   },
   detail: {
     stay: "Stay",
@@ -144,7 +273,7 @@ export default {
     netMeans:
       "The channel gave this amount with its commission already taken off.",
     locked:
-      "The room, the dates and all else that {{channel}} sent change only there. Edit fills in the rest.",
+      "The dates and all else that {{channel}} sent change only there. Edit fills in the rest.",
     byHand: "Entered by hand. {{channel}} has not told of it yet.",
     addNights: "Add nights",
     toInbox: "Settle it in the Inbox",
@@ -299,6 +428,10 @@ export default {
     label: "Not saved",
     reminder_one: "{{count}} reservation needs saving again",
     reminder_other: "{{count}} reservations need saving again",
+    moveAgain: "Choose a room",
+    move: "Move to {{place}}",
+    moveFrom: "Move to {{place}} from {{date}}",
+    nothingLeft: "You undid this change yourself, so nothing is left to save.",
     rebook: "Rebook",
     review: "Review and save",
     applyAgain: "Apply again",
@@ -331,6 +464,20 @@ export default {
       on: "The channel stopped listing it",
       off: "No longer marked as missing",
     },
+    unitClash: {
+      on: "Another guest has the same unit",
+      off: "No other guest has its unit any more",
+    },
+    unitPinned: {
+      on: "The unit was chosen, and will not change by itself",
+      off: "The unit is assigned automatically again",
+    },
+    moveMade: "From {{date}} on: {{place}}",
+    moveGone: "No longer moves to {{place}} on {{date}}",
+    released: {
+      on: "The nights from {{date}} on were released",
+      off: "The nights from {{date}} on are held again",
+    },
     amountIsNet: {
       on: "The amount is now net of commission",
       off: "The amount now includes commission",
@@ -348,12 +495,23 @@ export default {
     replaced: "Replaced by booking {{externalId}}.",
     replaces: "Replaces booking {{externalId}}.",
     restored: "The reservation was restored.",
-    moved: "Moved to settle an overbooking.",
+    moved: "Moved, with the same dates and amount.",
+    undone: "The status change before was undone.",
     foreign_amount:
       "The channel gave {{amount}}, which is not the property's currency.",
     imported: "Imported from a file.",
   },
   errors: {
+    release_too_early:
+      "Nights can be released only after a check-out or a no-show",
+    not_movable: "A cancelled reservation cannot be moved",
+    move_outside_stay:
+      "The reservation no longer has the night of {{date, day}}",
+    nothing_to_undo: "Nobody here set this status, so there is nothing to undo",
+    cancelled_on_channel:
+      "The channel has cancelled it too. Enter a new reservation if the guest is coming",
+    room_removed:
+      "Its room has been deleted since. Enter a new reservation if the guest is coming",
     set_by_channel: "This comes from the channel and cannot be edited here",
     not_from_closed_nights:
       "This stay can no longer be split, joined or marked as a block",

@@ -17,6 +17,10 @@ export default {
   field: {
     source: "예약 경로",
     roomId: "객실",
+    units: "객실·침대 수",
+    unit: "호수",
+    unitNames: "호수·침대",
+    releasedFrom: "다시 판매",
     checkIn: "입실일",
     checkOut: "퇴실일",
     guestName: "예약자",
@@ -79,11 +83,14 @@ export default {
   },
   flag: {
     overbooked: "중복 예약",
+    unitClash: "호수 겹침",
     pending: "확정 대기",
     missing: "채널에서 사라짐",
     unconfirmed: "전송 대기",
   },
   flagMeans: {
+    unitClash:
+      "같은 호수(침대)에 다른 손님이 배정된 날이 있습니다. 한 팀을 다른 곳으로 옮겨 주세요.",
     overbooked:
       "객실 수보다 예약이 많은 날이 있습니다. 한 팀은 객실을 옮기거나 취소해야 합니다.",
     pending:
@@ -105,32 +112,157 @@ export default {
     cancelled: "예약을 취소했습니다: {{guest}}",
     no_show: "노쇼로 처리했습니다: {{guest}}",
   },
+  done: { checked_in: "체크인 완료", checked_out: "체크아웃 완료" },
   ask: {
     keep: "돌아가기",
     cancel: {
       title: "예약을 취소할까요?",
-      message:
-        "{{guest}}, {{dates}}. 객실은 다시 판매되고, 되돌릴 수 없습니다.",
+      message: "{{guest}}, {{dates}}. 객실은 다시 판매됩니다.",
     },
     cancelChannel: {
       title: "예약을 취소할까요?",
       message:
-        "{{guest}}, {{dates}}. {{channel}}에서는 취소되지 않으니 그쪽에서도 꼭 취소해 주세요. 객실은 다시 판매되고, 되돌릴 수 없습니다.",
+        "{{guest}}, {{dates}}. {{channel}}에서는 취소되지 않으니 그쪽에서도 꼭 취소해 주세요. 객실은 다시 판매됩니다.",
     },
     noShow: {
       title: "노쇼로 처리할까요?",
       message:
-        "{{guest}}, {{dates}}. 노쇼로 처리해도 객실은 잡혀 있습니다. 다시 판매하려면 예약을 취소해 주세요. 되돌릴 수 없습니다.",
+        "{{guest}}, {{dates}} 예약입니다. 예약 날짜와 금액은 그대로 남습니다.",
+    },
+    checkIn: {
+      title: "{{guest}} 손님도 체크인할까요?",
+      message:
+        "{{dates}} 예약입니다. 방금 다른 예약을 처리하셔서 한 번 더 여쭙니다.",
+    },
+    checkOut: {
+      title: "{{guest}} 손님을 지금 체크아웃할까요?",
+      message: "{{dates}} 예약입니다. 두 번 눌렸을 수 있어 한 번 더 여쭙니다.",
     },
     earlyCheckIn: {
       title: "입실일 전인데 체크인할까요?",
-      message: "{{guest}}, {{dates}} 예약입니다. 체크인은 되돌릴 수 없습니다.",
+      message: "{{guest}}, {{dates}} 예약입니다.",
     },
     earlyCheckOut: {
       title: "퇴실일 전인데 체크아웃할까요?",
       message:
-        "{{guest}}, {{dates}} 예약입니다. 남은 날짜의 객실은 그대로 잡혀 있고, 체크아웃은 되돌릴 수 없습니다.",
+        "{{guest}}, {{dates}} 예약입니다. 예약 날짜와 금액은 그대로 남습니다.",
     },
+    release: {
+      title: "남은 날짜를 다시 판매할까요?",
+      message: "{{means}} 예약 날짜와 금액은 그대로 남습니다.",
+    },
+    undo: {
+      title: "{{what}} 되돌릴까요?",
+      message: "{{guest}}, {{dates}}. ‘{{status}}’ 상태로 돌아갑니다.",
+    },
+    undoFreed: {
+      title: "{{what}} 되돌릴까요?",
+      message:
+        "{{guest}}, {{dates}}. 객실이 아직 비어 있으면 다시 잡고 ‘{{status}}’ 상태로 돌아갑니다.",
+    },
+  },
+  release: {
+    action: "남은 날짜 다시 판매",
+    confirm: "{{nights}} 다시 판매",
+    with: {
+      checked_out: "체크아웃하고 남은 {{nights}} 다시 판매",
+      no_show: "노쇼 처리하고 남은 {{nights}} 다시 판매",
+    },
+    without: {
+      checked_out: "체크아웃만 하고 객실은 잡아 두기",
+      no_show: "노쇼 처리만 하고 객실은 잡아 두기",
+    },
+    means: "{{date}}부터 빈방으로 바뀝니다.",
+    onChannel:
+      "{{channel}}에는 팔린 날짜로 남으니, 그쪽에서도 팔려면 {{channel}}에서 예약을 변경해 주세요.",
+    keepMeans: "남은 날짜에 다른 예약을 받지 않습니다. 나중에 풀 수 있습니다.",
+    done: "남은 날짜는 다시 판매합니다.",
+    from: "{{date}}부터 다시 판매",
+    nights: "{{date}}부터",
+  },
+  undo: {
+    action: {
+      checked_in: "체크인 되돌리기",
+      checked_out: "체크아웃 되돌리기",
+      cancelled: "취소 되돌리기",
+      no_show: "노쇼 되돌리기",
+    },
+    what: {
+      checked_in: "체크인을",
+      checked_out: "체크아웃을",
+      cancelled: "예약 취소를",
+      no_show: "노쇼 처리를",
+    },
+    done: {
+      checked_in: "체크인을 되돌렸습니다: {{guest}}",
+      checked_out: "체크아웃을 되돌렸습니다: {{guest}}",
+      cancelled: "취소한 예약을 되살렸습니다: {{guest}}",
+      no_show: "노쇼 처리를 되돌렸습니다: {{guest}}",
+    },
+    notDone: "되돌리지 못했습니다",
+    anyway: "그래도 되돌리기",
+    refused: {
+      room_full:
+        "그사이 {{date, day}} 객실이 찼습니다. 그날 객실을 먼저 비워 주세요.",
+      changed_elsewhere: "그사이 예약 내용이 바뀌었습니다. 먼저 확인해 주세요.",
+      cancelled_on_channel:
+        "{{channel}}에서도 취소된 예약입니다. 손님이 오신다면 새로 등록해 주세요.",
+    },
+  },
+  units: {
+    unassigned: "미배정",
+    someUnassigned: "미배정 {{count}}",
+    unassignedMeans:
+      "숙박 기간 내내 비는 호수(침대)가 없습니다. ‘객실 이동’에서 직접 고르거나, 중간에 한 번 옮겨 주세요.",
+    from: "{{date}}부터 {{place}}",
+    then: "이동 후",
+    pickOther: "다른 호수 고르기",
+  },
+  moving: {
+    action: "객실 이동",
+    title: "객실 이동",
+    confirm: "옮기기",
+    anyway: "그래도 옮기기",
+    keeps: "날짜와 금액은 그대로입니다.",
+    keepsOnChannel:
+      "날짜와 금액은 그대로이고, {{channel}}에는 전달되지 않습니다.",
+    nights: "옮길 기간",
+    whole: "전체 기간",
+    part: "중간부터",
+    firstNight: "옮기는 날",
+    replaces: "{{date}}에 잡아 둔 이동({{place}})은 없어집니다.",
+    to: "옮길 객실",
+    full: "{{date}} 마감",
+    tooFew: "{{date}}에 {{units}}자리가 안 됩니다",
+    sameRoom: "같은 객실, 다른 번호",
+    holds: "최대 {{most}}명",
+    tooSmall: "최대 {{most}}명인데 일행은 {{party}}명",
+    noneFree: "이 기간 내내 비어 있는 객실이 없습니다.",
+    anyUnit: "자동 배정",
+    pickUnits:
+      "{{units}}개까지 고를 수 있고, 고르지 않으면 자동으로 배정됩니다.",
+    swapUnits: "뺄 번호를 누른 다음 새 번호를 눌러 주세요.",
+    givesWay: "지금 {{names}}에 배정된 예약은 다른 번호로 옮겨집니다.",
+    done: "객실을 옮겼습니다: {{guest}} → {{place}}",
+    doneFrom: "{{date}}부터 객실을 옮깁니다: {{guest}} → {{place}}",
+  },
+  drop: {
+    action: "하나 빼기",
+    title: "예약에서 하나를 뺄까요?",
+    means: "뺀 자리는 숙박 기간 내내 다시 판매됩니다.",
+    meansFrom: "뺀 자리는 {{date}}부터 다시 판매됩니다.",
+    which: "뺄 번호",
+    amountStays:
+      "금액은 그대로입니다. 일부를 돌려주려면 ‘수정’에서 금액을 바꿔 주세요.",
+    done: "하나를 뺐습니다. 남은 예약: {{left}}",
+  },
+  clash: {
+    sharing:
+      "독채와 그 안의 방({{room}}, {{others}})은 같은 날 함께 팔 수 없습니다.",
+    closure: "{{dates}} {{room}} 판매를 막아 두어 이 객실도 막혀 있습니다",
+    pickRoomFrom:
+      "{{date}}부터 비어 있는 객실입니다. 그 전날까지는 그대로 둡니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",
+    movePart: "중간부터 옮기기",
   },
   detail: {
     stay: "예약 정보",
@@ -140,7 +272,7 @@ export default {
     discounted: "금액에 반영됨",
     netMeans: "채널 수수료를 이미 뺀 금액입니다.",
     locked:
-      "객실과 날짜처럼 {{channel}}에서 받은 내용은 그쪽에서만 바꿀 수 있습니다. 빠진 내용은 ‘수정’에서 채울 수 있습니다.",
+      "날짜처럼 {{channel}}에서 받은 내용은 그쪽에서만 바꿀 수 있습니다. 빠진 내용은 ‘수정’에서 채울 수 있습니다.",
     byHand:
       "직접 입력한 예약입니다. {{channel}}에서 받은 내용은 아직 없습니다.",
     addNights: "숙박 연장",
@@ -289,6 +421,10 @@ export default {
   notSaved: {
     label: "저장 안 됨",
     reminder: "다시 저장해야 할 예약이 {{count}}건 있습니다",
+    moveAgain: "객실 다시 고르기",
+    move: "객실 이동: {{place}}",
+    moveFrom: "{{date}}부터 객실 이동: {{place}}",
+    nothingLeft: "직접 되돌린 변경이라 다시 저장할 내용이 없습니다.",
     rebook: "다시 예약",
     review: "확인하고 저장",
     applyAgain: "다시 적용",
@@ -317,6 +453,20 @@ export default {
       on: "채널 달력에서 사라졌습니다",
       off: "사라짐 표시를 해제했습니다",
     },
+    unitClash: {
+      on: "다른 손님과 호수가 겹쳤습니다",
+      off: "호수 겹침이 풀렸습니다",
+    },
+    unitPinned: {
+      on: "직접 배정해서 자동으로 바뀌지 않습니다",
+      off: "자동 배정으로 바꿨습니다",
+    },
+    moveMade: "{{date}}부터: {{place}}",
+    moveGone: "{{date}} 객실 이동 취소: {{place}}",
+    released: {
+      on: "{{date}}부터 남은 날짜를 다시 판매합니다",
+      off: "{{date}}부터 남은 날짜를 다시 잡았습니다",
+    },
     amountIsNet: {
       on: "수수료를 뺀 금액으로 바뀌었습니다",
       off: "수수료를 포함한 금액으로 바뀌었습니다",
@@ -334,11 +484,21 @@ export default {
     replaced: "예약 {{externalId}} 건으로 바뀌었습니다.",
     replaces: "예약 {{externalId}} 건을 대신합니다.",
     restored: "예약을 되살렸습니다.",
-    moved: "중복 예약을 풀려고 객실을 옮겼습니다.",
+    moved: "객실을 옮겼습니다. 날짜와 금액은 그대로입니다.",
+    undone: "바로 전 처리를 되돌렸습니다.",
     foreign_amount: "채널이 다른 통화로 금액을 보냈습니다: {{amount}}",
     imported: "파일에서 가져왔습니다.",
   },
   errors: {
+    release_too_early:
+      "체크아웃하거나 노쇼로 처리한 뒤에 다시 판매할 수 있습니다",
+    not_movable: "취소된 예약은 옮길 수 없습니다",
+    move_outside_stay: "{{date, day}}은 이제 이 예약의 숙박일이 아닙니다",
+    nothing_to_undo: "여기서 직접 바꾼 상태가 아니라 되돌릴 수 없습니다",
+    cancelled_on_channel:
+      "채널에서도 취소된 예약입니다. 손님이 오신다면 새로 등록해 주세요",
+    room_removed:
+      "그사이 객실이 삭제됐습니다. 손님이 오신다면 새로 등록해 주세요",
     set_by_channel: "채널에서 받은 내용이라 여기서는 바꿀 수 없습니다",
     not_from_closed_nights:
       "이제는 나누거나 합치거나 막은 날로 바꿀 수 없는 예약입니다",

@@ -1,0 +1,28 @@
+// A status move changes what lies under the finger: "Check in" becomes "Check out", or the row
+// leaves the list and another guest's takes its place. The next tap there may not mean it.
+const BOUNCE_MS = 1000;
+const REPEAT_MS = 15_000;
+// More than a button's height, and less than a row's.
+const SAME_SPOT = 60;
+
+/** `y` is where on the screen a tap was, which a keyboard, a screen reader and a dialog leave unknown. */
+export function createTapJudge() {
+  let last = null;
+  return {
+    noteMove: (y, at = Date.now()) => void (last = { y, at }),
+    forget: () => void (last = null),
+
+    /** "bounce" is to be ignored, "repeat" to be asked about, and "first" is meant. */
+    judge(y, at = Date.now()) {
+      if (!last || at - last.at > REPEAT_MS) return "first";
+      if (y === undefined || last.y === undefined) return "repeat";
+      if (Math.abs(y - last.y) > SAME_SPOT) return "first";
+      if (at - last.at > BOUNCE_MS) return "repeat";
+      // Drumming stays a bounce, however long it goes on.
+      last.at = at;
+      return "bounce";
+    },
+  };
+}
+
+export const statusTaps = createTapJudge();
