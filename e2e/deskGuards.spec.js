@@ -1,9 +1,7 @@
 import { startStandInChannel } from "../test/support/standInChannel.js";
-import { day, fillBooking, rowOf, shown } from "./deskSteps.js";
+import { day, dialog, fillBooking, rowOf, shown } from "./deskSteps.js";
 import { button } from "./support/find.js";
 import { expect, test } from "./support/test.js";
-
-const dialog = (page) => page.getByRole("dialog");
 
 /** Links `room` to a channel's calendar that holds `events`, and reads it once. */
 async function linkCalendar({ server, owner }, code, room, events = []) {

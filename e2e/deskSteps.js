@@ -68,3 +68,23 @@ export async function reconnect(page) {
   await page.context().setOffline(false);
   await expect(shown(page, "Offline")).toBeHidden();
 }
+
+export const dialog = (page) => page.getByRole("dialog");
+
+export const toastWith = (page, text) =>
+  page
+    .getByRole("status")
+    .or(page.getByRole("alert"))
+    .filter({ hasText: text });
+
+export const roomChoice = (page, name) =>
+  dialog(page).getByRole("radio", { name: new RegExp(`^${name}`) });
+
+/** Presses `action` on the detail screen, and `answer` in the question that follows. */
+export async function agreeTo(page, action, answer = action) {
+  await button(page, action).click();
+  await button(dialog(page), answer).click();
+}
+
+export const expectAllSent = (page) =>
+  expect(shown(page, "Not confirmed yet")).toHaveCount(0);

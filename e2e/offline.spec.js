@@ -2,6 +2,7 @@ import { PASSWORD } from "../test/support/desk.js";
 import {
   day,
   editMemo,
+  expectAllSent,
   fillBooking,
   goOffline,
   reconnect,
@@ -17,9 +18,6 @@ async function bookOffline(page, guest, checkIn, checkOut) {
   await button(page, "Save").click();
   await expect(rowOf(page, guest)).toContainText("Not confirmed yet");
 }
-
-const expectAllSent = (page) =>
-  expect(shown(page, "Not confirmed yet")).toHaveCount(0);
 
 test("a booking made in airplane mode is sent once, and the banner clears", async ({
   page,
