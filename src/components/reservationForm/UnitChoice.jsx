@@ -2,6 +2,7 @@ import { useState } from "react";
 import { keepsItsUnit } from "../../../rules/unitNames.js";
 import { errorText } from "../../lib/i18n";
 import { namesLine, unitKind } from "../../lib/rooms/words";
+import Banner from "../Banner";
 import Button from "../Button";
 import ChoiceField from "../fields/ChoiceField";
 import Field from "../fields/Field";
@@ -9,18 +10,39 @@ import Field from "../fields/Field";
 const ANY = "";
 const MOST_UNFOLDED = 12;
 
+const assignedNames = ({ values, editing }) =>
+  (editing?.roomId === values.roomId && editing.unitNames) || [];
+
+const isMovedIn = ({ editing: { status, checkIn }, words }) =>
+  keepsItsUnit({ status, from: checkIn }, words.today);
+
 /** What "Any" means for a stay that has its units already. */
-function assignedHint({ values, offer, editing, words: { t, today } }) {
-  const now = editing?.roomId === values.roomId && editing.unitNames;
-  if (!now?.length) return null;
+function assignedHint(state) {
+  const {
+    offer,
+    words: { t },
+  } = state;
+  const now = assignedNames(state);
+  if (now.length === 0) return null;
   const names = namesLine(now.slice(0, offer.units), t);
   if (now.length > offer.units) {
     const dropped = namesLine(now.slice(offer.units), t);
     return t("rooms.form.drops", { names, dropped });
   }
-  const unpinned = { status: editing.status, from: editing.checkIn };
-  const keeps = keepsItsUnit(unpinned, today);
-  return t(keeps ? "rooms.form.livesIn" : "rooms.form.assigned", { names });
+  return t(isMovedIn(state) ? "rooms.form.livesIn" : "rooms.form.assigned", {
+    names,
+  });
+}
+
+/** The names that the stay keeps although another guest has them too. */
+function clashingNames(state) {
+  const { values, offer, editing, unitProblem } = state;
+  if (!editing || unitProblem) return [];
+  const own = isMovedIn(state)
+    ? assignedNames(state).slice(0, offer.units)
+    : [];
+  const kept = values.unitNames.length > 0 ? values.unitNames : own;
+  return kept.filter((name) => offer.takenUnits.includes(name));
 }
 
 function hintOf(state) {
@@ -42,6 +64,7 @@ export default function UnitChoice(state) {
   const names = [...new Set([...(offer.room?.unitNames ?? []), ...chosen])];
   if (!offer.takenUnits || names.length === 0) return null;
 
+  const clashing = clashingNames(state);
   const isFolded = !isUnfolded && names.length > MOST_UNFOLDED;
   const multiple = offer.units > 1 || chosen.length > 1;
   const selected = chosen.length > 0 ? chosen : [ANY];
@@ -74,6 +97,12 @@ export default function UnitChoice(state) {
           kind="quiet"
           label={t("rooms.form.allUnits", { count: names.length })}
           onPress={() => setIsUnfolded(true)}
+        />
+      )}
+      {clashing.length > 0 && (
+        <Banner
+          tone="warning"
+          message={t("rooms.form.clashes", { names: namesLine(clashing, t) })}
         />
       )}
     </>

@@ -1,13 +1,13 @@
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
-import Banner from "../Banner";
 import TextField from "../fields/TextField";
+import Text from "../Text";
 
-const [FIRST_SHOWN, LAST_SHOWN] = [8, 2];
+const [FIRST_SHOWN, LAST_SHOWN] = [4, 2];
 
 // Spelled out, so that a range shows what it became.
 const sample = (names) =>
-  names.length > FIRST_SHOWN + LAST_SHOWN + 1
+  names.length > FIRST_SHOWN + LAST_SHOWN + 2
     ? [...names.slice(0, FIRST_SHOWN), "…", ...names.slice(-LAST_SHOWN)]
     : names;
 
@@ -16,7 +16,13 @@ export default function UnitNamesField({ form, names, room }) {
   const { t } = useTranslation();
   const count = names.length;
   const isTooMany = count > LIMITS.units;
-  const changesUnits = room && count !== room.units && !isTooMany;
+  const changesUnits = room && count > 0 && count !== room.units && !isTooMany;
+  const hint =
+    count === 0
+      ? t("rooms.names.hint")
+      : room?.unitNames?.length > 0 &&
+        !changesUnits &&
+        t("rooms.names.renameHint");
   return (
     <>
       <TextField
@@ -25,28 +31,23 @@ export default function UnitNamesField({ form, names, room }) {
         kind="code"
         multiline
         label={t("rooms.names.label")}
-        hint={
-          count === 0
-            ? t("rooms.names.hint")
-            : room?.unitNames?.length > 0 && t("rooms.names.renameHint")
-        }
+        hint={hint}
       />
       {count > 0 && (
-        <Banner
+        <Text
+          variant="label"
+          role="status"
           tone={changesUnits || isTooMany ? "warning" : "info"}
-          title={
-            isTooMany
-              ? t("rooms.names.tooMany", { limit: LIMITS.units })
-              : t("rooms.names.read", {
-                  count,
-                  names: sample(names).join(" · "),
-                })
-          }
-          message={
-            changesUnits &&
-            t("rooms.names.changesUnits", { from: room.units, to: count })
-          }
-        />
+        >
+          {isTooMany
+            ? t("rooms.names.tooMany", { limit: LIMITS.units })
+            : t("rooms.names.read", {
+                count,
+                names: sample(names).join(" · "),
+              })}
+          {changesUnits &&
+            `\n${t("rooms.names.changesUnits", { from: room.units, to: count })}`}
+        </Text>
       )}
     </>
   );

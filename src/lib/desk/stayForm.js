@@ -122,10 +122,15 @@ export const differences = (before, after) =>
       .map((field) => [field, { from: before[field], to: after[field] }]),
   );
 
-/** Why the chosen names do not do, in the shape of a refusal; or null. */
-export function unitProblemOf({ unitNames }, { units, takenUnits = [] }) {
+/** Why the chosen names cannot be saved, in the shape of a refusal; or null. */
+export function unitProblemOf(values, { units, takenUnits = [] }, editing) {
+  const { unitNames } = values;
   if (unitNames.length > units) {
     return { code: "too_many_chosen", details: { units } };
+  }
+  // New dates may make a clash, but a stay that fits by count is not refused for it.
+  if (editing && !changedFields(values, editing).includes("unitNames")) {
+    return null;
   }
   const taken = unitNames.filter((name) => takenUnits.includes(name));
   return taken.length > 0

@@ -76,7 +76,7 @@ export function useStayForm({ stay, retry, onSaved }) {
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
   const needsPrice = needsFreeNights && isDirect;
 
-  const unitProblem = unitProblemOf(values, offer);
+  const unitProblem = unitProblemOf(values, offer, editing);
 
   const { setValue, clearErrors, forgetFailure } = form;
   // A refusal is about one room and its nights, and ends once nothing is in the way.
@@ -143,8 +143,8 @@ export function useStayForm({ stay, retry, onSaved }) {
     for (const field of FORM_FIELDS) {
       if (!kept.includes(field)) setValue(field, theirs[field]);
     }
+    // The names go with whichever room the form has now.
     if (kept.includes("roomId")) {
-      // Their names are of another room, and ours too if only they changed it.
       setValue("unitNames", values.unitNames);
     } else if (current.roomId !== editing.roomId) {
       setValue("unitNames", theirs.unitNames);
@@ -163,8 +163,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     if (!isOnline() && needsFreeNights && offer.doubtOn && !choice) {
       throw new ApiError(422, { code: "room_in_doubt", date: offer.doubtOn });
     }
-    // A clash that was there before does not hold up an edit of something else.
-    if (unitProblem && (needsFreeNights || fields.unitNames)) {
+    if (unitProblem) {
       const { code, details } = unitProblem;
       throw new ApiError(422, { code, ...details, field: "unitNames" });
     }

@@ -35,7 +35,7 @@ export default {
   nextStep:
     "When all your rooms are in, connect a channel and its bookings join the list.",
   connect: "Connect a channel",
-  more: "Whole house, room or bed numbers",
+  more: "Whole house and unit numbers",
   moreNames: "Room or bed numbers",
   room: {
     count_one: "{{count}} unit",
@@ -65,8 +65,8 @@ export default {
     partOf: "Part of {{names}}",
     through: { stay: "{{room}} is booked", closure: "{{room}} is closed" },
     because: {
-      stay: "{{room}} is booked that night, and the two overlap.",
-      closure: "{{room}} is closed that night, and the two overlap.",
+      stay: "{{room}} is booked that night, which closes this too.",
+      closure: "{{room}} is closed that night, which closes this too.",
     },
     alsoCloses: "This also takes {{names}} off sale on these nights.",
   },
@@ -91,12 +91,14 @@ export default {
     livesIn: "The guest has {{names}}, and keeps it.",
     drops:
       "It keeps {{names}} and gives up {{dropped}}, unless you choose which stay.",
+    clashes:
+      "Another guest has {{names}} on some of these nights. You can still save, and then move one of the two.",
     restAssigned: "{{count}} more will be assigned.",
     oneStayEach:
       "Each is listed as a reservation of its own, as channels send them.",
     tooFew: "Fewer than {{units}} left on {{date, day}}",
     movesKept:
-      "This stay moves on the way, and this form shows where it starts. Choosing another room puts the whole stay there. Use Move to change a part.",
+      "This guest changes rooms, and this form shows where it starts. Choosing another room puts the whole stay there. Use Move to change a part.",
     movesEnd: "Saving ends this move, and puts the whole stay in {{room}}.",
   },
   errors: {

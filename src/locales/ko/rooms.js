@@ -33,8 +33,8 @@ export default {
   nextStep:
     "객실을 모두 등록했다면 채널을 연결해 보세요. 채널 예약이 목록에 함께 들어옵니다.",
   connect: "채널 연결하기",
-  more: "독채, 호수·침대 번호",
-  moreNames: "호수·침대 번호",
+  more: "독채 판매, 호수·침대 번호 설정",
+  moreNames: "호수·침대 번호 설정",
   room: {
     count: "{{count}}실",
     toClose: "막을 객실 수",
@@ -48,8 +48,8 @@ export default {
     toClose: "막을 침대 수",
     howMany: "침대 수",
     which: "침대 번호",
-    left: "{{count}}자리 남음",
-    onlyLeft: "{{count}}자리만 남음",
+    left: "{{count}}개 남음",
+    onlyLeft: "{{count}}개만 남음",
   },
   house: {
     label: "독채",
@@ -86,6 +86,8 @@ export default {
     livesIn: "손님이 {{names}}에 묵고 있어 그대로 유지됩니다.",
     drops:
       "유지: {{names}} · 제외: {{dropped}}. 다르게 하려면 남길 번호를 골라 주세요.",
+    clashes:
+      "{{names}}에 다른 손님과 겹치는 날이 있습니다. 그대로 저장한 뒤 한 팀을 옮겨도 됩니다.",
     restAssigned: "나머지 {{count}}개는 자동으로 배정됩니다.",
     oneStayEach: "채널 예약은 방이나 침대마다 한 건씩 등록됩니다.",
     tooFew: "{{date, day}}에는 {{units}}개가 남아 있지 않습니다",
