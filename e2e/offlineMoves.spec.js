@@ -1,4 +1,17 @@
-import { agreeTo, day, dialog, expectAllSent, fillBooking, goOffline, openDetail, reconnect, roomChoice, rowOf, shown, toastWith } from "./deskSteps.js";
+import {
+  agreeTo,
+  day,
+  dialog,
+  expectAllSent,
+  fillBooking,
+  goOffline,
+  openDetail,
+  reconnect,
+  roomChoice,
+  rowOf,
+  shown,
+  toastWith,
+} from "./deskSteps.js";
 import { button, radio } from "./support/find.js";
 import { expect, test } from "./support/test.js";
 
@@ -9,12 +22,25 @@ async function moveTo(page, room) {
 }
 
 test.describe("offline", { tag: "@phone-only" }, () => {
-  test("a move, a release and its undo show at once, outlive a reload and go in order", async ({ page, owner, open }) => {
+  test("a move, a release and its undo show at once, outlive a reload and go in order", async ({
+    page,
+    owner,
+    open,
+  }) => {
     const ocean = await owner.addRoom();
-    const twin = await owner.addRoom({ name: "Twin", units: 2, unitNames: ["201", "202"] });
-    const house = await owner.addRoom({ name: "Whole house", includes: [twin.id] });
+    const twin = await owner.addRoom({
+      name: "Twin",
+      units: 2,
+      unitNames: ["201", "202"],
+    });
+    const house = await owner.addRoom({
+      name: "Whole house",
+      includes: [twin.id],
+    });
     await owner.book(twin, day(1), day(2), { unit: "201" });
-    const stay = await owner.book(ocean, day(-1), day(2), { guestName: "Ko Eunho" });
+    const stay = await owner.book(ocean, day(-1), day(2), {
+      guestName: "Ko Eunho",
+    });
     await owner.edit(stay, { status: "checked_in" });
     await open("reservations");
     await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -29,12 +55,16 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     await agreeTo(page, "Check out", "Check out and release 2 nights");
     await expect(page.getByText(/^Released from /).last()).toBeVisible();
     await button(page, "Undo").click();
-    await expect(toastWith(page, "Check-out undone")).toContainText("Kept on this device");
+    await expect(toastWith(page, "Check-out undone")).toContainText(
+      "Kept on this device",
+    );
 
     await button(page, "Back").click();
     await page.reload();
     await expect(page.getByText(/3 changes to send/)).toBeVisible();
-    await expect(rowOf(page, "Ko Eunho")).toContainText(/Checked in.*Ocean A → Twin \(202\)/);
+    await expect(rowOf(page, "Ko Eunho")).toContainText(
+      /Checked in.*Ocean A → Twin \(202\)/,
+    );
     await reconnect(page);
     await expectAllSent(page);
     const saved = await owner.get(`/reservations/${stay.id}`);
@@ -46,7 +76,11 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     expect(saved.releasedFrom).toBeUndefined();
   });
 
-  test("a move into a room that was sold meanwhile waits with the check-in behind it", async ({ page, owner, open }) => {
+  test("a move into a room that was sold meanwhile waits with the check-in behind it", async ({
+    page,
+    owner,
+    open,
+  }) => {
     const ocean = await owner.addRoom();
     const garden = await owner.addRoom({ name: "Garden B" });
     await owner.addRoom({ name: "Annex" });
@@ -60,17 +94,27 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     await owner.book(garden, day(1), day(2));
 
     await reconnect(page);
-    await expect(shown(page, "Move to Garden B · Status: Checked in")).toBeVisible();
+    await expect(
+      shown(page, "Move to Garden B · Status: Checked in"),
+    ).toBeVisible();
     await expect(shown(page, `Room full on ${day(1)}`)).toBeVisible();
     await button(page, "Choose a room").click();
     await roomChoice(page, "Annex").click();
     await button(dialog(page), "Move").click();
     await expect(shown(page, "Not saved")).toBeHidden();
-    await expect.poll(() => owner.stays("q=Eunho")).toMatchObject([{ roomName: "Annex", status: "checked_in" }]);
+    await expect
+      .poll(() => owner.stays("q=Eunho"))
+      .toMatchObject([{ roomName: "Annex", status: "checked_in" }]);
   });
 
-  test("a cancellation is not undone into nights that this device has sold again", async ({ page, owner, open }) => {
-    await owner.book(await owner.addRoom(), day(1), day(3), { guestName: "Ko Eunho" });
+  test("a cancellation is not undone into nights that this device has sold again", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await owner.book(await owner.addRoom(), day(1), day(3), {
+      guestName: "Ko Eunho",
+    });
     await open("reservations");
     await goOffline(page);
     await openDetail(page, "Ko Eunho");
@@ -80,11 +124,19 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     await button(page, "Save").click();
     await openDetail(page, "Ko Eunho");
     await button(page, "Undo cancellation").click();
-    await expect(toastWith(page, "Not undone")).toContainText("The room has been taken for");
+    await expect(toastWith(page, "Not undone")).toContainText(
+      "The room has been taken for",
+    );
   });
 
-  test("a cancellation that was undone is not offered again when both are refused", async ({ page, owner, open }) => {
-    const stay = await owner.book(await owner.addRoom(), day(1), day(3), { guestName: "Ko Eunho" });
+  test("a cancellation that was undone is not offered again when both are refused", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    const stay = await owner.book(await owner.addRoom(), day(1), day(3), {
+      guestName: "Ko Eunho",
+    });
     await open("reservations");
     await goOffline(page);
     await openDetail(page, "Ko Eunho");

@@ -4,7 +4,7 @@ import { createInstance } from "i18next";
 import { tellEvent } from "../../src/lib/desk/history.js";
 import desk from "../../src/locales/en/desk.js";
 import shared from "../../src/locales/en/shared.js";
-import { openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../support/desk.js";
 
 async function wordsFor(rooms) {
   const t = await createInstance().init({
@@ -54,6 +54,63 @@ test("history says who changed what, from what to what", async (t) => {
         "Memo “Cot” removed",
       ],
       ["Status changed from Confirmed to Checked in"],
+    ],
+  );
+});
+
+test("history words units, moves, releases and undoing", async (t) => {
+  freezeClock(t, "2031-07-12T10:00:00+09:00");
+  const owner = await openDesk(t);
+  const unitNames = ["A", "B", "C"];
+  const dorm = await owner.addRoom({
+    name: "Dorm",
+    basePrice: 30000,
+    units: 3,
+    unitNames,
+  });
+  const loft = await owner.addRoom({ name: "Loft" });
+  let stay = await owner.book(dorm, "2031-07-10", "2031-07-14", {
+    units: 3,
+    unitNames,
+  });
+  const post = (action, body) =>
+    owner.post(`/reservations/${stay.id}/${action}`, {
+      version: stay.version,
+      ...body,
+    });
+  stay = await owner.edit(stay, { units: 2, unitNames: ["A", "C"] });
+  stay = await post("move", { roomId: loft.id, units: 1, from: "2031-07-11" });
+  stay = await owner.edit(stay, { status: "no_show", release: true });
+  stay = await post("undo");
+  stay = await post("move", { roomId: loft.id, units: 1 });
+
+  const words = await wordsFor([dorm, loft]);
+  const { events } = await owner.get(`/reservations/${stay.id}`);
+  assert.deepEqual(
+    events.map((event) => tellEvent(event, words).sentences),
+    [
+      [
+        "Booked: Dorm\u00a0×3 (A, B, C) · 2031-07-10 to 2031-07-14 · 360000 KRW",
+      ],
+      [
+        "Rooms or beds changed from “3” to “2”",
+        "Unit changed from “A, B, C” to “A, C”",
+        "Amount changed from “360000 KRW” to “240000 KRW”",
+      ],
+      ["From 2031-07-11 on: Loft", "Moved, with the same dates and amount."],
+      [
+        "Status changed from Confirmed to No-show",
+        "The nights from 2031-07-12 on were released",
+      ],
+      [
+        "Status changed from No-show to Confirmed",
+        "The nights from 2031-07-12 on are held again",
+        "The status change before was undone.",
+      ],
+      [
+        "The whole stay moved from Dorm\u00a0×2 (A, C) to Loft",
+        "Moved, with the same dates and amount.",
+      ],
     ],
   );
 });

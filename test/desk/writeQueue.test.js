@@ -1,6 +1,4 @@
 import assert from "node:assert/strict";
-import { randomUUID } from "node:crypto";
-import fs from "node:fs";
 import { test } from "node:test";
 import fc from "fast-check";
 import { notSavedEntries } from "../../src/lib/offline/notSaved.js";
@@ -9,51 +7,9 @@ import {
   editWrite,
   withWrites,
 } from "../../src/lib/offline/overlay.js";
-import { createWriteQueue } from "../../src/lib/offline/writeQueue.js";
 import { openWriteStore } from "../../src/lib/offline/writeStore.js";
-import { writeRequest } from "../../src/lib/offline/writeRequest.js";
 import { openDesk } from "../support/desk.js";
-
-const LATER = { sendNow: false };
-const NOW = { sendNow: true };
-const IDLE = { waiting: [], refused: [], listedIds: {} };
-
-const storageOver = (map) => ({
-  getAllKeys: async () => [...map.keys()],
-  multiGet: async (keys) => keys.map((key) => [key, map.get(key) ?? null]),
-  setItem: async (key, text) => void map.set(key, text),
-  removeItem: async (key) => void map.delete(key),
-});
-
-/** One run of the app. `faults` lists what befalls its next calls: "lost", "replyLost" or a status. */
-function openApp(owner, disk = new Map(), account = "home") {
-  const faults = [];
-  const announced = [];
-  async function send(write, version) {
-    const fault = faults.shift();
-    if (fault && fault !== "replyLost") throw { status: Number(fault) || 0 };
-    const { method, path, body } = writeRequest(write, version);
-    const reply = await owner.send(method, path, body);
-    if (fault) throw { status: 0 };
-    if (reply.status >= 400) {
-      const { code, ...details } = reply.body;
-      throw { status: reply.status, code, details };
-    }
-    const savedVersion = Number(reply.headers["saved-version"]);
-    return { record: reply.body, savedVersion };
-  }
-  const store = openWriteStore(storageOver(disk), account);
-  const queue = createWriteQueue({
-    store,
-    send,
-    onRecord() {},
-    onAlreadyListed: (record) => announced.push(record.id),
-    newId: randomUUID,
-  });
-  const shown = (id, stays = []) =>
-    withWrites(stays, queue.getState().waiting).find((stay) => stay.id === id);
-  return { ...queue, faults, announced, shown };
-}
+import { diskOf, IDLE, LATER, NOW, openApp, storageOver } from "./queuedApp.js";
 
 async function setUp(t) {
   const owner = await openDesk(t);
@@ -265,21 +221,13 @@ test("a full device gives up the cache for a write, and fails loudly if that is 
 
   await assert.rejects(storeThat(() => {}).put({ id: "a" }), /Full/);
   const store = storeThat(() => (isFull = false));
-  await store.put({ id: "a" });
+  await store.put({ id: "a", kind: "create" });
   assert.equal((await store.all()).length, 1);
 });
 
 test("a queue stored in format 1 opens whole, and a later format is left alone", async (t) => {
   const { owner, room } = await setUp(t);
-  const stored = fs.readFileSync(
-    new URL("queueFormat1.json", import.meta.url),
-    "utf8",
-  );
-  const disk = new Map(
-    Object.entries(JSON.parse(stored.replaceAll("ROOM_ID", room.id))).map(
-      ([key, write]) => [key, JSON.stringify(write)],
-    ),
-  );
+  const disk = diskOf("queueFormat1.json", { ROOM_ID: room.id });
   // The stay that the receipt stands for, at the version that the receipt names.
   const sent = await owner.book(room, "2031-07-20", "2031-07-21", {
     id: "5d1c2b7a-90e4-4f0b-8a36-1e7c44d0b922",

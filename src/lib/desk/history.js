@@ -137,6 +137,31 @@ function createdSentences(changed, words) {
   ];
 }
 
+/** A move to another room is one sentence, however many fields it took. */
+function movedSentences({ unitPinned, ...changed }, words) {
+  const { roomId, units, unitNames, moves, ...rest } = changed;
+  if (!roomId) return changeSentences(changed, words);
+  const [from, to] = ["from", "to"].map((side) =>
+    placeText(
+      {
+        roomId: roomId[side],
+        units: units?.[side],
+        unitNames: unitNames?.[side],
+      },
+      words,
+    ),
+  );
+  return [
+    words.t("desk.history.movedWhole", { from, to }),
+    ...changeSentences(rest, words),
+  ];
+}
+
+function tellerOf({ kind, note }) {
+  if (kind === "created") return createdSentences;
+  return note?.code === "moved" ? movedSentences : changeSentences;
+}
+
 function noteSentence({ code, amount, currency, ...facts }, { t, format }) {
   return t([`desk.note.${code}`, "desk.note.other"], {
     ...facts,
@@ -147,8 +172,7 @@ function noteSentence({ code, amount, currency, ...facts }, { t, format }) {
 /** One event of `GET /reservations/:id` as `{ who, when, sentences }`. */
 export function tellEvent(event, words) {
   const changed = JSON.parse(event.change);
-  const tell = event.kind === "created" ? createdSentences : changeSentences;
-  const sentences = tell(changed, words);
+  const sentences = tellerOf(event)(changed, words);
   if (event.note) sentences.push(noteSentence(event.note, words));
   if (sentences.length === 0) sentences.push(words.t("desk.note.other"));
   return {

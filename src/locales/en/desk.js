@@ -472,6 +472,7 @@ export default {
       on: "The unit was chosen, and will not change by itself",
       off: "The unit is assigned automatically again",
     },
+    movedWhole: "The whole stay moved from {{from}} to {{to}}",
     moveMade: "From {{date}} on: {{place}}",
     moveGone: "No longer moves to {{place}} on {{date}}",
     released: {

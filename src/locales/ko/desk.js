@@ -461,6 +461,7 @@ export default {
       on: "직접 배정해서 자동으로 바뀌지 않습니다",
       off: "자동 배정으로 바꿨습니다",
     },
+    movedWhole: "전체 기간 이동: {{from}} → {{to}}",
     moveMade: "{{date}}부터: {{place}}",
     moveGone: "{{date}} 객실 이동 취소: {{place}}",
     released: {
