@@ -6,11 +6,12 @@ import { withWrites } from "../offline/overlay";
 import { covers } from "../offline/snapshot";
 import { useWrites } from "../offline/useWrites";
 import { useToday } from "../today";
+import { legStaysOf, withHolds } from "./roomNights";
 
 const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 /**
- * Rooms with the stays, closures and doubts that hold a night from `from` up to `to`, waiting writes
+ * Rooms with what holds their nights from `from` up to `to` (see roomNights.js), waiting writes
  * included. `isComplete` is false while some of those nights are unknown to this device.
  */
 export function useRoomNights(from, to) {
@@ -33,7 +34,13 @@ export function useRoomNights(from, to) {
       reply?.rooms.flatMap((room) =>
         (room[field] ?? []).map((hold) => ({ ...hold, roomId: room.id })),
       ) ?? [];
-    const stays = byId([...fetched("stays"), ...(snapshot?.items ?? [])]);
+    // The server's calendar has only legs, so a whole record or a waiting write replaces all of them.
+    const records = byId(withWrites(snapshot?.items ?? [], waiting));
+    const isInRange = (stay) => stay.checkIn < to && from < stay.checkOut;
+    const stays = [
+      ...fetched("stays").filter(({ id }) => !records.has(id)),
+      ...[...records.values()].filter(isInRange).flatMap(legStaysOf),
+    ].filter(isInRange);
     const isOver = (hold) => hold.to <= today;
     const closures = byId([
       ...fetched("closures").filter(isOver),
@@ -43,23 +50,11 @@ export function useRoomNights(from, to) {
       ...fetched("doubts").filter(isOver),
       ...(comingDoubts ?? []).filter((doubt) => !isOver(doubt)),
     ];
-    const held = byId(
-      (roomsQuery.data ?? []).map((room) => ({
-        ...room,
-        stays: [],
-        closures: [],
-        doubts: [],
-      })),
-    );
-    for (const stay of withWrites([...stays.values()], waiting)) {
-      if (stay.checkOut <= from || stay.checkIn >= to) continue;
-      held.get(stay.roomId)?.stays.push(stay);
-    }
-    for (const closure of closures.values()) {
-      held.get(closure.roomId)?.closures.push(closure);
-    }
-    for (const doubt of doubts) held.get(doubt.roomId)?.doubts.push(doubt);
-    return [...held.values()];
+    return withHolds(roomsQuery.data ?? [], {
+      stays,
+      closures: [...closures.values()],
+      doubts,
+    });
   }, [
     reply,
     snapshot,
