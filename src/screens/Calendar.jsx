@@ -1,8 +1,10 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addDays, isDate } from "../../rules/dates.js";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
+import DroppedMove from "../components/calendar/DroppedMove";
 import NightGrid from "../components/calendar/NightGrid";
 import DateField from "../components/fields/DateField";
 import IconButton from "../components/IconButton";
@@ -37,6 +39,7 @@ export default function Calendar({ navigation, route }) {
   const { data: ownBlocks = NO_BLOCKS } = useOwnBlocks();
   const goTo = (to) => navigation.setParams({ date: to });
   const open = useOpenCell(from);
+  const [dropped, setDropped] = useState(null);
 
   function body() {
     if (rooms.length === 0) return <NoRooms />;
@@ -57,6 +60,7 @@ export default function Calendar({ navigation, route }) {
           from={from}
           nights={NIGHTS}
           onOpen={open}
+          onDrop={setDropped}
         />
       </>
     );
@@ -94,6 +98,7 @@ export default function Calendar({ navigation, route }) {
         />
       </View>
       <QueryState query={roomsQuery}>{body}</QueryState>
+      {dropped && <DroppedMove {...dropped} onClose={() => setDropped(null)} />}
     </Screen>
   );
 }

@@ -1,5 +1,7 @@
 import { View } from "react-native";
+import { takerLabel } from "../../lib/desk/cellWords";
 import { channelLabel } from "../../lib/desk/doubtWords";
+import { movesFrom } from "../../lib/desk/dragMove";
 import { flagsOf, sourceLabel } from "../../lib/desk/stayWords";
 import styles from "../../styles/calendar/Bar.styles";
 import { colors, tones } from "../../styles/theme";
@@ -13,10 +15,22 @@ const STATUS_ICONS = {
   no_show: "account-off",
 };
 
-function lookOf({ stay, closure, doubt, block }, entry, words) {
+function lookOf(bar, entry, words) {
+  const { stay, closure, doubt, block, shared } = bar;
+  if (shared) {
+    const others = bar.others > 0 ? ` +${bar.others}` : "";
+    return {
+      text: `${shared.roomName}${others} · ${takerLabel(shared, words)}`,
+      shortText: shared.roomName,
+      icon: shared.doubt ? DOUBT_ICON : "link-variant",
+      outline: shared.doubt ? styles.doubt : styles.shared,
+      ink: shared.doubt ? tones.warning.solid : colors.muted,
+    };
+  }
   if (closure) {
     const text = closure.note || words.t("desk.calendar.closed");
-    return { text, icon: "lock", fill: colors.line, ink: colors.text };
+    const mark = bar.count > 1 && `×${bar.count}`;
+    return { text, mark, icon: "lock", fill: colors.line, ink: colors.text };
   }
   if (doubt) {
     return {
@@ -34,41 +48,50 @@ function lookOf({ stay, closure, doubt, block }, entry, words) {
   const name = stay.guestName ?? sourceLabel(stay, words);
   return {
     text: name,
-    mark: stay.guestName && entry?.initials,
+    mark: stay.units > 1 ? `×${stay.units}` : stay.guestName && entry?.initials,
     icon: flagsOf(stay)[0]?.icon ?? STATUS_ICONS[stay.status],
     fill: stay.overbooked ? tones.danger.solid : (entry?.color ?? colors.navy),
     ink: colors.white,
   };
 }
 
-/** A stay, closure, doubt or own block. `entry` is the catalogue's for its channel. */
+/** A bar of lib/desk/bars.js. `entry` is the catalogue's for its channel. */
 export default function Bar({ bar, entry, words }) {
-  const { text, mark, icon, fill, outline, ink } = lookOf(bar, entry, words);
+  const { text, shortText, mark, icon, fill, outline, ink } = lookOf(
+    bar,
+    entry,
+    words,
+  );
+  const { stay } = bar;
   const nights = bar.end - bar.start;
   const isLong = nights > 1;
   // One night has room for a name, or for a warning.
-  const showsIcon = icon && (isLong || outline || bar.stay?.overbooked);
-  const showsText = isLong || !outline;
+  const warns = stay?.overbooked || stay?.unitClash;
+  const showsIcon = icon && (isLong || (outline && !shortText) || warns);
+  const showsText = isLong || !outline || Boolean(shortText);
   const showsMark = mark && nights > (outline ? 2 : 1);
   const line = {
     numberOfLines: 1,
     maxFontSizeMultiplier: 1.2,
     variant: "label",
   };
+  const moveSign = <Icon name="chevron-double-right" size={14} color={ink} />;
   return (
     <View
+      dataSet={stay && movesFrom(stay, words.today) && { bar: bar.key }}
       style={[
         styles.bar,
         isLong && styles.long,
-        bar.startsEarlier && styles.openStart,
-        bar.endsLater && styles.openEnd,
+        (bar.startsEarlier || stay?.movesIn) && styles.openStart,
+        (bar.endsLater || stay?.movesOn) && styles.openEnd,
         outline ?? { backgroundColor: fill },
       ]}
     >
+      {stay?.movesIn && !bar.startsEarlier && moveSign}
       {showsIcon && <Icon name={icon} size={14} color={ink} />}
       {showsText && (
         <Text {...line} style={[styles.text, { color: ink }]}>
-          {text}
+          {isLong ? text : (shortText ?? text)}
         </Text>
       )}
       {showsMark && (
@@ -76,6 +99,7 @@ export default function Bar({ bar, entry, words }) {
           {mark}
         </Text>
       )}
+      {stay?.movesOn && !bar.endsLater && moveSign}
     </View>
   );
 }

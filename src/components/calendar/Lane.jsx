@@ -1,9 +1,8 @@
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
 import { useCatalogueEntry } from "../../lib/api/catalogue";
-import { channelLabel } from "../../lib/desk/doubtWords";
+import { cellLabel } from "../../lib/desk/cellWords";
 import { cellAt } from "../../lib/desk/gridCursor";
-import { flagsOf, guestLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/calendar/Lane.styles";
 import {
@@ -13,31 +12,10 @@ import {
 import { tones } from "../../styles/theme";
 import { DOUBT_ICON } from "../../styles/toneIcons";
 import Icon from "../Icon";
+import Text from "../Text";
 import Bar from "./Bar";
 
-function cellLabel(cell, room, days, words) {
-  const { t, format } = words;
-  const { stay, closure, doubt, block, vacancy, start } = cell;
-  if (vacancy)
-    return [room.name, days[start].label, t(`desk.calendar.night.${vacancy}`)];
-  const nightsOf = ({ from, to }) => [room.name, format.range(from, to)];
-  if (closure) return [t("desk.calendar.closed"), ...nightsOf(closure)];
-  if (doubt || block) {
-    return [
-      t(doubt ? "desk.doubt.label" : "desk.ownBlock.label"),
-      ...nightsOf(doubt ?? block),
-      channelLabel(doubt ?? block, words),
-    ];
-  }
-  return [
-    guestLabel(stay, words),
-    room.name,
-    format.range(stay.checkIn, stay.checkOut),
-    sourceLabel(stay, words),
-    t(`status.${stay.status}`),
-    ...flagsOf(stay).map(({ name }) => t(`desk.flag.${name}`)),
-  ];
-}
+const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 function Lane({ row, index, days, cursor, onPress }) {
   const words = useWords();
@@ -53,6 +31,8 @@ function Lane({ row, index, days, cursor, onPress }) {
     <View
       style={[
         styles.lane,
+        row.kind === "room" && styles.heading,
+        row.unit && styles.namedLane,
         row.isLast && styles.lastLane,
         { top: index * LANE_HEIGHT },
       ]}
@@ -62,18 +42,28 @@ function Lane({ row, index, days, cursor, onPress }) {
           key={cell.key}
           ref={cell === current ? currentView : null}
           role="button"
-          aria-label={cellLabel(cell, row.room, days, words).join(", ")}
+          aria-label={cellLabel(cell, row, days, words)}
           tabIndex={cell === current ? 0 : -1}
-          onPress={() => onPress(index, row.room, cell)}
+          onPress={() => onPress(index, row, cell)}
           style={({ pressed, hovered }) => [
             { width: (cell.end - cell.start) * NIGHT_WIDTH },
-            styles[cell.vacancy],
+            cell.vacancy && styles.gap,
+            row.kind !== "room" && styles[cell.vacancy],
             (pressed || hovered) &&
               (cell.vacancy === "free" ? styles.hovered : styles.dimmed),
           ]}
         >
           {cell.vacancy === "doubt" && (
             <Icon name={DOUBT_ICON} size={14} color={tones.warning.solid} />
+          )}
+          {row.kind === "room" && cell.vacancy !== "doubt" && (
+            <Text
+              {...FIXED_SIZE}
+              variant="label"
+              tone={cell.left > 0 ? "success" : "danger"}
+            >
+              {cell.left}
+            </Text>
           )}
           {!cell.vacancy && (
             <Bar

@@ -1,31 +1,41 @@
 import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { laneLabel } from "../../lib/desk/cellWords";
 import styles from "../../styles/calendar/Lane.styles";
 import { LANE_HEIGHT } from "../../styles/calendar/NightGrid.styles";
 import Text from "../Text";
 
-const TONES = { overbooked: "danger", doubt: "warning" };
+const TONES = {
+  overbooked: "danger",
+  clash: "danger",
+  doubt: "warning",
+  unassigned: "warning",
+};
 
-function LaneName({ row: { room, unit, kind, isLast }, index }) {
+function LaneName({ row, index }) {
   const { t } = useTranslation();
+  const { room, kind, unit, isFirst, isLast } = row;
   const tone = TONES[kind];
   return (
     <View
       style={[
         styles.lane,
         styles.name,
+        kind === "room" && styles.heading,
+        room.unitNames.length > 0 && !isFirst && styles.underHeading,
+        unit && styles.namedLane,
         isLast && styles.lastLane,
         { top: index * LANE_HEIGHT },
       ]}
     >
       <Text
-        variant={unit === 0 || tone ? "label" : "caption"}
+        variant={isFirst || tone ? "label" : unit ? "body" : "caption"}
         tone={tone}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
       >
-        {kind === "unit" ? room.name : t(`desk.calendar.lane.${kind}`)}
+        {laneLabel(row, { t })}
       </Text>
     </View>
   );

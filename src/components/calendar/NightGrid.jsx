@@ -9,8 +9,9 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { addDays, nightsOf, weekdayOf } from "../../../rules/dates.js";
+import { gridOf } from "../../lib/desk/grid";
 import { movedCursor } from "../../lib/desk/gridCursor";
-import { gridOf } from "../../lib/desk/lanes";
+import { useBarDrag } from "../../lib/desk/useBarDrag";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
 import { useToday } from "../../lib/today";
@@ -20,26 +21,34 @@ import styles, {
 } from "../../styles/calendar/NightGrid.styles";
 import Text from "../Text";
 import DateHeader from "./DateHeader";
+import DropTarget from "./DropTarget";
 import Lane from "./Lane";
 import LaneName from "./LaneName";
 
 // Only the lanes in view are drawn, with this many to spare on either side.
 const SPARE_LANES = 6;
-const LANES_PER_STEP = 3;
 // Friday and Saturday.
 const BUSY_NIGHTS = [5, 6];
 
 /** The names stand outside the sideways scroll; the dates stand above both and follow it. */
-export default function NightGrid({ rooms, ownBlocks, from, nights, onOpen }) {
+export default function NightGrid({
+  rooms,
+  ownBlocks,
+  from,
+  nights,
+  onOpen,
+  onDrop,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const namesStyle = useIsWide() ? styles.wideNames : styles.names;
+  const view = useMemo(() => ({ from, nights, today }), [from, nights, today]);
   const { rows, freeInAll } = useMemo(
-    () => gridOf(rooms, ownBlocks, from, nights),
-    [rooms, ownBlocks, from, nights],
+    () => gridOf(rooms, ownBlocks, view),
+    [rooms, ownBlocks, view],
   );
   const days = useMemo(
     () =>
@@ -67,17 +76,25 @@ export default function NightGrid({ rooms, ownBlocks, from, nights, onOpen }) {
     setCursor({ ...moved, takesFocus: true });
   }
   const press = useCallback(
-    (row, room, cell) => {
-      setCursor({ row, night: cell.start });
-      onOpen(room, cell);
+    (index, row, cell) => {
+      setCursor({ row: index, night: cell.start });
+      onOpen(row, cell);
     },
     [onOpen],
+  );
+
+  const body = useRef(null);
+  const { draggedRow, target } = useBarDrag(
+    body,
+    { rooms, rows, view },
+    onDrop,
   );
 
   const lastLane = topLane + height / LANE_HEIGHT + SPARE_LANES;
   const drawn = [...rows.entries()].filter(
     ([index]) =>
       index === cursor.row ||
+      index === draggedRow ||
       (index >= topLane - SPARE_LANES && index <= lastLane),
   );
   const size = {
@@ -85,17 +102,26 @@ export default function NightGrid({ rooms, ownBlocks, from, nights, onOpen }) {
     height: rows.length * LANE_HEIGHT,
   };
 
-  function onScroll({ nativeEvent }) {
-    const steps = Math.floor(
-      nativeEvent.contentOffset.y / LANE_HEIGHT / LANES_PER_STEP,
-    );
-    setTopLane(steps * LANES_PER_STEP);
-  }
+  const onScroll = ({ nativeEvent }) =>
+    setTopLane(Math.round(nativeEvent.contentOffset.y / LANE_HEIGHT));
+  // Its heading has scrolled away, and "12" alone may be a bed of any dormitory.
+  const topRow = rows[topLane];
+  const isUnderHeading = topRow?.room.unitNames.length > 0 && !topRow.isFirst;
 
   return (
     <View style={styles.grid}>
       <View style={styles.head}>
         <View style={[namesStyle, styles.corner]}>
+          {isUnderHeading && (
+            <Text
+              variant="label"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.2}
+              style={styles.topRoom}
+            >
+              {topRow.room.name}
+            </Text>
+          )}
           <Text variant="caption" muted numberOfLines={1}>
             {t("desk.calendar.freeUnits")}
           </Text>
@@ -110,52 +136,61 @@ export default function NightGrid({ rooms, ownBlocks, from, nights, onOpen }) {
       <ScrollView
         onScroll={onScroll}
         scrollEventThrottle={32}
-        contentContainerStyle={[styles.body, { paddingBottom: bottom }]}
+        contentContainerStyle={{ paddingBottom: bottom }}
       >
-        <View style={[namesStyle, { height: size.height }]}>
-          {drawn.map(([index, row]) => (
-            <LaneName key={row.key} row={row} index={index} />
-          ))}
-        </View>
-        <Animated.ScrollView
-          horizontal
-          ref={sideways}
-          scrollEventThrottle={1}
-          onScroll={Animated.event(
-            [{ nativeEvent: { contentOffset: { x: scrollX } } }],
-            {
-              useNativeDriver: Platform.OS !== "web",
-            },
-          )}
-        >
-          <View
-            role="group"
-            aria-label={t("desk.calendar.keys")}
-            onKeyDown={onKeyDown}
-            style={[styles.nights, size]}
-          >
-            {days.map(({ date }) => (
-              <View
-                key={date}
-                style={[
-                  styles.night,
-                  BUSY_NIGHTS.includes(weekdayOf(date)) && styles.weekend,
-                  date === today && styles.today,
-                ]}
-              />
-            ))}
+        <View ref={body} style={styles.body}>
+          <View style={[namesStyle, { height: size.height }]}>
             {drawn.map(([index, row]) => (
-              <Lane
-                key={row.key}
-                row={row}
-                index={index}
-                days={days}
-                cursor={index === cursor.row ? cursor : null}
-                onPress={press}
-              />
+              <LaneName key={row.key} row={row} index={index} />
             ))}
           </View>
-        </Animated.ScrollView>
+          <Animated.ScrollView
+            horizontal
+            ref={sideways}
+            scrollEventThrottle={1}
+            onScroll={Animated.event(
+              [{ nativeEvent: { contentOffset: { x: scrollX } } }],
+              {
+                useNativeDriver: Platform.OS !== "web",
+              },
+            )}
+          >
+            <View
+              role="group"
+              aria-label={t("desk.calendar.keys")}
+              onKeyDown={onKeyDown}
+              style={[styles.nights, size]}
+            >
+              {days.map(({ date }) => (
+                <View
+                  key={date}
+                  style={[
+                    styles.night,
+                    BUSY_NIGHTS.includes(weekdayOf(date)) && styles.weekend,
+                    date === today && styles.today,
+                  ]}
+                />
+              ))}
+              {drawn.map(([index, row]) => (
+                <Lane
+                  key={row.key}
+                  row={row}
+                  index={index}
+                  days={days}
+                  cursor={index === cursor.row ? cursor : null}
+                  onPress={press}
+                />
+              ))}
+              {target && (
+                <DropTarget
+                  target={target}
+                  row={rows[target.index]}
+                  nights={nights}
+                />
+              )}
+            </View>
+          </Animated.ScrollView>
+        </View>
       </ScrollView>
     </View>
   );

@@ -1,125 +1,80 @@
-// Lays a room's stays, closures and doubts out in lanes, one for each unit. Guests are not assigned
-// to units, so a lane is only a drawing: any layout without overlaps is true.
-import {
-  afterDoubt,
-  freeByNight,
-  holdsNights,
-  holdsOf,
-} from "../../../rules/availability.js";
-import { addDays, nightsBetween } from "../../../rules/dates.js";
+// Lays a room's bars out in lanes, each `{ kind, unit, bars }`. A named unit's lane has what bears its name.
+// Without names a lane is only a drawing: any layout without overlaps is true.
+import { keepsItsUnit } from "../../../rules/unitNames.js";
+import { overlaps } from "./bars.js";
 
-const overlaps = (a, b) => a.start < b.end && b.start < a.end;
+const fits = (lane, bar) => !lane.bars.some((held) => overlaps(held, bar));
 
-/** What the room has on these nights, each `{ key, start, end }` in night numbers. */
-function barsOf(room, ownBlocks, from, nights) {
-  const span = (first, last) => {
-    const [start, end] = [first, last].map((day) => nightsBetween(from, day));
-    return {
-      start: Math.max(0, start),
-      end: Math.min(nights, end),
-      startsEarlier: start < 0,
-      endsLater: end > nights,
-    };
-  };
-  const stays = room.stays.filter(holdsNights).map((stay) => ({
-    key: stay.id,
-    stay,
-    ...span(stay.checkIn, stay.checkOut),
-  }));
-  const closures = room.closures.flatMap((closure) =>
-    Array.from({ length: Math.min(closure.units, room.units) }, (_, unit) => ({
-      key: `${closure.id}:${unit}`,
-      closure,
-      ...span(closure.from, closure.to),
-    })),
+/** Placing by start needs the fewest lanes. What has the weaker claim goes later, so that it is the extra. */
+const inOrder = (bars, weaknessOf) =>
+  bars
+    .map((bar) => ({ bar, rank: weaknessOf(bar).findLastIndex(Boolean) }))
+    .sort(
+      (a, b) =>
+        a.rank - b.rank ||
+        a.bar.start - b.bar.start ||
+        (a.bar.key < b.bar.key ? -1 : 1),
+    )
+    .map(({ bar }) => bar);
+
+/** Puts `bar` in the first of `lanes` of that kind and unit with room for it, or in a new one. */
+function place(lanes, bar, kind, unit) {
+  const lane = lanes.find(
+    (it) => it.kind === kind && it.unit === unit && fits(it, bar),
   );
-  const doubts = room.doubts.map((doubt, index) => ({
-    key: `${doubt.questionId}:${index}`,
-    doubt,
-    ...span(doubt.from, doubt.to),
-  }));
-  const blocks = ownBlocks
-    .filter(({ roomId }) => roomId === room.id)
-    .map((block) => ({ key: block.id, block, ...span(block.from, block.to) }));
-  return [...closures, ...stays, ...doubts, ...blocks].filter(
-    ({ start, end }) => start < end,
-  );
+  if (lane) lane.bars.push(bar);
+  else lanes.push({ kind, unit, bars: [bar] });
 }
 
-/** The kind of lane that `bar` gets if it has no place in a unit's. */
-function ownLaneOf({ doubt, block }) {
-  if (block) return "block";
-  return doubt ? "doubt" : "overbooked";
-}
-
-/**
- * The room's lanes, each `{ kind, bars }`. Those below its units hold what does not fit, and
- * the own blocks, which take no unit.
- */
-function lanesOf(room, bars) {
-  // Placing by start needs the fewest lanes. What has the weaker claim goes later, so that it is the extra.
-  const rank = ({ stay, doubt, block }) =>
-    [stay?.overbooked, doubt, block].findIndex(Boolean);
-  const inOrder = [...bars].sort(
-    (a, b) =>
-      rank(a) - rank(b) || a.start - b.start || (a.key < b.key ? -1 : 1),
-  );
-  const lanes = Array.from({ length: room.units }, () => ({
+function unnamedLanes(room, bars, hasNoPlace) {
+  const units = Array.from({ length: room.units }, () => ({
     kind: "unit",
     bars: [],
   }));
-  for (const bar of inOrder) {
-    const kind = ownLaneOf(bar);
-    const lane = lanes.find(
-      (each) =>
-        (each.kind === kind || (each.kind === "unit" && !bar.block)) &&
-        !each.bars.some((held) => overlaps(held, bar)),
-    );
+  const extras = [];
+  for (const bar of inOrder(bars, (it) => [it.stay?.overbooked, it.doubt])) {
+    const lane = !hasNoPlace(bar) && units.find((it) => fits(it, bar));
     if (lane) lane.bars.push(bar);
-    else lanes.push({ kind, bars: [bar] });
+    else place(extras, bar, bar.doubt ? "doubt" : "overbooked");
   }
+  return [...units, ...extras];
+}
+
+/** What has no unit comes first, where a long dormitory does not hide it. */
+function namedLanes(room, bars, hasNoPlace, { today, free }) {
+  const units = new Map(
+    room.unitNames.map((unit) => [unit, [{ kind: "unit", unit, bars: [] }]]),
+  );
+  const extras = [];
+  const givesWay = ({ stay }) =>
+    Boolean(stay) && !keepsItsUnit({ ...stay, from: stay.checkIn }, today);
+  const isOver = ({ stay, start, end }) =>
+    stay?.overbooked && free.slice(start, end).some((left) => left < 0);
+  const weaknessOf = (bar) => [bar.stay, givesWay(bar), isOver(bar), bar.doubt];
+
+  for (const bar of inOrder(bars, weaknessOf)) {
+    const lanes = !hasNoPlace(bar) && units.get(bar.unit);
+    if (lanes && fits(lanes[0], bar)) lanes[0].bars.push(bar);
+    else if (bar.doubt) place(extras, bar, "doubt");
+    else if (isOver(bar)) place(extras, bar, "overbooked");
+    else if (lanes && !givesWay(bar)) place(lanes, bar, "clash", bar.unit);
+    else place(extras, bar, "unassigned");
+  }
+  return [{ kind: "room", bars: [] }, ...extras, ...[...units.values()].flat()];
+}
+
+/** `view` has `today`, and the room's `free` units by night. Own blocks take no unit, and come last. */
+export function lanesOf(room, bars, sharedBars, view) {
+  // An overlapping room has these nights, so the unit's lane shows that one.
+  const takers = sharedBars.filter(
+    ({ shared }) => !shared.doubt && !shared.stay?.overbooked,
+  );
+  const hasNoPlace = (bar) =>
+    bar.stay?.overbooked && takers.some((it) => overlaps(it, bar));
+  const held = bars.filter(({ block }) => !block);
+  const layOut = room.unitNames.length > 0 ? namedLanes : unnamedLanes;
+  const lanes = layOut(room, held, hasNoPlace, view);
+  const blocks = bars.filter(({ block }) => block);
+  for (const bar of inOrder(blocks, () => [])) place(lanes, bar, "block");
   return lanes;
-}
-
-/**
- * A lane from its first night to its last: its bars, and a one-night cell for every gap.
- * A gap's `vacancy` is "free", "doubt" or "full"; below the units it is "none".
- */
-function cellsOf({ kind, bars }, vacancies) {
-  const cells = [];
-  for (let night = 0; night < vacancies.length; night = cells.at(-1).end) {
-    const gap = {
-      key: night,
-      start: night,
-      end: night + 1,
-      vacancy: kind === "unit" ? vacancies[night] : "none",
-    };
-    cells.push(bars.find((bar) => bar.start === night) ?? gap);
-  }
-  return cells;
-}
-
-/** The grid's rows, one for each lane of each room, and each night's free units in all. */
-export function gridOf(rooms, ownBlocks, from, nights) {
-  const freeInAll = new Array(nights).fill(0);
-  const rows = rooms.flatMap((room) => {
-    const holds = holdsOf(room.stays, room.closures);
-    const free = freeByNight(room.units, holds, from, addDays(from, nights));
-    const left = afterDoubt(free, from, room.doubts);
-    left.forEach((units, night) => (freeInAll[night] += Math.max(0, units)));
-    const vacancies = left.map((units, night) => {
-      if (units > 0) return "free";
-      return free[night] > 0 ? "doubt" : "full";
-    });
-    const lanes = lanesOf(room, barsOf(room, ownBlocks, from, nights));
-    return lanes.map((lane, unit) => ({
-      key: `${room.id}:${unit}`,
-      room,
-      unit,
-      kind: lane.kind,
-      isLast: unit === lanes.length - 1,
-      cells: cellsOf(lane, vacancies),
-    }));
-  });
-  return { rows, freeInAll };
 }

@@ -8,25 +8,25 @@ import { channelLabel, doubtSentence } from "./doubtWords";
 import { undoOwnBlock } from "./ownBlocks";
 import { useWords } from "./useWords";
 
-/** Gives `(room, cell) => void`: what a tap does in a calendar that starts at `from`. */
+/** Gives `(row, cell) => void`: what a tap does in a calendar that starts at `from`. */
 export function useOpenCell(from) {
   const navigation = useNavigation();
   const { isOwner } = useSession();
   const words = useWords();
   const { t, format, today } = words;
 
-  const book = (room, checkIn) =>
-    navigation.navigate("NewReservation", { roomId: room.id, checkIn });
+  const book = (room, checkIn, unit) =>
+    navigation.navigate("NewReservation", { roomId: room.id, checkIn, unit });
   const say = (...parts) =>
     toast(parts.filter(Boolean).join(" · "), { tone: "neutral" });
 
-  async function openDoubt(room, doubt) {
+  async function openDoubt(room, doubt, roomName = room.name) {
     if (isOwner && isOnline())
       return navigation.navigate("Inbox", { id: doubt.questionId });
     const agreed = await confirm({
       title: t("desk.doubt.title"),
       message: [
-        `${room.name} · ${doubtSentence(doubt, words)}`,
+        `${roomName} · ${doubtSentence(doubt, words)}`,
         t(isOwner ? "desk.doubt.answerLater" : "desk.doubt.askOwner"),
       ].join("\n\n"),
       confirmLabel: t("screens.NewReservation"),
@@ -51,25 +51,27 @@ export function useOpenCell(from) {
     if (agreed) await undoOwnBlock(block.id).catch(toastError);
   }
 
-  function open(room, cell) {
-    const { stay, closure, block, vacancy } = cell;
+  function open({ room, unit }, cell) {
     const night = addDays(from, cell.start);
-    const doubt =
-      vacancy === "doubt"
-        ? room.doubts.find((it) => it.from <= night && night < it.to)
-        : cell.doubt;
+    const holds = (it) => it.from <= night && night < it.to;
+    const doubts = [
+      ...room.doubts.map((doubt) => ({ ...doubt, doubt })),
+      ...room.shared.filter(({ doubt }) => doubt),
+    ];
+    const { stay, closure, doubt, block, vacancy, roomName } =
+      cell.vacancy === "doubt" ? doubts.find(holds) : (cell.shared ?? cell);
     if (stay) navigation.navigate("ReservationDetail", { id: stay.id });
-    else if (doubt) openDoubt(room, doubt);
+    else if (doubt) openDoubt(room, doubt, roomName);
     else if (block) openBlock(room, block);
     else if (closure) {
       const dates = format.range(closure.from, closure.to);
-      say(t("desk.calendar.closed"), dates, closure.note);
+      say(roomName, t("desk.calendar.closed"), dates, closure.note);
     } else if (vacancy === "full") say(t("errors.room_full", { date: night }));
-    else if (vacancy === "free") book(room, night);
+    else if (vacancy === "free") book(room, night, unit);
   }
 
   // The lanes are memoised, so what they are given must keep its identity.
   const latest = useRef(open);
   useEffect(() => void (latest.current = open));
-  return useCallback((room, cell) => latest.current(room, cell), []);
+  return useCallback((row, cell) => latest.current(row, cell), []);
 }

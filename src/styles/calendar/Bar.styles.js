@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, doubtLook, radius, space } from "../theme";
+import { colors, doubtLook, radius, space, tones } from "../theme";
 
 export default StyleSheet.create({
   bar: {
@@ -20,6 +20,13 @@ export default StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.faint,
     backgroundColor: colors.card,
+  },
+  shared: {
+    justifyContent: "center",
+    borderWidth: 1,
+    borderStyle: "dotted",
+    borderColor: colors.placeholder,
+    backgroundColor: tones.neutral.soft,
   },
   openStart: {
     marginLeft: 0,

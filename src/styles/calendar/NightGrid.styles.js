@@ -24,6 +24,7 @@ export default StyleSheet.create({
     paddingHorizontal: space.sm,
     paddingBottom: 2,
   },
+  topRoom: { alignSelf: "flex-start", marginBottom: "auto", marginTop: 2 },
   names: { ...names, width: 98 },
   wideNames: { ...names, width: 168 },
   body: { flexDirection: "row", alignItems: "flex-start" },

@@ -1,0 +1,2 @@
+/** On a phone a finger on the calendar scrolls it; see the web twin. */
+export const onBarDrag = () => () => {};
