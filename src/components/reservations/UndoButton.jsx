@@ -1,28 +1,21 @@
-import { heldUntil, holdsNights } from "../../../rules/availability.js";
 import { addDays, laterOf } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
 import { useAction } from "../../lib/action";
 import { undoQuestion } from "../../lib/desk/statusQuestions";
-import { roomVacancy } from "../../lib/desk/stayForm";
 import { useRoomNights } from "../../lib/desk/useRoomNights";
 import { tellUndoRefusal, useUndo } from "../../lib/desk/useUndo";
+import { vacancyFor } from "../../lib/desk/vacancy";
 import { confirm } from "../../lib/feedback";
 import { statusBefore } from "../../lib/offline/overlay";
 import { isOnline } from "../../lib/online";
 import Button from "../Button";
 
-/** The first night that `stay` gave up and cannot have back, as far as this device knows. */
-function firstLostNight(stay, rooms, today) {
-  const freedFrom = holdsNights(stay) ? heldUntil(stay) : stay.checkIn;
-  for (const leg of allLegsOf(stay)) {
-    const checkIn = laterOf(leg.from, laterOf(freedFrom, today));
-    const room = rooms.find(({ id }) => id === leg.roomId);
-    if (!room || checkIn >= leg.to) continue;
-    const wanted = { checkIn, checkOut: leg.to, units: leg.units };
-    const { fullOn } = roomVacancy(room, wanted, stay);
-    if (fullOn) return fullOn;
-  }
-  return null;
+/** The first night from `from` on that `stay` gave up and cannot have back, as far as this device knows. */
+function firstLostNight(stay, rooms, from) {
+  const legs = allLegsOf(stay)
+    .filter((leg) => leg.to > from)
+    .map((leg) => ({ ...leg, from: laterOf(leg.from, from) }));
+  return vacancyFor(legs, rooms, stay)?.fullOn;
 }
 
 export default function UndoButton({ stay, words }) {
@@ -35,7 +28,7 @@ export default function UndoButton({ stay, words }) {
   );
 
   const { run } = useAction(async () => {
-    const date = !isOnline() && firstLostNight(stay, rooms, today);
+    const date = !isOnline() && firstLostNight(stay, rooms, from);
     if (date) {
       return tellUndoRefusal(
         { code: "room_full", details: { date } },

@@ -1,36 +1,22 @@
 import { useQueryClient } from "@tanstack/react-query";
-import {
-  heldUntil,
-  holdsOf,
-  shareANight,
-} from "../../../rules/availability.js";
+import { heldUntil } from "../../../rules/availability.js";
 import { bestChoiceFirst, fitIn } from "../../../rules/moveChoices.js";
-import { keepsItsUnit } from "../../../rules/unitNames.js";
 import { useMoveChoicesReply } from "../api/reservations";
 import { useOnline } from "../online";
 import { useToday } from "../today";
 import { legOn } from "./moving";
-import { roomVacancy } from "./stayForm";
 import { useRoomNights } from "./useRoomNights";
+import { takenUnits, vacancyFor } from "./vacancy";
 
-function namesIn(room, nights, stay, today) {
-  const { unitNames = [] } = room;
-  const legs = room.stays
-    .filter(({ id }) => id !== stay.id)
-    .flatMap((other) => holdsOf([other]).map((leg) => ({ ...other, ...leg })))
-    .filter((leg) => shareANight(leg, nights));
-  const closed = room.closures
-    .filter((it) => shareANight(it, nights))
-    .map((it) => it.unit);
-  const holderOf = (name) => (leg) => leg.unitNames.includes(name);
-  const fixed = legs.filter((leg) => keepsItsUnit(leg, today));
+function namesIn(room, leg, stay, today) {
+  const taken = takenUnits(room, leg, stay, today);
+  const inUse = room.stays.flatMap((it) =>
+    it.id === stay.id ? [] : (it.unitNames ?? []),
+  );
   return {
-    unitNames,
-    freeUnits: unitNames.filter(
-      (it) => !closed.includes(it) && !legs.some(holderOf(it)),
-    ),
-    takenUnits: unitNames.filter(
-      (it) => closed.includes(it) || fixed.some(holderOf(it)),
+    takenUnits: taken,
+    freeUnits: room.unitNames.filter(
+      (name) => !taken.includes(name) && !inUse.includes(name),
     ),
   };
 }
@@ -51,15 +37,16 @@ export function useMoveChoices(stay, from = stay.checkIn) {
 
   function onDevice(room) {
     const fit = fitIn(room, stay, legOn(stay, from));
-    const wanted = { checkIn: from, checkOut: to, units: fit.units };
-    const vacancy = roomVacancy(room, wanted, stay);
+    const leg = { roomId: room.id, from, to, units: fit.units };
+    const vacancy = vacancyFor([leg], rooms, stay);
     return {
       roomId: room.id,
       name: room.name,
       maxGuests: room.maxGuests,
+      unitNames: room.unitNames,
       ...fit,
       ...vacancy,
-      ...namesIn(room, { from, to }, stay, today),
+      ...namesIn(room, leg, stay, today),
       available: !vacancy.fullOn && !vacancy.doubtOn,
     };
   }
