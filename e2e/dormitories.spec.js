@@ -27,6 +27,7 @@ async function save(page) {
   await button(page, "Save").click();
   const response = await answer;
   expect(response.ok()).toBe(true);
+  await expect(field(page, "Guest name")).toBeHidden();
   const { version, changeId, ...fields } = response.request().postDataJSON();
   return fields;
 }
@@ -135,7 +136,8 @@ test("an edit sends only what changed, and asks which bed is given up", async ({
 }) => {
   const { women, mixed } = await addHostel(owner);
   const { id } = await owner.book(women, day(1), day(3), { units: 3 });
-  const edit = () => open(`reservations/${id}/edit`);
+  const edit = () => button(page, "Edit").click();
+  await open(`reservations/${id}`);
 
   await edit();
   await expect(page.getByText("It has 1, 2, 3 for now")).toBeVisible();

@@ -139,7 +139,8 @@ test("editing a stay that moves keeps the move, unless its room is changed", asy
   await owner.book(pine, day(2), day(6));
   const saved = () => owner.get(`/reservations/${id}`);
 
-  await open(`reservations/${id}/edit`);
+  await open(`reservations/${id}`);
+  await button(page, "Edit").click();
   await expect(page.getByText("This guest changes rooms")).toBeVisible();
   await page.getByRole("button", { name: /^Check-out:/ }).click();
   await pickDay(page, day(5));
@@ -150,7 +151,7 @@ test("editing a stay that moves keeps the move, unless its room is changed", asy
     moves: [{ from: day(2), roomId: maple.id }],
   });
 
-  await open(`reservations/${id}/edit`);
+  await button(page, "Edit").click();
   await roomChoice(page, "Birch").click();
   await expect(page.getByText("puts the whole stay in Birch")).toBeVisible();
   await button(page, "Save").click();
