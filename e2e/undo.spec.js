@@ -52,7 +52,7 @@ test("an early check-out releases the nights, and staff undo it and the check-in
   await owner.edit(stay, { status: "checked_in" });
   await open(`reservations/${stay.id}`, { as: await owner.addStaff() });
   await agreeTo(page, "Check out", "Check out and release 2 nights");
-  await expect(page.getByText(/^Released from /)).toBeVisible();
+  await expect(page.getByText(/^Released from /).last()).toBeVisible();
   await expect(
     page.getByText(/The nights from .* on were released/),
   ).toBeVisible();
@@ -88,7 +88,7 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     expect(await isFree(owner, room, 0, 3)).toBe(false);
 
     await agreeTo(page, "Release the remaining nights", "Release 3 nights");
-    await expect(page.getByText(/^Released from /)).toBeVisible();
+    await expect(page.getByText(/^Released from /).last()).toBeVisible();
     await owner.book(room, day(1), day(2));
     await agreeTo(page, "Undo no-show", "Undo");
     await expect(toastWith(page, "Not undone")).toContainText(

@@ -3,12 +3,12 @@ import { flagsOf } from "../../lib/desk/stayWords";
 import Pill from "../Pill";
 import Row from "../Row";
 
-export default function FlagPills({ stay }) {
+export default function FlagPills({ stay, style }) {
   const { t } = useTranslation();
   const flags = flagsOf(stay);
   if (flags.length === 0) return null;
   return (
-    <Row wrap>
+    <Row wrap style={style}>
       {flags.map(({ name, tone, icon }) => (
         <Pill
           key={name}

@@ -45,14 +45,18 @@ export default function MoveRooms({
       most: maxGuests * units,
       party: partyOf(stay),
     });
+    // A disabled button would fade, and why the room is full is to be read.
+    const [Option, access] = fullOn
+      ? [
+          View,
+          { accessible: true, "aria-disabled": true, "aria-checked": false },
+        ]
+      : [Touchable, { selected: isPicked, onPress: () => onChange(roomId) }];
     return (
       <Fragment key={roomId}>
-        <Touchable
+        <Option
           role="radio"
-          selected={isPicked && !fullOn}
-          // Not faded as a disabled one would be, since the reason is to be read.
-          aria-disabled={Boolean(fullOn)}
-          onPress={() => fullOn || onChange(roomId)}
+          {...access}
           style={[looks.option, fullOn ? looks.full : isPicked && looks.picked]}
         >
           <Text variant="label" muted={Boolean(fullOn)} style={ink}>
@@ -72,7 +76,7 @@ export default function MoveRooms({
               </Text>
             )}
           </Text>
-        </Touchable>
+        </Option>
         {isPicked && children}
       </Fragment>
     );

@@ -23,6 +23,7 @@ function StayRow({ stay, isOpen, onOpen }) {
   const next = moveFromRow(stay, today);
   const isDue =
     next === "checked_in" ? stay.checkIn === today : stay.checkOut <= today;
+  const { lastWriteId, ...answered } = stay;
   const open = () => onOpen(stay.id);
 
   return (
@@ -36,7 +37,7 @@ function StayRow({ stay, isOpen, onOpen }) {
     >
       <Touchable onPress={open} style={styles.top}>
         <StayHeading stay={stay} words={words} />
-        <FlagPills stay={stay} />
+        <FlagPills stay={answered} />
       </Touchable>
       <Row style={styles.foot}>
         <Text variant="caption" muted style={styles.money}>
@@ -54,6 +55,8 @@ function StayRow({ stay, isOpen, onOpen }) {
           namesGuest
         />
       </Row>
+      {/* Below the button, which must not slide from under the finger that pressed it. */}
+      <FlagPills stay={{ lastWriteId }} style={styles.waiting} />
     </Pressable>
   );
 }

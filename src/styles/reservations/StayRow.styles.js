@@ -22,5 +22,6 @@ export default StyleSheet.create({
     paddingRight: space.md,
     paddingBottom: space.sm,
   },
+  waiting: { paddingHorizontal: space.lg, paddingBottom: space.md },
   money: { flex: 1 },
 });
