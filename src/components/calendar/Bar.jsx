@@ -75,7 +75,11 @@ export default function Bar({ bar, entry, words }) {
     maxFontSizeMultiplier: 1.2,
     variant: "label",
   };
-  const moveSign = <Icon name="chevron-double-right" size={14} color={ink} />;
+  const moveSign = (
+    <View style={styles.moveSign}>
+      <Icon name="chevron-double-right" size={14} color={ink} />
+    </View>
+  );
   return (
     <View
       dataSet={stay && movesFrom(stay, words.today) && { bar: bar.key }}
@@ -91,7 +95,7 @@ export default function Bar({ bar, entry, words }) {
       {showsIcon && <Icon name={icon} size={14} color={ink} />}
       {showsText && (
         <Text {...line} style={[styles.text, { color: ink }]}>
-          {isLong ? text : (shortText ?? text)}
+          {nights > 2 ? text : (shortText ?? text)}
         </Text>
       )}
       {showsMark && (

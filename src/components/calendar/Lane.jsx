@@ -9,7 +9,7 @@ import {
   LANE_HEIGHT,
   NIGHT_WIDTH,
 } from "../../styles/calendar/NightGrid.styles";
-import { tones } from "../../styles/theme";
+import { colors, tones } from "../../styles/theme";
 import { DOUBT_ICON } from "../../styles/toneIcons";
 import Icon from "../Icon";
 import Text from "../Text";
@@ -55,6 +55,9 @@ function Lane({ row, index, days, cursor, onPress }) {
         >
           {cell.vacancy === "doubt" && (
             <Icon name={DOUBT_ICON} size={14} color={tones.warning.solid} />
+          )}
+          {Boolean(row.unit) && cell.vacancy === "full" && (
+            <Icon name="close" size={14} color={colors.muted} />
           )}
           {row.kind === "room" && cell.vacancy !== "doubt" && (
             <Text

@@ -15,7 +15,7 @@ const TONES = {
 
 function LaneName({ row, index }) {
   const { t } = useTranslation();
-  const { room, kind, unit, isFirst, isLast } = row;
+  const { kind, unit, isFirst, isLast } = row;
   const tone = TONES[kind];
   return (
     <View
@@ -23,7 +23,7 @@ function LaneName({ row, index }) {
         styles.lane,
         styles.name,
         kind === "room" && styles.heading,
-        room.unitNames.length > 0 && !isFirst && styles.underHeading,
+        unit && styles.underHeading,
         unit && styles.namedLane,
         isLast && styles.lastLane,
         { top: index * LANE_HEIGHT },

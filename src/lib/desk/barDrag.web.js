@@ -9,7 +9,8 @@ export function onBarDrag(grid, { start, over, drop, end }) {
   const on = (type, listener) =>
     grid.addEventListener(type, listener, { signal: listening.signal });
   const barOf = ({ target }) => target.closest?.("[data-bar]");
-  const yOf = ({ clientY }) => clientY - grid.getBoundingClientRect().top;
+  const topOf = (view) => view.getBoundingClientRect().top;
+  const yOf = ({ clientY }) => clientY - topOf(grid);
 
   // A long touch would start a drag too, in the middle of scrolling.
   on("pointerdown", (event) => {
@@ -24,7 +25,7 @@ export function onBarDrag(grid, { start, over, drop, end }) {
     event.dataTransfer.setData("application/x-stay", bar.dataset.bar);
     // On the bar itself, since another device's edit may take it out of the grid.
     bar.addEventListener("dragend", end, { once: true });
-    start(bar.dataset.bar, yOf({ clientY: bar.getBoundingClientRect().top }));
+    start(bar.dataset.bar, topOf(bar) - topOf(grid));
   });
   for (const type of ["dragenter", "dragover"]) {
     on(type, (event) => over(yOf(event)) && event.preventDefault());

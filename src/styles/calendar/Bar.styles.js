@@ -38,6 +38,7 @@ export default StyleSheet.create({
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
   },
+  moveSign: { marginHorizontal: -4 },
   text: { flex: 1, fontSize: 12 },
   mark: { fontSize: 11, fontWeight: "400" },
 });
