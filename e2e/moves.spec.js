@@ -157,6 +157,24 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     ]);
   });
 
+  test("four beds become two twin rooms", async ({ page, owner, open }) => {
+    const twin = await addTwin(owner);
+    await owner.book(twin, day(1), day(2));
+    const stay = await owner.book(await addDorm(owner), day(1), day(3), {
+      units: 4,
+      adults: 4,
+    });
+    await open(`reservations/${stay.id}`);
+    await button(page, "Move").click();
+    await roomChoice(page, "Twin").click();
+    await radio(page, "×2").click();
+    await expect(roomChoice(page, "Twin")).toContainText("Free · up to 4");
+    await confirmMove(page);
+    await expect
+      .poll(() => owner.get(`/reservations/${stay.id}`))
+      .toMatchObject({ units: 2, unitNames: ["202", "203"], amount: 240000 });
+  });
+
   test("a unit that a person chose cannot be taken, and any other gives way", async ({
     page,
     owner,

@@ -24,7 +24,8 @@ export default function Toast({ toast, atTop }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
-  const [isHeld, setHeld] = useState(false);
+  const [held, setHeld] = useState(null);
+  const isHeld = held === toast;
   const { text, tone, action, clearOf } = toast;
   const isLong = tone !== "success" || Boolean(action);
 
@@ -62,10 +63,10 @@ export default function Toast({ toast, atTop }) {
       <View
         role={tone === "danger" ? "alert" : "status"}
         // It stays while the pointer or the keyboard's focus is on it.
-        onPointerEnter={() => setHeld(true)}
-        onPointerLeave={() => setHeld(false)}
-        onFocus={() => setHeld(true)}
-        onBlur={() => setHeld(false)}
+        onPointerEnter={() => setHeld(toast)}
+        onPointerLeave={() => setHeld(null)}
+        onFocus={() => setHeld(toast)}
+        onBlur={() => setHeld(null)}
         style={[
           styles.toast,
           tone === "danger" && { backgroundColor: tones.danger.solid },

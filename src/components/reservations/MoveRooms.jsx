@@ -38,15 +38,18 @@ export default function MoveRooms({
 
   function option(choice) {
     const { roomId, name, units, maxGuests, fitsParty, fullOn } = choice;
+    // It may still have room for fewer units.
+    const isClosed =
+      fullOn && !(choice.left >= choice.counts[0] && choice.counts[0] < units);
     const isPicked = roomId === value;
-    const ink = isPicked && !fullOn && looks.pickedText;
+    const ink = isPicked && !isClosed && looks.pickedText;
     const [tone, vacancy] = vacancyOf(choice);
     const size = t(fitsParty ? "desk.moving.holds" : "desk.moving.tooSmall", {
       most: maxGuests * units,
       party: partyOf(stay),
     });
     // A disabled button would fade, and why the room is full is to be read.
-    const [Option, access] = fullOn
+    const [Option, access] = isClosed
       ? [
           View,
           { accessible: true, "aria-disabled": true, "aria-checked": false },
@@ -57,9 +60,12 @@ export default function MoveRooms({
         <Option
           role="radio"
           {...access}
-          style={[looks.option, fullOn ? looks.full : isPicked && looks.picked]}
+          style={[
+            looks.option,
+            isClosed ? looks.full : isPicked && looks.picked,
+          ]}
         >
-          <Text variant="label" muted={Boolean(fullOn)} style={ink}>
+          <Text variant="label" muted={Boolean(isClosed)} style={ink}>
             {roomLabel({ roomName: name, units }, words)}
           </Text>
           <Text variant="caption" style={ink}>
@@ -89,7 +95,7 @@ export default function MoveRooms({
       style={looks.field}
     >
       <Text variant="label">{t("desk.moving.to")}</Text>
-      {offered.every((choice) => choice.fullOn) && (
+      {offered.every(({ fullOn, left }) => fullOn && left < 1) && (
         <Text muted>{t("desk.moving.noneFree")}</Text>
       )}
       {offered.map(option)}

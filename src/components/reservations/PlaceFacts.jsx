@@ -1,5 +1,6 @@
 import {
   legLabel,
+  nightsLabel,
   roomLabel,
   shownLegs,
   unitsLabel,
@@ -10,11 +11,11 @@ import Fact from "./Fact";
 
 /** Where the guest sleeps: the room and its units, or each leg of a stay that was moved. */
 export default function PlaceFacts({ stay, words }) {
-  const { t, format } = words;
+  const { t } = words;
   const legs = shownLegs(stay);
   const units = legs.length === 1 && unitsLabel(stay, legs[0], words);
   const legText = (leg) =>
-    `${legLabel(stay, leg, words)}\n${format.stay(leg.from, leg.to)}`;
+    `${legLabel(stay, leg, words)}\n${nightsLabel(leg.from, leg.to, words)}`;
   const isUnassigned = legs.some(
     (leg) => unitsLabel(stay, leg, words) !== leg.unitNames.join(", "),
   );

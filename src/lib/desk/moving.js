@@ -1,6 +1,7 @@
 // What the move dialog offers, and what it sends.
 import { heldUntil, holdsOf, legsOf } from "../../../rules/availability.js";
 import { allLegsOf } from "../../../rules/moves.js";
+import { partyOf } from "../../../rules/reservations.js";
 
 /** A property with one room, and no names in it, has nowhere to move a guest. */
 export const canMove = (stay, rooms) =>
@@ -34,4 +35,12 @@ export function isAMove(stay, { roomId }, unitNames, from) {
   if (!isIn(stay, roomId, from)) return true;
   const held = legOn(stay, from).unitNames;
   return unitNames.some((name) => !held.includes(name));
+}
+
+/** The numbers of units worth offering in another room: from the fewest that hold the party to the `usual`. */
+export function countsIn(room, stay, usual) {
+  const needed = Math.max(1, Math.ceil(partyOf(stay) / room.maxGuests));
+  const fewest = Math.min(needed, usual);
+  const most = Math.min(Math.max(needed, usual), room.units);
+  return Array.from({ length: most - fewest + 1 }, (_, at) => fewest + at);
 }

@@ -1,5 +1,6 @@
 // How a stay is named and coloured, the same on every screen. The second argument is `useWords()`.
 import { legsOf } from "../../../rules/availability.js";
+import { nightsBetween } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
 
 export const STATUS_TONES = {
@@ -91,15 +92,20 @@ export function legsLabel(stay, words) {
   return shownLegs(stay).map(labelOf).join(" → ");
 }
 
+export const nightsLabel = (from, to, { format }) =>
+  [
+    `${format.shortDay(from)} – ${format.shortDay(to)}`,
+    format.nights(nightsBetween(from, to)),
+  ]
+    .map(unbroken)
+    .join(" · ");
+
 export function placeLabel(stay, words) {
-  const { format } = words;
+  const isLong = shownLegs(stay).length > 1 || stay.unitNames?.length > 1;
   return [
     legsLabel(stay, words),
-    unbroken(
-      `${format.shortDay(stay.checkIn)} – ${format.shortDay(stay.checkOut)}`,
-    ),
-    unbroken(format.nights(stay.nights)),
-  ].join(" · ");
+    nightsLabel(stay.checkIn, stay.checkOut, words),
+  ].join(isLong ? "\n" : " · ");
 }
 
 /** `done`, and that it is only on this device if `saved` still waits. */

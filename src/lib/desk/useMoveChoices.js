@@ -1,10 +1,14 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { heldUntil } from "../../../rules/availability.js";
-import { bestChoiceFirst, fitIn } from "../../../rules/moveChoices.js";
+import {
+  bestChoiceFirst,
+  holdsParty,
+  unitsAfterMove,
+} from "../../../rules/moveChoices.js";
 import { useMoveChoicesReply } from "../api/reservations";
 import { useOnline } from "../online";
 import { useToday } from "../today";
-import { legOn } from "./moving";
+import { countsIn, legOn } from "./moving";
 import { useRoomNights } from "./useRoomNights";
 import { takenUnits, vacancyFor } from "./vacancy";
 
@@ -23,9 +27,10 @@ function namesIn(room, leg, stay, today) {
 
 /**
  * Each room as a place for `stay` from `from` on, best first: as `GET /reservations/:id/move-choices`
- * gives it, with its `doubts`. This device answers until the server has, and while a write of the stay waits.
+ * gives it, with its `doubts` and the `counts` of units to choose from. This device answers until the
+ * server has, while a write of the stay waits, and for the `picked` room's own count.
  */
-export function useMoveChoices(stay, from = stay.checkIn) {
+export function useMoveChoices(stay, from = stay.checkIn, picked) {
   const today = useToday();
   const isOnline = useOnline();
   const queryClient = useQueryClient();
@@ -35,29 +40,45 @@ export function useMoveChoices(stay, from = stay.checkIn) {
   const reply = useMoveChoicesReply(stay.id, from, asksServer);
   const fromServer = asksServer ? reply.data : undefined;
 
-  function onDevice(room) {
-    const fit = fitIn(room, stay, legOn(stay, from));
-    const leg = { roomId: room.id, from, to, units: fit.units };
+  const leaving = legOn(stay, from);
+
+  function onDevice(room, units) {
+    const leg = { roomId: room.id, from, to, units };
     const vacancy = vacancyFor([leg], rooms, stay);
     return {
+      units,
+      ...vacancy,
+      available: !vacancy.fullOn && !vacancy.doubtOn,
+      fitsParty: holdsParty(room, units, stay),
+    };
+  }
+
+  function choiceOf(room) {
+    const usual = {
+      room,
       roomId: room.id,
       name: room.name,
       maxGuests: room.maxGuests,
       unitNames: room.unitNames,
-      ...fit,
-      ...vacancy,
-      ...namesIn(room, leg, stay, today),
-      available: !vacancy.fullOn && !vacancy.doubtOn,
+      ...onDevice(room, unitsAfterMove(room, stay, leaving)),
+      ...namesIn(room, { from, to }, stay, today),
+      ...fromServer?.find(({ roomId }) => roomId === room.id),
     };
+    const counts =
+      room.id === leaving.roomId ? [] : countsIn(room, stay, usual.units);
+    return { ...usual, counts };
   }
 
+  // After sorting, so that the picked room keeps its place.
+  const recounted = (choice) =>
+    choice.roomId === picked.roomId &&
+    choice.counts.includes(picked.units) &&
+    picked.units !== choice.units
+      ? { ...choice, ...onDevice(choice.room, picked.units) }
+      : choice;
+
   return {
-    choices: rooms
-      .map((room) => ({
-        ...onDevice(room),
-        ...fromServer?.find(({ roomId }) => roomId === room.id),
-      }))
-      .sort(bestChoiceFirst),
+    choices: rooms.map(choiceOf).sort(bestChoiceFirst).map(recounted),
     isKnown: isComplete || Boolean(fromServer),
     refreshDoubts: () =>
       queryClient.invalidateQueries({ queryKey: ["doubts"] }),

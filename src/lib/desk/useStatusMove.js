@@ -23,12 +23,8 @@ export function useStatusMove(stay, words) {
       : editWrite(stay, { status });
 
   function announce(saved, status, tapY) {
-    const done = [
-      t(`desk.moved.${status}`, { guest: guestLabel(stay, words) }),
-      saved.releasedFrom && t("desk.release.done"),
-    ];
-    toast(savedText(saved, done.filter(Boolean).join("\n"), words), {
-      isSaidOnce: true,
+    const done = t(`desk.moved.${status}`, { guest: guestLabel(stay, words) });
+    toast(savedText(saved, done, words), {
       clearOf: tapY,
       action: { label: t("common.undo"), onPress: () => undo(saved) },
     });

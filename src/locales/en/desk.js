@@ -240,6 +240,7 @@ export default {
     holds: "up to {{most}}",
     tooSmall: "only up to {{most}}, and they are {{party}}",
     noneFree: "No other room is free on all of these nights.",
+    howMany: "How many",
     anyUnit: "Any free one",
     pickUnits: "Choose up to {{units}}, or none to have them assigned.",
     swapUnits: "Tap the one to give up, then the one to take.",
@@ -511,8 +512,6 @@ export default {
     nothing_to_undo: "Nobody here set this status, so there is nothing to undo",
     cancelled_on_channel:
       "The channel has cancelled it too. Enter a new reservation if the guest is coming",
-    room_removed:
-      "Its room has been deleted since. Enter a new reservation if the guest is coming",
     set_by_channel: "This comes from the channel and cannot be edited here",
     not_from_closed_nights:
       "This stay can no longer be split, joined or marked as a block",

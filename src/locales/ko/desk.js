@@ -233,11 +233,12 @@ export default {
     replaces: "{{date}}에 잡아 둔 이동({{place}})은 없어집니다.",
     to: "옮길 객실",
     full: "{{date}} 마감",
-    tooFew: "{{date}}에 {{units}}자리가 안 됩니다",
+    tooFew: "{{date}} 빈자리 부족 ({{units}}개 필요)",
     sameRoom: "같은 객실, 다른 번호",
     holds: "최대 {{most}}명",
     tooSmall: "최대 {{most}}명인데 일행은 {{party}}명",
     noneFree: "이 기간 내내 비어 있는 객실이 없습니다.",
+    howMany: "객실·침대 수",
     anyUnit: "자동 배정",
     pickUnits:
       "{{units}}개까지 고를 수 있고, 고르지 않으면 자동으로 배정됩니다.",
@@ -258,7 +259,7 @@ export default {
   },
   clash: {
     sharing:
-      "독채와 그 안의 방({{room}}, {{others}})은 같은 날 함께 팔 수 없습니다.",
+      "{{room}} 예약과 {{others}} 예약은 같은 공간을 써서 한날에 함께 받을 수 없습니다.",
     closure: "{{dates}} {{room}} 판매를 막아 두어 이 객실도 막혀 있습니다",
     pickRoomFrom:
       "{{date}}부터 비어 있는 객실입니다. 그 전날까지는 그대로 둡니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",
@@ -498,8 +499,6 @@ export default {
     nothing_to_undo: "여기서 직접 바꾼 상태가 아니라 되돌릴 수 없습니다",
     cancelled_on_channel:
       "채널에서도 취소된 예약입니다. 손님이 오신다면 새로 등록해 주세요",
-    room_removed:
-      "그사이 객실이 삭제됐습니다. 손님이 오신다면 새로 등록해 주세요",
     set_by_channel: "채널에서 받은 내용이라 여기서는 바꿀 수 없습니다",
     not_from_closed_nights:
       "이제는 나누거나 합치거나 막은 날로 바꿀 수 없는 예약입니다",
