@@ -291,6 +291,21 @@ test.describe("with a mouse", () => {
       .toMatchObject({ units: 2, unitNames: ["B1", "B40"] });
   });
 
+  test("a stay that the device does not hold is fetched for its move", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    const { pine, maple } = await addPension(owner);
+    const stay = await book(owner, pine, -100, -98, "Misplaced");
+    await open(`calendar?date=${day(-100)}`);
+
+    await dragOver(page, cell(page, /^Misplaced/), night(page, "Maple", -100));
+    await confirmDrop(page);
+    await expect(cell(page, /^Misplaced, Maple/)).toBeVisible();
+    expect(await saved(owner, stay)).toMatchObject({ roomId: maple.id });
+  });
+
   test("a drag without a connection shows at once, and is sent later", async ({
     page,
     owner,

@@ -76,9 +76,12 @@ export default function Bar({ bar, entry, words }) {
     variant: "label",
   };
   const moveSign = (
-    <View style={styles.moveSign}>
-      <Icon name="chevron-double-right" size={14} color={ink} />
-    </View>
+    <Icon
+      name="chevron-double-right"
+      size={14}
+      color={ink}
+      style={styles.moveSign}
+    />
   );
   return (
     <View

@@ -1,18 +1,26 @@
-import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
 import { useStay } from "../../lib/desk/useStays";
-import { toastError } from "../../lib/feedback";
+import Button from "../Button";
+import Dialog from "../Dialog";
+import QueryState from "../QueryState";
 import MoveDialog from "../reservations/MoveDialog";
 
-/** Asks to confirm a drop. A bar is only a leg, and a move needs the whole record. */
+/** Asks to confirm a drop. A bar is only a leg, and the whole record may have to be fetched first. */
 export default function DroppedMove({ id, initial, onClose }) {
-  const { data: stay, error } = useStay(id);
-  const failure = stay ? null : error;
-  useEffect(() => {
-    if (!failure) return;
-    toastError(failure);
-    onClose();
-  }, [failure, onClose]);
-
-  if (!stay) return null;
-  return <MoveDialog stay={stay} initial={initial} onClose={onClose} />;
+  const { t } = useTranslation();
+  const query = useStay(id);
+  if (query.data) {
+    return <MoveDialog stay={query.data} initial={initial} onClose={onClose} />;
+  }
+  return (
+    <Dialog
+      title={t("desk.moving.title")}
+      onClose={onClose}
+      actions={
+        <Button kind="secondary" label={t("common.cancel")} onPress={onClose} />
+      }
+    >
+      <QueryState query={query}>{() => null}</QueryState>
+    </Dialog>
+  );
 }
