@@ -38,24 +38,34 @@ export default function MoveRooms({
 
   function option(choice) {
     const { roomId, name, units, maxGuests, fitsParty, fullOn } = choice;
+    // It may still have room for fewer units.
+    const isClosed =
+      fullOn && !(choice.left >= choice.counts[0] && choice.counts[0] < units);
     const isPicked = roomId === value;
-    const ink = isPicked && !fullOn && looks.pickedText;
+    const ink = isPicked && !isClosed && looks.pickedText;
     const [tone, vacancy] = vacancyOf(choice);
     const size = t(fitsParty ? "desk.moving.holds" : "desk.moving.tooSmall", {
       most: maxGuests * units,
       party: partyOf(stay),
     });
+    // A disabled button would fade, and why the room is full is to be read.
+    const [Option, access] = isClosed
+      ? [
+          View,
+          { accessible: true, "aria-disabled": true, "aria-checked": false },
+        ]
+      : [Touchable, { selected: isPicked, onPress: () => onChange(roomId) }];
     return (
       <Fragment key={roomId}>
-        <Touchable
+        <Option
           role="radio"
-          selected={isPicked && !fullOn}
-          // Not faded as a disabled one would be, since the reason is to be read.
-          aria-disabled={Boolean(fullOn)}
-          onPress={() => fullOn || onChange(roomId)}
-          style={[looks.option, fullOn ? looks.full : isPicked && looks.picked]}
+          {...access}
+          style={[
+            looks.option,
+            isClosed ? looks.full : isPicked && looks.picked,
+          ]}
         >
-          <Text variant="label" muted={Boolean(fullOn)} style={ink}>
+          <Text variant="label" muted={Boolean(isClosed)} style={ink}>
             {roomLabel({ roomName: name, units }, words)}
           </Text>
           <Text variant="caption" style={ink}>
@@ -72,7 +82,7 @@ export default function MoveRooms({
               </Text>
             )}
           </Text>
-        </Touchable>
+        </Option>
         {isPicked && children}
       </Fragment>
     );
@@ -85,7 +95,7 @@ export default function MoveRooms({
       style={looks.field}
     >
       <Text variant="label">{t("desk.moving.to")}</Text>
-      {offered.every((choice) => choice.fullOn) && (
+      {offered.every(({ fullOn, left }) => fullOn && left < 1) && (
         <Text muted>{t("desk.moving.noneFree")}</Text>
       )}
       {offered.map(option)}
