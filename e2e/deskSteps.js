@@ -1,9 +1,12 @@
 // What an operator does at the desk, shared by the reservation and offline journeys.
-import { addDays, todayIn } from "../rules/dates.js";
+import { addDays, dateIn } from "../rules/dates.js";
 import { button, field } from "./support/find.js";
 import { expect } from "./support/test.js";
 
-export const day = (offset) => addDays(todayIn("Asia/Seoul"), offset);
+// The browser's clock. `Date` stands two hours back in some journeys, which after midnight is another day.
+const realNow = () => performance.timeOrigin + performance.now();
+
+export const day = (offset) => addDays(dateIn("Asia/Seoul", realNow()), offset);
 
 export const nights = (from, to, more) => ({
   checkIn: day(from),

@@ -119,3 +119,42 @@ test("the background check raises a booking once, and a tap opens it", async () 
   render(<App />);
   await waitFor(() => expect(screen.getByText(/F-1/)).toBeTruthy());
 });
+
+test("two presses check a guest in once, the toast undoes it, and the guest is moved", async () => {
+  await signIn({ server: url, email, password });
+  const today = todayIn("Asia/Seoul");
+  const room = await api.post("/rooms", {
+    name: "Twin",
+    basePrice: 90000,
+    units: 2,
+    unitNames: ["201", "202"],
+  });
+  const { id } = await api.post("/reservations", {
+    id: "3f0c1b52-6a1e-4c57-9d0a-5b7e2f8c9a1" + (Platform.OS === "ios" ? 1 : 2),
+    source: "phone",
+    roomId: room.id,
+    checkIn: today,
+    checkOut: addDays(today, 1),
+    guestName: "Bae Sion",
+  });
+  const saved = () => api.get(`/reservations/${id}`);
+  const press = async (name, role = "button") =>
+    fireEvent.press(await screen.findByRole(role, { name }));
+  render(<App />);
+  const checkIn = await screen.findByRole("button", {
+    name: "Check in: Bae Sion",
+  });
+  fireEvent.press(checkIn);
+  fireEvent.press(checkIn);
+  await press("Undo");
+  await screen.findByText("Check-in undone: Bae Sion");
+  expect(await saved()).toMatchObject({ status: "confirmed", version: 3 });
+
+  await act(async () => openPath(`reservations/${id}`));
+  await press("Move");
+  await press(/^Twin/, "radio");
+  await press("202", "radio");
+  fireEvent.press(screen.getAllByRole("button", { name: "Move" }).at(-1));
+  await screen.findByText("Bae Sion moved to Twin (202)");
+  expect(await saved()).toMatchObject({ unit: "202" });
+});

@@ -110,7 +110,7 @@ export function placeLabel(stay, words) {
 
 /** `done`, and that it is only on this device if `saved` still waits. */
 export const savedText = (saved, done, { t }) =>
-  saved.lastWriteId ? `${done}\n${t("desk.queued")}` : done;
+  saved.lastWriteId ? `${done}\n${t("desk.keptHere")}` : done;
 
 export function amountLabel(stay, { t, format }) {
   const amount = format.money(stay.amount);

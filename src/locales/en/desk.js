@@ -8,6 +8,7 @@ export default {
   netAmount: "{{amount}} net",
   call: "Call {{guest}}",
   queued: "Kept on this device. It is sent when the server is back.",
+  keptHere: "Kept on this device.",
   alreadyListed:
     "This booking was already on the list ({{guest}}), so it was not added twice.",
   alreadyCancelled:

@@ -8,6 +8,7 @@ export default {
   netAmount: "{{amount}} (입금가)",
   call: "{{guest}}에게 전화",
   queued: "이 기기에 보관했습니다. 연결되면 바로 보냅니다.",
+  keptHere: "연결되면 보냅니다.",
   alreadyListed: "이미 목록에 있는 예약({{guest}})이라 새로 넣지 않았습니다.",
   alreadyCancelled:
     "이미 취소된 예약({{guest}})이라 객실을 잡지 않았습니다. 채널에서 확인해 주세요.",
