@@ -1,9 +1,12 @@
 // What an operator does at the desk, shared by the reservation and offline journeys.
-import { addDays, todayIn } from "../rules/dates.js";
+import { addDays, dateIn } from "../rules/dates.js";
 import { button, field } from "./support/find.js";
 import { expect } from "./support/test.js";
 
-export const day = (offset) => addDays(todayIn("Asia/Seoul"), offset);
+// The browser's clock. `Date` stands two hours back in some journeys, which after midnight is another day.
+const realNow = () => performance.timeOrigin + performance.now();
+
+export const day = (offset) => addDays(dateIn("Asia/Seoul", realNow()), offset);
 
 export const nights = (from, to, more) => ({
   checkIn: day(from),
@@ -68,3 +71,23 @@ export async function reconnect(page) {
   await page.context().setOffline(false);
   await expect(shown(page, "Offline")).toBeHidden();
 }
+
+export const dialog = (page) => page.getByRole("dialog");
+
+export const toastWith = (page, text) =>
+  page
+    .getByRole("status")
+    .or(page.getByRole("alert"))
+    .filter({ hasText: text });
+
+export const roomChoice = (page, name) =>
+  dialog(page).getByRole("radio", { name: new RegExp(`^${name}`) });
+
+/** Presses `action` on the detail screen, and `answer` in the question that follows. */
+export async function agreeTo(page, action, answer = action) {
+  await button(page, action).click();
+  await button(dialog(page), answer).click();
+}
+
+export const expectAllSent = (page) =>
+  expect(shown(page, "Not confirmed yet")).toHaveCount(0);

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { colors, doubtLook, radius, space } from "../theme";
+import { colors, doubtLook, radius, space, tones } from "../theme";
 
 export default StyleSheet.create({
   bar: {
@@ -21,6 +21,13 @@ export default StyleSheet.create({
     borderColor: colors.faint,
     backgroundColor: colors.card,
   },
+  shared: {
+    justifyContent: "center",
+    borderWidth: 1,
+    borderStyle: "dotted",
+    borderColor: colors.placeholder,
+    backgroundColor: tones.neutral.soft,
+  },
   openStart: {
     marginLeft: 0,
     borderTopLeftRadius: 0,
@@ -31,6 +38,7 @@ export default StyleSheet.create({
     borderTopRightRadius: 0,
     borderBottomRightRadius: 0,
   },
+  moveSign: { marginHorizontal: -4 },
   text: { flex: 1, fontSize: 12 },
   mark: { fontSize: 11, fontWeight: "400" },
 });

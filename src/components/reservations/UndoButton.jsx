@@ -1,0 +1,51 @@
+import { addDays, laterOf } from "../../../rules/dates.js";
+import { allLegsOf } from "../../../rules/moves.js";
+import { useAction } from "../../lib/action";
+import { undoQuestion } from "../../lib/desk/statusQuestions";
+import { useRoomNights } from "../../lib/desk/useRoomNights";
+import { tellUndoRefusal, useUndo } from "../../lib/desk/useUndo";
+import { vacancyFor } from "../../lib/desk/vacancy";
+import { confirm } from "../../lib/feedback";
+import { statusBefore } from "../../lib/offline/overlay";
+import { isOnline } from "../../lib/online";
+import Button from "../Button";
+
+/** The first night from `from` on that `stay` gave up and cannot have back, as far as this device knows. */
+function firstLostNight(stay, rooms, from) {
+  const legs = allLegsOf(stay)
+    .filter((leg) => leg.to > from)
+    .map((leg) => ({ ...leg, from: laterOf(leg.from, from) }));
+  return vacancyFor(legs, rooms, stay)?.fullOn;
+}
+
+export default function UndoButton({ stay, words }) {
+  const { t, today } = words;
+  const undo = useUndo(words);
+  const from = laterOf(stay.checkIn, today);
+  const { rooms } = useRoomNights(
+    from,
+    laterOf(stay.checkOut, addDays(from, 1)),
+  );
+
+  const { run } = useAction(async () => {
+    const date = !isOnline() && firstLostNight(stay, rooms, from);
+    if (date) {
+      return tellUndoRefusal(
+        { code: "room_full", details: { date } },
+        stay,
+        words,
+      );
+    }
+    if (await confirm(undoQuestion(stay, statusBefore(stay), words)))
+      await undo(stay);
+  });
+
+  return (
+    <Button
+      kind="secondary"
+      icon="undo"
+      label={t(`desk.undo.action.${stay.status}`)}
+      onPress={run}
+    />
+  );
+}
