@@ -23,6 +23,7 @@ function LaneName({ row, index }) {
         styles.lane,
         styles.name,
         kind === "room" && styles.heading,
+        tone && styles.warning,
         unit && styles.underHeading,
         unit && styles.namedLane,
         isLast && styles.lastLane,

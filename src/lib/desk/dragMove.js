@@ -1,6 +1,6 @@
 // What dragging a stay's bar to another row asks for. Dates never change, so only the row counts.
 import { laterOf } from "../../../rules/dates.js";
-import { fitIn } from "../../../rules/moveChoices.js";
+import { unitsAfterMove } from "../../../rules/moveChoices.js";
 
 /** The first night that a drag of this leg moves, or null if a guest in the house has slept them all. */
 export function movesFrom({ status, checkIn, checkOut }, today) {
@@ -30,7 +30,7 @@ export function dropOn({ room, unit }, drag) {
   const kept = held?.filter((name) => name !== drag.unit) ?? [];
   const unitNames = unit ? [...kept, unit] : [];
   const left = { roomId: drag.roomId, units: stay.units ?? 1 };
-  const { units } = fitIn(room, stay, left);
+  const units = unitsAfterMove(room, stay, left);
   const isPart = stay.movesIn || from > stay.checkIn;
   return {
     leg: { roomId: room.id, from, to, units },

@@ -16,6 +16,8 @@ export default StyleSheet.create({
   namedLane: { borderBottomColor: colors.border, borderBottomWidth: 1 },
   lastLane: { borderBottomColor: colors.line, borderBottomWidth: 1 },
   name: { alignItems: "center", paddingHorizontal: space.sm },
+  // "Unassigned" is one long word.
+  warning: { paddingRight: 0 },
   underHeading: { paddingLeft: space.lg },
   gap: { alignItems: "center", justifyContent: "center" },
   full: shaded,
