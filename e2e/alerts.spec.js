@@ -1,6 +1,7 @@
 import { addDays, todayIn } from "../rules/dates.js";
 import { startMailRelay } from "../test/support/mailRelay.js";
 import { startStandInChannel } from "../test/support/standInChannel.js";
+import { day, nights, openDetail } from "./deskSteps.js";
 import { button, heading } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
@@ -67,6 +68,66 @@ test("a channel's booking is announced in the open app, and the alert opens it",
   await expect
     .poll(() => notificationsOf(page))
     .toContainEqual({ title: "Test alert", path: "settings" });
+});
+
+test("an overbooking's alert stays until it is opened or dismissed, or the clash is gone", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom();
+  const feed = (await startStandInChannel(server)).addFeed();
+  const { id } = await owner.post("/channels", {
+    code: "agoda",
+    bookingFeed: { url: feed.url },
+  });
+  await owner.book(room, day(1), day(9));
+  function send(guestName, from, status = "confirmed") {
+    feed.publish(
+      nights(from, from + 1, {
+        id: guestName,
+        guestName,
+        status,
+        roomCode: "Ocean A",
+      }),
+    );
+    return owner.post(`/channels/${id}/sync?wait=true`);
+  }
+  const alert = page
+    .getByRole("alert")
+    .filter({ hasText: "A booking from Agoda overbooks a room" });
+  async function expectSeen() {
+    await expect(alert).toBeHidden();
+    await expect
+      .poll(async () => (await owner.get("/notices/unseen")).notice)
+      .toBeNull();
+  }
+
+  // It comes before this device has ever opened the app.
+  await send("Mina Seo", 1);
+  await page.clock.install();
+  await open("rooms");
+  await expect(alert).toContainText("Mina Seo · Ocean A");
+  await page.clock.fastForward("00:20");
+  await expect(alert).toBeVisible();
+  await page.reload();
+  await alert.getByRole("link").click();
+  await expect(page).toHaveURL(/\/app\/reservations\/[\w-]+$/);
+  await expectSeen();
+
+  await open("reservations");
+  await send("Jun Park", 3);
+  await send("Ara Lim", 5);
+  await expect(alert).toContainText(/Jun Park.*and 1 more/);
+  await openDetail(page, "Jun Park");
+  await expect(alert).toContainText("Ara Lim");
+  await send("Ara Lim", 5, "cancelled");
+  await expectSeen();
+
+  await send("Hana Yoo", 7);
+  await button(alert, "Dismiss this alert").click();
+  await expectSeen();
 });
 
 test("Settings says when notifications are blocked and no alert can arrive", async ({

@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { id } from "./fields.js";
+import { LIMITS } from "./limits.js";
 
 /** Kinds that are also mailed, because they cost money while they wait. */
 export const URGENT_NOTICE_KINDS = [
@@ -23,6 +25,10 @@ export const noticePreferencesSchema = z.strictObject(
     NOTICE_TOGGLES.map((toggle) => [toggle, z.boolean().optional()]),
   ),
 );
+
+export const seenSchema = z.object({
+  reservationIds: z.array(id).min(1).max(LIMITS.page),
+});
 
 export const withNoticeDefaults = (chosen) =>
   Object.fromEntries(

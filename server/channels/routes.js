@@ -13,6 +13,7 @@ import {
   removeMapping,
   updateMapping,
 } from "./mappings.js";
+import { openElsewhere } from "./openElsewhere.js";
 import { renewExportLink } from "./outbound/exportLink.js";
 import { shownChannel, shownChannels, shownMappings } from "./shown.js";
 import { mappingsOf } from "./stored.js";
@@ -30,6 +31,10 @@ export default async function channelRoutes(app) {
 
   app.get("/channels", { config: FOR_STAFF }, async ({ caller }) =>
     wholeList(await shownChannels(app, caller)),
+  );
+
+  app.get("/open-elsewhere", { config: FOR_STAFF }, async ({ caller }) =>
+    wholeList(await openElsewhere(app.db, caller.property)),
   );
 
   app.get("/channels/:id", byId, ({ caller, params }) =>

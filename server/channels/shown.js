@@ -2,17 +2,20 @@
 import { linkBase } from "../http/links.js";
 import { notFound } from "../http/refusal.js";
 import { isLocalHostname } from "../net/guard.js";
+import { listRooms } from "../rooms/rooms.js";
 import { catalogueEntry } from "./catalogue/index.js";
 import { FEED, INVENTORY, sourceStatesOf } from "./health.js";
+import { taskCounter } from "./openElsewhere.js";
 import { isClosedByHand } from "./outbound/byHand.js";
 import { exportPath, withExportToken } from "./outbound/exportLink.js";
-import { mailboxFailures } from "./sources/mailbox/failures.js";
+import { messageWaysOf } from "./sources/messages/ways.js";
 import {
   bookingFeedOf,
   liveChannels,
   mappingsOf,
   takesInventory,
 } from "./stored.js";
+import { exportStateOf, verdictOf } from "./verdict.js";
 
 function shownState(state) {
   const { checkedAt = null, goodAt = null, problem = null } = state ?? {};
@@ -27,7 +30,7 @@ function shownState(state) {
   };
 }
 
-/** One word for the channel's row, so that it is never a bare "connected". */
+/** What apps from before `verdict` show. It knows nothing of closures. */
 function healthOf(channel, links) {
   if (channel.status !== "connected") return channel.status;
   if (channel.sealedBookingFeed || links.length > 0) {
@@ -39,16 +42,22 @@ function healthOf(channel, links) {
 }
 
 /** A channel whose mail cannot be read is in error too, unless it has a fault of its own or is paused. */
-const withMailboxFailure = (channel, failures) =>
-  channel.status === "connected" && failures.has(channel.id)
-    ? { ...channel, ...failures.get(channel.id), status: "error" }
-    : channel;
+function withMailboxFailure(channel, { problem, channelIds }) {
+  const isCutOff = problem && channelIds.includes(channel.id);
+  if (channel.status !== "connected" || !isCutOff) return channel;
+  const { code: errorCode, message: lastError } = problem;
+  return { ...channel, status: "error", errorCode, lastError };
+}
 
-async function ownersView(app, channel) {
+async function ownersView(app, stored, { ways, roomNames, tasksOf }) {
+  const channel = withMailboxFailure(stored, ways.mailbox);
   const mappings = await mappingsOf(app.db, channel.id).execute();
   const states = await sourceStatesOf(app.db, channel.id);
   const links = mappings.filter((mapping) => mapping.sealedFeedUrl);
-  const rooms = mappings.filter((mapping) => mapping.roomId);
+  const listings = mappings
+    .filter((mapping) => mapping.roomId)
+    .map((it) => ({ ...it, roomName: roomNames.get(it.roomId) }));
+  const tasks = tasksOf(channel.id);
   const feed = bookingFeedOf(app, channel);
   const problems = [...states.values()].flatMap((it) => it.problem ?? []);
   const readTimes = mappings.flatMap((mapping) => mapping.exportReadAt ?? []);
@@ -63,16 +72,17 @@ async function ownersView(app, channel) {
     externalAccount: channel.externalAccount,
     commissionPct: channel.commissionPct,
     status: channel.status,
+    ...verdictOf(channel, { ...ways, listings, states, tasks }),
     health: healthOf(channel, links),
     lastSyncAt: channel.lastSyncAt,
     lastMessageAt: channel.lastMessageAt,
     lastError: channel.lastError,
     errorCode: errorCode ?? null,
-    roomCount: new Set(rooms.map((it) => it.roomId)).size,
+    roomCount: new Set(listings.map((it) => it.roomId)).size,
     linkCount: links.length,
     failingLinkCount: links.filter(({ id }) => states.get(id)?.problem).length,
     exportReadAt: readTimes.sort().at(-1) ?? null,
-    closesByHand: (rooms.length > 0 ? rooms : [{}]).some((mapping) =>
+    closesByHand: (listings.length > 0 ? listings : [{}]).some((mapping) =>
       isClosedByHand(channel, mapping),
     ),
     takesRates: takesInventory(channel),
@@ -88,7 +98,7 @@ async function ownersView(app, channel) {
 }
 
 /** The property's channels, or the one with `id`. Staff get no commission, link or health. */
-export async function shownChannels(app, { propertyId, role }, id) {
+export async function shownChannels(app, { propertyId, property, role }, id) {
   const channels = await liveChannels(app.db)
     .where("propertyId", "=", propertyId)
     .$if(Boolean(id), (query) => query.where("id", "=", id))
@@ -96,12 +106,13 @@ export async function shownChannels(app, { propertyId, role }, id) {
     .orderBy("code")
     .execute();
   if (role === "owner") {
-    const failures = await mailboxFailures(app.db, propertyId);
-    return Promise.all(
-      channels.map((channel) =>
-        ownersView(app, withMailboxFailure(channel, failures)),
-      ),
-    );
+    const rooms = await listRooms(app.db, propertyId);
+    const around = {
+      ways: await messageWaysOf(app.db, propertyId),
+      roomNames: new Map(rooms.map((room) => [room.id, room.name])),
+      tasksOf: await taskCounter(app.db, property),
+    };
+    return Promise.all(channels.map((it) => ownersView(app, it, around)));
   }
   return channels.map(({ id, code, displayName, status }) => ({
     id,
@@ -140,6 +151,7 @@ export async function shownMappings(request, mappings) {
       link: sealedFeedUrl && shownState(states.get(id)),
       exportUrl: roomId && base + exportPath(app, mapping),
       exportReadAt: mapping.exportReadAt,
+      exportState: roomId && exportStateOf(mapping),
       exportIsLocal,
       closesByHand: Boolean(roomId) && isClosedByHand(channel, mapping),
     };

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { URGENT_NOTICE_KINDS } from "../../rules/notices.js";
-import { channelsById, shownReservation } from "../reservations/stored.js";
+import { factsAbout } from "./facts.js";
+import { forgetSeen } from "./unseen.js";
 import { mailUrgentNotice } from "./urgentMail.js";
 
 // More than this many at once is an import, and makes one notice.
@@ -31,21 +32,10 @@ function collapse(notices) {
 }
 
 /** A notice keeps the names and dates of its moment. */
-async function factsAbout({ trx, property }, { reservationId, channelId }) {
-  if (reservationId) {
-    const stay = await shownReservation(trx, property.id, reservationId);
-    const { guestName, roomName, checkIn, checkOut, channelCode, channelName } =
-      stay;
-    return { guestName, roomName, checkIn, checkOut, channelCode, channelName };
-  }
-  const channel = (await channelsById(trx, property.id)).get(channelId);
-  return { channelCode: channel?.code, channelName: channel?.displayName };
-}
-
 async function storeNotices(change, notices) {
   for (const notice of collapse(notices)) {
     const { kind, reservationId = null, channelId = null } = notice;
-    const facts = await factsAbout(change, notice);
+    const facts = await factsAbout(change.trx, change.property.id, notice);
     const details = { ...facts, ...notice.details };
     await change.trx
       .insertInto("notices")
@@ -73,6 +63,8 @@ async function storeNotices(change, notices) {
  * and raises what gathered there in the last.
  */
 export function raiseNotice(change, notice) {
+  if (notice.kind === "overbooked")
+    change.beforeCommit(forgetSeen, notice.reservationId);
   if (change.heldNotices) change.heldNotices.push(notice);
   else change.beforeCommit(storeNotices, notice);
 }

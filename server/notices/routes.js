@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { DAY_MS, MINUTE_MS } from "../../rules/dates.js";
-import { noticePreferencesSchema } from "../../rules/notices.js";
+import { noticePreferencesSchema, seenSchema } from "../../rules/notices.js";
 import { FOR_STAFF } from "../accounts/access.js";
 import { pageQuery } from "../http/schemas.js";
 import { sendDueMail } from "../mail/outbox.js";
@@ -11,6 +11,7 @@ import {
   preferencesOf,
   savePreferences,
 } from "./notices.js";
+import { markSeen, unseenOverbookings } from "./unseen.js";
 import { noticeMail } from "./urgentMail.js";
 
 const listQuery = z.object({
@@ -30,6 +31,19 @@ export default async function noticeRoutes(app) {
     "/notices",
     { config, schema: { querystring: listQuery } },
     ({ caller, query }) => listNotices(app.db, caller, query),
+  );
+
+  app.get("/notices/unseen", { config }, ({ caller }) =>
+    unseenOverbookings(app.db, caller),
+  );
+
+  app.post(
+    "/notices/seen",
+    { config, schema: { body: seenSchema } },
+    async ({ caller, body }, reply) => {
+      await markSeen(app, caller, body.reservationIds);
+      return reply.code(204).send();
+    },
   );
 
   app.get("/notices/preferences", { config }, ({ caller }) =>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import NavigationButton from "../navigation/NavigationButton";
 import styles from "../styles/Screen.styles";
 import { headerGradient } from "../styles/theme";
+import OverbookedBar from "./alerts/OverbookedBar";
 import OfflineBanner from "./offline/OfflineBanner";
 import Text from "./Text";
 
@@ -34,6 +35,7 @@ export default function Screen({ title, subtitle, actions, children }) {
         </View>
       </LinearGradient>
       <OfflineBanner />
+      <OverbookedBar />
       <View role="main" style={[styles.body, sides]}>
         {children}
       </View>

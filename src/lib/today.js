@@ -30,6 +30,13 @@ function onEachMinute(listener) {
   };
 }
 
+/** The start of this minute, for what goes by the clock alone. */
+export const useMinute = () =>
+  useSyncExternalStore(
+    onEachMinute,
+    () => Date.now() - (Date.now() % MINUTE_MS),
+  );
+
 export const useProperty = () => useSession()?.property ?? PROPERTY_DEFAULTS;
 
 /** The date at the property, wherever the device is. */

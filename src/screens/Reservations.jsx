@@ -10,10 +10,12 @@ import DateStrip from "../components/reservations/DateStrip";
 import DeskTiles from "../components/reservations/DeskTiles";
 import DoubtCount from "../components/reservations/DoubtCount";
 import FilterChips from "../components/reservations/FilterChips";
+import OpenElsewhere from "../components/reservations/OpenElsewhere";
 import SearchBox from "../components/reservations/SearchBox";
 import StayDetail from "../components/reservations/StayDetail";
 import StayList from "../components/reservations/StayList";
 import Screen from "../components/Screen";
+import { useSeenOnOpening } from "../lib/alerts/unseen";
 import { filterFromParams } from "../lib/desk/stayFilter";
 import { useFormat } from "../lib/format";
 import { useNotSaved } from "../lib/offline/useWrites";
@@ -32,6 +34,7 @@ export default function Reservations({ navigation, route }) {
   const hasPane = useWindowDimensions().width >= DETAIL_BESIDE_FROM;
   const [search, setSearch] = useState("");
   const [openId, setOpenId] = useState(null);
+  useSeenOnOpening(openId);
 
   // Filters live in the address, so that other screens can link to them. A guest's name does not.
   const { from, to, channel, status, tile } = filterFromParams(route.params);
@@ -70,6 +73,7 @@ export default function Reservations({ navigation, route }) {
             navigation.setParams({ ...NO_FILTER, tile: name })
           }
         />
+        <OpenElsewhere />
         <DoubtCount />
         <DateStrip from={from} to={to} onPick={pickDate} />
       </View>

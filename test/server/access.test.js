@@ -38,7 +38,10 @@ const STAFF = [
   "GET /inbox",
   "POST /inbox/{id}/resolve",
   "GET /events",
+  "GET /open-elsewhere",
   "GET /notices",
+  "GET /notices/unseen",
+  "POST /notices/seen",
   "GET /notices/preferences",
   "PUT /notices/preferences",
 ];

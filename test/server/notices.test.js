@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS } from "../../rules/dates.js";
 import { on, openChannelDesk } from "../support/channelDesk.js";
+import { addOwner } from "../support/desk.js";
 import { startMailRelay } from "../support/mailRelay.js";
 
 const BOOKING = on("07-10/07-12", {
@@ -61,4 +62,62 @@ test("toggles hide a kind and stop its mail", async (t) => {
 
   await desk.post("/notices/mail/test");
   assert.match(relay.received[0].subject, /Test alert/);
+});
+
+const unseenBy = async (client) =>
+  (await client.get("/notices/unseen")).reservationIds;
+
+test("an overbooking stays unseen for each member until they see it, and a new clash is news again", async (t) => {
+  const desk = await openChannelDesk(t);
+  const staff = await desk.addStaff();
+  const feed = await desk.feed();
+  await desk.book(desk.room, "2027-07-11", "2027-07-13");
+  await feed.send(BOOKING);
+  const { id } = await desk.arriving("07-10");
+  const { notice } = await desk.get("/notices/unseen");
+  assert.deepEqual(
+    [notice.kind, notice.reservationId, notice.details.checkIn],
+    ["overbooked", id, "2027-07-10"],
+  );
+
+  const neighbour = await addOwner(desk.app);
+  await neighbour.post("/notices/seen", { reservationIds: [id] });
+  assert.deepEqual(await unseenBy(neighbour), []);
+  await staff.post("/notices/seen", { reservationIds: [id] });
+  await staff.post("/notices/seen", { reservationIds: [id] });
+  assert.deepEqual([await unseenBy(desk), await unseenBy(staff)], [[id], []]);
+
+  await feed.send({ ...BOOKING, checkOut: "2027-07-11" });
+  assert.deepEqual(await desk.get("/notices/unseen"), {
+    reservationIds: [],
+    notice: null,
+  });
+  await feed.send({ ...BOOKING, checkOut: "2027-07-13" });
+  assert.deepEqual([await unseenBy(desk), await unseenBy(staff)], [[id], [id]]);
+
+  await staff.put("/notices/preferences", { overbooked: false });
+  assert.deepEqual(await unseenBy(staff), []);
+  desk.clock.set("2027-07-13T00:00:00+09:00");
+  assert.deepEqual(await unseenBy(desk), []);
+});
+
+test("overbookings that came as one notice stay unseen one by one", async (t) => {
+  const desk = await openChannelDesk(t);
+  const feed = await desk.feed();
+  await desk.book(desk.room, "2027-07-10", "2027-07-20");
+  const days = [14, 13, 12, 11, 10];
+  await feed.send(
+    ...days.map((day) => on(`07-${day}/07-${day + 1}`, { id: `B${day}` })),
+  );
+  const brief = async () => {
+    const { checkIn, count } = (await desk.get("/notices/unseen")).notice
+      .details;
+    return [checkIn, count];
+  };
+  assert.deepEqual(await brief(), ["2027-07-10", 5]);
+
+  await feed.send({ id: "B10", status: "cancelled" });
+  const { id } = await desk.arriving("07-11");
+  await desk.post("/notices/seen", { reservationIds: [id] });
+  assert.deepEqual(await brief(), ["2027-07-12", 3]);
 });

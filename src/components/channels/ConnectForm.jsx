@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useChannelName } from "../../lib/api/catalogue";
+import { mayOfferNoLink } from "../../lib/channels/links";
 import { useConnectForm } from "../../lib/channels/useConnectForm";
 import { guideSteps } from "../../lib/channels/words";
 import Button from "../Button";
@@ -13,7 +14,8 @@ import TextField from "../fields/TextField";
 import Page from "../Page";
 import Fact from "./Fact";
 import FeedFields from "./FeedFields";
-import LinkField from "./LinkField";
+import NoLinkNote from "./NoLinkNote";
+import RoomLink from "./RoomLink";
 import Steps from "./Steps";
 import TermsFields from "./TermsFields";
 
@@ -38,22 +40,18 @@ export default function ConnectForm({ entry, rooms }) {
   const isByHand =
     way === "message" && (entry.closesByHand || entry.code === "other");
 
-  const roomField = ({ id, name: room }) =>
+  const mayLackLink = rooms.filter((room) => mayOfferNoLink(entry.code, room));
+
+  const roomField = (room) =>
     way === "calendar" ? (
-      <LinkField
-        key={id}
-        form={form}
-        name={`mappings.${id}.feedUrl`}
-        code={entry.code}
-        label={t("channels.form.linkOf", { room })}
-      />
+      <RoomLink key={room.id} form={form} code={entry.code} room={room} />
     ) : (
       <TextField
-        key={id}
+        key={room.id}
         form={form}
-        name={`mappings.${id}.externalRoomCode`}
+        name={`mappings.${room.id}.externalRoomCode`}
         kind="code"
-        label={t("channels.form.codeOf", { room })}
+        label={t("channels.form.codeOf", { room: room.name })}
       />
     );
 
@@ -103,6 +101,9 @@ export default function ConnectForm({ entry, rooms }) {
         subtitle={t(`channels.form.roomsHint.${way}`)}
       >
         {way === "calendar" && <Steps steps={guideSteps(entry.code, "find")} />}
+        {way === "calendar" && mayLackLink.length > 0 && (
+          <NoLinkNote rooms={mayLackLink} />
+        )}
         {rooms.map(roomField)}
       </Card>
       <Card title={t("channels.form.terms")}>

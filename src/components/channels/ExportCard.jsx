@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
 import { useFormat } from "../../lib/format";
+import { useMinute } from "../../lib/today";
 import styles from "../../styles/channels/Section.styles";
 import Banner from "../Banner";
 import Card from "../Card";
@@ -12,15 +13,24 @@ import Fact from "./Fact";
 import RenewButton from "./RenewButton";
 import Steps from "./Steps";
 
+const LOOKS = {
+  read: { icon: "check-circle-outline", tone: "success" },
+  read_long_ago: { icon: "alert-outline", tone: "warning" },
+  unread: { icon: "timer-sand", tone: "warning" },
+};
+
 /** Our calendar link for each mapped room, which the channel reads to close sold nights. */
 export default function ExportCard({ channel, name, mappings, rooms }) {
   const { t } = useTranslation();
   const format = useFormat();
+  useMinute();
   const { renewExportLink } = useChannelWrites();
   const exported = mappings.filter((mapping) => mapping.exportUrl);
   if (exported.length === 0) return null;
 
-  function rowOf({ id, roomId, externalRoomCode, exportUrl, exportReadAt }) {
+  function rowOf(mapping) {
+    const { id, roomId, externalRoomCode, exportUrl } = mapping;
+    const { exportState, exportReadAt } = mapping;
     const roomName = rooms.find((it) => it.id === roomId)?.name;
     const room = [...new Set([roomName, externalRoomCode])].join(" · ");
     return (
@@ -31,18 +41,12 @@ export default function ExportCard({ channel, name, mappings, rooms }) {
         />
         <Row>
           <View style={styles.words}>
-            {exportReadAt ? (
-              <Fact icon="check-circle-outline" tone="success">
-                {t("channels.export.read", {
-                  channel: name,
-                  age: format.age(exportReadAt),
-                })}
-              </Fact>
-            ) : (
-              <Fact icon="timer-sand" tone="warning">
-                {t("channels.export.unread", { channel: name })}
-              </Fact>
-            )}
+            <Fact {...LOOKS[exportState]}>
+              {t(`channels.export.${exportState}`, {
+                channel: name,
+                age: exportReadAt && format.age(exportReadAt),
+              })}
+            </Fact>
           </View>
           <RenewButton
             name={room}
@@ -66,7 +70,7 @@ export default function ExportCard({ channel, name, mappings, rooms }) {
           message={t("channels.local.export", { channel: name })}
         />
       )}
-      {exported.some((mapping) => !mapping.exportReadAt) && (
+      {exported.some((mapping) => mapping.exportState !== "read") && (
         <Steps steps={guideSteps(channel.code, "give", name)} />
       )}
       {exported.map(rowOf)}

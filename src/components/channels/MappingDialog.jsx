@@ -2,6 +2,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { mappingSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
+import { mayOfferNoLink } from "../../lib/channels/links";
 import { guideSteps } from "../../lib/channels/words";
 import { confirm } from "../../lib/feedback";
 import { useForm } from "../../lib/form";
@@ -10,6 +11,7 @@ import TextField from "../fields/TextField";
 import FormDialog from "../FormDialog";
 import ActionButton from "./ActionButton";
 import LinkField from "./LinkField";
+import NoLinkNote from "./NoLinkNote";
 import Steps from "./Steps";
 
 /** Adds or edits a mapping; a `mapping` without an id holds the starting values. */
@@ -33,6 +35,7 @@ export default function MappingDialog({
   });
   const chosenId = useWatch({ control: form.control, name: "roomId" });
   const isRoom = chosenId !== null;
+  const chosen = rooms.find((room) => room.id === chosenId);
 
   /** Another room changes reservations, so it is said and agreed to first. */
   async function confirmAndSave() {
@@ -79,6 +82,9 @@ export default function MappingDialog({
       />
       {isRoom && takesLinks && (
         <>
+          {mayOfferNoLink(channel.code, chosen) && !feedUrl && (
+            <NoLinkNote rooms={[chosen]} />
+          )}
           <LinkField
             form={form}
             name="feedUrl"

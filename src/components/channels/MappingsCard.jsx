@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { mayOfferNoLink } from "../../lib/channels/links";
 import styles from "../../styles/channels/Section.styles";
 import Button from "../Button";
 import Card from "../Card";
@@ -8,6 +10,7 @@ import Row from "../Row";
 import Text from "../Text";
 import Fact from "./Fact";
 import MappingDialog from "./MappingDialog";
+import NoLinkNote from "./NoLinkNote";
 import SourceState from "./SourceState";
 
 /** Which of the channel's products is which room, with each one's calendar link. */
@@ -19,9 +22,18 @@ export default function MappingsCard({
   rooms,
 }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [editing, setEditing] = useState(null);
   const unsold = rooms.filter(
     ({ id }) => !mappings.some((it) => it.roomId === id),
+  );
+  const { findings } = channel.bookingsIn;
+  const needsLink = findings.find(({ state }) => state === "no_link");
+  const withoutLink = rooms.filter(
+    (room) =>
+      mayOfferNoLink(channel.code, room) &&
+      !channel.bookingFeed &&
+      !mappings.some((it) => it.roomId === room.id && it.feedUrl),
   );
 
   function add() {
@@ -49,7 +61,7 @@ export default function MappingsCard({
             </Text>
           )}
           {link ? <SourceState source={link} /> : null}
-          {roomId && channel.health === "needs_link" ? (
+          {!link && needsLink?.rooms?.includes(title) ? (
             <Fact icon="link-variant-off" tone="warning">
               {t("channels.link.none")}
             </Fact>
@@ -80,9 +92,15 @@ export default function MappingsCard({
         <Text variant="caption">{t("channels.mapping.wrongRoom")}</Text>
       )}
       {mappings.map(rowOf)}
+      {withoutLink.length > 0 && (
+        <NoLinkNote
+          rooms={withoutLink}
+          onSetUp={() => navigation.navigate("MessagesSetup")}
+        />
+      )}
       <Row>
         <Button
-          kind={channel.health === "needs_link" ? "primary" : "secondary"}
+          kind={channel.roomCount === 0 ? "primary" : "secondary"}
           icon="plus"
           label={t(
             takesLinks

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { foundText, syncProblemText } from "../../lib/channels/words";
 import { useFormat } from "../../lib/format";
+import { useMinute } from "../../lib/today";
 import Fact from "./Fact";
 
 /** How the last read of one calendar link or feed went. */
@@ -9,6 +10,7 @@ export default function SourceState({
 }) {
   const { t } = useTranslation();
   const format = useFormat();
+  useMinute();
   if (problem) {
     const retry = t("channels.link.retryAt", { when: format.instant(retryAt) });
     return (

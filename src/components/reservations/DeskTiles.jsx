@@ -1,5 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { useOpenElsewhere } from "../../lib/api/openElsewhere";
+import { useShowOpen } from "../../lib/channels/useShowOpen";
 import { TILES } from "../../lib/desk/stayFilter";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
 import { useToday } from "../../lib/today";
@@ -15,6 +17,8 @@ export default function DeskTiles({ selected, onSelect }) {
   const known = useKnownStays();
   // These may lie beyond the snapshot, so they are counted from their own list.
   const attention = useStayList(NEEDING_ATTENTION);
+  const open = useOpenElsewhere();
+  const { showTasks, showUnmapped } = useShowOpen();
   const counts = useMemo(
     () =>
       TODAYS.map(
@@ -24,26 +28,34 @@ export default function DeskTiles({ selected, onSelect }) {
     [known, today],
   );
 
-  const tile = (name, value, tone) => (
+  const tile = (name, value, more) => (
     <Tile
       key={name}
       label={t(`desk.tile.${name}`)}
       value={value}
-      tone={tone}
       selected={selected === name}
       onPress={() => onSelect(selected === name ? undefined : name)}
+      {...more}
     />
   );
-  const urgent = attention.stays.length;
+
+  const urgent = attention.stays.length + (open?.urgent ?? 0);
+  // No zero until the server has said that nothing is open elsewhere.
+  const shown = urgent > 0 || open ? urgent : "–";
+  // With no stay to list, the tile leads to what it counts.
+  const leadsAway =
+    attention.stays.length === 0 && urgent > 0 && selected !== "attention";
 
   return (
     <Row equal>
       {TODAYS.map((name, index) => tile(name, counts[index]))}
-      {tile(
-        "attention",
-        attention.hasMore ? `${urgent}+` : urgent,
-        urgent ? "danger" : undefined,
-      )}
+      {tile("attention", attention.hasMore ? `${urgent}+` : shown, {
+        tone: urgent ? "danger" : undefined,
+        ...(leadsAway && {
+          onPress: () =>
+            open.toClose ? showTasks() : showUnmapped(open.unmapped),
+        }),
+      })}
     </Row>
   );
 }

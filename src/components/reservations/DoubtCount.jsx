@@ -4,12 +4,9 @@ import { laterOf } from "../../../rules/dates.js";
 import { useDoubts } from "../../lib/api/reservations";
 import { useSession } from "../../lib/session";
 import { useToday } from "../../lib/today";
-import styles from "../../styles/reservations/DoubtCount.styles";
-import { tones } from "../../styles/theme";
+import { doubtLook } from "../../styles/theme";
 import { DOUBT_ICON } from "../../styles/toneIcons";
-import Icon from "../Icon";
-import Text from "../Text";
-import Touchable from "../Touchable";
+import CountRow from "./CountRow";
 
 /** Shown only while doubt holds nights. Staff see no questions, so it takes them to the calendar. */
 export default function DoubtCount() {
@@ -30,12 +27,12 @@ export default function DoubtCount() {
   }
 
   return (
-    <Touchable role="link" onPress={open} style={styles.row}>
-      <Icon name={DOUBT_ICON} color={tones.warning.solid} />
-      <Text variant="label" tone="warning" style={styles.words}>
-        {t("desk.doubt.count", { count: doubts.length })}
-      </Text>
-      <Icon name="chevron-right" color={tones.warning.solid} />
-    </Touchable>
+    <CountRow
+      icon={DOUBT_ICON}
+      tone="warning"
+      label={t("desk.doubt.count", { count: doubts.length })}
+      onPress={open}
+      style={doubtLook}
+    />
   );
 }

@@ -17,7 +17,9 @@ const joined = (parts, between) => parts.filter(Boolean).join(between);
 /** The path under /app/ that settles the notice; null where staff can do nothing. */
 function pathOf({ kind, reservationId, channelId, details }, isOwner) {
   if (kind === "bulk") return "reservations";
-  if (kind === "close_by_hand") return "inbox";
+  if (kind === "close_by_hand") return "inbox?kind=close_by_hand";
+  if (kind === "overbooked" && details.count)
+    return isOwner ? "inbox?kind=overbooked" : "reservations?tile=attention";
   if (reservationId && !(details.count && isOwner))
     return `reservations/${reservationId}`;
   if (!isOwner) return null;
@@ -25,7 +27,7 @@ function pathOf({ kind, reservationId, channelId, details }, isOwner) {
   return channelId ? `channels/${channelId}` : "channels/messages";
 }
 
-/** A notice in the reader's language: `{ id, title, facts, advice, tone, icon, path }`. */
+/** A notice in the reader's language: `{ id, kind, title, facts, advice, tone, icon, path }`. */
 export function describeNotice(notice, { format, isOwner, nameOf }) {
   const { id, kind, details } = notice;
   const { guestName, roomName, checkIn, checkOut, count, errorCode } = details;
@@ -49,6 +51,7 @@ export function describeNotice(notice, { format, isOwner, nameOf }) {
   ];
   return {
     id,
+    kind,
     ...LOOKS[kind],
     title: channel ? t(`from.${kind}`, { channel }) : t(`titles.${kind}`),
     facts: joined(lines, "\n"),

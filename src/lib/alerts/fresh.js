@@ -55,11 +55,15 @@ async function alertsFor(notices, { property, isOwner }) {
 
 async function check(session) {
   const alerts = await alertsFor(await takeFresh(session), session);
-  for (const { id, title, facts, advice, path } of alerts) {
+  for (const { id, kind, title, facts, advice, path } of alerts) {
     const body = [facts, advice].filter(Boolean).join("\n");
-    await showNotification({ id, title, body, path: path ?? "alerts" }).catch(
-      () => {},
-    );
+    await showNotification({
+      id,
+      title,
+      body,
+      path: path ?? "alerts",
+      stays: kind === "overbooked",
+    }).catch(() => {});
   }
   return alerts;
 }

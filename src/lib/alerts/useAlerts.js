@@ -1,5 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
+import { AccessibilityInfo } from "react-native";
 import { openPath } from "../../navigation/linking";
 import { startBackgroundCheck } from "../device/backgroundCheck";
 import { onNotificationOpened } from "../device/notifications";
@@ -8,7 +9,12 @@ import { i18n } from "../i18n";
 import { raiseFreshAlerts } from "./fresh";
 
 async function tellOfFresh(session) {
-  const alerts = await raiseFreshAlerts(session);
+  const fresh = await raiseFreshAlerts(session);
+  // An overbooking has a bar that stays, in place of a toast.
+  const overbooking = fresh.findLast(({ kind }) => kind === "overbooked");
+  if (overbooking)
+    AccessibilityInfo.announceForAccessibility(overbooking.title);
+  const alerts = fresh.filter(({ kind }) => kind !== "overbooked");
   if (alerts.length > 0) {
     const { title, facts, tone, path } = alerts.at(-1);
     const target = alerts.length === 1 && path ? path : "alerts";

@@ -1,19 +1,34 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { MINUTE_MS } from "../../../rules/dates.js";
+import { useMinute } from "../today";
 import { api } from "./client";
 
 // These calls wait for other people's servers; an early timeout would read as being offline.
 export const PATIENTLY = { timeoutMs: 2 * MINUTE_MS };
 
-// A poll that finds nothing new sends no live event, yet moves "last synced".
+// A poll that finds nothing new sends no live event, yet moves "last synced". A verdict changes by the clock too.
 const KEEP_FRESH = { refetchInterval: MINUTE_MS, meta: { topics: ["rooms"] } };
+const VERDICT_LIFE_MS = 3 * MINUTE_MS;
 
-export const useChannels = () =>
-  useQuery({
-    queryKey: ["channels", "list"],
-    queryFn: async () => (await api.get("/channels")).items,
-    ...KEEP_FRESH,
+const CHANNELS = {
+  queryKey: ["channels", "list"],
+  queryFn: async () => (await api.get("/channels")).items,
+  ...KEEP_FRESH,
+  // A verdict counts the channel's tasks in the Inbox.
+  meta: { topics: ["rooms", "inbox"] },
+};
+
+export const useChannels = () => useQuery(CHANNELS);
+
+/** Whether the channels on screen are too old to vouch for. It renders each minute, which keeps ages right. */
+export function useHasLapsed() {
+  const { dataUpdatedAt } = useQuery({
+    ...CHANNELS,
+    refetchOnMount: false,
+    refetchInterval: false,
   });
+  return useMinute() - dataUpdatedAt > VERDICT_LIFE_MS;
+}
 
 export const useMappings = (channelId) =>
   useQuery({

@@ -2,12 +2,13 @@ import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
 import { useForm } from "../form";
+import { mayOfferNoLink } from "./links";
 
 const connectSchema = newChannelSchema
   .required({ commissionPct: true })
   .extend({ mappings: z.record(z.string(), mappingSchema) });
 
-/** A room whose link or code is left empty is not sold on the channel. */
+/** A room whose link or code is left empty is not sold on the channel, unless the owner says that it has no link. */
 function mappingsOf(way, typed, rooms) {
   const filled = rooms.flatMap(({ id: roomId, name }) => {
     const { feedUrl = "", externalRoomCode = "" } = typed[roomId] ?? {};
@@ -15,7 +16,9 @@ function mappingsOf(way, typed, rooms) {
       way === "calendar"
         ? [feedUrl, { externalRoomCode: name, feedUrl }]
         : [externalRoomCode, { externalRoomCode }];
-    return text.trim() ? [[roomId, { roomId, ...mapping }]] : [];
+    const isSold =
+      text.trim() || (way === "calendar" && typed[roomId]?.isSoldWithoutLink);
+    return isSold ? [[roomId, { roomId, ...mapping }]] : [];
   });
   return Object.fromEntries(filled);
 }
@@ -49,9 +52,13 @@ export function useConnectForm({ entry, rooms, onConnected }) {
       commissionPct: entry.commissionPct,
       bookingFeed: { url: "", token: "" },
       mappings: Object.fromEntries(
-        rooms.map(({ id, name }) => [
-          id,
-          { externalRoomCode: name, feedUrl: "" },
+        rooms.map((room) => [
+          room.id,
+          {
+            externalRoomCode: room.name,
+            feedUrl: "",
+            isSoldWithoutLink: mayOfferNoLink(entry.code, room),
+          },
         ]),
       ),
     },

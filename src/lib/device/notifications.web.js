@@ -7,7 +7,7 @@ export async function notificationPermission() {
 
 export const askForNotifications = () => Notification.requestPermission();
 
-export async function showNotification({ id, title, body, path }) {
+export async function showNotification({ id, title, body, path, stays }) {
   if ((await notificationPermission()) !== "granted") return false;
   const worker = await navigator.serviceWorker.getRegistration("/app/");
   if (!worker?.active) return false;
@@ -15,6 +15,7 @@ export async function showNotification({ id, title, body, path }) {
   await worker.showNotification(title, {
     body,
     tag: id,
+    requireInteraction: Boolean(stays),
     icon: "/app/icons/192.png",
     data: { path },
   });

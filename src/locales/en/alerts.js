@@ -4,6 +4,7 @@ export default {
   empty: "When a channel books, changes or cancels a stay, it shows here.",
   choose: "Choose alerts",
   open: "Open",
+  dismiss: "Dismiss this alert",
   titles: {
     booked: "A new booking arrived",
     changed: "A booking was changed",

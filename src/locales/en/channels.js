@@ -1,8 +1,10 @@
 import { SYNC_PROBLEMS } from "../../../rules/channels.js";
+import findings from "./channelFindings";
 import guides from "./channelGuides";
 import { forwarding, mailbox, mailboxErrors } from "./channelMessages";
 
 export default {
+  findings,
   guides,
   forwarding,
   mailbox,
@@ -23,24 +25,38 @@ export default {
   commissionOf: "{{percent}}% commission",
   roomCount_one: "1 room",
   roomCount_other: "{{count}} rooms",
-  lastSync: "Last synced {{age}}",
-  lastMessage: "Last message {{age}}",
   closesByHand: "Close dates by hand",
   closesByLink: "Dates close by link",
-  health: {
-    synced: "Connected",
-    receiving_messages: "Connected",
-    waiting_for_sync: "Waiting",
-    waiting_for_message: "Waiting",
-    needs_link: "No link",
+  verdict: {
+    working: "Connected",
+    attention: "Needs a look",
     error: "Error",
     paused: "Paused",
+    unknown: "Not known",
   },
-  healthMeans: {
-    waiting_for_sync: "Waiting for the first sync",
-    waiting_for_message: "Waiting for the first message",
-    needs_link: "Waiting for the first message, or for a calendar link",
-    paused: "Nothing is fetched, and its messages wait in the Inbox",
+  lapsed:
+    "This may be out of date, because the server has not answered for a while.",
+  bookingsIn: "Bookings in",
+  closuresOut: "Closing sold dates",
+  moreRooms: "{{named}} and {{more}} more",
+  seeDates: "See the dates",
+  setUpMessages: "Set up mail and app pushes",
+  elsewhere: {
+    toClose_one: "1 date range to close on a channel",
+    toClose_other: "{{count}} date ranges to close on channels",
+    toReopen_one: "1 date range to reopen on a channel",
+    toReopen_other: "{{count}} date ranges to reopen on channels",
+    andReopen: "{{count}} to reopen",
+    unmapped: "Sold dates may still be open on",
+    tellOwner:
+      "Nothing closes sold dates on this channel. Close them there by hand, and tell the owner.",
+  },
+  noLink: {
+    title: "Booking.com may offer no calendar link for {{rooms}}",
+    means:
+      "That is usual for a room with several units. Its bookings then come by mail and by the pushes of the Pulse app, and you close sold dates by hand.",
+    next: "Leave the link empty, and set those up after saving.",
+    sold: "{{room}} is sold there without a link",
   },
   layouts: {
     title: "Messages that the app has learnt",
@@ -71,12 +87,6 @@ export default {
   },
   closing: {
     byHand: "Close sold dates there by hand. The Inbox tells you which.",
-    byHandUnmapped:
-      "Close sold dates there by hand. Map its rooms to be told which.",
-    pushed: "Sold dates and rates are sent to it at once",
-    linkRead: "It last read our calendar {{age}}",
-    linkUnread:
-      "It has not read our calendar yet, so dates sold elsewhere are still open there",
   },
   routes: {
     calendar: "Calendar link",
@@ -213,6 +223,7 @@ export default {
       "{{channel}} reads our link only every 1 to 3 hours, and can still sell the room in between. For a busy date, close it there yourself too.",
     linkOf: "Our link for {{room}}",
     read: "{{channel}} read it {{age}}",
+    read_long_ago: "{{channel}} last read it {{age}}, which is too long ago",
     unread: "{{channel}} has not read it yet",
     renewMeans:
       "The old link stops working at once. Until you give {{channel}} the new one, dates sold elsewhere stay open there.",

@@ -4,6 +4,7 @@ export default {
   empty: "채널에서 예약이 들어오거나 바뀌거나 취소되면 여기에 알려 드립니다.",
   choose: "알림 설정",
   open: "보기",
+  dismiss: "알림 닫기",
   titles: {
     booked: "새 예약이 들어왔습니다",
     changed: "예약이 변경되었습니다",

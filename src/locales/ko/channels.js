@@ -1,7 +1,9 @@
+import findings from "./channelFindings";
 import guides from "./channelGuides";
 import { forwarding, mailbox, mailboxErrors } from "./channelMessages";
 
 export default {
+  findings,
   guides,
   forwarding,
   mailbox,
@@ -48,24 +50,35 @@ export default {
   notARoom: "객실 아님",
   commissionOf: "수수료 {{percent}}%",
   roomCount: "객실 {{count}}개",
-  lastSync: "마지막 동기화 {{age}}",
-  lastMessage: "마지막 문자·메일 {{age}}",
   closesByHand: "직접 방막기",
   closesByLink: "자동 방막기",
-  health: {
-    synced: "연결됨",
-    receiving_messages: "연결됨",
-    waiting_for_sync: "대기 중",
-    waiting_for_message: "대기 중",
-    needs_link: "링크 없음",
+  verdict: {
+    working: "연결됨",
+    attention: "확인 필요",
     error: "오류",
     paused: "일시 중지",
+    unknown: "확인 불가",
   },
-  healthMeans: {
-    waiting_for_sync: "첫 동기화를 기다리는 중입니다",
-    waiting_for_message: "첫 예약 문자·메일을 기다리는 중입니다",
-    needs_link: "달력 링크를 넣거나 첫 예약 메일이 와야 예약이 들어옵니다",
-    paused: "예약을 가져오지 않고, 들어온 문자는 ‘확인할 일’에 보관합니다",
+  lapsed: "한동안 서버와 연결되지 않아 지금 상태와 다를 수 있습니다.",
+  bookingsIn: "예약 받기",
+  closuresOut: "방막기",
+  moreRooms: "{{named}} 외 {{more}}개",
+  seeDates: "날짜 보기",
+  setUpMessages: "메일·문자·앱 알림 설정",
+  elsewhere: {
+    toClose: "채널에서 막아야 할 날짜 {{count}}건",
+    toReopen: "채널에서 다시 열 날짜 {{count}}건",
+    andReopen: "다시 열기 {{count}}",
+    unmapped: "팔린 날짜가 열려 있을 수 있는 채널",
+    tellOwner:
+      "이 채널은 방막기가 되지 않고 있습니다. 채널에서 직접 막고 사장님께 알려 주세요.",
+  },
+  noLink: {
+    title: "{{rooms}}: 부킹닷컴에 달력 링크가 없을 수 있습니다",
+    means:
+      "같은 방이나 침대가 여러 개인 객실은 보통 그렇습니다. 이때 예약은 메일과 Pulse 앱 알림으로 받고, 방막기는 직접 합니다.",
+    next: "링크는 비워 두고, 저장한 뒤에 설정하세요.",
+    sold: "{{room}} 링크 없이 판매 중",
   },
   layouts: {
     title: "배워 둔 문자 형식",
@@ -96,12 +109,6 @@ export default {
   },
   closing: {
     byHand: "방막기는 직접 해 주세요. 막을 날짜는 그때그때 알려 드립니다.",
-    byHandUnmapped:
-      "방막기는 직접 해 주세요. 객실을 연결해야 막을 날짜를 알려 드릴 수 있습니다.",
-    pushed: "팔린 날짜와 요금을 채널에 바로 보냅니다",
-    linkRead: "채널이 우리 달력을 {{age}} 읽어 갔습니다",
-    linkUnread:
-      "채널이 우리 달력을 아직 읽지 않아, 다른 곳에서 팔린 날짜가 열려 있습니다",
   },
   routes: {
     calendar: "달력 링크",
@@ -233,6 +240,7 @@ export default {
       "{{channel}}에서는 우리 링크를 1~3시간에 한 번만 읽어 가므로, 그사이에 같은 방이 팔릴 수 있습니다. 성수기 날짜는 채널에서도 직접 막아 주세요.",
     linkOf: "{{room}} 내보내기 링크",
     read: "{{channel}}에서 {{age}} 읽어 갔습니다",
+    read_long_ago: "{{channel}}에서 {{age}}에 읽은 뒤로 읽어 가지 않습니다",
     unread: "{{channel}}에서 아직 읽어 가지 않았습니다",
     renewMeans:
       "지금 링크는 바로 막힙니다. {{channel}}에 새 링크를 넣기 전까지는 다른 곳에서 팔린 날짜가 막히지 않습니다.",

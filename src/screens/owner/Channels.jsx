@@ -9,7 +9,8 @@ import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useChannels } from "../../lib/api/channels";
 
-const failingFirst = (a, b) => (b.status === "error") - (a.status === "error");
+const WORST_FIRST = ["error", "attention", "paused", "working"];
+const rankOf = ({ verdict }) => WORST_FIRST.indexOf(verdict);
 
 export default function Channels({ navigation }) {
   const { t } = useTranslation();
@@ -30,7 +31,7 @@ export default function Channels({ navigation }) {
       </Empty>
     ) : (
       [...channels]
-        .sort(failingFirst)
+        .sort((a, b) => rankOf(a) - rankOf(b))
         .map((channel) => <ChannelCard key={channel.id} channel={channel} />)
     );
 

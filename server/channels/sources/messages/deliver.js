@@ -7,6 +7,7 @@ import {
   emptyOutcome,
 } from "../../intake/index.js";
 import { hasName } from "../../readers/messages/brands.js";
+import { setChannelColumns } from "../../stored.js";
 import { syncChannel } from "../index.js";
 
 // A slow link must not keep a booking off the screen. One that gives only
@@ -89,6 +90,13 @@ function reportOf({ report, channel, channelCode, sender }) {
   return { ...report, sender, ...(isBrand && { soldVia: channelCode }) };
 }
 
+/** A paste says nothing of whether the next message will come by itself. */
+async function noteWayIn({ trx, now }, channel, trust) {
+  if (!channel || trust === "owner") return;
+  const column = trust === "forwarded" ? "lastForwardedAt" : "lastMailAt";
+  await setChannelColumns(trx, channel.id, { [column]: now });
+}
+
 /**
  * Each of `messages` has its `channel` and `trust` added. Returns the counts,
  * and in `results` intake's result for each message.
@@ -114,6 +122,7 @@ export async function deliver(app, propertyId, messages) {
       route: "message",
       reports,
       trust,
+      alsoSave: (change) => noteWayIn(change, channel, trust),
     });
     if (channel && trust === "owner")
       await claimMessages(app, channel, reports);

@@ -1,15 +1,15 @@
 import { StyleSheet } from "react-native";
-import { doubtLook, radius, space, TOUCH } from "../theme";
+import { radius, space, TOUCH } from "../theme";
 
 export default StyleSheet.create({
   row: {
-    ...doubtLook,
     flexDirection: "row",
     alignItems: "center",
     gap: space.sm,
     minHeight: TOUCH,
     paddingHorizontal: space.md,
     paddingVertical: space.xs,
+    borderWidth: 1,
     borderRadius: radius.md,
   },
   words: { flex: 1 },

@@ -1,0 +1,63 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { describeNotice } from "../../lib/alerts/describe";
+import { useMarkSeen, useUnseen } from "../../lib/alerts/unseen";
+import { useChannelName } from "../../lib/api/catalogue";
+import { useFormat } from "../../lib/format";
+import { useSession } from "../../lib/session";
+import { openPath } from "../../navigation/linking";
+import styles from "../../styles/alerts/OverbookedBar.styles";
+import { colors } from "../../styles/theme";
+import Icon from "../Icon";
+import IconButton from "../IconButton";
+import Text from "../Text";
+import Touchable from "../Touchable";
+
+/** Stands under each screen's header until the person opens or dismisses it, or the clash is gone. */
+export default function OverbookedBar() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const nameOf = useChannelName();
+  const { isOwner } = useSession();
+  const { reservationIds, notice } = useUnseen();
+  const markSeen = useMarkSeen();
+  const isFocused = useIsFocused();
+  if (!notice || !isFocused) return null;
+
+  const { title, facts, icon, path } = describeNotice(notice, {
+    format,
+    isOwner,
+    nameOf,
+  });
+  const dismiss = () => markSeen(reservationIds);
+  function open() {
+    dismiss();
+    openPath(path);
+  }
+
+  return (
+    <View role="alert" style={styles.bar}>
+      <Touchable role="link" onPress={open} style={styles.link}>
+        <Icon name={icon} color={colors.white} />
+        <View style={styles.words}>
+          <Text variant="label" style={styles.text}>
+            {title}
+          </Text>
+          <Text variant="caption" numberOfLines={2} style={styles.text}>
+            {facts.replaceAll("\n", " · ")}
+          </Text>
+        </View>
+        <Text variant="label" style={[styles.text, styles.open]}>
+          {t("alerts.open")}
+        </Text>
+      </Touchable>
+      <IconButton
+        onDark
+        icon="close"
+        label={t("alerts.dismiss")}
+        onPress={dismiss}
+      />
+    </View>
+  );
+}

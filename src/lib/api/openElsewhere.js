@@ -1,0 +1,29 @@
+import { useQuery } from "@tanstack/react-query";
+import { MINUTE_MS } from "../../../rules/dates.js";
+import { api } from "./client";
+
+function summaryOf(channels) {
+  const sumOf = (task) => channels.reduce((sum, it) => sum + it[task], 0);
+  const toClose = sumOf("toClose");
+  const unmapped = channels.filter((it) => it.unmapped);
+  return {
+    channels,
+    toClose,
+    toReopen: sumOf("toReopen"),
+    unmapped,
+    urgent: toClose + unmapped.length,
+  };
+}
+
+/** What the channels may still sell, or still keep closed. Undefined until the server has said. */
+export const useOpenElsewhere = () =>
+  useQuery({
+    queryKey: ["openElsewhere"],
+    queryFn: async () => (await api.get("/open-elsewhere")).items,
+    select: summaryOf,
+    // A link that is no longer read raises tasks by the clock alone.
+    refetchInterval: MINUTE_MS,
+    meta: {
+      topics: ["inbox", "reservations", "rooms", "closures", "channels"],
+    },
+  }).data;
