@@ -25,6 +25,8 @@ export const SYNC_LIMITS = Object.freeze({
   daysAhead: 365,
   nightsPerPush: 1000,
   listedRanges: 200,
+  unreadExportMs: 6 * HOUR_MS,
+  nightsThatCannotWait: 2,
   remindWithinDays: 7,
   recentSyncs: 20,
 });

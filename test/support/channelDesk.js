@@ -18,10 +18,11 @@ export const NOT_YET_ON_SALE = {
 /** The same dates, on a link that lists bookings. */
 export const CHANNEL_BLOCK = { ...NOT_YET_ON_SALE, isBlock: true };
 
+// An export with nothing to close has one night of 2020.
 const spansIn = (calendar) =>
   [
     ...calendar.matchAll(
-      /DTSTART\D+\d{4}(\d\d)(\d\d)\s+DTEND\D+\d{4}(\d\d)(\d\d)/g,
+      /DTSTART\D+(?!2020)\d{4}(\d\d)(\d\d)\s+DTEND\D+\d{4}(\d\d)(\d\d)/g,
     ),
   ].map(([, ...parts]) => `${parts[0]}-${parts[1]}/${parts[2]}-${parts[3]}`);
 

@@ -1,12 +1,14 @@
 // Channels whose own layouts we read. `calendar` names the link's dialect;
 // `message` and `file` say that a reader under the channel's code exists.
 // `domains` are trusted as senders, so none may be a public mail service.
+// `calendarPage` is where the owner closes nights; `partnerSite` is given where only the site is known.
 export const DEDICATED = [
   {
     names: ["naver", "Naver Booking", "네이버 예약", "N"],
     aliases: ["네이버예약", "네이버", "Naver"],
     layouts: { message: true, file: true },
     domains: ["navercorp.com"],
+    partnerSite: "https://partner.booking.naver.com/",
     commissionPct: 3,
     color: "#047a38",
     korean: true,
@@ -16,6 +18,7 @@ export const DEDICATED = [
     aliases: ["NOL", "Yanolja", "야놀자펜션"],
     layouts: { message: true, file: true },
     domains: ["nol.yanolja.com", "yanolja.com"],
+    partnerSite: "https://partner.yanolja.com/",
     commissionPct: 10,
     color: "#4338ca",
     korean: true,
@@ -25,6 +28,7 @@ export const DEDICATED = [
     aliases: ["여기 어때", "Goodchoice"],
     layouts: { message: true, file: true },
     domains: ["yeogi.com", "goodchoice.kr"],
+    calendarPage: "https://partner.goodchoice.kr/sales/product-start-stop",
     commissionPct: 10,
     color: "#a21caf",
     korean: true,
@@ -34,6 +38,7 @@ export const DEDICATED = [
     aliases: ["에어비엔비"],
     layouts: { calendar: "airbnb", message: true, file: true },
     domains: ["airbnb.com"],
+    calendarPage: "https://www.airbnb.com/multicalendar",
     commissionPct: 15.5,
     color: "#b5176b",
   },
@@ -41,6 +46,8 @@ export const DEDICATED = [
     names: ["booking", "Booking.com", "부킹닷컴", "B"],
     layouts: { calendar: "booking", message: true, file: true },
     domains: ["booking.com"],
+    calendarPage:
+      "https://admin.booking.com/hotel/hoteladmin/extranet_ng/manage/calendar/index.html",
     commissionPct: 15,
     color: "#003b95",
   },
@@ -48,6 +55,7 @@ export const DEDICATED = [
     names: ["agoda", "Agoda", "아고다", "AG"],
     layouts: { calendar: "agoda", message: true, file: true },
     domains: ["agoda.com"],
+    partnerSite: "https://ycs.agoda.com/",
     commissionPct: 15,
     color: "#0f766e",
   },
@@ -56,12 +64,14 @@ export const DEDICATED = [
     aliases: ["Ctrip", "씨트립"],
     layouts: { calendar: "trip", message: true },
     domains: ["trip.com"],
+    partnerSite: "https://ebooking.trip.com/",
     color: "#0369a1",
   },
   {
     names: ["expedia", "Expedia", "익스피디아", "EX"],
     layouts: { calendar: "expedia", message: true, file: true },
     domains: ["expedia.com"],
+    partnerSite: "https://apps.expediapartnercentral.com/",
     commissionPct: 15,
     color: "#854d0e",
   },
@@ -69,6 +79,7 @@ export const DEDICATED = [
     names: ["traveloka", "Traveloka", "트래블로카", "TL"],
     layouts: { message: true },
     domains: ["traveloka.com"],
+    partnerSite: "https://tera.traveloka.com/",
   },
   {
     names: ["hostelworld", "Hostelworld", "호스텔월드", "HO"],

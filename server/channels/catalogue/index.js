@@ -38,6 +38,8 @@ const entryOf = ([code, name, nameKo, initials], facts) => ({
   commissionPct: null,
   color: colorOf(code),
   domains: [],
+  calendarPage: null,
+  partnerSite: null,
   readers: {},
   korean: false,
   ...facts,

@@ -4,7 +4,6 @@ import { requireOwner } from "../../accounts/access.js";
 import { findOwned } from "../../db/owned.js";
 import { brokenRule } from "../../http/refusal.js";
 import { checked } from "../../http/schemas.js";
-import { changeProperty } from "../../properties/change.js";
 import { memberActor } from "../../reservations/history.js";
 import { findReservation } from "../../reservations/write.js";
 import { resultsOf } from "../intake/outcome.js";
@@ -13,7 +12,7 @@ import { changeByIntake, run } from "../intake/run.js";
 import { giveSender } from "../layouts/stored.js";
 import { teach } from "../layouts/teach.js";
 import { addMapping } from "../mappings.js";
-import { markClosedByHand } from "../outbound/closeByHand.js";
+import { markDone } from "../outbound/done.js";
 import {
   alreadyAnswered,
   guestIsHere,
@@ -97,10 +96,10 @@ async function answerQuestions(change, owner, id, answer) {
   return { channel, reservationIds: changed.map(({ stay }) => stay.id) };
 }
 
-async function answerCloseByHand(change, channelId, { action, rangeIds }) {
-  await findOwned(change.trx, "channels", change.property.id, channelId);
-  requireAction(["done"], action);
-  await markClosedByHand(change, channelId, rangeIds);
+async function answerCloseByHand(app, { property }, channelId, answer) {
+  await findOwned(app.db, "channels", property.id, channelId);
+  requireAction(["done"], answer.action);
+  await markDone(app, property, channelId, answer.rangeIds);
 }
 
 /** The mapping places all the bookings that wait for its code. */
@@ -117,9 +116,7 @@ export async function resolveItem(app, caller, id, answer) {
   const [prefix, about = ""] = id.split(":");
   let result;
   if (prefix === "close_by_hand") {
-    await changeProperty(app, propertyId, (change) =>
-      answerCloseByHand(change, about, answer),
-    );
+    await answerCloseByHand(app, caller, about, answer);
   } else {
     requireOwner(caller);
     const work = prefix === "overbooked" ? answerOverbooked : answerQuestions;

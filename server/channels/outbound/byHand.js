@@ -1,5 +1,5 @@
-// Which nights the owner must close or reopen on a channel that nothing else tells.
-import { freeByNight, holdsOf } from "../../../rules/availability.js";
+// Which nights the owner must set on a channel that keeps a count of a room's units.
+// A night to set is `{ night, available, change, isRecheck? }`, where `night` indexes `ahead.dates`.
 import { catalogueEntry, closesByHand, OTHER } from "../catalogue/index.js";
 import { takesInventory } from "../stored.js";
 
@@ -9,53 +9,32 @@ export function isClosedByHand(channel, mapping) {
   return closesByHand(catalogueEntry(channel.code));
 }
 
+/** What Done stores for a night: the units left on sale, and the channel's own sales at that time. */
+export const doneRecord = (available, { sold, cancelled }, night) => [
+  available,
+  sold[night],
+  cancelled[night],
+];
+
+/** A sale may have been on its way, and a cancellation may reopen a night or leave it switched off. */
+export const stillHolds = ([, sold, cancelled], sales, night) =>
+  sold === sales.sold[night] && cancelled === sales.cancelled[night];
+
 /**
- * "close", "reopen" or null for one night. The channel counts its own sales down from
- * what it was `offered`, so only the others' need a hand, and only where one side is sold out.
+ * The nights on which the channel is not known to show the units that are left. It shows what
+ * it was last `pushed`, or what was `done` by hand, or else all the units less its own sales.
  */
-function handChangeFor({ free, offered, ownSales }) {
-  const isOnSale = offered > ownSales;
-  if (isOnSale === free > 0) return null;
-  return isOnSale ? "close" : "reopen";
-}
-
-/** A room's nights that need a hand, in order. `offeredOn` is `{ [date]: units }`; no entry means all. */
-export function nightsToSet(
-  channelId,
-  { units, sales, free },
-  offeredOn,
-  ahead,
-) {
-  const own = [...sales.values()].filter((it) => it.channelId === channelId);
-  const afterOwn = freeByNight(units, holdsOf(own), ahead.from, ahead.to);
-  return ahead.dates.flatMap((date, night) => {
-    const ownSales = units - afterOwn[night];
-    const offered = offeredOn[date] ?? units;
-    const change = handChangeFor({ free: free[night], offered, ownSales });
-    if (!change) return [];
-    const nextDate = ahead.dates[night + 1] ?? ahead.to;
+export function countsToSet({ units, free }, sales, { done, pushed }, ahead) {
+  const nights = [];
+  for (const [night, date] of ahead.dates.entries()) {
     const available = Math.max(0, free[night]);
-    return { date, nextDate, change, available, ownSales };
-  });
-}
-
-/** Runs of touching nights that need the same thing. */
-export function rangesOf(nights) {
-  const ranges = [];
-  for (const { date, nextDate, available, change } of nights) {
-    const last = ranges.at(-1);
-    if (last?.to === date && last.available === available) last.to = nextDate;
-    else ranges.push({ from: date, to: nextDate, available, change });
+    const record = pushed ? undefined : done[date];
+    const shown =
+      pushed?.[date] ?? record?.[0] ?? Math.max(0, units - sales.sold[night]);
+    const isRecheck = Boolean(record) && !stillHolds(record, sales, night);
+    if (shown === available && !isRecheck) continue;
+    const change = available === 0 || available < shown ? "close" : "reopen";
+    nights.push({ night, available, change, isRecheck });
   }
-  return ranges;
+  return nights;
 }
-
-export const idOfRange = ({ roomId, from, to, change }) =>
-  [roomId, from, to, change].join(":");
-
-export function rangeOfId(id) {
-  const [roomId, from, to, change] = id.split(":");
-  return { roomId, from, to, change };
-}
-
-export const covers = ({ from, to }, date) => from <= date && date < to;

@@ -2,66 +2,82 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { listRooms } from "../../rooms/rooms.js";
-import { activeChannels } from "../stored.js";
-import {
-  covers,
-  idOfRange,
-  isClosedByHand,
-  nightsToSet,
-  rangeOfId,
-  rangesOf,
-} from "./byHand.js";
+import { countsToSet } from "./byHand.js";
+import { listingsToSet } from "./listings.js";
+import { opened, placesByChannel } from "./places.js";
+import { idOfRange, rangesOf } from "./ranges.js";
+import { countSales } from "./sales.js";
 import { stockReader } from "./stock.js";
 
 // For each stock, a Map from a channel's id to what was last worked out from it.
 const rangesByStock = new WeakMap();
 
-/** `[{ channel, rooms }]`: the rooms that each channel sells by hand, with the JSON of what it was `offered`. */
-async function soldByHand(db, property) {
-  const channels = await activeChannels(db)
-    .where("propertyId", "=", property.id)
-    .orderBy("createdAt")
-    .execute();
-  const rooms = await listRooms(db, property.id);
-  const sold = [];
-  for (const channel of channels) {
-    const mappings = await db
-      .selectFrom("mappings")
-      .leftJoin("handSetRooms as set", (join) =>
-        join
-          .onRef("set.channelId", "=", "mappings.channelId")
-          .onRef("set.roomId", "=", "mappings.roomId"),
-      )
-      .select(["mappings.roomId", "feedUrlHash", "exportReadAt", "offered"])
-      .where("mappings.channelId", "=", channel.id)
-      .execute();
-    const offeredIn = new Map(
-      mappings
-        .filter((mapping) => isClosedByHand(channel, mapping))
-        .map(({ roomId, offered }) => [roomId, offered ?? "{}"]),
-    );
-    sold.push({
-      channel,
-      rooms: rooms
-        .filter(({ id }) => offeredIn.has(id))
-        .map((room) => ({ ...room, offered: offeredIn.get(room.id) })),
-    });
-  }
-  return sold;
+export const salesOfPlace = ({ sales }, { channel }) =>
+  sales.filter(({ channelId }) => channelId === channel.id);
+
+/** The units of one room may share a code, and are then told apart by their order. */
+function listingName({ listings }, index) {
+  if (listings.length === 1) return undefined;
+  const { name } = listings[index];
+  const isShared = listings.filter((it) => it.name === name).length > 1;
+  return isShared ? `${name} (${index + 1})` : name;
 }
 
-async function rangesIn({ ahead, stockOf }, channel, room) {
-  const stock = await stockOf(room);
+/** A range's `targetId` is its listing, or else its room. */
+function workOutRanges(stock, place, ahead) {
+  const { id: roomId, name: roomName, units } = place.room;
+  const rangesFor = (nights, about) =>
+    rangesOf(nights, ahead).map((it) => ({
+      roomId,
+      roomName,
+      ...about,
+      ...it,
+    }));
+  if (place.listings) {
+    return listingsToSet(stock, place, ahead).flatMap((nights, index) =>
+      rangesFor(nights, {
+        targetId: place.listings[index].id,
+        listing: listingName(place, index),
+      }).map((it) => (it.awaitsRead ? it : { ...it, isClosedByHand: true })),
+    );
+  }
+  const sales = countSales(salesOfPlace(stock, place), ahead);
+  const nights = countsToSet(stock, sales, place, ahead);
+  return rangesFor(nights, { targetId: roomId, units });
+}
+
+/** All that a place's ranges follow from, besides the stock. */
+const basisOf = ({ room, isPaused, doneJson, pushed, listings = [] }) => [
+  ...[room.name, isPaused, doneJson, JSON.stringify(pushed)],
+  ...listings.flatMap((it) => [
+    ...[it.id, it.linkId, it.name, it.hasLink, it.isLate],
+    ...[it.readJson, it.doneJson, JSON.stringify(it.blocks)],
+  ]),
+];
+
+async function rangesIn({ ahead, stockOf }, place) {
+  const stock = await stockOf(place.room);
   if (!rangesByStock.has(stock)) rangesByStock.set(stock, new Map());
-  const known = rangesByStock.get(stock).get(channel.id);
-  const { id: roomId, name: roomName, offered } = room;
-  if (known?.offered === offered && known.roomName === roomName)
-    return known.ranges;
-  const nights = nightsToSet(channel.id, stock, JSON.parse(offered), ahead);
-  const ranges = rangesOf(nights).map((it) => ({ roomId, roomName, ...it }));
-  rangesByStock.get(stock).set(channel.id, { offered, roomName, ranges });
+  const known = rangesByStock.get(stock).get(place.channel.id);
+  const basis = basisOf(place);
+  const isSame =
+    known?.basis.length === basis.length &&
+    known.basis.every((part, index) => part === basis[index]);
+  if (isSame) return known.ranges;
+  const ranges = workOutRanges(stock, opened(place), ahead);
+  rangesByStock.get(stock).set(place.channel.id, { basis, ranges });
   await yieldToOthers();
   return ranges;
+}
+
+/** `[{ channel, places }]` for every channel. Each place has the `ranges` that are to be set there. */
+export async function pendingByHand(db, property, trx = db) {
+  const reader = stockReader(db, property, trx);
+  const rooms = await listRooms(trx, property.id);
+  const pending = await placesByChannel(trx, property.id, rooms);
+  for (const place of pending.flatMap(({ places }) => places))
+    place.ranges = await rangesIn(reader, place);
+  return pending;
 }
 
 function nearest(ranges, count) {
@@ -74,22 +90,31 @@ function nearest(ranges, count) {
   return found.slice(0, count);
 }
 
-/** `[{ channel, ranges }]` for each channel that has a night to close or reopen. */
-export async function pendingByHand(db, property) {
-  const reader = stockReader(db, property);
-  const pending = [];
-  for (const { channel, rooms } of await soldByHand(db, property)) {
-    const ranges = [];
-    for (const room of rooms)
-      ranges.push(...(await rangesIn(reader, channel, room)));
-    if (ranges.length > 0) pending.push({ channel, ranges });
-  }
-  return pending;
+/** Why the channel does not show these places rightly by itself, or null if it never could. */
+function causeOf(places) {
+  if (places.some((it) => it.pushed && !it.isPaused)) return "pushes_fail";
+  const unread = places.flatMap(({ listings = [], ranges }) =>
+    listings.filter(({ id }) =>
+      ranges.some((it) => it.targetId === id && it.awaitsRead),
+    ),
+  );
+  if (places.some((it) => it.waitingSince) || unread.some((it) => !it.readAt))
+    return "never_read";
+  if (unread.some((it) => it.isLate)) return "not_read_lately";
+  return unread.length > 0 ? "not_read_yet" : null;
+}
+
+function reasonOf(places) {
+  if (places[0].isPaused) return "paused";
+  const isLinked = places.some((it) => it.listings || it.waitingSince);
+  return isLinked ? "link" : "by_hand";
 }
 
 /** An item lists the nearest ranges, and counts the later ones. */
-export function itemOf({ channel, ranges }) {
+function itemOf(channel, places) {
+  const ranges = places.flatMap((place) => place.ranges);
   const listed = nearest(ranges, SYNC_LIMITS.listedRanges);
+  const toClose = ranges.filter(({ change }) => change === "close").length;
   return {
     id: `close_by_hand:${channel.id}`,
     kind: "close_by_hand",
@@ -102,61 +127,29 @@ export function itemOf({ channel, ranges }) {
     actions: ["done"],
     stays: [],
     details: {
-      ranges: listed.map((range) => ({ id: idOfRange(range), ...range })),
+      reason: reasonOf(places),
+      cause: causeOf(places),
+      ranges: listed.map(({ targetId, ...range }) => ({
+        id: idOfRange({ targetId, ...range }),
+        ...range,
+      })),
       laterRanges: ranges.length - listed.length,
+      toClose,
+      toReopen: ranges.length - toClose,
     },
   };
 }
 
+/** One item for each channel that has a night to set. The channel with the soonest comes first. */
+export function itemsOf(pending) {
+  const soonest = ({ details }) => details.ranges[0].from;
+  return pending
+    .flatMap(({ channel, places }) => {
+      const open = places.filter(({ ranges }) => ranges.length > 0);
+      return open.length > 0 ? itemOf(channel, open) : [];
+    })
+    .sort((a, b) => soonest(a).localeCompare(soonest(b)));
+}
+
 export const closeByHandItems = async (db, property) =>
-  (await pendingByHand(db, property)).map(itemOf);
-
-function saveOffered(trx, key, offeredOn, today) {
-  const coming = Object.entries(offeredOn).filter(([date]) => date >= today);
-  const offered = JSON.stringify(Object.fromEntries(coming));
-  return trx
-    .insertInto("handSetRooms")
-    .values({ ...key, offered })
-    .onConflict((conflict) =>
-      conflict.columns(["channelId", "roomId"]).doUpdateSet({ offered }),
-    )
-    .execute();
-}
-
-/**
- * Records the pending nights that the owner has set on the channels.
- * `doneIn({ channelId, roomId }, stock)` gives a test for that room's nights, or nothing to skip it.
- */
-export async function markNights({ app, trx, property, touch }, doneIn) {
-  const { ahead, stockOf } = stockReader(app.db, property, trx);
-  for (const { channel, rooms } of await soldByHand(trx, property)) {
-    for (const room of rooms) {
-      const key = { channelId: channel.id, roomId: room.id };
-      const stock = await stockOf(room);
-      const isDone = doneIn(key, stock);
-      if (!isDone) continue;
-      const offeredOn = JSON.parse(room.offered);
-      const done = nightsToSet(channel.id, stock, offeredOn, ahead).filter(
-        isDone,
-      );
-      for (const { date, available, ownSales } of done)
-        offeredOn[date] = available + ownSales;
-      if (done.length > 0) await saveOffered(trx, key, offeredOn, ahead.from);
-      await yieldToOthers();
-    }
-  }
-  touch("inbox");
-}
-
-/** An id names its nights, so a range that has grown since it was shown is done only in those. */
-export function markClosedByHand(change, channelId, rangeIds) {
-  const ranges = rangeIds?.map(rangeOfId);
-  return markNights(change, (key) => {
-    const named = ranges?.filter(({ roomId }) => roomId === key.roomId);
-    if (key.channelId !== channelId || named?.length === 0) return null;
-    return (night) =>
-      named?.some(
-        (it) => it.change === night.change && covers(it, night.date),
-      ) ?? true;
-  });
-}
+  itemsOf(await pendingByHand(db, property));

@@ -1,46 +1,41 @@
-import { setTimeout } from "node:timers/promises";
 import ical from "ical-generator";
-import {
-  addDays,
-  MINUTE_MS,
-  runsOf,
-  timestamp,
-  todayIn,
-} from "../../../rules/dates.js";
+import { SYNC_LIMITS } from "../../../rules/channels.js";
+import { runsOf, timestamp, todayIn } from "../../../rules/dates.js";
 import { callsAreStopped } from "../../net/call.js";
 import { announce } from "../../properties/change.js";
 import { findProperty } from "../../properties/properties.js";
-import {
-  comingOccupancyOf,
-  freeUnitsIn,
-  readRoom,
-} from "../../reservations/occupancy.js";
+import { comingOccupancyOf, readRoom } from "../../reservations/occupancy.js";
 import { hashToken } from "../../secrets.js";
-import { sourceStatesOf } from "../health.js";
-import { findLink, noteExportRead } from "../intake/index.js";
-import { OWN_PRODUCT, OWN_UID_SUFFIX } from "../readers/calendar/dialects.js";
-import { syncChannel } from "../sources/index.js";
+import { noteExportRead } from "../intake/index.js";
+import {
+  OWN_PLACEHOLDER,
+  OWN_PRODUCT,
+  OWN_UID_SUFFIX,
+} from "../readers/calendar/dialects.js";
 import { setMappingColumns } from "../stored.js";
-
-// A channel gives up on a slow link, which would leave sold nights on sale.
-const BRIEF_POLL_MS = 3000;
-const RECENT_POLL_MS = 20 * MINUTE_MS;
+import { datesToExport } from "./listings.js";
+import { pollBriefly, watchedLinks } from "./lookFirst.js";
+import { placeOfMapping } from "./places.js";
+import { spanOf } from "./ranges.js";
+import { salesOf } from "./sales.js";
 
 const hashOf = (ranges) => hashToken(JSON.stringify(ranges));
 
-/** The nights from today on which the mapping's room is full without what its own link brought. */
-async function closedRanges(db, { id, channelId, roomId }, today) {
+/** From today to the last night that anything holds, which may be further than the kept stock reaches. */
+async function closedRanges(db, mapping, today) {
+  const { id, propertyId, roomId } = mapping;
   const room = await readRoom(db, roomId);
-  const readBy = { linkId: (await findLink(db, id))?.id, channelId };
-  const free = freeUnitsIn(await comingOccupancyOf(db, room, today, readBy));
-  return runsOf(
-    free.flatMap((units, night) => (units > 0 ? [] : addDays(today, night))),
-  );
+  const occupancy = await comingOccupancyOf(db, room, today);
+  const span = spanOf(today, occupancy.to);
+  const sales = await salesOf(db, propertyId, roomId, span);
+  const place = await placeOfMapping(db, mapping);
+  return runsOf(datesToExport({ occupancy, sales }, place, id, span));
 }
 
 /** All-day events that end on the check-out day, with nothing about any guest. */
 function calendarText(mapping, ranges) {
-  const events = ranges.map(({ from, to }) => ({
+  const listed = ranges.length > 0 ? ranges : [OWN_PLACEHOLDER];
+  const events = listed.map(({ from, to }) => ({
     // By its end, which stays the same while a stay's past nights drop off.
     id: hashToken(`${mapping.id} ${to}`).slice(0, 24) + OWN_UID_SUFFIX,
     start: from,
@@ -55,12 +50,26 @@ function calendarText(mapping, ranges) {
 /** From now on these nights in the channel's calendar may be our own coming back. */
 async function rememberRead(app, mapping, ranges) {
   if (hashOf(ranges) === mapping.exportReadHash) return;
-  const states = await sourceStatesOf(app.db, mapping.channelId);
-  const isWatched = states.get(mapping.id)?.goodAt > timestamp(-RECENT_POLL_MS);
+  const isWatched = (await watchedLinks(app.db, mapping.channelId)).has(
+    mapping.id,
+  );
   await noteExportRead(app, mapping, ranges, { isBlind: !isWatched });
   await setMappingColumns(app.db, mapping.id, {
     exportReadHash: hashOf(ranges),
   });
+}
+
+/** A read that is news may settle tasks. */
+async function rememberShown(app, mapping, ranges) {
+  const exportReadRanges = JSON.stringify(ranges);
+  await setMappingColumns(app.db, mapping.id, {
+    exportReadAt: timestamp(),
+    exportReadRanges,
+  });
+  const isRoutine =
+    exportReadRanges === mapping.exportReadRanges &&
+    mapping.exportReadAt > timestamp(-SYNC_LIMITS.unreadExportMs);
+  if (!isRoutine) announce(app, mapping.propertyId, { topics: ["channels"] });
 }
 
 /** The .ics for one mapping. `isChannel` is false for a person who looks at it in a browser. */
@@ -70,12 +79,9 @@ export async function serveExport(app, mapping, { isChannel }) {
   let ranges = await closedNow();
   if (!isChannel) return calendarText(mapping, ranges);
 
-  let latePoll = null;
+  let latePoll;
   if (mapping.sealedFeedUrl && hashOf(ranges) !== mapping.exportReadHash) {
-    // What the channel lists before it has read these nights is a guest, not an echo.
-    const poll = syncChannel(app, { id: mapping.channelId }, [mapping.id]);
-    const late = setTimeout(BRIEF_POLL_MS, true, { ref: false });
-    if (await Promise.race([poll, late])) latePoll = poll;
+    ({ latePoll } = await pollBriefly(app, mapping.channelId, [mapping.id]));
     ranges = await closedNow();
   }
   if (latePoll) {
@@ -86,9 +92,6 @@ export async function serveExport(app, mapping, { isChannel }) {
     await rememberRead(app, mapping, ranges);
   }
 
-  await setMappingColumns(app.db, mapping.id, { exportReadAt: timestamp() });
-  if (!mapping.exportReadAt) {
-    announce(app, mapping.propertyId, { topics: ["channels"] });
-  }
+  await rememberShown(app, mapping, ranges);
   return calendarText(mapping, ranges);
 }

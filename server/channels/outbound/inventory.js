@@ -9,6 +9,14 @@ import { stockReader } from "./stock.js";
 
 export const nightKey = ({ available, rate }) => `${available} ${rate}`;
 
+// Equals no night's key, so the night is pushed again. Its count is still the best that is known.
+const unsureKey = (available) => `${available} ?`;
+const availableIn = (key) => Number.parseInt(key, 10);
+
+/** A night's key while a push of it may or may not have been taken. */
+export const keyInFlight = (_night, before) =>
+  before && unsureKey(availableIn(before));
+
 /** Each night is priced as a stay of its own. */
 function ratesOf(room, ahead, { currency, ...pricing }) {
   return ahead.dates.map((checkIn, night) => {
@@ -97,10 +105,12 @@ export async function* owedPushes(db, channel, property, settled) {
   if (push.length > 0) yield push;
 }
 
-/** Stores a push's nights as `keyOf(night)`; an undefined key makes a night unknown. */
+/** Stores a push's nights as `keyOf(night, keyBefore)`; an undefined key makes a night unknown. */
 export function saveTaken(db, channelId, push, keyOf) {
   const rows = push.map(({ roomCode, nights, taken }) => {
-    const keys = Object.fromEntries(nights.map((it) => [it.date, keyOf(it)]));
+    const keys = Object.fromEntries(
+      nights.map((it) => [it.date, keyOf(it, taken[it.date])]),
+    );
     const json = JSON.stringify({ ...taken, ...keys });
     return { channelId, roomCode, nights: json };
   });
@@ -113,6 +123,34 @@ export function saveTaken(db, channelId, push, keyOf) {
         .doUpdateSet((row) => ({ nights: row.ref("excluded.nights") })),
     )
     .execute();
+}
+
+/** Gives `(roomCodes) => { [date]: units }`, the most that the feed was last known to show under any of them. */
+export async function shownCounts(db, channelId) {
+  const rows = await db
+    .selectFrom("pushedRooms")
+    .select(["roomCode", "nights"])
+    .where("channelId", "=", channelId)
+    .execute();
+  return (roomCodes) => {
+    const counts = {};
+    for (const { roomCode, nights } of rows) {
+      if (!roomCodes.includes(roomCode)) continue;
+      for (const [date, key] of Object.entries(JSON.parse(nights)))
+        counts[date] = Math.max(counts[date] ?? 0, availableIn(key));
+    }
+    return counts;
+  };
+}
+
+/** The owner has set these nights on the feed's site. The next push sends them whatever they are by then. */
+export async function saveSetByHand({ trx, today }, channelId, codes, nights) {
+  const push = [];
+  for (const roomCode of new Set(codes)) {
+    const taken = await takenNights(trx, channelId, roomCode, today);
+    push.push({ roomCode, nights, taken });
+  }
+  await saveTaken(trx, channelId, push, (it) => unsureKey(it.available));
 }
 
 export const forgetPushes = (db, channelId) =>

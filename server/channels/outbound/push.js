@@ -20,7 +20,7 @@ import {
   inChannelTurn,
   setChannelColumns,
 } from "../stored.js";
-import { nightKey, owedPushes, saveTaken } from "./inventory.js";
+import { keyInFlight, nightKey, owedPushes, saveTaken } from "./inventory.js";
 
 const FIRST_RETRY_MS = 1000;
 // A hiccup is retried in silence; by this many in a row the owner must know.
@@ -52,8 +52,8 @@ async function sendDifference(app, channel, { settled }) {
       whileSameFeed(app, channel, () =>
         saveTaken(app.db, channel.id, push, keyOf),
       );
-    // A push whose answer is lost may have been taken, so until then its nights are unknown.
-    if (!(await mark(() => undefined))) return false;
+    // A push whose answer is lost may have been taken, so until then its nights are unsure.
+    if (!(await mark(keyInFlight))) return false;
     const nights = push.flatMap((room) => room.nights);
     const json = { account: channel.externalAccount, nights };
     await callOut(app, url, { ...request, json, isUrgent: true });
@@ -83,9 +83,10 @@ async function noteFailure(app, channel, feed, problem) {
     Date.now() +
     (problem.waitMs ?? Math.min(backOffMs, SYNC_LIMITS.pollEveryMs));
   if (feed.failures >= FAILURES_TO_REPORT || problem.waitMs) {
-    await record(app, channel, (change) =>
-      recordSources(change, channel.id, [{ source: INVENTORY, problem }]),
-    );
+    await record(app, channel, async (change) => {
+      await recordSources(change, channel.id, [{ source: INVENTORY, problem }]);
+      change.touch("inbox");
+    });
   }
 }
 
@@ -105,6 +106,7 @@ async function push(app, channelId, feed, { triesAnyway }) {
     await record(app, channel, async (change) => {
       await setRefusal(change, channel, false);
       await recordSources(change, channelId, [{ source: INVENTORY }]);
+      if (state?.problem) change.touch("inbox");
     });
   } catch (error) {
     if (callsAreStopped(app)) return;

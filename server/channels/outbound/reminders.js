@@ -1,14 +1,15 @@
-// Tells the owner, once for a range, of near nights that are still on sale by hand.
+// Tells open apps when the tasks change, and the owner, once for a range, of near full nights that are still on sale.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
-import { holdsOf } from "../../../rules/availability.js";
+import { uniqBy } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
 import { inBatches } from "../../db/batches.js";
 import { perServer } from "../../net/perServer.js";
 import { raiseNotice } from "../../notices/raise.js";
 import { announce, changeProperty } from "../../properties/change.js";
-import { covers } from "./byHand.js";
-import { itemOf, markNights, pendingByHand } from "./closeByHand.js";
+import { itemsOf, pendingByHand } from "./closeByHand.js";
+import { markStaysClosed } from "./done.js";
+import { covers } from "./ranges.js";
 
 const watchesOf = perServer(() => new Map());
 
@@ -29,18 +30,36 @@ const remindedRanges = (db, propertyId) =>
     .where("propertyId", "=", propertyId)
     .execute();
 
+/** When a link, or a room that waits for one, is overdue. NaN for what no link tells. */
+const overdueAt = ({ waitingSince }) =>
+  Date.parse(waitingSince) + SYNC_LIMITS.unreadExportMs;
+
+const linksOf = (place) => place.listings ?? [place];
+
+/** A link that is new, or was read lately, will be read in its ordinary course. */
+function mayYetBeRead(place, { targetId }) {
+  const link = place.listings?.find(({ id }) => id === targetId) ?? place;
+  return overdueAt(link) > Date.now();
+}
+
 /** The near ranges to close that are `added` or `gone`. Those with a near night that had no reminder are `news`. */
-function planReminders(pending, reminded, today) {
+function planReminders(places, reminded, today) {
   const nearDates = nightsOf(
     today,
     addDays(today, SYNC_LIMITS.remindWithinDays + 1),
   );
   const soon = nearDates.at(-1);
-  const near = pending.flatMap(({ channel, ranges }) =>
-    ranges
-      .filter(({ change, from }) => change === "close" && from <= soon)
-      .map((range) => ({ channelId: channel.id, ...range })),
+  const due = places.flatMap((place) =>
+    place.ranges
+      .filter((it) => it.available === 0 && it.from <= soon)
+      .filter((it) => !mayYetBeRead(place, it))
+      .map((range) => ({ channelId: place.channel.id, ...range })),
   );
+  // Several listings of a room make one reminder.
+  const near = uniqBy(
+    due.sort((a, b) => b.to.localeCompare(a.to)),
+    (range) => `${placeOf(range)} ${range.from}`,
+  ).sort((a, b) => a.from.localeCompare(b.from));
   const without = (ranges, others) => {
     const keys = new Set(others.map(keyOf));
     return ranges.filter((range) => !keys.has(keyOf(range)));
@@ -82,8 +101,17 @@ async function remind(change, { added, gone, news }) {
 
 async function review(app, property, watch) {
   const today = todayIn(property.timeZone);
+  const startedAt = Date.now();
   const pending = await pendingByHand(app.db, property);
-  const shown = JSON.stringify(pending.map(itemOf));
+  const shown = JSON.stringify(itemsOf(pending));
+  const places = pending.flatMap((it) => it.places);
+  watch.dueAt = places
+    .flatMap(linksOf)
+    .map(overdueAt)
+    .reduce(
+      (first, at) => (at > startedAt && at < first ? at : first),
+      Infinity,
+    );
   if (shown !== (watch.shown ?? "[]")) {
     announce(app, property.id, { topics: ["inbox"] });
   }
@@ -91,13 +119,13 @@ async function review(app, property, watch) {
 
   await yieldToOthers();
   const reminded = await remindedRanges(app.db, property.id);
-  const plan = planReminders(pending, reminded, today);
+  const plan = planReminders(places, reminded, today);
   if (plan.added.length + plan.gone.length > 0) {
     await changeProperty(app, property.id, (change) => remind(change, plan));
   }
 }
 
-/** Looks again at each property that has changed, or whose day has rolled on. */
+/** Looks again at each property that has changed, whose day has rolled on, or where a link has become overdue. */
 export async function reviewByHand(app) {
   const properties = await app.db
     .selectFrom("properties")
@@ -106,7 +134,8 @@ export async function reviewByHand(app) {
   for (const property of properties) {
     const watch = watchOf(app, property.id);
     const today = todayIn(property.timeZone);
-    if (watch.imports > 0 || watch.reviewedOn === today) continue;
+    const isDue = watch.reviewedOn !== today || watch.dueAt <= Date.now();
+    if (watch.imports > 0 || !isDue) continue;
     watch.reviewedOn = today;
     await review(app, property, watch);
   }
@@ -129,14 +158,7 @@ export async function applyClosedElsewhere(app, propertyId, apply) {
       outcome.results.flatMap((it) => it.reservationIds ?? []),
     );
     await changeProperty(app, propertyId, (change) =>
-      markNights(change, (_place, { stays }) => {
-        const holds = holdsOf(
-          [...stays.values()].filter(({ id }) => ids.has(id)),
-        );
-        return (night) =>
-          night.change === "close" &&
-          holds.some((hold) => covers(hold, night.date));
-      }),
+      markStaysClosed(change, ids),
     );
     return outcome;
   } finally {

@@ -17,6 +17,7 @@ const STOCK_TOPICS = [
   "discounts",
   "property",
 ];
+const TASK_TOPICS = [...STOCK_TOPICS, "inbox", "ownBlocks"];
 
 // The agents that fetch a link pasted into a chat. iMessage and LINE name themselves as Facebook's too.
 const LINK_PREVIEW =
@@ -32,9 +33,9 @@ export default async function outboundRoutes(app) {
   app.live.on("change", (announced) => {
     const { propertyId, topics } = announced;
     noteStockChange(app.db, announced);
-    if (!topics.some((topic) => STOCK_TOPICS.includes(topic))) return;
-    notePropertyChanged(app, propertyId);
-    reviewAgain(app, propertyId);
+    const isAbout = (some) => topics.some((topic) => some.includes(topic));
+    if (isAbout(STOCK_TOPICS)) notePropertyChanged(app, propertyId);
+    if (isAbout(TASK_TOPICS)) reviewAgain(app, propertyId);
   });
   // Changes within one tick share a push.
   app.jobs.add("pushes", { everyMs: 400, work: () => startDuePushes(app) });

@@ -1,9 +1,10 @@
 // Each room's stock for the year ahead. It is kept between changes, since most touch one room.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
-import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
+import { addDays, todayIn } from "../../../rules/dates.js";
 import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
-import { nightSpan, withNightsIn } from "../../reservations/stored.js";
+import { spanOf } from "./ranges.js";
+import { salesOf } from "./sales.js";
 
 // An announcement of more stays may not name them all, so every room is read again.
 const MOST_FOLLOWED_STAYS = 20;
@@ -14,7 +15,7 @@ const boardsByDatabase = new WeakMap();
 function newBoard(today) {
   const to = addDays(today, SYNC_LIMITS.daysAhead);
   return {
-    ahead: { from: today, to, dates: nightsOf(today, to) },
+    ahead: spanOf(today, to),
     stocks: new Map(),
     changedIds: new Set(),
     changes: 0,
@@ -54,50 +55,26 @@ async function dropChangedRooms(db, board) {
     .execute();
   for (const roomId of stays.flatMap(Object.values)) stocks.delete(roomId);
   for (const [roomId, stock] of stocks) {
-    if (ids.some((id) => stock.stays.has(id) || stock.sales.has(id)))
-      stocks.delete(roomId);
+    if (ids.some((id) => stock.stayIds.has(id))) stocks.delete(roomId);
   }
   if (board.changes === changes) board.changedIds.clear();
 }
 
-const byId = (stays) => new Map(stays.map((stay) => [stay.id, stay]));
-
-/** Stays that a channel sold as this room, and the owner moved to another. */
-const movedOutOf = (db, propertyId, roomId, { from, to }) =>
-  db
-    .selectFrom("reservations")
-    .select(["id", "channelId", "checkIn", "checkOut", "status"])
-    .where(
-      "channelId",
-      "in",
-      db
-        .selectFrom("channels")
-        .select("id")
-        .where("propertyId", "=", propertyId),
-    )
-    .where("soldRoomId", "=", roomId)
-    .where("roomId", "!=", roomId)
-    .$call(withNightsIn(nightSpan(from, to)))
-    .execute();
-
 async function readStock(db, propertyId, room, ahead) {
-  const { id, units } = room;
   const occupancy = await occupancyOf(db, room, ahead);
-  const { stays } = occupancy;
+  const sales = await salesOf(db, propertyId, room.id, ahead);
   return {
-    units,
-    stays: byId(stays),
-    sales: byId([
-      ...stays.filter(({ soldRoomId }) => soldRoomId === id),
-      ...(await movedOutOf(db, propertyId, id, ahead)),
-    ]),
+    units: room.units,
+    occupancy,
+    sales,
+    stayIds: new Set([...occupancy.stays, ...sales].map(({ id }) => id)),
     free: freeUnitsIn(occupancy),
   };
 }
 
 /**
- * `stockOf(room)` gives `{ units, stays, sales, free }`: by id, the stays in the room and those
- * that channels sold as it, and its units left on each night, negative where overbooked.
+ * `stockOf(room)` gives `{ units, occupancy, sales, free }`: what holds the room, what channels
+ * sold as it, and its units left on each night, negative where overbooked.
  * It is the same object for as long as the room is unchanged.
  * Inside a change, which must not have moved any stay, pass its `trx` too.
  */

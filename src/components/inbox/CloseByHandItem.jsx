@@ -1,95 +1,124 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { nightsBetween } from "../../../rules/dates.js";
-import { useFormat } from "../../lib/format";
-import styles from "../../styles/inbox/CloseByHandItem.styles";
-import Row from "../Row";
+import { useTickOff } from "../../lib/inbox/useTickOff";
+import Button from "../Button";
+import ActionButton from "../channels/ActionButton";
+import Chip from "../Chip";
+import ChipTray from "../ChipTray";
 import Text from "../Text";
 import Answer from "./Answer";
+import ChannelSiteButton from "./ChannelSiteButton";
 import ItemCard from "./ItemCard";
-import ShortList from "./ShortList";
+import RangeToSet from "./RangeToSet";
 
-const FIRST_SHOWN = 5;
+const FIRST_SHOWN = 10;
+const MORE_SHOWN = 30;
+
+function messageOf(t, { reason, cause }, channel) {
+  const sentences = [
+    reason === "paused" && "paused",
+    ...(cause ? [`causes.${cause}`, "goesByItself"] : ["message"]),
+  ];
+  return sentences
+    .filter(Boolean)
+    .map((key) => t(`inbox.byHand.${key}`, { channel }))
+    .join(" ");
+}
+
+function titleKeyOf({ toClose, toReopen }) {
+  if (toClose > 0 && toReopen > 0) return "mixed";
+  return toReopen > 0 ? "reopen" : "close";
+}
 
 export default function CloseByHandItem({ item, channel }) {
   const { t } = useTranslation();
-  const format = useFormat();
-  const { ranges, laterRanges } = item.details;
-  const count = ranges.length + laterRanges;
-  const changes = new Set(ranges.map((range) => range.change));
+  const { details } = item;
+  const { ranges, isTicked, tickOff } = useTickOff(item);
+  const [chosenRoomId, chooseRoom] = useState();
+  const [shownCount, setShownCount] = useState(FIRST_SHOWN);
 
-  function rowOf({ id, roomName: room, from, to, available, change }) {
-    const task = t(`inbox.byHand.${change}Room`, { room });
-    const dates = format.range(from, to);
-    return (
-      <Row key={id} style={styles.range}>
-        <View style={styles.words}>
-          <Text
-            variant="heading"
-            tone={change === "reopen" ? "success" : undefined}
-          >
-            {task}
-          </Text>
-          <Text variant="caption" muted>
-            {[
-              dates,
-              format.nights(nightsBetween(from, to)),
-              change === "reopen" && t("inbox.byHand.onSale", { available }),
-            ]
-              .filter(Boolean)
-              .join(" · ")}
-          </Text>
-        </View>
-        <Answer
-          item={item}
-          action="done"
-          fields={{ rangeIds: [id] }}
-          icon="check"
-          label={t("inbox.byHand.done")}
-          accessibilityLabel={`${t("inbox.byHand.done")}: ${task}, ${dates}`}
-        />
-      </Row>
-    );
-  }
+  // A channel's site shows one room's calendar at a time.
+  const rooms = new Map(ranges.map((it) => [it.roomId, it.roomName]));
+  const roomId = rooms.has(chosenRoomId) ? chosenRoomId : undefined;
+  const listed = ranges.filter((it) => (roomId ?? it.roomId) === it.roomId);
+  const shown = listed.slice(0, shownCount);
+  const open = shown.filter((range) => !isTicked(range));
+  const total = ranges.length + details.laterRanges;
+  const byHand = details.cause ? "ByHand" : "";
 
   return (
     <ItemCard
       item={item}
-      title={t(
-        `inbox.byHand.${changes.size > 1 ? "mixed" : ranges[0].change}`,
-        { channel },
-      )}
-      message={t("inbox.byHand.message", { channel })}
+      label={details.cause ? t("inbox.byHand.linkLabel") : undefined}
+      title={t(`inbox.byHand.${titleKeyOf(details)}`, { channel })}
+      message={messageOf(t, details, channel)}
     >
-      <View>
-        <ShortList items={ranges} first={FIRST_SHOWN}>
-          {rowOf}
-        </ShortList>
-      </View>
-      {laterRanges > 0 && (
-        <Text variant="caption" muted>
-          {t("inbox.byHand.later", { count: laterRanges })}
-        </Text>
+      <ChannelSiteButton code={item.channelCode} channel={channel} />
+      {rooms.size > 1 && (total > FIRST_SHOWN || Boolean(roomId)) && (
+        <ChipTray label={t("inbox.byHand.rooms")}>
+          <Chip
+            label={t("common.all")}
+            selected={!roomId}
+            onPress={() => chooseRoom()}
+          />
+          {[...rooms]
+            .sort(([, a], [, b]) => a.localeCompare(b))
+            .map(([id, name]) => (
+              <Chip
+                key={id}
+                label={name}
+                selected={id === roomId}
+                onPress={() => chooseRoom(id)}
+              />
+            ))}
+        </ChipTray>
       )}
-      {ranges.length > 1 && (
-        <Answer
-          item={item}
-          action="done"
-          // By id where all are listed, so that a range which arrives just now is not ticked off unseen.
-          fields={
-            laterRanges > 0 ? {} : { rangeIds: ranges.map(({ id }) => id) }
-          }
-          question={
-            count > FIRST_SHOWN && {
-              title: t("inbox.byHand.askAll", { channel, count }),
+      <View role="list">
+        {shown.map((range) => (
+          <RangeToSet
+            key={range.id}
+            range={range}
+            doneLabel={t(`inbox.byHand.done${byHand}`)}
+            isTicked={isTicked(range)}
+            onDone={() => tickOff([range])}
+          />
+        ))}
+      </View>
+      {shown.length > 1 && (
+        <ActionButton
+          kind={details.cause ? "secondary" : "primary"}
+          icon="check-all"
+          label={t(`inbox.byHand.shownDone${byHand}`, { count: shown.length })}
+          disabled={open.length === 0}
+          act={() => tickOff(open)}
+        />
+      )}
+      {listed.length > shown.length ? (
+        <Button
+          kind="quiet"
+          icon="chevron-down"
+          label={t("inbox.showMore", { count: listed.length - shown.length })}
+          onPress={() => setShownCount(shownCount + MORE_SHOWN)}
+        />
+      ) : null}
+      {details.laterRanges > 0 && (
+        <>
+          <Text variant="caption" muted>
+            {t("inbox.byHand.later", { count: details.laterRanges })}
+          </Text>
+          <Answer
+            item={item}
+            action="done"
+            question={{
+              title: t("inbox.byHand.askAll", { channel, count: total }),
               message: t("inbox.byHand.allMeans"),
               danger: false,
-            }
-          }
-          kind="primary"
-          icon="check-all"
-          label={t("inbox.byHand.allDone", { count })}
-        />
+            }}
+            kind="quiet"
+            label={t("inbox.byHand.allDone", { count: total })}
+          />
+        </>
       )}
     </ItemCard>
   );

@@ -368,18 +368,41 @@ export default {
     openChannelMeans: "Resume it there, and all that waits is applied.",
   },
   byHand: {
-    close: "Close these dates on {{channel}}",
-    reopen: "Reopen these dates on {{channel}}",
-    mixed: "Close and reopen these dates on {{channel}}",
+    close: "Close these nights on {{channel}}",
+    reopen: "Reopen these nights on {{channel}}",
+    mixed: "Close and reopen these nights on {{channel}}",
+    linkLabel: "Not read yet",
     message: "Change them yourself on its partner site or app, then tap Done.",
-    closeRoom: "Close {{room}}",
-    reopenRoom: "Reopen {{room}}",
-    onSale: "{{available}} free",
+    paused: "{{channel}} is paused here, but it still sells.",
+    causes: {
+      never_read:
+        "{{channel}} has never read our calendar link. Add the link there and press its refresh button.",
+      not_read_lately:
+        "{{channel}} has not read our calendar link for over 6 hours. Press the refresh button in its calendar sync settings.",
+      not_read_yet:
+        "{{channel}} has not read this change yet. Press the refresh button in its calendar sync settings.",
+      pushes_fail: "{{channel}} is not taking our updates, and we keep trying.",
+    },
+    goesByItself:
+      "These go by themselves once that works. Tap “Done by hand” only for nights that you changed there yourself.",
+    openCalendar: "Open its calendar",
+    openSite: "Open its partner site",
+    rooms: "Room",
+    tasks: {
+      close: "Close {{room}}",
+      reopen: "Reopen {{room}}",
+      count: "Set {{room}} to {{available}} left",
+    },
+    recheck: "Check again: it has sold or cancelled these since",
+    closedByHand: "You closed these by hand, so reopen them by hand",
     done: "Done",
+    doneByHand: "Done by hand",
+    shownDone: "These {{count}} done",
+    shownDoneByHand: "These {{count}} done by hand",
     later: "{{count}} more follow as you finish these.",
     askAll: "Have you changed all {{count}} on {{channel}}?",
     allMeans:
-      "Dates that are not on screen are ticked off too, and you are not reminded of them again.",
+      "Nights that are not on screen are ticked off too, and you are not reminded of them again.",
     allDone: "All {{count}} done",
   },
   unreadable: {

@@ -356,11 +356,35 @@ export default {
     close: "{{channel}}에서 방을 막아 주세요",
     reopen: "{{channel}}에서 방을 다시 열어 주세요",
     mixed: "{{channel}}에서 방을 막고 열어 주세요",
+    linkLabel: "반영 전",
     message: "파트너센터나 사장님 앱에서 직접 바꾼 뒤 완료를 눌러 주세요.",
-    closeRoom: "{{room}} 막기",
-    reopenRoom: "{{room}} 다시 열기",
-    onSale: "잔여 {{available}}실",
+    paused: "연동을 멈춰도 {{channel}}에서는 방이 계속 팔립니다.",
+    causes: {
+      never_read:
+        "{{channel}}에서 우리 달력 링크를 한 번도 읽어 가지 않았습니다. 그쪽에 링크를 등록하고 새로고침을 눌러 주세요.",
+      not_read_lately:
+        "{{channel}}에서 우리 달력 링크를 6시간 넘게 읽어 가지 않았습니다. 그쪽 달력 연동 화면에서 새로고침을 눌러 주세요.",
+      not_read_yet:
+        "{{channel}}에 아직 반영되지 않았습니다. 그쪽 달력 연동 화면에서 새로고침을 눌러 주세요.",
+      pushes_fail:
+        "{{channel}}에 잔여 객실이 전달되지 않아 계속 다시 보내고 있습니다.",
+    },
+    goesByItself:
+      "반영되면 저절로 사라집니다. ‘직접 완료’는 손으로 직접 바꾼 날짜에만 눌러 주세요.",
+    openCalendar: "채널 달력 열기",
+    openSite: "파트너센터 열기",
+    rooms: "객실",
+    tasks: {
+      close: "{{room}} 막기",
+      reopen: "{{room}} 다시 열기",
+      count: "{{room}} 잔여 {{available}}개로 맞추기",
+    },
+    recheck: "완료한 뒤 예약이나 취소가 있어 다시 확인해야 합니다",
+    closedByHand: "직접 막은 날짜라 직접 열어야 합니다",
     done: "완료",
+    doneByHand: "직접 완료",
+    shownDone: "위 {{count}}건 완료",
+    shownDoneByHand: "위 {{count}}건 직접 완료",
     later: "그 뒤 날짜 {{count}}건은 앞의 날짜를 마치면 이어서 나옵니다.",
     askAll: "{{channel}}에서 {{count}}건을 모두 바꾸셨나요?",
     allMeans:

@@ -9,6 +9,8 @@
 
 export const OWN_PRODUCT = { company: "Guesthouse", product: "Closed nights" };
 export const OWN_UID_SUFFIX = "@closed-nights.guesthouse";
+// Channels refuse a calendar with no events, so an export with nothing to close has this night.
+export const OWN_PLACEHOLDER = { from: "2020-01-01", to: "2020-01-02" };
 
 const titled = (pattern) => (event) => pattern.test(event.summary);
 

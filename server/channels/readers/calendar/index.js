@@ -8,6 +8,7 @@ import {
   DIALECTS,
   dialectOfEvent,
   dialectOfProduct,
+  OWN_PLACEHOLDER,
   OWN_PRODUCT,
   OWN_UID_SUFFIX,
 } from "./dialects.js";
@@ -36,6 +37,10 @@ function guestOf(dialect, { summary, description }) {
     guestPhone: digits && `****${digits}`,
   };
 }
+
+/** A site that shows our placeholder back must still be seen to list nothing. */
+const isNoPlaceholder = ({ checkIn, checkOut }) =>
+  checkIn !== OWN_PLACEHOLDER.from || checkOut !== OWN_PLACEHOLDER.to;
 
 function readEvent(raw, dialect, clock) {
   if (!raw.properties) return { raw, reason: "bad_event" };
@@ -141,7 +146,9 @@ export function readCalendar(
     lists,
     mayEcho: lists === "nights" || isUnknownSite,
     closesEvenings,
-    events: readings.flatMap(({ event }) => event ?? []),
+    events: readings
+      .flatMap(({ event }) => event ?? [])
+      .filter(isNoPlaceholder),
     unreadable: readings
       .filter(({ reason, isBlock }) => reason && !isBlock)
       .map(({ raw, reason }) => ({

@@ -8,4 +8,5 @@ export default StyleSheet.create({
     borderColor: colors.border,
   },
   words: { flex: 1 },
+  done: { textDecorationLine: "line-through" },
 });

@@ -1,0 +1,171 @@
+// A place is one room on one channel, with all that is known of what the channel shows for it.
+// It has `listings` if it is told by links. Otherwise the channel keeps a count of its units.
+import { groupBy } from "es-toolkit";
+import { SYNC_LIMITS } from "../../../rules/channels.js";
+import { timestamp } from "../../../rules/dates.js";
+import { precompiled } from "../../db/precompiled.js";
+import { INVENTORY } from "../health.js";
+import { liveChannels, takesInventory } from "../stored.js";
+import { isClosedByHand } from "./byHand.js";
+import { shownCounts } from "./inventory.js";
+
+// The `listingId` in `handSetNights` of what was done for the room as a whole.
+export const WHOLE_ROOM = "";
+
+/** The rows that places are made of, for the `scope` "propertyId" or "roomId". */
+const readersBy = (scope) => ({
+  mappings: precompiled((db, { id }) =>
+    db
+      .selectFrom("mappings")
+      .leftJoin("links", "links.mappingId", "mappings.id")
+      .select(["mappings.id", "mappings.channelId", "mappings.roomId"])
+      .select(["externalRoomCode", "feedUrlHash", "mappings.createdAt"])
+      .select(["exportReadAt", "exportReadRanges", "links.id as linkId"])
+      .where(`mappings.${scope}`, "=", id)
+      .where("mappings.roomId", "is not", null)
+      .orderBy("mappings.createdAt")
+      .orderBy("externalRoomCode")
+      .orderBy("mappings.id"),
+  ),
+  done: precompiled((db, { id }) =>
+    db
+      .selectFrom("rooms")
+      .innerJoin("handSetNights", "handSetNights.roomId", "rooms.id")
+      .select(["channelId", "roomId", "listingId", "nights"])
+      .where(scope === "roomId" ? "rooms.id" : "rooms.propertyId", "=", id),
+  ),
+  blocks: precompiled((db, { id }) =>
+    db
+      .selectFrom("links")
+      .innerJoin("linkNights", "linkNights.linkId", "links.id")
+      .select(["mappingId", "from", "to"])
+      .where(`links.${scope}`, "=", id)
+      .where("takenFor", "in", ["closure", "own_block"]),
+  ),
+});
+
+const OF_PROPERTY = readersBy("propertyId");
+const OF_ROOM = readersBy("roomId");
+
+const keyOf = ({ channelId, roomId }) => `${channelId} ${roomId}`;
+
+async function readRows(db, readers, id) {
+  return {
+    mappings: groupBy(await readers.mappings(db, { id }), keyOf),
+    done: groupBy(await readers.done(db, { id }), keyOf),
+    blocks: groupBy(await readers.blocks(db, { id }), (it) => it.mappingId),
+    readSince: timestamp(-SYNC_LIMITS.unreadExportMs),
+  };
+}
+
+/** A mapping with no link either way is only one more name that the channel's messages use. */
+const isListing = ({ feedUrlHash, exportReadAt }) =>
+  Boolean(feedUrlHash || exportReadAt);
+
+function listingOf(mapping, doneRows, rows) {
+  const { id, linkId, exportReadAt, createdAt } = mapping;
+  const doneFor = (listingId) =>
+    doneRows.find((row) => row.listingId === listingId);
+  return {
+    id,
+    linkId,
+    name: mapping.externalRoomCode,
+    hasLink: Boolean(mapping.feedUrlHash),
+    readAt: exportReadAt,
+    waitingSince: exportReadAt ?? createdAt,
+    isLate: !(exportReadAt > rows.readSince),
+    readJson: (exportReadAt && mapping.exportReadRanges) ?? "[]",
+    blocks: (mapping.feedUrlHash && rows.blocks[id]) ?? [],
+    hasOwnDone: Boolean(doneFor(id)),
+    doneJson: (doneFor(id) ?? doneFor(WHOLE_ROOM))?.nights ?? "{}",
+  };
+}
+
+/** Its stored nights are still JSON, since most places are unchanged and need no second look. See `opened`. */
+function placeOf(channel, roomId, rows, isLinked = isListing) {
+  const key = keyOf({ channelId: channel.id, roomId });
+  const mappings = rows.mappings[key];
+  const doneRows = rows.done[key] ?? [];
+  const linked = mappings.filter(isLinked);
+  const place = { channel, roomId, isPaused: channel.status === "paused" };
+  if (linked.length > 0) {
+    const listings = linked.map((it) => listingOf(it, doneRows, rows));
+    return { ...place, listings };
+  }
+  const whole = doneRows.find(({ listingId }) => listingId === WHOLE_ROOM);
+  return {
+    ...place,
+    doneJson: whole?.nights ?? "{}",
+    // The channel could read our export, but has not been given it yet.
+    waitingSince: isClosedByHand(channel, mappings[0])
+      ? undefined
+      : mappings[0].createdAt,
+  };
+}
+
+/** `place` with its stored nights parsed: `done`, and for each listing `done` and `readRanges`. */
+export const opened = (place) => ({
+  ...place,
+  done: place.doneJson && JSON.parse(place.doneJson),
+  listings: place.listings?.map((listing) => ({
+    ...listing,
+    done: JSON.parse(listing.doneJson),
+    readRanges: JSON.parse(listing.readJson),
+  })),
+});
+
+/** The place of a mapping whose export is asked for, which makes that mapping a listing. */
+export async function placeOfMapping(db, { id, channelId, roomId }) {
+  const rows = await readRows(db, OF_ROOM, roomId);
+  const isLinked = (mapping) => mapping.id === id || isListing(mapping);
+  return opened(placeOf({ id: channelId }, roomId, rows, isLinked));
+}
+
+/** An open feed needs a hand only while it is paused, or our pushes fail. */
+async function feedPlaces(db, channel, roomIds, rows) {
+  const isPaused = channel.status === "paused";
+  const failure = await db
+    .selectFrom("sourceStates")
+    .select("source")
+    .where("channelId", "=", channel.id)
+    .where("source", "=", INVENTORY)
+    .where("problem", "is not", null)
+    .executeTakeFirst();
+  if (!isPaused && !failure) return [];
+  const countsOf = await shownCounts(db, channel.id);
+  return roomIds.map((roomId) => {
+    const mappings = rows.mappings[keyOf({ channelId: channel.id, roomId })];
+    const roomCodes = mappings.map((it) => it.externalRoomCode);
+    return {
+      channel,
+      roomId,
+      isPaused,
+      roomCodes,
+      pushed: countsOf(roomCodes),
+    };
+  });
+}
+
+/** `[{ channel, places }]`, with the places in the order of `rooms`, each with its `room`. */
+export async function placesByChannel(db, propertyId, rooms) {
+  const channels = await liveChannels(db)
+    .where("propertyId", "=", propertyId)
+    .orderBy("createdAt")
+    .execute();
+  const rows = await readRows(db, OF_PROPERTY, propertyId);
+  const found = [];
+  for (const channel of channels) {
+    const sold = rooms.filter(
+      ({ id }) => rows.mappings[keyOf({ channelId: channel.id, roomId: id })],
+    );
+    const roomIds = sold.map(({ id }) => id);
+    const places = takesInventory(channel)
+      ? await feedPlaces(db, channel, roomIds, rows)
+      : roomIds.map((roomId) => placeOf(channel, roomId, rows));
+    found.push({
+      channel,
+      places: places.map((place, index) => ({ ...place, room: sold[index] })),
+    });
+  }
+  return found;
+}
