@@ -1,8 +1,12 @@
 // Each room's stock for the year ahead. It is kept between changes, since most touch one room.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { isEqual } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, todayIn } from "../../../rules/dates.js";
+import { roomsSharingWith } from "../../../rules/rooms.js";
+import { listFromColumn } from "../../db/lists.js";
 import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
+import { wholeHousesOf } from "../../rooms/stored.js";
 import { spanOf } from "./ranges.js";
 import { salesOf } from "./sales.js";
 
@@ -44,27 +48,35 @@ export function noteStockChange(db, { propertyId, topics, reservationIds }) {
   }
 }
 
-/** Drops the rooms that the changed stays were in, and those that they are in now. */
+/** Drops the rooms that the changed stays were in, those that they are in now, and all that share with them. */
 async function dropChangedRooms(db, board) {
   const { changes, stocks } = board;
   const ids = [...board.changedIds];
   const stays = await db
     .selectFrom("reservations")
-    .select(["roomId", "soldRoomId"])
+    .select(["roomId", "soldRoomId", "moves"])
     .where("id", "in", ids)
     .execute();
-  for (const roomId of stays.flatMap(Object.values)) stocks.delete(roomId);
-  for (const [roomId, stock] of stocks) {
-    if (ids.some((id) => stock.stayIds.has(id))) stocks.delete(roomId);
+  const roomIds = stays.flatMap(({ roomId, soldRoomId, moves }) => [
+    roomId,
+    soldRoomId,
+    ...listFromColumn(moves).map((move) => move.roomId),
+  ]);
+  for (const [roomId, { stayIds, sharingIds }] of stocks) {
+    const isChanged =
+      ids.some((id) => stayIds.has(id)) ||
+      roomIds.some((id) => id === roomId || sharingIds.includes(id));
+    if (isChanged) stocks.delete(roomId);
   }
   if (board.changes === changes) board.changedIds.clear();
 }
 
-async function readStock(db, propertyId, room, ahead) {
+async function readStock(db, room, sharingIds, ahead) {
   const occupancy = await occupancyOf(db, room, ahead);
-  const sales = await salesOf(db, propertyId, room.id, ahead);
+  const sales = await salesOf(db, room.propertyId, room.id, ahead);
   return {
     units: room.units,
+    sharingIds,
     occupancy,
     sales,
     stayIds: new Set([...occupancy.stays, ...sales].map(({ id }) => id)),
@@ -80,12 +92,16 @@ async function readStock(db, propertyId, room, ahead) {
  */
 export function stockReader(db, property, trx = db) {
   const board = boardOf(db, property);
+  let wholeHouses;
   async function stockOf(room) {
+    wholeHouses ??= await wholeHousesOf(trx, property.id);
+    const sharingIds = roomsSharingWith(wholeHouses, room.id);
     if (board.changedIds.size > 0) await dropChangedRooms(trx, board);
     const kept = board.stocks.get(room.id);
-    if (kept?.units === room.units) return kept;
+    if (kept?.units === room.units && isEqual(kept.sharingIds, sharingIds))
+      return kept;
     const { changes } = board;
-    const stock = await readStock(trx, property.id, room, board.ahead);
+    const stock = await readStock(trx, room, sharingIds, board.ahead);
     if (board.changes === changes) board.stocks.set(room.id, stock);
     await yieldToOthers();
     return stock;
