@@ -30,6 +30,21 @@ function asKnownTo(expected, actual) {
   );
 }
 
+const isTask = ({ kind }) => kind === "close_by_hand";
+
+/** Later releases also ask for lowered counts and unread links, so only the full nights of by-hand channels compare. */
+const comparableInbox = ({ items }) => ({
+  questions: items.filter((item) => !isTask(item)),
+  toClose: items
+    .filter((item) => isTask(item) && item.details.reason !== "link")
+    .flatMap(({ id, details }) =>
+      details.ranges
+        .filter(({ available }) => available === 0)
+        .map(({ roomId, from, to }) => [id, roomId, from, to].join()),
+    )
+    .sort(),
+});
+
 async function openRelease(t, format) {
   const dataDir = temporaryFolder(t);
   fs.cpSync(path.join(RELEASES, format), dataDir, { recursive: true });
@@ -51,12 +66,11 @@ async function openRelease(t, format) {
 for (const format of fs.readdirSync(RELEASES)) {
   test(`a database of ${format} opens whole, and takes a booking`, async (t) => {
     const { owner, answers } = await openRelease(t, format);
-    for (const [url, expected] of Object.entries(answers)) {
-      assert.deepEqual(
-        asKnownTo(expected, await owner.get(url)),
-        expected,
-        url,
-      );
+    for (const [url, answer] of Object.entries(answers)) {
+      const comparable = url === "/inbox" ? comparableInbox : (it) => it;
+      const expected = comparable(answer);
+      const actual = comparable(await owner.get(url));
+      assert.deepEqual(asKnownTo(expected, actual), expected, url);
     }
 
     const { amount } = await owner.post("/reservations", {

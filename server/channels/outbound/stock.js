@@ -1,13 +1,14 @@
 // Each room's stock for the year ahead. It is kept between changes, since most touch one room.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { isEqual } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
-import { addDays, nightsOf, todayIn } from "../../../rules/dates.js";
-import {
-  freeUnitsIn,
-  occupancyOf,
-  stayOfLeg,
-} from "../../reservations/occupancy.js";
-import { nightSpan, withNightsIn } from "../../reservations/stored.js";
+import { addDays, todayIn } from "../../../rules/dates.js";
+import { roomsSharingWith } from "../../../rules/rooms.js";
+import { listFromColumn } from "../../db/lists.js";
+import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
+import { wholeHousesOf } from "../../rooms/stored.js";
+import { spanOf } from "./ranges.js";
+import { salesOf } from "./sales.js";
 
 // An announcement of more stays may not name them all, so every room is read again.
 const MOST_FOLLOWED_STAYS = 20;
@@ -18,7 +19,7 @@ const boardsByDatabase = new WeakMap();
 function newBoard(today) {
   const to = addDays(today, SYNC_LIMITS.daysAhead);
   return {
-    ahead: { from: today, to, dates: nightsOf(today, to) },
+    ahead: spanOf(today, to),
     stocks: new Map(),
     changedIds: new Set(),
     changes: 0,
@@ -47,72 +48,60 @@ export function noteStockChange(db, { propertyId, topics, reservationIds }) {
   }
 }
 
-/** Drops the rooms that the changed stays were in, and those that they are in now. */
+/** Drops the rooms that the changed stays were in, those that they are in now, and all that share with them. */
 async function dropChangedRooms(db, board) {
   const { changes, stocks } = board;
   const ids = [...board.changedIds];
   const stays = await db
     .selectFrom("reservations")
-    .select(["roomId", "soldRoomId"])
+    .select(["roomId", "soldRoomId", "moves"])
     .where("id", "in", ids)
     .execute();
-  for (const roomId of stays.flatMap(Object.values)) stocks.delete(roomId);
-  for (const [roomId, stock] of stocks) {
-    if (ids.some((id) => stock.stays.has(id) || stock.sales.has(id)))
-      stocks.delete(roomId);
+  const roomIds = stays.flatMap(({ roomId, soldRoomId, moves }) => [
+    roomId,
+    soldRoomId,
+    ...listFromColumn(moves).map((move) => move.roomId),
+  ]);
+  for (const [roomId, { stayIds, sharingIds }] of stocks) {
+    const isChanged =
+      ids.some((id) => stayIds.has(id)) ||
+      roomIds.some((id) => id === roomId || sharingIds.includes(id));
+    if (isChanged) stocks.delete(roomId);
   }
   if (board.changes === changes) board.changedIds.clear();
 }
 
-const byId = (stays) => new Map(stays.map((stay) => [stay.id, stay]));
-
-/** Stays that a channel sold as this room, and the owner moved to another. */
-const movedOutOf = (db, propertyId, roomId, { from, to }) =>
-  db
-    .selectFrom("reservations")
-    .select(["id", "channelId", "checkIn", "checkOut", "status"])
-    .where(
-      "channelId",
-      "in",
-      db
-        .selectFrom("channels")
-        .select("id")
-        .where("propertyId", "=", propertyId),
-    )
-    .where("soldRoomId", "=", roomId)
-    .where("roomId", "!=", roomId)
-    .$call(withNightsIn(nightSpan(from, to)))
-    .execute();
-
-async function readStock(db, propertyId, room, ahead) {
-  const { id, units } = room;
+async function readStock(db, room, sharingIds, ahead) {
   const occupancy = await occupancyOf(db, room, ahead);
-  const { stays } = occupancy;
+  const sales = await salesOf(db, room.propertyId, room.id, ahead);
   return {
-    units,
-    stays: byId(stays.map(stayOfLeg)),
-    sales: byId([
-      ...stays.filter(({ soldRoomId }) => soldRoomId === id).map(stayOfLeg),
-      ...(await movedOutOf(db, propertyId, id, ahead)),
-    ]),
+    units: room.units,
+    sharingIds,
+    occupancy,
+    sales,
+    stayIds: new Set([...occupancy.stays, ...sales].map(({ id }) => id)),
     free: freeUnitsIn(occupancy),
   };
 }
 
 /**
- * `stockOf(room)` gives `{ units, stays, sales, free }`: by id, the stays in the room and those
- * that channels sold as it, and its units left on each night, negative where overbooked.
+ * `stockOf(room)` gives `{ units, occupancy, sales, free }`: what holds the room, what channels
+ * sold as it, and its units left on each night, negative where overbooked.
  * It is the same object for as long as the room is unchanged.
  * Inside a change, which must not have moved any stay, pass its `trx` too.
  */
 export function stockReader(db, property, trx = db) {
   const board = boardOf(db, property);
+  let wholeHouses;
   async function stockOf(room) {
+    wholeHouses ??= await wholeHousesOf(trx, property.id);
+    const sharingIds = roomsSharingWith(wholeHouses, room.id);
     if (board.changedIds.size > 0) await dropChangedRooms(trx, board);
     const kept = board.stocks.get(room.id);
-    if (kept?.units === room.units) return kept;
+    if (kept?.units === room.units && isEqual(kept.sharingIds, sharingIds))
+      return kept;
     const { changes } = board;
-    const stock = await readStock(trx, property.id, room, board.ahead);
+    const stock = await readStock(trx, room, sharingIds, board.ahead);
     if (board.changes === changes) board.stocks.set(room.id, stock);
     await yieldToOthers();
     return stock;
