@@ -1,5 +1,4 @@
 // What the channel cards and the home screen say of bookings coming in and closures getting out.
-import { mock } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "../rules/dates.js";
 import { day, shown } from "./deskSteps.js";
 import { test } from "./support/channelTest.js";
@@ -13,6 +12,8 @@ test("a card turns green when our link is read, and stops by the clock alone", a
   page,
   desk,
 }) => {
+  // Up to the browser's time, from which both clocks are moved together.
+  desk.clock.advance(2 * HOUR_MS);
   const airbnb = await desk.link("airbnb");
   await airbnb.sync();
   await page.clock.install({ time: Date.now() });
@@ -25,7 +26,7 @@ test("a card turns green when our link is read, and stops by the clock alone", a
   await expect(card).toContainText("Connected");
   await expect(card).toContainText("It read our calendar just now");
 
-  mock.timers.setTime(Date.now() + 6 * HOUR_MS);
+  desk.clock.advance(6 * HOUR_MS);
   await page.clock.fastForward(6 * HOUR_MS + MINUTE_MS);
   await expect(card).toContainText("Needs a look");
   await expect(card).toContainText("It last read our calendar 6 h");

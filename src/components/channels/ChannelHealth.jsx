@@ -49,12 +49,17 @@ export default function ChannelHealth({ channel }) {
           size={40}
         />
         <View style={styles.names}>
-          <Text variant="heading" numberOfLines={2}>
-            {name}
-          </Text>
+          <Row top>
+            <Text variant="heading" numberOfLines={2} style={styles.names}>
+              {name}
+            </Text>
+            <Pill
+              label={t(`channels.verdict.${verdict}`)}
+              tone={TONES[verdict]}
+            />
+          </Row>
           <Text variant="caption">{terms.filter(Boolean).join(" · ")}</Text>
         </View>
-        <Pill label={t(`channels.verdict.${verdict}`)} tone={TONES[verdict]} />
       </Row>
       {hasLapsed && (
         <Fact icon="cloud-off-outline">{t("channels.lapsed")}</Fact>

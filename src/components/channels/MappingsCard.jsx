@@ -32,8 +32,8 @@ export default function MappingsCard({
   const withoutLink = rooms.filter(
     (room) =>
       mayOfferNoLink(channel.code, room) &&
-      !channel.bookingFeed &&
-      !mappings.some((it) => it.roomId === room.id && it.feedUrl),
+      needsLink &&
+      (needsLink.rooms?.includes(room.name) ?? true),
   );
 
   function add() {

@@ -14,7 +14,7 @@ export default function NoLinkNote({ rooms, onSetUp }) {
       title={t("channels.noLink.title", { rooms: names })}
       message={advice.filter(Boolean).join(" ")}
       action={
-        onSetUp && { label: t("channels.setUpMessages"), onPress: onSetUp }
+        onSetUp && { label: t("channels.noLink.setUp"), onPress: onSetUp }
       }
     />
   );

@@ -30,7 +30,10 @@ function roomsText(rooms = [], channel) {
   return more > 0 ? i18n.t("channels.moreRooms", { named, more }) : named;
 }
 
-function lookOf({ state, works }) {
+function lookOf({ state, works }, { closuresOut }) {
+  // Closing by hand is nothing to tick while something is still open.
+  if (state === "by_hand" && !closuresOut.works)
+    return { icon: "hand-back-right-outline" };
   if (works) return { icon: "check-circle-outline", tone: "success" };
   return FAILING.includes(state)
     ? { icon: "alert-circle-outline", tone: "danger" }
@@ -49,7 +52,7 @@ export function describeFinding(finding, { channel, format }) {
   const facts = [say("fact"), at && say("last")].filter(Boolean).join(" · ");
   const why = problem && `${syncProblemText(problem.code, problem.message)}.`;
   return {
-    ...lookOf(finding),
+    ...lookOf(finding, channel),
     fact: [roomsText(rooms, channel), facts].filter(Boolean).join(": "),
     advice: [why, say("advice")].filter(Boolean).join(" "),
     way: wayOf(finding, channel),

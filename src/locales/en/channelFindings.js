@@ -38,7 +38,7 @@ export default {
   },
   paused: {
     fact: "Nothing is fetched, and its messages wait in the Inbox",
-    last: "last {{age}}",
+    last: "last received {{age}}",
   },
 
   to_close: {

@@ -40,7 +40,7 @@ export default {
   closuresOut: "Closing sold dates",
   moreRooms: "{{named}} and {{more}} more",
   seeDates: "See the dates",
-  setUpMessages: "Set up mail and app pushes",
+  setUpMessages: "Set up mail and texts",
   elsewhere: {
     toClose_one: "1 date range to close on a channel",
     toClose_other: "{{count}} date ranges to close on channels",
@@ -55,7 +55,8 @@ export default {
     title: "Booking.com may offer no calendar link for {{rooms}}",
     means:
       "That is usual for a room with several units. Its bookings then come by mail and by the pushes of the Pulse app, and you close sold dates by hand.",
-    next: "Leave the link empty, and set those up after saving.",
+    next: "If so, leave its link empty, and set those up after saving.",
+    setUp: "Set up mail and app pushes",
     sold: "{{room}} is sold there without a link",
   },
   layouts: {

@@ -64,7 +64,7 @@ export default {
   closuresOut: "방막기",
   moreRooms: "{{named}} 외 {{more}}개",
   seeDates: "날짜 보기",
-  setUpMessages: "메일·문자·앱 알림 설정",
+  setUpMessages: "문자·메일 자동 받기 설정",
   elsewhere: {
     toClose: "채널에서 막아야 할 날짜 {{count}}건",
     toReopen: "채널에서 다시 열 날짜 {{count}}건",
@@ -77,8 +77,9 @@ export default {
     title: "{{rooms}}: 부킹닷컴에 달력 링크가 없을 수 있습니다",
     means:
       "같은 방이나 침대가 여러 개인 객실은 보통 그렇습니다. 이때 예약은 메일과 Pulse 앱 알림으로 받고, 방막기는 직접 합니다.",
-    next: "링크는 비워 두고, 저장한 뒤에 설정하세요.",
-    sold: "{{room}} 링크 없이 판매 중",
+    next: "링크가 없으면 비워 두고 저장한 뒤, 메일과 앱 알림을 설정하세요.",
+    setUp: "메일·앱 알림 설정",
+    sold: "{{room}}: 링크 없이 판매 중",
   },
   layouts: {
     title: "배워 둔 문자 형식",
