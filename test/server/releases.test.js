@@ -37,10 +37,10 @@ const comparableInbox = ({ items }) => ({
   questions: items.filter((item) => !isTask(item)),
   toClose: items
     .filter((item) => isTask(item) && item.details.reason !== "link")
-    .flatMap(({ id, details }) =>
+    .flatMap(({ details }) =>
       details.ranges
         .filter(({ available }) => available === 0)
-        .map(({ roomId, from, to }) => [id, roomId, from, to].join()),
+        .map(({ roomId, from, to }) => [roomId, from, to].join()),
     )
     .sort(),
 });

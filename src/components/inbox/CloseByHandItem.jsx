@@ -26,7 +26,8 @@ function messageOf(t, { reason, cause }, channel) {
     .join(" ");
 }
 
-function titleKeyOf({ toClose, toReopen }) {
+function titleKeyOf({ cause, toClose, toReopen }) {
+  if (["not_read_lately", "not_read_yet"].includes(cause)) return "refresh";
   if (toClose > 0 && toReopen > 0) return "mixed";
   return toReopen > 0 ? "reopen" : "close";
 }
@@ -50,7 +51,7 @@ export default function CloseByHandItem({ item, channel }) {
   return (
     <ItemCard
       item={item}
-      label={details.cause ? t("inbox.byHand.linkLabel") : undefined}
+      label={details.cause ? t("inbox.byHand.behind") : undefined}
       title={t(`inbox.byHand.${titleKeyOf(details)}`, { channel })}
       message={messageOf(t, details, channel)}
     >

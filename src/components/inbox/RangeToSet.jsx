@@ -9,6 +9,8 @@ import Text from "../Text";
 
 const TONES = { close: "danger", reopen: "success", count: "info" };
 
+const unbroken = (text) => text.replaceAll(" ", "\u00a0");
+
 function noteKeyOf({ isRecheck, isClosedByHand }) {
   if (isRecheck) return "recheck";
   return isClosedByHand ? "closedByHand" : null;
@@ -20,8 +22,8 @@ export default function RangeToSet({ range, doneLabel, isTicked, onDone }) {
   const format = useFormat();
   const { from, to, roomName, listing, units, available, change } = range;
   const count = nightsBetween(from, to);
-  const dates =
-    count === 1 ? format.day(from) : format.range(from, addDays(to, -1));
+  const ends = count === 1 ? [from] : [from, addDays(to, -1)];
+  const dates = ends.map((date) => unbroken(format.day(date))).join(" – ");
   const kind = units > 1 && available > 0 ? "count" : change;
   const room = listing ? `${roomName} · ${listing}` : roomName;
   const task = t(`inbox.byHand.tasks.${kind}`, { room, available });
@@ -40,7 +42,7 @@ export default function RangeToSet({ range, doneLabel, isTicked, onDone }) {
           <Text variant="label" tone={isTicked ? "neutral" : TONES[kind]}>
             {task}
           </Text>
-          {` · ${format.nights(count).replace(" ", "\u00a0")}`}
+          {` ${unbroken(`· ${format.nights(count)}`)}`}
         </Text>
         {noteKey && (
           <Text variant="caption">{t(`inbox.byHand.${noteKey}`)}</Text>

@@ -371,12 +371,13 @@ export default {
     close: "Close these nights on {{channel}}",
     reopen: "Reopen these nights on {{channel}}",
     mixed: "Close and reopen these nights on {{channel}}",
-    linkLabel: "Not read yet",
+    refresh: "Refresh our calendar link on {{channel}}",
+    behind: "Out of date",
     message: "Change them yourself on its partner site or app, then tap Done.",
     paused: "{{channel}} is paused here, but it still sells.",
     causes: {
       never_read:
-        "{{channel}} has never read our calendar link. Add the link there and press its refresh button.",
+        "{{channel}} has never read our calendar link. Add the link there and press its refresh button, or change these yourself.",
       not_read_lately:
         "{{channel}} has not read our calendar link for over 6 hours. Press the refresh button in its calendar sync settings.",
       not_read_yet:
@@ -384,7 +385,7 @@ export default {
       pushes_fail: "{{channel}} is not taking our updates, and we keep trying.",
     },
     goesByItself:
-      "These go by themselves once that works. Tap “Done by hand” only for nights that you changed there yourself.",
+      "They go by themselves once it is up to date. Tap “By hand” only for nights that you changed there yourself.",
     openCalendar: "Open its calendar",
     openSite: "Open its partner site",
     rooms: "Room",
@@ -393,10 +394,10 @@ export default {
       reopen: "Reopen {{room}}",
       count: "Set {{room}} to {{available}} left",
     },
-    recheck: "Check again: it has sold or cancelled these since",
+    recheck: "Check again: sold or cancelled there since you set it",
     closedByHand: "You closed these by hand, so reopen them by hand",
     done: "Done",
-    doneByHand: "Done by hand",
+    doneByHand: "By hand",
     shownDone: "These {{count}} done",
     shownDoneByHand: "These {{count}} done by hand",
     later: "{{count}} more follow as you finish these.",

@@ -356,12 +356,13 @@ export default {
     close: "{{channel}}에서 방을 막아 주세요",
     reopen: "{{channel}}에서 방을 다시 열어 주세요",
     mixed: "{{channel}}에서 방을 막고 열어 주세요",
-    linkLabel: "반영 전",
+    refresh: "{{channel}}에서 달력을 새로고침해 주세요",
+    behind: "반영 전",
     message: "파트너센터나 사장님 앱에서 직접 바꾼 뒤 완료를 눌러 주세요.",
     paused: "연동을 멈춰도 {{channel}}에서는 방이 계속 팔립니다.",
     causes: {
       never_read:
-        "{{channel}}에서 우리 달력 링크를 한 번도 읽어 가지 않았습니다. 그쪽에 링크를 등록하고 새로고침을 눌러 주세요.",
+        "{{channel}}에서 우리 달력 링크를 한 번도 읽어 가지 않았습니다. 그쪽에 링크를 등록하고 새로고침을 누르거나, 직접 바꿔 주세요.",
       not_read_lately:
         "{{channel}}에서 우리 달력 링크를 6시간 넘게 읽어 가지 않았습니다. 그쪽 달력 연동 화면에서 새로고침을 눌러 주세요.",
       not_read_yet:
