@@ -61,7 +61,7 @@ test("a block that slides by a day makes no stay, no notice and no closure elsew
   ];
   for (const span of ["07-01/07-03", "07-02/07-04", "07-03/07-05"]) {
     await airbnb.list([on(span, { isBlock: true })]);
-    assert.doesNotMatch(await booking.readExport(), /VEVENT/);
+    assert.deepEqual(await booking.exported(), []);
     desk.clock.advance(24 * HOUR_MS);
   }
   assert.deepEqual([await desk.stays(), await noticeKinds(desk)], [[], []]);
