@@ -157,7 +157,7 @@ test("one entered offline is sent later, and its message joins it", async ({
   );
   await button(page, "Save").click();
   await expect(rowOf(page, "배도윤")).toContainText(
-    /Not confirmed yet.*Coolstay/,
+    /Coolstay.*Not confirmed yet/,
   );
 
   await reconnect(page);
@@ -189,7 +189,7 @@ test("if its message came while offline, later edits and the open screen follow 
   await reconnect(page);
   await expect(page.getByText(/already on the list/)).toBeVisible();
   await expect(
-    page.getByText(/^The room, the dates and all else that Coolstay/),
+    page.getByText(/^The dates and all else that Coolstay/),
   ).toBeVisible();
   await expect(shown(page, "Late arrival")).toBeVisible();
   await expect

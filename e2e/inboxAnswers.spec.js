@@ -223,16 +223,16 @@ test(
   PHONE_ONLY,
   async ({ page, desk }) => {
     const trip = await desk.link("trip");
-    const closeNextEvening = () => {
-      desk.clock.set(`${day(1)}T18:00:00+09:00`);
-      return trip.list([nights(0, 1)]);
+    const closeEvening = (offset) => {
+      desk.clock.set(`${day(offset)}T18:00:00+09:00`);
+      return trip.list([nights(offset, offset + 1)]);
     };
-    await closeNextEvening();
+    await closeEvening(1);
     await desk.open("inbox", { keepsClock: true });
     await button(page, "No, it closes every evening").click();
     await expect(page.getByRole("article")).toHaveCount(0);
 
-    await closeNextEvening();
+    await closeEvening(2);
     expect(await desk.asked()).toEqual([]);
     expect(await desk.stays()).toEqual([]);
   },
