@@ -1,11 +1,14 @@
 // How a room suits a stay that is to move there.
 import { partyOf } from "./reservations.js";
 
-/** The units that `stay` takes in `room` on leaving `leg`. Four beds may become one family room, and a family room four beds. */
-export function unitsAfterMove(room, stay, leg) {
-  if (room.id === leg.roomId) return leg.units;
-  const isBeds = room.maxGuests === 1;
-  const wanted = isBeds ? Math.max(partyOf(stay), leg.units) : leg.units;
+const isBeds = (room) => room?.maxGuests === 1;
+
+/** The units that `stay` takes in `room` on leaving `units` of the room `left`. Four beds may become two twins, and a family room four beds. */
+export function unitsAfterMove(room, stay, left, units) {
+  if (room.id === left?.id) return units;
+  const guests = Math.max(partyOf(stay), units);
+  const wanted =
+    isBeds(room) || isBeds(left) ? Math.ceil(guests / room.maxGuests) : units;
   return Math.min(wanted, room.units);
 }
 

@@ -107,11 +107,8 @@ export function fieldsThatFollow(stay, edits) {
   };
 }
 
-/** Where `stay` would sleep on other `dates`. */
-export const legsOnDates = (stay, { checkIn, checkOut }) =>
-  legsOf({
-    ...stay,
-    checkIn,
-    checkOut,
-    ...fieldsThatFollow(stay, { checkIn, checkOut }),
-  });
+/** Where `stay` would sleep on all the nights of other dates, and perhaps with other `units`. */
+export function legsAfterEdit(stay, { checkIn, checkOut, units }) {
+  const edits = { checkIn, checkOut, ...fieldsAfterEdit(stay, { units }) };
+  return allLegsOf({ checkIn, checkOut, ...fieldsThatFollow(stay, edits) });
+}

@@ -1,6 +1,6 @@
 import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
 import { percentOf, splitEvenly } from "./money.js";
-import { legsOnDates } from "./moves.js";
+import { legsAfterEdit } from "./moves.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
@@ -48,11 +48,15 @@ export function priceStay({
   return { nights: nights.length, base, saving, discountId, amount };
 }
 
-/** A move costs nothing, so on other `dates` the nights that `stay` keeps cost what was agreed. An added one costs its own room's price. */
-export function priceMovedStay(stay, dates, rooms) {
+/** A move costs nothing, so after an `edit` of dates or units, what `stay` keeps costs what was agreed. An added night costs its own room's price. */
+export function priceMovedStay(stay, edit, rooms) {
   const before = nightsOf(stay.checkIn, stay.checkOut);
-  const agreed = splitEvenly(stay.amount ?? 0, before.length);
-  const nightly = legsOnDates({ ...stay, releasedFrom: null }, dates).flatMap(
+  const share = (edit.units ?? stay.units) / stay.units;
+  const agreed = splitEvenly(
+    Math.round((stay.amount ?? 0) * share),
+    before.length,
+  );
+  const nightly = legsAfterEdit(stay, edit).flatMap(
     ({ roomId, from, to, units }) => {
       const { basePrice = 0 } = rooms.find(({ id }) => id === roomId) ?? {};
       return nightsOf(from, to).map(

@@ -30,7 +30,7 @@ function shownState(state) {
   };
 }
 
-/** What apps from before `verdict` show. It knows nothing of closures. */
+/** One word on how its bookings come in. */
 function healthOf(channel, links) {
   if (channel.status !== "connected") return channel.status;
   if (channel.sealedBookingFeed || links.length > 0) {

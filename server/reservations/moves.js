@@ -2,12 +2,16 @@
 import { heldUntil, holdsNights } from "../../rules/availability.js";
 import { earlierOf, todayIn } from "../../rules/dates.js";
 import {
+  bestChoiceFirst,
+  holdsParty,
+  unitsAfterMove,
+} from "../../rules/moveChoices.js";
+import {
   allLegsOf,
   chosenNames,
   fieldsAfterMove,
   legAfterMove,
 } from "../../rules/moves.js";
-import { partyOf } from "../../rules/reservations.js";
 import { brokenRule } from "../http/refusal.js";
 import { listRooms } from "../rooms/rooms.js";
 import { findRoom } from "../rooms/stored.js";
@@ -56,14 +60,6 @@ export const moveReservation = (app, caller, id, move) =>
     moveStay(change, memberActor(caller), stay, move),
   );
 
-/** Four beds may become one family room, and a family room four beds. */
-function unitsIn(room, leg, party) {
-  if (room.id === leg.roomId) return leg.units;
-  const needed = Math.ceil(party / room.maxGuests);
-  const wanted = room.maxGuests === 1 ? Math.max(needed, leg.units) : leg.units;
-  return Math.min(wanted, room.units);
-}
-
 /** Each room as a place for the stay's nights from `from` up to `to`: first the free ones, and among those the ones that fit the party. */
 export async function moveChoices(
   db,
@@ -76,21 +72,20 @@ export async function moveChoices(
   const rooms = await listRooms(db, property.id);
   const occupancies = await occupancyOfRooms(db, property.id, rooms, nights);
   const current = allLegsOf(stay).findLast((leg) => leg.from <= from);
+  const left = rooms.find(({ id }) => id === current.roomId);
   const choices = rooms.map((room, at) => {
     const { id: roomId, name, maxGuests, unitNames } = room;
-    const units = unitsIn(room, current, partyOf(stay));
+    const units = unitsAfterMove(room, stay, left, current.units);
     const wanted = { ...nights, units };
     const { fullOn, doubtOn } = obstaclesTo(occupancies[at], wanted, stay);
     return {
       ...{ roomId, name, maxGuests, units, unitNames, fullOn, doubtOn },
       available: !fullOn && !doubtOn,
-      fitsParty: partyOf(stay) <= maxGuests * units,
+      fitsParty: holdsParty(room, units, stay),
       freeUnits: [],
       takenUnits: [],
       ...unitChoicesIn(occupancies[at], room, stay, todayIn(property.timeZone)),
     };
   });
-  return choices.sort(
-    (a, b) => b.available - a.available || b.fitsParty - a.fitsParty,
-  );
+  return choices.sort(bestChoiceFirst);
 }

@@ -1,6 +1,6 @@
 import { holdOf } from "../../rules/availability.js";
 import { todayIn } from "../../rules/dates.js";
-import { legsOnDates } from "../../rules/moves.js";
+import { legsAfterEdit } from "../../rules/moves.js";
 import { priceMovedStay, priceStay } from "../../rules/pricing.js";
 import { stayWarnings } from "../../rules/reservations.js";
 import { listDiscounts } from "../discounts/stored.js";
@@ -10,12 +10,10 @@ import { obstaclesTo, occupancyOf } from "./occupancy.js";
 import { reservationFromRow } from "./stored.js";
 import { unitChoicesIn } from "./unitChoices.js";
 
-/** Only the dates of a stay that was moved are to change, so its moves stand. */
-const keepsMoves = (editing, { roomId, units = editing.units }) =>
-  (editing.moves.length > 0 ||
-    editing.roomId !== (editing.soldRoomId ?? editing.roomId)) &&
+/** The edit of a stay that was moved leaves its room alone, so its moves stand. */
+const keepsMoves = (editing, { roomId }) =>
   roomId === editing.roomId &&
-  units === editing.units;
+  (editing.moves.length > 0 || roomId !== (editing.soldRoomId ?? roomId));
 
 /** The price of `stay`, which is new or what an edit makes of `editing`. */
 export async function priceDirectStay(db, property, stay, editing) {
@@ -52,7 +50,7 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
   const price = await priceDirectStay(db, property, stay, editing);
   const legs =
     editing && keepsMoves(editing, stay)
-      ? legsOnDates({ ...editing, releasedFrom: null }, stay)
+      ? legsAfterEdit(editing, stay)
       : [{ ...holdOf(stay), roomId: stay.roomId }];
   const checked = [];
   for (const leg of legs) {

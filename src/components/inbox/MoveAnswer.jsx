@@ -10,11 +10,10 @@ import Button from "../Button";
 import ActionButton from "../channels/ActionButton";
 import Dialog from "../Dialog";
 import MoveButton from "../reservations/MoveButton";
-import ReplacedMoves from "../reservations/ReplacedMoves";
 import Text from "../Text";
 import ReportBox from "./ReportBox";
 
-/** Offers the rooms that are free on a stay's nights, from the leg that clashes on `date` to its end. */
+/** Offers the rooms that are free for the leg of a stay that clashes on `date`. */
 export default function MoveAnswer({ item, stay, date, kind }) {
   const words = useWords();
   const { t, format } = words;
@@ -80,7 +79,6 @@ export default function MoveAnswer({ item, stay, date, kind }) {
               ? t("desk.clash.pickRoomFrom", { date: format.day(from) })
               : t("inbox.overbooked.pickRoom")}
           </Text>
-          <ReplacedMoves stay={stay} from={from} words={words} />
           {rooms.map((room) => (
             <ActionButton
               key={room.id}

@@ -15,7 +15,7 @@ export function dragOf({ stay, unit }, room, rooms, today) {
   );
   const from = movesFrom(stay, today);
   const to = ends.reduce(laterOf, stay.checkOut);
-  return { stay, unit, roomId: room.id, from, to };
+  return { stay, unit, room, from, to };
 }
 
 /**
@@ -24,13 +24,12 @@ export function dragOf({ stay, unit }, room, rooms, today) {
  */
 export function dropOn({ room, unit }, drag) {
   const { stay, from, to } = drag;
-  const held = room.id === drag.roomId ? (stay.unitNames ?? []) : null;
+  const held = room.id === drag.room.id ? (stay.unitNames ?? []) : null;
   if (held && (!unit || held.includes(unit))) return null;
   // One bed of several changes, and the rest of the party keep theirs.
   const kept = held?.filter((name) => name !== drag.unit) ?? [];
   const unitNames = unit ? [...kept, unit] : [];
-  const left = { roomId: drag.roomId, units: stay.units ?? 1 };
-  const units = unitsAfterMove(room, stay, left);
+  const units = unitsAfterMove(room, stay, drag.room, stay.units ?? 1);
   const isPart = stay.movesIn || from > stay.checkIn;
   return {
     leg: { roomId: room.id, from, to, units },

@@ -41,6 +41,7 @@ export function useMoveChoices(stay, from = stay.checkIn, picked) {
   const fromServer = asksServer ? reply.data : undefined;
 
   const leaving = legOn(stay, from);
+  const left = rooms.find(({ id }) => id === leaving.roomId);
 
   function onDevice(room, units) {
     const leg = { roomId: room.id, from, to, units };
@@ -60,7 +61,7 @@ export function useMoveChoices(stay, from = stay.checkIn, picked) {
       name: room.name,
       maxGuests: room.maxGuests,
       unitNames: room.unitNames,
-      ...onDevice(room, unitsAfterMove(room, stay, leaving)),
+      ...onDevice(room, unitsAfterMove(room, stay, left, leaving.units)),
       ...namesIn(room, { from, to }, stay, today),
       ...fromServer?.find(({ roomId }) => roomId === room.id),
     };

@@ -85,13 +85,12 @@ export function useOffer(values, editing) {
     if (roomId && isDirect && isOnline) refreshRoom(roomId).catch(() => {});
   }, [roomId, isDirect, isOnline]);
 
-  // A quote is for all of the nights in one room.
-  const isInParts = editing?.moves?.length > 0 || editing?.releasedFrom;
+  // A quote is for all of the nights, also those that were released.
   const {
     fullOn,
     doubtOn,
     doubts = [],
-  } = (!isInParts && quote) || picked || {};
+  } = (!editing?.releasedFrom && quote) || picked || {};
   const legs = picked?.legs ?? [];
   const isToldAsDoubt = ({ code, kind, channelCode }) =>
     code === "open_question" &&

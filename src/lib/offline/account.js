@@ -23,6 +23,7 @@ const ESSENTIAL_KEYS = [
   ["rooms"],
   ["closures"],
   ["doubts"],
+  ["notices", "unseen"],
   ["catalogue"],
   ["channels", "names"],
   ["discounts", "estimate"],

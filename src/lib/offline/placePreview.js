@@ -1,7 +1,7 @@
 // Where a stay will be once a waiting write is saved. A name that the server has yet to give is left blank.
 import {
   allLegsOf,
-  chosenNames,
+  fieldsAfterEdit,
   fieldsAfterMove,
   fieldsThatFollow,
 } from "../../../rules/moves.js";
@@ -14,17 +14,13 @@ const withUnit = (place) => ({ ...place, unit: place.unitNames[0] ?? null });
 /** The units, names and moves of `stay` after a create or an edit of `fields`. */
 export function placeAfterEdit(stay, fields) {
   const before = { ...NO_UNITS, ...stay };
-  const { unitNames, ...edits } = fields;
-  const chosen = chosenNames(fields);
-  const { moves, releasedFrom, ...place } = fieldsThatFollow(before, {
-    ...edits,
-    ...(chosen && { unitPinned: chosen.length > 0 }),
-    ...(chosen?.length > 0 && { unitNames: chosen }),
-    // An edit's room is for all nights.
-    ...(edits.roomId && edits.roomId !== stay.roomId && { moves: [] }),
+  const edited = { ...fields, ...fieldsAfterEdit(before, fields) };
+  const { moves, releasedFrom, ...place } = fieldsThatFollow(before, edited);
+  const named = (move) => ({
+    ...before.moves.find(({ from }) => from === move.from),
+    ...move,
   });
-  const isKept = (move) => moves.some(({ from }) => from === move.from);
-  return withUnit({ ...place, moves: before.moves.filter(isKept) });
+  return withUnit({ ...place, moves: moves.map(named) });
 }
 
 /** The rooms, units and names of `stay` after `move` to the room called `roomName`. */

@@ -335,7 +335,6 @@ export default {
   form: {
     view: "View",
     free: "Free",
-    left: "{{count}} left",
     freeRooms: "{{count}} of {{total}} free",
     allRooms: "Show all {{count}} rooms",
     pickChannel: "Choose the channel that sold it.",

@@ -334,7 +334,6 @@ export default {
   form: {
     view: "보기",
     free: "빈방",
-    left: "{{count}}실 남음",
     freeRooms: "{{total}}개 중 {{count}}개 가능",
     allRooms: "객실 {{count}}개 모두 보기",
     pickChannel: "예약이 들어온 채널을 골라 주세요.",

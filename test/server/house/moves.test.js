@@ -183,6 +183,20 @@ test("a free upgrade stays free when a night is added, in the quote as in the sa
   );
 });
 
+test("dropping a unit after a free upgrade takes off its share", async (t) => {
+  const { desk, loft } = await openPension(t);
+  const suites = await desk.addRoom({
+    name: "Suite",
+    units: 2,
+    basePrice: 400000,
+  });
+  const stay = await desk.move(
+    await desk.take(loft, "07-10/07-12", { units: 2 }),
+    suites,
+  );
+  assert.equal((await desk.alter(stay, { units: 1 })).amount, 300000);
+});
+
 test("a guest who has moved on can stay longer after the first room is deleted", async (t) => {
   const { desk, a, b } = await openPension(t);
   const stay = await desk.move(await desk.take(a, "06-29/07-03"), b, {

@@ -2,7 +2,7 @@
 // A stay's `note` explains its history row, and `by` is "owner" or "system" if the channel did not do it.
 import { heldUntil } from "../../../../rules/availability.js";
 import { earlierOf, laterOf } from "../../../../rules/dates.js";
-import { legsOnDates } from "../../../../rules/moves.js";
+import { legsAfterEdit } from "../../../../rules/moves.js";
 import { hasArrived } from "../../../../rules/status.js";
 import { fingerprint } from "../report.js";
 import { UNPLACED } from "./places.js";
@@ -153,7 +153,7 @@ export function changeDates(draft, stay, dates, about) {
     reason: "shorten_checked_in",
     stayIds: [stay.id],
     report: { kind: "booked", ...datesOf(dates) },
-    doubts: legsOnDates(stay, dates).map(({ roomId, from, to }) => ({
+    doubts: legsAfterEdit(stay, dates).map(({ roomId, from, to }) => ({
       ...{ roomId, from, to },
       holds: true,
       heldBy: [stay.id],
