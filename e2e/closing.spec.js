@@ -29,14 +29,15 @@ test("staff work through a long list, a range or a room at a time", async ({
     await book(desk, desk.room, from, from + 3);
   await book(desk, dorm, 3, 4, { units: 2 });
   await book(desk, dorm, 8, 9);
+  const firstToLast = new RegExp(
+    `\\s${dayOfMonth(2)} – .*\\s${dayOfMonth(4)}Close`,
+  );
   await desk.open("inbox", { as: await desk.addStaff() });
 
   const item = page.getByRole("article", { name: /on Naver/ });
   const rows = item.getByRole("listitem");
   await expect(rows).toHaveCount(10);
-  await expect(rows.first()).toContainText(
-    new RegExp(`\\b${dayOfMonth(2)}\\b.* – .*\\s${dayOfMonth(4)}Close`),
-  );
+  await expect(rows.first()).toContainText(firstToLast);
   await expect(rows.nth(1)).toContainText("Set Dorm to 4 left");
   await expect(
     button(item, "Open its partner site: Naver Booking"),
