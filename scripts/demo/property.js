@@ -85,7 +85,9 @@ async function bookParties({ owner, rooms }, today) {
 }
 
 async function closeAllByHand({ owner }) {
-  for (const { id } of (await owner.get("/inbox?kind=close_by_hand")).items) {
+  const { items } = await owner.get("/inbox?kind=close_by_hand");
+  for (const { id, details } of items) {
+    if (details.reason === "link") continue;
     await owner.post(`/inbox/${id}/resolve`, { action: "done" });
   }
 }

@@ -5,6 +5,7 @@ import { SYNC_LIMITS } from "../../rules/channels.js";
 import { DAY_MS, HOUR_MS, timestamp } from "../../rules/dates.js";
 import { catalogueEntry } from "./catalogue/index.js";
 import { FEED, INVENTORY } from "./health.js";
+import { isListing } from "./outbound/places.js";
 import { takesInventory } from "./stored.js";
 
 // Twelve polls that neither worked nor failed.
@@ -111,10 +112,7 @@ function waysOut(channel, { listings, states }) {
   if (listings.length === 0) return [finding("no_rooms")];
   if (takesInventory(channel)) return [pushFinding(states.get(INVENTORY))];
   // A room with no link either way may have none to offer, so its tasks are all that it has.
-  const [linked, others] = partition(
-    listings,
-    (it) => it.sealedFeedUrl || it.exportReadAt,
-  );
+  const [linked, others] = partition(listings, isListing);
   const byHand = others.filter(
     ({ roomId }) => !linked.some((it) => it.roomId === roomId),
   );

@@ -9,7 +9,8 @@ import { arrangeUnits, keepsItsUnit } from "../../rules/unitNames.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { readRoom } from "../rooms/stored.js";
 import { recordEvent, SYSTEM_ACTOR } from "./history.js";
-import { occupancyOf, overbookedIn, stayOfLeg } from "./occupancy.js";
+import { stayOfLeg } from "./holds.js";
+import { occupancyOf, overbookedIn } from "./occupancy.js";
 import { rowFromFields } from "./stored.js";
 
 const FLAGS = ["overbooked", "unitClash", "unitPinned"];

@@ -260,6 +260,9 @@ export async function updateReservation(
   if (before.missing || after.missing || before.overbooked) {
     change.touch("inbox");
   }
+  // Nobody sees these, but what each listing should have closed follows from them.
+  if ("linkId" in edits || "soldRoomId" in edits)
+    change.touch("reservations", before.id);
   if (Object.keys(changed).length > 0) {
     edits.search = searchTextOf(after);
     edits.version = before.version + 1;

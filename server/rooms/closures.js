@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { findOwned } from "../db/owned.js";
-import { closuresQuery, requireFreeNights } from "../reservations/occupancy.js";
+import { closuresQuery } from "../reservations/holds.js";
+import { requireFreeNights } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/review.js";
 import { requireChosenUnits } from "../reservations/unitChoices.js";
 import { findRoom } from "./stored.js";

@@ -4,7 +4,8 @@ import { runsOf, timestamp, todayIn } from "../../../rules/dates.js";
 import { callsAreStopped } from "../../net/call.js";
 import { announce } from "../../properties/change.js";
 import { findProperty } from "../../properties/properties.js";
-import { comingOccupancyOf, readRoom } from "../../reservations/occupancy.js";
+import { comingOccupancyOf } from "../../reservations/occupancy.js";
+import { readRoom } from "../../rooms/stored.js";
 import { hashToken } from "../../secrets.js";
 import { noteExportRead } from "../intake/index.js";
 import {

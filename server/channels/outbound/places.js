@@ -59,7 +59,7 @@ async function readRows(db, readers, id) {
 }
 
 /** A mapping with no link either way is only one more name that the channel's messages use. */
-const isListing = ({ feedUrlHash, exportReadAt }) =>
+export const isListing = ({ feedUrlHash, exportReadAt }) =>
   Boolean(feedUrlHash || exportReadAt);
 
 function listingOf(mapping, doneRows, rows) {

@@ -222,26 +222,19 @@ test("a listing that a cancellation reopens stays open, and the closed one stays
   assert.deepEqual(await desk.exported(), [[], ["07-10/07-11"], []]);
 });
 
-test(
-  "a mailed stay that a listing then shows is no task on that listing",
-  { todo: "a change of linkId alone is not announced" },
-  async (t) => {
-    const desk = await openListings(t, 2);
-    const code = "HMAAAAAAA1";
-    const guest = { guestName: "Mia", guestPhone: "010-1111-0000" };
-    await desk.listings[0].sync();
-    await desk.report(
-      "airbnb",
-      on("07-01/07-03", { externalId: code, ...guest }),
-    );
-    await desk.todo();
-    await desk.listings[0].list([on("07-01/07-03", { code })]);
-    assert.deepEqual(
-      [await desk.exported(), await desk.todo()],
-      [[[], []], []],
-    );
-  },
-);
+test("a mailed stay that a listing then shows is no task on that listing", async (t) => {
+  const desk = await openListings(t, 2);
+  const code = "HMAAAAAAA1";
+  const guest = { guestName: "Mia", guestPhone: "010-1111-0000" };
+  await desk.listings[0].sync();
+  await desk.report(
+    "airbnb",
+    on("07-01/07-03", { externalId: code, ...guest }),
+  );
+  await desk.todo();
+  await desk.listings[0].list([on("07-01/07-03", { code })]);
+  assert.deepEqual([await desk.exported(), await desk.todo()], [[[], []], []]);
+});
 
 test("an export with nothing to close has one past night, which no reader takes for an event", async (t) => {
   const desk = await openClosingDesk(t);

@@ -1,0 +1,186 @@
+// Reads the legs of stays, the closures and the doubts that lie in rooms. occupancy.js says what they leave free.
+import { keyBy, memoize, range as upTo } from "es-toolkit";
+import { legsOf, shareANight } from "../../rules/availability.js";
+import { nightsOf, runsOf } from "../../rules/dates.js";
+import { LIMITS } from "../../rules/limits.js";
+import { allLegsOf } from "../../rules/moves.js";
+import { readWhereIn } from "../db/batches.js";
+import { listFromColumn } from "../db/lists.js";
+import { precompiled } from "../db/precompiled.js";
+import { monthOf, nightSpan, withNightsIn } from "./stored.js";
+
+const liveStays = (db) =>
+  db
+    .selectFrom("reservations")
+    .select(["id", "roomId", "checkIn", "checkOut", "status"])
+    .select(["moves", "releasedFrom"])
+    .select(["units", "unitNames", "unitPinned", "unitClash", "overbooked"])
+    .where("status", "!=", "cancelled");
+
+const staysQuery = (db, span) => liveStays(db).$call(withNightsIn(span));
+
+function withLists(row) {
+  row.unitNames = listFromColumn(row.unitNames);
+  row.moves = listFromColumn(row.moves);
+  return row;
+}
+
+/** Most rows are their stay's only leg as they stand. Others' legs have the whole `stay`. */
+function legsIn(rows, span) {
+  const legs = [];
+  for (const row of rows) {
+    if (withLists(row).moves.length === 0 && !row.releasedFrom) {
+      row.from = row.checkIn;
+      row.to = row.checkOut;
+      legs.push(row);
+    } else {
+      const inSpan = legsOf(row).filter((leg) => shareANight(leg, span));
+      legs.push(...inSpan.map((leg) => ({ ...row, ...leg, stay: row })));
+    }
+  }
+  return legs;
+}
+
+export const stayOfLeg = (leg) => leg.stay ?? leg;
+
+/** A closure stored without units closes the whole room, however many units it has by now. */
+export const closuresQuery = (db) =>
+  db
+    .selectFrom("closures")
+    .innerJoin("rooms", "rooms.id", "closures.roomId")
+    .select(["closures.id", "roomId", "from", "to", "unit", "note"])
+    .select((row) =>
+      row.fn.coalesce("closures.units", "rooms.units").as("units"),
+    );
+
+const doubtsQuery = (db) =>
+  db
+    .selectFrom("doubts")
+    .innerJoin("questions", "questions.id", "doubts.questionId")
+    .leftJoin("channels", "channels.id", "questions.channelId")
+    .select(["questionId", "doubts.roomId", "doubts.from", "doubts.to"])
+    .select(["kind", "reason", "channelId", "channelCode", "linkId", "heldBy"])
+    .select("displayName as channelName")
+    .where("holds", "=", 1);
+
+/** Reads a table's rows with a night in a span, of those that `isOwn(values)` gives the condition for. */
+const rangesOf = (query, table, isOwn) =>
+  precompiled((db, values) =>
+    query(db)
+      .where(...isOwn(table, values))
+      .where(`${table}.to`, ">", values.from)
+      .where(`${table}.from`, "<", values.to),
+  );
+
+const ofProperty = (table, { propertyId }) => [
+  `${table}.propertyId`,
+  "=",
+  propertyId,
+];
+
+/** The queries for `count` rooms, whose ids are the values 0, 1 and so on. A moved stay may be in any room. */
+const ofRooms = memoize((count) => {
+  const inRooms = (table, values) => [
+    `${table}.roomId`,
+    "in",
+    upTo(count).map((at) => values[at]),
+  ];
+  return [
+    precompiled((db, values) => {
+      const { from, to, monthEnd, lastCheckOut } = values;
+      const leavingIn = (after, until) =>
+        staysQuery(db, { from: after, to, lastCheckOut: until }).select([
+          "linkId",
+          "claim",
+        ]);
+      const unmoved = (stays) =>
+        stays
+          .where(...inRooms("reservations", values))
+          .where("moves", "is", null);
+      // Whoever is here and leaves in a later month is in a small index. That halves a quote for a full dormitory.
+      const later = leavingIn(monthEnd, lastCheckOut).where(
+        monthOf("checkOut"),
+        "!=",
+        monthOf("checkIn"),
+      );
+      const moved = leavingIn(from, lastCheckOut)
+        .where(...ofProperty("reservations", values))
+        .where("moves", "is not", null);
+      return unmoved(leavingIn(from, monthEnd))
+        .unionAll(unmoved(later))
+        .unionAll(moved);
+    }),
+    rangesOf(closuresQuery, "closures", inRooms),
+    rangesOf(doubtsQuery, "doubts", inRooms),
+  ];
+});
+
+const OF_PROPERTY = [
+  precompiled((db, span) =>
+    staysQuery(db, span)
+      .select(["guestName", "source", "channelId", "soldVia"])
+      .select(["pending", "missing"])
+      .where("propertyId", "=", span.propertyId),
+  ),
+  rangesOf(closuresQuery, "closures", ofProperty),
+  rangesOf(doubtsQuery, "doubts", ofProperty),
+];
+
+/** A question that may be about a stay takes no second unit on that stay's nights, nor on those of a `returning` one. */
+async function withoutHeldNights(db, doubts, returning) {
+  const ids = doubts.flatMap(({ heldBy }) => JSON.parse(heldBy) ?? []);
+  const stays =
+    ids.length > 0 ? await readWhereIn(liveStays(db), "id", ids) : [];
+  const byId = keyBy(stays.map(withLists), ({ id }) => id);
+  if (returning) byId[returning.id] = returning;
+  return doubts.flatMap(({ heldBy, ...doubt }) => {
+    if (!heldBy) return doubt;
+    const held = JSON.parse(heldBy)
+      .flatMap((id) => (byId[id] ? allLegsOf(byId[id]) : []))
+      .filter(({ roomId }) => roomId === doubt.roomId);
+    const isUnheld = (night) =>
+      !held.some(({ from, to }) => from <= night && night < to);
+    const nights = nightsOf(doubt.from, doubt.to).filter(isUnheld);
+    return runsOf(nights).map((run) => ({ ...doubt, ...run }));
+  });
+}
+
+/** A Map from each of `roomIds` to its own holds. */
+async function read(db, [stays, closures, doubts], propertyId, roomIds, range) {
+  const { from, to, returning } = range;
+  const monthEnd = `${to.slice(0, 7)}-31`;
+  const span = {
+    ...roomIds,
+    propertyId,
+    monthEnd,
+    ...nightSpan(from, to),
+  };
+  const all = {
+    stays: legsIn(await stays(db, span), span),
+    closures: await closures(db, span),
+    doubts: await withoutHeldNights(db, await doubts(db, span), returning),
+  };
+  const byRoom = new Map(
+    roomIds.map((id) => [id, { stays: [], closures: [], doubts: [] }]),
+  );
+  for (const [kind, holds] of Object.entries(all)) {
+    for (const hold of holds) byRoom.get(hold.roomId)?.[kind].push(hold);
+  }
+  return byRoom;
+}
+
+export const holdsOfRooms = (db, propertyId, roomIds, range) =>
+  read(db, ofRooms(roomIds.length), propertyId, roomIds, range);
+
+/** For all of a property's rooms. Its stays have what a calendar shows. */
+export const holdsOfProperty = (db, propertyId, roomIds, range) =>
+  read(db, OF_PROPERTY, propertyId, roomIds, range);
+
+/** The property's doubts with a night from `today` on, soonest first. */
+export async function doubtsFrom(db, propertyId, today) {
+  const [, , readDoubts] = OF_PROPERTY;
+  const all = { propertyId, from: today, to: LIMITS.lastDate };
+  return (await withoutHeldNights(db, await readDoubts(db, all)))
+    .filter(({ to }) => to > today)
+    .sort((a, b) => a.from.localeCompare(b.from));
+}
