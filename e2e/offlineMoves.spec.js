@@ -125,7 +125,7 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     await openDetail(page, "Ko Eunho");
     await button(page, "Undo cancellation").click();
     await expect(toastWith(page, "Not undone")).toContainText(
-      "The room has been taken for",
+      "Ocean A is now taken on",
     );
   });
 

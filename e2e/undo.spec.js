@@ -92,7 +92,7 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     await owner.book(room, day(1), day(2));
     await agreeTo(page, "Undo no-show", "Undo");
     await expect(toastWith(page, "Not undone")).toContainText(
-      "The room has been taken for",
+      "Ocean A is now taken on",
     );
     expect(await owner.get(`/reservations/${id}`)).toMatchObject({
       status: "no_show",

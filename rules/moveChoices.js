@@ -6,7 +6,7 @@ const isBeds = (room) => room?.maxGuests === 1;
 /** The units that `stay` takes in `room` on leaving `units` of the room `left`. Four beds may become two twins, and a family room four beds. */
 export function unitsAfterMove(room, stay, left, units) {
   if (room.id === left?.id) return units;
-  const guests = Math.max(partyOf(stay), units);
+  const guests = isBeds(left) ? units : Math.max(partyOf(stay), units);
   const wanted =
     isBeds(room) || isBeds(left) ? Math.ceil(guests / room.maxGuests) : units;
   return Math.min(wanted, room.units);

@@ -1,6 +1,6 @@
 import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
 import { percentOf, splitEvenly } from "./money.js";
-import { legsAfterEdit } from "./moves.js";
+import { allLegsOf, legsAfterEdit } from "./moves.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
@@ -50,18 +50,17 @@ export function priceStay({
 
 /** A move costs nothing, so after an `edit` of dates or units, what `stay` keeps costs what was agreed. An added night costs its own room's price. */
 export function priceMovedStay(stay, edit, rooms) {
-  const before = nightsOf(stay.checkIn, stay.checkOut);
-  const share = (edit.units ?? stay.units) / stay.units;
-  const agreed = splitEvenly(
-    Math.round((stay.amount ?? 0) * share),
-    before.length,
-  );
-  const nightly = legsAfterEdit(stay, edit).flatMap(
-    ({ roomId, from, to, units }) => {
-      const { basePrice = 0 } = rooms.find(({ id }) => id === roomId) ?? {};
-      return nightsOf(from, to).map(
-        (night) => agreed[before.indexOf(night)] ?? basePrice * units,
-      );
+  const byNight = (legs) =>
+    legs.flatMap((leg) =>
+      nightsOf(leg.from, leg.to).map((night) => ({ ...leg, night })),
+    );
+  const before = byNight(allLegsOf(stay));
+  const agreed = splitEvenly(stay.amount ?? 0, before.length);
+  const nightly = byNight(legsAfterEdit(stay, edit)).map(
+    ({ night, roomId, units }) => {
+      const at = before.findIndex((it) => it.night === night);
+      if (at >= 0) return Math.round((agreed[at] * units) / before[at].units);
+      return (rooms.find(({ id }) => id === roomId)?.basePrice ?? 0) * units;
     },
   );
   const amount = nightly.reduce((sum, it) => sum + it, 0);

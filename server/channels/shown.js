@@ -49,14 +49,14 @@ function withMailboxFailure(channel, { problem, channelIds }) {
   return { ...channel, status: "error", errorCode, lastError };
 }
 
-async function ownersView(app, stored, { ways, roomNames, tasksOf }) {
+async function ownersView(app, stored, { ways, roomFacts, tasksOf }) {
   const channel = withMailboxFailure(stored, ways.mailbox);
   const mappings = await mappingsOf(app.db, channel.id).execute();
   const states = await sourceStatesOf(app.db, channel.id);
   const links = mappings.filter((mapping) => mapping.sealedFeedUrl);
   const listings = mappings
     .filter((mapping) => mapping.roomId)
-    .map((it) => ({ ...it, roomName: roomNames.get(it.roomId) }));
+    .map((it) => ({ ...it, ...roomFacts.get(it.roomId) }));
   const tasks = tasksOf(channel.id);
   const feed = bookingFeedOf(app, channel);
   const problems = [...states.values()].flatMap((it) => it.problem ?? []);
@@ -109,7 +109,9 @@ export async function shownChannels(app, { propertyId, property, role }, id) {
     const rooms = await listRooms(app.db, propertyId);
     const around = {
       ways: await messageWaysOf(app.db, propertyId),
-      roomNames: new Map(rooms.map((room) => [room.id, room.name])),
+      roomFacts: new Map(
+        rooms.map(({ id, name, units }) => [id, { roomName: name, units }]),
+      ),
       tasksOf: await taskCounter(app.db, property),
     };
     return Promise.all(channels.map((it) => ownersView(app, it, around)));

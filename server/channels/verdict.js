@@ -5,7 +5,7 @@ import { SYNC_LIMITS } from "../../rules/channels.js";
 import { DAY_MS, HOUR_MS, timestamp } from "../../rules/dates.js";
 import { catalogueEntry } from "./catalogue/index.js";
 import { FEED, INVENTORY } from "./health.js";
-import { isListing } from "./outbound/places.js";
+import { listingsAmong } from "./outbound/places.js";
 import { takesInventory } from "./stored.js";
 
 // Twelve polls that neither worked nor failed.
@@ -112,8 +112,10 @@ function waysOut(channel, { listings, states }) {
   if (listings.length === 0) return [finding("no_rooms")];
   if (takesInventory(channel)) return [pushFinding(states.get(INVENTORY))];
   // A room with no link either way may have none to offer, so its tasks are all that it has.
-  const [linked, others] = partition(listings, isListing);
-  const byHand = others.filter(
+  const linked = Object.values(groupBy(listings, (it) => it.roomId)).flatMap(
+    (ofRoom) => listingsAmong(ofRoom, ofRoom[0]),
+  );
+  const byHand = listings.filter(
     ({ roomId }) => !linked.some((it) => it.roomId === roomId),
   );
   return [
@@ -133,7 +135,7 @@ const direction = (findings) => ({
 });
 
 /**
- * `known` has the channel's `listings` (its mappings that have a room, with `roomName`), its sources'
+ * `known` has the channel's `listings` (its mappings that have a room, with its `roomName` and `units`), its sources'
  * `states`, its `tasks`, and the property's `mailbox` and `forwardedAnyAt`.
  */
 export function verdictOf(channel, known) {

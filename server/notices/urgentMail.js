@@ -1,3 +1,4 @@
+import { addDays } from "../../rules/dates.js";
 import { withNoticeDefaults } from "../../rules/notices.js";
 import { queueMail } from "../mail/outbox.js";
 
@@ -36,15 +37,20 @@ function pageFor({ kind, reservationId, details }) {
   return { channel_error: "channels", test: "settings" }[kind] ?? "inbox";
 }
 
+/** Nights to close end on the last of them, as on a channel's calendar. */
+function datesOf({ kind, details: { checkIn, checkOut } }) {
+  const end = kind === "close_by_hand" ? addDays(checkOut, -1) : checkOut;
+  return end && end !== checkIn ? `${checkIn} ~ ${end}` : checkIn;
+}
+
 export function noticeMail({ app, property }, notice) {
   const { subject, ko, en } = WORDING[notice.kind];
-  const { channelName, roomName, guestName, checkIn, checkOut, count } =
-    notice.details;
+  const { channelName, roomName, guestName, checkIn, count } = notice.details;
   const facts = [
     channelName,
     roomName,
     guestName,
-    checkIn && `${checkIn} ~ ${checkOut}`,
+    checkIn && datesOf(notice),
     count && `외 ${count - 1}건 (and ${count - 1} more)`,
   ];
   const { publicUrl } = app.settings;

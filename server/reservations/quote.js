@@ -10,10 +10,9 @@ import { obstaclesTo, occupancyOf } from "./occupancy.js";
 import { reservationFromRow } from "./stored.js";
 import { unitChoicesIn } from "./unitChoices.js";
 
-/** The edit of a stay that was moved leaves its room alone, so its moves stand. */
+/** The edit of a stay that may have been moved leaves its room alone. A direct stay has a `soldRoomId` only once it is. */
 const keepsMoves = (editing, { roomId }) =>
-  roomId === editing.roomId &&
-  (editing.moves.length > 0 || roomId !== (editing.soldRoomId ?? roomId));
+  roomId === editing.roomId && editing.soldRoomId;
 
 /** The price of `stay`, which is new or what an edit makes of `editing`. */
 export async function priceDirectStay(db, property, stay, editing) {

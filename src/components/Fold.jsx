@@ -11,7 +11,8 @@ export default function Fold({
   startsOpen = false,
   children,
 }) {
-  const [isOpen, setOpen] = useState(startsOpen);
+  const [chosen, setOpen] = useState();
+  const isOpen = chosen ?? startsOpen;
   return (
     <>
       <Touchable

@@ -47,6 +47,11 @@ export function createFormat(language, { currency, timeZone }, today) {
     number,
     nights,
     range: (from, to) => `${day(from)} – ${day(to)}`,
+    /** Nights as a channel's calendar has them: the first to the last, without the check-out day. */
+    firstToLast: (from, to) =>
+      [...new Set([from, addDays(to, -1)])]
+        .map((date) => day(date).replaceAll(" ", "\u00a0"))
+        .join(" – "),
     // In a narrow column the line breaks between the dates, never inside one.
     stay: (from, to) =>
       [`${day(from)} –`, `${day(to)} ·`, nights(nightsBetween(from, to))]

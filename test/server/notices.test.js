@@ -121,3 +121,16 @@ test("overbookings that came as one notice stay unseen one by one", async (t) =>
   await desk.post("/notices/seen", { reservationIds: [id] });
   assert.deepEqual(await brief(), ["2027-07-12", 3]);
 });
+
+test("mail about nights to close ends on the last night, not the check-out day", async (t) => {
+  const { desk, relay } = await mailingDesk(t);
+  const { id } = await desk.connect("naver");
+  await desk.post(`/channels/${id}/mappings`, {
+    externalRoomCode: "A",
+    roomId: desk.room.id,
+  });
+  await desk.book(desk.room, "2027-07-03", "2027-07-05");
+  await desk.app.jobs.run("byHand");
+  await desk.app.jobs.run("mail");
+  assert.match(relay.received[0].text, /2027-07-03 ~ 2027-07-04/);
+});

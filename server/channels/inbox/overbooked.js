@@ -65,9 +65,16 @@ async function describeClash(db, stay) {
     const from =
       hasArrived(leg) && leg.to > today ? laterOf(leg.from, today) : leg.from;
     const to = leg.to < heldUntil(leg) ? leg.to : undefined;
-    freeRooms[leg.id] = (await moveChoices(db, property, shown, { from, to }))
+    const choices = await moveChoices(db, property, shown, { from, to });
+    // A party that is too large for its own room may take another like it.
+    const isCrowded = !choices.find((it) => it.roomId === leg.roomId)
+      ?.fitsParty;
+    freeRooms[leg.id] = choices
       .filter((it) => it.available && it.roomId !== leg.roomId)
-      .filter(({ fitsParty, units }) => fitsParty || units === leg.units)
+      .filter(
+        ({ fitsParty, units }) =>
+          fitsParty || (isCrowded && units === leg.units),
+      )
       .map(({ roomId, name, units }) => ({
         id: roomId,
         name,

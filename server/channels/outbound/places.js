@@ -58,9 +58,17 @@ async function readRows(db, readers, id) {
   };
 }
 
-/** A mapping with no link either way is only one more name that the channel's messages use. */
-export const isListing = ({ feedUrlHash, exportReadAt }) =>
-  Boolean(feedUrlHash || exportReadAt);
+const isLinked = ({ feedUrlHash, exportReadAt }) => feedUrlHash || exportReadAt;
+
+/**
+ * Those of a channel's `mappings` of one room that sell a unit each. One with no link either way is only a name that the
+ * channel's messages use. A room of several units whose one export is read, and that has no link, is still sold by count.
+ */
+export function listingsAmong(mappings, { units }) {
+  const linked = mappings.filter(isLinked);
+  const isCounted = units > 1 && linked.length === 1 && !linked[0].feedUrlHash;
+  return isCounted ? [] : linked;
+}
 
 function listingOf(mapping, doneRows, rows) {
   const { id, linkId, exportReadAt, createdAt } = mapping;
@@ -82,11 +90,12 @@ function listingOf(mapping, doneRows, rows) {
 }
 
 /** Its stored nights are still JSON, since most places are unchanged and need no second look. See `opened`. */
-function placeOf(channel, roomId, rows, isLinked = isListing) {
+function placeOf(channel, room, rows, pickListings = listingsAmong) {
+  const { id: roomId, units } = room;
   const key = keyOf({ channelId: channel.id, roomId });
   const mappings = rows.mappings[key];
   const doneRows = rows.done[key] ?? [];
-  const linked = mappings.filter(isLinked);
+  const linked = pickListings(mappings, room);
   const place = { channel, roomId, isPaused: channel.status === "paused" };
   if (linked.length > 0) {
     const listings = linked.map((it) => listingOf(it, doneRows, rows));
@@ -96,10 +105,11 @@ function placeOf(channel, roomId, rows, isLinked = isListing) {
   return {
     ...place,
     doneJson: whole?.nights ?? "{}",
-    // The channel could read our export, but has not been given it yet.
-    waitingSince: isClosedByHand(channel, mappings[0])
-      ? undefined
-      : mappings[0].createdAt,
+    // The channel could read our export, but has not been given it yet. An export tells no count.
+    waitingSince:
+      units > 1 || isClosedByHand(channel, mappings[0])
+        ? undefined
+        : mappings[0].createdAt,
   };
 }
 
@@ -117,8 +127,9 @@ export const opened = (place) => ({
 /** The place of a mapping whose export is asked for, which makes that mapping a listing. */
 export async function placeOfMapping(db, { id, channelId, roomId }) {
   const rows = await readRows(db, OF_ROOM, roomId);
-  const isLinked = (mapping) => mapping.id === id || isListing(mapping);
-  return opened(placeOf({ id: channelId }, roomId, rows, isLinked));
+  const pickListings = (mappings) =>
+    mappings.filter((it) => it.id === id || isLinked(it));
+  return opened(placeOf({ id: channelId }, { id: roomId }, rows, pickListings));
 }
 
 /** An open feed needs a hand only while it is paused, or our pushes fail. */
@@ -161,7 +172,7 @@ export async function placesByChannel(db, propertyId, rooms) {
     const roomIds = sold.map(({ id }) => id);
     const places = takesInventory(channel)
       ? await feedPlaces(db, channel, roomIds, rows)
-      : roomIds.map((roomId) => placeOf(channel, roomId, rows));
+      : sold.map((room) => placeOf(channel, room, rows));
     found.push({
       channel,
       places: places.map((place, index) => ({ ...place, room: sold[index] })),

@@ -75,7 +75,8 @@ export default function Bar({ bar, entry, words }) {
     maxFontSizeMultiplier: 1.2,
     variant: "label",
   };
-  const moveSign = (
+  // One night has room for the name only, and its square end tells of the move.
+  const moveSign = isLong && (
     <Icon
       name="chevron-double-right"
       size={14}

@@ -107,6 +107,11 @@ export default function NightGrid({
   // Its heading has scrolled away, and "12" alone may be a bed of any dormitory.
   const topRow = rows[topLane];
   const isUnderHeading = topRow?.room.unitNames.length > 0 && !topRow.isFirst;
+  const heading = isUnderHeading && rows.find((it) => it.room === topRow.room);
+  const free = useMemo(
+    () => (heading ? heading.cells.map(({ left }) => left) : freeInAll),
+    [heading, freeInAll],
+  );
 
   return (
     <View style={styles.grid}>
@@ -126,12 +131,7 @@ export default function NightGrid({
             {t("desk.calendar.freeUnits")}
           </Text>
         </View>
-        <DateHeader
-          days={days}
-          today={today}
-          free={freeInAll}
-          scrollX={scrollX}
-        />
+        <DateHeader days={days} today={today} free={free} scrollX={scrollX} />
       </View>
       <ScrollView
         onScroll={onScroll}

@@ -26,8 +26,10 @@ function messageOf(t, { reason, cause }, channel) {
     .join(" ");
 }
 
-function titleKeyOf({ cause, toClose, toReopen }) {
+function titleKeyOf({ cause, toClose, toReopen, ranges }) {
   if (["not_read_lately", "not_read_yet"].includes(cause)) return "refresh";
+  if (ranges.every(({ units, available }) => units > 1 && available > 0))
+    return "counts";
   if (toClose > 0 && toReopen > 0) return "mixed";
   return toReopen > 0 ? "reopen" : "close";
 }

@@ -49,15 +49,15 @@ export default function MoveAnswer({ item, stay, date, kind }) {
         <Text variant="caption" muted>
           {t("inbox.overbooked.noFreeRoom")}
         </Text>
-        {splittingDate(stay, date) && (
-          <MoveButton
-            stay={stay}
-            words={words}
-            icon={null}
-            label={t("desk.clash.movePart")}
-            initial={{ from: date }}
-          />
-        )}
+        <MoveButton
+          stay={stay}
+          words={words}
+          icon={null}
+          {...(splittingDate(stay, date) && {
+            label: t("desk.clash.movePart"),
+            initial: { from: date },
+          })}
+        />
       </>
     );
   }

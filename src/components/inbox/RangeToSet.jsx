@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { addDays, nightsBetween } from "../../../rules/dates.js";
+import { nightsBetween } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/inbox/RangeToSet.styles";
 import ActionButton from "../channels/ActionButton";
@@ -9,21 +9,17 @@ import Text from "../Text";
 
 const TONES = { close: "danger", reopen: "success", count: "info" };
 
-const unbroken = (text) => text.replaceAll(" ", "\u00a0");
-
 function noteKeyOf({ isRecheck, isClosedByHand }) {
   if (isRecheck) return "recheck";
   return isClosedByHand ? "closedByHand" : null;
 }
 
-/** Nights as a channel's calendar has them: the first to the last, without the check-out day. */
 export default function RangeToSet({ range, doneLabel, isTicked, onDone }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { from, to, roomName, listing, units, available, change } = range;
   const count = nightsBetween(from, to);
-  const ends = count === 1 ? [from] : [from, addDays(to, -1)];
-  const dates = ends.map((date) => unbroken(format.day(date))).join(" – ");
+  const dates = format.firstToLast(from, to);
   const kind = units > 1 && available > 0 ? "count" : change;
   const room = listing ? `${roomName} · ${listing}` : roomName;
   const task = t(`inbox.byHand.tasks.${kind}`, { room, available });
@@ -42,7 +38,7 @@ export default function RangeToSet({ range, doneLabel, isTicked, onDone }) {
           <Text variant="label" tone={isTicked ? "neutral" : TONES[kind]}>
             {task}
           </Text>
-          {` ${unbroken(`· ${format.nights(count)}`)}`}
+          {`\u00a0· ${format.nights(count).replace(" ", "\u00a0")}`}
         </Text>
         {noteKey && (
           <Text variant="caption">{t(`inbox.byHand.${noteKey}`)}</Text>

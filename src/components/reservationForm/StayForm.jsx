@@ -32,6 +32,9 @@ export default function StayForm(props) {
   const state = useStayForm(props);
   const { form, values, offer, editing } = state;
   const isChannels = values.source === "channel";
+  // Its count and names differ by leg, so Move and "Drop one" change them.
+  const hasLegs =
+    editing?.moves?.length > 0 && values.roomId === editing.roomId;
   const isEditable = (name) =>
     !editing || editableFields(editing).includes(name);
   const field = (name) => ({
@@ -93,10 +96,12 @@ export default function StayForm(props) {
               )}
             </Field>
             <MovesNote {...state} words={words} />
-            {isEditable("units") && <UnitCount {...state} words={words} />}
+            {isEditable("units") && !hasLegs && (
+              <UnitCount {...state} words={words} />
+            )}
           </>
         )}
-        <UnitChoice {...state} words={words} />
+        {!hasLegs && <UnitChoice {...state} words={words} />}
         {isEditable("roomId") && (
           <>
             {isChannels && !editing ? (

@@ -12,12 +12,20 @@ export default function UnitCount({ form, values, offer, editing, words }) {
   const kind = unitKind(room);
   const knowsLeft = offer.isComplete && left > 0;
   const isTooFew = Boolean(offer.fullOn);
+
+  // A bed is a guest, until the party is typed otherwise.
+  function followWithParty(count) {
+    const isInStep = values.adults === values.units && !values.children;
+    if (kind === "bed" && isInStep && count > 0) form.setValue("adults", count);
+  }
+
   return (
     <>
       <Row equal gap="lg">
         <NumberField
           form={form}
           name="units"
+          onChange={followWithParty}
           label={t(`rooms.${kind}.howMany`)}
           stepper={{ min: 1, max: room.units }}
         />

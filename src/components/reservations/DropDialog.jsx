@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { partyOf } from "../../../rules/reservations.js";
 import { useAction } from "../../lib/action";
 import { usualStart } from "../../lib/desk/moving";
 import { amountLabel, roomLabel, savedText } from "../../lib/desk/stayWords";
@@ -38,6 +39,10 @@ export default function DropDialog({ stay, leg, isInHouse, words, onClose }) {
       const kept = names.length > 0 && { unitNames };
       return moveWrite(stay, { ...fields, ...kept, roomId: leg.roomId, from });
     }
+    // A bed that is given up is a guest who does not come.
+    const isABed = words.roomOf(leg.roomId)?.maxGuests === 1;
+    if (isABed && partyOf(stay) > units && stay.adults > 1)
+      fields.adults = stay.adults - 1;
     if (!price) return editWrite(stay, fields);
     const { amount, isEstimate } = price;
     return isEstimate

@@ -23,7 +23,7 @@ export default function ClosureRow({ room, closure }) {
     nights === 1 ? format.day(from) : format.range(from, addDays(to, -1));
   const facts = [
     t("rooms.closedFor", { nights: format.nights(nights) }),
-    unit ??
+    (unit && t("rooms.unitClosed", { unit })) ??
       (units < room.units &&
         t(`rooms.${unitKind(room)}.count`, { count: units })),
     note,

@@ -46,7 +46,8 @@ export default function RoomCard({
         room.includes?.length > 0
           ? t("rooms.house.label")
           : t(`rooms.${unitKind(room)}.count`, { count: room.units }),
-        t("rooms.guestCount", { count: room.maxGuests }),
+        unitKind(room) !== "bed" &&
+          t("rooms.guestCount", { count: room.maxGuests }),
       ].join(" · ")}
       right={
         <Text variant="heading">

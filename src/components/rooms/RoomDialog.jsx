@@ -24,6 +24,9 @@ import WholeHouseFields from "./WholeHouseFields";
 
 const schema = roomSchema.required();
 
+// Saved as an ordinary room, a whole house would be sold over its rooms.
+const SOUNDS_WHOLE = /독채|전체|whole|entire/i;
+
 /** Adds a room, or edits `room`. */
 export default function RoomDialog({ room, rooms, onClose }) {
   const { t } = useTranslation();
@@ -38,9 +41,9 @@ export default function RoomDialog({ room, rooms, onClose }) {
       onClose();
     },
   });
-  const [isWholeHouse, namesText] = useWatch({
+  const [name, isWholeHouse, namesText] = useWatch({
     control: form.control,
-    name: ["isWholeHouse", "unitNames"],
+    name: ["name", "isWholeHouse", "unitNames"],
   });
   const names = isWholeHouse ? [] : typedNames(namesText, room, t);
   const includable = includableRooms(rooms, room);
@@ -103,7 +106,12 @@ export default function RoomDialog({ room, rooms, onClose }) {
       <Text variant="caption">{t(unitsHint)}</Text>
       <Fold
         title={t(offersWholeHouse ? "rooms.more" : "rooms.moreNames")}
-        startsOpen={room?.includes?.length > 0 || room?.unitNames?.length > 0}
+        startsOpen={
+          isWholeHouse ||
+          room?.includes?.length > 0 ||
+          room?.unitNames?.length > 0 ||
+          (offersWholeHouse && SOUNDS_WHOLE.test(name))
+        }
       >
         {offersWholeHouse && (
           <WholeHouseFields

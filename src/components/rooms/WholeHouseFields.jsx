@@ -1,4 +1,6 @@
 import { useTranslation } from "react-i18next";
+import { LIMITS } from "../../../rules/limits.js";
+import { ROOM_DEFAULTS } from "../../../rules/rooms.js";
 import ChoiceField from "../fields/ChoiceField";
 import SwitchField from "../fields/SwitchField";
 
@@ -13,6 +15,10 @@ export default function WholeHouseFields({ form, rooms, isWholeHouse }) {
       "includes",
       plain.map(({ id }) => id),
     );
+    const sleeps = plain.reduce((sum, it) => sum + it.maxGuests * it.units, 0);
+    if (form.getValues("maxGuests") === ROOM_DEFAULTS.maxGuests) {
+      form.setValue("maxGuests", Math.min(sleeps, LIMITS.guests));
+    }
   }
 
   return (

@@ -40,9 +40,9 @@ export function describeNotice(notice, { format, isOwner, nameOf }) {
       details[counted] > 0 &&
       t(`counts.${counted}`, { count: details[counted] }),
   );
+  const range = kind === "close_by_hand" ? format.firstToLast : format.range;
   const dates =
-    checkIn &&
-    (checkOut ? format.range(checkIn, checkOut) : format.day(checkIn));
+    checkIn && (checkOut ? range(checkIn, checkOut) : format.day(checkIn));
   const more = count > 1 && t("andMore", { count: count - 1 });
   const lines = [
     joined([guestName, roomName, ...counts], " · "),

@@ -16,13 +16,20 @@ async function tellOfFresh(session) {
     AccessibilityInfo.announceForAccessibility(overbooking.title);
   const alerts = fresh.filter(({ kind }) => kind !== "overbooked");
   if (alerts.length > 0) {
-    const { title, facts, tone, path } = alerts.at(-1);
+    const { kind, title, facts, tone, path } = alerts.at(-1);
     const target = alerts.length === 1 && path ? path : "alerts";
-    toast([title, facts].filter(Boolean).join("\n"), {
-      tone,
-      canWait: true,
-      action: { label: i18n.t("alerts.open"), onPress: () => openPath(target) },
-    });
+    // One range of several would pass for all that is to be closed.
+    toast(
+      [title, kind !== "close_by_hand" && facts].filter(Boolean).join("\n"),
+      {
+        tone,
+        canWait: true,
+        action: {
+          label: i18n.t("alerts.open"),
+          onPress: () => openPath(target),
+        },
+      },
+    );
   }
   return null;
 }

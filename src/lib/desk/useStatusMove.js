@@ -26,6 +26,7 @@ export function useStatusMove(stay, words) {
     const done = t(`desk.moved.${status}`, { guest: guestLabel(stay, words) });
     toast(savedText(saved, done, words), {
       clearOf: tapY,
+      isSaidOnce: true,
       action: { label: t("common.undo"), onPress: () => undo(saved) },
     });
   }

@@ -5,6 +5,7 @@ import { undoWrite } from "../offline/overlay";
 import { useWriter } from "../offline/useWrites";
 import { doubtSentence } from "./doubtWords";
 import { forgetMove } from "./justMoved";
+import { legOn } from "./moving";
 import { statusTaps } from "./secondTap";
 import { guestLabel, savedText, sourceLabel } from "./stayWords";
 
@@ -14,6 +15,7 @@ export function tellUndoRefusal(error, stay, words) {
   const { code, details } = error;
   const reason = t(`desk.undo.refused.${code}`, {
     date: details?.date,
+    room: legOn(stay, details?.date).roomName,
     channel: sourceLabel(stay, words),
     defaultValue: errorText(error),
   });

@@ -30,7 +30,7 @@ export default {
     unplaced: "It waits in the owner's Inbox.",
     channel_error:
       "Your reservations are unchanged, and the server keeps trying.",
-    close_by_hand: "Full nights are still on sale there.",
+    close_by_hand: "The Inbox has what is still to be closed.",
   },
   counts: {
     booked: "{{count}} new",

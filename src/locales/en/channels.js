@@ -46,7 +46,7 @@ export default {
     toClose_other: "{{count}} date ranges to close on channels",
     toReopen_one: "1 date range to reopen on a channel",
     toReopen_other: "{{count}} date ranges to reopen on channels",
-    andReopen: "{{count}} to reopen",
+    andReopen: "also {{count}} to reopen",
     unmapped: "Sold dates may still be open on",
     tellOwner:
       "Nothing closes sold dates on this channel. Close them there by hand, and tell the owner.",

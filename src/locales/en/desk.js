@@ -95,7 +95,7 @@ export default {
     unitClash:
       "Another guest has the same room or bed number on one of these nights. Move one of the two to another number.",
     overbooked:
-      "The room has more stays than units on at least one of these nights. One of them has to move or be cancelled.",
+      "On at least one of these nights the room is sold twice, by itself or as part of the whole house. One stay has to move or be cancelled.",
     pending:
       "{{channel}} has not confirmed this yet, often while it waits for a deposit. The nights are held meanwhile.",
     missing:
@@ -206,7 +206,7 @@ export default {
     anyway: "Undo anyway",
     refused: {
       room_full:
-        "The room has been taken for {{date, day}} since. Free that night first.",
+        "{{room}} is now taken on {{date, day}}. Free that night first.",
       changed_elsewhere: "The reservation has changed since. Look at it first.",
       cancelled_on_channel:
         "{{channel}} has cancelled it too. Enter a new reservation if the guest is coming.",
@@ -216,7 +216,7 @@ export default {
     unassigned: "Unassigned",
     someUnassigned: "{{count}} unassigned",
     unassignedMeans:
-      "No single room or bed is free for all of these nights. Use Move to choose one, or to change to another one from a date on.",
+      "No single room or bed is free for all of these nights. Use Move to change to another one from a date on, or move the guest who is in the way.",
     from: "{{place}} from {{date}}",
     then: "Then",
     pickOther: "Choose another unit",

@@ -79,7 +79,7 @@ export default {
       "These rooms are free for the whole stay. The channel is not told of the move, so let the guest know.",
     moved: "Moved to {{room}}",
     moveAnyway: "Move anyway",
-    noFreeRoom: "No other room is free for these nights",
+    noFreeRoom: "No other room is free for these nights and this party",
     closure: "You closed this room {{dates}}",
     askOwnBlock: {
       title: "No guest on these nights?",
@@ -370,6 +370,7 @@ export default {
   byHand: {
     close: "Close these nights on {{channel}}",
     reopen: "Reopen these nights on {{channel}}",
+    counts: "Set how many are left on {{channel}}",
     mixed: "Close and reopen these nights on {{channel}}",
     refresh: "Refresh our calendar link on {{channel}}",
     behind: "Out of date",

@@ -27,6 +27,7 @@ export default {
   closeHint: "{{nights}} off sale",
   closedUnit: "Which one",
   byCount: "All, or by count",
+  unitClosed: "No. {{unit}}",
   closedFor: "Closed for {{nights}}",
   note: "Note",
   noteExample: "Repairs, family visit",

@@ -29,7 +29,7 @@ export default {
     overbooked: "빈 객실로 옮기거나 채널에서 취소해 주세요.",
     unplaced: "사장님의 ‘확인할 일’에 들어 있습니다.",
     channel_error: "기존 예약은 그대로이고, 자동으로 다시 시도합니다.",
-    close_by_hand: "방이 다 찬 날짜가 아직 판매 중입니다.",
+    close_by_hand: "아직 막지 않은 날짜는 ‘확인할 일’에 있습니다.",
   },
   counts: {
     booked: "새 예약 {{count}}건",

@@ -68,7 +68,7 @@ export default {
   elsewhere: {
     toClose: "채널에서 막아야 할 날짜 {{count}}건",
     toReopen: "채널에서 다시 열 날짜 {{count}}건",
-    andReopen: "다시 열기 {{count}}",
+    andReopen: "그 밖에 다시 열 날짜 {{count}}건",
     unmapped: "팔린 날짜가 열려 있을 수 있는 채널",
     tellOwner:
       "이 채널은 방막기가 되지 않고 있습니다. 채널에서 직접 막고 사장님께 알려 주세요.",

@@ -93,7 +93,7 @@ export default {
     unitClash:
       "같은 호수(침대)에 다른 손님이 배정된 날이 있습니다. 한 팀을 다른 곳으로 옮겨 주세요.",
     overbooked:
-      "객실 수보다 예약이 많은 날이 있습니다. 한 팀은 객실을 옮기거나 취소해야 합니다.",
+      "객실 수보다 예약이 많거나 독채 예약과 겹치는 날이 있습니다. 한 팀은 객실을 옮기거나 취소해야 합니다.",
     pending:
       "{{channel}}에서 아직 확정되지 않았습니다. 입금을 기다리는 경우가 많습니다. 그동안 객실은 잡아 둡니다.",
     missing:
@@ -170,13 +170,13 @@ export default {
       no_show: "노쇼 처리하고 남은 {{nights}} 다시 판매",
     },
     without: {
-      checked_out: "체크아웃만 하고 객실은 잡아 두기",
-      no_show: "노쇼 처리만 하고 객실은 잡아 두기",
+      checked_out: "체크아웃만 하고 자리는 잡아 두기",
+      no_show: "노쇼 처리만 하고 자리는 잡아 두기",
     },
-    means: "{{date}}부터 빈방으로 바뀝니다.",
+    means: "{{date}}부터 다시 판매됩니다.",
     onChannel:
       "{{channel}}에는 팔린 날짜로 남으니, 그쪽에서도 팔려면 {{channel}}에서 예약을 변경해 주세요.",
-    keepMeans: "남은 날짜에 다른 예약을 받지 않습니다. 나중에 풀 수 있습니다.",
+    keepMeans: "이 자리는 남은 날짜에도 팔지 않습니다. 나중에 풀 수 있습니다.",
     done: "남은 날짜는 다시 판매합니다.",
     from: "{{date}}부터 다시 판매",
     nights: "{{date}}부터",
@@ -204,7 +204,7 @@ export default {
     anyway: "그래도 되돌리기",
     refused: {
       room_full:
-        "그사이 {{date, day}} 객실이 찼습니다. 그날 객실을 먼저 비워 주세요.",
+        "그사이 {{date, day}}에 {{room}} 객실이 찼습니다. 그날 객실을 먼저 비워 주세요.",
       changed_elsewhere: "그사이 예약 내용이 바뀌었습니다. 먼저 확인해 주세요.",
       cancelled_on_channel:
         "{{channel}}에서도 취소된 예약입니다. 손님이 오신다면 새로 등록해 주세요.",
@@ -214,7 +214,7 @@ export default {
     unassigned: "미배정",
     someUnassigned: "미배정 {{count}}",
     unassignedMeans:
-      "숙박 기간 내내 비는 호수(침대)가 없습니다. ‘객실 이동’에서 직접 고르거나, 중간에 한 번 옮겨 주세요.",
+      "숙박 기간 내내 비는 호수(침대)가 없습니다. ‘객실 이동’에서 중간부터 옮기거나, 고정된 다른 손님을 옮겨 주세요.",
     from: "{{date}}부터 {{place}}",
     then: "이동 후",
     pickOther: "다른 호수 고르기",
@@ -260,7 +260,7 @@ export default {
   },
   clash: {
     sharing:
-      "{{room}} 예약과 {{others}} 예약은 같은 공간을 써서 한날에 함께 받을 수 없습니다.",
+      "{{room}} 예약과 {{others}} 예약은 같은 공간을 써서 같은 날 함께 받을 수 없습니다.",
     closure: "{{dates}} {{room}} 판매를 막아 두어 이 객실도 막혀 있습니다",
     pickRoomFrom:
       "{{date}}부터 비어 있는 객실입니다. 그 전날까지는 그대로 둡니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",

@@ -20,7 +20,7 @@ export default {
   pasteShort: "붙여넣기",
   settled: "처리했습니다",
   oneMoreQuestion: "확인할 일이 하나 더 생겼습니다",
-  noName: "이름 미제공",
+  noName: "이름 미확인",
   bookingNumber: "예약번호 {{externalId}}",
   originalText: "받은 원문",
   someChannel: "이 채널",
@@ -75,7 +75,7 @@ export default {
       "숙박 기간 내내 비어 있는 객실입니다. 채널에는 전달되지 않으니 손님께 따로 알려 주세요.",
     moved: "{{room}} 객실로 옮겼습니다",
     moveAnyway: "그래도 옮기기",
-    noFreeRoom: "이 날짜에는 빈 객실이 없습니다",
+    noFreeRoom: "이 날짜에는 일행이 들어갈 빈 객실이 없습니다",
     closure: "{{dates}} 판매를 막아 둔 객실입니다",
     askOwnBlock: {
       title: "이 날짜에 오는 손님이 없나요?",
@@ -355,7 +355,8 @@ export default {
   byHand: {
     close: "{{channel}}에서 방을 막아 주세요",
     reopen: "{{channel}}에서 방을 다시 열어 주세요",
-    mixed: "{{channel}}에서 방을 막고 열어 주세요",
+    mixed: "{{channel}}에 막을 날짜와 다시 열 날짜가 있습니다",
+    counts: "{{channel}} 잔여 수량을 맞춰 주세요",
     refresh: "{{channel}}에서 달력을 새로고침해 주세요",
     behind: "반영 전",
     message: "파트너센터나 사장님 앱에서 직접 바꾼 뒤 완료를 눌러 주세요.",

@@ -24,7 +24,8 @@ export default {
   closedTo: "다시 파는 날",
   closeHint: "{{nights}} 동안 예약을 받지 않습니다",
   closedUnit: "막을 곳",
-  byCount: "전체 또는 개수로",
+  byCount: "번호 지정 안 함",
+  unitClosed: "번호 {{unit}}",
   closedFor: "{{nights}} 막음",
   note: "메모",
   noteExample: "보일러 수리, 가족 방문",
@@ -105,7 +106,7 @@ export default {
     unit_names_count: "번호는 객실 수만큼 적거나 모두 비워 주세요",
     unit_in_use:
       "{{unit}}에는 {{date, day}}에 손님이 있거나 막아 둔 날이 있습니다. 먼저 손님을 옮기거나 다시 열어 주세요.",
-    unit_taken: "{{unit}}: {{date, day}}에는 비어 있지 않습니다",
+    unit_taken: "번호 {{unit}}: {{date, day}}에 예약이 있거나 막혀 있습니다",
     unknown_unit: "{{unit}}: 이 객실에 없는 번호입니다",
     room_name_taken: "같은 이름의 객실이 이미 있습니다",
     too_few_units: "{{date, day}}에 예약되었거나 막아 둔 방이 이보다 많습니다",

@@ -119,7 +119,7 @@ export default {
       "서버에 메일 발송 설정이 없습니다. SMTP_URL과 MAIL_FROM을 설정해 주세요.",
     mail_failed: "메일 서버가 발송을 받아 주지 않았습니다 ({{reason}})",
     room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
-    room_full: "{{date, day}}에는 빈 객실이 없습니다",
+    room_full: "{{date, day}}에는 이 객실이 다 찼습니다",
     room_in_doubt: "{{date, day}}에는 채널에서 이미 팔렸을 수 있습니다",
     changed_elsewhere: "다른 곳에서 먼저 변경되었습니다",
   },

@@ -167,9 +167,27 @@ test("a calendar channel with no link is set by count, and what was closed is re
     "booking close Ocean A 07-11/07-12 to 1",
   ]);
   await desk.done();
+  const feedUrl = desk.standIn.addCalendar("booking").url;
+  await desk.patch(`/mappings/${mapping.id}`, { feedUrl });
   await desk.get(new URL(mapping.exportUrl).pathname);
   await desk.edit(stay, { status: "cancelled" });
   assert.deepEqual(await desk.todo(), ["booking reopen Ocean A 07-10/07-11"]);
+});
+
+test("a dormitory with no link keeps its counts to set by hand, also once its export is read", async (t) => {
+  const desk = await openClosingDesk(t, { units: 8 });
+  const mapping = await desk.sellOn("booking");
+  await desk.take("07-10/07-11");
+  await desk.get(new URL(mapping.exportUrl).pathname);
+  assert.deepEqual(await desk.todo(), [
+    "booking close Ocean A 07-10/07-11 to 7",
+  ]);
+  assert.deepEqual(await desk.causes(), ["booking by_hand"]);
+  const [{ closuresOut }] = (await desk.get("/channels")).items;
+  assert.deepEqual(
+    closuresOut.findings.map(({ state }) => state),
+    ["to_close", "by_hand"],
+  );
 });
 
 test("a second name for a linked room is no second listing", async (t) => {

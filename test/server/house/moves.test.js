@@ -197,6 +197,21 @@ test("dropping a unit after a free upgrade takes off its share", async (t) => {
   assert.equal((await desk.alter(stay, { units: 1 })).amount, 300000);
 });
 
+test("a party that gave up a bed on arrival pays for an added night, and keeps its count elsewhere", async (t) => {
+  const desk = await openHouse(t);
+  const beds = { units: 6, maxGuests: 1, basePrice: 25000 };
+  const dorm = await desk.addRoom({ name: "Dorm", ...beds });
+  await desk.addRoom({ name: "Attic", ...beds });
+  const stay = await desk.take(dorm, "07-01/07-04", { units: 3, adults: 3 });
+  await desk.move(stay, dorm, { units: 2 });
+  assert.equal(
+    (await desk.alter(stay, { checkOut: "2027-07-05" })).amount,
+    225000 + 50000,
+  );
+  const { items } = await desk.get(`/reservations/${stay.id}/move-choices`);
+  assert.equal(items.find(({ name }) => name === "Attic").units, 2);
+});
+
 test("a guest who has moved on can stay longer after the first room is deleted", async (t) => {
   const { desk, a, b } = await openPension(t);
   const stay = await desk.move(await desk.take(a, "06-29/07-03"), b, {
@@ -210,7 +225,7 @@ test("a guest who has moved on can stay longer after the first room is deleted",
 });
 
 test("the Inbox moves only the leg that clashes, from today for a guest in the house, and squeezes no party", async (t) => {
-  const { desk, a, b, loft } = await openPension(t);
+  const { desk, a, b, loft, whole } = await openPension(t);
   const stay = await desk.take(a, "06-29/07-06");
   await desk.alter(stay, { status: "checked_in" });
   await desk.move(stay, b, { from: "07-04" });
@@ -227,4 +242,9 @@ test("the Inbox moves only the leg that clashes, from today for a guest in the h
     on("07-20/07-21", { externalId: "2", roomCode: "Loft" }),
   );
   assert.deepEqual((await desk.inbox())[0].details.freeRooms[party.id], []);
+  await desk.alter(party, { status: "cancelled" });
+
+  const six = await desk.take(whole, "07-25/07-26", { adults: 6 });
+  await desk.report("naver", on("07-25/07-26", { externalId: "3" }));
+  assert.deepEqual((await desk.inbox())[0].details.freeRooms[six.id], []);
 });
