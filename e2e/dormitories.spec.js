@@ -86,7 +86,7 @@ test("one named bed is closed, unless a guest has chosen it", async ({
   await expect(dialog.getByRole("alert")).toContainText("2 is taken on");
   await radio(page, "3").click();
   await button(dialog, "Close nights").click();
-  await expect(card(page, "Women")).toContainText("Closed for 1 night · 3");
+  await expect(card(page, "Women")).toContainText("Closed for 1 night · No. 3");
   expect((await owner.get("/closures")).items).toMatchObject([
     { unit: "3", units: 1 },
   ]);
