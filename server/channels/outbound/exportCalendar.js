@@ -28,8 +28,12 @@ async function closedRanges(db, mapping, today) {
   const room = await readRoom(db, roomId);
   const occupancy = await comingOccupancyOf(db, room, today);
   const span = spanOf(today, occupancy.to);
-  const sales = await salesOf(db, propertyId, roomId, span);
   const place = await placeOfMapping(db, mapping);
+  // Sales decide only which of several listings stay open.
+  const sales =
+    place.listings.length > 1
+      ? await salesOf(db, propertyId, roomId, span)
+      : [];
   return runsOf(datesToExport({ occupancy, sales }, place, id, span));
 }
 

@@ -23,6 +23,12 @@ export async function up(db) {
   await add("reservations", "unitNames", "text");
   await add("reservations", "unitPinned", "integer", startsAt(0));
   await add("reservations", "unitClash", "integer", startsAt(0));
+  // "Needs attention" reads its flags from this index alone.
+  await db.schema.dropIndex("reservations_departures").execute();
+  await createIndex(db, "reservations", "departures", [
+    ...["propertyId", "checkOut", "checkIn"],
+    ...["overbooked", "missing", "pending", "unitClash"],
+  ]).execute();
   // Where the guest sleeps from later dates on, as JSON: [{ from, roomId, units, unitNames, unitPinned }].
   await add("reservations", "moves", "text");
   await add("reservations", "releasedFrom", "text");
