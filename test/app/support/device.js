@@ -1,5 +1,6 @@
 // Stands in for the phone's native modules. The app's own code and the server are real.
 import { runInThisContext } from "node:vm";
+import { AccessibilityInfo } from "react-native";
 
 // Expo's fetch is native code, so Node's own takes its place.
 for (const name of ["fetch", "AbortController", "TextDecoder"]) {
@@ -9,6 +10,11 @@ for (const name of ["fetch", "AbortController", "TextDecoder"]) {
     writable: true,
   });
 }
+
+// The preset answers false, which would take every toast away at once.
+AccessibilityInfo.getRecommendedTimeoutMillis.mockImplementation(
+  async (ms) => ms,
+);
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
