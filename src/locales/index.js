@@ -5,9 +5,11 @@ import enDesk from "./en/desk";
 import enGrid from "./en/grid";
 import enImports from "./en/imports";
 import enInbox from "./en/inbox";
+import enPrices from "./en/prices";
 import enRooms from "./en/rooms";
 import enSales from "./en/sales";
 import enShared from "./en/shared";
+import enToday from "./en/today";
 import koAccount from "./ko/account";
 import koAlerts from "./ko/alerts";
 import koChannels from "./ko/channels";
@@ -15,9 +17,11 @@ import koDesk from "./ko/desk";
 import koGrid from "./ko/grid";
 import koImports from "./ko/imports";
 import koInbox from "./ko/inbox";
+import koPrices from "./ko/prices";
 import koRooms from "./ko/rooms";
 import koSales from "./ko/sales";
 import koShared from "./ko/shared";
+import koToday from "./ko/today";
 
 /** Each area's words lie under its name, but `errors` and `problems` are one list each. */
 function combine(shared, areas) {
@@ -44,8 +48,10 @@ export const WORDS = {
     grid: enGrid,
     imports: enImports,
     inbox: enInbox,
+    prices: enPrices,
     rooms: enRooms,
     sales: enSales,
+    today: enToday,
   }),
   ko: combine(koShared, {
     account: koAccount,
@@ -55,7 +61,9 @@ export const WORDS = {
     grid: koGrid,
     imports: koImports,
     inbox: koInbox,
+    prices: koPrices,
     rooms: koRooms,
     sales: koSales,
+    today: koToday,
   }),
 };

@@ -1,4 +1,11 @@
+import calendar from "./deskCalendar";
+import form from "./deskForm";
+import list from "./deskList";
+
 export default {
+  ...calendar,
+  ...form,
+  ...list,
   none: "None",
   channel: "Channel",
   someChannel: "a channel",
@@ -45,44 +52,6 @@ export default {
     card: "Card",
     transfer: "Transfer",
     channel: "Through the channel",
-  },
-  tile: {
-    arrivals: "Arrivals",
-    departures: "Departures",
-    inHouse: "In house",
-    attention: "Attention",
-  },
-  strip: {
-    left: "Previous week",
-    right: "Next week",
-    from: "From {{date}}",
-    until: "Until {{date}}",
-    arrivals_one: "{{count}} arrival",
-    arrivals_other: "{{count}} arrivals",
-  },
-  group: {
-    justAdded: "Just added",
-    today: "Arriving today",
-    day: "{{date}}",
-    earlier: "Staying or leaving",
-  },
-  list: {
-    search: "Search name, phone, booking no.",
-    clearSearch: "Clear search",
-    filters: "Channel and status",
-    refresh: "Refresh",
-    removedChannel: "Removed channel",
-    empty: "No reservations yet — add one or connect a channel.",
-    add: "Add a reservation",
-    connect: "Connect a channel",
-    noMatch: "No reservation matches “{{q}}”, on any date.",
-    noneHere: "No reservations match these filters.",
-    noneComing: "No reservations from today on.",
-    clear: "Clear filters",
-    showPast: "Show past stays",
-    notOnDevice:
-      "Nothing on this device matches. The server may have more once it is back.",
-    partial: "This is what is on this device. The server may have more.",
   },
   flag: {
     overbooked: "Overbooked",
@@ -331,123 +300,6 @@ export default {
       hand: "Entered by hand",
     },
     wrongRoom: "Wrong room? Check the mapping",
-  },
-  form: {
-    view: "View",
-    free: "Free",
-    freeRooms: "{{count}} of {{total}} free",
-    allRooms: "Show all {{count}} rooms",
-    pickChannel: "Choose the channel that sold it.",
-    pickRoom: "Choose a room",
-    pickOther: "Choose another room or other dates.",
-    refused: "Not saved. Choose another room or other dates.",
-    roomPrice: "Room price",
-    usePrice: "Use the computed price, {{amount}}",
-    estimate:
-      "This is an estimate. Unless you type an amount, the server sets the price.",
-    checkedOnDevice:
-      "Checked against this device's copy. The server checks again.",
-    notChecked:
-      "These dates are not on this device. The server checks them once it is back.",
-    locked:
-      "The room, the dates and all else that {{channel}} sent are locked. You can fill in what it left out.",
-    byHand: "Entered by hand. You can change it until {{channel}} tells of it.",
-    whichChannel: "Which channel?",
-    externalIdHint:
-      "With it, the channel's later messages find this booking for certain. Without it, they go by room, dates and name.",
-    soldFor:
-      "The amount is what the channel sold it for. Leave it empty if you do not know.",
-    soldOver: {
-      full: {
-        title: "This room is full on {{date}}",
-        message:
-          "You can still save. If this very booking is on the list already, perhaps without a name, it is filled in. Otherwise the room shows as overbooked.",
-      },
-      doubt: {
-        title: "A question in the Inbox holds {{date}}",
-        message: "It may be about this very booking. You can still save.",
-      },
-    },
-    yoursKept: "What you entered is still here. Check it and save again.",
-  },
-  warning: {
-    too_many_guests:
-      "This room is for up to {{maxGuests}}. You can still save.",
-    open_question:
-      "Something from {{channel}} that waits in the Inbox may need these nights. You can still save.",
-    closed_on_channel:
-      "Some of these nights are blocked on {{channel}}, with no guest. You can still save.",
-  },
-  doubt: {
-    label: "In doubt",
-    title: "These nights may be sold already",
-    cause: {
-      closed_nights:
-        "They are closed on {{channel}}, and it is not known yet whether a guest has them.",
-      still_listed:
-        "A booking that is cancelled here still shows on {{channel}}.",
-      returned:
-        "They reopened on {{channel}} and are now taken there again, by the same guest or a new one.",
-      unmapped_room:
-        "A booking came from {{channel}} under a room name that is not linked yet. It is probably for this room.",
-      unreadable:
-        "A booking came from {{channel}} that could not be read in full.",
-      ambiguous:
-        "A booking came from {{channel}} that may be new, or one that is already in the list.",
-      change_unsure:
-        "A change of dates came from {{channel}}, and it is not certain that it is the latest.",
-      other: "A booking from {{channel}} waits to be checked.",
-    },
-    mayBeSold: "{{date}} may be sold on {{channel}}",
-    refused: "Not saved. {{date}} may be sold on {{channel}}",
-    open: "Open the question",
-    askOwner: "The owner has been asked. Check with them before you book.",
-    answerLater: "You can answer it in the Inbox once the server is back.",
-    bookAnyway: "Book anyway",
-    count_one: "{{count}} possible booking holds nights",
-    count_other: "{{count}} possible bookings hold nights",
-  },
-  calendar: {
-    goTo: "Go to date",
-    earlier: "{{count}} days earlier",
-    later: "{{count}} days later",
-    closed: "Closed",
-    night: { free: "Free", doubt: "In doubt", full: "Full", none: "Nothing" },
-    lane: { overbooked: "Overbooked", doubt: "In doubt", block: "Own block" },
-    freeUnits: "Free",
-    dayFree: "{{date}}, {{count}} free",
-    keys: "Rooms by night. The arrow keys move, Enter opens.",
-    partial:
-      "Some of these dates are not on this device, so a night that looks free may be taken.",
-  },
-  offline: {
-    age: "Updated {{age}}",
-    waiting_one: "{{count}} change to send",
-    waiting_other: "{{count}} changes to send",
-  },
-  notSaved: {
-    label: "Not saved",
-    reminder_one: "{{count}} reservation needs saving again",
-    reminder_other: "{{count}} reservations need saving again",
-    moveAgain: "Choose a room",
-    move: "Move to {{place}}",
-    moveFrom: "Move to {{place}} from {{date}}",
-    nothingLeft: "You undid this change yourself, so nothing is left to save.",
-    rebook: "Rebook",
-    review: "Review and save",
-    applyAgain: "Apply again",
-    discard: "Discard",
-    discardTitle: "Discard what was not saved?",
-    discardMessage:
-      "What you entered for {{guest}} is removed from this device. Nothing changes on the server.",
-  },
-  signOut: {
-    title_one: "{{count}} change has not reached the server",
-    title_other: "{{count}} changes have not reached the server",
-    message:
-      "Nobody else can see it, and the room may be sold meanwhile. It stays on this device until you sign in here again.",
-    confirm: "Sign out anyway",
-    stay: "Stay signed in",
   },
   history: {
     by: { system: "Automatic", import: "Imported list" },

@@ -1,4 +1,11 @@
+import calendar from "./deskCalendar";
+import form from "./deskForm";
+import list from "./deskList";
+
 export default {
+  ...calendar,
+  ...form,
+  ...list,
   none: "없음",
   channel: "채널",
   someChannel: "채널",
@@ -44,43 +51,6 @@ export default {
     card: "카드",
     transfer: "계좌이체",
     channel: "채널 결제",
-  },
-  tile: {
-    arrivals: "오늘 입실",
-    departures: "오늘 퇴실",
-    inHouse: "투숙 중",
-    attention: "확인 필요",
-  },
-  strip: {
-    left: "지난주",
-    right: "다음 주",
-    from: "{{date}}부터",
-    until: "{{date}}까지",
-    arrivals: "입실 {{count}}팀",
-  },
-  group: {
-    justAdded: "방금 들어온 예약",
-    today: "오늘 오시는 손님",
-    day: "{{date}} 입실",
-    earlier: "연박·퇴실 손님",
-  },
-  list: {
-    search: "이름, 전화번호, 예약번호 검색",
-    clearSearch: "검색어 지우기",
-    filters: "채널과 상태",
-    refresh: "새로고침",
-    removedChannel: "삭제된 채널",
-    empty: "아직 예약이 없습니다. 직접 등록하거나 채널을 연결해 보세요.",
-    add: "예약 등록",
-    connect: "채널 연결",
-    noMatch: "전체 기간에서 ‘{{q}}’ 예약을 찾지 못했습니다.",
-    noneHere: "조건에 맞는 예약이 없습니다.",
-    noneComing: "오늘 이후 예약이 없습니다.",
-    clear: "조건 지우기",
-    showPast: "지난 예약 보기",
-    notOnDevice:
-      "이 기기에 보관된 예약 중에는 없습니다. 연결되면 더 찾아봅니다.",
-    partial: "이 기기에 보관된 예약만 보입니다. 연결되면 더 나올 수 있습니다.",
   },
   flag: {
     overbooked: "중복 예약",
@@ -330,116 +300,6 @@ export default {
       hand: "직접 입력",
     },
     wrongRoom: "객실이 틀렸나요? 객실 연결 고치기",
-  },
-  form: {
-    view: "보기",
-    free: "빈방",
-    freeRooms: "{{total}}개 중 {{count}}개 가능",
-    allRooms: "객실 {{count}}개 모두 보기",
-    pickChannel: "예약이 들어온 채널을 골라 주세요.",
-    pickRoom: "객실을 골라 주세요",
-    pickOther: "다른 객실이나 날짜를 골라 주세요.",
-    refused: "저장하지 못했습니다. 다른 객실이나 날짜를 골라 주세요.",
-    roomPrice: "객실 요금",
-    usePrice: "계산된 요금 {{amount}} 적용",
-    estimate:
-      "예상 금액입니다. 직접 입력하지 않으면 연결된 뒤 다시 계산합니다.",
-    checkedOnDevice:
-      "이 기기에 보관된 예약으로 확인했습니다. 연결되면 다시 확인합니다.",
-    notChecked:
-      "이 날짜의 예약은 기기에 없습니다. 연결되면 빈방인지 확인합니다.",
-    locked:
-      "객실과 날짜처럼 {{channel}}에서 받은 내용은 바꿀 수 없습니다. 빠진 내용만 채워 주세요.",
-    byHand:
-      "직접 입력한 예약입니다. {{channel}}에서 내용을 받기 전까지는 고칠 수 있습니다.",
-    whichChannel: "어느 채널인가요?",
-    externalIdHint:
-      "적어 두면 나중에 오는 문자가 이 예약에 정확히 반영됩니다. 없으면 객실, 날짜, 이름으로 찾습니다.",
-    soldFor: "금액은 채널에서 판매된 금액입니다. 모르면 비워 두세요.",
-    soldOver: {
-      full: {
-        title: "{{date}}에는 이 객실이 다 찼습니다",
-        message:
-          "그대로 저장할 수 있습니다. 같은 예약이 이름 없이라도 이미 들어와 있으면 그 예약을 채우고, 아니면 중복 예약으로 표시됩니다.",
-      },
-      doubt: {
-        title: "{{date}}은 확인 중인 날짜입니다",
-        message:
-          "‘확인할 일’에 있는 내용이 바로 이 예약일 수 있습니다. 그대로 저장할 수 있습니다.",
-      },
-    },
-    yoursKept: "입력한 내용은 그대로 있습니다. 확인하고 다시 저장해 주세요.",
-  },
-  warning: {
-    too_many_guests:
-      "최대 {{maxGuests}}명 객실입니다. 그대로 저장할 수는 있습니다.",
-    open_question:
-      "{{channel}}에서 온 내용 중 아직 확인하지 않은 것이 이 날짜와 겹칠 수 있습니다. 그대로 저장할 수는 있습니다.",
-    closed_on_channel:
-      "{{channel}}에서 손님 없이 막아 둔 날짜가 들어 있습니다. 그대로 저장할 수는 있습니다.",
-  },
-  doubt: {
-    label: "확인 중",
-    title: "이미 팔렸을 수 있는 날짜입니다",
-    cause: {
-      closed_nights:
-        "{{channel}}에서 이 날짜가 막혔는데, 손님이 있는지는 아직 모릅니다.",
-      still_listed: "여기서는 취소된 예약이 {{channel}}에는 남아 있습니다.",
-      returned:
-        "{{channel}}에서 풀렸던 날짜가 다시 찼습니다. 같은 손님인지 새 손님인지는 아직 모릅니다.",
-      unmapped_room:
-        "{{channel}}에서 처음 보는 객실 이름으로 예약이 왔습니다. 이 객실로 보입니다.",
-      unreadable: "{{channel}}에서 예약이 왔지만 내용을 다 읽지 못했습니다.",
-      ambiguous:
-        "{{channel}}에서 온 예약이 새 예약인지, 이미 있는 예약인지 아직 모릅니다.",
-      change_unsure:
-        "{{channel}}에서 날짜 변경이 왔는데, 가장 최근 내용인지 확실하지 않습니다.",
-      other: "{{channel}}에서 온 예약이 확인을 기다리고 있습니다.",
-    },
-    mayBeSold: "{{date}}, {{channel}}에서 팔렸을 수 있습니다",
-    refused:
-      "저장하지 않았습니다. {{date}}, {{channel}}에서 팔렸을 수 있습니다",
-    open: "확인하러 가기",
-    askOwner: "사장님께 확인을 요청해 두었습니다. 예약 전에 여쭤봐 주세요.",
-    answerLater: "서버에 다시 연결되면 ‘확인할 일’에서 답할 수 있습니다.",
-    bookAnyway: "그래도 예약",
-    count: "팔렸을 수 있어 잡아 둔 날짜 {{count}}건",
-  },
-  calendar: {
-    goTo: "날짜 이동",
-    earlier: "{{count}}일 전으로",
-    later: "{{count}}일 뒤로",
-    closed: "방막기",
-    night: { free: "빈방", doubt: "확인 중", full: "마감", none: "없음" },
-    lane: { overbooked: "중복 예약", doubt: "확인 중", block: "직접 막은 날" },
-    freeUnits: "빈방",
-    dayFree: "{{date}}, 빈방 {{count}}실",
-    keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 엽니다.",
-    partial:
-      "이 기기에 없는 날짜가 있습니다. 비어 보여도 예약이 있을 수 있습니다.",
-  },
-  offline: { age: "{{age}} 기준", waiting: "보낼 변경 {{count}}건" },
-  notSaved: {
-    label: "저장 안 됨",
-    reminder: "다시 저장해야 할 예약이 {{count}}건 있습니다",
-    moveAgain: "객실 다시 고르기",
-    move: "객실 이동: {{place}}",
-    moveFrom: "{{date}}부터 객실 이동: {{place}}",
-    nothingLeft: "직접 되돌린 변경이라 다시 저장할 내용이 없습니다.",
-    rebook: "다시 예약",
-    review: "확인하고 저장",
-    applyAgain: "다시 적용",
-    discard: "버리기",
-    discardTitle: "저장 안 된 내용을 버릴까요?",
-    discardMessage:
-      "{{guest}} 예약에 입력한 내용을 이 기기에서 지웁니다. 서버에 있는 내용은 그대로입니다.",
-  },
-  signOut: {
-    title: "아직 보내지 못한 변경이 {{count}}건 있습니다",
-    message:
-      "다른 기기에서는 보이지 않고, 그사이 객실이 팔릴 수 있습니다. 이 기기에서 다시 로그인할 때까지 보관해 둡니다.",
-    confirm: "그래도 로그아웃",
-    stay: "로그인 유지",
   },
   history: {
     by: { system: "자동", import: "예약 장부 가져오기" },

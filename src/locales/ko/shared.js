@@ -146,6 +146,7 @@ export default {
     too_many_nights: "{{limit}}박까지 선택할 수 있습니다",
     too_many_decimals: "소수점 아래 {{limit}}자리까지 입력할 수 있습니다",
     repeated_name: "같은 이름은 한 번만 쓸 수 있습니다",
+    seasons_overlap: "{{limit}} 기간과 겹칩니다",
     above_base_price: "할인액이 객실 기본 요금보다 클 수 없습니다",
   },
 };

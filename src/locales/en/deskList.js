@@ -1,0 +1,40 @@
+export default {
+  tile: {
+    arrivals: "Arrivals",
+    departures: "Departures",
+    inHouse: "In house",
+    attention: "Attention",
+  },
+  strip: {
+    left: "Previous week",
+    right: "Next week",
+    from: "From {{date}}",
+    until: "Until {{date}}",
+    arrivals_one: "{{count}} arrival",
+    arrivals_other: "{{count}} arrivals",
+  },
+  group: {
+    justAdded: "Just added",
+    today: "Arriving today",
+    day: "{{date}}",
+    earlier: "Staying or leaving",
+  },
+  list: {
+    search: "Search name, phone, booking no.",
+    clearSearch: "Clear search",
+    filters: "Channel and status",
+    refresh: "Refresh",
+    removedChannel: "Removed channel",
+    empty: "No reservations yet — add one or connect a channel.",
+    add: "Add a reservation",
+    connect: "Connect a channel",
+    noMatch: "No reservation matches “{{q}}”, on any date.",
+    noneHere: "No reservations match these filters.",
+    noneComing: "No reservations from today on.",
+    clear: "Clear filters",
+    showPast: "Show past stays",
+    notOnDevice:
+      "Nothing on this device matches. The server may have more once it is back.",
+    partial: "This is what is on this device. The server may have more.",
+  },
+};
