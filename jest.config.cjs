@@ -1,6 +1,6 @@
 // These packages ship only ES modules or JSX.
 const UNCOMPILED =
-  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|es-hangul";
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|gifted-charts-core|es-hangul|@hyunbinseo";
 
 const project = (platform, files) => ({
   preset: `jest-expo/${platform}`,

@@ -15,6 +15,7 @@ export const LIMITS = Object.freeze({
   units: 200,
   unitName: 20,
   includedRooms: 200,
+  seasons: 50,
   guests: 200,
   money: 1_000_000_000_000,
   page: 500,

@@ -39,3 +39,16 @@ export function splitEvenly(amount, count) {
   const spare = amount - share * count;
   return Array.from({ length: count }, (_, i) => share + Number(i < spare));
 }
+
+/** `amount` in parts that add up to it, each as near to its weight's share as whole numbers allow. */
+export function splitInProportion(amount, weights) {
+  const whole = weights.reduce((sum, it) => sum + BigInt(it), 0n);
+  if (whole === 0n) return splitEvenly(amount, weights.length);
+  let [weighed, given] = [0n, 0];
+  return weights.map((weight) => {
+    weighed += BigInt(weight);
+    const part = Number((BigInt(amount) * weighed) / whole) - given;
+    given += part;
+    return part;
+  });
+}

@@ -41,6 +41,7 @@ const details = z.object({
   amount: money.optional(),
   paidAmount: money.optional(),
   paymentMethod: z.enum(PAYMENT_METHODS).optional(),
+  payBy: date.nullish(),
   memo: text(LIMITS.memo).optional(),
 });
 
@@ -82,6 +83,7 @@ export const reservationEditSchema = details.partial().extend({
   ...changeSchema.shape,
   status: z.enum(STATUSES).optional(),
   release: z.boolean().optional(),
+  refundedAmount: money.optional(),
   externalId,
 });
 
@@ -93,17 +95,16 @@ export const moveSchema = changeSchema.extend({
 
 export const DETAIL_FIELDS = Object.keys(details.shape);
 
-const CHANNEL_OWNS = ["source", "roomId", "units", "checkIn", "checkOut"];
+const DIRECT_ONLY = ["source", "units", "payBy"];
+const CHANNEL_OWNS = [...DIRECT_ONLY, "roomId", "checkIn", "checkOut"];
 
 /** What the channel sent is locked; what it left out may be filled in. */
 export function editableFields(reservation) {
   if (reservation.source !== "channel") return DETAIL_FIELDS;
-  if (reservation.byHand) {
-    const isFixed = (field) => field === "source" || field === "units";
-    return [...DETAIL_FIELDS.filter((it) => !isFixed(it)), "externalId"];
-  }
-  const locked = [...CHANNEL_OWNS, ...reservation.lockedFields];
-  return DETAIL_FIELDS.filter((field) => !locked.includes(field));
+  const { byHand, lockedFields } = reservation;
+  const locked = byHand ? DIRECT_ONLY : [...CHANNEL_OWNS, ...lockedFields];
+  const open = DETAIL_FIELDS.filter((field) => !locked.includes(field));
+  return byHand ? [...open, "externalId"] : open;
 }
 
 export const ATTENTION_FLAGS = [

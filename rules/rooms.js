@@ -15,11 +15,48 @@ export const unitNameList = z
     error: "repeated_name",
   });
 
+const guestCount = z.int().min(1).max(LIMITS.guests);
+
+const weekendPrices = {
+  fridayPrice: money.nullish(),
+  saturdayPrice: money.nullish(),
+};
+
+/** `from` and `to` are its first and last night. */
+export const seasonSchema = z
+  .object({ name, from: date, to: date, basePrice: money, ...weekendPrices })
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: "before_start",
+  });
+
+const seasonList = z
+  .array(seasonSchema)
+  .max(LIMITS.seasons)
+  .superRefine((seasons, context) => {
+    for (const [at, { from, to }] of seasons.entries()) {
+      const other = seasons
+        .slice(0, at)
+        .find((it) => it.from <= to && from <= it.to);
+      if (!other) continue;
+      context.addIssue({
+        code: "custom",
+        path: [at, "from"],
+        message: "seasons_overlap",
+        params: { limit: other.name },
+      });
+    }
+  });
+
 export const roomSchema = z.object({
   name,
   units: unitCount.optional(),
   basePrice: money,
-  maxGuests: z.int().min(1).max(LIMITS.guests).optional(),
+  ...weekendPrices,
+  seasons: seasonList.optional(),
+  baseGuests: guestCount.nullish(),
+  extraGuestPrice: money.nullish(),
+  maxGuests: guestCount.optional(),
   includes: z.array(id).max(LIMITS.includedRooms).optional(),
   unitNames: unitNameList.optional(),
 });

@@ -1,22 +1,68 @@
-// Search ignores case, spaces, punctuation and how Hangul was composed.
+// Search ignores case, spaces, punctuation and how Hangul was composed. Channels hide letters of a
+// name (박*준), so a mask stands for any letters, in the stored name and in what is typed alike.
+import { allLegsOf } from "./moves.js";
+
 const fold = (text) =>
   text
     .normalize("NFKC")
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}]/gu, "");
+    .replace(/[○●◯]/g, "*")
+    .replace(/[^\p{L}\p{N}*]/gu, "");
 
 const domestic = (phone) => phone.replace(/^\s*\+82\D*0?/, "0");
 
-/** What a reservation can be found by. "|" keeps a match inside one field. */
-export function searchTextOf({ guestName, guestPhone, externalId }) {
+/** What a reservation's own words can be found by. "|" keeps a match inside one field. */
+export function searchTextOf({ guestName, guestPhone, externalId, memo }) {
   const fields = [
     guestName,
     guestPhone,
     domestic(guestPhone ?? ""),
     externalId,
+    memo,
   ];
   return [...new Set(fields.filter(Boolean).map(fold))].join("|");
 }
 
-/** Letters and digits only, so it is safe inside a LIKE pattern. Empty matches nothing. */
-export const searchTermOf = (query) => fold(domestic(query));
+/** A LIKE pattern for the names that a masked one may be; null if it hides nothing, or all. */
+export function namePatternOf({ guestName }) {
+  const name = fold(guestName ?? "");
+  return name.includes("*") && /[^*]/.test(name)
+    ? name.replace(/\*+/g, "_%")
+    : null;
+}
+
+/** A LIKE pattern of letters, digits and a "_" for each masked one. Empty matches nothing. */
+export function searchTermOf(query) {
+  const term = fold(domestic(query));
+  return /[^*]/.test(term) ? term.replaceAll("*", "_") : "";
+}
+
+/** A room is found by any part of its name, and a unit by all of its own: "1" is not bed 12. */
+export const isRoomFound = (name, term) => fold(name).includes(term);
+export const isUnitFound = (name, term) =>
+  [term, term.replace(/호$/, "")].includes(fold(name));
+
+const likePattern = (like) => like.replaceAll("_", ".").replaceAll("%", ".*");
+
+const searchTexts = new WeakMap();
+
+/** Gives `(stay) => boolean`. `matching` in server/reservations/search.js is its SQL twin. */
+export function stayMatcher(query) {
+  const term = searchTermOf(query);
+  if (!term) return () => false;
+  const typed = new RegExp(likePattern(term), "u");
+  const isMaskedName = (pattern) =>
+    pattern !== null && new RegExp(`^${likePattern(pattern)}$`, "u").test(term);
+  const isPlace = ({ roomName = "", unitNames }) =>
+    isRoomFound(roomName, term) ||
+    unitNames.some((name) => isUnitFound(name, term));
+  return (stay) => {
+    if (!searchTexts.has(stay)) {
+      searchTexts.set(stay, [searchTextOf(stay), namePatternOf(stay)]);
+    }
+    const [text, pattern] = searchTexts.get(stay);
+    return (
+      typed.test(text) || isMaskedName(pattern) || allLegsOf(stay).some(isPlace)
+    );
+  };
+}

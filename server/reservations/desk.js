@@ -1,4 +1,5 @@
 // What the owner and staff do to reservations.
+import { pick } from "es-toolkit";
 import { legsOf } from "../../rules/availability.js";
 import { laterOf } from "../../rules/dates.js";
 import { chosenNames, fieldsAfterEdit } from "../../rules/moves.js";
@@ -15,8 +16,9 @@ import {
 import { brokenRule, Refusal } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
+import { readRoom } from "../rooms/stored.js";
 import { memberActor } from "./history.js";
-import { priceDirectStay } from "./quote.js";
+import { priceFields, typedFields } from "./prices.js";
 import { shownReservation } from "./stored.js";
 import { requireChosenUnits } from "./unitChoices.js";
 import {
@@ -26,18 +28,6 @@ import {
   numberTaken,
   updateReservation,
 } from "./write.js";
-
-/** An amount other than the computed one was typed: it bears no discount and is never repriced. */
-async function priceFields({ trx, property }, stay, amount, editing) {
-  const price = await priceDirectStay(trx, property, stay, editing);
-  return amount === undefined || amount === price.amount
-    ? {
-        amount: price.amount,
-        discountId: price.discountId,
-        amountIsTyped: false,
-      }
-    : { amount, discountId: null, amountIsTyped: true };
-}
 
 async function makeDirectStay(app, caller, body) {
   const { propertyId } = caller;
@@ -69,7 +59,7 @@ export async function createReservation(app, caller, body) {
   return { isNew, reservation };
 }
 
-function requireAllowed(stay, { status, ...edits }, today) {
+function requireAllowed(stay, { status, refundedAmount, ...edits }, today) {
   const editable = editableFields(stay);
   const field = Object.keys(edits).find((name) => !editable.includes(name));
   if (field) {
@@ -100,20 +90,39 @@ async function requireUnusedNumber(trx, { channelId }, externalId) {
   if (other) throw numberTaken(other.id);
 }
 
-async function withPrice(change, stay, edits, sentAmount) {
-  if (
-    ["roomId", "units", "checkIn", "checkOut"].some((field) => field in edits)
-  ) {
-    const moved = checked(staySchema, { ...stay, ...edits });
-    moved.units = edits.units ?? stay.units;
-    if (stay.byHand) return { ...edits, soldRoomId: edits.roomId };
-    const amount = sentAmount ?? (stay.amountIsTyped ? stay.amount : undefined);
-    const price = await priceFields(change, moved, amount, stay);
-    // In another room it is booked anew, not moved.
-    return { ...edits, ...price, ...(edits.roomId && { soldRoomId: null }) };
+function requireRefundWithinPaid({ paidAmount, refundedAmount }, edits) {
+  if (refundedAmount <= paidAmount) return;
+  throw brokenRule("refund_over_paid", "More is refunded than was paid", {
+    field: "refundedAmount" in edits ? "refundedAmount" : "paidAmount",
+  });
+}
+
+const PLACE = ["roomId", "units", "checkIn", "checkOut"];
+
+/** A new party changes the price only in a room that charges for extra guests. */
+async function isRepriced({ trx }, stay, edits) {
+  if (PLACE.some((field) => field in edits)) return true;
+  const isNewParty = "adults" in edits || "children" in edits;
+  if (!isNewParty || stay.source === "channel" || stay.amount === null) {
+    return false;
   }
-  if (!("amount" in edits)) return edits;
-  return { ...edits, amountIsTyped: true, discountId: null };
+  const room = await readRoom(trx, stay.roomId);
+  return !room.archivedAt && room.extraGuestPrice > 0;
+}
+
+async function withPrice(change, stay, edits, sentAmount) {
+  if (!(await isRepriced(change, stay, edits))) {
+    return "amount" in edits
+      ? { ...edits, ...typedFields(edits.amount) }
+      : edits;
+  }
+  const after = { ...stay, ...edits };
+  checked(staySchema, after);
+  if (stay.byHand) return { ...edits, soldRoomId: edits.roomId };
+  const wanted = pick(after, [...PLACE, "adults", "children"]);
+  const price = await priceFields(change, wanted, sentAmount, stay);
+  // In another room it is booked anew, not moved.
+  return { ...edits, ...price, ...(edits.roomId && { soldRoomId: null }) };
 }
 
 /**
@@ -190,6 +199,7 @@ export function editReservation(app, caller, id, input) {
       Object.entries(fields).filter(([field, value]) => value !== stay[field]),
     );
     requireAllowed(stay, edits, change.today);
+    requireRefundWithinPaid({ ...stay, ...edits }, edits);
     if (edits.externalId)
       await requireUnusedNumber(change.trx, stay, edits.externalId);
     const saved = await updateReservation(

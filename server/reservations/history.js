@@ -50,6 +50,7 @@ export async function historyOf(db, reservationId) {
     .execute();
   return rows.map(({ code, ...row }) => ({
     ...row,
+    channelCode: code,
     byPerson: row.actorName !== null && code === null,
     note: JSON.parse(row.note),
   }));

@@ -1,9 +1,12 @@
+import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { ATTENTION_FLAGS } from "../../rules/reservations.js";
 import { searchTermOf } from "../../rules/search.js";
+import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";
+import { matching } from "./search.js";
 import { shownReservations } from "./stored.js";
 
 // The SQL twin of `needsAttention` in rules/reservations.js.
@@ -15,6 +18,13 @@ const needingAttention = (db, { id, timeZone }) =>
     .where("checkOut", ">=", todayIn(timeZone))
     .where("status", "in", ["confirmed", "checked_in"])
     .where((row) => row.or(ATTENTION_FLAGS.map((f) => row(f, "=", 1))));
+
+// The SQL twin of `balanceOf` in rules/balance.js.
+const owing = (query) =>
+  query
+    .where("paymentMethod", "!=", sql.lit("channel"))
+    .where(sql`amount > "paidAmount" - "refundedAmount"`)
+    .where("status", "not in", UNSOLD_STATUSES);
 
 // The bound on `checkIn` follows from the longest stay; it lets the scan start late.
 const endingFrom = (query, from) =>
@@ -34,11 +44,12 @@ function afterCursor(query, cursor, order) {
 }
 
 export async function listReservations(db, property, filter) {
-  const { to, channel, roomId, status, q, attention } = filter;
+  const { to, channel, roomId, status, q, attention, unpaid } = filter;
   const { cursor, limit, order } = filter;
   const from = filter.from ?? (attention && todayIn(property.timeZone));
   const term = q && searchTermOf(q);
   if (q && !term) return wholeList([]);
+  const isFound = term && (await matching(db, property.id, term));
 
   const rows = await shownReservations(db, property.id, (all) => {
     let query = all;
@@ -55,7 +66,8 @@ export async function listReservations(db, property, filter) {
       );
     }
     if (status) query = query.where("status", "=", status);
-    if (term) query = query.where("search", "like", `%${term}%`);
+    if (unpaid) query = owing(query);
+    if (isFound) query = query.where(isFound);
     // Nights that the owner blocked on a channel were never a guest.
     query = query.where("ownBlock", "=", 0);
     if (cursor) query = afterCursor(query, cursor, order);

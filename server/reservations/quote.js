@@ -1,36 +1,16 @@
 import { holdOf } from "../../rules/availability.js";
 import { todayIn } from "../../rules/dates.js";
 import { legsAfterEdit } from "../../rules/moves.js";
-import { priceMovedStay, priceStay } from "../../rules/pricing.js";
 import { stayWarnings } from "../../rules/reservations.js";
-import { listDiscounts } from "../discounts/stored.js";
-import { listRooms } from "../rooms/rooms.js";
-import { findRoom, readRoom } from "../rooms/stored.js";
+import { readRoom } from "../rooms/stored.js";
 import { obstaclesTo, occupancyOf } from "./occupancy.js";
+import { pricesOf } from "./prices.js";
 import { reservationFromRow } from "./stored.js";
 import { unitChoicesIn } from "./unitChoices.js";
 
 /** The edit of a stay that may have been moved leaves its room alone. A direct stay has a `soldRoomId` only once it is. */
 const keepsMoves = (editing, { roomId }) =>
   roomId === editing.roomId && editing.soldRoomId;
-
-/** The price of `stay`, which is new or what an edit makes of `editing`. */
-export async function priceDirectStay(db, property, stay, editing) {
-  const discounts = await listDiscounts(db, property.id);
-  const price =
-    editing && keepsMoves(editing, stay)
-      ? priceMovedStay(editing, stay, await listRooms(db, property.id))
-      : priceStay({
-          room: await findRoom(db, property.id, stay.roomId),
-          checkIn: stay.checkIn,
-          checkOut: stay.checkOut,
-          units: stay.units,
-          discounts,
-          today: todayIn(property.timeZone),
-        });
-  const discount = discounts.find(({ id }) => id === price.discountId);
-  return { ...price, discountName: discount?.name ?? null };
-}
 
 async function findEdited(db, property, id) {
   const row = await db
@@ -46,7 +26,7 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
   const { db } = app;
   const editing = excludeId && (await findEdited(db, property, excludeId));
   // First, as it refuses a room that is not the property's.
-  const price = await priceDirectStay(db, property, stay, editing);
+  const { price, anew } = await pricesOf(db, property, stay, editing);
   const legs =
     editing && keepsMoves(editing, stay)
       ? legsAfterEdit(editing, stay)
@@ -77,6 +57,7 @@ export async function quoteStay(app, property, { excludeId, ...stay }) {
     ...obstacles,
     ...unitChoicesIn(occupancy, room, editing, todayIn(property.timeZone)),
     ...price,
+    amountAnew: editing ? anew.amount : undefined,
     warnings,
   };
 }

@@ -30,6 +30,7 @@ const listQuery = z.object({
   status: z.enum(STATUSES).optional(),
   q: text(LIMITS.search).optional(),
   attention: flag.optional(),
+  unpaid: flag.optional(),
   order: z.enum(["asc", "desc"]).default("asc"),
   ...pageQuery(LIMITS.page),
 });

@@ -44,6 +44,7 @@ export function reservationFromRow(row) {
   row.lockedFields = JSON.parse(row.lockedFields);
   row.unitNames = listFromColumn(row.unitNames);
   row.moves = listFromColumn(row.moves);
+  row.nightPrices = listFromColumn(row.nightPrices);
   return row;
 }
 
@@ -53,6 +54,7 @@ export function rowFromFields(fields) {
   if (row.lockedFields) row.lockedFields = JSON.stringify(row.lockedFields);
   if (row.unitNames) row.unitNames = listToColumn(row.unitNames);
   if (row.moves) row.moves = listToColumn(row.moves);
+  if (row.nightPrices) row.nightPrices = listToColumn(row.nightPrices);
   return row;
 }
 
@@ -61,6 +63,8 @@ const SHOWN_COLUMNS = [
   ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
   ...["amount", "paidAmount", "paymentMethod", "discountId", "status", "memo"],
   ...["units", "unitNames", "moves", "releasedFrom"],
+  ...["refundedAmount", "payBy", "nightPrices"],
+  ...["extraGuests", "extraGuestPrice"],
   ...[
     "requests",
     "lockedFields",
@@ -128,7 +132,12 @@ async function shown(db, propertyId, narrow) {
     children: row.children,
     amount: row.amount,
     paidAmount: row.paidAmount,
+    refundedAmount: row.refundedAmount || undefined,
     paymentMethod: row.paymentMethod,
+    payBy: row.payBy ?? undefined,
+    nightPrices: row.nightPrices ? JSON.parse(row.nightPrices) : undefined,
+    extraGuests: row.extraGuests || undefined,
+    extraGuestPrice: row.extraGuestPrice || undefined,
     discountId: row.discountId,
     status: row.status,
     memo: row.memo,

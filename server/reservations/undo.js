@@ -1,20 +1,33 @@
 // Taking back a person's status move. The history says which one is next.
+import { mapValues, pick } from "es-toolkit";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
 import { changeReservation } from "./desk.js";
 import { historyOf, memberActor } from "./history.js";
 import { updateReservation } from "./write.js";
 
-/** `{ from, to }` of the move that an undo would take back, or null. What a channel did ends all undoing. */
+const MONEY = ["paidAmount", "refundedAmount", "paymentMethod"];
+
+/**
+ * `{ from, to, money? }` of the move that an undo would take back, or null. What a channel did ends all undoing.
+ * `money` is the payment or refund that was recorded with it, as `{ field: { from, to } }`, unless one has been recorded since.
+ */
 export function lastStatusMove(events) {
   let moves = [];
   for (const event of events) {
-    const { status } = JSON.parse(event.change);
+    const changed = JSON.parse(event.change);
+    const { status } = changed;
+    const money = pick(changed, MONEY);
+    const hasMoney = Object.keys(money).length > 0;
+    if (event.note?.code === "undone") {
+      moves.pop();
+      continue;
+    }
+    if (hasMoney) moves = moves.map(({ from, to }) => ({ from, to }));
     if (!status) continue;
-    if (event.note?.code === "undone") moves.pop();
     // A status that came with a note is part of something larger, such as a join.
-    else if (event.kind === "changed" && !event.note && event.byPerson)
-      moves.push(status);
+    if (event.kind === "changed" && !event.note && event.byPerson)
+      moves.push({ ...status, ...(hasMoney && { money }) });
     else moves = [];
   }
   return moves.at(-1) ?? null;
@@ -42,7 +55,7 @@ export async function undoStatusMove(app, caller, id, input) {
       change,
       memberActor(caller),
       stay,
-      { status: move.from },
+      { status: move.from, ...mapValues(move.money ?? {}, (it) => it.from) },
       { note: { code: "undone" }, despiteDoubt: input.despiteDoubt },
     );
     await intake?.catchUp(change, saved);

@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from "node:util";
 import { pick } from "es-toolkit";
 import { heldUntil, holdsNights, holdsOf } from "../../rules/availability.js";
 import { fieldsThatFollow } from "../../rules/moves.js";
-import { searchTextOf } from "../../rules/search.js";
+import { namePatternOf, searchTextOf } from "../../rules/search.js";
 import { hasArrived } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
@@ -39,7 +39,12 @@ const BLANK_STAY = {
   amount: null,
   amountIsNet: false,
   amountIsTyped: false,
+  nightPrices: [],
+  extraGuests: 0,
+  extraGuestPrice: 0,
   paidAmount: 0,
+  refundedAmount: 0,
+  payBy: null,
   paymentMethod: "channel",
   discountId: null,
   status: "confirmed",
@@ -56,6 +61,7 @@ const BLANK_STAY = {
   linkId: null,
   claim: null,
   search: "",
+  namePattern: null,
   version: 1,
   createdAt: null,
   updatedAt: null,
@@ -82,6 +88,9 @@ const UNSEEN = [
   "bookingId",
   "linkId",
   "amountIsTyped",
+  "nightPrices",
+  "extraGuests",
+  "extraGuestPrice",
   "byHand",
 ];
 const NO_FLAGS = { missing: false, pending: false };
@@ -128,6 +137,8 @@ function grownLegs(before, after) {
   const held = holdsOf([before]);
   return holdsOf([after]).filter((leg) => !held.some((it) => covers(it, leg)));
 }
+
+const mayBeAskedAbout = ({ missing, payBy }) => missing || payBy;
 
 const givesUpNights = (before, after) =>
   (holdsNights(before) && !holdsNights(after)) ||
@@ -193,6 +204,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
   // Of two stays that clash, the one with the later claim is the overbooked one.
   stay.claim ??= change.nextPosition();
   stay.search = searchTextOf(stay);
+  stay.namePattern = namePatternOf(stay);
   stay.createdAt = stay.updatedAt = change.now;
   const rooms = mayOverbook
     ? null
@@ -203,6 +215,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
   }
 
   await insertRow(change.trx, rowFromFields(stay));
+  if (stay.payBy) change.touch("inbox");
   const changed = describe({}, given);
   recordEvent(change, actor, stay.id, { kind: "created", changed, note });
   if (notify && holdsNights(stay)) raiseStayNotice(change, "booked", stay);
@@ -257,7 +270,7 @@ export async function updateReservation(
   }
   if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
   if (holdsOf([after]).length === 0) Object.assign(edits, NO_CLASHES);
-  if (before.missing || after.missing || before.overbooked) {
+  if (before.overbooked || [before, after].some(mayBeAskedAbout)) {
     change.touch("inbox");
   }
   // Nobody sees these, but what each listing should have closed follows from them.
@@ -265,6 +278,7 @@ export async function updateReservation(
     change.touch("reservations", before.id);
   if (Object.keys(changed).length > 0) {
     edits.search = searchTextOf(after);
+    edits.namePattern = namePatternOf(after);
     edits.version = before.version + 1;
     edits.updatedAt = change.now;
     recordEvent(change, actor, before.id, { changed, note });

@@ -11,6 +11,13 @@ import { findRoom, roomFromRow, roomsQuery, sharingRoomsOf } from "./stored.js";
 import { renameUnits, withUnitCount } from "./unitNames.js";
 import { requireIncludable, takeOutOfWholeHouses } from "./wholeHouses.js";
 
+const BLANK_ROOM = {
+  ...ROOM_DEFAULTS,
+  ...{ includes: [], unitNames: [], seasons: [] },
+  ...{ fridayPrice: null, saturdayPrice: null },
+  ...{ baseGuests: null, extraGuestPrice: null },
+};
+
 export const listRooms = async (db, propertyId) =>
   (
     await roomsQuery(db)
@@ -37,6 +44,13 @@ async function checkedRoom({ trx, property }, before, details) {
   const rooms = await listRooms(trx, property.id);
   if (details.name) requireFreeName(rooms, room);
   requireIncludable(rooms, room);
+  if (room.extraGuestPrice && !room.baseGuests) {
+    throw brokenRule(
+      "base_guests_required",
+      "An extra-guest price needs the number of guests that the price includes",
+      { field: "baseGuests" },
+    );
+  }
   return room;
 }
 
@@ -44,16 +58,13 @@ const rowOf = (room) => ({
   ...room,
   includes: listToColumn(room.includes),
   unitNames: listToColumn(room.unitNames),
+  seasons: listToColumn(room.seasons),
 });
 
 export function createRoom(app, propertyId, details) {
   return changeProperty(app, propertyId, async (change) => {
-    const blank = { id: randomUUID(), propertyId, includes: [], unitNames: [] };
-    const room = await checkedRoom(
-      change,
-      { ...blank, ...ROOM_DEFAULTS },
-      details,
-    );
+    const blank = { id: randomUUID(), propertyId, ...BLANK_ROOM };
+    const room = await checkedRoom(change, blank, details);
     await change.trx
       .insertInto("rooms")
       .values({

@@ -8,12 +8,14 @@ export const roomsQuery = (db) =>
   db
     .selectFrom("rooms")
     .select(["id", "propertyId", "name", "units", "basePrice", "maxGuests"])
-    .select(["includes", "unitNames"]);
+    .select(["fridayPrice", "saturdayPrice", "baseGuests", "extraGuestPrice"])
+    .select(["includes", "unitNames", "seasons"]);
 
 export const roomFromRow = (row) => ({
   ...row,
   includes: listFromColumn(row.includes),
   unitNames: listFromColumn(row.unitNames),
+  seasons: listFromColumn(row.seasons),
 });
 
 const readById = precompiled((db, { id }) =>

@@ -1,7 +1,8 @@
 import { z } from "zod";
-import { id, text } from "../../../rules/fields.js";
+import { date, id, text } from "../../../rules/fields.js";
 import { completionFields } from "../../../rules/inbox.js";
 import { LIMITS } from "../../../rules/limits.js";
+import { PAYMENT_METHODS } from "../../../rules/reservations.js";
 import { brokenRule, Refusal } from "../../http/refusal.js";
 
 export const answerSchema = completionFields.extend({
@@ -9,11 +10,14 @@ export const answerSchema = completionFields.extend({
   reservationId: id.optional(),
   everyEvening: z.boolean().optional(),
   despiteDoubt: z.boolean().optional(),
+  paymentMethod: z.enum(PAYMENT_METHODS).optional(),
+  payBy: date.nullish(),
   rangeIds: z.array(text(LIMITS.code)).max(LIMITS.page).optional(),
 });
 
 export const roomAnswer = z.object({ roomId: id });
 export const stayAnswer = z.object({ reservationId: id });
+export const payByAnswer = z.object({ payBy: date.nullable() });
 export const channelAnswer = z.object({ channelId: id });
 
 export const alreadyAnswered = () =>

@@ -7,6 +7,7 @@ import {
 import { closeByHandItems } from "../outbound/closeByHand.js";
 import { overbookedItems } from "./overbooked.js";
 import { hasId, questionItems } from "./questions.js";
+import { unpaidItems } from "./unpaid.js";
 
 // What can still cost a double booking comes first.
 const MOST_URGENT_FIRST = [
@@ -19,6 +20,7 @@ const MOST_URGENT_FIRST = [
   "closed_nights",
   "missing",
   "unreadable",
+  "unpaid",
 ];
 
 async function openItems(db, { property, role }) {
@@ -30,6 +32,7 @@ async function openItems(db, { property, role }) {
     ...forStaff,
     ...(await overbookedItems(db, property.id, today)),
     ...(await questionItems(db, property.id, today)),
+    ...(await unpaidItems(db, property.id, today)),
   ].sort((a, b) => rank(a) - rank(b));
 }
 

@@ -23,6 +23,7 @@ import {
 import { complete } from "./completion.js";
 import { answerOverbooked } from "./overbooked.js";
 import { hasId, questionItems, readQuestion } from "./questions.js";
+import { answerUnpaid } from "./unpaid.js";
 
 async function findQuestions({ trx, property, today }, id, { action }) {
   const items = await questionItems(trx, property.id, today);
@@ -110,6 +111,11 @@ async function mapRoomCode(app, { propertyId, channelId, roomCode }, answer) {
   await addMapping(app, channel, { externalRoomCode: roomCode, roomId });
 }
 
+const ABOUT_A_STAY = new Map([
+  ["overbooked", answerOverbooked],
+  ["unpaid", answerUnpaid],
+]);
+
 /** Returns `{ outcome, reservationIds }`; `outcome` is "inbox" if the answer led to another question. See `teach` for the rest. */
 export async function resolveItem(app, caller, id, answer) {
   const { propertyId } = caller;
@@ -119,7 +125,7 @@ export async function resolveItem(app, caller, id, answer) {
     await answerCloseByHand(app, caller, about, answer);
   } else {
     requireOwner(caller);
-    const work = prefix === "overbooked" ? answerOverbooked : answerQuestions;
+    const work = ABOUT_A_STAY.get(prefix) ?? answerQuestions;
     result = await changeByIntake(app, propertyId, (change) => {
       change.touch("inbox");
       return work(change, memberActor(caller), id, answer);

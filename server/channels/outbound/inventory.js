@@ -2,6 +2,7 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { toMajorUnits } from "../../../rules/money.js";
+import { nightPrice } from "../../../rules/nightPrices.js";
 import { priceStay } from "../../../rules/pricing.js";
 import { listDiscounts } from "../../discounts/stored.js";
 import { listRooms } from "../../rooms/rooms.js";
@@ -23,7 +24,7 @@ function ratesOf(room, ahead, { currency, ...pricing }) {
     const checkOut = ahead.dates[night + 1] ?? ahead.to;
     const amount =
       pricing.discounts.length === 0
-        ? room.basePrice
+        ? nightPrice(room, checkIn).price
         : priceStay({ room, checkIn, checkOut, ...pricing }).amount;
     return toMajorUnits(amount, currency);
   });
@@ -75,7 +76,8 @@ export async function* owedPushes(db, channel, property, settled) {
 
   let push = [];
   for (const [roomCode, room] of await roomsByCode(db, channel)) {
-    const basis = { stock: await stockOf(room), price: room.basePrice, terms };
+    const stock = await stockOf(room);
+    const basis = { stock, room: JSON.stringify(room), terms };
     const before = settled.get(roomCode);
     if (Object.keys(basis).every((part) => before?.[part] === basis[part]))
       continue;

@@ -1,7 +1,7 @@
 // The list's filters, run on the device so that they answer at once and offline.
 import { addDays, isDate } from "../../../rules/dates.js";
 import { needsAttention } from "../../../rules/reservations.js";
-import { searchTermOf, searchTextOf } from "../../../rules/search.js";
+import { stayMatcher } from "../../../rules/search.js";
 import { STATUSES } from "../../../rules/status.js";
 import { PAST_DAYS } from "../offline/snapshot.js";
 
@@ -49,13 +49,6 @@ export function queryOf({ from, to, channel, status, tile, q }, today) {
   return { ...query, channel, status: status ?? query.status };
 }
 
-// Folding text is the slow part of a search, and records are never changed in place.
-const searchTexts = new WeakMap();
-function searchText(stay) {
-  if (!searchTexts.has(stay)) searchTexts.set(stay, searchTextOf(stay));
-  return searchTexts.get(stay);
-}
-
 const isOfChannel = (stay, channel) =>
   channel === "direct" ? stay.source !== "channel" : stay.channelId === channel;
 
@@ -72,7 +65,7 @@ export function comparerOf({ order }) {
 export function filterStays(stays, filter, today) {
   const query = queryOf(filter, today);
   const { from, to, channel, status, q } = query;
-  const term = q && searchTermOf(q);
+  const isFound = q && stayMatcher(q);
   const tile = q ? undefined : TILES[filter.tile];
   return stays
     .filter(
@@ -82,7 +75,7 @@ export function filterStays(stays, filter, today) {
         (!channel || isOfChannel(stay, channel)) &&
         (!status || stay.status === status) &&
         (!tile || tile.counts(stay, today)) &&
-        (!q || (term && searchText(stay).includes(term))),
+        (!q || isFound(stay)),
     )
     .sort(comparerOf(query));
 }

@@ -1,0 +1,53 @@
+// What a direct stay costs, and what it keeps of that as agreed.
+import { todayIn } from "../../rules/dates.js";
+import { priceEdit, priceStay } from "../../rules/pricing.js";
+import { listDiscounts } from "../discounts/stored.js";
+import { listRooms } from "../rooms/rooms.js";
+import { findRoom } from "../rooms/stored.js";
+
+/** The prices of `wanted`, which is new or what an edit makes of `editing`: `price` keeps what was agreed, and `anew` does not. */
+export async function pricesOf(db, property, wanted, editing) {
+  const discounts = await listDiscounts(db, property.id);
+  const terms = { discounts, today: todayIn(property.timeZone) };
+  const named = (price) => {
+    const discount = discounts.find(({ id }) => id === price.discountId);
+    return { ...price, discountName: discount?.name ?? null };
+  };
+  const room = await findRoom(db, property.id, wanted.roomId);
+  const anew = named(
+    priceStay({ ...editing, ...wanted, ...terms, room, channelId: null }),
+  );
+  if (!editing) return { price: anew, anew };
+  const rooms = await listRooms(db, property.id);
+  const price = priceEdit({ stay: editing, edit: wanted, rooms, ...terms });
+  return { price: named(price), anew };
+}
+
+const agreedFields = (price, amountIsTyped) => ({
+  amount: price.amount,
+  amountIsTyped,
+  discountId: price.discountId,
+  // Most stays cost the same each night, and need no list.
+  nightPrices: new Set(price.nightPrices).size > 1 ? price.nightPrices : [],
+  extraGuests: price.extraGuests,
+  extraGuestPrice: price.extraGuestPrice,
+});
+
+/** An `amount` that is neither of those prices was typed: it bears no discount, and is shared among the nights as the price is. */
+export async function priceFields({ trx, property }, wanted, amount, editing) {
+  const { price, anew } = await pricesOf(trx, property, wanted, editing);
+  if (amount === undefined || amount === price.amount) {
+    const keepsNights = price.lines.some(({ kind }) => kind === "agreed");
+    return agreedFields(price, keepsNights && editing.amountIsTyped);
+  }
+  if (amount === anew.amount) return agreedFields(anew, false);
+  return { ...agreedFields(price, true), ...typedFields(amount) };
+}
+
+export const typedFields = (amount) => ({
+  amount,
+  amountIsTyped: true,
+  discountId: null,
+  extraGuests: 0,
+  extraGuestPrice: 0,
+});
