@@ -1,12 +1,14 @@
 import { PAYMENT_METHODS } from "../../../rules/reservations.js";
+import { usePriceChoice } from "../../lib/desk/usePriceChoice";
 import { useOnline } from "../../lib/online";
-import Button from "../Button";
 import Card from "../Card";
 import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
-import Fact from "../reservations/Fact";
 import Row from "../Row";
 import Text from "../Text";
+import BalanceFields from "./BalanceFields";
+import PriceChoice from "./PriceChoice";
+import PriceLines from "./PriceLines";
 
 export default function PaymentFields({
   form,
@@ -17,11 +19,10 @@ export default function PaymentFields({
   field,
   words,
 }) {
-  const { t, format } = words;
+  const { t } = words;
   const isOnline = useOnline();
   const price = needsPrice ? offer.price : undefined;
-  const setTyped = (isTyped) =>
-    form.setValue("amountIsTyped", isTyped, { shouldDirty: true });
+  const choice = usePriceChoice(form, values.amountIsTyped, price, editing);
   const methods = PAYMENT_METHODS.filter(
     (method) =>
       method !== "channel" ||
@@ -31,43 +32,21 @@ export default function PaymentFields({
 
   return (
     <Card>
-      {price && (
-        <>
-          <Fact
-            label={t("desk.form.roomPrice")}
-            value={`${format.money(price.base)} · ${format.nights(price.nights)}`}
-          />
-          {price.saving > 0 && (
-            <Fact
-              label={t("desk.field.discountId")}
-              value={`−${format.money(price.saving)} · ${price.discountName}`}
-              tone="success"
-            />
-          )}
-        </>
-      )}
+      {price && <PriceLines price={price} room={offer.room} words={words} />}
+      {price && <PriceChoice {...choice} words={words} />}
       <Row equal>
-        <MoneyField {...field("amount")} onChange={() => setTyped(true)} />
+        <MoneyField {...field("amount")} onChange={choice.onTyped} />
         <MoneyField {...field("paidAmount")} />
       </Row>
       {values.source === "channel" && (!editing || editing.byHand) && (
         <Text variant="caption">{t("desk.form.soldFor")}</Text>
-      )}
-      {price && values.amountIsTyped && (
-        <Button
-          kind="quiet"
-          icon="restore"
-          label={t("desk.form.usePrice", {
-            amount: format.money(price.amount),
-          })}
-          onPress={() => setTyped(false)}
-        />
       )}
       {price && !values.amountIsTyped && !isOnline && (
         <Text variant="caption" tone="warning">
           {t("desk.form.estimate")}
         </Text>
       )}
+      <BalanceFields {...{ form, values, editing, words }} />
       <ChoiceField
         {...field("paymentMethod")}
         options={methods.map((value) => ({

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { partyOf } from "../../../rules/reservations.js";
 import { useAction } from "../../lib/action";
+import { agreedPartOf } from "../../lib/desk/estimate";
 import { usualStart } from "../../lib/desk/moving";
 import { amountLabel, roomLabel, savedText } from "../../lib/desk/stayWords";
 import { useDropPrice } from "../../lib/desk/useDropPrice";
@@ -14,19 +15,18 @@ import Text from "../Text";
 import Fact from "./Fact";
 import ReplacedMoves from "./ReplacedMoves";
 
-/** Before the arrival one unit less is an edit, and priced anew. After it, it is a move from today on. */
+/** Before the arrival one unit less is an edit, which takes its share off the amount. After it, it is a move from today on. */
 export default function DropDialog({ stay, leg, isInHouse, words, onClose }) {
   const { t, format, today } = words;
   const { save } = useWriter();
   const [picked, setPicked] = useState();
   const units = leg.units - 1;
   const from = usualStart(stay, today);
-  const price = useDropPrice(
-    stay,
-    units,
-    !isInHouse && !stay.amountIsTyped,
-    words,
-  );
+  // A bed that is given up is a guest who does not come.
+  const isABed = words.roomOf(leg.roomId)?.maxGuests === 1;
+  const losesGuest = isABed && partyOf(stay) > units && stay.adults > 1;
+  const party = losesGuest && { adults: stay.adults - 1 };
+  const price = useDropPrice(stay, { units, ...party }, !isInHouse);
   // Where a unit has no name, that one goes.
   const names = leg.unitNames.length === leg.units ? leg.unitNames : [];
   const dropped = names.includes(picked) ? picked : names.at(-1);
@@ -39,15 +39,12 @@ export default function DropDialog({ stay, leg, isInHouse, words, onClose }) {
       const kept = names.length > 0 && { unitNames };
       return moveWrite(stay, { ...fields, ...kept, roomId: leg.roomId, from });
     }
-    // A bed that is given up is a guest who does not come.
-    const isABed = words.roomOf(leg.roomId)?.maxGuests === 1;
-    if (isABed && partyOf(stay) > units && stay.adults > 1)
-      fields.adults = stay.adults - 1;
-    if (!price) return editWrite(stay, fields);
     const { amount, isEstimate } = price;
-    return isEstimate
-      ? editWrite(stay, fields, { amount, isEstimate })
-      : editWrite(stay, { ...fields, amount });
+    return editWrite(
+      stay,
+      { ...fields, ...party, ...(!isEstimate && { amount }) },
+      { ...agreedPartOf(price), amount, isEstimate },
+    );
   }
 
   const left = roomLabel({ ...leg, units }, words);

@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { isEqual, omit } from "es-toolkit";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
 import { useSession } from "../session";
 import { api } from "./client";
@@ -58,10 +59,17 @@ export const useDoubts = () =>
     meta: { topics: ["reservations", "rooms"] },
   });
 
+const withoutParty = (stay) => omit(stay, ["adults", "children"]);
+
+/** While a new party is priced, the last quote stands in: its warnings still hold, and the form does not jump. */
 export const useQuote = (stay, enabled) =>
   useQuery({
     queryKey: ["quote", stay],
     queryFn: ({ signal }) => api.get("/quote", stay, { signal }),
+    placeholderData: (last, query) =>
+      query && isEqual(withoutParty(query.queryKey[1]), withoutParty(stay))
+        ? last
+        : undefined,
     meta: { topics: [...HOLD_TOPICS, "discounts", "ownBlocks"] },
     gcTime: 0,
     enabled,

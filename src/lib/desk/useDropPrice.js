@@ -1,20 +1,27 @@
-import { priceStay } from "../../../rules/pricing.js";
+import { pick } from "es-toolkit";
 import { useEstimateDiscounts, useQuote } from "../api/reservations";
+import { useRooms } from "../api/rooms";
 import { useOnline } from "../online";
+import { useToday } from "../today";
+import { estimateOf } from "./estimate";
 
-/** `{ amount, isEstimate, isLoading }` for `stay` with `units`: the server's quote, else this device's estimate. */
-export function useDropPrice(stay, units, enabled, { roomOf, today }) {
-  const { id: excludeId, roomId, checkIn, checkOut } = stay;
-  const isOnline = useOnline();
+const KEPT = ["roomId", "checkIn", "checkOut", "adults", "children"];
+
+/** The price of `stay` after `edit`: the server's quote, else this device's estimate, which `isLoading` while a quote is due. */
+export function useDropPrice(stay, edit, enabled) {
+  const today = useToday();
   const discounts = useEstimateDiscounts();
-  const wanted = { roomId, checkIn, checkOut, units };
-  const quote = useQuote({ ...wanted, excludeId }, enabled && isOnline);
-  const room = roomOf(roomId);
+  const { data: rooms = [] } = useRooms();
+  // The server does not know what a waiting write has agreed.
+  const asksServer = useOnline() && enabled && !stay.lastWriteId;
+  const wanted = { ...pick(stay, KEPT), ...edit };
+  const quote = useQuote({ ...wanted, excludeId: stay.id }, asksServer);
   if (!enabled) return null;
-  if (isOnline && quote.data) return { amount: quote.data.amount };
+  if (asksServer && quote.data && !quote.isPlaceholderData) return quote.data;
+  const knowsRoom = rooms.some(({ id }) => id === stay.roomId);
   return {
-    amount: room && priceStay({ room, ...wanted, discounts, today }).amount,
+    ...(knowsRoom && estimateOf(wanted, stay, { rooms, discounts, today })),
     isEstimate: true,
-    isLoading: isOnline && quote.isPending,
+    isLoading: asksServer && quote.isFetching,
   };
 }

@@ -1,8 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
-import { priceStay } from "../../../rules/pricing.js";
-import { stayWarnings } from "../../../rules/reservations.js";
+import {
+  partyOf,
+  reservationEditSchema,
+  stayWarnings,
+} from "../../../rules/reservations.js";
 import { unitCount } from "../../../rules/rooms.js";
 import {
   refreshRoom,
@@ -11,16 +14,23 @@ import {
 } from "../api/reservations";
 import { useOnline } from "../online";
 import { useToday } from "../today";
+import { estimateOf } from "./estimate";
 import { stayDatesSchema, unitsOnPicking } from "./stayForm";
 import { useRoomNights } from "./useRoomNights";
 import { legsIn, takenUnits, vacancyFor } from "./vacancy";
+
+// The form's fields may be empty, or hold text that is no number.
+const guestsOf = (value) =>
+  reservationEditSchema.shape.adults.safeParse(value).data ?? 0;
 
 /**
  * What is free on the picked dates and at what price: from this device at once, and for the
  * picked room from the server. `editing` is the stay being changed. A channel's has no price.
  */
 export function useOffer(values, editing) {
-  const { source, roomId, checkIn, checkOut, adults, children } = values;
+  const { source, roomId, checkIn, checkOut } = values;
+  const adults = guestsOf(values.adults);
+  const children = guestsOf(values.children);
   const units = unitCount.safeParse(values.units).data ?? 1;
   const today = useToday();
   const isOnline = useOnline();
@@ -36,7 +46,7 @@ export function useOffer(values, editing) {
   const choices = useMemo(
     () =>
       rooms.map((room) => {
-        if (!hasDates) return { room };
+        if (!hasDates) return { room, units: 1 };
         const place = {
           roomId: room.id,
           units:
@@ -45,16 +55,15 @@ export function useOffer(values, editing) {
           checkOut,
         };
         const legs = legsIn(place, editing);
-        const vacancy = { legs, ...vacancyFor(legs, rooms, editing) };
-        if (!isDirect) return { room, ...vacancy };
-        const price = priceStay({ room, ...place, discounts, today });
-        const discountName = discounts.find(
-          ({ id }) => id === price.discountId,
-        )?.name;
+        const wanted = { ...place, adults, children };
         return {
           room,
-          price: { ...price, discountName, isEstimate: true },
-          ...vacancy,
+          units: place.units,
+          legs,
+          ...vacancyFor(legs, rooms, editing),
+          price: isDirect
+            ? estimateOf(wanted, editing, { rooms, discounts, today })
+            : undefined,
         };
       }),
     [
@@ -65,6 +74,8 @@ export function useOffer(values, editing) {
       units,
       checkIn,
       checkOut,
+      adults,
+      children,
       discounts,
       today,
       editing,
@@ -74,10 +85,20 @@ export function useOffer(values, editing) {
   const picked = choices.find(({ room }) => room.id === roomId);
   const asksServer = isOnline && Boolean(picked?.price);
   const quoting = useQuote(
-    { roomId, units, checkIn, checkOut, excludeId: editing?.id },
+    {
+      roomId,
+      units,
+      checkIn,
+      checkOut,
+      adults,
+      children,
+      excludeId: editing?.id,
+    },
     asksServer,
   );
   const quote = asksServer ? quoting.data : undefined;
+  // The server does not know what a waiting write has agreed.
+  const isQuoted = quote && !quoting.isPlaceholderData && !editing?.lastWriteId;
 
   // A booking made on a channel seconds ago then arrives as a live event.
   useEffect(() => {
@@ -102,6 +123,7 @@ export function useOffer(values, editing) {
     isComplete,
     room: picked?.room,
     units,
+    party: partyOf({ adults, children }),
     legs,
     left: picked?.left,
     fullThrough: picked?.fullOn === fullOn ? picked?.fullThrough : undefined,
@@ -110,7 +132,7 @@ export function useOffer(values, editing) {
       picked && legs[0]?.roomId === roomId
         ? takenUnits(picked.room, legs[0], editing, today)
         : undefined,
-    price: quote ?? picked?.price,
+    price: isQuoted ? quote : picked?.price,
     fullOn,
     doubtOn,
     doubts,

@@ -1,0 +1,45 @@
+import { uniqBy } from "es-toolkit";
+import { useEffect, useState } from "react";
+
+/**
+ * Which amount the form has: the `computed` price, in an edit today's price for the whole stay (`anew`) or the `old` total,
+ * or else one that was typed. The form itself follows the computed one, so it holds the others as typed.
+ */
+export function usePriceChoice(form, isTyped, price, editing) {
+  const { setValue } = form;
+  const [picked, setPicked] = useState(null);
+  const amounts = {
+    computed: price?.amount,
+    anew: price?.amountAnew,
+    old: price && editing?.amount,
+  };
+  const options = uniqBy(
+    Object.entries(amounts)
+      .filter(([, amount]) => amount != null)
+      .map(([kind, amount]) => ({ kind, amount })),
+    ({ amount }) => amount,
+  );
+
+  // A pick follows later changes of the dates, and ends with the need for a price.
+  const isPicked = isTyped && picked !== null;
+  const pickedAmount = amounts[picked];
+  useEffect(() => {
+    if (!isPicked) return;
+    if (pickedAmount == null) setValue("amountIsTyped", false);
+    else setValue("amount", pickedAmount);
+  }, [isPicked, pickedAmount, setValue]);
+
+  function hold(kind) {
+    setPicked(kind);
+    setValue("amountIsTyped", kind !== "computed", { shouldDirty: true });
+  }
+
+  return {
+    options,
+    chosen: isTyped
+      ? options.find(({ amount }) => amount === pickedAmount)?.kind
+      : "computed",
+    onChoose: hold,
+    onTyped: () => hold(null),
+  };
+}
