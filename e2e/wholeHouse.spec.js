@@ -78,7 +78,7 @@ test("a room and the whole house close each other, and the form says why", async
   await expect(roomChoice(page, "Lodge")).toContainText(
     "Full · Maple is booked",
   );
-  await expect(roomChoice(page, "Pine")).toContainText("Free · ₩200,000");
+  await expect(roomChoice(page, "Pine")).toContainText(/Free · .*₩200,000/);
   await roomChoice(page, "Lodge").click();
   await expect(field(page, "Number of rooms")).toBeHidden();
   await expect(shown(page, "Room number")).toBeHidden();

@@ -1,121 +1,100 @@
 import { useState } from "react";
 import { View } from "react-native";
+import { inOfferOrder, vacancyOf } from "../../lib/desk/roomOrder";
+import { useIsWide } from "../../lib/layout";
 import { useOnline } from "../../lib/online";
-import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
 import Button from "../Button";
 import Text from "../Text";
-import Touchable from "../Touchable";
+import RoomOption from "./RoomOption";
 
-const FOLDED_COUNT = 6;
-
-const VACANCIES = ["free", "doubt", "full"];
-const TONES = { free: "success", doubt: "warning", full: "danger" };
-
-const vacancyOf = ({ fullOn, doubtOn }) =>
-  fullOn ? "full" : doubtOn ? "doubt" : "free";
-
-/** A few rooms, the free ones first, and always the picked one. */
-function folded(choices, pickedId) {
-  const rank = (choice) => VACANCIES.indexOf(vacancyOf(choice));
-  const ranked = [...choices].sort((a, b) => rank(a) - rank(b));
-  return ranked.filter(
-    ({ room }, index) => index < FOLDED_COUNT || room.id === pickedId,
-  );
-}
+// So few rooms are always all in view.
+const SHORT_LIST = 4;
 
 export default function RoomChoices({
   field: { value, onChange, error },
   offer,
   onPick,
-  words: { t, format },
+  words,
 }) {
+  const { t } = words;
   const isOnline = useOnline();
-  const [isUnfolded, setIsUnfolded] = useState(false);
-  const { choices, isComplete } = offer;
-  const shown =
-    isUnfolded || choices.length <= FOLDED_COUNT
-      ? choices
-      : folded(choices, value);
-  const knowsVacancy = isComplete && offer.hasDates;
+  const isWide = useIsWide();
+  // What the operator asked to see since the last pick: the "others" that are not full, or "all".
+  const [asked, setAsked] = useState(null);
+  const { isComplete } = offer;
+  const choices = inOfferOrder(offer.choices, offer.party);
+  const picked = choices.find(({ room }) => room.id === value);
+  const others = choices.filter((choice) => choice !== picked);
+  const open = others.filter((choice) => vacancyOf(choice) !== "full");
   const freeCount = choices.filter((it) => vacancyOf(it) === "free").length;
+  const isSettled = picked && vacancyOf(picked) === "free" && !asked;
 
-  function vacancyText({ room, fullOn, doubtOn, left }) {
-    const counted = (key) =>
-      t(`rooms.${unitKind(room)}.${key}`, { count: left });
-    if (fullOn) return left > 0 ? counted("onlyLeft") : t("picker.full");
-    if (doubtOn) return t("desk.doubt.label");
-    if (!knowsVacancy) return null;
-    return room.units > 1 && left > 0 ? counted("left") : t("desk.form.free");
+  function shownChoices() {
+    if (choices.length <= SHORT_LIST) return choices;
+    if (isSettled) return [picked];
+    return [picked, ...(asked === "all" ? others : open)].filter(Boolean);
   }
+  const shown = shownChoices();
+  const hiddenCount = choices.length - shown.length;
 
-  function option(choice) {
-    const { room, price, fullThrough } = choice;
-    const vacancy = vacancyOf(choice);
-    const isPicked = room.id === value;
-    const amount = isPicked ? offer.price?.amount : price?.amount;
-    const ink = isPicked && styles.pickedText;
-    return (
-      <View key={room.id} style={styles.slot}>
-        <Touchable
-          role="radio"
-          selected={isPicked}
-          onPress={() => {
-            onPick(room);
-            onChange(room.id);
-          }}
-          style={[styles.option, styles[vacancy], isPicked && styles.picked]}
-        >
-          <Text variant="label" numberOfLines={2} style={ink}>
-            {room.name}
-          </Text>
-          <Text variant="caption" muted style={ink}>
-            <Text variant="label" tone={TONES[vacancy]} style={ink}>
-              {vacancyText(choice)}
-            </Text>
-            {price &&
-              vacancy === "free" &&
-              `${knowsVacancy ? " · " : ""}${format.money(amount)}`}
-            {fullThrough &&
-              ` · ${t(`rooms.house.through.${fullThrough.kind}`, { room: fullThrough.roomName })}`}
-          </Text>
-        </Touchable>
-      </View>
-    );
+  function pick(room) {
+    setAsked(null);
+    onPick(room);
+    onChange(room.id);
   }
 
   return (
     <View style={styles.field}>
       <Text variant="label">
         {t("desk.field.roomId")}
-        {knowsVacancy && (
+        {isComplete && offer.hasDates && (
           <Text variant="caption" muted>
             {` · ${t("desk.form.freeRooms", { count: freeCount, total: choices.length })}`}
           </Text>
         )}
       </Text>
+      {error && (
+        <Text variant="label" tone="danger" role="alert">
+          {t("desk.form.pickRoom")}
+        </Text>
+      )}
       <View
         role="radiogroup"
         aria-label={t("desk.field.roomId")}
         style={styles.options}
       >
-        {shown.map(option)}
+        {shown.map((choice) => (
+          <View
+            key={choice.room.id}
+            style={[styles.slot, isWide && styles.halfSlot]}
+          >
+            <RoomOption
+              {...{ choice, offer, words }}
+              isPicked={choice === picked}
+              onPress={() => pick(choice.room)}
+            />
+          </View>
+        ))}
       </View>
-      {shown.length < choices.length && (
+      {hiddenCount > 0 && (
         <Button
           kind="quiet"
-          label={t("desk.form.allRooms", { count: choices.length })}
-          onPress={() => setIsUnfolded(true)}
+          icon="chevron-down"
+          label={
+            isSettled
+              ? t("prices.rooms.others")
+              : t("prices.rooms.full", { count: hiddenCount })
+          }
+          onPress={() =>
+            setAsked(isSettled && open.length > 0 ? "others" : "all")
+          }
+          style={styles.more}
         />
       )}
       {!isOnline && (
         <Text variant="caption" tone="warning">
           {t(isComplete ? "desk.form.checkedOnDevice" : "desk.form.notChecked")}
-        </Text>
-      )}
-      {error && (
-        <Text variant="caption" tone="danger" role="alert">
-          {t("desk.form.pickRoom")}
         </Text>
       )}
     </View>

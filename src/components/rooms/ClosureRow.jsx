@@ -1,17 +1,13 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { addDays, nightsBetween } from "../../../rules/dates.js";
 import { useAction } from "../../lib/action";
 import { reopenNights } from "../../lib/api/rooms";
 import { confirm } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
 import { unitKind } from "../../lib/rooms/words";
-import styles from "../../styles/rooms/ClosureRow.styles";
 import Button from "../Button";
-import Icon from "../Icon";
-import Row from "../Row";
-import Text from "../Text";
+import ShadedRow from "./ShadedRow";
 
 export default function ClosureRow({ room, closure }) {
   const { t } = useTranslation();
@@ -41,12 +37,11 @@ export default function ClosureRow({ room, closure }) {
   });
 
   return (
-    <Row style={styles.closure}>
-      <Icon name="cancel" />
-      <View style={styles.words}>
-        <Text variant="label">{dates}</Text>
-        <Text variant="caption">{facts.filter(Boolean).join(" · ")}</Text>
-      </View>
+    <ShadedRow
+      icon="cancel"
+      title={dates}
+      detail={facts.filter(Boolean).join(" · ")}
+    >
       <Button
         kind="quiet"
         needsServer
@@ -54,6 +49,6 @@ export default function ClosureRow({ room, closure }) {
         accessibilityLabel={`${t("rooms.reopen")}: ${dates}`}
         onPress={reopen.run}
       />
-    </Row>
+    </ShadedRow>
   );
 }

@@ -6,6 +6,8 @@ import { roomSchema } from "../../../rules/rooms.js";
 import { saveRoom } from "../../lib/api/rooms";
 import { useForm } from "../../lib/form";
 import {
+  changedDetails,
+  hasSpecialPrices,
   includableRooms,
   roomInputOf,
   roomValuesOf,
@@ -19,6 +21,7 @@ import Fold from "../Fold";
 import FormDialog from "../FormDialog";
 import Row from "../Row";
 import Text from "../Text";
+import PriceFields from "./PriceFields";
 import UnitNamesField from "./UnitNamesField";
 import WholeHouseFields from "./WholeHouseFields";
 
@@ -35,7 +38,8 @@ export default function RoomDialog({ room, rooms, onClose }) {
     schema,
     defaultValues: roomValuesOf(room, t),
     toInput: (values) => roomInputOf(values, room, t),
-    onSubmit: (details) => saveRoom(room?.id, details),
+    onSubmit: (details) =>
+      saveRoom(room?.id, room ? changedDetails(details, room, t) : details),
     onSaved() {
       queryClient.invalidateQueries({ queryKey: ["rooms"] });
       onClose();
@@ -79,6 +83,7 @@ export default function RoomDialog({ room, rooms, onClose }) {
         form={form}
         name="basePrice"
         label={t("rooms.basePrice")}
+        hint={room && t("rooms.prices.agreedStay")}
         onSubmitEditing={form.submit}
       />
       <Row equal gap="md">
@@ -104,6 +109,12 @@ export default function RoomDialog({ room, rooms, onClose }) {
         />
       </Row>
       <Text variant="caption">{t(unitsHint)}</Text>
+      <Fold
+        title={t("rooms.prices.more")}
+        startsOpen={rooms.some(hasSpecialPrices)}
+      >
+        <PriceFields form={form} rooms={rooms} />
+      </Fold>
       <Fold
         title={t(offersWholeHouse ? "rooms.more" : "rooms.moreNames")}
         startsOpen={

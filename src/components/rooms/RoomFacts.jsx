@@ -1,19 +1,42 @@
 import { useTranslation } from "react-i18next";
-import { namesLine } from "../../lib/rooms/words";
+import { useFormat } from "../../lib/format";
+import { comingSeasons } from "../../lib/rooms/seasons";
+import { namesLine, pricesLine, seasonTitle } from "../../lib/rooms/words";
+import { useToday } from "../../lib/today";
 import styles from "../../styles/rooms/RoomFacts.styles";
 import Icon from "../Icon";
 import Row from "../Row";
 import Text from "../Text";
 
-/** What a whole house includes, which ones a room is part of, and its units' names. */
+/** A room's special prices, what a whole house includes, which ones a room is part of, and its units' names. */
 export default function RoomFacts({ room, rooms }) {
   const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { fridayPrice, saturdayPrice, baseGuests, extraGuestPrice } = room;
   const { id, includes = [], unitNames = [] } = room;
   const naming = (key, isWanted) => {
     const names = rooms.filter(isWanted).map(({ name }) => name);
     return names.length > 0 && t(key, { names: names.join(", ") });
   };
   const facts = [
+    [
+      "calendar-weekend-outline",
+      pricesLine({ fridayPrice, saturdayPrice }, t, format),
+    ],
+    ...comingSeasons(room, today).map((season) => [
+      "calendar-star",
+      seasonTitle(season, format),
+      pricesLine(season, t, format),
+    ]),
+    [
+      "account-plus-outline",
+      extraGuestPrice > 0 &&
+        t("rooms.prices.short.extraGuests", {
+          count: baseGuests,
+          price: format.money(extraGuestPrice),
+        }),
+    ],
     ["home", naming("rooms.house.includes", (it) => includes.includes(it.id))],
     [
       "home-outline",
@@ -23,10 +46,13 @@ export default function RoomFacts({ room, rooms }) {
   ];
   return facts
     .filter(([, text]) => text)
-    .map(([icon, text]) => (
-      <Row key={icon}>
+    .map(([icon, text, detail]) => (
+      <Row key={icon + text} top>
         <Icon name={icon} />
-        <Text style={styles.words}>{text}</Text>
+        <Text style={styles.words}>
+          {text}
+          {detail && <Text variant="caption">{`\n${detail}`}</Text>}
+        </Text>
       </Row>
     ));
 }

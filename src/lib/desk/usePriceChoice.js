@@ -30,8 +30,9 @@ export function usePriceChoice(form, isTyped, price, editing) {
   }, [isPicked, pickedAmount, setValue]);
 
   function hold(kind) {
-    setPicked(kind);
-    setValue("amountIsTyped", kind !== "computed", { shouldDirty: true });
+    const isComputed = kind === "computed";
+    setPicked(isComputed ? null : kind);
+    setValue("amountIsTyped", !isComputed, { shouldDirty: true });
   }
 
   return {

@@ -6,3 +6,25 @@ export const unitKind = (room) =>
 
 export const namesLine = (names, t) =>
   writeUnitNames(names, t("rooms.names.through"));
+
+// In a narrow column the line breaks between facts, never inside one.
+const factsLine = (facts) =>
+  facts
+    .filter(Boolean)
+    .map((fact) => fact.replaceAll(" ", "\u00a0"))
+    .join(" · ");
+
+export const seasonTitle = ({ name, from, to }, format) =>
+  `${name} · ${factsLine([[...new Set([from, to])].map(format.shortDay).join(" – ")])}`;
+
+/** Those of the base, Friday and Saturday prices that are given. */
+export const pricesLine = (prices, t, format) =>
+  factsLine(
+    ["basePrice", "fridayPrice", "saturdayPrice"].map(
+      (field) =>
+        prices[field] != null &&
+        t(`rooms.prices.short.${field}`, {
+          price: format.money(prices[field]),
+        }),
+    ),
+  );

@@ -1,4 +1,10 @@
 export default {
+  rooms: {
+    others: "Choose another room",
+    full_one: "Show {{count}} full room",
+    full_other: "Show {{count}} full rooms",
+    tooSmall: "too small",
+  },
   line: {
     label: "How the price is made",
     agreed: "Agreed nights",

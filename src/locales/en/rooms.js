@@ -38,6 +38,39 @@ export default {
   connect: "Connect a channel",
   more: "Whole house and unit numbers",
   moreNames: "Room or bed numbers",
+  prices: {
+    more: "Weekend, season and extra-guest prices",
+    agreedStay: "Stays that are already booked keep their price.",
+    fridayPrice: "Friday night",
+    saturdayPrice: "Saturday night",
+    weekendHint: "Left empty, they cost the base price.",
+    holidayEve: "The eve of a public holiday costs as a Saturday.",
+    baseGuests: "Guests included",
+    extraGuestPrice: "Each extra guest",
+    guestsHint:
+      "Each guest beyond those included pays this a night, children too.",
+    short: {
+      basePrice: "{{price}}",
+      fridayPrice: "Fri {{price}}",
+      saturdayPrice: "Sat {{price}}",
+      extraGuests: "{{count}} included, then {{price}} a guest",
+    },
+  },
+  seasons: {
+    label: "Seasons",
+    add: "Add season",
+    edit: "Edit season",
+    editNamed: "Edit {{name}}",
+    borrow: "Use the dates that another room has:",
+    name: "Season name",
+    nameExample: "Summer peak",
+    from: "First night",
+    to: "Last night",
+    basePrice: "Season price per night",
+    weekendHint:
+      "Left empty, they cost the season price, not the room's weekend price.",
+    done: "Done",
+  },
   room: {
     count_one: "{{count}} unit",
     count_other: "{{count}} units",
@@ -103,6 +136,7 @@ export default {
     movesEnd: "Saving ends this move, and puts the whole stay in {{room}}.",
   },
   errors: {
+    base_guests_required: "Enter how many guests the price includes",
     too_many_chosen: "Choose at most {{units}}. Tap one to give it up.",
     chosen_is_taken:
       "{{names}} is taken on some of these nights. Choose another, or Any.",

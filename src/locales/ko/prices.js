@@ -1,4 +1,9 @@
 export default {
+  rooms: {
+    others: "다른 객실 고르기",
+    full: "마감된 객실 {{count}}개 보기",
+    tooSmall: "인원 초과",
+  },
   line: {
     label: "요금 내역",
     agreed: "예약 당시 요금",

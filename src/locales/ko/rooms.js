@@ -36,6 +36,37 @@ export default {
   connect: "채널 연결하기",
   more: "독채 판매, 호수·침대 번호 설정",
   moreNames: "호수·침대 번호 설정",
+  prices: {
+    more: "주말·성수기·추가 인원 요금",
+    agreedStay: "요금을 바꿔도 이미 받은 예약의 금액은 그대로입니다.",
+    fridayPrice: "금요일 요금",
+    saturdayPrice: "토요일 요금",
+    weekendHint: "비워 두면 기본 요금을 받습니다.",
+    holidayEve: "공휴일 전날은 토요일 요금입니다.",
+    baseGuests: "기준 인원",
+    extraGuestPrice: "1인 추가 요금",
+    guestsHint: "기준 인원을 넘으면 1박마다 받습니다. 아동도 포함됩니다.",
+    short: {
+      basePrice: "{{price}}",
+      fridayPrice: "금 {{price}}",
+      saturdayPrice: "토 {{price}}",
+      extraGuests: "기준 {{count}}명 · 1인 추가 {{price}}",
+    },
+  },
+  seasons: {
+    label: "시즌 요금",
+    add: "시즌 추가",
+    edit: "시즌 수정",
+    editNamed: "{{name}} 수정",
+    borrow: "다른 객실의 시즌 기간 가져오기",
+    name: "시즌 이름",
+    nameExample: "여름 성수기",
+    from: "시작일",
+    to: "마지막 숙박일",
+    basePrice: "시즌 1박 요금",
+    weekendHint: "비워 두면 평소 주말 요금이 아닌 시즌 1박 요금을 받습니다.",
+    done: "확인",
+  },
   room: {
     count: "{{count}}실",
     toClose: "막을 객실 수",
@@ -97,6 +128,7 @@ export default {
     movesEnd: "저장하면 중간에 옮기지 않고, 전체 기간을 {{room}}에서 묵습니다.",
   },
   errors: {
+    base_guests_required: "기준 인원을 입력해 주세요",
     too_many_chosen:
       "{{units}}개까지만 고를 수 있습니다. 뺄 번호를 눌러 주세요.",
     chosen_is_taken:

@@ -1,22 +1,12 @@
 import { StyleSheet } from "react-native";
-import { colors, doubtLook, radius, space, tones, TOUCH } from "../theme";
+import { space } from "../theme";
+
+const HALF_GAP = 3;
 
 export default StyleSheet.create({
   field: { gap: space.sm },
-  options: { flexDirection: "row", flexWrap: "wrap", margin: -space.xs },
-  slot: { width: "50%", padding: space.xs },
-  option: {
-    flexGrow: 1,
-    justifyContent: "center",
-    minHeight: TOUCH,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderColor: colors.line,
-    borderRadius: radius.md,
-    borderWidth: 1,
-  },
-  full: { backgroundColor: tones.neutral.soft, borderColor: colors.border },
-  doubt: doubtLook,
-  picked: { backgroundColor: colors.navy, borderColor: colors.navy },
-  pickedText: { color: colors.white },
+  options: { flexDirection: "row", flexWrap: "wrap", margin: -HALF_GAP },
+  slot: { width: "100%", padding: HALF_GAP },
+  halfSlot: { width: "50%" },
+  more: { marginTop: -space.xs, marginBottom: -space.sm },
 });

@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 import { radius, space, tones } from "../theme";
 
 export default StyleSheet.create({
-  closure: {
+  row: {
     paddingVertical: space.xs,
     paddingLeft: space.md,
     borderRadius: radius.md,
