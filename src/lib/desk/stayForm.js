@@ -17,6 +17,7 @@ export const FORM_FIELDS = [
   "externalId",
 ];
 const TEXT_FIELDS = ["externalId", "guestName", "guestPhone", "memo"];
+const EMPTIED = { paidAmount: 0, payBy: null };
 
 const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -30,7 +31,10 @@ export const editFormSchema = reservationEditSchema
   .omit({ version: true })
   .superRefine(stayDates);
 
-/** `unitNames` are only those that a person chose, so that saving pins no others. */
+/**
+ * `unitNames` are only those that a person chose, so that saving pins no others. `amountIsTyped` means
+ * "in this form": until then the amount follows the price, which keeps what the stay agreed.
+ */
 export const formValuesOf = (stay) => ({
   ...Object.fromEntries(
     FORM_FIELDS.map((field) => [
@@ -40,15 +44,15 @@ export const formValuesOf = (stay) => ({
   ),
   units: stay.units ?? 1,
   unitNames: (stay.unitPinned && stay.unitNames) || [],
-  amountIsTyped: Boolean(stay.amountIsTyped),
+  amountIsTyped: false,
 });
 
 /** The form's values for `stay`, with what was entered in the "Not saved" entry `retry`. */
 export function startingValues(stay, retry) {
   if (!retry) return formValuesOf(stay);
   const typed = retry.fields;
-  const { amountIsTyped } = "amount" in typed ? retry.stay : stay;
-  const values = formValuesOf({ ...stay, ...typed, amountIsTyped });
+  const amountIsTyped = "amount" in typed && Boolean(retry.stay.amountIsTyped);
+  const values = { ...formValuesOf({ ...stay, ...typed }), amountIsTyped };
   const kept = values.roomId === stay.roomId ? values.unitNames : [];
   return { ...values, unitNames: chosenNames(typed) ?? kept };
 }
@@ -81,13 +85,26 @@ export function newStayOf({ params = {}, after, rooms, today }) {
   };
 }
 
-/** A channel and number that were entered before the source was changed back are left out. */
-export const newInputOf = ({ channelId, externalId, ...values }) =>
-  values.source === "channel" ? { ...values, channelId, externalId } : values;
+/** What was entered for the other kind of source, before that was changed, is left out. */
+export const newInputOf = ({ channelId, externalId, payBy, ...values }) =>
+  values.source === "channel"
+    ? { ...values, channelId, externalId }
+    : { ...values, payBy: payBy ?? undefined };
 
 export function isMoved(values, stay) {
   const opened = formValuesOf(stay);
   return PLACE_FIELDS.some((field) => values[field] !== opened[field]);
+}
+
+/** Whether the server prices a direct `stay` again for `values`. A new party counts only where extra guests cost more. */
+export function isRepriced(values, stay, room) {
+  const isNewParty = ["adults", "children"].some(
+    (field) => values[field] !== stay[field],
+  );
+  return (
+    isMoved(values, stay) ||
+    (isNewParty && stay.amount !== null && room?.extraGuestPrice > 0)
+  );
 }
 
 /** The fields of `values` that the operator changed from `stay`. */
@@ -95,23 +112,46 @@ export function changedFields(values, stay) {
   const opened = formValuesOf(stay);
   // A name belongs to its room: "3" in another dormitory is another bed.
   if (values.roomId !== stay.roomId) opened.unitNames = [];
+  if (!values.amountIsTyped) opened.amount = values.amount;
   return editableFields(stay).filter(
     (field) => !isEqual(values[field], opened[field]),
   );
 }
 
-/** What `editFormSchema` checks: only the changes, but a move as a whole, and a direct stay's with its amount. */
+/** What `editFormSchema` checks: only the changes, but a move as a whole, and an amount that was typed. */
 export function editInputOf(values, stay) {
-  const priced = stay.source === "channel" ? [] : ["amount"];
-  const moved = isMoved(values, stay) ? [...PLACE_FIELDS, ...priced] : [];
-  // An emptied field must be refused, not left out as if it were unchanged.
-  const emptied = (field) => (field === "paidAmount" ? 0 : "");
+  const moved = isMoved(values, stay) ? PLACE_FIELDS : [];
+  const typed =
+    values.amountIsTyped && values.amount !== null ? ["amount"] : [];
+  // Any other emptied field must be refused, not left out as if it were unchanged.
+  const emptied = (field) => (field in EMPTIED ? EMPTIED[field] : "");
   return Object.fromEntries(
-    [...changedFields(values, stay), ...moved].map((field) => [
+    [...changedFields(values, stay), ...moved, ...typed].map((field) => [
       field,
       values[field] ?? emptied(field),
     ]),
   );
+}
+
+/**
+ * What a write says of the amount: `{ fields, preview }`. `typed` is the form's own, and `price` what the place and party now cost,
+ * if they are priced. An amount is sent only as the operator saw it: an estimate is left to the server.
+ */
+export function amountWrite(typed, price, editing) {
+  if (typed !== undefined && (price || typed !== editing?.amount)) {
+    const preview = { amountIsTyped: true, isEstimate: false, extraGuests: 0 };
+    return { fields: { amount: typed }, preview };
+  }
+  if (!price) return {};
+  // With these, the next edit made offline keeps the same nights' prices as the server will.
+  const { amount, nightPrices, extraGuests, extraGuestPrice } = price;
+  const agreed = { amount, nightPrices, extraGuests, extraGuestPrice };
+  return price.isEstimate
+    ? { preview: { ...agreed, isEstimate: true } }
+    : {
+        fields: { amount },
+        preview: { ...agreed, amountIsTyped: false, isEstimate: false },
+      };
 }
 
 /** `{ field: { from, to } }` for what differs between two states of a stay. */

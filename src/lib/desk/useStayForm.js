@@ -9,6 +9,7 @@ import { createWrite, editWrite } from "../offline/overlay";
 import { useNotSaved, useWriter } from "../offline/useWrites";
 import { isOnline } from "../online";
 import {
+  amountWrite,
   changedFields,
   differences,
   editFormSchema,
@@ -16,6 +17,7 @@ import {
   FORM_FIELDS,
   formValuesOf,
   isMoved,
+  isRepriced,
   newInputOf,
   PLACE_FIELDS,
   startingValues,
@@ -74,7 +76,8 @@ export function useStayForm({ stay, retry, onSaved }) {
   const isDirect = values.source !== "channel";
   // A channel's new booking is sold already, so only a later move can be refused.
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
-  const needsPrice = needsFreeNights && isDirect;
+  const needsPrice =
+    isDirect && (!editing || isRepriced(values, editing, offer.room));
 
   const unitProblem = unitProblemOf(values, offer, editing);
 
@@ -105,13 +108,11 @@ export function useStayForm({ stay, retry, onSaved }) {
   }, [values.amountIsTyped, ownAmount, setValue]);
 
   function writeOf({ amount, ...fields }) {
-    const isTyped = values.amountIsTyped && amount !== undefined;
-    // An estimate is shown but never sent, unless it is to replace a typed amount.
-    const isEstimate =
-      needsPrice &&
-      !isTyped &&
-      !editing?.amountIsTyped &&
-      (amount === undefined || Boolean(offer.price?.isEstimate));
+    const priced = amountWrite(
+      values.amountIsTyped ? amount : undefined,
+      needsPrice && offer.price,
+      editing,
+    );
     const channel = channels?.find((it) => it.id === fields.channelId);
     const preview = {
       ...(channel && {
@@ -119,14 +120,9 @@ export function useStayForm({ stay, retry, onSaved }) {
         channelName: channel.displayName,
       }),
       roomName: offer.room?.name ?? editing?.roomName,
-      ...((needsPrice || amount !== undefined) && {
-        amount: ownAmount,
-        isEstimate,
-        amountIsTyped: isTyped,
-      }),
+      ...priced.preview,
     };
-    const sent =
-      isEstimate || amount === undefined ? fields : { ...fields, amount };
+    const sent = { ...fields, ...priced.fields };
     if (!editing) return createWrite(sent, preview);
     const opened = formValuesOf(editing);
     for (const field of PLACE_FIELDS) {
@@ -149,7 +145,7 @@ export function useStayForm({ stay, retry, onSaved }) {
     } else if (current.roomId !== editing.roomId) {
       setValue("unitNames", theirs.unitNames);
     }
-    if (!isOwnAmount) setValue("amountIsTyped", theirs.amountIsTyped);
+    if (!isOwnAmount) setValue("amountIsTyped", false);
     setChangedElsewhere(differences(editing, current));
     setSeen(current);
   }
