@@ -1,14 +1,9 @@
 import { useTranslation } from "react-i18next";
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
 import { Surface } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styles from "../styles/DialogFrame.styles";
+import FormScroll from "./FormScroll";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Text from "./Text";
@@ -60,13 +55,12 @@ export default function DialogFrame({
                 />
               )}
             </Row>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
+            <FormScroll
               style={styles.scroll}
               contentContainerStyle={[styles.body, dark && styles.darkBody]}
             >
               {children}
-            </ScrollView>
+            </FormScroll>
             {Boolean(actions) && (
               <Row wrap style={styles.actions}>
                 {actions}

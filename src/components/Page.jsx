@@ -1,10 +1,11 @@
 import { useState } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useListStyle } from "../lib/layout";
 import { useOnline } from "../lib/online";
 import styles from "../styles/Page.styles";
 import { PAGE_WIDTH } from "../styles/theme";
+import FormScroll from "./FormScroll";
 
 export default function Page({
   width = PAGE_WIDTH,
@@ -27,8 +28,7 @@ export default function Page({
 
   return (
     <>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroll
         contentContainerStyle={column}
         refreshControl={
           onRefresh && (
@@ -41,7 +41,7 @@ export default function Page({
         {...props}
       >
         {children}
-      </ScrollView>
+      </FormScroll>
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: bottom }]}>
           <View style={[styles.footerColumn, { maxWidth: width }]}>

@@ -10,6 +10,10 @@ import { check } from "../../rules/problems.js";
 import { dismissToast } from "./feedback";
 import { errorText, problemWords } from "./i18n";
 import { confirmDiscard, useLeaveGuard } from "./leaveGuard";
+import { showFirstError } from "./shownErrors";
+
+/** For `onSubmit` to throw when the user went back from a question: nothing failed, and nothing was saved. */
+export const CALLED_OFF = new Error("Called off");
 
 /** An emptied field is null. Where the schema takes no null, it counts as left out. */
 function checkForm(schema, input) {
@@ -60,16 +64,24 @@ export function useForm({
 }) {
   const form = useHookForm({
     defaultValues,
+    // It would go to the first input, past a choice or a date that is wrong above it.
+    shouldFocusError: false,
     resolver: (values) => resolve(schema, toInput(values)),
   });
   const [shownFields] = useState(() => new Set());
+  const [shownErrors] = useState(() => new Set());
   const [failure, setFailure] = useState(null);
   const [saved, setSaved] = useState(null);
   const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
+  const { setFocus } = form;
 
   useLeaveGuard(guard && isDirty);
+
+  useEffect(() => {
+    if (submitCount > 0) showFirstError(shownErrors, setFocus);
+  }, [submitCount, shownErrors, setFocus]);
 
   // After the render in which the form became clean, so that the guard is off.
   const finish = useEffectEvent((result) => onSaved?.(result));
@@ -83,10 +95,11 @@ export function useForm({
       form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
+      if (error === CALLED_OFF) return;
       const { field } = error.details ?? {};
       if (!shownFields.has(field)) return setFailure(error);
       const message = errorText(error);
-      form.setError(field, { type: "server", message }, { shouldFocus: true });
+      form.setError(field, { type: "server", message });
     }
   }
 
@@ -118,6 +131,7 @@ export function useForm({
     failure,
     forgetFailure,
     shownFields,
+    shownErrors,
     confirmClose: async () => !isDirty || confirmDiscard(),
   };
 }

@@ -74,7 +74,9 @@ test("a failure is worded by its code, or else by the server", async () => {
   const full = { code: "room_full", details: { date: "2027-07-10" } };
   expect(errorText(full)).toBe("Room full on 2027-07-10");
   await i18n.changeLanguage("ko");
-  expect(errorText(full)).toBe("7월 10일 (토)에는 이 객실이 다 찼습니다");
+  expect(errorText(full)).toBe(
+    "7월 10일 (토)에는 이 객실 예약이 마감되었습니다",
+  );
   expect(
     errorText({
       code: "invalid_input",

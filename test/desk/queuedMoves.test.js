@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { legsOf } from "../../rules/availability.js";
-import { notSavedEntries, stepsLeft } from "../../src/lib/offline/notSaved.js";
+import { notSavedEntries } from "../../src/lib/offline/notSaved.js";
 import {
   createWrite,
   editWrite,
@@ -10,6 +10,7 @@ import {
   undoWrite,
   withWrites,
 } from "../../src/lib/offline/overlay.js";
+import { planSteps } from "../../src/lib/offline/redo.js";
 import { freezeClock, openDesk } from "../support/desk.js";
 import { diskOf, IDLE, LATER, openApp } from "./queuedApp.js";
 
@@ -144,29 +145,40 @@ async function refusedEntry(owner, stay, writes) {
   return notSavedEntries(app.getState().refused)[0];
 }
 
+const planAt = (entry, status) =>
+  planSteps(entry, { ...entry.seen, status }, "2031-07-03");
+
 test("a refused status move that was undone is not made again, nor its release", async (t) => {
   const { owner, dorm, twin } = await setUp(t);
   const stay = await owner.book(dorm, "2031-07-01", "2031-07-05");
-  const { fields, steps } = await refusedEntry(owner, stay, [
+  const entry = await refusedEntry(owner, stay, [
     (seen) => editWrite(seen, { status: "no_show", release: true }),
     (seen) => moveWrite(seen, { roomId: twin.id, despiteDoubt: true }),
     undoWrite,
     (seen) => editWrite(seen, { status: "checked_in" }),
   ]);
+  const { fields, steps } = entry;
   assert.deepEqual(fields, {});
   assert.deepEqual(
     steps.map((step) => step.fields),
     [{ roomId: twin.id }, { status: "checked_in" }],
   );
-  assert.deepEqual(stepsLeft(steps, { status: "checked_in" }), [steps[0]]);
+  assert.deepEqual(planAt(entry, "checked_in"), {
+    left: [steps[0]],
+    barred: [],
+  });
 });
 
 test("a refused undo is sent again only for the status that it was meant for", async (t) => {
   const { owner, dorm } = await setUp(t);
   const booked = await owner.book(dorm, "2031-07-01", "2031-07-05");
   const stay = await owner.edit(booked, { status: "checked_in" });
-  const { steps } = await refusedEntry(owner, stay, [undoWrite]);
-  assert.equal(stepsLeft(steps, { status: "checked_in" }).length, 1);
-  assert.deepEqual(stepsLeft(steps, { status: "confirmed" }), []);
-  assert.equal(stepsLeft(steps, { status: "checked_out" }), null);
+  const entry = await refusedEntry(owner, stay, [undoWrite]);
+  const [step] = entry.steps;
+  assert.deepEqual(planAt(entry, "checked_in"), { left: [step], barred: [] });
+  assert.deepEqual(planAt(entry, "confirmed"), { left: [], barred: [] });
+  assert.deepEqual(planAt(entry, "checked_out"), {
+    left: [],
+    barred: [{ step, problem: { code: "status_move" } }],
+  });
 });

@@ -1,12 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { chooseLanguage, LANGUAGES } from "../../lib/i18n";
 import styles from "../../styles/account/Entrance.styles";
 import { headerGradient } from "../../styles/theme";
 import Button from "../Button";
 import Card from "../Card";
+import FormScroll from "../FormScroll";
 import Text from "../Text";
 import Logo from "./Logo";
 
@@ -21,10 +22,7 @@ export default function Entrance({ title, intro, children }) {
       style={[styles.fill, { paddingTop: top, paddingBottom: bottom }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.column}
-        >
+        <FormScroll contentContainerStyle={styles.column}>
           <View style={styles.brand}>
             <Logo size={72} />
             <Text variant="display" style={styles.name}>
@@ -46,7 +44,7 @@ export default function Entrance({ title, intro, children }) {
             onPress={() => chooseLanguage(other.value)}
             style={styles.language}
           />
-        </ScrollView>
+        </FormScroll>
       </KeyboardAvoidingView>
     </LinearGradient>
   );

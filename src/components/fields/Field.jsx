@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { Controller } from "react-hook-form";
+import { FieldContext } from "../../lib/shownErrors";
 
 /** Calls `children({ value, onChange, error, onBlur, ref })`, from `form` and `name` or from its own props. */
 export default function Field({
@@ -18,19 +19,21 @@ export default function Field({
 
   if (!form) return children({ value, onChange, error });
   return (
-    <Controller
-      control={form.control}
-      name={name}
-      render={({ field, fieldState }) =>
-        children({
-          ...field,
-          error: fieldState.error?.message ?? error,
-          onChange(next) {
-            field.onChange(next);
-            onChange?.(next);
-          },
-        })
-      }
-    />
+    <FieldContext value={{ form, name }}>
+      <Controller
+        control={form.control}
+        name={name}
+        render={({ field, fieldState }) =>
+          children({
+            ...field,
+            error: fieldState.error?.message ?? error,
+            onChange(next) {
+              field.onChange(next);
+              onChange?.(next);
+            },
+          })
+        }
+      />
+    </FieldContext>
   );
 }

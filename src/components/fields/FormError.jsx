@@ -1,9 +1,16 @@
+import { View } from "react-native";
 import { errorText } from "../../lib/i18n";
+import { useShownError } from "../../lib/shownErrors";
 import Banner from "../Banner";
 
 /** A failure that belongs to no field. */
 export default function FormError({ form }) {
+  const frame = useShownError(form, Boolean(form.failure));
   return (
-    form.failure && <Banner tone="danger" message={errorText(form.failure)} />
+    form.failure && (
+      <View ref={frame}>
+        <Banner tone="danger" message={errorText(form.failure)} />
+      </View>
+    )
   );
 }

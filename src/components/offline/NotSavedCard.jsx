@@ -1,14 +1,19 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
-import { holdsOf } from "../../../rules/availability.js";
 import { useAction } from "../../lib/action";
 import { doubtSentence } from "../../lib/desk/doubtWords";
-import { isBlank, placeText, valueText } from "../../lib/desk/history";
+import { isBlank, valueText } from "../../lib/desk/history";
 import { guestLabel, placeLabel, sourceLabel } from "../../lib/desk/stayWords";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
 import { confirm, toast } from "../../lib/feedback";
 import { errorText } from "../../lib/i18n";
+import { planSteps } from "../../lib/offline/redo";
+import {
+  barredText,
+  chooseSteps,
+  stepText,
+} from "../../lib/offline/redoQuestion";
 import { useWriter } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
@@ -29,18 +34,6 @@ const IN_HEADING = [
 
 const ANYWAY = { move: "desk.moving.anyway", undo: "desk.undo.anyway" };
 
-function stepText({ kind, fields, undoes }, words) {
-  const { t, format } = words;
-  if (kind === "undo") return t(`desk.undo.action.${undoes}`);
-  if (fields.release) return t("desk.release.action");
-  if (fields.status)
-    return `${t("desk.field.status")}: ${t(`status.${fields.status}`)}`;
-  return t(fields.from ? "desk.notSaved.moveFrom" : "desk.notSaved.move", {
-    place: placeText(fields, words),
-    date: fields.from && format.day(fields.from),
-  });
-}
-
 function enteredFacts({ isNew, fields, steps, stay }, words) {
   const textOf = (field, value) =>
     field === "channelId"
@@ -60,13 +53,19 @@ function enteredFacts({ isNew, fields, steps, stay }, words) {
   return facts.join(" · ") || words.t("desk.notSaved.nothingLeft");
 }
 
-/** The way to put `entry` right, as the key of its button's label; null if there is nothing to redo. */
-function remedyOf({ isNew, fields, steps }) {
-  if (isNew) return "rebook";
+/** The way to put an entry right, as the key of its button's label; null if there is nothing to redo. */
+function remedyOf({ fields }, isUnlisted, stepsLeft) {
+  if (isUnlisted) return "rebook";
   if (Object.keys(fields).length > 0) return "review";
-  if (steps.length === 0) return null;
-  return steps[0].kind === "move" ? "moveAgain" : "applyAgain";
+  if (stepsLeft.length === 0) return null;
+  return stepsLeft[0].kind === "move" ? "moveAgain" : "applyAgain";
 }
+
+const OUTCOMES = {
+  saved: ["common.saved", "success"],
+  waiting: ["desk.queued", "success"],
+  refused: ["desk.notSaved.refusedAgain", "danger"],
+};
 
 /** Writes that the server refused, with all that was entered, until they are redone or discarded. */
 export default function NotSavedCard({ entry }) {
@@ -74,23 +73,38 @@ export default function NotSavedCard({ entry }) {
   const { t } = words;
   const navigation = useNavigation();
   const { settle, bookAnyway, discard } = useWriter();
-  const { data: current } = useStay(entry.isNew ? null : entry.id);
-  const [isMoving, setMoving] = useState(false);
+  const { data: current, error } = useStay(entry.isNew ? null : entry.id);
+  // The steps that wait for the move dialog, its own first.
+  const [moving, setMoving] = useState(null);
   const guest = guestLabel(entry.stay, words);
-  const remedy = remedyOf(entry);
-  const [firstStep, ...laterSteps] = entry.steps;
+  const isGone = error?.code === "not_found";
+  const { left, barred } = current
+    ? planSteps(entry, current, words.today)
+    : { left: entry.steps, barred: [] };
+  const remedy = remedyOf(entry, entry.isNew || isGone, left);
+  const opensForm = ["rebook", "review"].includes(remedy);
   const isInDoubt = entry.refusal.code === "room_in_doubt";
-  const isPossible = {
-    applyAgain: Boolean(current),
-    moveAgain: Boolean(current) && holdsOf([current]).length > 0,
-  };
+  const isUndoBlocked =
+    remedy === "applyAgain" && entry.refusal.code === "room_full";
+  const isDone = !remedy && entry.steps.length > 0 && barred.length === 0;
 
-  const applyAgain = useAction(() => settle(entry, current));
-  const bookOver = useAction(async () => {
-    const state = await bookAnyway(entry);
-    if (state === "refused") return;
-    toast(t(state === "saved" ? "common.saved" : "desk.queued"));
+  function announce(outcome) {
+    const [key, tone] = OUTCOMES[outcome];
+    toast(t(key), { tone });
+  }
+
+  const applyAgain = useAction(async () => {
+    // The move dialog is question enough, if the stay is as the operator saw it.
+    const isAsSeen =
+      remedy === "moveAgain" && current.version === entry.seen.version;
+    const steps = isAsSeen
+      ? left
+      : await chooseSteps(entry, { current }, words);
+    if (!steps) return;
+    if (remedy === "moveAgain") return setMoving(steps);
+    announce((await settle(entry, current, steps)).outcome);
   });
+  const bookOver = useAction(async () => announce(await bookAnyway(entry)));
   const drop = useAction(async () => {
     const agreed = await confirm({
       title: t("desk.notSaved.discardTitle"),
@@ -101,11 +115,9 @@ export default function NotSavedCard({ entry }) {
     if (agreed) await discard(entry);
   });
 
-  function redo() {
-    if (remedy === "applyAgain") return applyAgain.run();
-    if (remedy === "moveAgain") return setMoving(true);
+  function openForm() {
     const params = { retry: entry.id };
-    if (entry.isNew) navigation.navigate("NewReservation", params);
+    if (remedy === "rebook") navigation.navigate("NewReservation", params);
     else navigation.navigate("EditReservation", { id: entry.id, ...params });
   }
 
@@ -121,7 +133,7 @@ export default function NotSavedCard({ entry }) {
       right={<Pill tone="danger" label={t("desk.notSaved.label")} />}
     >
       <Text variant="label" tone="danger">
-        {errorText(entry.refusal)}
+        {isGone ? t("desk.notSaved.gone") : errorText(entry.refusal)}
       </Text>
       {isInDoubt &&
         entry.refusal.details.doubts.map((doubt, index) => (
@@ -130,13 +142,21 @@ export default function NotSavedCard({ entry }) {
       <Text variant="caption" selectable>
         {enteredFacts(entry, words)}
       </Text>
+      {!remedy &&
+        barred.map((it, index) => (
+          <Text key={index}>
+            {t("desk.notSaved.barred", { step: barredText(it, words) })}
+          </Text>
+        ))}
+      {isUndoBlocked && <Text>{t("desk.notSaved.freeFirst")}</Text>}
+      {isDone && <Text>{t("desk.notSaved.doneElsewhere")}</Text>}
       <Row wrap>
         {remedy && (
           <Button
             label={t(`desk.notSaved.${remedy}`)}
-            onPress={redo}
+            onPress={opensForm ? openForm : applyAgain.run}
             loading={applyAgain.busy}
-            disabled={isPossible[remedy] === false}
+            disabled={!opensForm && !current}
           />
         )}
         {isInDoubt && (
@@ -152,12 +172,12 @@ export default function NotSavedCard({ entry }) {
           onPress={drop.run}
         />
       </Row>
-      {isMoving && isPossible.moveAgain && (
+      {moving && remedy === "moveAgain" && (
         <MoveDialog
           stay={current}
-          initial={{ from: current.checkIn, ...firstStep.fields }}
-          onMoved={(saved) => settle({ ...entry, steps: laterSteps }, saved)}
-          onClose={() => setMoving(false)}
+          initial={{ from: current.checkIn, ...moving[0].fields }}
+          onMoved={(saved) => settle(entry, saved, moving.slice(1))}
+          onClose={() => setMoving(null)}
         />
       )}
     </Card>

@@ -7,16 +7,16 @@ import Row from "../Row";
 import Text from "../Text";
 
 /** A button of its own: a doubt that arrives just as Save is pressed must not be booked over. */
-export default function BookAnyway({ form, offer, words }) {
+export default function BookAnyway({ form, offer, isRefused, words }) {
   const { t, format } = words;
   const { doubtOn, doubts } = offer;
   const doubt = doubts.find(({ from, to }) => from <= doubtOn && doubtOn < to);
-  const tone = form.failure ? "danger" : "warning";
+  const tone = isRefused ? "danger" : "warning";
   return (
     <Banner tone={tone} icon={DOUBT_ICON} style={styles.banner}>
       <Row wrap>
         <Text variant="label" tone={tone} style={styles.words}>
-          {t(form.failure ? "desk.doubt.refused" : "desk.doubt.mayBeSold", {
+          {t(isRefused ? "desk.doubt.refused" : "desk.doubt.mayBeSold", {
             channel: channelLabel(doubt, words),
             date: format.day(doubtOn),
           })}

@@ -1,10 +1,7 @@
-import { changeSentences } from "../../lib/desk/history";
+import { PLACE_REFUSALS } from "../../lib/desk/useStayForm";
 import Banner from "../Banner";
 import FormError from "../fields/FormError";
 import BookAnyway from "./BookAnyway";
-
-const MOST_SENTENCES = 4;
-const NIGHT_REFUSALS = ["room_full", "room_in_doubt"];
 
 const fullTitle = ({ fullOn: date, left, units }, { t }) =>
   left > 0 && left < units
@@ -12,39 +9,25 @@ const fullTitle = ({ fullOn: date, left, units }, { t }) =>
     : t("errors.room_full", { date });
 
 /** What stands between the form and a save, shown above the Save button. */
-export default function FormNotes({
-  form,
-  offer,
-  needsFreeNights,
-  changedElsewhere,
-  words,
-}) {
+export default function FormNotes({ form, offer, needsFreeNights, words }) {
   const { t } = words;
-  const failed = form.failure?.code;
+  const { code } = form.failure ?? {};
+  // That one is told at the top of the page.
+  const failed = code !== "changed_elsewhere" && code;
   const { fullThrough } = offer;
   const fullOn = needsFreeNights && offer.fullOn;
   const doubtOn = needsFreeNights && offer.doubtOn;
 
-  if (changedElsewhere) {
-    const theirs = changeSentences(changedElsewhere, words).slice(
-      0,
-      MOST_SENTENCES,
-    );
+  if (failed === "room_removed") {
     return (
       <Banner
-        tone="warning"
-        title={t("errors.changed_elsewhere")}
-        message={[...theirs, t("desk.form.yoursKept")].join("\n")}
+        tone="danger"
+        title={t("errors.room_removed")}
+        message={t("desk.form.pickAnotherRoom")}
       />
     );
   }
-  // These choices are at the top of the page, and take no focus.
-  if (form.formState.errors.channelId) {
-    return <Banner tone="danger" message={t("desk.form.pickChannel")} />;
-  }
-  const unitError = form.formState.errors.unitNames;
-  if (unitError) return <Banner tone="danger" message={unitError.message} />;
-  const isAboutNights = !failed || NIGHT_REFUSALS.includes(failed);
+  const isAboutNights = !failed || PLACE_REFUSALS.includes(failed);
   if (fullOn && isAboutNights) {
     return (
       <Banner
@@ -63,7 +46,9 @@ export default function FormNotes({
     );
   }
   if (doubtOn && isAboutNights) {
-    return <BookAnyway form={form} offer={offer} words={words} />;
+    return (
+      <BookAnyway {...{ form, offer, words }} isRefused={Boolean(failed)} />
+    );
   }
-  return <FormError form={form} />;
+  return failed && <FormError form={form} />;
 }

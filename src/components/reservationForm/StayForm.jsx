@@ -12,6 +12,7 @@ import Page from "../Page";
 import StayHeading from "../reservations/StayHeading";
 import Row from "../Row";
 import Text from "../Text";
+import ChangedElsewhere from "./ChangedElsewhere";
 import DoubtNotes from "./DoubtNotes";
 import FormNotes from "./FormNotes";
 import MovesNote from "./MovesNote";
@@ -29,7 +30,7 @@ const GUESTS = { stepper: { min: 0, max: LIMITS.guests }, placeholder: "?" };
 export default function StayForm(props) {
   const words = useWords();
   const { t } = words;
-  const state = useStayForm(props);
+  const state = useStayForm(props, words);
   const { form, values, offer, editing } = state;
   const isChannels = values.source === "channel";
   // Its count and names differ by leg, so Move and "Drop one" change them.
@@ -57,6 +58,7 @@ export default function StayForm(props) {
 
   return (
     <Page footer={footer}>
+      {state.elsewhere && <ChangedElsewhere {...state} words={words} />}
       <Card>
         {editing?.source === "channel" ? (
           <>

@@ -1,14 +1,16 @@
 // Between the reservation form's values and what is sent.
+import { isEqual } from "es-toolkit";
 import { z } from "zod";
 import { addDays, isDate } from "../../../rules/dates.js";
 import { date, nightRange } from "../../../rules/fields.js";
-import { allLegsOf, chosenNames } from "../../../rules/moves.js";
+import { allLegsOf } from "../../../rules/moves.js";
 import {
   DETAIL_FIELDS,
   DIRECT_DEFAULTS,
   editableFields,
   reservationEditSchema,
 } from "../../../rules/reservations.js";
+import { agreedPartOf } from "./estimate.js";
 
 export const PLACE_FIELDS = ["roomId", "units", "checkIn", "checkOut"];
 export const FORM_FIELDS = [
@@ -17,9 +19,13 @@ export const FORM_FIELDS = [
   "externalId",
 ];
 const TEXT_FIELDS = ["externalId", "guestName", "guestPhone", "memo"];
+const TYPED_AMOUNT = {
+  amountIsTyped: true,
+  isEstimate: false,
+  discountId: null,
+  extraGuests: 0,
+};
 const EMPTIED = { paidAmount: 0, payBy: null };
-
-const isEqual = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
 const stayDates = nightRange("checkIn", "checkOut");
 
@@ -46,16 +52,6 @@ export const formValuesOf = (stay) => ({
   unitNames: (stay.unitPinned && stay.unitNames) || [],
   amountIsTyped: false,
 });
-
-/** The form's values for `stay`, with what was entered in the "Not saved" entry `retry`. */
-export function startingValues(stay, retry) {
-  if (!retry) return formValuesOf(stay);
-  const typed = retry.fields;
-  const amountIsTyped = "amount" in typed && Boolean(retry.stay.amountIsTyped);
-  const values = { ...formValuesOf({ ...stay, ...typed }), amountIsTyped };
-  const kept = values.roomId === stay.roomId ? values.unitNames : [];
-  return { ...values, unitNames: chosenNames(typed) ?? kept };
-}
 
 /** A new booking: from a link's `roomId`, `unit`, `checkIn` and `checkOut`, or as more nights `after` a stay. */
 export function newStayOf({ params = {}, after, rooms, today }) {
@@ -108,7 +104,7 @@ export function isRepriced(values, stay, room) {
 }
 
 /** The fields of `values` that the operator changed from `stay`. */
-export function changedFields(values, stay) {
+function changedFields(values, stay) {
   const opened = formValuesOf(stay);
   // A name belongs to its room: "3" in another dormitory is another bed.
   if (values.roomId !== stay.roomId) opened.unitNames = [];
@@ -138,29 +134,19 @@ export function editInputOf(values, stay) {
  * if they are priced. An amount is sent only as the operator saw it: an estimate is left to the server.
  */
 export function amountWrite(typed, price, editing) {
+  const agreed = price && { ...agreedPartOf(price), amount: price.amount };
   if (typed !== undefined && (price || typed !== editing?.amount)) {
-    const preview = { amountIsTyped: true, isEstimate: false, extraGuests: 0 };
+    const preview = { ...agreed, ...TYPED_AMOUNT };
     return { fields: { amount: typed }, preview };
   }
   if (!price) return {};
-  // With these, the next edit made offline keeps the same nights' prices as the server will.
-  const { amount, nightPrices, extraGuests, extraGuestPrice } = price;
-  const agreed = { amount, nightPrices, extraGuests, extraGuestPrice };
   return price.isEstimate
     ? { preview: { ...agreed, isEstimate: true } }
     : {
-        fields: { amount },
+        fields: { amount: price.amount },
         preview: { ...agreed, amountIsTyped: false, isEstimate: false },
       };
 }
-
-/** `{ field: { from, to } }` for what differs between two states of a stay. */
-export const differences = (before, after) =>
-  Object.fromEntries(
-    [...FORM_FIELDS, "status", "moves"]
-      .filter((field) => !isEqual(before[field] ?? null, after[field] ?? null))
-      .map((field) => [field, { from: before[field], to: after[field] }]),
-  );
 
 /** Why the chosen names cannot be saved, in the shape of a refusal; or null. */
 export function unitProblemOf(values, { units, takenUnits = [] }, editing) {

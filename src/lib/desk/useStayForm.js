@@ -1,26 +1,26 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { newReservationSchema } from "../../../rules/reservations.js";
 import { ApiError } from "../api/client";
 import { useChannelNames } from "../api/reservations";
-import { useForm } from "../form";
+import { fetchStay } from "../api/stayRecord";
+import { CALLED_OFF, useForm } from "../form";
 import { newId } from "../newId";
+import { editWith } from "../offline/notSaved";
 import { createWrite, editWrite } from "../offline/overlay";
+import { chooseSteps } from "../offline/redoQuestion";
 import { useNotSaved, useWriter } from "../offline/useWrites";
 import { isOnline } from "../online";
+import { editBetween, isUndecided, mergeEdit } from "./mergeEdit";
 import {
   amountWrite,
-  changedFields,
-  differences,
   editFormSchema,
   editInputOf,
-  FORM_FIELDS,
   formValuesOf,
   isMoved,
   isRepriced,
   newInputOf,
   PLACE_FIELDS,
-  startingValues,
   unitProblemOf,
   unitsOnPicking,
 } from "./stayForm";
@@ -35,25 +35,42 @@ const WATCHED = [
   "amountIsTyped",
 ];
 
+/** Refusals of one room on its nights, which end once another place is picked. */
+export const PLACE_REFUSALS = ["room_full", "room_in_doubt", "room_removed"];
+
+const refusal = (code, details) => new ApiError(422, { code, ...details });
+
+/** The form's first `values`, and for a retried edit what `mergeEdit` makes of it. */
+function startOf(stay, retry) {
+  if (!retry) return { values: formValuesOf(stay) };
+  if (stay.id) return mergeEdit(retry.seen, retry.edit, stay);
+  // A stay that the server has lost is booked again at the amount that it had.
+  const amountIsTyped = !retry.isNew && retry.stay.amount !== null;
+  const { amount } = retry.stay;
+  const values = formValuesOf({ ...retry.seen, amount });
+  return { values: { ...values, amountIsTyped, ...retry.edit } };
+}
+
+const hasNews = ({ changes = {}, locked = [] }) =>
+  Object.keys(changes).length + locked.length > 0;
+
 /**
  * The reservation form's state. `stay` is the one being edited (it has an id) or a new one's
  * starting values; `retry` is the "Not saved" entry being put right.
  */
-export function useStayForm({ stay, retry, onSaved }) {
-  const { save, settle } = useWriter();
+export function useStayForm({ stay, retry, onSaved }, words) {
+  const { save, entryOf, settle } = useWriter();
   const { data: channels } = useChannelNames();
   // One id for every try, so that a try whose reply was lost cannot double the booking.
   const [id] = useState(() => stay.id ?? retry?.id ?? newId());
   // The edit builds on what the operator has seen, never on a live update behind the form.
   const [seen, setSeen] = useState(stay.id ? stay : null);
-  const [changedElsewhere, setChangedElsewhere] = useState(
-    retry?.refusal.code === "changed_elsewhere"
-      ? differences(retry.writes[0].stay, stay)
-      : null,
-  );
+  const [start] = useState(() => startOf(stay, retry));
+  const [elsewhere, setElsewhere] = useState(hasNews(start) ? start : null);
+  const [isRetry, setIsRetry] = useState(Boolean(retry));
   // A waiting create may be refused while it is being edited.
   const notSaved = useNotSaved().find(
-    (entry) => entry.id === id && (retry || entry.isNew),
+    (entry) => entry.id === id && (isRetry || entry.isNew),
   );
   const [wasRefused, setWasRefused] = useState(false);
   if (notSaved?.isNew && !wasRefused) setWasRefused(true);
@@ -61,7 +78,7 @@ export function useStayForm({ stay, retry, onSaved }) {
 
   const form = useForm({
     schema: editing ? editFormSchema : newReservationSchema,
-    defaultValues: startingValues(stay, retry),
+    defaultValues: start.values,
     toInput: (values) =>
       editing ? editInputOf(values, editing) : { ...newInputOf(values), id },
     onSubmit: (fields, choice) => send(fields, choice),
@@ -82,14 +99,17 @@ export function useStayForm({ stay, retry, onSaved }) {
   const unitProblem = unitProblemOf(values, offer, editing);
 
   const { setValue, clearErrors, forgetFailure } = form;
-  // A refusal is about one room and its nights, and ends once nothing is in the way.
+  const forgetPlaceRefusal = useEffectEvent(() => {
+    if (PLACE_REFUSALS.includes(form.failure?.code)) forgetFailure();
+  });
   const isInTheWay = Boolean(offer.fullOn || offer.doubtOn);
   useEffect(() => {
-    if (!isInTheWay) forgetFailure();
-  }, [isInTheWay, forgetFailure]);
+    if (!isInTheWay) forgetPlaceRefusal();
+  }, [isInTheWay]);
 
   const { roomId, units, checkIn, checkOut } = values;
   useEffect(() => {
+    forgetPlaceRefusal();
     clearErrors("unitNames");
   }, [roomId, units, checkIn, checkOut, clearErrors]);
 
@@ -131,50 +151,95 @@ export function useStayForm({ stay, retry, onSaved }) {
     return Object.keys(sent).length > 0 && editWrite(editing, sent, preview);
   }
 
-  /** Takes over what changed elsewhere, except in the fields that the operator changed too. */
-  function rebase(current) {
-    const kept = changedFields(form.getValues(), editing);
-    const theirs = formValuesOf(current);
-    const isOwnAmount = values.amountIsTyped && kept.includes("amount");
-    for (const field of FORM_FIELDS) {
-      if (!kept.includes(field)) setValue(field, theirs[field]);
+  function takeValues({ amount, ...taken }) {
+    // Any other amount follows the price.
+    const all = taken.amountIsTyped ? { ...taken, amount } : taken;
+    for (const [field, value] of Object.entries(all)) {
+      setValue(field, value, { shouldDirty: true });
     }
-    // The names go with whichever room the form has now.
-    if (kept.includes("roomId")) {
-      setValue("unitNames", values.unitNames);
-    } else if (current.roomId !== editing.roomId) {
-      setValue("unitNames", theirs.unitNames);
-    }
-    if (!isOwnAmount) setValue("amountIsTyped", false);
-    setChangedElsewhere(differences(editing, current));
+    clearErrors(Object.keys(all));
+  }
+
+  // It is a new booking again, so it has the amount that was typed for it and not yet what its steps paid.
+  const startAnew = useEffectEvent(() => {
+    const edit = editWith(notSaved, editBetween(seen, form.getValues()));
+    takeValues({ ...formValuesOf(notSaved.seen), ...edit });
+  });
+  const isRefusedMeanwhile = wasRefused && Boolean(seen);
+  useEffect(() => {
+    if (isRefusedMeanwhile) startAnew();
+  }, [isRefusedMeanwhile]);
+
+  /** Carries the operator's changes over to `current`, and with them those of the refused `earlier` that they built on. */
+  async function rebase(current, earlier) {
+    const own = editBetween(editing, form.getValues());
+    const edit = earlier ? editWith(earlier, own) : own;
+    const merged = mergeEdit(earlier?.seen ?? editing, edit, current);
+    takeValues(merged.values);
+    for (const { part } of merged.clashes) setValue(`picks.${part}`, null);
+    setElsewhere(hasNews(merged) ? merged : null);
     setSeen(current);
+    if (earlier) setIsRetry(true);
+    // The price builds on what the stay has agreed, which may be what changed.
+    await offer.refresh();
+    return hasNews(merged);
+  }
+
+  /** Acts on a refusal so that the next try can go otherwise, and gives it as the form tells it. */
+  async function learnFrom(error) {
+    const { code, details = {} } = error;
+    const earlier = editing && entryOf(editing.lastWriteId);
+    // A channel may lock a field without making a new version.
+    if (earlier || details.current || code === "set_by_channel") {
+      const current = (!earlier && details.current) || (await fetchStay(id));
+      const isTold = await rebase(current, earlier);
+      if (isTold) return refusal("changed_elsewhere");
+      return refusal(earlier ? "earlier_refused" : "save_again");
+    }
+    // The doubt may be newer than the last live event.
+    if (code === "room_in_doubt") offer.refresh();
+    if (code === "not_found") {
+      const channelId = !editing && !isDirect && form.getValues("channelId");
+      if (channelId && !channels?.some((it) => it.id === channelId)) {
+        return refusal("channel_removed", { field: "channelId" });
+      }
+      if (!offer.room) return refusal("room_removed");
+    }
+    if (details.field === "unit") details.field = "unitNames";
+    return error;
+  }
+
+  /** What this device can tell is in the way of a save, as a refusal. */
+  function obstacleTo(choice) {
+    const clash = elsewhere?.clashes.find((it) =>
+      isUndecided(it, form.getValues()),
+    );
+    if (clash) return refusal("pick_one", { field: `picks.${clash.part}` });
+    const { fullOn, doubtOn } = !isOnline() && needsFreeNights ? offer : {};
+    if (fullOn) return refusal("room_full", { date: fullOn });
+    if (doubtOn && !choice) return refusal("room_in_doubt", { date: doubtOn });
+    return (
+      unitProblem &&
+      refusal(unitProblem.code, { ...unitProblem.details, field: "unitNames" })
+    );
   }
 
   /** `choice` is `{ despiteDoubt: true }` only for the press that asks for it. */
   async function send(fields, choice) {
-    setChangedElsewhere(null);
-    if (!isOnline() && needsFreeNights && offer.fullOn) {
-      throw new ApiError(422, { code: "room_full", date: offer.fullOn });
-    }
-    if (!isOnline() && needsFreeNights && offer.doubtOn && !choice) {
-      throw new ApiError(422, { code: "room_in_doubt", date: offer.doubtOn });
-    }
-    if (unitProblem) {
-      const { code, details } = unitProblem;
-      throw new ApiError(422, { code, ...details, field: "unitNames" });
-    }
+    const obstacle = obstacleTo(choice);
+    if (obstacle) throw obstacle;
+    const steps = notSaved
+      ? await chooseSteps(notSaved, { current: editing, edit: fields }, words)
+      : [];
+    if (!steps) throw CALLED_OFF;
     const write = writeOf({ ...fields, ...choice });
     let saved = editing;
     try {
       if (write) saved = await save(write);
     } catch (error) {
-      if (error.details?.current) rebase(error.details.current);
-      // The doubt may be newer than the last live event.
-      if (error.code === "room_in_doubt") offer.refresh();
-      if (error.details?.field === "unit") error.details.field = "unitNames";
-      throw error;
+      throw await learnFrom(error);
     }
-    return notSaved ? settle(notSaved, saved) : saved;
+    return notSaved ? (await settle(notSaved, saved, steps)).stay : saved;
   }
 
   return {
@@ -184,8 +249,9 @@ export function useStayForm({ stay, retry, onSaved }) {
     editing,
     needsFreeNights,
     needsPrice,
-    changedElsewhere,
+    elsewhere,
     unitProblem,
     pickRoom,
+    takeValues,
   };
 }

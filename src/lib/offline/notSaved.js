@@ -1,11 +1,25 @@
-// Refused writes, gathered by reservation so that they can be put right. What was typed is merged
-// into `fields`, for the form. Status moves, releases, moves and undos stay `steps`, in order.
+// Refused writes, gathered by reservation so that they can be put right. What was typed is merged,
+// for the form. Status moves, releases, moves and undos stay `steps`, in order.
+import { omit, sumBy } from "es-toolkit";
+import { editOf, PARTS } from "../desk/mergeEdit.js";
+import { formValuesOf } from "../desk/stayForm.js";
 import { withWrites } from "./overlay.js";
+
+const NEVER_TYPED = ["id", "status", "release", "despiteDoubt"];
+const MONEY = [...PARTS.payment, "refundedAmount"];
+
+const stayAfter = (write) => withWrites([], [write])[0];
+
+/** Money that changed hands with a status move, or a refund, belongs to a step. */
+const hasStepMoney = ({ fields }) =>
+  Boolean(fields.status) || "refundedAmount" in fields;
+
+const typedIn = (write) =>
+  omit(write.fields, [...NEVER_TYPED, ...(hasStepMoney(write) ? MONEY : [])]);
 
 function typedFields(writes) {
   let all = {};
-  for (const { fields } of writes) {
-    const { id, status, release, despiteDoubt, ...typed } = fields;
+  for (const typed of writes.map(typedIn)) {
     const { unit, unitNames, ...earlier } = all;
     // A name belongs to its room, and a later choice replaces it.
     const dropsNames = typed.roomId || "unit" in typed || typed.unitNames;
@@ -14,9 +28,61 @@ function typedFields(writes) {
   return all;
 }
 
+// The form also sends a price that it only showed.
+const typesAmount = ({ fields, preview }) =>
+  "amount" in fields && preview?.amountIsTyped !== false;
+
+/** What `writes` typed as an edit for `mergeEdit`: a new check-out comes with the check-in that it was entered beside. */
+function typedEdit(writes) {
+  const edit = {};
+  for (const write of writes) {
+    const typed = typedIn(write);
+    const isTouched = (part) =>
+      part !== "amount" && PARTS[part].some((field) => field in typed);
+    const parts = Object.keys(PARTS).filter(isTouched);
+    if ("unit" in typed) parts.push("place");
+    // A night that was added to a typed amount is in the amount that showed afterwards.
+    if (typesAmount(write) || edit.amountIsTyped) parts.push("amount");
+    const values = { ...formValuesOf(stayAfter(write)), amountIsTyped: true };
+    Object.assign(edit, editOf(values, parts));
+  }
+  return edit;
+}
+
 /** A booking that was never saved is simply made in the room that it was moved to. */
 const isTyped = ({ kind, fields }, isNew) =>
   kind === "move" ? isNew && !fields.from : kind !== "undo";
+
+/** `{ money }`: not the totals that `write` sent but what it added to them, so that it can go on top of other totals. */
+function moneyIn(write) {
+  const { fields, stay } = write;
+  const added = (field) =>
+    field in fields ? fields[field] - (stay[field] ?? 0) : 0;
+  const [paid, refunded] = [added("paidAmount"), added("refundedAmount")];
+  const { paymentMethod } = fields;
+  const hasMoney = hasStepMoney(write) && (paid || refunded);
+  return hasMoney ? { money: { paid, refunded, paymentMethod } } : {};
+}
+
+export const moneyOnly = ({ money }) =>
+  money ? [{ kind: "edit", fields: {}, money }] : [];
+
+/** A total that was typed later has the step's payment in it. */
+function withoutPayment({ money, ...step }) {
+  if (money?.refunded) return { ...step, money: { ...money, paid: 0 } };
+  return money && !step.fields.status ? [] : step;
+}
+
+/** A slip that was taken back must not be made again, nor its release. Its money goes too, unless more was recorded since. */
+function withoutStatusAt(steps, undone) {
+  const later = steps.slice(undone + 1);
+  const keepsMoney = later.some((step) => step.money);
+  return [
+    ...steps.slice(0, undone),
+    ...(keepsMoney ? moneyOnly(steps[undone]) : []),
+    ...later.filter((step) => step.kind === "move" || step.money),
+  ];
+}
 
 function stepsOf(writes, isNew) {
   let steps = [];
@@ -25,15 +91,19 @@ function stepsOf(writes, isNew) {
     const { kind, preview } = write;
     const undone = steps.findLastIndex((step) => step.fields.status);
     if (kind === "undo" && undone >= 0) {
-      // A slip that was taken back must not be made again, nor the release that came with it.
-      steps = steps.filter((step, at) => at < undone || step.kind === "move");
+      steps = withoutStatusAt(steps, undone);
     } else if (kind === "undo") {
       steps = steps.filter((step) => !step.fields.release);
       steps.push({ kind, fields: {}, preview, undoes: write.stay.status });
     } else if (!isTyped(write, isNew)) {
       steps.push({ kind, fields: place, preview });
     } else {
-      if (status) steps.push({ kind: "edit", fields: { status } });
+      if (PARTS.payment.some((field) => field in typedIn(write))) {
+        steps = steps.flatMap(withoutPayment);
+      }
+      const money = moneyIn(write);
+      if (status) steps.push({ kind: "edit", fields: { status }, ...money });
+      else steps.push(...moneyOnly(money));
       if (release) steps.push({ kind: "edit", fields: { release }, preview });
     }
   }
@@ -41,7 +111,8 @@ function stepsOf(writes, isNew) {
 }
 
 /**
- * One entry for each reservation with refused writes, holding all that the operator entered.
+ * One entry for each reservation with refused writes, holding all that the operator entered: `seen` is the
+ * stay that they began with, and `stay` what they made of it.
  * A create that was saved, lost its reply and failed on the second try is among `saved`. It is
  * put right as an edit, since the server would answer another create with the first record.
  */
@@ -49,31 +120,28 @@ export function notSavedEntries(refused, saved = []) {
   const ids = new Set(refused.map((write) => write.reservationId));
   return [...ids].map((id) => {
     const writes = refused.filter((write) => write.reservationId === id);
-    const isNew =
-      writes[0].kind === "create" && !saved.some((stay) => stay.id === id);
+    const [first] = writes;
+    const isCreate = first.kind === "create";
+    const isNew = isCreate && !saved.some((stay) => stay.id === id);
     const typed = writes.filter((write) => isTyped(write, isNew));
     return {
       id,
       writes,
       isNew,
-      refusal: writes[0].refusal,
+      refusal: first.refusal,
+      seen: isCreate ? stayAfter(first) : first.stay,
       stay: withWrites([], writes)[0],
       fields: typedFields(typed),
+      edit: typedEdit(isCreate && !isNew ? typed.slice(1) : typed),
       steps: stepsOf(writes, isNew),
     };
   });
 }
 
-/** The `steps` that `stay` still lacks; null if its status has gone another way since. */
-export function stepsLeft(steps, stay) {
-  const reached = steps.findLastIndex(
-    (step) => (step.fields.status ?? step.preview?.status) === stay.status,
-  );
-  const left = steps.filter(
-    ({ kind, fields }, at) =>
-      kind === "move" || (fields.release ? !stay.releasedFrom : at > reached),
-  );
-  // An undo takes back whatever came last, which must be the move that it was meant for.
-  const undo = left.find((step) => step.kind === "undo");
-  return undo && undo.undoes !== stay.status ? null : left;
+/** The entry's edit with `later`, which a form made on top of all its writes. The steps bring their own payments again. */
+export function editWith({ edit, steps }, later) {
+  const all = { ...edit, ...later };
+  if (!("paidAmount" in later)) return all;
+  const inSteps = sumBy(steps, ({ money }) => money?.paid ?? 0);
+  return { ...all, paidAmount: Math.max(0, later.paidAmount - inSteps) };
 }

@@ -5,11 +5,11 @@ import {
   useMemo,
   useSyncExternalStore,
 } from "react";
-import { ApiError } from "../api/client";
 import { useSnapshot } from "../api/reservations";
 import { isOnline } from "../online";
-import { notSavedEntries, stepsLeft } from "./notSaved";
+import { notSavedEntries } from "./notSaved";
 import { withWrites, writeOn } from "./overlay";
+import { moneyFields } from "./redo";
 
 export const QueueContext = createContext(null);
 
@@ -56,21 +56,28 @@ export function useWriter() {
       return ["refused", "waiting"].find(isIn) ?? "saved";
     }
 
+    /** The entry that holds the write `writeId`, if that was refused. */
+    const entryOf = (writeId) =>
+      notSavedEntries(queue.getState().refused).find(({ writes }) =>
+        writes.some(({ id }) => id === writeId),
+      );
+
     /**
-     * Ends a "Not saved" entry whose fields are now in `saved`, by taking its steps again.
+     * Ends a "Not saved" entry whose fields are now in `saved`, by taking `steps`. Resolves to `{ stay, outcome }`.
      * A step that is refused comes back as an entry of its own.
      */
-    async function settle(entry, saved) {
-      const steps = stepsLeft(entry.steps, saved);
-      if (!steps) throw new ApiError(422, { code: "status_move" });
+    async function settle(entry, saved, steps) {
       let stay = saved;
-      for (const { kind, fields, preview } of steps) {
-        const write = writeOn(stay, kind, fields, preview);
+      for (const { kind, fields, money, preview } of steps) {
+        const sent = { ...fields, ...moneyFields(money, stay) };
+        const write = writeOn(stay, kind, sent, preview);
+        if (saved.id !== entry.id) write.isRedirected = true;
         const { writeId } = await queue.submit(write, { sendNow: false });
         stay = shownAfter(write, writeId);
       }
       await discard(entry);
-      return (await outcomeFor(saved.id)) === "waiting" ? stay : saved;
+      const outcome = await outcomeFor(saved.id);
+      return { stay: outcome === "waiting" ? stay : saved, outcome };
     }
 
     /**
@@ -82,6 +89,6 @@ export function useWriter() {
       return outcomeFor(id);
     }
 
-    return { save, settle, bookAnyway, discard };
+    return { save, entryOf, settle, bookAnyway, discard };
   }, [queue, queryClient]);
 }

@@ -4,8 +4,8 @@ export default {
     free: "Free",
     freeRooms: "{{count}} of {{total}} free",
     allRooms: "Show all {{count}} rooms",
-    pickChannel: "Choose the channel that sold it.",
     pickRoom: "Choose a room",
+    pickAnotherRoom: "Not saved. Choose another room.",
     pickOther: "Choose another room or other dates.",
     refused: "Not saved. Choose another room or other dates.",
     roomPrice: "Room price",
@@ -35,7 +35,40 @@ export default {
         message: "It may be about this very booking. You can still save.",
       },
     },
-    yoursKept: "What you entered is still here. Check it and save again.",
+  },
+  elsewhere: {
+    bothKept:
+      "These changes stand, and so do yours. Check them and save again.",
+    pick_one:
+      "One thing was changed on both sides. Choose which to keep, then save again. All else stands.",
+    pick_other:
+      "{{count}} things were changed on both sides. Choose which to keep, then save again. All else stands.",
+    cancelled:
+      "This reservation is now cancelled. Saving does not bring it back.",
+    locked:
+      "{{part}}: your “{{value}}” is left out, since the channel sets this now.",
+    which: "{{part}}: which to keep",
+    part: {
+      dates: "Dates",
+      place: "Room",
+      party: "Guests",
+      payment: "Payment",
+    },
+    side: { mine: "Mine", theirs: "Theirs", both: "Both payments" },
+  },
+  redo: {
+    title: "Apply this to {{guest}}?",
+    changed: "Changed since you entered it:",
+    left: "To be applied:",
+    barred: "No longer possible:",
+    apply: "Apply",
+    saveAndApply: "Save and apply",
+    onlyEdit: "Save only the form",
+    whichMoney: "Money was recorded elsewhere too. Is it the same money?",
+    sameMoney: "The same: count it once",
+    moreMoney: "Not the same: add mine",
+    totals: "Paid in all: {{paid}}",
+    totalsRefunded: "Paid in all: {{paid}}. Refunded: {{refunded}}",
   },
   warning: {
     too_many_guests:
@@ -87,6 +120,13 @@ export default {
     move: "Move to {{place}}",
     moveFrom: "Move to {{place}} from {{date}}",
     nothingLeft: "You undid this change yourself, so nothing is left to save.",
+    paid: "{{amount}} received",
+    refunded: "{{amount}} refunded",
+    barred: "No longer possible: {{step}}",
+    doneElsewhere: "This has been done elsewhere, so nothing is left to save.",
+    freeFirst: "Free that night first, then apply this again. Or discard it.",
+    gone: "This reservation is no longer on the server",
+    refusedAgain: "Still not saved. Its card in the list says why.",
     rebook: "Rebook",
     review: "Review and save",
     applyAgain: "Apply again",

@@ -127,6 +127,13 @@ export default {
     room_full: "Room full on {{date}}",
     room_in_doubt: "A channel may have sold this room on {{date, day}}",
     changed_elsewhere: "Changed elsewhere",
+    save_again:
+      "Changed elsewhere, but in nothing that this form shows. Save again.",
+    earlier_refused:
+      "Your earlier change to this reservation was not saved. It is in this form now. Check it and save again.",
+    pick_one: "Choose which one to keep",
+    channel_removed:
+      "This channel has been removed since. Choose another channel or source.",
   },
   problems: PROBLEMS,
 };

@@ -4,8 +4,8 @@ export default {
     free: "빈방",
     freeRooms: "{{total}}개 중 {{count}}개 가능",
     allRooms: "객실 {{count}}개 모두 보기",
-    pickChannel: "예약이 들어온 채널을 골라 주세요.",
     pickRoom: "객실을 골라 주세요",
+    pickAnotherRoom: "저장하지 못했습니다. 다른 객실을 골라 주세요.",
     pickOther: "다른 객실이나 날짜를 골라 주세요.",
     refused: "저장하지 못했습니다. 다른 객실이나 날짜를 골라 주세요.",
     roomPrice: "객실 요금",
@@ -26,7 +26,7 @@ export default {
     soldFor: "금액은 채널에서 판매된 금액입니다. 모르면 비워 두세요.",
     soldOver: {
       full: {
-        title: "{{date}}에는 이 객실이 다 찼습니다",
+        title: "{{date}}에는 이 객실 예약이 마감되었습니다",
         message:
           "그대로 저장할 수 있습니다. 같은 예약이 이름 없이라도 이미 들어와 있으면 그 예약을 채우고, 아니면 중복 예약으로 표시됩니다.",
       },
@@ -36,7 +36,36 @@ export default {
           "‘확인할 일’에 있는 내용이 바로 이 예약일 수 있습니다. 그대로 저장할 수 있습니다.",
       },
     },
-    yoursKept: "입력한 내용은 그대로 있습니다. 확인하고 다시 저장해 주세요.",
+  },
+  elsewhere: {
+    bothKept:
+      "아래 변경도, 내가 입력한 내용도 그대로 남습니다. 확인하고 다시 저장해 주세요.",
+    pick: "양쪽에서 서로 다르게 고친 곳이 {{count}}군데 있습니다. 남길 쪽을 고르고 다시 저장해 주세요. 나머지는 모두 그대로 남습니다.",
+    cancelled:
+      "이 예약은 그사이 취소되었습니다. 저장해도 취소가 풀리지는 않습니다.",
+    locked:
+      "{{part}}: 이제 채널에서 받은 내용을 따르므로, 입력한 내용({{value}})은 저장하지 않습니다.",
+    which: "{{part}}: 남길 쪽",
+    part: { dates: "날짜", place: "객실", party: "인원", payment: "결제" },
+    side: {
+      mine: "내가 입력한 내용",
+      theirs: "먼저 저장된 내용",
+      both: "둘 다 받음 (합계)",
+    },
+  },
+  redo: {
+    title: "{{guest}} 예약에 적용할까요?",
+    changed: "그사이 바뀐 내용",
+    left: "적용할 내용",
+    barred: "이제는 적용할 수 없는 내용",
+    apply: "적용",
+    saveAndApply: "저장하고 적용",
+    onlyEdit: "입력한 내용만 저장",
+    whichMoney: "다른 곳에서도 금액을 기록했습니다. 같은 돈인가요?",
+    sameMoney: "같은 돈: 한 번만 기록",
+    moreMoney: "다른 돈: 더해서 기록",
+    totals: "받은 금액 합계 {{paid}}",
+    totalsRefunded: "받은 금액 합계 {{paid}}, 환불 {{refunded}}",
   },
   warning: {
     too_many_guests:
@@ -81,6 +110,14 @@ export default {
     move: "객실 이동: {{place}}",
     moveFrom: "{{date}}부터 객실 이동: {{place}}",
     nothingLeft: "직접 되돌린 변경이라 다시 저장할 내용이 없습니다.",
+    paid: "{{amount}} 받음",
+    refunded: "{{amount}} 환불",
+    barred: "이제는 적용할 수 없습니다. {{step}}",
+    doneElsewhere: "다른 곳에서 이미 처리해서 다시 저장할 내용이 없습니다.",
+    freeFirst: "그 날짜를 먼저 비운 뒤 다시 적용하거나, 버려 주세요.",
+    gone: "이 예약이 서버에 남아 있지 않습니다",
+    refusedAgain:
+      "이번에도 저장하지 못했습니다. 목록에서 이유를 확인해 주세요.",
     rebook: "다시 예약",
     review: "확인하고 저장",
     applyAgain: "다시 적용",

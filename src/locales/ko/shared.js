@@ -119,9 +119,16 @@ export default {
       "서버에 메일 발송 설정이 없습니다. SMTP_URL과 MAIL_FROM을 설정해 주세요.",
     mail_failed: "메일 서버가 발송을 받아 주지 않았습니다 ({{reason}})",
     room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
-    room_full: "{{date, day}}에는 이 객실이 다 찼습니다",
+    room_full: "{{date, day}}에는 이 객실 예약이 마감되었습니다",
     room_in_doubt: "{{date, day}}에는 채널에서 이미 팔렸을 수 있습니다",
     changed_elsewhere: "다른 곳에서 먼저 변경되었습니다",
+    save_again:
+      "다른 곳에서 먼저 저장했지만 이 화면의 내용은 그대로입니다. 다시 저장해 주세요.",
+    earlier_refused:
+      "이 예약에서 앞서 고친 내용이 저장되지 않아 이 화면에 함께 담았습니다. 확인하고 다시 저장해 주세요.",
+    pick_one: "어느 쪽을 남길지 골라 주세요",
+    channel_removed:
+      "그사이 이 채널의 연결이 해제되었습니다. 다른 채널이나 예약 경로를 골라 주세요.",
   },
   problems: {
     required: "꼭 입력해 주세요",

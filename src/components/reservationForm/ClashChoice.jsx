@@ -1,0 +1,68 @@
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { hasPart } from "../../lib/desk/mergeEdit";
+import { partLabel, partText } from "../../lib/desk/partWords";
+import { legsLabel } from "../../lib/desk/stayWords";
+import styles from "../../styles/reservationForm/ClashChoice.styles";
+import { colors } from "../../styles/theme";
+import Field from "../fields/Field";
+import FieldFrame from "../fields/FieldFrame";
+import Icon from "../Icon";
+import Text from "../Text";
+import Touchable from "../Touchable";
+
+/** One thing that both changed. Nothing is picked at first, so that neither side is lost unseen. */
+export default function ClashChoice({ form, clash, editing, onPick, words }) {
+  const { part, sides } = clash;
+  const values = useWatch({ control: form.control });
+  const label = partLabel(part, words);
+
+  function option(side, pick) {
+    // The fields below may have been changed by hand since.
+    const isPicked = pick.value === side && hasPart(values, part, sides[side]);
+    const ink = isPicked && styles.pickedText;
+    return (
+      <Touchable
+        key={side}
+        role="radio"
+        selected={isPicked}
+        onPress={() => {
+          onPick(sides[side]);
+          pick.onChange(side);
+        }}
+        style={[styles.option, isPicked && styles.picked]}
+      >
+        <Icon
+          name={isPicked ? "radiobox-marked" : "radiobox-blank"}
+          color={isPicked ? colors.white : colors.muted}
+        />
+        <View style={styles.words}>
+          <Text variant="caption" style={ink}>
+            {words.t(`desk.elsewhere.side.${side}`)}
+          </Text>
+          <Text style={[styles.value, ink]}>
+            {part === "place" && side === "theirs"
+              ? legsLabel(editing, words)
+              : partText(part, sides[side], words)}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <Field form={form} name={`picks.${part}`}>
+      {(pick) => (
+        <FieldFrame label={label} error={pick.error}>
+          <View
+            role="radiogroup"
+            aria-label={words.t("desk.elsewhere.which", { part: label })}
+            style={styles.options}
+          >
+            {Object.keys(sides).map((side) => option(side, pick))}
+          </View>
+        </FieldFrame>
+      )}
+    </Field>
+  );
+}
