@@ -5,6 +5,7 @@ import { useIsWide } from "../../lib/layout";
 import { useOnline } from "../../lib/online";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
 import Button from "../Button";
+import FieldFrame from "../fields/FieldFrame";
 import Text from "../Text";
 import RoomOption from "./RoomOption";
 
@@ -54,11 +55,7 @@ export default function RoomChoices({
           </Text>
         )}
       </Text>
-      {error && (
-        <Text variant="label" tone="danger" role="alert">
-          {t("desk.form.pickRoom")}
-        </Text>
-      )}
+      {error && <FieldFrame error={t("desk.form.pickRoom")} />}
       <View
         role="radiogroup"
         aria-label={t("desk.field.roomId")}
