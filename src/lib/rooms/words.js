@@ -1,4 +1,4 @@
-import { writeUnitNames } from "./unitNames";
+import { writeUnitNames } from "./unitNames.js";
 
 /** Several units that sleep one each are spoken of as beds. */
 export const unitKind = (room) =>
