@@ -21,7 +21,7 @@ export default function DoubtCount() {
   function open() {
     const [{ questionId: id, from }] = doubts;
     if (!isOwner)
-      return navigation.navigate("Calendar", { date: laterOf(from, today) });
+      return navigation.navigate("Calendar", { from: laterOf(from, today) });
     const isOneQuestion = doubts.every(({ questionId }) => questionId === id);
     navigation.navigate("Inbox", isOneQuestion ? { id } : undefined);
   }
