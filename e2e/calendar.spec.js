@@ -125,7 +125,7 @@ test("a night taken through the whole house opens the stay that takes it", async
   await expect(night(page, "Maple", 2)).toBeVisible();
   await expect(night(page, "House", 2)).toBeHidden();
   await expect(shown(page, "Overbooked")).toBeHidden();
-  await expect(page.getByRole("img", { name: /, 2 free$/ })).toHaveCount(31);
+  await expect(cell(page, /, 2 rooms free$/)).toHaveCount(31);
 
   await cell(page, /^Taken through Pine, Solo Kim, House/).click();
   await expect(page).toHaveURL(new RegExp(`/reservations/${solo.id}$`));
@@ -139,7 +139,7 @@ test("a moved stay continues in its other room, also in months that only the ser
   const { pine, maple } = await addPension(owner);
   const old = await book(owner, pine, -100, -96, "Old Guest");
   await move(owner, old, { roomId: maple.id, from: day(-98) });
-  await open(`calendar?date=${day(-100)}`);
+  await open(`calendar?from=${day(-100)}`);
 
   await expect(cell(page, /^Old Guest, Pine, .*Moves to/)).toBeVisible();
   await expect(cell(page, /^Old Guest, Maple, .*Moved here/)).toBeVisible();
@@ -298,7 +298,7 @@ test.describe("with a mouse", () => {
   }) => {
     const { pine, maple } = await addPension(owner);
     const stay = await book(owner, pine, -100, -98, "Misplaced");
-    await open(`calendar?date=${day(-100)}`);
+    await open(`calendar?from=${day(-100)}`);
 
     await dragOver(page, cell(page, /^Misplaced/), night(page, "Maple", -100));
     await confirmDrop(page);

@@ -1,104 +1,99 @@
-import { useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { addDays, isDate } from "../../rules/dates.js";
-import Banner from "../components/Banner";
+import { addDays } from "../../rules/dates.js";
+import { date as dateField } from "../../rules/fields.js";
 import Button from "../components/Button";
-import DroppedMove from "../components/calendar/DroppedMove";
-import NightGrid from "../components/calendar/NightGrid";
-import DateField from "../components/fields/DateField";
-import IconButton from "../components/IconButton";
+import CalendarToolbar from "../components/calendar/CalendarToolbar";
+import FreeRoomsPane from "../components/calendar/FreeRoomsPane";
+import GridView from "../components/calendar/GridView";
+import MonthView from "../components/calendar/MonthView";
 import QueryState from "../components/QueryState";
 import NoRooms from "../components/reservations/NoRooms";
 import Screen from "../components/Screen";
-import { useOwnBlocks } from "../lib/api/ownBlocks";
-import { useOpenCell } from "../lib/desk/useOpenCell";
-import { useRoomNights } from "../lib/desk/useRoomNights";
+import { useRooms } from "../lib/api/rooms";
 import { useFormat } from "../lib/format";
-import { useIsWide } from "../lib/layout";
-import { useOnline } from "../lib/online";
+import { firstOfMonth } from "../lib/months";
 import { useToday } from "../lib/today";
 import styles from "../styles/Calendar.styles";
 
-const NIGHTS = 35;
-const NO_BLOCKS = [];
+const dateIn = (param) => dateField.safeParse(param).data;
 
-export default function Calendar({ navigation, route }) {
+/** Parameters: `date` opens that night's free rooms, `from` is where the calendar stands, and `view` may be "month". */
+export default function Calendar({ navigation, route: { params = {} } }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const isOnline = useOnline();
-  const step = useIsWide() ? 14 : 7;
-  const date = isDate(route.params?.date) ? route.params.date : today;
-  // The night before shows who leaves on that morning.
-  const from = addDays(date, -1);
-  const { rooms, roomsQuery, calendar, isComplete } = useRoomNights(
-    from,
-    addDays(from, NIGHTS),
-  );
-  const { data: ownBlocks = NO_BLOCKS } = useOwnBlocks();
-  const goTo = (to) => navigation.setParams({ date: to });
-  const open = useOpenCell(from);
-  const [dropped, setDropped] = useState(null);
+  const rooms = useRooms();
+  const view = params.view === "month" ? "month" : "grid";
+  const picked = dateIn(params.date);
+  const start = dateIn(params.from) ?? picked ?? today;
 
-  function body() {
-    if (rooms.length === 0) return <NoRooms />;
-    // Nights that are not known yet would look free.
-    if (!isComplete && isOnline) {
-      return <QueryState query={calendar}>{() => null}</QueryState>;
-    }
-    return (
-      <>
-        {!isComplete && (
-          <View style={styles.note}>
-            <Banner tone="warning" message={t("desk.calendar.partial")} />
-          </View>
-        )}
-        <NightGrid
-          rooms={rooms}
-          ownBlocks={ownBlocks}
-          from={from}
-          nights={NIGHTS}
-          onOpen={open}
-          onDrop={setDropped}
-        />
-      </>
-    );
+  const grid = useRef(null);
+  const [nightsScrolled, setNightsScrolled] = useState(0);
+  const inView = view === "grid" ? addDays(start, nightsScrolled) : start;
+
+  function goTo(changes) {
+    navigation.setParams(changes);
+    // The grid may have been scrolled away from the very date that is wanted.
+    grid.current?.scrollToStart();
   }
+  // The calendar stays where it is while a day is opened and closed.
+  const pick = useCallback(
+    (date) => navigation.setParams({ date, from: start }),
+    [navigation, start],
+  );
+
+  const calendar = (
+    <View style={styles.columns}>
+      <View style={styles.calendar}>
+        <CalendarToolbar
+          view={view}
+          date={inView}
+          onView={(name) => goTo({ view: name, from: inView })}
+          onGoTo={(from) => goTo({ from })}
+        />
+        {view === "month" ? (
+          <MonthView
+            month={firstOfMonth(start)}
+            picked={picked}
+            onPick={pick}
+          />
+        ) : (
+          <GridView
+            ref={grid}
+            start={start}
+            picked={picked}
+            onPick={pick}
+            onScrollNights={setNightsScrolled}
+          />
+        )}
+      </View>
+      {picked && (
+        <FreeRoomsPane
+          date={picked}
+          onDate={(date) => goTo({ date, from: undefined })}
+          onClose={() => pick(undefined)}
+        />
+      )}
+    </View>
+  );
 
   return (
     <Screen
       title={t("screens.Calendar")}
-      subtitle={format.month(date)}
+      subtitle={format.day(today)}
       actions={
         <Button
           kind="onDark"
           label={t("picker.today")}
-          onPress={() => goTo(undefined)}
+          onPress={() => goTo({ from: undefined, date: picked && today })}
         />
       }
     >
-      <View style={styles.toolbar}>
-        <IconButton
-          icon="chevron-left"
-          label={t("desk.calendar.earlier", { count: step })}
-          onPress={() => goTo(addDays(date, -step))}
-        />
-        <View style={styles.date}>
-          <DateField
-            label={t("desk.calendar.goTo")}
-            value={date}
-            onChange={goTo}
-          />
-        </View>
-        <IconButton
-          icon="chevron-right"
-          label={t("desk.calendar.later", { count: step })}
-          onPress={() => goTo(addDays(date, step))}
-        />
-      </View>
-      <QueryState query={roomsQuery}>{body}</QueryState>
-      {dropped && <DroppedMove {...dropped} onClose={() => setDropped(null)} />}
+      <QueryState query={rooms}>
+        {({ length }) => (length > 0 ? calendar : <NoRooms />)}
+      </QueryState>
     </Screen>
   );
 }

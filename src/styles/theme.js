@@ -35,6 +35,13 @@ export const tones = {
   accent: { solid: colors.accentText, soft: colors.accentSoft },
 };
 
+/** The tones as text on `colors.dark`. */
+export const tonesOnDark = {
+  danger: colors.dangerOnDark,
+  neutral: colors.onDark,
+  info: "#93c5fd",
+};
+
 /** Nights in doubt look the same wherever they show, and unlike any stay. */
 export const doubtLook = {
   borderWidth: 1.5,

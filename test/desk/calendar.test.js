@@ -8,6 +8,7 @@ import {
 } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
 import { dragOf, dropOn, movesFrom } from "../../src/lib/desk/dragMove.js";
+import { freeByDay } from "../../src/lib/desk/freeCounts.js";
 import { gridOf } from "../../src/lib/desk/grid.js";
 import { cellAt, movedCursor } from "../../src/lib/desk/gridCursor.js";
 import {
@@ -73,17 +74,20 @@ const signOf = (cell) =>
 const gridFor = (rooms, nights, ownBlocks = []) =>
   gridOf(rooms, ownBlocks, { from: FROM, nights, today: FROM });
 
+const freeRooms = (rooms, nights) =>
+  freeByDay(rooms, FROM, day(nights)).map(({ counts }) => counts.room);
+
 const signsOf = (row, nights) =>
   Array.from({ length: nights }, (_, night) => signOf(cellAt(row, night))).join(
     "",
   );
 
 const drawn = (rooms, nights, ownBlocks) =>
-  gridFor(rooms, nights, ownBlocks).rows.map((row) => signsOf(row, nights));
+  gridFor(rooms, nights, ownBlocks).map((row) => signsOf(row, nights));
 
 /** Each row after its unit's name, or its kind. */
 const labelled = (rooms, nights) =>
-  gridFor(rooms, nights).rows.map(
+  gridFor(rooms, nights).map(
     (row) => `${row.unit ?? row.kind}|${signsOf(row, nights)}`,
   );
 
@@ -117,12 +121,12 @@ test("doubt takes a unit's lane, or goes below a stay that was booked over it", 
 
   const room = roomOf(1, [stay("a", 3, 5)], [], doubts);
   assert.deepEqual(drawn(room, 6), [".~~aa.", " ???  "]);
-  const { rows, freeInAll } = gridFor(room, 6);
+  const rows = gridFor(room, 6);
   assert.deepEqual(
     rows.map(({ kind }) => kind),
     ["unit", "doubt"],
   );
-  assert.deepEqual(freeInAll, [1, 0, 0, 0, 0, 1]);
+  assert.deepEqual(freeRooms(room, 6), [1, 0, 0, 0, 0, 1]);
 });
 
 test("an own block has a lane of its own, and its nights stay free", () => {
@@ -151,7 +155,7 @@ test("every stay is drawn once, and a night can be tapped exactly when it is fre
       const over = overbookedIds(units, legsWithIds(stays), [], FROM, day(20));
       for (const each of stays) each.overbooked = over.has(each.id);
 
-      const { rows } = gridFor(roomOf(units, stays), 14);
+      const rows = gridFor(roomOf(units, stays), 14);
       const bars = rows.flatMap((row) => row.cells.filter((cell) => cell.stay));
       assert.deepEqual(
         bars.map((bar) => bar.stay.id).sort(),
@@ -214,7 +218,7 @@ test("two guests who keep one name both show, and one who does not keep it gives
     "A|..pp.",
     "A|   qq",
   ]);
-  assert.equal(gridFor(room, 5).rows[3].kind, "clash");
+  assert.equal(gridFor(room, 5)[3].kind, "clash");
 });
 
 test("in a named room, only a stay that is over the count is in the overbooked row", () => {
@@ -265,8 +269,8 @@ test("a whole house and its rooms take each other's nights, and count once", () 
     "WW.bbb..?",
     "WW......?",
   ]);
-  const { rows, freeInAll } = gridFor(house, 9);
-  assert.deepEqual(freeInAll, [0, 0, 3, 1, 1, 2, 3, 2, 0]);
+  const rows = gridFor(house, 9);
+  assert.deepEqual(freeRooms(house, 9), [0, 0, 3, 1, 1, 2, 3, 2, 0]);
   const { shared, others } = cellAt(rows[0], 4);
   assert.deepEqual([shared.roomName, others], ["Twin", 1]);
 });
@@ -360,7 +364,7 @@ test("in any house every unit of every leg is drawn once, and only what is free 
         ...(goesTo && movedOn(start + 2, goesTo)),
       }),
     );
-    const { rows } = gridFor(houseOf(rooms, stays), 12);
+    const rows = gridFor(houseOf(rooms, stays), 12);
     const legs = legsWithIds(stays);
     for (const { id, units } of rooms) {
       const own = rows.filter((row) => row.room.id === id);
@@ -392,7 +396,7 @@ test("in any house every unit of every leg is drawn once, and only what is free 
 
 /** What the move dialog starts with when the bar on `night` of one row is dropped on another. */
 function dropped(rooms, [from, night], to, today = FROM) {
-  const { rows } = gridFor(rooms, 8);
+  const rows = gridFor(rooms, 8);
   const bar = cellAt(rows[from], night);
   return dropOn(rows[to], dragOf(bar, rows[from].room, rooms, today));
 }
@@ -431,7 +435,7 @@ test("the nights that a guest in the house has slept are not dragged", () => {
 });
 
 test("the arrow keys step over a whole bar and stop at the edges", () => {
-  const { rows } = gridFor(roomOf(2, [stay("a", 1, 4)]), 6);
+  const rows = gridFor(roomOf(2, [stay("a", 1, 4)]), 6);
   const from = (row, night, key) => movedCursor(rows, { row, night }, key);
   assert.deepEqual(from(0, 2, "ArrowRight"), { row: 0, night: 4 });
   assert.deepEqual(from(0, 2, "ArrowLeft"), { row: 0, night: 0 });

@@ -4,10 +4,12 @@ import { channelLabel } from "../../lib/desk/doubtWords";
 import { movesFrom } from "../../lib/desk/dragMove";
 import { flagsOf, sourceLabel } from "../../lib/desk/stayWords";
 import styles from "../../styles/calendar/Bar.styles";
+import { NIGHT_WIDTH } from "../../styles/calendar/NightGrid.styles";
 import { colors, tones } from "../../styles/theme";
 import { BLOCK_ICON, DOUBT_ICON } from "../../styles/toneIcons";
 import Icon from "../Icon";
 import Text from "../Text";
+import KeptInView from "./KeptInView";
 
 const STATUS_ICONS = {
   checked_in: "bed",
@@ -56,7 +58,7 @@ function lookOf(bar, entry, words) {
 }
 
 /** A bar of lib/desk/bars.js. `entry` is the catalogue's for its channel. */
-export default function Bar({ bar, entry, words }) {
+export default function Bar({ bar, entry, words, scrollX }) {
   const { text, shortText, mark, icon, fill, outline, ink } = lookOf(
     bar,
     entry,
@@ -84,6 +86,16 @@ export default function Bar({ bar, entry, words }) {
       style={styles.moveSign}
     />
   );
+  const label = (
+    <>
+      {showsIcon && <Icon name={icon} size={14} color={ink} />}
+      {showsText && (
+        <Text {...line} style={[styles.text, { color: ink }]}>
+          {nights > 2 ? text : (shortText ?? text)}
+        </Text>
+      )}
+    </>
+  );
   return (
     <View
       dataSet={stay && movesFrom(stay, words.today) && { bar: bar.key }}
@@ -96,11 +108,12 @@ export default function Bar({ bar, entry, words }) {
       ]}
     >
       {stay?.movesIn && !bar.startsEarlier && moveSign}
-      {showsIcon && <Icon name={icon} size={14} color={ink} />}
-      {showsText && (
-        <Text {...line} style={[styles.text, { color: ink }]}>
-          {nights > 2 ? text : (shortText ?? text)}
-        </Text>
+      {isLong ? (
+        <KeptInView left={bar.start * NIGHT_WIDTH} scrollX={scrollX}>
+          {label}
+        </KeptInView>
+      ) : (
+        label
       )}
       {showsMark && (
         <Text {...line} style={[styles.mark, { color: ink }]}>

@@ -1,4 +1,12 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
 import {
   Animated,
@@ -8,7 +16,8 @@ import {
   View,
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { addDays, nightsOf, weekdayOf } from "../../../rules/dates.js";
+import { addDays, nightsOf } from "../../../rules/dates.js";
+import { dayMarks } from "../../lib/dayMarks";
 import { gridOf } from "../../lib/desk/grid";
 import { movedCursor } from "../../lib/desk/gridCursor";
 import { useBarDrag } from "../../lib/desk/useBarDrag";
@@ -19,23 +28,29 @@ import styles, {
   LANE_HEIGHT,
   NIGHT_WIDTH,
 } from "../../styles/calendar/NightGrid.styles";
-import Text from "../Text";
-import DateHeader from "./DateHeader";
+import { tones } from "../../styles/theme";
 import DropTarget from "./DropTarget";
+import GridHead from "./GridHead";
 import Lane from "./Lane";
 import LaneName from "./LaneName";
 
 // Only the lanes in view are drawn, with this many to spare on either side.
 const SPARE_LANES = 6;
-// Friday and Saturday.
-const BUSY_NIGHTS = [5, 6];
 
-/** The names stand outside the sideways scroll; the dates stand above both and follow it. */
-export default function NightGrid({
+/**
+ * The names stand outside the sideways scroll; the dates stand above both and follow it.
+ * `onScrollNights` gets how many nights are scrolled out on the left, and `ref` has `scrollToStart`.
+ */
+function NightGrid({
+  ref,
   rooms,
   ownBlocks,
   from,
   nights,
+  knows,
+  picked,
+  onPick,
+  onScrollNights,
   onOpen,
   onDrop,
 }) {
@@ -46,7 +61,7 @@ export default function NightGrid({
   const { bottom } = useSafeAreaInsets();
   const namesStyle = useIsWide() ? styles.wideNames : styles.names;
   const view = useMemo(() => ({ from, nights, today }), [from, nights, today]);
-  const { rows, freeInAll } = useMemo(
+  const rows = useMemo(
     () => gridOf(rooms, ownBlocks, view),
     [rooms, ownBlocks, view],
   );
@@ -54,17 +69,32 @@ export default function NightGrid({
     () =>
       nightsOf(from, addDays(from, nights)).map((date) => ({
         date,
-        label: format.day(date),
+        ...dayMarks(date, { t, format }),
       })),
-    [from, nights, format],
+    [from, nights, t, format],
   );
 
   const [topLane, setTopLane] = useState(0);
   const [scrollX] = useState(() => new Animated.Value(0));
   const sideways = useRef(null);
-  useEffect(() => {
+  const scrollToStart = useCallback(() => {
     sideways.current.scrollTo({ x: 0, animated: false });
-  }, [from]);
+    onScrollNights(0);
+  }, [onScrollNights]);
+  useEffect(scrollToStart, [from, scrollToStart]);
+  useImperativeHandle(ref, () => ({ scrollToStart }), [scrollToStart]);
+  const onScrollSideways = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], {
+        useNativeDriver: Platform.OS !== "web",
+        // A phone lets the grid be pulled past its start.
+        listener: ({ nativeEvent: { contentOffset } }) =>
+          onScrollNights(
+            Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH)),
+          ),
+      }),
+    [scrollX, onScrollNights],
+  );
 
   // One cell is the grid's tab stop, and the arrow keys move it.
   const [wanted, setCursor] = useState({ row: 0, night: 1 });
@@ -107,32 +137,13 @@ export default function NightGrid({
   // Its heading has scrolled away, and "12" alone may be a bed of any dormitory.
   const topRow = rows[topLane];
   const isUnderHeading = topRow?.room.unitNames.length > 0 && !topRow.isFirst;
-  const heading = isUnderHeading && rows.find((it) => it.room === topRow.room);
-  const free = useMemo(
-    () => (heading ? heading.cells.map(({ left }) => left) : freeInAll),
-    [heading, freeInAll],
-  );
 
   return (
     <View style={styles.grid}>
-      <View style={styles.head}>
-        <View style={[namesStyle, styles.corner]}>
-          {isUnderHeading && (
-            <Text
-              variant="label"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.2}
-              style={styles.topRoom}
-            >
-              {topRow.room.name}
-            </Text>
-          )}
-          <Text variant="caption" muted numberOfLines={1}>
-            {t("desk.calendar.freeUnits")}
-          </Text>
-        </View>
-        <DateHeader days={days} today={today} free={free} scrollX={scrollX} />
-      </View>
+      <GridHead
+        {...{ rooms, knows, namesStyle, days, today, picked, scrollX, onPick }}
+        topRoom={isUnderHeading ? topRow.room : null}
+      />
       <ScrollView
         onScroll={onScroll}
         scrollEventThrottle={32}
@@ -148,12 +159,7 @@ export default function NightGrid({
             horizontal
             ref={sideways}
             scrollEventThrottle={1}
-            onScroll={Animated.event(
-              [{ nativeEvent: { contentOffset: { x: scrollX } } }],
-              {
-                useNativeDriver: Platform.OS !== "web",
-              },
-            )}
+            onScroll={onScrollSideways}
           >
             <View
               role="group"
@@ -161,13 +167,14 @@ export default function NightGrid({
               onKeyDown={onKeyDown}
               style={[styles.nights, size]}
             >
-              {days.map(({ date }) => (
+              {days.map(({ date, tone }) => (
                 <View
                   key={date}
                   style={[
                     styles.night,
-                    BUSY_NIGHTS.includes(weekdayOf(date)) && styles.weekend,
+                    tone && { backgroundColor: tones[tone].soft },
                     date === today && styles.today,
+                    date === picked && styles.picked,
                   ]}
                 />
               ))}
@@ -177,6 +184,7 @@ export default function NightGrid({
                   row={row}
                   index={index}
                   days={days}
+                  scrollX={scrollX}
                   cursor={index === cursor.row ? cursor : null}
                   onPress={press}
                 />
@@ -195,3 +203,5 @@ export default function NightGrid({
     </View>
   );
 }
+
+export default memo(NightGrid);

@@ -2,22 +2,17 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Calendar } from "react-native-calendars";
-import { calendarDay, isDate } from "../../../rules/dates.js";
+import { isDate } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
+import { firstOfMonth } from "../../lib/months";
 import { useToday } from "../../lib/today";
 import styles, { calendarTheme } from "../../styles/fields/MonthPicker.styles";
+import HolidayList from "../calendar/HolidayList";
+import WeekdayRow from "../calendar/WeekdayRow";
 import IconButton from "../IconButton";
 import Row from "../Row";
 import Text from "../Text";
 import PickerDay, { PickerState } from "./PickerDay";
-
-const WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
-
-const firstOfMonth = (date, monthsOn = 0) =>
-  calendarDay(date)
-    .startOf("month")
-    .add(monthsOn, "month")
-    .format("YYYY-MM-DD");
 
 // The library's own header cannot be reached by keyboard or screen reader.
 const NoHeader = () => null;
@@ -63,13 +58,7 @@ export default function MonthPicker({
           onPress={() => setMonth(firstOfMonth(month, 1))}
         />
       </Row>
-      <Row gap={0} aria-hidden>
-        {WEEKDAYS.map((weekday) => (
-          <Text key={weekday} variant="label" style={styles.weekday}>
-            {format.weekday(weekday)}
-          </Text>
-        ))}
-      </Row>
+      <WeekdayRow onDark />
       <PickerState value={{ from, to, min, max, marks, today, format, onPick }}>
         <Calendar
           initialDate={month}
@@ -80,6 +69,7 @@ export default function MonthPicker({
           style={styles.calendar}
         />
       </PickerState>
+      <HolidayList month={month} style={styles.holidays} />
     </View>
   );
 }

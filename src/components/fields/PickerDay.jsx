@@ -1,6 +1,9 @@
 import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { dayMarks } from "../../lib/dayMarks";
 import styles from "../../styles/fields/PickerDay.styles";
+import { tonesOnDark } from "../../styles/theme";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
@@ -11,11 +14,16 @@ export default function PickerDay({ date: { dateString: date, day } }) {
   const { from, to, min, max, marks, today, format, onPick } = use(PickerState);
   const isEnd = date === from || date === to;
   const mark = marks.get(date);
-  const note = mark ? t(`picker.${mark}`) : date === today && t("picker.today");
+  const { tone, holiday, label } = dayMarks(date, { t, format });
+  const state = mark
+    ? t(`picker.${mark}`)
+    : date === today && t("picker.today");
+  const note = state || holiday?.short;
+  const ink = isEnd ? styles.onEnd : tone && { color: tonesOnDark[tone] };
   return (
     <Touchable
       testID={`day-${date}`}
-      label={[format.day(date), note].filter(Boolean).join(", ")}
+      label={[label, state].filter(Boolean).join(", ")}
       selected={isEnd}
       disabled={date < min || date > max}
       onPress={() => onPick(date)}
@@ -25,19 +33,21 @@ export default function PickerDay({ date: { dateString: date, day } }) {
         isEnd && styles.end,
       ]}
     >
-      <Text
-        maxFontSizeMultiplier={1.3}
-        style={[styles.number, styles[mark], isEnd && styles.onEnd]}
-      >
+      <Text maxFontSizeMultiplier={1.3} style={[styles.number, ink]}>
         {day}
       </Text>
       {Boolean(note) && (
         <Text
           maxFontSizeMultiplier={1.3}
-          style={[styles.note, styles[mark], isEnd && styles.onEnd]}
+          numberOfLines={1}
+          style={[styles.note, (isEnd || !state) && ink, styles[mark]]}
         >
           {note}
         </Text>
+      )}
+      {/* Its name has given way to another word, and colour alone must not tell of a holiday. */}
+      {holiday && state && (
+        <View style={[styles.dot, { backgroundColor: ink.color }]} />
       )}
     </Touchable>
   );

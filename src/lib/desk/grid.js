@@ -56,16 +56,11 @@ function cellsOf({ kind, bars }, sharedBars, { free, left }) {
   return cells;
 }
 
-/** The rows for `view`, which is `{ from, nights, today }`, and each night's free units in all. */
+/** The rows for `view`, which is `{ from, nights, today }`. */
 export function gridOf(rooms, ownBlocks, view) {
   const { from, nights } = view;
-  const freeInAll = new Array(nights).fill(0);
-  const rows = rooms.flatMap((room) => {
+  return rooms.flatMap((room) => {
     const counts = unitsLeft(room, from, addDays(from, nights));
-    // A whole house is its rooms over again.
-    if (room.includes.length === 0) {
-      counts.left.forEach((left, at) => (freeInAll[at] += Math.max(0, left)));
-    }
     const sharedBars = sharedBarsOf(room, view);
     const lanes = lanesOf(room, barsOf(room, ownBlocks, view), sharedBars, {
       ...view,
@@ -81,5 +76,4 @@ export function gridOf(rooms, ownBlocks, view) {
       cells: cellsOf(lane, sharedBars, counts),
     }));
   });
-  return { rows, freeInAll };
 }

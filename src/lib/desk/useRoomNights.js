@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
 import { useCalendarReply, useDoubts, useSnapshot } from "../api/reservations";
 import { useClosures, useRooms } from "../api/rooms";
@@ -12,7 +12,7 @@ const byId = (items) => new Map(items.map((item) => [item.id, item]));
 
 /**
  * Rooms with what holds their nights from `from` up to `to` (see roomNights.js), waiting writes
- * included. `isComplete` is false while some of those nights are unknown to this device.
+ * included. `isComplete` is false while some of those nights are unknown to this device, and `knows(night)` says which.
  */
 export function useRoomNights(from, to) {
   const today = useToday();
@@ -22,7 +22,8 @@ export function useRoomNights(from, to) {
   const { data: snapshot } = useSnapshot();
   const { waiting } = useWrites();
   const range = { from, to: addDays(to, -1) };
-  const isCovered = covers(snapshot, range) && Boolean(comingClosures);
+  const hasLists = Boolean(comingClosures && comingDoubts);
+  const isCovered = hasLists && covers(snapshot, range);
   // Closures and doubts that are over come only with the server's calendar.
   const asksServer = !isCovered || from < today;
   const calendar = useCalendarReply(range, asksServer);
@@ -44,11 +45,11 @@ export function useRoomNights(from, to) {
     const isOver = (hold) => hold.to <= today;
     const closures = byId([
       ...fetched("closures").filter(isOver),
-      ...(comingClosures ?? []),
+      ...(comingClosures ?? fetched("closures")),
     ]);
     const doubts = [
       ...fetched("doubts").filter(isOver),
-      ...(comingDoubts ?? []).filter((doubt) => !isOver(doubt)),
+      ...(comingDoubts ?? fetched("doubts")).filter((doubt) => !isOver(doubt)),
     ];
     return withHolds(roomsQuery.data ?? [], {
       stays,
@@ -67,10 +68,11 @@ export function useRoomNights(from, to) {
     today,
   ]);
 
-  return {
-    rooms,
-    roomsQuery,
-    calendar,
-    isComplete: isCovered || Boolean(reply),
-  };
+  const isComplete = isCovered || Boolean(reply);
+  const knows = useCallback(
+    (night) =>
+      isComplete || (hasLists && covers(snapshot, { from: night, to: night })),
+    [isComplete, hasLists, snapshot],
+  );
+  return { rooms, roomsQuery, calendar, isComplete, knows };
 }

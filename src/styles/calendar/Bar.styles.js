@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import { colors, doubtLook, radius, space, tones } from "../theme";
+import { clipped } from "./NightGrid.styles";
 
 export default StyleSheet.create({
   bar: {
@@ -11,7 +12,7 @@ export default StyleSheet.create({
     marginVertical: 5,
     paddingHorizontal: space.xs,
     borderRadius: radius.sm,
-    overflow: "hidden",
+    ...clipped,
   },
   long: { paddingHorizontal: 6 },
   doubt: { ...doubtLook, justifyContent: "center" },

@@ -1,12 +1,19 @@
 import { StyleSheet } from "react-native";
 import { colors, radius } from "../theme";
-import { NIGHT_WIDTH } from "./NightGrid.styles";
+import { clipped, NIGHT_WIDTH } from "./NightGrid.styles";
 
 export default StyleSheet.create({
-  window: { flex: 1, overflow: "hidden" },
+  window: { flex: 1, ...clipped },
   days: { flexDirection: "row" },
+  column: { width: NIGHT_WIDTH, paddingBottom: 2 },
+  picked: {
+    backgroundColor: colors.accentSoft,
+    outlineWidth: 2,
+    outlineOffset: -2,
+    outlineStyle: "solid",
+    outlineColor: colors.accent,
+  },
   day: {
-    width: NIGHT_WIDTH - 4,
     margin: 2,
     paddingVertical: 2,
     alignItems: "center",
@@ -14,5 +21,6 @@ export default StyleSheet.create({
   },
   today: { backgroundColor: colors.accentText },
   todayText: { color: colors.white },
-  free: { textAlign: "center", paddingBottom: 2 },
+  holiday: { marginTop: -2, fontSize: 11, lineHeight: 14, textAlign: "center" },
+  free: { textAlign: "center" },
 });

@@ -1,8 +1,13 @@
-import { StyleSheet } from "react-native";
-import { colors, space, tones, TOUCH } from "../theme";
+import { Platform, StyleSheet } from "react-native";
+import { colors, TOUCH } from "../theme";
 
 export const NIGHT_WIDTH = 52;
 export const LANE_HEIGHT = TOUCH;
+
+// To a browser, a box with hidden overflow can be scrolled: focus shifts it, and sticky words stick to it.
+export const clipped = {
+  overflow: Platform.select({ web: "clip", default: "hidden" }),
+};
 
 const names = {
   borderRightColor: colors.line,
@@ -12,19 +17,6 @@ const names = {
 
 export default StyleSheet.create({
   grid: { flex: 1, borderTopColor: colors.line, borderTopWidth: 1 },
-  head: {
-    flexDirection: "row",
-    backgroundColor: colors.card,
-    borderBottomColor: colors.line,
-    borderBottomWidth: 1,
-  },
-  corner: {
-    justifyContent: "flex-end",
-    alignItems: "flex-end",
-    paddingHorizontal: space.sm,
-    paddingBottom: 2,
-  },
-  topRoom: { alignSelf: "flex-start", marginBottom: "auto", marginTop: 2 },
   names: { ...names, width: 98 },
   wideNames: { ...names, width: 168 },
   body: { flexDirection: "row", alignItems: "flex-start" },
@@ -34,6 +26,11 @@ export default StyleSheet.create({
     borderRightColor: colors.border,
     borderRightWidth: 1,
   },
-  weekend: { backgroundColor: tones.neutral.soft },
   today: { backgroundColor: colors.accentSoft },
+  picked: {
+    borderLeftWidth: 2,
+    borderRightWidth: 2,
+    borderLeftColor: colors.accent,
+    borderRightColor: colors.accent,
+  },
 });

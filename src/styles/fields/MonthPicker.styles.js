@@ -3,14 +3,13 @@ import { colors, space, TOUCH } from "../theme";
 
 export default StyleSheet.create({
   month: { color: colors.white },
-  weekday: {
-    flex: 1,
-    paddingVertical: space.sm,
-    textAlign: "center",
-    color: colors.onDark,
-  },
-  // Room for six weeks, so that the arrows stay put from month to month.
+  // Room for six weeks and two lines of holidays, so that the arrows stay put from month to month.
   calendar: { minHeight: 6 * (TOUCH + 2), paddingLeft: 0, paddingRight: 0 },
+  holidays: {
+    minHeight: 36,
+    paddingHorizontal: space.md,
+    color: colors.dangerOnDark,
+  },
 });
 
 export const calendarTheme = {

@@ -1,6 +1,15 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, TOUCH } from "../theme";
 
+// Filled, so that it is not taken for a red day's name.
+const tag = (backgroundColor) => ({
+  paddingHorizontal: 3,
+  borderRadius: 4,
+  backgroundColor,
+  color: colors.navy,
+  fontWeight: "700",
+});
+
 export default StyleSheet.create({
   day: {
     alignSelf: "stretch",
@@ -12,7 +21,15 @@ export default StyleSheet.create({
   end: { borderRadius: radius.md, backgroundColor: colors.accent },
   number: { fontSize: 15, fontWeight: "700", color: colors.white },
   note: { fontSize: 11, lineHeight: 13, color: colors.onDark },
-  full: { color: colors.dangerOnDark },
-  doubt: { color: colors.warningOnDark },
+  full: tag(colors.dangerOnDark),
+  doubt: tag(colors.warningOnDark),
+  dot: {
+    position: "absolute",
+    top: 6,
+    right: 6,
+    width: 5,
+    height: 5,
+    borderRadius: radius.pill,
+  },
   onEnd: { color: colors.navy },
 });

@@ -1,0 +1,81 @@
+import { useMemo } from "react";
+import { ScrollView, View } from "react-native";
+import { addDays, laterOf, nightsBetween } from "../../../rules/dates.js";
+import { freeByDay, kindsIn } from "../../lib/desk/freeCounts";
+import { useRoomNights } from "../../lib/desk/useRoomNights";
+import { useWords } from "../../lib/desk/useWords";
+import { useListStyle } from "../../lib/layout";
+import { firstOfMonth, weeksOf } from "../../lib/months";
+import { useOnline } from "../../lib/online";
+import styles, { MONTH_WIDTH } from "../../styles/calendar/MonthView.styles";
+import { tones } from "../../styles/theme";
+import { DOUBT_ICON, UNIT_ICONS } from "../../styles/toneIcons";
+import Banner from "../Banner";
+import Icon from "../Icon";
+import QueryState from "../QueryState";
+import Row from "../Row";
+import Text from "../Text";
+import HolidayList from "./HolidayList";
+import MonthDay from "./MonthDay";
+import WeekdayRow from "./WeekdayRow";
+
+/** What is free on each coming night of the month that starts on `month`. */
+export default function MonthView({ month, picked, onPick }) {
+  const words = useWords();
+  const { t, today } = words;
+  const isOnline = useOnline();
+  const listStyle = useListStyle({ width: MONTH_WIDTH });
+  const from = laterOf(month, today);
+  const to = laterOf(firstOfMonth(month, 1), addDays(from, 1));
+  const { rooms, calendar, isComplete, knows } = useRoomNights(from, to);
+  const free = useMemo(() => freeByDay(rooms, from, to), [rooms, from, to]);
+
+  if (!isComplete && isOnline) {
+    return <QueryState query={calendar}>{() => null}</QueryState>;
+  }
+
+  const day = (date, weekday) => (
+    <View key={weekday} style={[styles.slot, weekday > 0 && styles.divided]}>
+      {date && (
+        <MonthDay
+          {...{ date, words }}
+          free={knows(date) ? free[nightsBetween(from, date)] : {}}
+          isPicked={date === picked}
+          onPress={() => onPick(date)}
+        />
+      )}
+    </View>
+  );
+  const key = (icon, tone, text) => (
+    <Row key={icon} gap="xs">
+      <Icon name={icon} size={16} color={tones[tone].solid} />
+      <Text variant="caption">{text}</Text>
+    </Row>
+  );
+
+  return (
+    <ScrollView contentContainerStyle={[listStyle, styles.page]}>
+      {!isComplete && (
+        <Banner tone="warning" message={t("desk.calendar.partialMonth")} />
+      )}
+      <View style={styles.card}>
+        <WeekdayRow />
+        {weeksOf(month).map((week, at) => (
+          <View key={at} style={styles.week}>
+            {week.map(day)}
+          </View>
+        ))}
+      </View>
+      <View style={styles.notes}>
+        <HolidayList month={month} />
+        <Row wrap gap="md">
+          {kindsIn(free[0].counts).map((kind) =>
+            key(UNIT_ICONS[kind], "success", t(`desk.calendar.key.${kind}`)),
+          )}
+          {free.some(({ hasDoubt }) => hasDoubt) &&
+            key(DOUBT_ICON, "warning", t("desk.calendar.key.doubt"))}
+        </Row>
+      </View>
+    </ScrollView>
+  );
+}
