@@ -4,6 +4,7 @@ import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
 import { percentOf, splitInProportion } from "./money.js";
 import { allLegsOf, legsAfterEdit } from "./moves.js";
 import { extraGuestsIn, nightPrice } from "./nightPrices.js";
+import { partyOf } from "./reservations.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
@@ -142,9 +143,10 @@ export function priceEdit({ stay, edit, rooms, discounts, today }) {
   }
 
   const { extraGuests: charged = 0, extraGuestPrice: agreedFee = 0 } = stay;
-  const moreGuests =
-    extraGuestsIn(room, after.units, after) -
-    extraGuestsIn(room, before.units, before);
+  const moreGuests = room.extraGuestPrice
+    ? extraGuestsIn(room, after.units, after) -
+      extraGuestsIn(room, before.units, before)
+    : Math.min(0, partyOf(after) - partyOf(before));
   const keptGuests = Math.max(0, charged + Math.min(0, moreGuests));
   const addedGuests = Math.max(0, moreGuests);
   const legs = isSameRoom

@@ -99,7 +99,7 @@ function requireRefundWithinPaid({ paidAmount, refundedAmount }, edits) {
 
 const PLACE = ["roomId", "units", "checkIn", "checkOut"];
 
-/** A new party changes the price only in a room that charges for extra guests. */
+/** A new party changes the price only where extra guests are, or were, charged for. */
 async function isRepriced({ trx }, stay, edits) {
   if (PLACE.some((field) => field in edits)) return true;
   const isNewParty = "adults" in edits || "children" in edits;
@@ -107,7 +107,7 @@ async function isRepriced({ trx }, stay, edits) {
     return false;
   }
   const room = await readRoom(trx, stay.roomId);
-  return !room.archivedAt && room.extraGuestPrice > 0;
+  return room.extraGuestPrice > 0 || stay.extraGuests > 0;
 }
 
 async function withPrice(change, stay, edits, sentAmount) {

@@ -3,7 +3,7 @@ import { todayIn } from "../../rules/dates.js";
 import { priceEdit, priceStay } from "../../rules/pricing.js";
 import { listDiscounts } from "../discounts/stored.js";
 import { listRooms } from "../rooms/rooms.js";
-import { findRoom } from "../rooms/stored.js";
+import { findRoom, readRoom } from "../rooms/stored.js";
 
 /** The prices of `wanted`, which is new or what an edit makes of `editing`: `price` keeps what was agreed, and `anew` does not. */
 export async function pricesOf(db, property, wanted, editing) {
@@ -13,7 +13,10 @@ export async function pricesOf(db, property, wanted, editing) {
     const discount = discounts.find(({ id }) => id === price.discountId);
     return { ...price, discountName: discount?.name ?? null };
   };
-  const room = await findRoom(db, property.id, wanted.roomId);
+  // A guest who has moved on may stay longer after the first room is deleted.
+  const room = await (wanted.roomId === editing?.roomId
+    ? readRoom(db, wanted.roomId)
+    : findRoom(db, property.id, wanted.roomId));
   const anew = named(
     priceStay({ ...editing, ...wanted, ...terms, room, channelId: null }),
   );

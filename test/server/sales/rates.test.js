@@ -5,7 +5,7 @@ import { freezeClock, openDesk } from "../../support/desk.js";
 import { startStandInChannel } from "../../support/standInChannel.js";
 
 test(
-  "pushed rates follow a discount as it is made, changed and deleted",
+  "pushed rates follow nightly prices, and a discount as it is made, changed and deleted",
   { timeout: 60_000 },
   async (t) => {
     const clock = freezeClock(t, "2027-07-01T03:00:00Z");
@@ -47,7 +47,13 @@ test(
     await expectSundayAt(135000);
     await desk.patch(`/discounts/${id}`, { value: 20 });
     await expectSundayAt(120000);
+    const seasons = [
+      { name: "Fair", from: "2027-07-11", to: "2027-07-11", basePrice: 200000 },
+    ];
+    await desk.patch(`/rooms/${room.id}`, { seasons, fridayPrice: 180000 });
+    await expectSundayAt(160000);
     await desk.delete(`/discounts/${id}`);
-    await expectSundayAt(150000);
+    await expectSundayAt(200000);
+    assert.equal(rateOn("2027-07-09"), 180000);
   },
 );

@@ -1,0 +1,48 @@
+import { useNavigation } from "@react-navigation/native";
+import { balanceOf } from "../../../rules/balance.js";
+import { partyAndNights, placeText } from "../../lib/desk/cleanersText";
+import { guestLabel } from "../../lib/desk/stayWords";
+import styles from "../../styles/today/Line.styles";
+import FlagPills from "../reservations/FlagPills";
+import StatusButton from "../reservations/StatusButton";
+import Row from "../Row";
+import Text from "../Text";
+import Touchable from "../Touchable";
+
+const STATUS_BEFORE = { checked_in: "confirmed", checked_out: "checked_in" };
+
+/** A guest in the room of `leg`. `due` is the status that the day should bring, if any. */
+export default function GuestLine({ leg, due, words }) {
+  const { t, format } = words;
+  const navigation = useNavigation();
+  const { stay } = leg;
+  const balance = balanceOf(stay);
+  const wholeStay = { stay, from: stay.checkIn, to: stay.checkOut };
+  return (
+    <Row testID="guest" style={styles.line}>
+      <Touchable
+        style={styles.words}
+        onPress={() =>
+          navigation.navigate("ReservationDetail", { id: stay.id })
+        }
+      >
+        <Text variant="heading">{placeText(leg, words)}</Text>
+        <Text variant="caption">
+          {`${guestLabel(stay, words)} · ${partyAndNights(wholeStay, words)}`}
+        </Text>
+        {balance > 0 && (
+          <Text variant="label" tone="warning">
+            {t("today.owes", { amount: format.money(balance) })}
+          </Text>
+        )}
+        <FlagPills stay={stay} />
+      </Touchable>
+      <StatusButton
+        stay={stay}
+        status={STATUS_BEFORE[due] === stay.status ? due : null}
+        words={words}
+        namesGuest
+      />
+    </Row>
+  );
+}
