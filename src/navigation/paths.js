@@ -4,6 +4,7 @@ export const PATHS = {
   NewReservation: "reservations/new",
   ReservationDetail: "reservations/:id",
   EditReservation: "reservations/:id/edit",
+  Today: "today",
   Calendar: "calendar",
   Inbox: "inbox",
   Paste: "paste",

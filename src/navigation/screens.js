@@ -7,6 +7,7 @@ import ReservationDetail from "../screens/ReservationDetail";
 import ReservationForm from "../screens/ReservationForm";
 import Reservations from "../screens/Reservations";
 import Settings from "../screens/Settings";
+import Today from "../screens/Today";
 import { loadOwnerScreens } from "./loadOwnerScreens";
 
 // The owner's screens, with their charts, are fetched after the list is on screen.
@@ -28,6 +29,7 @@ export const SCREENS = {
   EditReservation: {
     component: ReservationForm,
   },
+  Today: { icon: "clipboard-check-outline", component: Today },
   Calendar: { icon: "calendar-month", component: Calendar },
   Inbox: { icon: "inbox", component: Inbox },
   Paste: { icon: "content-paste", component: Paste },

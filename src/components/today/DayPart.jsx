@@ -1,24 +1,37 @@
 import { useNavigation } from "@react-navigation/native";
 import { sumBy } from "es-toolkit";
 import { View } from "react-native";
+import { addDays } from "../../../rules/dates.js";
 import { placeText } from "../../lib/desk/cleanersText";
+import { countFree, freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
+import styles from "../../styles/today/DayPart.styles";
+import FreeRoomRow from "../calendar/FreeRoomRow";
 import Card from "../Card";
 import Pill from "../Pill";
+import Row from "../Row";
 import Text from "../Text";
 import GuestLine from "./GuestLine";
-import RoomLine from "./RoomLine";
 
 const DUE = { arriving: "checked_in", leaving: "checked_out" };
 
+/** Free rooms and free beds are counted apart: "3+12". */
 export function countOf(plan, part) {
-  if (part === "free") return plan.freeCount;
   const items = plan[part];
-  return part === "toClean" ? sumBy(items, (it) => it.units) : items.length;
+  if (part === "toClean") return sumBy(items, ({ units }) => units);
+  if (part !== "free") return items.length;
+  const counts = countFree(items);
+  return (
+    freeKindsIn(counts)
+      .map((kind) => counts[kind])
+      .join("+") || 0
+  );
 }
 
 export default function DayPart({ part, plan, day, words }) {
-  const { t, format, today } = words;
+  const { t, today } = words;
   const navigation = useNavigation();
+  const items = plan[part];
+  const dates = { checkIn: day, checkOut: addDays(day, 1) };
 
   const guest = (leg) => (
     <GuestLine
@@ -29,28 +42,47 @@ export default function DayPart({ part, plan, day, words }) {
     />
   );
   const job = (it) => (
-    <RoomLine key={`${it.roomId} ${it.isTurnover}`} name={placeText(it, words)}>
+    <Row key={`${it.roomId} ${it.isTurnover}`} testID="job" style={styles.job}>
+      <Text variant="heading" style={styles.place}>
+        {placeText(it, words)}
+      </Text>
       {it.isTurnover && <Pill tone="accent" label={t("today.turnover")} />}
-    </RoomLine>
+    </Row>
   );
-  const freeRoom = ({ room, left, price }) => (
-    <RoomLine
-      key={room.id}
-      name={room.name}
+  const freeRoom = (offer) => (
+    <FreeRoomRow
+      key={offer.room.id}
+      {...{ offer, dates, words }}
+      isKnown={plan.isComplete}
       onPress={() =>
-        navigation.navigate("NewReservation", { roomId: room.id, checkIn: day })
+        navigation.navigate("NewReservation", {
+          roomId: offer.room.id,
+          ...dates,
+        })
       }
-    >
-      <Text variant="label">{format.money(price.amount)}</Text>
-    </RoomLine>
+    />
   );
+  const isFree = part === "free";
   const line = { toClean: job, free: freeRoom }[part] ?? guest;
+  const count = isFree
+    ? freeWords({ counts: countFree(items) }, t)
+    : countOf(plan, part);
 
   const title = t(`today.part.${part}`);
   return (
-    <Card label={title} title={`${title} · ${countOf(plan, part)}`}>
-      {plan[part].length > 0 ? (
-        <View>{plan[part].map(line)}</View>
+    <Card
+      label={title}
+      title={title}
+      right={
+        items.length > 0 && (
+          <Text variant="label" muted>
+            {count}
+          </Text>
+        )
+      }
+    >
+      {items.length > 0 ? (
+        <View style={isFree && styles.offers}>{items.map(line)}</View>
       ) : (
         <Text muted>{t(`today.none.${part}`)}</Text>
       )}

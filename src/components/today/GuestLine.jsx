@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { balanceOf } from "../../../rules/balance.js";
 import { partyAndNights, placeText } from "../../lib/desk/cleanersText";
 import { guestLabel } from "../../lib/desk/stayWords";
-import styles from "../../styles/today/Line.styles";
+import styles from "../../styles/today/DayPart.styles";
 import FlagPills from "../reservations/FlagPills";
 import StatusButton from "../reservations/StatusButton";
 import Row from "../Row";
@@ -19,7 +19,7 @@ export default function GuestLine({ leg, due, words }) {
   const balance = balanceOf(stay);
   const wholeStay = { stay, from: stay.checkIn, to: stay.checkOut };
   return (
-    <Row testID="guest" style={styles.line}>
+    <Row testID="guest" style={styles.guest}>
       <Touchable
         style={styles.words}
         onPress={() =>

@@ -14,7 +14,10 @@ export function placeText(place, words) {
 /** The party, if it is known, and the nights that `leg` has. */
 export function partyAndNights({ stay, from, to }, { t, format }) {
   const count = partyOf(stay);
-  return [count > 0 && t("today.guests", { count }), format.nights(nightsBetween(from, to))]
+  return [
+    count > 0 && t("today.guests", { count }),
+    format.nights(nightsBetween(from, to)),
+  ]
     .filter(Boolean)
     .join(" · ");
 }

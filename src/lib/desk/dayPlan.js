@@ -87,7 +87,8 @@ export function dayPlan({ stays, rooms, day, ...clock }) {
     [...unitNames, undefined].map((name) => `${id} ${name}`),
   );
   const rank = (leg) => places.indexOf(`${leg.roomId} ${leg.unitNames[0]}`);
-  for (const legs of Object.values(plan)) legs.sort((a, b) => rank(a) - rank(b));
+  for (const legs of Object.values(plan))
+    legs.sort((a, b) => rank(a) - rank(b));
   const vacatedIn = groupBy(vacated, ({ roomId }) => roomId);
   const toClean = rooms
     .filter(({ id }) => vacatedIn[id])

@@ -55,6 +55,7 @@ export default {
     ReservationDetail: "Reservation",
     NewReservation: "New Reservation",
     EditReservation: "Edit Reservation",
+    Today: "Today",
     Calendar: "Calendar",
     Inbox: "Inbox",
     Paste: "Paste",

@@ -1,1 +1,37 @@
-export default {};
+export default {
+  today: "Today",
+  tomorrow: "Tomorrow",
+  copy: "Copy for cleaner",
+  incomplete: "This device does not have all of the day's stays yet.",
+  guests_one: "{{count}} guest",
+  guests_other: "{{count}} guests",
+  owes: "Owes {{amount}}",
+  turnover: "Guest arrives",
+  tile: {
+    arriving: "Arriving",
+    leaving: "Leaving",
+    staying: "Staying",
+    free: "Free",
+    toClean: "To clean",
+  },
+  part: {
+    arriving: "Arriving",
+    leaving: "Leaving",
+    staying: "Staying on",
+    free: "Free for the night",
+    toClean: "To clean",
+  },
+  none: {
+    arriving: "Nobody arrives.",
+    leaving: "Nobody leaves.",
+    staying: "Nobody stays on.",
+    free: "Every room is taken.",
+    toClean: "No room to clean.",
+  },
+  text: {
+    first: "Clean first, guests arrive from {{time}}",
+    later: "Clean, nobody arrives",
+    arriving: "Get ready for",
+    staying: "Staying on",
+  },
+};

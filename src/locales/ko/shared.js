@@ -51,6 +51,7 @@ export default {
     ReservationDetail: "예약 상세",
     NewReservation: "새 예약",
     EditReservation: "예약 수정",
+    Today: "오늘 현황",
     Calendar: "달력",
     Inbox: "확인할 일",
     Paste: "문자 붙여넣기",

@@ -1,1 +1,36 @@
-export default {};
+export default {
+  today: "오늘",
+  tomorrow: "내일",
+  copy: "청소 목록 복사",
+  incomplete: "이 기기에 아직 받지 못한 예약이 있을 수 있습니다.",
+  guests: "{{count}}명",
+  owes: "잔금 {{amount}}",
+  turnover: "당일 입실",
+  tile: {
+    arriving: "입실",
+    leaving: "퇴실",
+    staying: "연박",
+    free: "빈방",
+    toClean: "청소",
+  },
+  part: {
+    arriving: "입실",
+    leaving: "퇴실",
+    staying: "연박",
+    free: "빈방",
+    toClean: "청소할 방",
+  },
+  none: {
+    arriving: "입실하는 손님이 없습니다.",
+    leaving: "퇴실하는 손님이 없습니다.",
+    staying: "연박하는 손님이 없습니다.",
+    free: "빈방이 없습니다.",
+    toClean: "청소할 방이 없습니다.",
+  },
+  text: {
+    first: "먼저 청소 ({{time}}부터 입실)",
+    later: "청소 (당일 입실 없음)",
+    arriving: "입실 준비",
+    staying: "연박",
+  },
+};
