@@ -34,25 +34,28 @@ export default function Today() {
   const query = useDayPlan(day);
   const columns = only ? [[only]] : COLUMNS;
 
+  const copyButton = (
+    <Button
+      kind="onDark"
+      icon="content-copy"
+      label={t("today.copy")}
+      onPress={() =>
+        copyText(cleanersText(query.data, { day, property }, words))
+      }
+    />
+  );
+
   const show = (plan) => (
     <>
-      <Row wrap spread>
-        <Row gap="xs">
-          {["today", "tomorrow"].map((name, ahead) => (
-            <Chip
-              key={name}
-              label={t(`today.${name}`)}
-              selected={daysAhead === ahead}
-              onPress={() => setDaysAhead(ahead)}
-            />
-          ))}
-        </Row>
-        <Button
-          kind="secondary"
-          icon="content-copy"
-          label={t("today.copy")}
-          onPress={() => copyText(cleanersText(plan, { day, property }, words))}
-        />
+      <Row gap="xs">
+        {["today", "tomorrow"].map((name, ahead) => (
+          <Chip
+            key={name}
+            label={t(`today.${name}`)}
+            selected={daysAhead === ahead}
+            onPress={() => setDaysAhead(ahead)}
+          />
+        ))}
       </Row>
       {!plan.isComplete && (
         <Banner tone="warning" message={t("today.incomplete")} />
@@ -81,7 +84,11 @@ export default function Today() {
   );
 
   return (
-    <Screen title={t("screens.Today")} subtitle={format.day(day)}>
+    <Screen
+      title={t("screens.Today")}
+      subtitle={format.day(day)}
+      actions={query.data?.hasRooms && copyButton}
+    >
       <Page width={WIDTH} onRefresh={query.refetch}>
         <QueryState query={query}>
           {(plan) => (plan.hasRooms ? show(plan) : <NoRooms />)}

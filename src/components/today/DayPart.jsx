@@ -46,7 +46,7 @@ export default function DayPart({ part, plan, day, words }) {
       <Text variant="heading" style={styles.place}>
         {placeText(it, words)}
       </Text>
-      {it.isTurnover && <Pill tone="accent" label={t("today.turnover")} />}
+      {it.isTurnover && <Pill soft tone="accent" label={t("today.turnover")} />}
     </Row>
   );
   const freeRoom = (offer) => (

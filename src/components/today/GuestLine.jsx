@@ -1,8 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import { balanceOf } from "../../../rules/balance.js";
 import { partyAndNights, placeText } from "../../lib/desk/cleanersText";
-import { guestLabel } from "../../lib/desk/stayWords";
+import { useJustMoved } from "../../lib/desk/justMoved";
+import { guestLabel, STATUS_TONES } from "../../lib/desk/stayWords";
 import styles from "../../styles/today/DayPart.styles";
+import Pill from "../Pill";
 import FlagPills from "../reservations/FlagPills";
 import StatusButton from "../reservations/StatusButton";
 import Row from "../Row";
@@ -16,6 +18,7 @@ export default function GuestLine({ leg, due, words }) {
   const { t, format } = words;
   const navigation = useNavigation();
   const { stay } = leg;
+  const isJustMoved = Boolean(useJustMoved(stay.id));
   const balance = balanceOf(stay);
   const wholeStay = { stay, from: stay.checkIn, to: stay.checkOut };
   return (
@@ -37,12 +40,16 @@ export default function GuestLine({ leg, due, words }) {
         )}
         <FlagPills stay={stay} />
       </Touchable>
-      <StatusButton
-        stay={stay}
-        status={STATUS_BEFORE[due] === stay.status ? due : null}
-        words={words}
-        namesGuest
-      />
+      {stay.status === due && !isJustMoved ? (
+        <Pill tone={STATUS_TONES[due]} label={t(`status.${due}`)} />
+      ) : (
+        <StatusButton
+          stay={stay}
+          status={STATUS_BEFORE[due] === stay.status ? due : null}
+          words={words}
+          namesGuest
+        />
+      )}
     </Row>
   );
 }
