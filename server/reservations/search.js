@@ -15,7 +15,11 @@ export async function matching(db, propertyId, term) {
   return ({ eb, or, ref, val }) =>
     or([
       eb("search", "like", `%${term}%`),
-      eb(val(term), "like", ref("namePattern")),
+      eb("namePattern", "is not", null).and(
+        val(term),
+        "like",
+        ref("namePattern"),
+      ),
       ...(roomIds.length > 0 ? [eb("roomId", "in", roomIds)] : []),
       ...units.map((name) => eb("unitNames", "like", `%${name}%`)),
       ...[...roomIds, ...units].map((it) => eb("moves", "like", `%${it}%`)),
