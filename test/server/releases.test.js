@@ -232,3 +232,13 @@ test("format-3's taught layout, booking by hand and own list go on working", asy
     ],
   );
 });
+
+test("format-1's stays are found by their memo, and by the name behind a mask", async (t) => {
+  const { owner } = await openRelease(t, "format-1");
+  const found = async (q, field) =>
+    (await owner.get(`/reservations?q=${encodeURIComponent(q)}`)).items.map(
+      (stay) => stay[field],
+    );
+  assert.deepEqual(await found("늦은 도착", "memo"), ["늦은 도착"]);
+  assert.deepEqual(await found("박바다", "guestName"), ["박*다"]);
+});
