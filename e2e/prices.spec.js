@@ -5,7 +5,7 @@ import { card, roomChoice } from "./roomSteps.js";
 import { button, field, radio } from "./support/find.js";
 import { expect, test } from "./support/test.js";
 
-const MORE = "Weekend, season and extra-guest prices";
+const MORE = "Weekend, season and guest prices";
 
 /** A coming Monday that is the only public holiday from the Thursday before to the Wednesday after. */
 function holidayMonday() {
@@ -246,14 +246,14 @@ test("an added night costs today's price, unless the whole stay or the old total
     "Total for 3 nights ₩500,000",
   ]);
   await expect(radio(page, "As above, ₩500,000")).toBeChecked();
-  await radio(page, "All at today's prices, ₩600,000").click();
+  await radio(page, "Today's prices, ₩600,000").click();
   await pickCheckOut(page, day(5));
   await expect(field(page, "Amount")).toHaveValue("800,000");
   await pickCheckOut(page, day(3));
   await expect(field(page, "Amount")).toHaveValue("300,000");
   await pickCheckOut(page, day(4));
   await expect(field(page, "Amount")).toHaveValue("500,000");
-  await radio(page, "All at today's prices, ₩600,000").click();
+  await radio(page, "Today's prices, ₩600,000").click();
   await button(page, "Save").click();
   await expect
     .poll(saved)
@@ -321,7 +321,7 @@ test("of 20 rooms the free ones that fit come first, and a pick folds the rest a
     asSeen,
   );
   await expect(rooms.nth(2)).toHaveText(
-    "No. 104 Free · up to 2 guests · too small ₩200,000",
+    "No. 104 Free · only for 2 ₩200,000",
     asSeen,
   );
   await button(page, "Show 3 full rooms").click();

@@ -16,9 +16,11 @@ function vacancyText({ room, fullOn, doubtOn, left }, knowsVacancy, t) {
 }
 
 /** What the price is for: so many beds, or rooms for so many guests. */
-function sizeText({ room, units }, t) {
-  if (unitKind(room) === "bed") return t("rooms.bed.count", { count: units });
-  const guests = t("rooms.guestCount", { count: room.maxGuests * units });
+function sizeText({ room, units }, isTooSmall, t) {
+  if (unitKind(room) === "bed") return t("prices.rooms.beds", { count: units });
+  const guests = t(isTooSmall ? "prices.rooms.tooSmall" : "rooms.guestCount", {
+    count: room.maxGuests * units,
+  });
   return units > 1
     ? `${t("rooms.room.count", { count: units })}, ${guests}`
     : guests;
@@ -35,6 +37,7 @@ export default function RoomOption({
   const { room, fullThrough } = choice;
   const vacancy = vacancyOf(choice);
   const isFull = vacancy === "full";
+  const isTooSmall = !isFull && !fitsParty(choice, offer.party);
   const price = isPicked ? offer.price : choice.price;
   const ink = isPicked && styles.pickedText;
   const state = vacancyText(choice, offer.isComplete && offer.hasDates, t);
@@ -43,7 +46,7 @@ export default function RoomOption({
       t(`rooms.house.through.${fullThrough.kind}`, {
         room: fullThrough.roomName,
       })
-    : sizeText(choice, t);
+    : sizeText(choice, isTooSmall, t);
 
   return (
     <Touchable
@@ -61,12 +64,13 @@ export default function RoomOption({
             {state}
           </Text>
           {state && detail && " · "}
-          {detail}
-          {!isFull && !fitsParty(choice, offer.party) && (
-            <Text variant="label" tone="warning" style={ink}>
-              {` · ${t("prices.rooms.tooSmall")}`}
-            </Text>
-          )}
+          <Text
+            variant={isTooSmall ? "label" : "caption"}
+            tone={isTooSmall ? "warning" : undefined}
+            style={ink}
+          >
+            {detail}
+          </Text>
         </Text>
       </View>
       {price && !isFull && (

@@ -6,12 +6,14 @@ import { useFormat } from "../../lib/format";
 import { seasonsToBorrow } from "../../lib/rooms/seasons";
 import { pricesLine, seasonTitle } from "../../lib/rooms/words";
 import { useToday } from "../../lib/today";
+import styles from "../../styles/rooms/SeasonsField.styles";
 import Button from "../Button";
-import Chip from "../Chip";
 import FieldFrame from "../fields/FieldFrame";
+import Icon from "../Icon";
 import IconButton from "../IconButton";
 import Row from "../Row";
 import Text from "../Text";
+import Touchable from "../Touchable";
 import SeasonDialog from "./SeasonDialog";
 import ShadedRow from "./ShadedRow";
 
@@ -49,20 +51,20 @@ export default function SeasonsField({ field, rooms }) {
         </ShadedRow>
       ))}
       {offered.length > 0 && (
-        <>
-          <Text variant="caption">{t("rooms.seasons.borrow")}</Text>
-          <Row wrap gap={0}>
-            {offered.map((season) => (
-              <Chip
-                key={`${season.name} ${season.from} ${season.to}`}
-                icon="plus"
-                label={seasonTitle(season, format)}
-                onPress={() => setOpened(season)}
-              />
-            ))}
-          </Row>
-        </>
+        <Text variant="caption">{t("rooms.seasons.borrow")}</Text>
       )}
+      {offered.map((season) => (
+        <Touchable
+          key={seasonTitle(season, format)}
+          onPress={() => setOpened(season)}
+          style={styles.offer}
+        >
+          <Icon name="content-copy" size={16} />
+          <Text variant="label" style={styles.words}>
+            {seasonTitle(season, format)}
+          </Text>
+        </Touchable>
+      ))}
       <Button
         kind="secondary"
         icon="plus"

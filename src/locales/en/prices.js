@@ -3,7 +3,9 @@ export default {
     others: "Choose another room",
     full_one: "Show {{count}} full room",
     full_other: "Show {{count}} full rooms",
-    tooSmall: "too small",
+    tooSmall: "only for {{count}}",
+    beds_one: "price of {{count}} bed",
+    beds_other: "price of {{count}} beds",
   },
   line: {
     label: "How the price is made",
@@ -21,7 +23,7 @@ export default {
   choice: {
     label: "What to charge",
     computed: "As above, {{amount}}",
-    anew: "All at today's prices, {{amount}}",
+    anew: "Today's prices, {{amount}}",
     old: "The old total, {{amount}}",
   },
   balance: {

@@ -39,7 +39,7 @@ export default {
   more: "Whole house and unit numbers",
   moreNames: "Room or bed numbers",
   prices: {
-    more: "Weekend, season and extra-guest prices",
+    more: "Weekend, season and guest prices",
     agreedStay: "Stays that are already booked keep their price.",
     fridayPrice: "Friday night",
     saturdayPrice: "Saturday night",

@@ -2,7 +2,8 @@ export default {
   rooms: {
     others: "다른 객실 고르기",
     full: "마감된 객실 {{count}}개 보기",
-    tooSmall: "인원 초과",
+    tooSmall: "{{count}}명까지만",
+    beds: "침대 {{count}}개 요금",
   },
   line: {
     label: "요금 내역",
@@ -19,7 +20,7 @@ export default {
   choice: {
     label: "받을 금액",
     computed: "위 내역대로 {{amount}}",
-    anew: "모두 현재 요금으로 {{amount}}",
+    anew: "모두 현재 요금 {{amount}}",
     old: "기존 금액 그대로 {{amount}}",
   },
   balance: {

@@ -45,7 +45,7 @@ export default {
     holidayEve: "공휴일 전날은 토요일 요금입니다.",
     baseGuests: "기준 인원",
     extraGuestPrice: "1인 추가 요금",
-    guestsHint: "기준 인원을 넘으면 1박마다 받습니다. 아동도 포함됩니다.",
+    guestsHint: "기준을 넘는 인원(아동 포함)에 1박마다 받습니다.",
     short: {
       basePrice: "{{price}}",
       fridayPrice: "금 {{price}}",
