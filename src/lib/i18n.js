@@ -43,11 +43,16 @@ export async function chooseLanguage(language) {
 export const problemWords = ({ problem, limit }) =>
   i18n.t([`problems.${problem}`, "problems.invalid"], { replace: { limit } });
 
-/** Words for a failed call: by its code, else in the server's English. */
+/** Words for a failure, by its code. A `message` is English, so only the English words quote it. */
 export function errorText({ code, message, details = {} }) {
   if (details.problem) return problemWords(details);
-  const key = `errors.${code}`;
-  const options = { count: details.count, replace: { ...details, message } };
-  if (i18n.exists(key, options)) return i18n.t(key, options);
-  return code ? message : i18n.t("errors.unexpected", options);
+  // A form has put its own problem into words already.
+  if (code === "form") return message;
+  return i18n.t(
+    code ? [`errors.${code}`, "errors.unknown"] : "errors.unexpected",
+    {
+      count: details.count,
+      replace: { ...details, message },
+    },
+  );
 }

@@ -2,11 +2,14 @@ import { i18n } from "../i18n";
 
 const SYNC_COUNTS = ["created", "updated", "cancelled", "inbox"];
 
-/** Why a link, a feed or the mailbox failed. `fallback` is the server's English. */
-export const syncProblemText = (code, fallback = "") =>
-  i18n.t([`channels.syncProblems.${code}`, `errors.${code}`], {
-    defaultValue: fallback,
-  });
+/** Why a link, a feed or the mailbox failed. `message` is the server's English. */
+export const syncProblemText = (code, message = "") =>
+  i18n.t(
+    [`channels.syncProblems.${code}`, `errors.${code}`, "errors.unknown"],
+    {
+      replace: { message },
+    },
+  );
 
 /** What one sync did: "2 new · 1 cancelled". */
 export const syncChangesText = (sync) =>

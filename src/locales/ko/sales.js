@@ -117,7 +117,7 @@ export default {
   errors: {
     assistant_timeout: "AI 모델의 답이 너무 늦습니다.",
     assistant_failed:
-      "AI 모델이 답하지 않았습니다 ({{reason}}). 계속되면 서버의 ASSISTANT_URL, ASSISTANT_MODEL, ASSISTANT_KEY를 확인해 주세요.",
+      "AI 모델이 답하지 않았습니다. 계속되면 서버를 설치한 분께 AI 설정(ASSISTANT_URL) 확인을 요청하세요.",
     assistant_unreadable: "AI 모델의 답을 읽을 수 없습니다.",
     assistant_bad_discount:
       "AI 모델이 규칙에 맞지 않는 할인을 제안해 저장하지 않았습니다.",

@@ -103,11 +103,11 @@ export default {
     unreachable:
       "서버에 연결할 수 없습니다. 인터넷 연결을 확인하고 다시 시도해 주세요.",
     timeout: "서버 응답이 너무 늦습니다. 다시 시도해 주세요.",
-    unexpected: "문제가 생겼습니다: {{message}}",
-    bad_request: "서버가 요청을 읽지 못했습니다",
+    unexpected: "문제가 생겼습니다. 다시 시도해 주세요.",
+    bad_request: "보낸 내용을 처리하지 못했습니다. 다시 시도해 주세요.",
     invalid_input: "입력한 내용을 다시 확인해 주세요",
     not_found: "삭제되었거나 없는 항목입니다",
-    too_large: "서버가 받을 수 있는 크기를 넘었습니다",
+    too_large: "내용이 너무 많아 보낼 수 없습니다",
     server_error: "서버에 문제가 생겼습니다. 다시 시도해 주세요.",
     disk_full: "서버 저장 공간이 부족해 저장하지 못했습니다",
     desktop_not_built: "PC용 화면이 아직 준비되지 않았습니다",
@@ -116,8 +116,9 @@ export default {
     too_many_attempts:
       "여러 번 실패했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
     mail_not_set_up:
-      "서버에 메일 발송 설정이 없습니다. SMTP_URL과 MAIL_FROM을 설정해 주세요.",
-    mail_failed: "메일 서버가 발송을 받아 주지 않았습니다 ({{reason}})",
+      "아직 메일을 보낼 수 없습니다. 서버를 설치한 분께 메일 설정(SMTP_URL)을 요청하세요.",
+    mail_failed:
+      "메일을 보내지 못했습니다. 받는 주소가 맞다면 서버를 설치한 분께 메일 설정(SMTP_URL) 확인을 요청하세요.",
     room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
     room_full: "{{date, day}}에는 이 객실이 다 찼습니다",
     room_in_doubt: "{{date, day}}에는 채널에서 이미 팔렸을 수 있습니다",
@@ -127,7 +128,7 @@ export default {
     required: "꼭 입력해 주세요",
     invalid: "올바른 값이 아닙니다",
     not_a_number: "소수점 없이 숫자만 입력해 주세요",
-    not_a_choice: "다음 중에서 골라 주세요: {{limit}}",
+    not_a_choice: "목록에서 골라 주세요",
     too_short: "{{limit}}자 이상 입력해 주세요",
     too_long: "{{limit}}자까지 입력할 수 있습니다",
     too_small: "{{limit}} 이상으로 입력해 주세요",
