@@ -1,4 +1,5 @@
 import {
+  agreeTo,
   day,
   fillBooking,
   goOffline,
@@ -174,7 +175,7 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     await fillBooking(page, "Lim Harin", day(0), day(2));
     await field(page, "Memo").fill("Travels with a dog");
     await button(page, "Save").click();
-    await button(page, "Check in: Lim Harin").click();
+    await agreeTo(page, "Check in: Lim Harin", "Check in, pay later");
     await expect(rowOf(page, "Lim Harin")).toContainText("Checked in");
     await raiseDoubt(desk, 1, 3);
 

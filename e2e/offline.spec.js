@@ -1,5 +1,6 @@
 import { PASSWORD } from "../test/support/desk.js";
 import {
+  agreeTo,
   day,
   editMemo,
   expectAllSent,
@@ -87,7 +88,7 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     await goOffline(page);
     await bookOffline(page, "Bae Sion", day(0), day(1));
     await editMemo(page, "Bae Sion", "Barbecue at seven");
-    await button(page, "Check in: Bae Sion").click();
+    await agreeTo(page, "Check in: Bae Sion", "Check in, pay later");
     await expect(rowOf(page, "Bae Sion")).toContainText("Checked in");
 
     await page.reload();

@@ -89,7 +89,7 @@ test.describe("offline", { tag: "@phone-only" }, () => {
     await goOffline(page);
     await openDetail(page, "Ko Eunho");
     await moveTo(page, "Garden B");
-    await button(page, "Check in").click();
+    await agreeTo(page, "Check in", "Check in, pay later");
     await button(page, "Back").click();
     await owner.book(garden, day(1), day(2));
 

@@ -1,5 +1,6 @@
 import { startStandInChannel } from "../test/support/standInChannel.js";
 import {
+  agreeTo,
   day,
   fillBooking,
   openDetail,
@@ -98,7 +99,7 @@ test("tiles, search and links narrow the list, and a row checks its guest in", a
 
   await button(page, "Arrivals 1").click();
   await expect(rows(page)).toHaveText([/Arrives Today/]);
-  await button(page, "Check in: Arrives Today").click();
+  await agreeTo(page, "Check in: Arrives Today", "Check in, pay later");
   await expect(button(page, "In house 1")).toBeVisible();
 
   await page.getByRole("searchbox").fill("1155");

@@ -34,12 +34,18 @@ const statusesOf = async (owner) =>
     ]),
   );
 
-/** Booked two hours ago, so that they are in their places in the list and not under "Just added". */
+/** Paid, and booked two hours ago, so that they are in their places in the list and not under "Just added". */
 async function arrivals(server, owner, guests, from = 0, to = 2) {
   const room = await owner.addRoom({ units: 9 });
   const stays = [];
   for (const guestName of guests)
-    stays.push(await owner.book(room, day(from), day(to), { guestName }));
+    stays.push(
+      await owner.book(room, day(from), day(to), {
+        guestName,
+        amount: 90000,
+        paidAmount: 90000,
+      }),
+    );
   const earlier = new Date(Date.now() - 2 * 3600_000).toISOString();
   await server.app.db
     .updateTable("reservations")
@@ -176,4 +182,69 @@ test("Enter pressed again and again checks in once", async ({
     await page.keyboard.press("Enter", { delay: 300 });
   await expect(rowOf(page, "Bae Sion")).toContainText("Checked in");
   expect(await statusesOf(owner)).toEqual({ "Bae Sion": "checked_in" });
+});
+
+test.describe("with a balance", () => {
+  const owing = async (owner) =>
+    owner.book(await owner.addRoom(), day(-1), day(0), {
+      guestName: "Bae Sion",
+    });
+  const UNTOUCHED = [{ status: "confirmed", paidAmount: 0, version: 1 }];
+
+  /** Taps `target` four times a second from the moment that `reveal` shows it, by a clock that only this moves. */
+  async function drumOn(page, target, reveal) {
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 60_000);
+    await reveal();
+    const tap = await fingerOn(page, target);
+    for (let taps = 0; taps < 8; taps++) {
+      await tap();
+      await page.clock.runFor(250);
+    }
+    await page.clock.resume();
+  }
+
+  test("drumming on the question neither takes the money nor closes it", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await owing(owner);
+    await page.clock.install();
+    await open("reservations");
+    const tap = await fingerOn(page, button(page, "Check in: Bae Sion"));
+    await drumOn(page, button(dialog(page), "Cash"), () => tap(2));
+    await expect(button(dialog(page), "Cash")).toBeEnabled();
+    expect(await owner.stays()).toMatchObject(UNTOUCHED);
+  });
+
+  test("taps that go on after a question has closed do not take the balance behind it", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    const { id } = await owing(owner);
+    await page.clock.install();
+    await open(`reservations/${id}`);
+    await button(page, "Take a part").click();
+    await expect(button(dialog(page), "Cash")).toBeEnabled();
+    const tap = await fingerOn(page, button(dialog(page), "Cancel"));
+    await drumOn(page, button(page, "Cash"), tap);
+    await button(page, "Card").click();
+    await expect
+      .poll(() => owner.stays())
+      .toMatchObject([{ paymentMethod: "card", version: 2 }]);
+  });
+
+  test("Enter pressed again and again takes no money", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await owing(owner);
+    await open("reservations");
+    await button(page, "Check in: Bae Sion").focus();
+    for (let press = 0; press < 6; press++)
+      await page.keyboard.press("Enter", { delay: 700 });
+    expect(await owner.stays()).toMatchObject(UNTOUCHED);
+  });
 });

@@ -28,7 +28,7 @@ test("a check-in is undone from the toast, which waits while the pointer is on i
   });
   await page.clock.install();
   await open("reservations");
-  await button(page, "Check in: Ko Eunho").click();
+  await agreeTo(page, "Check in: Ko Eunho", "Check in, pay later");
   await expect(button(page, "Undo")).toBeVisible();
   await page.clock.fastForward(6000);
   await button(page, "Undo").hover();
@@ -109,7 +109,7 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
       guestName: "Ko Eunho",
     });
     await open("reservations");
-    await button(page, "Check in: Ko Eunho").click();
+    await agreeTo(page, "Check in: Ko Eunho", "Check in, pay later");
     await expect(button(page, "Undo")).toBeVisible();
     await owner.edit((await owner.stays())[0], { status: "checked_out" });
     await button(page, "Undo").click();

@@ -1,10 +1,17 @@
 import { useEffect, useId } from "react";
-import { openQuestion, openToast } from "../lib/feedback";
-import { createStore, useStore } from "../lib/store";
+import { layers, openQuestion, openToast } from "../lib/feedback";
+import { useStore } from "../lib/store";
+import BalanceQuestion from "./money/BalanceQuestion";
+import PaymentQuestion from "./money/PaymentQuestion";
+import RefundQuestion from "./money/RefundQuestion";
 import Question from "./Question";
 import Toast from "./Toast";
 
-const layers = createStore([]);
+const QUESTIONS = {
+  balance: BalanceQuestion,
+  payment: PaymentQuestion,
+  refund: RefundQuestion,
+};
 
 /**
  * Shows the question and the toast. A modal hides what lies outside it, and iOS
@@ -22,10 +29,11 @@ export default function FeedbackLayer({ inDialog }) {
   }, [id]);
 
   if (!isTop) return null;
+  const Asked = QUESTIONS[question?.kind] ?? Question;
   return (
     <>
       {toast && <Toast toast={toast} atTop={inDialog} />}
-      {question && <Question question={question} />}
+      {question && <Asked key={question.id} question={question} />}
     </>
   );
 }

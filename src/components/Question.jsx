@@ -1,29 +1,30 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "./Button";
 import DialogFrame from "./DialogFrame";
 import Explained from "./inbox/Explained";
+import TapShield from "./TapShield";
 import Text from "./Text";
 
-const DOUBLE_TAP_MS = 600;
-
-/** What `confirm` asks. One that `resistsDoubleTap` takes no answer from the tap after the one that opened it. */
-export default function Question({ question }) {
+/**
+ * What `confirm` asks. One that `resistsDoubleTap` takes no answer from the tap after the one that opened it.
+ * A kind of question adds its own part as `children(isEarly)`, and its own yes as `onAgree(value)`.
+ */
+export default function Question({
+  question,
+  onAgree = question.answer,
+  children,
+}) {
   const { t } = useTranslation();
   const { title, message, choices, confirmLabel, danger, answer } = question;
-  const [readyFor, setReadyFor] = useState(null);
-  const isEarly = question.resistsDoubleTap && readyFor !== question;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setReadyFor(question), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, [question]);
+  const [isEarly, setEarly] = useState(Boolean(question.resistsDoubleTap));
 
   return (
     <DialogFrame
       title={title}
       closeButton={false}
       onClose={() => answer(false)}
+      above={isEarly && <TapShield onGone={() => setEarly(false)} />}
       actions={
         <>
           <Button
@@ -31,24 +32,25 @@ export default function Question({ question }) {
             label={question.cancelLabel ?? t("common.cancel")}
             onPress={() => answer(false)}
           />
-          {!choices && (
+          {Boolean(confirmLabel) && (
             <Button
               kind={danger ? "danger" : "primary"}
               label={confirmLabel}
               disabled={isEarly}
-              onPress={() => answer(true)}
+              onPress={() => onAgree(true)}
             />
           )}
         </>
       }
     >
       {Boolean(message) && <Text>{message}</Text>}
+      {children?.(isEarly)}
       {choices?.map(({ value, means, ...button }) => (
-        <Explained key={value} means={means}>
+        <Explained key={button.label} means={means}>
           <Button
             {...button}
             disabled={isEarly}
-            onPress={() => answer(value)}
+            onPress={() => onAgree(value)}
           />
         </Explained>
       ))}

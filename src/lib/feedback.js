@@ -1,12 +1,24 @@
 import { errorText } from "./i18n";
-import { createStore } from "./store";
+import { createStore, useStore } from "./store";
 
 export const openQuestion = createStore(null);
 export const openToast = createStore(null);
+/** The ids of the app's `FeedbackLayer` and of each open dialog's, the topmost last. */
+export const layers = createStore([]);
+
+/** Differs whenever a dialog, a question or a toast has come or gone. */
+export const useCover = () =>
+  [
+    useStore(layers).length,
+    useStore(openQuestion)?.id,
+    useStore(openToast)?.text,
+  ].join();
+
+let questionsAsked = 0;
 
 /**
  * Asks in the app's own dialog. Resolves to false unless the user agrees: then to true,
- * or to the `value` of the one of its `choices` that was pressed.
+ * to the `value` of the one of its `choices` that was pressed, or to what its `kind` asks for.
  */
 export function confirm(question) {
   openQuestion.get()?.answer(false);
@@ -15,7 +27,7 @@ export function confirm(question) {
       openQuestion.set(null);
       resolve(agreed);
     };
-    openQuestion.set({ ...question, answer });
+    openQuestion.set({ ...question, id: ++questionsAsked, answer });
   });
 }
 

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 import Answer from "./Answer";
+import CancellingAnswer from "./CancellingAnswer";
 import DiscardAnswer from "./DiscardAnswer";
 import ItemCard from "./ItemCard";
 import ReportBox from "./ReportBox";
@@ -22,8 +23,9 @@ export default function AmbiguousItem({ item, channel }) {
       )}
       {item.stays.map((stay) => (
         <StayBox key={stay.id} stay={stay}>
-          <Answer
+          <CancellingAnswer
             item={item}
+            stays={isCancellation ? [stay] : []}
             action="join"
             question={
               isCancellation &&

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import Answer from "./Answer";
+import CancellingAnswer from "./CancellingAnswer";
 
 /** Cancels `stay`, or every stay of the item. A guest who has checked in cannot be cancelled. */
 export default function CancelAnswer({ item, stay, isNarrow, ...button }) {
@@ -14,8 +14,9 @@ export default function CancelAnswer({ item, stay, isNarrow, ...button }) {
     count,
   });
   return (
-    <Answer
+    <CancellingAnswer
       item={item}
+      stays={stays}
       action="cancel"
       fields={{ reservationId: stay?.id }}
       label={isNarrow ? t("inbox.cancel.short") : label}

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import Button from "../Button";
-import Answer from "./Answer";
+import CancellingAnswer from "./CancellingAnswer";
 import DiscardAnswer from "./DiscardAnswer";
 import Explained from "./Explained";
 import ItemCard from "./ItemCard";
@@ -54,8 +54,9 @@ export default function HeldItem({ item, channel }) {
           />
         </Explained>
       )}
-      <Answer
+      <CancellingAnswer
         item={item}
+        stays={apply === "applyCancellation" ? item.stays : []}
         action="apply"
         question={
           cancels && t("inbox.cancel.askReported", { returnObjects: true })

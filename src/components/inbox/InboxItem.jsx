@@ -11,6 +11,7 @@ import MissingItem from "./MissingItem";
 import OverbookedItem from "./OverbookedItem";
 import StillListedItem from "./StillListedItem";
 import UnmappedItem from "./UnmappedItem";
+import UnpaidItem from "./UnpaidItem";
 import UnreadableItem from "./UnreadableItem";
 
 const CARDS = {
@@ -23,6 +24,7 @@ const CARDS = {
   ambiguous: AmbiguousItem,
   still_listed: StillListedItem,
   closed_nights: ClosedNightsItem,
+  unpaid: UnpaidItem,
 };
 
 const CARDS_BY_REASON = {

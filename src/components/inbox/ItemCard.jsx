@@ -15,6 +15,7 @@ const TONES = {
   unmapped_room: "warning",
   unreadable: "warning",
   held: "warning",
+  unpaid: "warning",
 };
 
 /** What every Inbox item shares: whose it is, what happened and what that means. */

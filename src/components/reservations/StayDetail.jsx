@@ -3,6 +3,7 @@ import { useWords } from "../../lib/desk/useWords";
 import { useNotSaved } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
+import PaymentCard from "../money/PaymentCard";
 import NotSavedCard from "../offline/NotSavedCard";
 import Page from "../Page";
 import QueryState from "../QueryState";
@@ -32,6 +33,7 @@ export default function StayDetail({ id, onClose }) {
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />
+      <PaymentCard stay={stay} words={words} />
       {stay.source === "channel" && !stay.byHand && (
         <FeedActions stay={stay} words={words} />
       )}

@@ -1,6 +1,5 @@
-import { useEstimateDiscounts } from "../../lib/api/reservations";
 import { valueText } from "../../lib/desk/history";
-import { amountLabel, sourceLabel } from "../../lib/desk/stayWords";
+import { sourceLabel } from "../../lib/desk/stayWords";
 import { useProperty } from "../../lib/today";
 import Card from "../Card";
 import Text from "../Text";
@@ -11,16 +10,7 @@ import PlaceFacts from "./PlaceFacts";
 export default function StayFacts({ stay, words }) {
   const { t, format } = words;
   const { checkInTime, checkOutTime } = useProperty();
-  // Staff, and a discount since deleted, get no name.
-  const discount = useEstimateDiscounts().find(
-    ({ id }) => id === stay.discountId,
-  );
   const isFromChannel = stay.source === "channel";
-  const balance = stay.amount - stay.paidAmount;
-  const isOwed =
-    stay.paymentMethod !== "channel" &&
-    stay.status !== "cancelled" &&
-    balance > 0;
 
   const fact = (field, value, children) => (
     <Fact
@@ -38,56 +28,30 @@ export default function StayFacts({ stay, words }) {
   );
 
   return (
-    <>
-      <Card title={t("desk.detail.stay")}>
-        <PlaceFacts stay={stay} words={words} />
-        {fact("checkIn", `${format.day(stay.checkIn)} · ${checkInTime}`)}
-        {fact("checkOut", `${format.day(stay.checkOut)} · ${checkOutTime}`)}
-        {stay.releasedFrom &&
-          fact(
-            "releasedFrom",
-            t("desk.release.nights", { date: format.day(stay.releasedFrom) }),
-          )}
-        {fact("guestPhone", null, <CallButton stay={stay} words={words} />)}
-        {fact("adults")}
-        {fact("children")}
-        {fact("source", sourceLabel(stay, words))}
-        {stay.soldVia && fact("soldVia")}
-        {stay.externalId && fact("externalId")}
-        {stay.requests && fact("requests")}
-        {stay.memo !== "" && fact("memo")}
-        {isFromChannel && (
-          <Text variant="caption" muted>
-            {t(stay.byHand ? "desk.detail.byHand" : "desk.detail.locked", {
-              channel: sourceLabel(stay, words),
-            })}
-          </Text>
+    <Card title={t("desk.detail.stay")}>
+      <PlaceFacts stay={stay} words={words} />
+      {fact("checkIn", `${format.day(stay.checkIn)} · ${checkInTime}`)}
+      {fact("checkOut", `${format.day(stay.checkOut)} · ${checkOutTime}`)}
+      {stay.releasedFrom &&
+        fact(
+          "releasedFrom",
+          t("desk.release.nights", { date: format.day(stay.releasedFrom) }),
         )}
-      </Card>
-      <Card title={t("desk.detail.payment")}>
-        {fact("amount", amountLabel(stay, words))}
-        {stay.discountId &&
-          fact(
-            "discountId",
-            [discount?.name, t("desk.detail.discounted")]
-              .filter(Boolean)
-              .join(" · "),
-          )}
-        {fact("paidAmount")}
-        {isOwed && (
-          <Fact
-            label={t("desk.detail.owed")}
-            value={format.money(balance)}
-            tone="accent"
-          />
-        )}
-        {fact("paymentMethod")}
-        {stay.amountIsNet && (
-          <Text variant="caption" muted>
-            {t("desk.detail.netMeans")}
-          </Text>
-        )}
-      </Card>
-    </>
+      {fact("guestPhone", null, <CallButton stay={stay} words={words} />)}
+      {fact("adults")}
+      {fact("children")}
+      {fact("source", sourceLabel(stay, words))}
+      {stay.soldVia && fact("soldVia")}
+      {stay.externalId && fact("externalId")}
+      {stay.requests && fact("requests")}
+      {stay.memo !== "" && fact("memo")}
+      {isFromChannel && (
+        <Text variant="caption" muted>
+          {t(stay.byHand ? "desk.detail.byHand" : "desk.detail.locked", {
+            channel: sourceLabel(stay, words),
+          })}
+        </Text>
+      )}
+    </Card>
   );
 }

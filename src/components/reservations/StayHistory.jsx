@@ -35,7 +35,7 @@ export default function StayHistory({ events, query, words }) {
   };
 
   return (
-    <Card title={t("desk.detail.history")}>
+    <Card title={t("desk.detail.history")} label={t("desk.detail.history")}>
       {events ? events.map(told).reverse() : withoutEvents()}
     </Card>
   );

@@ -1,12 +1,15 @@
 import { addDays, laterOf } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
 import { useAction } from "../../lib/action";
+import { useStayRecord } from "../../lib/api/reservations";
+import { moneyUndone } from "../../lib/desk/payments";
 import { undoQuestion } from "../../lib/desk/statusQuestions";
 import { useRoomNights } from "../../lib/desk/useRoomNights";
 import { tellUndoRefusal, useUndo } from "../../lib/desk/useUndo";
 import { vacancyFor } from "../../lib/desk/vacancy";
 import { confirm } from "../../lib/feedback";
 import { statusBefore } from "../../lib/offline/overlay";
+import { useWrites } from "../../lib/offline/useWrites";
 import { isOnline } from "../../lib/online";
 import Button from "../Button";
 
@@ -21,6 +24,8 @@ function firstLostNight(stay, rooms, from) {
 export default function UndoButton({ stay, words }) {
   const { t, today } = words;
   const undo = useUndo(words);
+  const { data: record } = useStayRecord(stay.id, false);
+  const { waiting } = useWrites();
   const from = laterOf(stay.checkIn, today);
   const { rooms } = useRoomNights(
     from,
@@ -36,8 +41,10 @@ export default function UndoButton({ stay, words }) {
         words,
       );
     }
-    if (await confirm(undoQuestion(stay, statusBefore(stay), words)))
-      await undo(stay);
+    const unsent = waiting.filter((it) => it.reservationId === stay.id);
+    const money = moneyUndone(stay, unsent, record);
+    if (await confirm(undoQuestion(stay, statusBefore(stay), money, words)))
+      await undo(stay, money);
   });
 
   return (

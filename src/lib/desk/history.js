@@ -1,9 +1,20 @@
 // A reservation's history in words. `words` is `{ t, format, roomName, channelName }`.
+import { pick } from "es-toolkit";
 import { roomLabel } from "./stayWords.js";
 
-const MONEY_FIELDS = ["amount", "paidAmount"];
+const MONEY_FIELDS = ["amount", "paidAmount", "refundedAmount"];
 const PARTY_FIELDS = ["adults", "children"];
-const FLAGS = ["overbooked", "pending", "missing", "unitClash", "unitPinned"];
+// Told by whether they are set, since their values would say nothing.
+const FLAGS = [
+  "overbooked",
+  "pending",
+  "missing",
+  "unitClash",
+  "unitPinned",
+  "amountIsNet",
+  "discountId",
+  "channelId",
+];
 const TOLD_FIELDS = [
   "roomId",
   "units",
@@ -16,6 +27,7 @@ const TOLD_FIELDS = [
   "children",
   ...MONEY_FIELDS,
   "paymentMethod",
+  "payBy",
   "source",
   "externalId",
   "soldVia",
@@ -34,6 +46,7 @@ export function valueText(field, value, words) {
   switch (field) {
     case "checkIn":
     case "checkOut":
+    case "payBy":
       return format.day(value);
     case "roomId":
       return words.roomName(value) ?? t("desk.removedRoom");
@@ -53,7 +66,9 @@ export function valueText(field, value, words) {
 }
 
 function fieldSentence(field, { from, to }, words) {
-  const kind = isBlank(from) ? "set" : isBlank(to) ? "cleared" : "changed";
+  const isNone = (value) =>
+    isBlank(value) || (field === "refundedAmount" && value === 0);
+  const kind = isNone(from) ? "set" : isNone(to) ? "cleared" : "changed";
   return words.t(`desk.history.${kind}`, {
     field: words.t(`desk.field.${field}`),
     from: valueText(field, from, words),
@@ -111,11 +126,9 @@ export function changeSentences(changed, words) {
     ),
     ...(moves ? moveSentences(moves, words) : []),
     ...(releasedFrom ? [releaseSentence(releasedFrom, words)] : []),
-    ...[...FLAGS, "amountIsNet"]
-      .filter(isChanged)
-      .map((flag) =>
-        t(`desk.history.${flag}.${changed[flag].to ? "on" : "off"}`),
-      ),
+    ...FLAGS.filter(isChanged).map((flag) =>
+      t(`desk.history.${flag}.${changed[flag].to ? "on" : "off"}`),
+    ),
   ];
 }
 
@@ -134,6 +147,7 @@ function createdSentences(changed, words) {
   ];
   return [
     t("desk.history.created", { facts: facts.filter(Boolean).join(" · ") }),
+    ...changeSentences(pick(changed, ["paidAmount", "payBy"]), words),
   ];
 }
 
@@ -169,6 +183,11 @@ function noteSentence({ code, amount, currency, ...facts }, { t, format }) {
   });
 }
 
+function actorOf({ channelCode, actorName, actorId }, { t, channelName }) {
+  if (channelCode) return channelName(channelCode, actorName);
+  return actorName ?? t(`desk.history.by.${actorId}`);
+}
+
 /** One event of `GET /reservations/:id` as `{ who, when, sentences }`. */
 export function tellEvent(event, words) {
   const changed = JSON.parse(event.change);
@@ -176,7 +195,7 @@ export function tellEvent(event, words) {
   if (event.note) sentences.push(noteSentence(event.note, words));
   if (sentences.length === 0) sentences.push(words.t("desk.note.other"));
   return {
-    who: event.actorName ?? words.t(`desk.history.by.${event.actorId}`),
+    who: actorOf(event, words),
     when: words.format.instant(event.at),
     sentences,
   };

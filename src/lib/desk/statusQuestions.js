@@ -1,4 +1,5 @@
 // What is asked before a status move, a release or an undo. `words` is `useWords()`.
+import { balanceOf } from "../../../rules/balance.js";
 import {
   HOUR_MS,
   laterOf,
@@ -6,7 +7,8 @@ import {
   timestamp,
 } from "../../../rules/dates.js";
 import { canRelease } from "../../../rules/status.js";
-import { guestLabel, sourceLabel } from "./stayWords.js";
+import { askingRefund, moneySentences, refundableOf } from "./payments.js";
+import { guestLabel, legsLabel, sourceLabel } from "./stayWords.js";
 
 export const firstFreedNight = (stay, today) => laterOf(stay.checkIn, today);
 
@@ -15,11 +17,14 @@ const isJustChanged = (stay) =>
   Boolean(stay.lastWriteId) || stay.updatedAt > timestamp(-HOUR_MS);
 
 function topicOf(stay, status, today, isRepeat) {
+  const isOwing = balanceOf(stay) > 0;
   if (status === "checked_in") {
-    return stay.checkIn > today ? "earlyCheckIn" : isRepeat && "checkIn";
+    if (stay.checkIn > today) return "earlyCheckIn";
+    return isOwing ? "owingCheckIn" : isRepeat && "checkIn";
   }
   if (status === "checked_out") {
     if (stay.checkOut > today) return "earlyCheckOut";
+    if (isOwing) return "owingCheckOut";
     return (isRepeat || isJustChanged(stay)) && "checkOut";
   }
   if (status === "no_show") return "noShow";
@@ -29,6 +34,7 @@ function topicOf(stay, status, today, isRepeat) {
 const factsOf = (stay, words) => ({
   guest: guestLabel(stay, words),
   channel: sourceLabel(stay, words),
+  room: legsLabel(stay, words),
   dates: words.format.range(stay.checkIn, stay.checkOut),
 });
 
@@ -62,12 +68,12 @@ function releaseChoices(stay, status, words) {
   const { nights, means } = releaseWords(stay, words);
   return [
     {
-      value: "release",
+      value: { release: true },
       label: t(`desk.release.with.${status}`, { nights }),
       means,
     },
     {
-      value: "keep",
+      value: {},
       kind: "secondary",
       label: t(`desk.release.without.${status}`),
       means: t("desk.release.keepMeans"),
@@ -75,18 +81,26 @@ function releaseChoices(stay, status, words) {
   ];
 }
 
-/** For `confirm`, which answers "release" if the nights are to be freed; null for the day's routine. */
+/**
+ * All that there is to ask of a status move, as one question; null for the day's routine.
+ * `confirm` answers with what goes into the same write: a release, a payment or a refund.
+ */
 export function statusQuestion(stay, status, words, { isRepeat }) {
   const topic = topicOf(stay, status, words.today, isRepeat);
   if (!topic) return null;
   const question = questionOn(topic, stay, words);
-  return canRelease({ ...stay, status }, words.today)
-    ? { ...question, choices: releaseChoices(stay, status, words) }
-    : {
-        ...question,
-        confirmLabel: words.t(`desk.move.${status}`),
-        danger: ["cancelled", "no_show"].includes(status),
-      };
+  const after = { ...stay, status };
+  if (canRelease(after, words.today)) {
+    question.choices = releaseChoices(stay, status, words);
+  }
+  if (balanceOf(after) > 0) {
+    return { ...question, kind: "balance", stay, status, words };
+  }
+  if (question.choices) return question;
+  question.confirmLabel = words.t(`desk.move.${status}`);
+  question.danger = ["cancelled", "no_show"].includes(status);
+  const asksRefund = status === "cancelled" && refundableOf(stay) > 0;
+  return asksRefund ? askingRefund(question, stay, words) : question;
 }
 
 export function releaseQuestion(stay, words) {
@@ -97,14 +111,27 @@ export function releaseQuestion(stay, words) {
   };
 }
 
-export function undoQuestion(stay, backTo, words) {
+function undoneMoneySentences(stay, money, words) {
+  if (money !== undefined) {
+    return moneySentences(stay, { ...stay, ...money }, words, "willGoBack");
+  }
+  const mayHaveAny =
+    stay.status === "cancelled" ? stay.refundedAmount : refundableOf(stay);
+  return mayHaveAny > 0 ? [words.t("desk.money.mayGoBack")] : [];
+}
+
+/** `money` is what `moneyUndone` gives. */
+export function undoQuestion(stay, backTo, money, words) {
   const { t } = words;
   const takesNights = stay.status === "cancelled" || stay.releasedFrom;
+  const question = questionOn(takesNights ? "undoFreed" : "undo", stay, words, {
+    what: t(`desk.undo.what.${stay.status}`),
+    status: t(`status.${backTo}`),
+  });
+  const said = [question.message, ...undoneMoneySentences(stay, money, words)];
   return {
-    ...questionOn(takesNights ? "undoFreed" : "undo", stay, words, {
-      what: t(`desk.undo.what.${stay.status}`),
-      status: t(`status.${backTo}`),
-    }),
+    ...question,
+    message: said.join("\n\n"),
     confirmLabel: t("common.undo"),
   };
 }

@@ -1,7 +1,9 @@
+import { balanceOf } from "../../../rules/balance.js";
 import { confirm, toast, toastError } from "../feedback";
 import { editWrite } from "../offline/overlay";
 import { useWriter } from "../offline/useWrites";
 import { justMoved, whileMoving } from "./justMoved";
+import { moneyBefore, moneySentences } from "./payments";
 import { statusTaps } from "./secondTap";
 import { firstFreedNight, statusQuestion } from "./statusQuestions";
 import { guestLabel, savedText } from "./stayWords";
@@ -9,25 +11,29 @@ import { useUndo } from "./useUndo";
 
 /** Gives `(status, tapY) => promise`; `tapY` is where on the screen the button was tapped, if known. */
 export function useStatusMove(stay, words) {
-  const { t, today } = words;
+  const { t, format, today } = words;
   const { save } = useWriter();
   const undo = useUndo(words);
 
-  const writeOf = (status, releases) =>
-    releases
-      ? editWrite(
-          stay,
-          { status, release: true },
-          { releasedFrom: firstFreedNight(stay, today) },
-        )
-      : editWrite(stay, { status });
+  const writeOf = (edits) =>
+    editWrite(
+      stay,
+      edits,
+      edits.release && { releasedFrom: firstFreedNight(stay, today) },
+    );
 
-  function announce(saved, status, tapY) {
-    const done = t(`desk.moved.${status}`, { guest: guestLabel(stay, words) });
-    toast(savedText(saved, done, words), {
+  function announce(saved, edits, tapY) {
+    const owed = balanceOf(saved);
+    const done = [
+      t(`desk.moved.${edits.status}`, { guest: guestLabel(stay, words) }),
+      ...moneySentences(stay, saved, words),
+      owed > 0 && t("desk.money.stillOwed", { amount: format.money(owed) }),
+    ];
+    const money = moneyBefore(stay, edits);
+    toast(savedText(saved, done.filter(Boolean).join("\n"), words), {
       clearOf: tapY,
       isSaidOnce: true,
-      action: { label: t("common.undo"), onPress: () => undo(saved) },
+      action: { label: t("common.undo"), onPress: () => undo(saved, money) },
     });
   }
 
@@ -41,9 +47,10 @@ export function useStatusMove(stay, words) {
     const lastTapY = question ? undefined : tapY;
     statusTaps.noteMove(lastTapY);
     try {
-      const write = writeOf(status, answer === "release");
+      const edits = { status, ...(answer !== true && answer) };
+      const write = writeOf(edits);
       const saved = await whileMoving(stay.id, status, () => save(write));
-      announce(saved, status, lastTapY);
+      announce(saved, edits, lastTapY);
     } catch (error) {
       toastError(error);
     }

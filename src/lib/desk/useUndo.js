@@ -6,6 +6,7 @@ import { useWriter } from "../offline/useWrites";
 import { doubtSentence } from "./doubtWords";
 import { forgetMove } from "./justMoved";
 import { legOn } from "./moving";
+import { moneySentences } from "./payments";
 import { statusTaps } from "./secondTap";
 import { guestLabel, savedText, sourceLabel } from "./stayWords";
 
@@ -37,22 +38,31 @@ const mayUndoOver = ({ doubts }, words) =>
     resistsDoubleTap: true,
   });
 
-/** Gives `(stay) => promise`, which takes back the status that `stay` has, and says how that went. */
+/**
+ * Gives `(stay, money) => promise`, which takes back the status that `stay` has, and says how that went.
+ * `money` is the fields that the server will put back with it, which show so while the undo waits.
+ */
 export function useUndo(words) {
   const { save } = useWriter();
-  return async function undo(stay, fields) {
+  return async function undo(stay, money, fields) {
     try {
-      const saved = await save(undoWrite(stay, fields));
+      const write = undoWrite(stay, fields);
+      const preview = { ...write.preview, ...money };
+      const saved = await save({ ...write, preview });
       forgetMove(stay.id);
       statusTaps.forget();
-      const done = words.t(`desk.undo.done.${stay.status}`, {
-        guest: guestLabel(stay, words),
-      });
-      toast(savedText(saved, done, words));
+      const guest = guestLabel(stay, words);
+      const done = [
+        words.t(`desk.undo.done.${stay.status}`, { guest }),
+        ...moneySentences(stay, saved, words),
+      ];
+      // A plain success is gone too soon to read what became of the money.
+      const tone = done.length > 1 ? "info" : "success";
+      toast(savedText(saved, done.join("\n"), words), { tone });
     } catch (error) {
       if (error.code !== "room_in_doubt") tellUndoRefusal(error, stay, words);
       else if (await mayUndoOver(error.details, words))
-        await undo(stay, { despiteDoubt: true });
+        await undo(stay, money, { despiteDoubt: true });
     }
   };
 }

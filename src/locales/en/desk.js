@@ -1,11 +1,13 @@
-import calendar from "./deskCalendar";
-import form from "./deskForm";
-import list from "./deskList";
+import calendar from "./deskCalendar.js";
+import form from "./deskForm.js";
+import list from "./deskList.js";
+import money from "./deskMoney.js";
 
 export default {
   ...calendar,
   ...form,
   ...list,
+  money,
   none: "None",
   channel: "Channel",
   someChannel: "a channel",
@@ -38,7 +40,9 @@ export default {
     children: "Children",
     amount: "Amount",
     paidAmount: "Paid amount",
+    refundedAmount: "Refunded",
     paymentMethod: "Payment method",
+    payBy: "Pay by",
     discountId: "Discount",
     externalId: "Booking number",
     soldVia: "Sold through",
@@ -109,6 +113,14 @@ export default {
     checkOut: {
       title: "Check out {{guest}} now?",
       message: "Booked for {{dates}}. This asks in case of a second tap.",
+    },
+    owingCheckIn: {
+      title: "Check in {{guest}}",
+      message: "{{room}} · {{dates}}",
+    },
+    owingCheckOut: {
+      title: "Check out {{guest}}",
+      message: "{{room}} · {{dates}}",
     },
     earlyCheckIn: {
       title: "Check in before the arrival date?",
@@ -225,7 +237,7 @@ export default {
     meansFrom: "It goes back on sale from {{date}} on.",
     which: "Which one goes",
     amountStays:
-      "The amount stays as it is. To refund a part, change it with Edit.",
+      "The amount stays as it is. To refund a part, lower it with Edit, then record the refund.",
     done: "One dropped. The booking now has {{left}}.",
   },
   clash: {
@@ -239,7 +251,6 @@ export default {
     stay: "Stay",
     payment: "Payment",
     history: "History",
-    owed: "Still to pay",
     discounted: "Included in the amount",
     netMeans:
       "The channel gave this amount with its commission already taken off.",
@@ -325,6 +336,14 @@ export default {
       on: "The unit was chosen, and will not change by itself",
       off: "The unit is assigned automatically again",
     },
+    discountId: {
+      on: "A discount now applies",
+      off: "The discount no longer applies",
+    },
+    channelId: {
+      on: "Filed under the channel that sold it",
+      off: "No longer filed under a channel",
+    },
     movedWhole: "The whole stay moved from {{from}} to {{to}}",
     moveMade: "From {{date}} on: {{place}}",
     moveGone: "No longer moves to {{place}} on {{date}}",
@@ -356,6 +375,8 @@ export default {
     imported: "Imported from a file.",
   },
   errors: {
+    unknown: "{{message}}",
+    refund_over_paid: "The refund cannot be more than was paid",
     release_too_early:
       "Nights can be released only after a check-out or a no-show",
     not_movable: "A cancelled reservation cannot be moved",

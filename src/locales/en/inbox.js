@@ -9,6 +9,7 @@ export default {
     ambiguous: "Same booking?",
     still_listed: "Still listed",
     closed_nights: "Closed nights",
+    unpaid: "Not paid",
   },
   filter: "Kind of item",
   emptyTitle: "Nothing needs you",
@@ -40,6 +41,7 @@ export default {
     all: "Cancel all {{count}}",
     ask: "Cancel this booking ({{guest}})?",
     askMany: "Cancel all {{count}} bookings?",
+    next: "Next guest",
     askReported: {
       title: "Cancel this booking?",
       message: "Its nights go back on sale. The record is kept.",
@@ -89,6 +91,17 @@ export default {
     ownBlock: "No guest: it is my own block",
     ownBlockMeans:
       "If you closed these nights on the channel yourself. The stay that came in later leaves the list, and you can undo that.",
+  },
+  unpaid: {
+    title: "{{guest}} has not paid {{amount}}",
+    message: "It was due by {{date}}. The room stays booked until you decide.",
+    paid: "The money came in",
+    paidMeans: "Records all of it, or a deposit. The booking stands.",
+    extend: "Wait longer",
+    extendMeans: "Pick a new date. If that passes too, you are asked again.",
+    newDate: "New date to pay by",
+    extended: "Waiting for {{guest}} to pay by {{date}}",
+    cancelMeans: "The nights go back on sale, and the record is kept.",
   },
   missing: {
     title_one: "A booking is gone from the {{channel}} calendar",

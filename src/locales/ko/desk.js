@@ -1,11 +1,13 @@
-import calendar from "./deskCalendar";
-import form from "./deskForm";
-import list from "./deskList";
+import calendar from "./deskCalendar.js";
+import form from "./deskForm.js";
+import list from "./deskList.js";
+import money from "./deskMoney.js";
 
 export default {
   ...calendar,
   ...form,
   ...list,
+  money,
   none: "없음",
   channel: "채널",
   someChannel: "채널",
@@ -37,7 +39,9 @@ export default {
     children: "아동",
     amount: "금액",
     paidAmount: "받은 금액",
+    refundedAmount: "환불한 금액",
     paymentMethod: "결제 수단",
+    payBy: "입금 기한",
     discountId: "할인",
     externalId: "예약번호",
     soldVia: "판매처",
@@ -108,6 +112,14 @@ export default {
     checkOut: {
       title: "{{guest}} 손님을 지금 체크아웃할까요?",
       message: "{{dates}} 예약입니다. 두 번 눌렸을 수 있어 한 번 더 여쭙니다.",
+    },
+    owingCheckIn: {
+      title: "{{guest}} 체크인",
+      message: "{{room}} · {{dates}}",
+    },
+    owingCheckOut: {
+      title: "{{guest}} 체크아웃",
+      message: "{{room}} · {{dates}}",
     },
     earlyCheckIn: {
       title: "입실일 전인데 체크인할까요?",
@@ -225,7 +237,7 @@ export default {
     meansFrom: "뺀 자리는 {{date}}부터 다시 판매됩니다.",
     which: "뺄 번호",
     amountStays:
-      "금액은 그대로입니다. 일부를 돌려주려면 ‘수정’에서 금액을 바꿔 주세요.",
+      "금액은 그대로입니다. 일부를 돌려주려면 ‘수정’에서 금액을 낮춘 뒤 환불을 기록해 주세요.",
     done: "하나를 뺐습니다. 남은 예약: {{left}}",
   },
   clash: {
@@ -240,7 +252,6 @@ export default {
     stay: "예약 정보",
     payment: "결제",
     history: "변경 내역",
-    owed: "받을 금액",
     discounted: "금액에 반영됨",
     netMeans: "채널 수수료를 이미 뺀 금액입니다.",
     locked:
@@ -322,6 +333,11 @@ export default {
       on: "직접 배정해서 자동으로 바뀌지 않습니다",
       off: "자동 배정으로 바꿨습니다",
     },
+    discountId: { on: "할인을 적용했습니다", off: "할인이 빠졌습니다" },
+    channelId: {
+      on: "판매한 채널의 예약으로 옮겼습니다",
+      off: "채널 예약에서 뺐습니다",
+    },
     movedWhole: "전체 기간 이동: {{from}} → {{to}}",
     moveMade: "{{date}}부터: {{place}}",
     moveGone: "{{date}} 객실 이동 취소: {{place}}",
@@ -352,6 +368,8 @@ export default {
     imported: "파일에서 가져왔습니다.",
   },
   errors: {
+    unknown: "처리하지 못했습니다. 계속되면 앱을 업데이트해 주세요",
+    refund_over_paid: "받은 금액보다 많이 환불할 수는 없습니다",
     release_too_early:
       "체크아웃하거나 노쇼로 처리한 뒤에 다시 판매할 수 있습니다",
     not_movable: "취소된 예약은 옮길 수 없습니다",

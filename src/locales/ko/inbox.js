@@ -9,6 +9,7 @@ export default {
     ambiguous: "같은 예약?",
     still_listed: "취소 확인",
     closed_nights: "막힌 날짜",
+    unpaid: "미입금",
   },
   filter: "종류",
   emptyTitle: "확인할 일이 없습니다",
@@ -36,6 +37,7 @@ export default {
     all: "{{count}}건 모두 취소",
     ask: "이 예약({{guest}})을 취소할까요?",
     askMany: "예약 {{count}}건을 모두 취소할까요?",
+    next: "다음 손님",
     askReported: {
       title: "이 예약을 취소할까요?",
       message: "그 날짜는 다시 판매됩니다. 기록은 남습니다.",
@@ -85,6 +87,18 @@ export default {
     ownBlock: "손님이 아니라 제가 막은 날짜예요",
     ownBlockMeans:
       "채널에서 직접 막으신 날짜일 때 고르세요. 나중에 들어온 예약을 목록에서 빼며, 되돌릴 수 있습니다.",
+  },
+  unpaid: {
+    title: "{{guest}} 손님, {{amount}} 미입금",
+    message:
+      "{{date}}까지 입금하기로 한 예약입니다. 정하실 때까지 객실은 잡아 둡니다.",
+    paid: "입금됐어요",
+    paidMeans: "전액이든 예약금이든 받은 만큼 기록하고, 예약은 그대로 둡니다.",
+    extend: "더 기다리기",
+    extendMeans: "입금 기한을 새로 정합니다. 그날도 지나면 다시 알려 드립니다.",
+    newDate: "새 입금 기한",
+    extended: "{{guest}} 손님의 입금을 {{date}}까지 기다립니다",
+    cancelMeans: "그 날짜는 다시 판매되고 기록은 남습니다.",
   },
   missing: {
     title: "{{channel}} 달력에서 예약 {{count}}건이 사라졌습니다",

@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { Pressable, StyleSheet } from "react-native";
+
+const DOUBLE_TAP_MS = 600;
+// Quicker than anyone who sees that a tap did nothing and tries again.
+const DRUMMING_MS = 400;
+
+/**
+ * Lies over what has just appeared under a finger, and takes the rest of a double tap,
+ * however long the drumming goes on. Then it goes, and calls `onGone`.
+ */
+export default function TapShield({ onGone }) {
+  const [isNew, setNew] = useState(true);
+  const [taps, setTaps] = useState(0);
+  const isGone = !isNew && taps === 0;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setNew(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  useEffect(() => {
+    if (taps === 0) return;
+    const timer = setTimeout(() => setTaps(0), DRUMMING_MS);
+    return () => clearTimeout(timer);
+  }, [taps]);
+
+  const announce = useEffectEvent(() => onGone?.());
+  useEffect(() => {
+    if (isGone) announce();
+  }, [isGone]);
+
+  if (isGone) return null;
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      onPress={() => setTaps(taps + 1)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}

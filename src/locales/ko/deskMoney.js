@@ -1,0 +1,48 @@
+export default {
+  owed: "받을 금액",
+  surplus: "더 받은 금액",
+  paid: "완납",
+  due: "{{date}}까지",
+  passed: "{{date}} · 기한 지남",
+  partPaid: "{{amount}} 중 {{paid}} 받음",
+  nothingPaid: "아직 받은 돈이 없습니다",
+  stillOwed: "받을 금액 {{amount}}",
+  channelCollects:
+    "채널에서 결제하는 예약이라 손님께 받을 돈은 없습니다. 현장에서 받는 예약이면 ‘수정’에서 결제 수단을 바꿔 주세요.",
+  takeWith: { checked_in: "받고 체크인", checked_out: "받고 체크아웃" },
+  leaveOwing: {
+    checked_in: "체크인만 하고 나중에 받기",
+    checked_out: "체크아웃만 하고 나중에 받기",
+  },
+  takeNow: "지금 받으시나요?",
+  notNow: "나중에",
+  take: "{{amount}} 받기",
+  takePart: "일부만 받기",
+  paymentFrom: "{{guest}} 결제 기록",
+  received: "이번에 받은 금액",
+  recordAs: "결제 수단을 누르면 기록됩니다",
+  notASum: "금액을 0보다 큰 숫자로 입력해 주세요",
+  overBalance: "받을 금액({{most}})보다 많습니다",
+  refund: "환불 기록",
+  correctRefund: "환불 금액 고치기",
+  askRefund: "{{guest}} 손님께 받은 {{paid}} 중 얼마를 환불하셨나요?",
+  share: { all: "전액 환불", nothing: "환불 안 함", part: "일부 환불" },
+  chooseRefund: "하나를 골라 주세요. 나중에 고칠 수 있습니다",
+  refundedInAll: "환불한 금액 (합계)",
+  overPaid: "받은 금액({{most}})보다 많습니다",
+  owedAgain:
+    "환불한 만큼 다시 받을 금액으로 표시됩니다. 받지 않을 돈이면 ‘수정’에서 금액도 낮춰 주세요.",
+  recorded: {
+    paidAmount: "{{amount}} 받음 · {{method}}",
+    refundedAmount: "{{amount}} 환불을 기록했습니다",
+  },
+  takenBack: {
+    paidAmount: "{{amount}} 결제 기록을 지웠습니다",
+    refundedAmount: "{{amount}} 환불 기록을 지웠습니다",
+  },
+  willGoBack: {
+    paidAmount: "그때 함께 남긴 {{amount}} 결제 기록도 지워집니다.",
+    refundedAmount: "그때 함께 남긴 {{amount}} 환불 기록도 지워집니다.",
+  },
+  mayGoBack: "그때 함께 남긴 결제나 환불 기록이 있으면 그것도 지워집니다.",
+};
