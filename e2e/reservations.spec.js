@@ -257,13 +257,13 @@ for (const timezoneId of [
       await expect(button(page, "Arrivals 1")).toBeVisible();
       await expect(button(page, "Today, Sat, Mar 27, 1 arrival")).toBeVisible();
       await expect(rowOf(page, "Lena Vogt")).toContainText(
-        "Mar 27 – Mar 28 · 1 night",
+        "Sat Mar 27 – Sun 28",
       );
 
       await fillBooking(page, "Theo Park", "2032-03-28", "2032-03-29");
       await button(page, "Save").click();
       await expect(rowOf(page, "Theo Park")).toContainText(
-        "Mar 28 – Mar 29 · 1 night",
+        "Sun Mar 28 – Mon 29",
       );
       await goTo(page, "Calendar");
       await expect(

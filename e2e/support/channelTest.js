@@ -5,9 +5,12 @@ import { openChannelDesk } from "../../test/support/channelDesk.js";
 import { test as base, openAs } from "./test.js";
 
 export const test = base.extend({
+  /** The instant at which the desk's clock stands, if not two hours back. */
+  deskTime: [undefined, { option: true }],
+
   // Its clock stands two hours back until a screen opens, for what is asked only after a wait.
-  async desk({ page, server }, use) {
-    const now = Date.now() - 2 * HOUR_MS;
+  async desk({ page, server, deskTime }, use) {
+    const now = deskTime ?? Date.now() - 2 * HOUR_MS;
     const desk = await openChannelDesk({ after: server.after, mock }, { now });
     const url = await desk.app.listen({ port: 0, host: "127.0.0.1" });
     await use({

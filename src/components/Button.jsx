@@ -25,9 +25,11 @@ const KINDS = {
   },
 };
 
+/** In a list, `size` is "narrow", or also "low". Such a button keeps its width: an icon takes the label's place. */
 export default function Button({
   label,
   kind = "primary",
+  size,
   onPress,
   loading,
   disabled,
@@ -37,6 +39,7 @@ export default function Button({
   ...props
 }) {
   const online = useOnline();
+  const hasIcon = Boolean(props.icon || loading);
   return (
     <PaperButton
       {...KINDS[kind]}
@@ -47,11 +50,20 @@ export default function Button({
       // Still enabled while it loads, so that it keeps the keyboard's focus.
       onPress={() => loading || onPress()}
       maxFontSizeMultiplier={1.5}
-      style={[styles.button, kind === "secondary" && styles.outlined, style]}
-      contentStyle={styles.content}
-      labelStyle={[styles.label, (props.icon || loading) && styles.besideIcon]}
+      style={[
+        styles.button,
+        kind === "secondary" && styles.outlined,
+        size && styles.small,
+        style,
+      ]}
+      contentStyle={size === "low" ? styles.lowContent : styles.content}
+      labelStyle={
+        size
+          ? [styles.label, styles.smallLabel, hasIcon && styles.iconAlone]
+          : [styles.label, hasIcon && styles.besideIcon]
+      }
     >
-      {label}
+      {size && hasIcon ? "" : label}
     </PaperButton>
   );
 }

@@ -1,16 +1,21 @@
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import styles from "../styles/Fab.styles";
-import { colors, space } from "../styles/theme";
+import { colors } from "../styles/theme";
 import IconButton from "./IconButton";
 
-export default function Fab({ icon = "plus", style, ...props }) {
+/** The "+" floats in a strip of its own below the list, so that no row scrolls under it. `children` stand beside it. */
+export default function Fab({ children, ...props }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <IconButton
-      {...props}
-      icon={icon}
-      color={colors.navy}
-      style={[styles.fab, { bottom: bottom + space.lg }, style]}
-    />
+    <View style={[styles.dock, { paddingBottom: bottom }]}>
+      <View style={styles.beside}>{children}</View>
+      <IconButton
+        {...props}
+        icon="plus"
+        color={colors.navy}
+        style={styles.fab}
+      />
+    </View>
   );
 }

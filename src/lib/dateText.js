@@ -12,6 +12,7 @@ const STYLES = {
   shortDayWithYear: { year: "numeric", month: "short", day: "numeric" },
   month: { year: "numeric", month: "long" },
   monthName: { month: "long" },
+  shortMonth: { month: "short" },
   weekday: { weekday: "short" },
   time: { hour: "2-digit", minute: "2-digit", hourCycle: "h23" },
 };

@@ -32,13 +32,22 @@ export const weekdayName = (weekday, language) =>
 /** Formatters for one language and property. A date in another year than `today` names its year. */
 export function createFormat(language, { currency, timeZone }, today) {
   const t = i18n.getFixedT(language);
-  const dated = (style) => (date) => {
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatDate(date, language, isThisYear ? style : `${style}WithYear`);
-  };
+  const isThisYear = (date) => date.slice(0, 4) === today.slice(0, 4);
+  const dated = (style) => (date) =>
+    formatDate(date, language, isThisYear(date) ? style : `${style}WithYear`);
   const day = dated("day");
   const shortDay = dated("shortDay");
   const number = (value) => formatNumber(value, language);
+  const brief = (date, style) => {
+    const [year, month, dayOfMonth] = date.split("-").map(Number);
+    return t(`desk.brief.${style}`, {
+      year,
+      month,
+      monthName: formatDate(date, language, "shortMonth"),
+      day: dayOfMonth,
+      weekday: formatDate(date, language, "weekday"),
+    }).replaceAll(" ", "\u00a0");
+  };
   const nights = (count) => t("common.nights", { count });
 
   return {
@@ -46,6 +55,13 @@ export function createFormat(language, { currency, timeZone }, today) {
     shortDay,
     number,
     nights,
+    briefDay: (date) => brief(date, "day"),
+    /** As short as a row needs it: the end leaves out the year, and the month too if it is the same. */
+    briefRange(from, to) {
+      const start = isThisYear(from) ? "day" : "withYear";
+      const end = from.slice(0, 7) === to.slice(0, 7) ? "inMonth" : "day";
+      return `${brief(from, start)}\u00a0– ${brief(to, end)}`;
+    },
     range: (from, to) => `${day(from)} – ${day(to)}`,
     /** Nights as a channel's calendar has them: the first to the last, without the check-out day. */
     firstToLast: (from, to) =>

@@ -5,82 +5,85 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button";
 import Fab from "../components/Fab";
 import IconButton from "../components/IconButton";
-import NotSavedCard from "../components/offline/NotSavedCard";
-import DateStrip from "../components/reservations/DateStrip";
-import DeskTiles from "../components/reservations/DeskTiles";
-import DoubtCount from "../components/reservations/DoubtCount";
-import FilterChips from "../components/reservations/FilterChips";
-import OpenElsewhere from "../components/reservations/OpenElsewhere";
-import SearchBox from "../components/reservations/SearchBox";
+import ListHead from "../components/reservations/ListHead";
 import StayDetail from "../components/reservations/StayDetail";
 import StayList from "../components/reservations/StayList";
 import Screen from "../components/Screen";
 import { useSeenOnOpening } from "../lib/alerts/unseen";
-import { filterFromParams } from "../lib/desk/stayFilter";
+import { filterFromParams, NO_FILTER, pickedDay } from "../lib/desk/stayFilter";
 import { useFormat } from "../lib/format";
-import { useNotSaved } from "../lib/offline/useWrites";
 import { useToday } from "../lib/today";
-import styles, { DETAIL_BESIDE_FROM } from "../styles/Reservations.styles";
-
-const NO_DATES = { from: undefined, to: undefined, tile: undefined };
-const NO_FILTER = { ...NO_DATES, channel: undefined, status: undefined };
+import styles, {
+  DETAIL_BESIDE_FROM,
+  rowLayout,
+} from "../styles/Reservations.styles";
 
 export default function Reservations({ navigation, route }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const queryClient = useQueryClient();
-  const notSaved = useNotSaved();
-  const hasPane = useWindowDimensions().width >= DETAIL_BESIDE_FROM;
+  const dimensions = useWindowDimensions();
+  const isDesktop = dimensions.width >= DETAIL_BESIDE_FROM;
   const [search, setSearch] = useState("");
   const [openId, setOpenId] = useState(null);
   useSeenOnOpening(openId);
 
   // Filters live in the address, so that other screens can link to them. A guest's name does not.
-  const { from, to, channel, status, tile } = filterFromParams(route.params);
+  const { from, to, channel, status, tile, unpaid } = filterFromParams(
+    route.params,
+  );
   const q = search.trim();
   const filter = useMemo(
-    () => ({ from, to, channel, status, tile, q }),
-    [from, to, channel, status, tile, q],
+    () => ({ from, to, channel, status, tile, unpaid, q }),
+    [from, to, channel, status, tile, unpaid, q],
   );
 
   const open = useCallback(
     (id) =>
-      hasPane
+      isDesktop
         ? setOpenId(id)
         : navigation.navigate("ReservationDetail", { id }),
-    [hasPane, navigation],
+    [isDesktop, navigation],
   );
-  const pickDate = useCallback(
-    (date) => navigation.setParams({ ...NO_DATES, from: date, to: date }),
+  const change = useCallback(
+    (params) => navigation.setParams(params),
     [navigation],
   );
   function show(params) {
     setSearch("");
-    navigation.setParams({ ...NO_FILTER, ...params });
+    change({ ...NO_FILTER, ...params });
   }
+  const shownId = isDesktop ? openId : null;
+  const layout = rowLayout(dimensions, Boolean(shownId));
 
-  const header = (
+  const picked = pickedDay(filter);
+  const comingDay = picked >= today ? picked : undefined;
+  const night = comingDay ?? today;
+  const add = {
+    label: t("screens.NewReservation"),
+    onPress: () =>
+      navigation.navigate(
+        "NewReservation",
+        comingDay && { checkIn: comingDay },
+      ),
+  };
+  const ways = (
     <>
-      {notSaved.map((entry) => (
-        <NotSavedCard key={entry.id} entry={entry} />
-      ))}
-      <SearchBox value={search} onChange={setSearch} />
-      <View style={q ? styles.hidden : styles.days}>
-        <DeskTiles
-          selected={tile}
-          onSelect={(name) =>
-            navigation.setParams({ ...NO_FILTER, tile: name })
-          }
-        />
-        <OpenElsewhere />
-        <DoubtCount />
-        <DateStrip from={from} to={to} onPick={pickDate} />
-      </View>
-      <FilterChips
-        channel={channel}
-        status={status}
-        onChange={(params) => navigation.setParams(params)}
+      <Button
+        kind={isDesktop ? "onDark" : "secondary"}
+        label={t("screens.Today")}
+        onPress={() => navigation.navigate("Today")}
+      />
+      <Button
+        kind={isDesktop ? "onDark" : "secondary"}
+        icon="bed-outline"
+        label={
+          night === today
+            ? t("desk.list.freeTonight")
+            : t("desk.list.freeOn", { date: format.briefDay(night) })
+        }
+        onPress={() => navigation.navigate("Calendar", { date: night })}
       />
     </>
   );
@@ -97,15 +100,16 @@ export default function Reservations({ navigation, route }) {
           onPress={() => queryClient.invalidateQueries()}
         />
       )}
+      {isDesktop && ways}
       <Button
         kind="onDark"
         icon="content-paste"
         label={t("screens.Paste")}
         onPress={() => navigation.navigate("Paste")}
       />
+      {isDesktop && <Button kind="accent" icon="plus" {...add} />}
     </>
   );
-  const shownId = hasPane ? openId : null;
 
   return (
     <Screen
@@ -117,20 +121,21 @@ export default function Reservations({ navigation, route }) {
         <View style={styles.list}>
           <StayList
             filter={filter}
-            header={header}
+            layout={layout}
+            header={
+              <ListHead
+                filter={filter}
+                onChange={change}
+                search={search}
+                onSearch={setSearch}
+                isNarrow={layout === "stacked"}
+              />
+            }
             openId={shownId}
             onOpen={open}
             onShow={show}
           />
-          <Fab
-            label={t("screens.NewReservation")}
-            onPress={() =>
-              navigation.navigate(
-                "NewReservation",
-                from === to && from >= today ? { checkIn: from } : undefined,
-              )
-            }
-          />
+          {!isDesktop && <Fab {...add}>{ways}</Fab>}
         </View>
         {shownId && (
           <View

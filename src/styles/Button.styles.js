@@ -7,4 +7,8 @@ export default StyleSheet.create({
   content: { minHeight: TOUCH },
   label: { fontSize: 14, fontWeight: "800", marginHorizontal: space.lg },
   besideIcon: { marginLeft: 22 },
+  small: { minWidth: 80, borderRadius: radius.sm },
+  lowContent: { minHeight: 30 },
+  smallLabel: { fontSize: 13, marginHorizontal: 6, marginVertical: 0 },
+  iconAlone: { marginLeft: space.xxl, marginRight: 0 },
 });

@@ -11,5 +11,6 @@ export default StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radius.pill,
   },
+  small: { paddingVertical: 1, paddingHorizontal: space.sm },
   label: { fontSize: 12, lineHeight: 16, fontWeight: "800" },
 });

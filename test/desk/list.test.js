@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
-import { addDays, timestamp } from "../../rules/dates.js";
-import { justAdded, listRows } from "../../src/lib/desk/listRows.js";
+import { addDays, HOUR_MS, timestamp } from "../../rules/dates.js";
+import { listRows } from "../../src/lib/desk/listRows.js";
+import { memoMatcher } from "../../src/lib/desk/memoMatch.js";
 import {
   filterFromParams,
   filterStays,
@@ -18,6 +19,7 @@ import {
 import { openDesk } from "../support/desk.js";
 
 const TODAY = "2031-05-09";
+const CLOCK = { today: TODAY, timeZone: "Asia/Seoul" };
 const day = (offset) => addDays(TODAY, offset);
 const idsOf = (stays) => stays.map(({ id }) => id);
 const queryText = (query) =>
@@ -34,6 +36,9 @@ test("the device filters and sorts as the server does", async (t) => {
       {
         guestName: ["윤서아", "Ana López", "남궁 현"][n % 3],
         guestPhone: `+82 10-55${n % 4}0-8812`,
+        ...[{ paymentMethod: "channel" }, { amount: 9000, paidAmount: 9000 }][
+          n % 5
+        ],
       },
     );
     if (n % 4 === 0) await owner.edit(stay, { status: "cancelled" });
@@ -45,6 +50,7 @@ test("the device filters and sorts as the server does", async (t) => {
     to: optional(TODAY, day(3)),
     channel: optional("direct", "elsewhere"),
     status: optional("confirmed", "cancelled"),
+    unpaid: optional(true),
     q: optional(
       undefined,
       "서아".normalize("NFD"),
@@ -56,20 +62,38 @@ test("the device filters and sorts as the server does", async (t) => {
   });
   const property = fc.asyncProperty(filters, async (filter) => {
     const served = await owner.stays(queryText(queryOf(filter, TODAY)));
-    assert.deepEqual(idsOf(filterStays(all, filter, TODAY)), idsOf(served));
+    assert.deepEqual(idsOf(filterStays(all, filter, CLOCK)), idsOf(served));
   });
   await fc.assert(property, { seed: 3, numRuns: 150 });
 });
 
+const stay = (id, start, end, status = "confirmed", more) => ({
+  id,
+  checkIn: day(start),
+  checkOut: day(end),
+  status,
+  createdAt: timestamp(-2 * HOUR_MS),
+  ...more,
+});
+
+const keysOf = (stays, filter, saved) =>
+  listRows(filterStays(stays, filter, CLOCK), {
+    filter,
+    today: TODAY,
+    saved,
+  }).map(({ key }) => key);
+
 test("each tile finds its own stays", () => {
-  const stay = (id, start, end, status, more) => ({
-    id,
-    checkIn: day(start),
-    checkOut: day(end),
-    status,
-    ...more,
+  const leftAt = (offset, time) => ({
+    updatedAt: `${day(offset)}T${time}+09:00`,
   });
   const stays = [
+    stay("leftEarly", -1, 2, "checked_out", leftAt(0, "07:10")),
+    stay("leftAndFreed", -1, 3, "checked_out", {
+      ...leftAt(0, "09:00"),
+      releasedFrom: TODAY,
+    }),
+    stay("leftYesterday", -3, 0, "checked_out", leftAt(-1, "23:50")),
     stay("comes", 0, 1, "confirmed"),
     stay("calledOff", 0, 1, "cancelled"),
     stay("leaves", -2, 0, "checked_in"),
@@ -77,9 +101,13 @@ test("each tile finds its own stays", () => {
     stay("overstays", -5, -1, "checked_in"),
     stay("clashes", 90, 92, "confirmed", { overbooked: true }),
   ];
-  const found = (tile) => idsOf(filterStays(stays, { tile }, TODAY));
+  const found = (tile) => idsOf(filterStays(stays, { tile }, CLOCK));
   assert.deepEqual(found("arrivals"), ["comes"]);
-  assert.deepEqual(found("departures"), ["leaves"]);
+  assert.deepEqual(found("departures"), [
+    "leaves",
+    "leftAndFreed",
+    "leftEarly",
+  ]);
   assert.deepEqual(found("inHouse"), ["overstays", "leaves"]);
   assert.deepEqual(found("attention"), ["clashes"]);
 });
@@ -90,34 +118,109 @@ test("a link's unusable parameters are left out", () => {
     to: TODAY,
     status: "paid",
     tile: "constructor",
+    unpaid: "false",
   });
   assert.deepEqual(Object.values(filter).filter(Boolean), [TODAY]);
 });
 
-test("what just came in leads the list once, then today's arrivals", () => {
-  const old = timestamp(-2 * 60 * 60 * 1000);
+test("today's guests come before whatever just came in, and after only the booking saved here", () => {
+  const now = { createdAt: timestamp() };
   const stays = [
-    { id: "staying", checkIn: day(-1), createdAt: old },
-    { id: "arriving", checkIn: TODAY, createdAt: old },
-    { id: "unsent", checkIn: day(2) },
-    { id: "later", checkIn: day(2), createdAt: old },
-    { id: "new", checkIn: day(200), createdAt: timestamp() },
+    stay("staying", -1, 1),
+    stay("arriving", 0, 1, "confirmed", now),
+    stay("unsent", 2, 3, "confirmed", { createdAt: undefined }),
+    stay("later", 2, 3),
+    stay("synced", 200, 201, "confirmed", now),
   ];
-  const rows = listRows(stays, { day: TODAY, pinned: justAdded(stays) });
-  assert.deepEqual(
-    rows.map(({ key }) => key),
-    [
-      "justAdded",
-      "unsent",
-      "new",
-      TODAY,
-      "arriving",
-      "earlier",
-      "staying",
-      day(2),
-      "later",
-    ],
+  const todays = [TODAY, "arriving", "earlier", "staying"];
+  assert.deepEqual(keysOf(stays, {}), [
+    ...todays,
+    "justAdded",
+    "unsent",
+    "synced",
+    day(2),
+    "later",
+  ]);
+  assert.deepEqual(keysOf(stays, {}, stays[2]), [
+    "justSaved",
+    "unsent",
+    ...todays,
+    "justAdded",
+    "synced",
+    day(2),
+    "later",
+  ]);
+});
+
+test("a search ignores every filter, and leads with today", () => {
+  const kim = { guestName: "Kim" };
+  const stays = [
+    stay("old", -400, -399, "checked_out", kim),
+    stay("recent", -9, -8, "cancelled", kim),
+    stay("now", 0, 1, "confirmed", kim),
+    stay("soon", 3, 4, "confirmed", kim),
+    stay("far", 90, 91, "confirmed", kim),
+    stay("other", 0, 1, "confirmed", { guestName: "Lee" }),
+  ];
+  const filter = {
+    q: "kim",
+    from: day(1),
+    to: day(1),
+    channel: "another",
+    status: "no_show",
+    tile: "inHouse",
+    unpaid: true,
+  };
+  assert.deepEqual(keysOf(stays, filter), [
+    TODAY,
+    "now",
+    day(3),
+    "soon",
+    day(90),
+    "far",
+    "past",
+    "recent",
+    "old",
+  ]);
+});
+
+test("Unpaid leads with what is due now, and leaves out what the guest does not owe", () => {
+  const owing = (id, start, end, status, more) =>
+    stay(id, start, end, status, {
+      amount: 90000,
+      paidAmount: 0,
+      paymentMethod: "cash",
+      ...more,
+    });
+  const stays = [
+    owing("lastYear", -300, -299, "checked_out"),
+    owing("lastWeek", -8, -7, "checked_out"),
+    owing("arrives", 0, 2),
+    owing("leaves", -1, 0, "checked_in", { paidAmount: 40000 }),
+    owing("far", 60, 61),
+    owing("soon", 4, 5, "confirmed", { payBy: TODAY }),
+    owing("late", 30, 31, "confirmed", { payBy: day(-1) }),
+    owing("paid", 0, 1, "confirmed", { paidAmount: 90000 }),
+    owing("viaChannel", 0, 1, "confirmed", { paymentMethod: "channel" }),
+    owing("calledOff", 0, 1, "cancelled"),
+  ];
+  assert.deepEqual(keysOf(stays, { unpaid: true }), [
+    ...["overdue", "late", "here", "leaves", "arrives", "left", "lastWeek"],
+    ...["coming", "soon", "far", "leftLongAgo", "lastYear"],
+  ]);
+});
+
+test("a memo shows from just before what was found in it", () => {
+  const memo =
+    "부모님 칠순 기념 여행이라 조용한 방 원하심.\n저녁 7시 바비큐 예약";
+  assert.equal(memoMatcher("칠순")(memo), memo.replace("\n", " "));
+  assert.equal(memoMatcher("바비큐")(memo), "… 원하심. 저녁 7시 바비큐 예약");
+  assert.equal(
+    memoMatcher("조용한방")(memo),
+    "… 기념 여행이라 조용한 방 원하심. 저녁 7시 바비큐 예약",
   );
+  for (const query of ["조식", "", "%"])
+    assert.equal(memoMatcher(query)(memo), undefined);
 });
 
 test("only a whole phone number is dialled", () => {

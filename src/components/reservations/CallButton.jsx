@@ -3,11 +3,12 @@ import { callLink, guestLabel } from "../../lib/desk/stayWords";
 import { toastError } from "../../lib/feedback";
 import IconButton from "../IconButton";
 
-export default function CallButton({ stay, words }) {
+export default function CallButton({ stay, words, style }) {
   const link = callLink(stay.guestPhone);
   if (!link) return null;
   return (
     <IconButton
+      style={style}
       icon="phone-outline"
       label={words.t("desk.call", { guest: guestLabel(stay, words) })}
       onPress={() => Linking.openURL(link).catch(toastError)}

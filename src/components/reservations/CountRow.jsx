@@ -5,12 +5,13 @@ import Icon from "../Icon";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
-/** A line under the tiles that counts something and leads to it. */
+/** Counts something and leads to it. Beside others it shows only its `brief`. */
 export default function CountRow({
   icon,
   tone,
   label,
   detail,
+  brief,
   onPress,
   style,
 }) {
@@ -18,21 +19,22 @@ export default function CountRow({
   return (
     <Touchable
       role="link"
+      label={[label, detail].filter(Boolean).join(" ")}
       onPress={onPress}
       style={[styles.row, { borderColor: solid, backgroundColor: soft }, style]}
     >
-      <Icon name={icon} color={solid} />
+      <Icon name={icon} size={18} color={solid} />
       <View style={styles.words}>
-        <Text variant="label" tone={tone}>
-          {label}
+        <Text variant="label" tone={tone} style={brief && styles.brief}>
+          {brief || label}
         </Text>
-        {detail ? (
+        {detail && !brief ? (
           <Text variant="caption" numberOfLines={1}>
             {detail}
           </Text>
         ) : null}
       </View>
-      <Icon name="chevron-right" color={solid} />
+      {!brief && <Icon name="chevron-right" color={solid} />}
     </Touchable>
   );
 }

@@ -6,6 +6,7 @@ import {
   addDays,
   earlierOf,
   laterOf,
+  nightsBetween,
   weekdayOf,
 } from "../../../rules/dates.js";
 import { useCalendarLocale } from "../../lib/calendarLocale";
@@ -17,53 +18,48 @@ import { useFormat } from "../../lib/format";
 import { useToday } from "../../lib/today";
 import styles, { weekTheme } from "../../styles/reservations/DateStrip.styles";
 import { DAY_HEIGHT } from "../../styles/reservations/StripDay.styles";
-import Chip from "../Chip";
+import { space } from "../../styles/theme";
 import IconButton from "../IconButton";
-import Text from "../Text";
 import StripDay from "./StripDay";
 
 const REACH_DAYS = 30;
 
-const weekOf = (date) => addDays(date, -weekdayOf(date));
-
-function rangeLabel({ from, to }, t, format) {
-  if (!to) return t("desk.strip.from", { date: format.shortDay(from) });
-  if (!from) return t("desk.strip.until", { date: format.shortDay(to) });
-  return from === to
-    ? format.day(from)
-    : `${format.shortDay(from)} – ${format.shortDay(to)}`;
-}
+// Weeks start on today's weekday, so that the coming Saturday is always in view.
+const weekOf = (date, today) =>
+  addDays(today, Math.floor(nightsBetween(today, date) / 7) * 7);
 
 /** Today and 30 days either way, a week at a time. `onPick` gets a date, or nothing for all coming. */
-function DateStrip({ from, to, onPick }) {
+function DateStrip({ picked, onPick }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const known = useKnownStays();
   const locale = useCalendarLocale();
   const [width, setWidth] = useState(0);
-  const [turnedTo, setTurnedTo] = useState(from === to ? from : null);
+  const [turnedTo, setTurnedTo] = useState(picked);
 
   const first = addDays(today, -REACH_DAYS);
   const last = addDays(today, REACH_DAYS);
   const shownDay = earlierOf(last, laterOf(first, turnedTo ?? today));
-  const week = weekOf(shownDay);
-  const picked = from === to ? from : undefined;
+  const week = weekOf(shownDay, today);
   const arrivals = useMemo(() => arrivalsByDay(known), [known]);
+
+  // With the day's filter cleared, the strip returns to today.
+  const [wasPicked, setWasPicked] = useState(picked);
+  if (picked !== wasPicked) {
+    setWasPicked(picked);
+    setTurnedTo(picked);
+  }
 
   const weeks = useRef(null);
   useEffect(
     () =>
       onStripSwipe(weeks.current, (date) => {
-        if (weekOf(date) !== week) setTurnedTo(date);
+        if (weekOf(date, today) !== week) setTurnedTo(date);
       }),
-    [week],
+    [week, today],
   );
 
-  function pick(date) {
-    if (date) setTurnedTo(date);
-    onPick(date);
-  }
   const days = {
     today,
     first,
@@ -71,46 +67,25 @@ function DateStrip({ from, to, onPick }) {
     week,
     picked,
     arrivals,
-    pick,
+    pick: onPick,
     t,
     format,
   };
-
-  function showAllComing() {
-    setTurnedTo(null);
-    onPick(undefined);
-  }
 
   const arrow = (direction, step, edge) => (
     <IconButton
       icon={`chevron-${direction}`}
       label={t(`desk.strip.${direction}`)}
-      disabled={week === weekOf(edge)}
+      disabled={week === weekOf(edge, today)}
+      hitSlop={space.sm}
+      style={styles.arrow}
       onPress={() => setTurnedTo(addDays(shownDay, step))}
     />
   );
 
   return (
-    <View style={styles.card}>
-      <View style={styles.head}>
-        <View style={styles.title}>
-          {from || to ? (
-            <Chip
-              selected
-              role="button"
-              icon="close"
-              label={rangeLabel({ from, to }, t, format)}
-              onPress={showAllComing}
-            />
-          ) : (
-            <Text variant="heading" style={styles.month}>
-              {format.month(shownDay)}
-            </Text>
-          )}
-        </View>
-        {arrow("left", -7, first)}
-        {arrow("right", 7, last)}
-      </View>
+    <View style={styles.strip}>
+      {arrow("left", -7, first)}
       <View
         ref={weeks}
         style={styles.weeks}
@@ -120,14 +95,15 @@ function DateStrip({ from, to, onPick }) {
       >
         {width > 0 && (
           <StripContext value={days}>
-            {/* The calendar reads its width and language only once. */}
+            {/* The calendar reads its width, language and first day only once. */}
             <CalendarProvider
-              key={`${width} ${locale.key}`}
+              key={`${width} ${locale.key} ${today}`}
               date={shownDay}
               onDateChanged={setTurnedTo}
             >
               <WeekCalendar
                 hideDayNames
+                firstDay={weekdayOf(today)}
                 allowShadow={false}
                 calendarWidth={width}
                 calendarHeight={DAY_HEIGHT}
@@ -138,6 +114,7 @@ function DateStrip({ from, to, onPick }) {
           </StripContext>
         )}
       </View>
+      {arrow("right", 7, last)}
     </View>
   );
 }

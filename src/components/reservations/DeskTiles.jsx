@@ -4,7 +4,8 @@ import { useOpenElsewhere } from "../../lib/api/openElsewhere";
 import { useShowOpen } from "../../lib/channels/useShowOpen";
 import { TILES } from "../../lib/desk/stayFilter";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
-import { useToday } from "../../lib/today";
+import { useProperty, useToday } from "../../lib/today";
+import styles from "../../styles/reservations/DeskTiles.styles";
 import Row from "../Row";
 import Tile from "../Tile";
 
@@ -14,6 +15,7 @@ const TODAYS = ["arrivals", "departures", "inHouse"];
 export default function DeskTiles({ selected, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
+  const { timeZone } = useProperty();
   const known = useKnownStays();
   // These may lie beyond the snapshot, so they are counted from their own list.
   const attention = useStayList(NEEDING_ATTENTION);
@@ -23,9 +25,10 @@ export default function DeskTiles({ selected, onSelect }) {
     () =>
       TODAYS.map(
         (name) =>
-          known.filter((stay) => TILES[name].counts(stay, today)).length,
+          known.filter((stay) => TILES[name].counts(stay, { today, timeZone }))
+            .length,
       ),
-    [known, today],
+    [known, today, timeZone],
   );
 
   const tile = (name, value, more) => (
@@ -33,6 +36,7 @@ export default function DeskTiles({ selected, onSelect }) {
       key={name}
       label={t(`desk.tile.${name}`)}
       value={value}
+      style={styles.tile}
       selected={selected === name}
       onPress={() => onSelect(selected === name ? undefined : name)}
       {...more}
@@ -47,7 +51,7 @@ export default function DeskTiles({ selected, onSelect }) {
     attention.stays.length === 0 && urgent > 0 && selected !== "attention";
 
   return (
-    <Row equal>
+    <Row equal gap={6}>
       {TODAYS.map((name, index) => tile(name, counts[index]))}
       {tile("attention", attention.hasMore ? `${urgent}+` : shown, {
         tone: urgent ? "danger" : undefined,

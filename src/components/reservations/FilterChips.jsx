@@ -2,11 +2,22 @@ import { useTranslation } from "react-i18next";
 import { STATUSES } from "../../../rules/status.js";
 import { useChannelName } from "../../lib/api/catalogue";
 import { useChannelNames } from "../../lib/api/reservations";
+import { useFormat } from "../../lib/format";
 import Chip from "../Chip";
 import ChipTray from "../ChipTray";
 
-export default function FilterChips({ channel, status, onChange }) {
+function rangeLabel({ from, to }, t, format) {
+  if (!to) return t("desk.strip.from", { date: format.shortDay(from) });
+  if (!from) return t("desk.strip.until", { date: format.shortDay(to) });
+  return from === to
+    ? format.day(from)
+    : `${format.shortDay(from)} – ${format.shortDay(to)}`;
+}
+
+export default function FilterChips({ filter, onChange, style }) {
+  const { from, to, channel, status, unpaid } = filter;
   const { t } = useTranslation();
+  const format = useFormat();
   const channelName = useChannelName();
   const { data: channels = [] } = useChannelNames();
 
@@ -31,6 +42,7 @@ export default function FilterChips({ channel, status, onChange }) {
         onChange({ [field]: value === chosen ? undefined : value }),
     }));
   const all = [
+    ...chips("unpaid", unpaid, [[true, t("desk.list.unpaid")]]),
     ...chips("channel", channel, channelChoices),
     ...chips(
       "status",
@@ -40,11 +52,21 @@ export default function FilterChips({ channel, status, onChange }) {
   ];
 
   return (
-    <ChipTray label={t("desk.list.filters")}>
+    <ChipTray label={t("desk.list.filters")} style={style}>
+      {Boolean(from || to) && (
+        <Chip
+          selected
+          icon="close"
+          label={rangeLabel(filter, t, format)}
+          onPress={() => onChange({ from: undefined, to: undefined })}
+        />
+      )}
       <Chip
         label={t("common.all")}
-        selected={!channel && !status}
-        onPress={() => onChange({ channel: undefined, status: undefined })}
+        selected={!channel && !status && !unpaid}
+        onPress={() =>
+          onChange({ channel: undefined, status: undefined, unpaid: undefined })
+        }
       />
       {/* Chosen chips lead, so that no filter is at work out of sight. */}
       {all

@@ -3,16 +3,17 @@ import { flagsOf } from "../../lib/desk/stayWords";
 import Pill from "../Pill";
 import Row from "../Row";
 
-export default function FlagPills({ stay, style }) {
+export default function FlagPills({ stay, small }) {
   const { t } = useTranslation();
   const flags = flagsOf(stay);
   if (flags.length === 0) return null;
   return (
-    <Row wrap style={style}>
+    <Row wrap gap="xs">
       {flags.map(({ name, tone, icon }) => (
         <Pill
           key={name}
           soft
+          small={small}
           tone={tone}
           icon={icon}
           label={t(`desk.flag.${name}`)}

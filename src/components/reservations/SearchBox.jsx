@@ -6,13 +6,13 @@ import Input from "../fields/Input";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 
-export default function SearchBox({ value, onChange }) {
+export default function SearchBox({ value, onChange, style }) {
   const { t } = useTranslation();
   return (
-    <View>
+    <View style={style}>
       <Input
         label={t("desk.list.search")}
-        placeholder={t("desk.list.search")}
+        placeholder={t("desk.list.searchHint")}
         inputMode="search"
         enterKeyHint="search"
         autoCapitalize="none"
@@ -21,7 +21,8 @@ export default function SearchBox({ value, onChange }) {
         maxLength={LIMITS.search}
         value={value}
         onChangeText={onChange}
-        contentStyle={styles.text}
+        style={styles.input}
+        contentStyle={[styles.text, value !== "" && styles.besideClear]}
       />
       <View style={[styles.side, styles.start]}>
         <Icon name="magnify" />

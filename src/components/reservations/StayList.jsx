@@ -1,13 +1,12 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, RefreshControl, View } from "react-native";
-import { isDate } from "../../../rules/dates.js";
 import { useAction } from "../../lib/action";
-import { justAdded, listRows } from "../../lib/desk/listRows";
+import { listRows } from "../../lib/desk/listRows";
+import { memoMatcher } from "../../lib/desk/memoMatch";
+import { useJustSaved } from "../../lib/desk/useJustSaved";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
-import { useFormat } from "../../lib/format";
-import { useListStyle } from "../../lib/layout";
 import { useOnline } from "../../lib/online";
 import { useToday } from "../../lib/today";
 import styles from "../../styles/reservations/StayList.styles";
@@ -15,42 +14,46 @@ import Button from "../Button";
 import Failure from "../Failure";
 import Loading from "../Loading";
 import Text from "../Text";
+import GroupHeading from "./GroupHeading";
 import ListEmpty from "./ListEmpty";
 import StayRow from "./StayRow";
 
-const FIRST_ROWS = 8;
+const SCREENFUL = { stacked: 9, paired: 18, ledger: 18 };
 const MORE_ROWS = 30;
 
-function headingText(heading, today, t, format) {
-  if (!isDate(heading)) return t(`desk.group.${heading}`);
-  const kind = heading === today ? "today" : "day";
-  return t(`desk.group.${kind}`, { date: format.day(heading) });
-}
-
-export default function StayList({ filter, header, openId, onOpen, onShow }) {
+export default function StayList({
+  filter,
+  layout,
+  header,
+  openId,
+  onOpen,
+  onShow,
+}) {
   const { t } = useTranslation();
-  const format = useFormat();
   const today = useToday();
   const isOnline = useOnline();
   const queryClient = useQueryClient();
-  const contentStyle = useListStyle({ hasFab: true });
   const list = useStayList(filter);
   const known = useKnownStays();
   const refresh = useAction(() => isOnline && queryClient.invalidateQueries());
 
   const isNarrowed = Object.values(filter).some(Boolean);
-  const rows = useMemo(() => {
-    const { from, to, q, tile } = filter;
-    const spansDates = q || tile || from !== to;
-    return listRows(list.stays, {
-      day: spansDates ? undefined : (from ?? today),
-      pinned: isNarrowed ? [] : justAdded(known),
-    });
-  }, [list.stays, known, filter, isNarrowed, today]);
+  const savedId = useJustSaved(filter);
+  const saved = savedId && known.find(({ id }) => id === savedId);
+  const rows = useMemo(
+    () => listRows(list.stays, { filter, today, saved }),
+    [list.stays, filter, today, saved],
+  );
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (savedId)
+      scroller.current.scrollToOffset({ offset: 0, animated: false });
+  }, [savedId]);
 
   // A new filter draws one screenful at once, and the rest as the end comes near.
-  const [drawn, setDrawn] = useState({ filter, count: FIRST_ROWS });
-  if (drawn.filter !== filter) setDrawn({ filter, count: FIRST_ROWS });
+  const screenful = SCREENFUL[layout];
+  const [drawn, setDrawn] = useState({ filter, count: screenful });
+  if (drawn.filter !== filter) setDrawn({ filter, count: screenful });
   const data = useMemo(() => rows.slice(0, drawn.count), [rows, drawn.count]);
   const hasUndrawn = data.length < rows.length;
   function showMore() {
@@ -59,16 +62,25 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
     if (data.length + MORE_ROWS > rows.length) list.loadMore();
   }
 
+  const foundIn = useMemo(() => memoMatcher(filter.q), [filter.q]);
   const renderItem = useCallback(
-    ({ item: { stay, heading } }) =>
+    ({ item: { stay, heading, isLast }, index }) =>
       stay ? (
-        <StayRow stay={stay} isOpen={stay.id === openId} onOpen={onOpen} />
+        <StayRow
+          stay={stay}
+          layout={layout}
+          foundMemo={foundIn(stay.memo)}
+          isLast={isLast}
+          isOpen={stay.id === openId}
+          onOpen={onOpen}
+        />
       ) : (
-        <Text variant="label" role="heading" muted style={styles.heading}>
-          {headingText(heading, today, t, format)}
-        </Text>
+        <GroupHeading
+          heading={heading}
+          namesColumns={layout === "ledger" && index === 0}
+        />
       ),
-    [openId, onOpen, t, format, today],
+    [layout, foundIn, openId, onOpen],
   );
 
   function footer() {
@@ -104,14 +116,18 @@ export default function StayList({ filter, header, openId, onOpen, onShow }) {
 
   return (
     <FlatList
+      ref={scroller}
       data={data}
       renderItem={renderItem}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListFooterComponent={<View>{footer()}</View>}
-      contentContainerStyle={[contentStyle, styles.content]}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
+      contentContainerStyle={[
+        styles.content,
+        layout !== "stacked" && styles.roomy,
+      ]}
       onEndReached={showMore}
       onEndReachedThreshold={2}
-      initialNumToRender={FIRST_ROWS}
+      initialNumToRender={screenful}
       maxToRenderPerBatch={6}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

@@ -1,15 +1,26 @@
 import { memo } from "react";
 import { Pressable } from "react-native";
-import { amountLabel, sourceLabel } from "../../lib/desk/stayWords";
+import { balanceOf } from "../../../rules/balance.js";
+import { nightsBetween } from "../../../rules/dates.js";
+import {
+  amountLabel,
+  guestLabel,
+  legsLabel,
+  partyLabel,
+  sourceLabel,
+  STATUS_TONES,
+  statusOf,
+} from "../../lib/desk/stayWords";
 import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/reservations/StayRow.styles";
-import Row from "../Row";
+import ChannelBadge from "../ChannelBadge";
+import Pill from "../Pill";
 import Text from "../Text";
-import Touchable from "../Touchable";
 import CallButton from "./CallButton";
-import FlagPills from "./FlagPills";
+import LedgerLine from "./LedgerLine";
+import RowNotes from "./RowNotes";
+import StackedLines from "./StackedLines";
 import StatusButton from "./StatusButton";
-import StayHeading from "./StayHeading";
 
 function moveFromRow({ status, checkIn, checkOut }, today) {
   if (status === "checked_in") return "checked_out";
@@ -17,46 +28,94 @@ function moveFromRow({ status, checkIn, checkOut }, today) {
   return status === "confirmed" && isHere ? "checked_in" : null;
 }
 
-function StayRow({ stay, isOpen, onOpen }) {
-  const words = useWords();
-  const { today } = words;
+/** A stay's facts as text, and its marks and buttons as elements, for either layout to place. */
+function partsOf(stay, words, isLow) {
+  const { t, format, today } = words;
   const next = moveFromRow(stay, today);
   const isDue =
     next === "checked_in" ? stay.checkIn === today : stay.checkOut <= today;
-  const { lastWriteId, ...answered } = stay;
+  return {
+    room: legsLabel(stay, words),
+    dates: format.briefRange(stay.checkIn, stay.checkOut),
+    nights: format
+      .nights(nightsBetween(stay.checkIn, stay.checkOut))
+      .replace(" ", "\u00a0"),
+    party: partyLabel(stay, words),
+    source: sourceLabel(stay, words),
+    amount: amountLabel(stay, words),
+    balance: balanceOf(stay),
+    badge: (
+      <ChannelBadge
+        size={22}
+        code={stay.channelCode ?? null}
+        name={stay.channelName}
+        source={stay.source}
+        soldVia={stay.soldVia}
+      />
+    ),
+    guest: (
+      <Text
+        variant="heading"
+        muted={!stay.guestName}
+        numberOfLines={1}
+        style={isLow && styles.lowName}
+      >
+        {guestLabel(stay, words)}
+      </Text>
+    ),
+    status: (
+      <Pill
+        small
+        tone={STATUS_TONES[statusOf(stay)]}
+        label={t(`status.${statusOf(stay)}`)}
+      />
+    ),
+    call: (
+      <CallButton stay={stay} words={words} style={isLow && styles.lowCall} />
+    ),
+    move: (
+      <StatusButton
+        stay={stay}
+        status={next}
+        words={words}
+        kind={isDue ? "primary" : "secondary"}
+        size={isLow ? "low" : "narrow"}
+        namesGuest
+      />
+    ),
+  };
+}
+
+/** `layout` is "stacked", "paired" or "ledger". `foundMemo` is the part of the memo that a search found. */
+function StayRow({ stay, layout, foundMemo, isLast, isOpen, onOpen }) {
+  const words = useWords();
+  const isStacked = layout === "stacked";
+  const Lines = isStacked ? StackedLines : LedgerLine;
   const open = () => onOpen(stay.id);
 
   return (
-    // The whole card takes a tap, but only its top is a button, since buttons cannot nest.
+    // The whole row takes a tap, but only its guest and room are a button, since buttons cannot nest.
     <Pressable
       accessible={false}
       tabIndex={-1}
       onPress={open}
       testID="stay"
-      style={({ pressed }) => [styles.card, (isOpen || pressed) && styles.open]}
+      style={({ pressed, hovered }) => [
+        styles.row,
+        isLast && styles.last,
+        hovered && styles.hovered,
+        (isOpen || pressed) && styles.open,
+      ]}
     >
-      <Touchable onPress={open} style={styles.top}>
-        <StayHeading stay={stay} words={words} />
-        <FlagPills stay={answered} />
-      </Touchable>
-      <Row style={styles.foot}>
-        <Text variant="caption" muted style={styles.money}>
-          <Text variant="label" muted={stay.amount == null}>
-            {amountLabel(stay, words)}
-          </Text>
-          {` · ${sourceLabel(stay, words)}`}
-        </Text>
-        <CallButton stay={stay} words={words} />
-        <StatusButton
-          stay={stay}
-          status={next}
-          words={words}
-          kind={isDue ? "primary" : "secondary"}
-          namesGuest
-        />
-      </Row>
+      <Lines
+        {...partsOf(stay, words, !isStacked)}
+        stay={stay}
+        words={words}
+        isPaired={layout === "paired"}
+        onOpen={open}
+      />
       {/* Below the button, which must not slide from under the finger that pressed it. */}
-      <FlagPills stay={{ lastWriteId }} style={styles.waiting} />
+      <RowNotes stay={stay} memo={foundMemo} words={words} />
     </Pressable>
   );
 }

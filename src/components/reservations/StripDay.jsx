@@ -8,7 +8,7 @@ import Touchable from "../Touchable";
 
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-export default function StripDay({ date: { dateString: date, day } }) {
+export default function StripDay({ date: { dateString: date, month, day } }) {
   const strip = useContext(StripContext);
   const { t, format } = strip;
   const isToday = date === strip.today;
@@ -26,6 +26,7 @@ export default function StripDay({ date: { dateString: date, day } }) {
     "aria-hidden": true,
     tabIndex: -1,
   };
+  const namesMonth = day === 1 || (offset % 7 === 0 && !isToday);
 
   return (
     <Touchable
@@ -37,11 +38,15 @@ export default function StripDay({ date: { dateString: date, day } }) {
       onPress={() => strip.pick(isPicked ? undefined : date)}
       style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
     >
-      <Text {...FIXED_SIZE} variant="caption" style={ink}>
+      <Text {...FIXED_SIZE} variant="caption" style={[styles.weekday, ink]}>
         {isToday ? t("picker.today") : format.weekday(weekdayOf(date))}
       </Text>
-      <Text {...FIXED_SIZE} variant="heading" style={ink}>
-        {day}
+      <Text
+        {...FIXED_SIZE}
+        variant="heading"
+        style={[styles.number, namesMonth && styles.withMonth, ink]}
+      >
+        {namesMonth ? `${month}/${day}` : day}
       </Text>
       <View
         style={[

@@ -1,9 +1,11 @@
 // The list's filters, run on the device so that they answer at once and offline.
+import { balanceOf } from "../../../rules/balance.js";
 import { addDays, isDate } from "../../../rules/dates.js";
 import { needsAttention } from "../../../rules/reservations.js";
 import { stayMatcher } from "../../../rules/search.js";
 import { STATUSES } from "../../../rules/status.js";
 import { PAST_DAYS } from "../offline/snapshot.js";
+import { leavesOn } from "./dayPlan.js";
 
 const takesPlace = ({ status }) => !["cancelled", "no_show"].includes(status);
 
@@ -11,11 +13,14 @@ const takesPlace = ({ status }) => !["cancelled", "no_show"].includes(status);
 export const TILES = {
   arrivals: {
     query: (today) => ({ from: today, to: today }),
-    counts: (stay, today) => stay.checkIn === today && takesPlace(stay),
+    counts: (stay, { today }) => stay.checkIn === today && takesPlace(stay),
   },
   departures: {
     query: (today) => ({ from: today, to: today }),
-    counts: (stay, today) => stay.checkOut === today && takesPlace(stay),
+    counts: (stay, clock) =>
+      stay.checkOut >= clock.today &&
+      leavesOn(stay, clock) === clock.today &&
+      takesPlace(stay),
   },
   inHouse: {
     // Reaches back, so that a guest whom nobody checked out still shows.
@@ -27,26 +32,51 @@ export const TILES = {
   },
   attention: {
     query: (today) => ({ from: today, attention: true }),
-    counts: needsAttention,
+    counts: (stay, { today }) => needsAttention(stay, today),
   },
 };
 
+export const NO_DATES = { from: undefined, to: undefined, tile: undefined };
+export const NO_FILTER = {
+  ...NO_DATES,
+  channel: undefined,
+  status: undefined,
+  unpaid: undefined,
+};
+
+export const pickedDay = ({ from, to }) => (from === to ? from : undefined);
+
 /** The usable part of a link's parameters. */
-export const filterFromParams = ({ from, to, channel, status, tile } = {}) => ({
+export const filterFromParams = ({
+  from,
+  to,
+  channel,
+  status,
+  tile,
+  unpaid,
+} = {}) => ({
   from: isDate(from) ? from : undefined,
   to: isDate(to) ? to : undefined,
   channel: channel || undefined,
   status: STATUSES.includes(status) ? status : undefined,
   tile: Object.hasOwn(TILES, tile) ? tile : undefined,
+  unpaid: String(unpaid) === "true" || undefined,
 });
 
-/** The query of `GET /reservations` for a filter. A search spans all dates; with no start, the latest lead. */
-export function queryOf({ from, to, channel, status, tile, q }, today) {
-  if (q) return { q, channel, status, order: "desc" };
-  if (!tile && !from && to) return { to, channel, status, order: "desc" };
-  if (!tile) return { from: from ?? today, to, channel, status };
+/** A search looks through every date, and so does Unpaid until dates are chosen. */
+export const spansAllDates = ({ q, unpaid, from, to, tile }) =>
+  Boolean(q || (unpaid && !from && !to && !tile));
+
+/** The query of `GET /reservations` for a filter. No other filter narrows a search; with no start, the latest lead. */
+export function queryOf(filter, today) {
+  const { from, to, channel, status, tile, unpaid, q } = filter;
+  if (q) return { q, order: "desc" };
+  const kinds = { channel, status, unpaid };
+  if (spansAllDates(filter)) return { ...kinds, order: "desc" };
+  if (!tile && !from && to) return { to, ...kinds, order: "desc" };
+  if (!tile) return { from: from ?? today, to, ...kinds };
   const query = TILES[tile].query(today);
-  return { ...query, channel, status: status ?? query.status };
+  return { ...query, ...kinds, status: status ?? query.status };
 }
 
 const isOfChannel = (stay, channel) =>
@@ -62,9 +92,10 @@ export function comparerOf({ order }) {
   };
 }
 
-export function filterStays(stays, filter, today) {
-  const query = queryOf(filter, today);
-  const { from, to, channel, status, q } = query;
+/** `clock` is `{ today, timeZone }`. */
+export function filterStays(stays, filter, clock) {
+  const query = queryOf(filter, clock.today);
+  const { from, to, channel, status, unpaid, q } = query;
   const isFound = q && stayMatcher(q);
   const tile = q ? undefined : TILES[filter.tile];
   return stays
@@ -74,7 +105,8 @@ export function filterStays(stays, filter, today) {
         (!to || stay.checkIn <= to) &&
         (!channel || isOfChannel(stay, channel)) &&
         (!status || stay.status === status) &&
-        (!tile || tile.counts(stay, today)) &&
+        (!unpaid || balanceOf(stay) > 0) &&
+        (!tile || tile.counts(stay, clock)) &&
         (!q || isFound(stay)),
     )
     .sort(comparerOf(query));

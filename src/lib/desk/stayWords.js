@@ -108,6 +108,12 @@ export function placeLabel(stay, words) {
   ].join(isLong ? "\n" : " · ");
 }
 
+/** Nothing for a stay whose channel did not say how many come. */
+export function partyLabel({ adults, children }, { t }) {
+  const count = (adults ?? 0) + (children ?? 0);
+  return count > 0 ? unbroken(t("today.guests", { count })) : undefined;
+}
+
 /** `done`, and that it is only on this device if `saved` still waits. */
 export const savedText = (saved, done, { t }) =>
   saved.lastWriteId ? `${done}\n${t("desk.keptHere")}` : done;

@@ -5,8 +5,8 @@ import { withWrites } from "../offline/overlay";
 import { covers, newestOf } from "../offline/snapshot";
 import { useWrites } from "../offline/useWrites";
 import { useOnline } from "../online";
-import { useToday } from "../today";
-import { comparerOf, filterStays, queryOf } from "./stayFilter";
+import { useProperty, useToday } from "../today";
+import { comparerOf, filterStays, queryOf, spansAllDates } from "./stayFilter";
 
 // The snapshot answers each keystroke; the server is asked once typing pauses.
 const TYPING_PAUSE_MS = 150;
@@ -35,6 +35,7 @@ export function useKnownStays(more) {
 /** `filter` must keep its identity between renders. `isPartial`: the server may have more. */
 export function useStayList(filter) {
   const today = useToday();
+  const { timeZone } = useProperty();
   const isOnline = useOnline();
   const snapshot = useSnapshot();
   const query = useMemo(() => queryOf(filter, today), [filter, today]);
@@ -52,12 +53,13 @@ export function useStayList(filter) {
   const hasMore = Boolean(fetched && pages.hasNextPage);
 
   const stays = useMemo(() => {
-    const matching = filterStays(known, filter, today);
-    if (!hasMore || !isOnline) return matching;
+    const matching = filterStays(known, filter, { today, timeZone });
+    // Over all dates the snapshot's stays lead, so they wait for no page.
+    if (!hasMore || !isOnline || spansAllDates(filter)) return matching;
     // Past the last page, the snapshot's stays would show with gaps between them.
     const compare = comparerOf(query);
     return matching.filter((stay) => compare(stay, fetched.at(-1)) <= 0);
-  }, [known, filter, today, hasMore, isOnline, query, fetched]);
+  }, [known, filter, today, timeZone, hasMore, isOnline, query, fetched]);
 
   const source = isCovered ? snapshot : pages;
   return {

@@ -2,8 +2,14 @@ import { StyleSheet } from "react-native";
 import { space } from "../theme";
 
 export default StyleSheet.create({
-  content: { gap: space.sm, paddingTop: space.md },
-  header: { gap: space.sm },
-  heading: { paddingTop: space.sm, paddingHorizontal: space.xs },
+  content: {
+    flexGrow: 1,
+    alignSelf: "center",
+    width: "100%",
+    maxWidth: 1400,
+    padding: space.sm,
+  },
+  roomy: { paddingHorizontal: space.md },
+  footer: { paddingTop: space.sm },
   note: { textAlign: "center", padding: space.md },
 });

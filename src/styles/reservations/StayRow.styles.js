@@ -1,27 +1,24 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, space, TOUCH } from "../theme";
+import { colors, radius } from "../theme";
+
+export const ROW_INSET = 10;
 
 export default StyleSheet.create({
-  card: {
+  row: {
     backgroundColor: colors.card,
     borderColor: colors.border,
-    borderRadius: radius.lg,
     borderWidth: 1,
+    borderTopWidth: 0,
   },
-  open: { backgroundColor: colors.accentSoft, borderColor: colors.accent },
-  top: {
-    gap: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.md,
-    paddingBottom: space.xs,
-    borderRadius: radius.lg,
+  last: {
+    borderBottomLeftRadius: radius.md,
+    borderBottomRightRadius: radius.md,
   },
-  foot: {
-    minHeight: TOUCH,
-    paddingLeft: space.lg,
-    paddingRight: space.md,
-    paddingBottom: space.sm,
+  hovered: { backgroundColor: colors.page },
+  open: {
+    backgroundColor: colors.accentSoft,
+    boxShadow: `inset 3px 0 0 ${colors.accent}`,
   },
-  waiting: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  money: { flex: 1 },
+  lowName: { fontSize: 14, lineHeight: 17 },
+  lowCall: { width: 32, height: 32 },
 });

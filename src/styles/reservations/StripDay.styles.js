@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, TOUCH } from "../theme";
 
-export const DAY_HEIGHT = 56;
+export const DAY_HEIGHT = 46;
 
 export default StyleSheet.create({
   day: {
@@ -13,6 +13,9 @@ export default StyleSheet.create({
     justifyContent: "center",
     borderRadius: radius.md,
   },
+  weekday: { fontSize: 12, lineHeight: 15 },
+  number: { lineHeight: 19 },
+  withMonth: { fontSize: 12 },
   today: { backgroundColor: colors.accentSoft },
   todayText: { color: colors.accentText },
   picked: { backgroundColor: colors.accentText },

@@ -1,0 +1,25 @@
+import { StyleSheet } from "react-native";
+import { space } from "../theme";
+import { ROW_INSET } from "./StayRow.styles";
+
+export default StyleSheet.create({
+  lines: {
+    flexDirection: "row",
+    paddingLeft: ROW_INSET,
+    paddingRight: 6,
+    paddingVertical: space.xs,
+  },
+  facts: { flex: 1, justifyContent: "center" },
+  who: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: space.sm,
+    paddingRight: space.xs,
+  },
+  guest: { maxWidth: "100%" },
+  text: { lineHeight: 17 },
+  // The button is taller than the two lines beside it.
+  call: { marginVertical: -5, marginLeft: -6 },
+  side: { alignItems: "flex-end", gap: 2 },
+});
