@@ -23,8 +23,8 @@ export default function Reservations({ navigation, route }) {
   const format = useFormat();
   const today = useToday();
   const queryClient = useQueryClient();
-  const dimensions = useWindowDimensions();
-  const isDesktop = dimensions.width >= DETAIL_BESIDE_FROM;
+  const { width } = useWindowDimensions();
+  const isDesktop = width >= DETAIL_BESIDE_FROM;
   const [search, setSearch] = useState("");
   const [openId, setOpenId] = useState(null);
   useSeenOnOpening(openId);
@@ -55,7 +55,7 @@ export default function Reservations({ navigation, route }) {
     change({ ...NO_FILTER, ...params });
   }
   const shownId = isDesktop ? openId : null;
-  const layout = rowLayout(dimensions, Boolean(shownId));
+  const layout = rowLayout(width, Boolean(shownId));
 
   const picked = pickedDay(filter);
   const comingDay = picked >= today ? picked : undefined;

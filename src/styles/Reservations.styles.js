@@ -1,17 +1,16 @@
-import { StyleSheet } from "react-native";
-import { colors, SIDEBAR_WIDTH, WIDE_FROM } from "./theme";
+import { Platform, StyleSheet } from "react-native";
+import { colors, SIDEBAR_WIDTH } from "./theme";
 
 export const DETAIL_BESIDE_FROM = 1100;
 const PANE_WIDTH = 420;
 const PAIRED_FROM = 720;
 const LEDGER_FROM = 1140;
 
-/** How the rows are laid out, by the width that the sidebar and an open pane leave. Large text needs more. */
-export function rowLayout({ width, fontScale }, isPaneOpen) {
-  const beside =
-    (width >= WIDE_FROM ? SIDEBAR_WIDTH : 0) + (isPaneOpen ? PANE_WIDTH : 0);
-  if (width - beside < PAIRED_FROM || fontScale > 1.15) return "stacked";
-  return width - beside < LEDGER_FROM ? "paired" : "ledger";
+/** How the rows are laid out, by the width that the sidebar and an open pane leave. A ledger's low rows are for a mouse. */
+export function rowLayout(windowWidth, isPaneOpen) {
+  const width = windowWidth - SIDEBAR_WIDTH - (isPaneOpen ? PANE_WIDTH : 0);
+  if (Platform.OS !== "web" || width < PAIRED_FROM) return "stacked";
+  return width < LEDGER_FROM ? "paired" : "ledger";
 }
 
 export default StyleSheet.create({

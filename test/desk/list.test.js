@@ -126,13 +126,14 @@ test("a link's unusable parameters are left out", () => {
 test("today's guests come before whatever just came in, and after only the booking saved here", () => {
   const now = { createdAt: timestamp() };
   const stays = [
-    stay("staying", -1, 1),
+    stay("staying", -2, 1),
+    stay("leaving", -1, 0),
     stay("arriving", 0, 1, "confirmed", now),
     stay("unsent", 2, 3, "confirmed", { createdAt: undefined }),
     stay("later", 2, 3),
     stay("synced", 200, 201, "confirmed", now),
   ];
-  const todays = [TODAY, "arriving", "earlier", "staying"];
+  const todays = [TODAY, "arriving", "earlier", "leaving", "staying"];
   assert.deepEqual(keysOf(stays, {}), [
     ...todays,
     "justAdded",

@@ -29,7 +29,8 @@ function moveFromRow({ status, checkIn, checkOut }, today) {
 }
 
 /** A stay's facts as text, and its marks and buttons as elements, for either layout to place. */
-function partsOf(stay, words, isLow) {
+function partsOf(stay, words, layout) {
+  const isLow = layout !== "stacked";
   const { t, format, today } = words;
   const next = moveFromRow(stay, today);
   const isDue =
@@ -57,7 +58,7 @@ function partsOf(stay, words, isLow) {
       <Text
         variant="heading"
         muted={!stay.guestName}
-        numberOfLines={1}
+        numberOfLines={layout === "ledger" ? 2 : 1}
         style={isLow && styles.lowName}
       >
         {guestLabel(stay, words)}
@@ -89,8 +90,7 @@ function partsOf(stay, words, isLow) {
 /** `layout` is "stacked", "paired" or "ledger". `foundMemo` is the part of the memo that a search found. */
 function StayRow({ stay, layout, foundMemo, isLast, isOpen, onOpen }) {
   const words = useWords();
-  const isStacked = layout === "stacked";
-  const Lines = isStacked ? StackedLines : LedgerLine;
+  const Lines = layout === "stacked" ? StackedLines : LedgerLine;
   const open = () => onOpen(stay.id);
 
   return (
@@ -108,7 +108,7 @@ function StayRow({ stay, layout, foundMemo, isLast, isOpen, onOpen }) {
       ]}
     >
       <Lines
-        {...partsOf(stay, words, !isStacked)}
+        {...partsOf(stay, words, layout)}
         stay={stay}
         words={words}
         isPaired={layout === "paired"}

@@ -27,9 +27,13 @@ const byArrival = (stays) =>
 
 const soonestFirst = (stays) => sortBy(stays, ["checkIn"]);
 
-/** The day's arrivals, those who came before, the `news`, and the days that follow. */
+/** The day's arrivals, those who leave or stay on, the `news`, and the days that follow. */
 function aroundDay(stays, day, news = []) {
   const newIds = new Set(news.map(({ id }) => id));
+  const [leaving, staying] = partition(
+    stays.filter(({ checkIn }) => checkIn < day),
+    ({ checkOut }) => checkOut <= day,
+  );
   const later = stays.filter(
     ({ id, checkIn }) => checkIn > day && !newIds.has(id),
   );
@@ -38,10 +42,10 @@ function aroundDay(stays, day, news = []) {
       day,
       stays.filter(({ checkIn }) => checkIn === day),
     ),
-    inRoomOrder(
-      "earlier",
-      stays.filter(({ checkIn }) => checkIn < day),
-    ),
+    {
+      heading: "earlier",
+      stays: [leaving, staying].flatMap((each) => each.sort(byRoom)),
+    },
     { heading: "justAdded", stays: news },
     ...byArrival(later),
   ];

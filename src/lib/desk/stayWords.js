@@ -111,7 +111,7 @@ export function placeLabel(stay, words) {
 /** Nothing for a stay whose channel did not say how many come. */
 export function partyLabel({ adults, children }, { t }) {
   const count = (adults ?? 0) + (children ?? 0);
-  return count > 0 ? unbroken(t("today.guests", { count })) : undefined;
+  return count > 0 ? unbroken(t("desk.row.guests", { count })) : undefined;
 }
 
 /** `done`, and that it is only on this device if `saved` still waits. */

@@ -20,6 +20,6 @@ export default StyleSheet.create({
   guest: { maxWidth: "100%" },
   text: { lineHeight: 17 },
   // The button is taller than the two lines beside it.
-  call: { marginVertical: -5, marginLeft: -6 },
-  side: { alignItems: "flex-end", gap: 2 },
+  call: { marginTop: -10, marginLeft: -6 },
+  side: { alignItems: "flex-end", justifyContent: "space-between", gap: 2 },
 });
