@@ -2,8 +2,8 @@
 // leaves the list and another guest's takes its place. The next tap there may not mean it.
 const BOUNCE_MS = 1000;
 const REPEAT_MS = 15_000;
-// More than a button's height, and less than a row's.
-const SAME_SPOT = 60;
+// More than a finger strays, and less than the height of a desktop's row.
+const SAME_SPOT = 30;
 
 /** `y` is where on the screen a tap was, which a keyboard, a screen reader and a dialog leave unknown. */
 export function createTapJudge() {
