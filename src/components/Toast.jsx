@@ -9,6 +9,7 @@ import { TONE_ICONS } from "../styles/toneIcons";
 import Button from "./Button";
 import Icon from "./Icon";
 import IconButton from "./IconButton";
+import TapShield from "./TapShield";
 import Text from "./Text";
 
 const BRIEF_MS = 3500;
@@ -86,6 +87,8 @@ export default function Toast({ toast, atTop }) {
             onPress={dismissToast}
           />
         )}
+        {/* It may rise where a question's button was. */}
+        {Boolean(action) && <TapShield key={text} />}
       </View>
     </View>
   );

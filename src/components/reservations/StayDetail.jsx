@@ -1,3 +1,4 @@
+import { balanceOf } from "../../../rules/balance.js";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
 import { useNotSaved } from "../../lib/offline/useWrites";
@@ -21,7 +22,7 @@ import StayInputs from "./StayInputs";
 /** A screen's body, or with `onClose` the pane beside the list. */
 export default function StayDetail({ id, onClose }) {
   const words = useWords();
-  const { t } = words;
+  const { t, format } = words;
   const query = useStay(id);
   const notSaved = useNotSaved().find((entry) => entry.id === id);
 
@@ -30,6 +31,14 @@ export default function StayDetail({ id, onClose }) {
       <Card>
         <StayHeading stay={stay} words={words} isTitle />
         <StayActions stay={stay} words={words} />
+        {/* On a phone the payment card is out of view. */}
+        {balanceOf(stay) > 0 && (
+          <Text variant="heading" tone="accent">
+            {t("desk.money.stillOwed", {
+              amount: format.money(balanceOf(stay)),
+            })}
+          </Text>
+        )}
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />

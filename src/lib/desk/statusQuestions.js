@@ -8,7 +8,7 @@ import {
 } from "../../../rules/dates.js";
 import { canRelease } from "../../../rules/status.js";
 import { askingRefund, moneySentences, refundableOf } from "./payments.js";
-import { guestLabel, legsLabel, sourceLabel } from "./stayWords.js";
+import { guestLabel, placeLabel, sourceLabel } from "./stayWords.js";
 
 export const firstFreedNight = (stay, today) => laterOf(stay.checkIn, today);
 
@@ -34,7 +34,7 @@ function topicOf(stay, status, today, isRepeat) {
 const factsOf = (stay, words) => ({
   guest: guestLabel(stay, words),
   channel: sourceLabel(stay, words),
-  room: legsLabel(stay, words),
+  place: placeLabel(stay, words),
   dates: words.format.range(stay.checkIn, stay.checkOut),
 });
 

@@ -116,11 +116,11 @@ export default {
     },
     owingCheckIn: {
       title: "Check in {{guest}}",
-      message: "{{room}} · {{dates}}",
+      message: "{{place}}",
     },
     owingCheckOut: {
       title: "Check out {{guest}}",
-      message: "{{room}} · {{dates}}",
+      message: "{{place}}",
     },
     earlyCheckIn: {
       title: "Check in before the arrival date?",

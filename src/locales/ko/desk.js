@@ -115,11 +115,11 @@ export default {
     },
     owingCheckIn: {
       title: "{{guest}} 체크인",
-      message: "{{room}} · {{dates}}",
+      message: "{{place}}",
     },
     owingCheckOut: {
       title: "{{guest}} 체크아웃",
-      message: "{{room}} · {{dates}}",
+      message: "{{place}}",
     },
     earlyCheckIn: {
       title: "입실일 전인데 체크인할까요?",

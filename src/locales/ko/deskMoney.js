@@ -6,10 +6,13 @@ export default {
   passed: "{{date}} · 기한 지남",
   partPaid: "{{amount}} 중 {{paid}} 받음",
   nothingPaid: "아직 받은 돈이 없습니다",
-  stillOwed: "남은 잔금 {{amount}}",
+  stillOwed: "받을 잔금 {{amount}}",
   channelCollects:
     "채널에서 결제하는 예약이라 손님께 받을 돈은 없습니다. 현장에서 받는 예약이면 ‘수정’에서 결제 수단을 바꿔 주세요.",
-  takeWith: { checked_in: "잔금 받고 체크인", checked_out: "잔금 받고 체크아웃" },
+  takeWith: {
+    checked_in: "잔금 받고 체크인",
+    checked_out: "잔금 받고 체크아웃",
+  },
   leaveOwing: {
     checked_in: "체크인만 하고 나중에 받기",
     checked_out: "체크아웃만 하고 나중에 받기",
