@@ -52,11 +52,11 @@ export default function Button({
       maxFontSizeMultiplier={1.5}
       style={[
         styles.button,
-        kind === "secondary" && styles.outlined,
         size && styles.small,
+        kind === "secondary" && styles.outlined,
         style,
       ]}
-      contentStyle={size === "low" ? styles.lowContent : styles.content}
+      contentStyle={styles[size ?? "content"]}
       labelStyle={
         size
           ? [styles.label, styles.smallLabel, hasIcon && styles.iconAlone]

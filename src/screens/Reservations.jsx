@@ -77,7 +77,6 @@ export default function Reservations({ navigation, route }) {
       />
       <Button
         kind={isDesktop ? "onDark" : "secondary"}
-        icon="bed-outline"
         label={
           night === today
             ? t("desk.list.freeTonight")

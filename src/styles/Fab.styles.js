@@ -11,7 +11,13 @@ export default StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  beside: { flex: 1, flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  beside: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    paddingVertical: space.xs,
+    gap: space.sm,
+  },
   fab: {
     width: 52,
     height: 52,

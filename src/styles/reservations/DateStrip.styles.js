@@ -11,9 +11,10 @@ export const weekTheme = {
 export default StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "center" },
   // On a phone the arrows give way before the days do.
-  arrow: { flexShrink: 1, minWidth: 24 },
+  arrow: { flexShrink: 100, minWidth: 24 },
   weeks: {
     flexGrow: 1,
+    flexShrink: 1,
     flexBasis: 7 * TOUCH,
     height: DAY_HEIGHT,
     overflow: "hidden",

@@ -30,9 +30,9 @@ export default StyleSheet.create({
   amount: { ...column(88), ...figure },
   balance: { ...column(88), ...figure },
   money: column(124),
-  status: { ...column(104), alignItems: "center" },
+  status: { ...column(100), alignItems: "center" },
   actions: {
-    ...column(124),
+    ...column(120),
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "space-between",

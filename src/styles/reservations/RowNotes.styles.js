@@ -6,6 +6,5 @@ export default StyleSheet.create({
   notes: {
     paddingHorizontal: ROW_INSET,
     paddingBottom: space.xs,
-    marginTop: -2,
   },
 });

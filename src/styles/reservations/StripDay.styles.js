@@ -1,12 +1,11 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, TOUCH } from "../theme";
+import { colors, radius } from "../theme";
 
 export const DAY_HEIGHT = 46;
 
 export default StyleSheet.create({
   day: {
-    width: "94%",
-    minWidth: TOUCH,
+    width: "100%",
     maxWidth: 72,
     height: DAY_HEIGHT,
     alignItems: "center",
