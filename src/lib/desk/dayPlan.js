@@ -7,7 +7,7 @@ import { roomsSharingWith } from "../../../rules/rooms.js";
 import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
 
 /** A guest who checked out early and kept the nights has no date for it but the stay's last change. */
-function leavesOn(stay, { today, timeZone }) {
+export function leavesOn(stay, { today, timeZone }) {
   if (stay.status !== "checked_out") return stay.checkOut;
   const changedOn = stay.lastWriteId ? today : dateIn(timeZone, stay.updatedAt);
   return earlierOf(heldUntil(stay), laterOf(changedOn, stay.checkIn));
