@@ -83,5 +83,4 @@ export async function fillHouse(desk, language) {
     checkIn: on(10),
     checkOut: on(12),
   });
-  return rooms;
 }

@@ -1,7 +1,12 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, RefreshControl, View } from "react-native";
+import {
+  FlatList,
+  RefreshControl,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { useAction } from "../../lib/action";
 import { listRows } from "../../lib/desk/listRows";
 import { memoMatcher } from "../../lib/desk/memoMatch";
@@ -18,7 +23,9 @@ import GroupHeading from "./GroupHeading";
 import ListEmpty from "./ListEmpty";
 import StayRow from "./StayRow";
 
-const SCREENFUL = { stacked: 9, paired: 18, ledger: 18 };
+// The least that the head and a row take, for counting a screenful.
+const HEAD_HEIGHT = 160;
+const ROW_HEIGHT = { stacked: 65, paired: 39, ledger: 39 };
 const MORE_ROWS = 30;
 
 export default function StayList({
@@ -51,7 +58,11 @@ export default function StayList({
   }, [savedId]);
 
   // A new filter draws one screenful at once, and the rest as the end comes near.
-  const screenful = SCREENFUL[layout];
+  const { height } = useWindowDimensions();
+  const screenful = Math.max(
+    1,
+    Math.ceil((height - HEAD_HEIGHT) / ROW_HEIGHT[layout]),
+  );
   const [drawn, setDrawn] = useState({ filter, count: screenful });
   if (drawn.filter !== filter) setDrawn({ filter, count: screenful });
   const data = useMemo(() => rows.slice(0, drawn.count), [rows, drawn.count]);
