@@ -4,7 +4,7 @@ import { issueSetupToken } from "../../server/accounts/signUp.js";
 import { addOwner, freezeClock } from "../../test/support/desk.js";
 import { startStandInChannel } from "../../test/support/standInChannel.js";
 import { bookingMessage, connectSellers } from "./sellers.js";
-import { CLEAR_UNTIL, DIRECT, planStays, ROOMS } from "./stays.js";
+import { CLEAR_UNTIL, DIRECT, planStays, ROOMS, withSummers } from "./stays.js";
 
 const ROUND_DAYS = 14;
 // The last round is this long ago, and sells all that is still to come.
@@ -12,7 +12,7 @@ const LAST_ROUND_DAYS_AGO = 40;
 
 const atHour = (date, hour) => `${date}T${hour}:00:00+09:00`;
 
-async function openHouse(scope, app) {
+async function openHouse(scope, app, today) {
   const owner = await addOwner(app, {
     email: "owner@example.com",
     token: await issueSetupToken(app),
@@ -20,7 +20,7 @@ async function openHouse(scope, app) {
   });
   const rooms = new Map();
   for (const { details } of ROOMS)
-    rooms.set(details.name, await owner.addRoom(details));
+    rooms.set(details.name, await owner.addRoom(withSummers(details, today)));
   const house = { owner, rooms, standIn: await startStandInChannel(scope) };
   return { ...house, sellers: await connectSellers(house) };
 }
@@ -64,22 +64,30 @@ async function playYear(house, clock, stays, { opening, today }) {
   }
 }
 
-/** Two parties that need more than one room: one takes the upper floor, one two doubles. */
+/** Two parties that need more than one room: one takes two doubles, and one the upper floor, for which it has not paid in time. */
 async function bookParties({ owner, rooms }, today) {
-  const floor = await owner.addRoom({
+  const details = {
     name: "2층 독채",
     basePrice: 280000,
+    fridayPrice: 320000,
+    saturdayPrice: 360000,
     maxGuests: 4,
     includes: ["오션 A", "오션 B"].map((name) => rooms.get(name).id),
-  });
+  };
+  const floor = await owner.addRoom(withSummers(details, today));
   const nightsFrom = (day) => [addDays(today, day), addDays(today, day + 2)];
   await owner.book(rooms.get("스탠다드 더블"), ...nightsFrom(3), {
     guestName: "한결 산악회",
     adults: 4,
     units: 2,
+    paidAmount: 100000,
+    paymentMethod: "transfer",
   });
   await owner.book(floor, ...nightsFrom(CLEAR_UNTIL - 2), {
     guestName: "윤세아",
+    guestPhone: "010-0555-7318",
+    paymentMethod: "transfer",
+    payBy: addDays(today, -1),
     adults: 4,
   });
 }
@@ -146,7 +154,7 @@ export async function buildDemoProperty(scope, app) {
   const stays = planStays(today);
   const opening = stays.map(({ checkIn }) => checkIn).sort()[0];
   const clock = freezeClock(scope, atHour(opening, "08"));
-  const house = await openHouse(scope, app);
+  const house = await openHouse(scope, app, today);
   const { owner, rooms, sellers } = house;
   await playYear(house, clock, stays, { opening, today });
 

@@ -118,7 +118,7 @@ const atTheDesk = ({ owner, rooms }) => ({
       const { guestName, guestPhone, adults, amount, memo } = stay;
       await owner.book(rooms.get(roomName), checkIn, checkOut, {
         ...{ guestName, guestPhone, adults, amount, memo },
-        paidAmount: amount,
+        paidAmount: stay.deposit ?? amount,
         paymentMethod: "transfer",
       });
     }

@@ -1,42 +1,73 @@
 // The demo's rooms, and who stays in them from a year ago to some weeks ahead.
 import { addDays, calendarDay, weekdayOf } from "../../rules/dates.js";
+import { priceStay } from "../../rules/pricing.js";
 
 export const DIRECT = "direct";
 
 const BY_MESSAGE = ["naver", "naver", "naver", "yanolja", "yeogi"];
 const USUAL_SELLERS = [...BY_MESSAGE, "other", DIRECT, DIRECT];
 
-const room = (name, basePrice, maxGuests, unitNames, links = []) => ({
+const pricesOf = ([basePrice, fridayPrice, saturdayPrice]) => ({
+  basePrice,
+  fridayPrice,
+  saturdayPrice,
+});
+
+const room = (name, prices, guests, unitNames, links = []) => ({
   details: {
     name,
-    basePrice,
-    maxGuests,
+    ...pricesOf(prices),
+    ...guests,
     unitNames,
     units: unitNames.length || 1,
   },
   links,
 });
 
+const FOR_TWO = { maxGuests: 2 };
+const withExtra = (baseGuests, maxGuests) => ({
+  baseGuests,
+  maxGuests,
+  extraGuestPrice: 20000,
+});
+const SEA_VIEW = [150000, 170000, 190000];
+
 export const ROOMS = [
-  room("오션 A", 150000, 2, [], ["airbnb", "booking"]),
-  room("오션 B", 150000, 2, [], ["airbnb", "booking"]),
-  room("솔숲 온돌", 120000, 4, [], ["airbnb"]),
-  room("가족 독채", 260000, 6, [], ["airbnb"]),
-  room("스탠다드 더블", 85000, 2, ["101", "102", "103"]),
+  room("오션 A", SEA_VIEW, FOR_TWO, [], ["airbnb", "booking"]),
+  room("오션 B", SEA_VIEW, FOR_TWO, [], ["airbnb", "booking"]),
+  room("솔숲 온돌", [120000, 130000, 150000], withExtra(2, 4), [], ["airbnb"]),
+  room("가족 독채", [260000, 290000, 340000], withExtra(4, 6), [], ["airbnb"]),
+  room("스탠다드 더블", [85000, 95000, 110000], FOR_TWO, ["101", "102", "103"]),
 ];
 
-/** For each unit, its stays around today as [first night, check-out], in days from today. */
+const SUMMER_EXTRA = 40000;
+
+/** A room's `details` with its high season: the next one to end, and the one before, which the past year has. */
+export function withSummers(details, today) {
+  const { basePrice, fridayPrice, saturdayPrice } = details;
+  const prices = [basePrice, fridayPrice, saturdayPrice];
+  const next = calendarDay(today).year() + Number(today.slice(5) > "08-22");
+  const seasons = [next - 1, next].map((year) => ({
+    name: "여름 성수기",
+    from: `${year}-07-15`,
+    to: `${year}-08-22`,
+    ...pricesOf(prices.map((price) => price + SUMMER_EXTRA)),
+  }));
+  return { ...details, seasons };
+}
+
+/** For each unit, its stays around today as [first night, check-out], in days from today. One with a deposit still owes the rest. */
 const AROUND_TODAY = [
   [
     [-2, 0],
-    [0, 2],
+    [0, 2, 100000],
   ],
   [[-1, 2]],
   [[0, 1]],
-  [[-3, 1]],
+  [[-3, 1, 500000]],
   [
     [-1, 0],
-    [0, 3],
+    [0, 3, 50000],
   ],
   [[-2, 0]],
   [],
@@ -77,24 +108,30 @@ export function planStays(today) {
   const pick = (items) => items[upTo(items.length) - 1];
   const stays = [];
 
-  function add({ details, links }, first, end) {
-    const seller = pick([...USUAL_SELLERS, ...links, ...links]);
-    const checkIn = addDays(today, first);
-    const isSummer = [6, 7].includes(calendarDay(checkIn).month());
+  function add({ details, links }, first, end, deposit) {
+    const seller = deposit
+      ? DIRECT
+      : pick([...USUAL_SELLERS, ...links, ...links]);
+    const booked = {
+      checkIn: addDays(today, first),
+      checkOut: addDays(today, end),
+      adults: 1 + upTo(details.maxGuests - 1),
+    };
+    const priced = withSummers(details, today);
     const isForeign = links.includes(seller) && random() < 0.6;
     stays.push({
       number: String(7_310_000_000 + stays.length * 1373),
       seller,
       roomName: details.name,
-      checkIn,
-      checkOut: addDays(today, end),
+      ...booked,
       guestName: isForeign
         ? pick(FOREIGN_NAMES)
         : pick(SURNAMES) + pick(GIVEN_NAMES),
       // No Korean mobile number has a middle part that starts with 0.
       guestPhone: `010-0${99 + upTo(900)}-${999 + upTo(9000)}`,
-      adults: 1 + upTo(details.maxGuests - 1),
-      amount: (details.basePrice + (isSummer ? 40000 : 0)) * (end - first),
+      amount: priceStay({ room: priced, ...booked, discounts: [], today })
+        .amount,
+      ...(deposit && { deposit }),
     });
   }
 
@@ -111,7 +148,7 @@ export function planStays(today) {
 
   const units = ROOMS.flatMap((it) => Array(it.details.units).fill(it));
   for (const [index, inRoom] of units.entries()) {
-    for (const [first, end] of AROUND_TODAY[index]) add(inRoom, first, end);
+    for (const stay of AROUND_TODAY[index]) add(inRoom, ...stay);
   }
   for (const inRoom of units) {
     fill(inRoom, FIRST_DAY, -CLEAR_DAYS);
