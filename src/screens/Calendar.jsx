@@ -65,6 +65,7 @@ export default function Calendar({ navigation, route: { params = {} } }) {
             start={start}
             picked={picked}
             onPick={pick}
+            nightsScrolled={nightsScrolled}
             onScrollNights={setNightsScrolled}
           />
         )}

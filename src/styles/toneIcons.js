@@ -10,4 +10,4 @@ export const TONE_ICONS = {
 
 export const DOUBT_ICON = "help-circle";
 export const BLOCK_ICON = "cancel";
-export const UNIT_ICONS = { room: "door", bed: "bunk-bed" };
+export const UNIT_ICONS = { room: "door-open", bed: "bed" };

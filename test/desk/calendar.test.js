@@ -275,6 +275,26 @@ test("a whole house and its rooms take each other's nights, and count once", () 
   assert.deepEqual([shared.roomName, others], ["Twin", 1]);
 });
 
+test("free beds are counted apart from rooms, and doubt is told but not counted", () => {
+  const house = houseOf(
+    [
+      { id: "room", units: 2, maxGuests: 2 },
+      { id: "dorm", units: 6, maxGuests: 1 },
+    ],
+    [
+      stay("a", 0, 2, { roomId: "dorm", units: 4 }),
+      stay("b", 0, 1, { units: 3 }),
+    ],
+    [],
+    [nightsIn(0, 2, { questionId: "q" })],
+  );
+  assert.deepEqual(freeByDay(house, FROM, day(3)), [
+    { counts: { room: 0, bed: 2 }, hasDoubt: false },
+    { counts: { room: 1, bed: 2 }, hasDoubt: true },
+    { counts: { room: 2, bed: 6 }, hasDoubt: false },
+  ]);
+});
+
 test("of a whole house and a room that clash, only the overbooked stay is drawn so", () => {
   const stays = (late) =>
     [stay("w", 0, 2, { roomId: "whole" }), stay("a", 1, 3)].map((it) => ({

@@ -4,7 +4,6 @@ import { channelLabel } from "../../lib/desk/doubtWords";
 import { movesFrom } from "../../lib/desk/dragMove";
 import { flagsOf, sourceLabel } from "../../lib/desk/stayWords";
 import styles from "../../styles/calendar/Bar.styles";
-import { NIGHT_WIDTH } from "../../styles/calendar/NightGrid.styles";
 import { colors, tones } from "../../styles/theme";
 import { BLOCK_ICON, DOUBT_ICON } from "../../styles/toneIcons";
 import Icon from "../Icon";
@@ -58,7 +57,7 @@ function lookOf(bar, entry, words) {
 }
 
 /** A bar of lib/desk/bars.js. `entry` is the catalogue's for its channel. */
-export default function Bar({ bar, entry, words, scrollX }) {
+export default function Bar({ bar, entry, words }) {
   const { text, shortText, mark, icon, fill, outline, ink } = lookOf(
     bar,
     entry,
@@ -108,13 +107,7 @@ export default function Bar({ bar, entry, words, scrollX }) {
       ]}
     >
       {stay?.movesIn && !bar.startsEarlier && moveSign}
-      {isLong ? (
-        <KeptInView left={bar.start * NIGHT_WIDTH} scrollX={scrollX}>
-          {label}
-        </KeptInView>
-      ) : (
-        label
-      )}
+      {isLong ? <KeptInView bar={bar}>{label}</KeptInView> : label}
       {showsMark && (
         <Text {...line} style={[styles.mark, { color: ink }]}>
           {mark}

@@ -4,19 +4,9 @@ import { useOnline } from "../../lib/online";
 import { unitKind } from "../../lib/rooms/words";
 import { useSession } from "../../lib/session";
 import styles from "../../styles/calendar/FreeRoomRow.styles";
+import Row from "../Row";
 import Text from "../Text";
 import Touchable from "../Touchable";
-
-function sizeOf(room, { t, format }) {
-  const { maxGuests, baseGuests, extraGuestPrice } = room;
-  if (!extraGuestPrice || !baseGuests || baseGuests >= maxGuests) {
-    return [t("desk.calendar.sleeps", { count: maxGuests })];
-  }
-  return [
-    t("desk.calendar.sleepsWithExtra", { baseGuests, maxGuests }),
-    t("desk.calendar.extraGuest", { price: format.money(extraGuestPrice) }),
-  ];
-}
 
 /** An offer of `useFreeRooms`. Unless `isKnown`, a room that looks free may be taken. */
 export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
@@ -29,6 +19,8 @@ export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
   const { data: quote } = useQuote({ roomId: room.id, ...dates }, asksServer);
   const price = (asksServer && quote) || offer.price;
   const amount = format.money(price.amount);
+  const { maxGuests, baseGuests, extraGuestPrice } = room;
+  const chargesExtra = extraGuestPrice > 0 && baseGuests < maxGuests && !fullOn;
 
   function vacancy() {
     const stopsOn = fullOn ?? doubtOn;
@@ -40,7 +32,7 @@ export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
     if (!isKnown) return t("desk.calendar.notKnown");
     return room.units > 1
       ? t(`rooms.${unitKind(room)}.left`, { count: left })
-      : t("desk.calendar.night.free");
+      : t("desk.calendar.available");
   }
 
   const Frame = fullOn ? View : Touchable;
@@ -51,13 +43,10 @@ export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
       {...(!fullOn && { onPress })}
       style={[styles.row, doubtOn && styles.doubt, fullOn && styles.full]}
     >
-      <View style={styles.room}>
-        <Text variant="heading" muted={Boolean(fullOn)} numberOfLines={2}>
+      <Row top>
+        <Text variant="heading" muted={Boolean(fullOn)} style={styles.wide}>
           {room.name}
         </Text>
-        <Text variant="caption">{sizeOf(room, words).join(" · ")}</Text>
-      </View>
-      <View style={styles.offer}>
         {!fullOn && (
           <Text variant="heading">
             {isOwner || price === quote
@@ -65,15 +54,28 @@ export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
               : t("desk.aboutAmount", { amount })}
           </Text>
         )}
-        <Text variant="label" tone={tone}>
-          {vacancy()}
+      </Row>
+      <Row wrap spread gap={0}>
+        <Text variant="caption" style={styles.facts}>
+          <Text variant="label" tone={tone}>
+            {vacancy()}
+          </Text>
+          {` · ${t("desk.calendar.sleeps", { count: maxGuests })}`}
         </Text>
         {!fullOn && price.saving > 0 && (
           <Text variant="caption" tone="accent">
             {t("desk.calendar.saving", { amount: format.money(price.saving) })}
           </Text>
         )}
-      </View>
+      </Row>
+      {chargesExtra && (
+        <Text variant="caption">
+          {t("desk.calendar.extraGuest", {
+            baseGuests,
+            price: format.money(extraGuestPrice),
+          })}
+        </Text>
+      )}
     </Frame>
   );
 }

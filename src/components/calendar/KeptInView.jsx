@@ -1,12 +1,16 @@
 import { useMemo } from "react";
 import { Animated, View } from "react-native";
+import { useScrollAtEdge } from "../../lib/desk/gridScroll";
 import styles from "../../styles/calendar/KeptInView.styles";
+import { NIGHT_WIDTH } from "../../styles/calendar/NightGrid.styles";
 
-/** Slides a bar's words along the bar once `scrollX` has passed `left`, where the bar starts. */
-export default function KeptInView({ left, scrollX, children }) {
+/** Slides a bar's words along it while its start is scrolled out of view. */
+export default function KeptInView({ bar, children }) {
+  const scrollX = useScrollAtEdge(bar);
+  const left = bar.start * NIGHT_WIDTH;
   const translateX = useMemo(
     () =>
-      scrollX.interpolate({
+      scrollX?.interpolate({
         inputRange: [left, left + 1],
         outputRange: [0, 1],
         extrapolateLeft: "clamp",
@@ -15,9 +19,13 @@ export default function KeptInView({ left, scrollX, children }) {
   );
   return (
     <View style={styles.track}>
-      <Animated.View style={[styles.words, { transform: [{ translateX }] }]}>
-        {children}
-      </Animated.View>
+      {translateX ? (
+        <Animated.View style={[styles.words, { transform: [{ translateX }] }]}>
+          {children}
+        </Animated.View>
+      ) : (
+        <View style={styles.words}>{children}</View>
+      )}
     </View>
   );
 }

@@ -1,12 +1,16 @@
 import { View } from "react-native";
+import { useScrollAtEdge } from "../../lib/desk/gridScroll";
 import styles from "../../styles/calendar/KeptInView.styles";
 
-/** The browser keeps a bar's words in view by itself, where `Animated` would draw every bar again on each scroll. */
-export default function KeptInView({ children }) {
+/** A browser keeps a bar's words in view by itself, where `Animated` would trail the scroll by a frame. */
+export default function KeptInView({ bar, children }) {
+  const isAtEdge = Boolean(useScrollAtEdge(bar));
   return (
     <View style={styles.track}>
-      <View style={styles.runway}>
-        <View style={[styles.words, styles.sticky]}>{children}</View>
+      <View style={isAtEdge && styles.runway}>
+        <View style={[styles.words, isAtEdge && styles.sticky]}>
+          {children}
+        </View>
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ import Bar from "./Bar";
 
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-function Lane({ row, index, days, scrollX, cursor, onPress }) {
+function Lane({ row, index, days, cursor, onPress }) {
   const words = useWords();
   const entryOf = useCatalogueEntry();
   const current = cursor && cellAt(row, cursor.night);
@@ -75,7 +75,6 @@ function Lane({ row, index, days, scrollX, cursor, onPress }) {
                 (cell.stay ?? cell.doubt ?? cell.block)?.channelCode,
               )}
               words={words}
-              scrollX={scrollX}
             />
           )}
         </Pressable>

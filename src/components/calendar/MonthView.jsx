@@ -1,14 +1,14 @@
 import { useMemo } from "react";
 import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { addDays, laterOf, nightsBetween } from "../../../rules/dates.js";
 import { freeByDay, kindsIn } from "../../lib/desk/freeCounts";
 import { useRoomNights } from "../../lib/desk/useRoomNights";
 import { useWords } from "../../lib/desk/useWords";
-import { useListStyle } from "../../lib/layout";
 import { firstOfMonth, weeksOf } from "../../lib/months";
 import { useOnline } from "../../lib/online";
-import styles, { MONTH_WIDTH } from "../../styles/calendar/MonthView.styles";
-import { tones } from "../../styles/theme";
+import styles from "../../styles/calendar/MonthView.styles";
+import { space, tones } from "../../styles/theme";
 import { DOUBT_ICON, UNIT_ICONS } from "../../styles/toneIcons";
 import Banner from "../Banner";
 import Icon from "../Icon";
@@ -24,7 +24,7 @@ export default function MonthView({ month, picked, onPick }) {
   const words = useWords();
   const { t, today } = words;
   const isOnline = useOnline();
-  const listStyle = useListStyle({ width: MONTH_WIDTH });
+  const { bottom } = useSafeAreaInsets();
   const from = laterOf(month, today);
   const to = laterOf(firstOfMonth(month, 1), addDays(from, 1));
   const { rooms, calendar, isComplete, knows } = useRoomNights(from, to);
@@ -54,7 +54,12 @@ export default function MonthView({ month, picked, onPick }) {
   );
 
   return (
-    <ScrollView contentContainerStyle={[listStyle, styles.page]}>
+    <ScrollView
+      contentContainerStyle={[
+        styles.page,
+        { paddingBottom: space.md + bottom },
+      ]}
+    >
       {!isComplete && (
         <Banner tone="warning" message={t("desk.calendar.partialMonth")} />
       )}

@@ -1,5 +1,4 @@
 import {
-  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -20,6 +19,7 @@ import { addDays, nightsOf } from "../../../rules/dates.js";
 import { dayMarks } from "../../lib/dayMarks";
 import { gridOf } from "../../lib/desk/grid";
 import { movedCursor } from "../../lib/desk/gridCursor";
+import { GridScroll } from "../../lib/desk/gridScroll";
 import { useBarDrag } from "../../lib/desk/useBarDrag";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
@@ -39,9 +39,9 @@ const SPARE_LANES = 6;
 
 /**
  * The names stand outside the sideways scroll; the dates stand above both and follow it.
- * `onScrollNights` gets how many nights are scrolled out on the left, and `ref` has `scrollToStart`.
+ * `nightsScrolled` are out of view on the left, as `onScrollNights` reports them, and `ref` has `scrollToStart`.
  */
-function NightGrid({
+export default function NightGrid({
   ref,
   rooms,
   ownBlocks,
@@ -50,6 +50,7 @@ function NightGrid({
   knows,
   picked,
   onPick,
+  nightsScrolled,
   onScrollNights,
   onOpen,
   onDrop,
@@ -94,6 +95,10 @@ function NightGrid({
           ),
       }),
     [scrollX, onScrollNights],
+  );
+  const scroll = useMemo(
+    () => ({ scrollX, nightsScrolled }),
+    [scrollX, nightsScrolled],
   );
 
   // One cell is the grid's tab stop, and the arrow keys move it.
@@ -178,17 +183,18 @@ function NightGrid({
                   ]}
                 />
               ))}
-              {drawn.map(([index, row]) => (
-                <Lane
-                  key={row.key}
-                  row={row}
-                  index={index}
-                  days={days}
-                  scrollX={scrollX}
-                  cursor={index === cursor.row ? cursor : null}
-                  onPress={press}
-                />
-              ))}
+              <GridScroll value={scroll}>
+                {drawn.map(([index, row]) => (
+                  <Lane
+                    key={row.key}
+                    row={row}
+                    index={index}
+                    days={days}
+                    cursor={index === cursor.row ? cursor : null}
+                    onPress={press}
+                  />
+                ))}
+              </GridScroll>
               {target && (
                 <DropTarget
                   target={target}
@@ -203,5 +209,3 @@ function NightGrid({
     </View>
   );
 }
-
-export default memo(NightGrid);

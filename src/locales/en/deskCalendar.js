@@ -33,9 +33,9 @@ export default {
     fewerNights: "One night fewer",
     leaves: "Until {{date}}",
     sleeps_one: "1 guest",
-    sleeps_other: "Up to {{count}} guests",
-    sleepsWithExtra: "For {{baseGuests}}, up to {{maxGuests}} guests",
-    extraGuest: "{{price}} a night for each extra",
+    sleeps_other: "up to {{count}} guests",
+    extraGuest: "Over {{baseGuests}}: {{price}} a guest a night",
+    available: "Available",
     saving: "{{amount}} off",
     partialMonth:
       "Days with a question mark are not on this device. They show once the server is back.",

@@ -19,9 +19,9 @@ export default {
     fewerNights: "1박 줄이기",
     leaves: "{{date}} 퇴실",
     sleeps: "최대 {{count}}명",
-    sleepsWithExtra: "기준 {{baseGuests}}명, 최대 {{maxGuests}}명",
-    extraGuest: "1인 추가 1박 {{price}}",
-    saving: "{{amount}} 할인",
+    extraGuest: "기준 {{baseGuests}}명, 1인 추가 시 1박 {{price}}",
+    available: "예약 가능",
+    saving: "{{amount}} 할인됨",
     partialMonth:
       "물음표가 있는 날은 이 기기에 예약 내용이 없습니다. 연결되면 보여 드립니다.",
     keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 엽니다.",

@@ -3,11 +3,8 @@ import { colors, doubtLook, radius, space, tones } from "../theme";
 
 export default StyleSheet.create({
   row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: 6,
+    paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.line,
     borderRadius: radius.md,
@@ -15,6 +12,6 @@ export default StyleSheet.create({
   },
   doubt: doubtLook,
   full: { borderColor: colors.border, backgroundColor: tones.neutral.soft },
-  room: { flex: 1 },
-  offer: { alignItems: "flex-end", maxWidth: "50%" },
+  wide: { flex: 1 },
+  facts: { marginRight: space.sm },
 });

@@ -12,5 +12,5 @@ export default StyleSheet.create({
   day: { flex: 1, alignItems: "center" },
   checkOut: { flex: 1 },
   step: { backgroundColor: colors.tray },
-  nights: { minWidth: 72, textAlign: "center" },
+  nights: { minWidth: 80, textAlign: "center" },
 });

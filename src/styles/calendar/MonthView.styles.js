@@ -1,10 +1,8 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, space } from "../theme";
 
-export const MONTH_WIDTH = 1200;
-
 export default StyleSheet.create({
-  page: { paddingTop: 0, paddingHorizontal: space.sm, gap: space.sm },
+  page: { flexGrow: 1, paddingHorizontal: space.sm, gap: space.sm },
   card: {
     flexGrow: 1,
     borderWidth: 1,

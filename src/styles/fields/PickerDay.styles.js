@@ -15,7 +15,8 @@ export default StyleSheet.create({
     alignSelf: "stretch",
     minHeight: TOUCH,
     alignItems: "center",
-    justifyContent: "center",
+    // The numbers stand in one line, with a note under them or without.
+    paddingTop: 9,
   },
   between: { backgroundColor: `${colors.accent}38` },
   end: { borderRadius: radius.md, backgroundColor: colors.accent },
