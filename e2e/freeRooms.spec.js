@@ -9,7 +9,7 @@ const FRIDAY = "2032-01-23";
 const SATURDAY = "2032-01-24";
 
 const setToday = (page, date) =>
-  page.clock.setFixedTime(`${date}T12:00:00+09:00`);
+  page.clock.setSystemTime(`${date}T12:00:00+09:00`);
 
 const offers = (page) => page.getByTestId("room-offer");
 const monthDay = (page, date) => page.getByTestId(`month-${date}`);
@@ -65,7 +65,7 @@ test("what is free on Saturday, and for how much, takes two taps from home on an
   for (let weekday = 0; weekday < 7; weekday++) {
     await setToday(page, addDays(SUNDAY, weekday));
     await open("reservations");
-    for (const name of [/Sat, Jan 24, 3 arrivals/, /^Free rooms/]) {
+    for (const name of [/Sat, Jan 24, 3 arrivals/, /^Free (tonight|on Sat)/]) {
       await expect(named(page, name)).toBeInViewport({ ratio: 1 });
       await named(page, name).click();
     }
@@ -211,14 +211,14 @@ test("the month and a long stay's name stay in view while scrolling, and Today c
   expect(guestName.x).toBeGreaterThan(roomName.x + roomName.width);
   expect(guestName.x).toBeLessThan(roomName.x + 200);
 
-  await button(page, "Today").click();
+  await button(page, "Go to today").click();
   await expect(today).toBeInViewport({ ratio: 1 });
   await expect(monthLabel(page)).toContainText("January 2032");
 
   await radio(page, "Month").click();
   await button(page, "Next month").click();
   await expect(monthLabel(page)).toContainText("February 2032");
-  await button(page, "Today").click();
+  await button(page, "Go to today").click();
   await expect(monthDay(page, SATURDAY)).toBeVisible();
 });
 

@@ -1,7 +1,6 @@
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { addDays } from "../../rules/dates.js";
 import { date as dateField } from "../../rules/fields.js";
 import Button from "../components/Button";
 import CalendarToolbar from "../components/calendar/CalendarToolbar";
@@ -14,6 +13,7 @@ import Screen from "../components/Screen";
 import { useRooms } from "../lib/api/rooms";
 import { useFormat } from "../lib/format";
 import { firstOfMonth } from "../lib/months";
+import { createStore } from "../lib/store";
 import { useToday } from "../lib/today";
 import styles from "../styles/Calendar.styles";
 
@@ -30,8 +30,8 @@ export default function Calendar({ navigation, route: { params = {} } }) {
   const start = dateIn(params.from) ?? picked ?? today;
 
   const grid = useRef(null);
-  const [nightsScrolled, setNightsScrolled] = useState(0);
-  const inView = view === "grid" ? addDays(start, nightsScrolled) : start;
+  // A store, so that scrolling draws the toolbar again and not the grid.
+  const [scrolled] = useState(() => createStore(0));
 
   function goTo(changes) {
     navigation.setParams(changes);
@@ -48,9 +48,8 @@ export default function Calendar({ navigation, route: { params = {} } }) {
     <View style={styles.columns}>
       <View style={styles.calendar}>
         <CalendarToolbar
-          view={view}
-          date={inView}
-          onView={(name) => goTo({ view: name, from: inView })}
+          {...{ view, start, scrolled }}
+          onView={(name, from) => goTo({ view: name, from })}
           onGoTo={(from) => goTo({ from })}
         />
         {view === "month" ? (
@@ -65,8 +64,7 @@ export default function Calendar({ navigation, route: { params = {} } }) {
             start={start}
             picked={picked}
             onPick={pick}
-            nightsScrolled={nightsScrolled}
-            onScrollNights={setNightsScrolled}
+            scrolled={scrolled}
           />
         )}
       </View>
@@ -88,6 +86,7 @@ export default function Calendar({ navigation, route: { params = {} } }) {
         <Button
           kind="onDark"
           label={t("picker.today")}
+          accessibilityLabel={t("desk.calendar.toToday")}
           onPress={() => goTo({ from: undefined, date: picked && today })}
         />
       }

@@ -5,6 +5,7 @@ import { addDays } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
 import { firstOfMonth } from "../../lib/months";
+import { useStore } from "../../lib/store";
 import styles from "../../styles/calendar/CalendarToolbar.styles";
 import Chip from "../Chip";
 import Dialog from "../Dialog";
@@ -16,12 +17,20 @@ import Touchable from "../Touchable";
 
 const VIEWS = ["grid", "month"];
 
-/** `date` is the first one in view. */
-export default function CalendarToolbar({ view, date, onView, onGoTo }) {
+/** It names and steps from the date in view: `start`, or as many nights later as the grid has `scrolled`. */
+export default function CalendarToolbar({
+  view,
+  start,
+  scrolled,
+  onView,
+  onGoTo,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const count = useIsWide() ? 14 : 7;
   const [isPicking, setPicking] = useState(false);
+  const nights = useStore(scrolled);
+  const date = view === "grid" ? addDays(start, nights) : start;
   const goTo = t("desk.calendar.goTo");
 
   function arrow(direction, sign) {
@@ -69,7 +78,7 @@ export default function CalendarToolbar({ view, date, onView, onGoTo }) {
             role="radio"
             label={t(`desk.calendar.view.${name}`)}
             selected={name === view}
-            onPress={() => onView(name)}
+            onPress={() => onView(name, date)}
           />
         ))}
       </View>

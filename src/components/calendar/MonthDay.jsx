@@ -2,7 +2,6 @@ import { View } from "react-native";
 import { calendarDay } from "../../../rules/dates.js";
 import { dayMarks } from "../../lib/dayMarks";
 import { freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
-import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/calendar/MonthDay.styles";
 import { tones } from "../../styles/theme";
 import { DOUBT_ICON, UNIT_ICONS } from "../../styles/toneIcons";
@@ -13,9 +12,15 @@ import Touchable from "../Touchable";
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 /** `free` is the night's entry of `freeByDay`, without `counts` where the device does not know it. */
-export default function MonthDay({ date, free, isPicked, words, onPress }) {
+export default function MonthDay({
+  date,
+  free,
+  isPicked,
+  isWide,
+  words,
+  onPress,
+}) {
   const { t, today } = words;
-  const isWide = useIsWide();
   const { tone, holiday, label } = dayMarks(date, words);
   const isToday = date === today;
   const isPast = date < today;

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { addDays, laterOf, nightsBetween } from "../../../rules/dates.js";
@@ -19,12 +19,16 @@ import HolidayList from "./HolidayList";
 import MonthDay from "./MonthDay";
 import WeekdayRow from "./WeekdayRow";
 
+// From this width on, a day has room for words beside its counts.
+const WORDS_FROM = 700;
+
 /** What is free on each coming night of the month that starts on `month`. */
 export default function MonthView({ month, picked, onPick }) {
   const words = useWords();
   const { t, today } = words;
   const isOnline = useOnline();
   const { bottom } = useSafeAreaInsets();
+  const [isWide, setWide] = useState(false);
   const from = laterOf(month, today);
   const to = laterOf(firstOfMonth(month, 1), addDays(from, 1));
   const { rooms, calendar, isComplete, knows } = useRoomNights(from, to);
@@ -38,7 +42,7 @@ export default function MonthView({ month, picked, onPick }) {
     <View key={weekday} style={[styles.slot, weekday > 0 && styles.divided]}>
       {date && (
         <MonthDay
-          {...{ date, words }}
+          {...{ date, isWide, words }}
           free={knows(date) ? free[nightsBetween(from, date)] : {}}
           isPicked={date === picked}
           onPress={() => onPick(date)}
@@ -63,7 +67,12 @@ export default function MonthView({ month, picked, onPick }) {
       {!isComplete && (
         <Banner tone="warning" message={t("desk.calendar.partialMonth")} />
       )}
-      <View style={styles.card}>
+      <View
+        style={styles.card}
+        onLayout={({ nativeEvent }) =>
+          setWide(nativeEvent.layout.width >= WORDS_FROM)
+        }
+      >
         <WeekdayRow />
         {weeksOf(month).map((week, at) => (
           <View key={at} style={styles.week}>

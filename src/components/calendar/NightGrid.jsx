@@ -39,7 +39,7 @@ const SPARE_LANES = 6;
 
 /**
  * The names stand outside the sideways scroll; the dates stand above both and follow it.
- * `nightsScrolled` are out of view on the left, as `onScrollNights` reports them, and `ref` has `scrollToStart`.
+ * The store `scrolled` is told how many nights are out of view on the left, and `ref` has `scrollToStart`.
  */
 export default function NightGrid({
   ref,
@@ -50,8 +50,7 @@ export default function NightGrid({
   knows,
   picked,
   onPick,
-  nightsScrolled,
-  onScrollNights,
+  scrolled,
   onOpen,
   onDrop,
 }) {
@@ -80,8 +79,8 @@ export default function NightGrid({
   const sideways = useRef(null);
   const scrollToStart = useCallback(() => {
     sideways.current.scrollTo({ x: 0, animated: false });
-    onScrollNights(0);
-  }, [onScrollNights]);
+    scrolled.set(0);
+  }, [scrolled]);
   useEffect(scrollToStart, [from, scrollToStart]);
   useImperativeHandle(ref, () => ({ scrollToStart }), [scrollToStart]);
   const onScrollSideways = useMemo(
@@ -90,16 +89,11 @@ export default function NightGrid({
         useNativeDriver: Platform.OS !== "web",
         // A phone lets the grid be pulled past its start.
         listener: ({ nativeEvent: { contentOffset } }) =>
-          onScrollNights(
-            Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH)),
-          ),
+          scrolled.set(Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH))),
       }),
-    [scrollX, onScrollNights],
+    [scrollX, scrolled],
   );
-  const scroll = useMemo(
-    () => ({ scrollX, nightsScrolled }),
-    [scrollX, nightsScrolled],
-  );
+  const scroll = useMemo(() => ({ scrollX, scrolled }), [scrollX, scrolled]);
 
   // One cell is the grid's tab stop, and the arrow keys move it.
   const [wanted, setCursor] = useState({ row: 0, night: 1 });

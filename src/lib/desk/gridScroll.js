@@ -1,6 +1,6 @@
-import { createContext, use } from "react";
+import { createContext, use, useSyncExternalStore } from "react";
 
-/** `{ scrollX, nightsScrolled }`: how far the grid is scrolled sideways, as an animated value and in whole nights. */
+/** How far the grid is scrolled sideways: `scrollX`, an animated value, and `scrolled`, a store of the nights out of view. */
 export const GridScroll = createContext(null);
 
 /**
@@ -8,6 +8,8 @@ export const GridScroll = createContext(null);
  * having every bar follow the scroll took 38 ms a frame, five times as long as none.
  */
 export function useScrollAtEdge({ start, end }) {
-  const { scrollX, nightsScrolled } = use(GridScroll);
-  return start - 1 <= nightsScrolled && nightsScrolled <= end ? scrollX : null;
+  const { scrollX, scrolled } = use(GridScroll);
+  return useSyncExternalStore(scrolled.subscribe, () =>
+    start - 1 <= scrolled.get() && scrolled.get() <= end ? scrollX : null,
+  );
 }

@@ -1,6 +1,7 @@
 export default {
   calendar: {
     goTo: "Go to date",
+    toToday: "Go to today",
     earlier: "{{count}} days earlier",
     later: "{{count}} days later",
     closed: "Closed",

@@ -1,6 +1,7 @@
 export default {
   calendar: {
     goTo: "날짜 이동",
+    toToday: "오늘로 이동",
     earlier: "{{count}}일 전으로",
     later: "{{count}}일 뒤로",
     closed: "방막기",

@@ -9,7 +9,7 @@ export default StyleSheet.create({
     paddingVertical: space.xs,
     paddingHorizontal: 2,
   },
-  wide: { minHeight: 112, paddingHorizontal: space.sm },
+  wide: { paddingHorizontal: space.sm },
   picked: {
     backgroundColor: colors.accentSoft,
     outlineWidth: 2,
