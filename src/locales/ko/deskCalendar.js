@@ -1,6 +1,7 @@
 export default {
   calendar: {
     goTo: "날짜 이동",
+    toToday: "오늘로 이동",
     earlier: "{{count}}일 전으로",
     later: "{{count}}일 뒤로",
     closed: "방막기",
@@ -19,9 +20,9 @@ export default {
     fewerNights: "1박 줄이기",
     leaves: "{{date}} 퇴실",
     sleeps: "최대 {{count}}명",
-    sleepsWithExtra: "기준 {{baseGuests}}명, 최대 {{maxGuests}}명",
-    extraGuest: "1인 추가 1박 {{price}}",
-    saving: "{{amount}} 할인",
+    extraGuest: "기준 {{baseGuests}}명, 1인 추가 시 1박 {{price}}",
+    available: "예약 가능",
+    saving: "{{amount}} 할인됨",
     partialMonth:
       "물음표가 있는 날은 이 기기에 예약 내용이 없습니다. 연결되면 보여 드립니다.",
     keys: "날짜별 객실 현황. 화살표 키로 옮기고 Enter로 엽니다.",
