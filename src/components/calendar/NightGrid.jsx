@@ -1,5 +1,4 @@
 import {
-  memo,
   useCallback,
   useEffect,
   useImperativeHandle,
@@ -20,6 +19,7 @@ import { addDays, nightsOf } from "../../../rules/dates.js";
 import { dayMarks } from "../../lib/dayMarks";
 import { gridOf } from "../../lib/desk/grid";
 import { movedCursor } from "../../lib/desk/gridCursor";
+import { GridScroll } from "../../lib/desk/gridScroll";
 import { useBarDrag } from "../../lib/desk/useBarDrag";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
@@ -39,9 +39,9 @@ const SPARE_LANES = 6;
 
 /**
  * The names stand outside the sideways scroll; the dates stand above both and follow it.
- * `onScrollNights` gets how many nights are scrolled out on the left, and `ref` has `scrollToStart`.
+ * The store `scrolled` is told how many nights are out of view on the left, and `ref` has `scrollToStart`.
  */
-function NightGrid({
+export default function NightGrid({
   ref,
   rooms,
   ownBlocks,
@@ -50,7 +50,7 @@ function NightGrid({
   knows,
   picked,
   onPick,
-  onScrollNights,
+  scrolled,
   onOpen,
   onDrop,
 }) {
@@ -79,8 +79,8 @@ function NightGrid({
   const sideways = useRef(null);
   const scrollToStart = useCallback(() => {
     sideways.current.scrollTo({ x: 0, animated: false });
-    onScrollNights(0);
-  }, [onScrollNights]);
+    scrolled.set(0);
+  }, [scrolled]);
   useEffect(scrollToStart, [from, scrollToStart]);
   useImperativeHandle(ref, () => ({ scrollToStart }), [scrollToStart]);
   const onScrollSideways = useMemo(
@@ -89,12 +89,11 @@ function NightGrid({
         useNativeDriver: Platform.OS !== "web",
         // A phone lets the grid be pulled past its start.
         listener: ({ nativeEvent: { contentOffset } }) =>
-          onScrollNights(
-            Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH)),
-          ),
+          scrolled.set(Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH))),
       }),
-    [scrollX, onScrollNights],
+    [scrollX, scrolled],
   );
+  const scroll = useMemo(() => ({ scrollX, scrolled }), [scrollX, scrolled]);
 
   // One cell is the grid's tab stop, and the arrow keys move it.
   const [wanted, setCursor] = useState({ row: 0, night: 1 });
@@ -178,17 +177,18 @@ function NightGrid({
                   ]}
                 />
               ))}
-              {drawn.map(([index, row]) => (
-                <Lane
-                  key={row.key}
-                  row={row}
-                  index={index}
-                  days={days}
-                  scrollX={scrollX}
-                  cursor={index === cursor.row ? cursor : null}
-                  onPress={press}
-                />
-              ))}
+              <GridScroll value={scroll}>
+                {drawn.map(([index, row]) => (
+                  <Lane
+                    key={row.key}
+                    row={row}
+                    index={index}
+                    days={days}
+                    cursor={index === cursor.row ? cursor : null}
+                    onPress={press}
+                  />
+                ))}
+              </GridScroll>
               {target && (
                 <DropTarget
                   target={target}
@@ -203,5 +203,3 @@ function NightGrid({
     </View>
   );
 }
-
-export default memo(NightGrid);

@@ -1,18 +1,20 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, TOUCH } from "../theme";
+import { colors, radius } from "../theme";
 
-export const DAY_HEIGHT = 56;
+export const DAY_HEIGHT = 46;
 
 export default StyleSheet.create({
   day: {
-    width: "94%",
-    minWidth: TOUCH,
+    width: "100%",
     maxWidth: 72,
     height: DAY_HEIGHT,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radius.md,
   },
+  weekday: { fontSize: 12, lineHeight: 15 },
+  number: { lineHeight: 19 },
+  withMonth: { fontSize: 12 },
   today: { backgroundColor: colors.accentSoft },
   todayText: { color: colors.accentText },
   picked: { backgroundColor: colors.accentText },
