@@ -80,7 +80,9 @@ test("a payment and a memo saved on one device stand beside the other's dates", 
   await pickDates(page, day(2), day(5));
   await meetConflict(page);
 
-  await expect(page.getByRole("listitem")).toHaveText([
+  await expect(
+    page.getByRole("list", { name: "Changed elsewhere" }).getByRole("listitem"),
+  ).toHaveText([
     /Han Jiwoo/,
     /010-4402-9917/,
     /Adults/,

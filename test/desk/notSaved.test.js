@@ -85,6 +85,30 @@ test("a refund goes with its cancellation, and is never more than was paid", asy
   assert.deepEqual(await take(left), ["cancelled", 100000, 100000]);
 });
 
+test("a refund that was taken back leaves nothing to record", async (t) => {
+  const writes = [edit({ refundedAmount: 70000 }), edit({ refundedAmount: 0 })];
+  const { entry } = await refused(t, writes, { memo: "Cot" });
+  assert.deepEqual([entry.fields, entry.steps], [{}, []]);
+});
+
+test("an undo does not count on taking back money once more was recorded", () => {
+  const stay = {
+    id: "a",
+    status: "checked_in",
+    checkIn: TODAY,
+    checkOut: "2031-07-04",
+    paidAmount: 150000,
+  };
+  const write = undoWrite(stay);
+  write.preview.paidAmount = 0;
+  const [entry] = notSavedEntries([
+    { ...write, refusal: { code: "changed_elsewhere" } },
+  ]);
+  const paidAfter = (paidAmount) =>
+    planSteps(entry, { ...stay, paidAmount }, TODAY).left[0].preview.paidAmount;
+  assert.deepEqual([150000, 170000].map(paidAfter), [0, undefined]);
+});
+
 test("an undone check-in takes its payment with it", async (t) => {
   const { entry } = await refused(t, [paidCheckIn, undoWrite], { memo: "Cot" });
   assert.deepEqual([entry.fields, entry.steps], [{}, []]);

@@ -35,7 +35,11 @@ export default function ChangedElsewhere({
         </Text>
       </View>
       {sentences.length > 0 && (
-        <View role="list" style={styles.lines}>
+        <View
+          role="list"
+          aria-label={t("errors.changed_elsewhere")}
+          style={styles.lines}
+        >
           {sentences.map((sentence) => (
             <View key={sentence} role="listitem" style={styles.change}>
               <Text aria-hidden muted>

@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { newReservationSchema } from "../../../rules/reservations.js";
-import { ApiError } from "../api/client";
 import { useChannelNames } from "../api/reservations";
 import { fetchStay } from "../api/stayRecord";
 import { CALLED_OFF, useForm } from "../form";
@@ -11,7 +10,7 @@ import { createWrite, editWrite } from "../offline/overlay";
 import { chooseSteps } from "../offline/redoQuestion";
 import { useNotSaved, useWriter } from "../offline/useWrites";
 import { isOnline } from "../online";
-import { editBetween, isUndecided, mergeEdit } from "./mergeEdit";
+import { editBetween, mergeEdit } from "./mergeEdit";
 import {
   amountWrite,
   editFormSchema,
@@ -24,6 +23,7 @@ import {
   unitProblemOf,
   unitsOnPicking,
 } from "./stayForm";
+import { explained, obstacleTo, PLACE_REFUSALS, refusal } from "./stayRefusals";
 import { useOffer } from "./useOffer";
 
 const WATCHED = [
@@ -34,11 +34,6 @@ const WATCHED = [
   "children",
   "amountIsTyped",
 ];
-
-/** Refusals of one room on its nights, which end once another place is picked. */
-export const PLACE_REFUSALS = ["room_full", "room_in_doubt", "room_removed"];
-
-const refusal = (code, details) => new ApiError(422, { code, ...details });
 
 /** The form's first `values`, and for a retried edit what `mergeEdit` makes of it. */
 function startOf(stay, retry) {
@@ -171,7 +166,7 @@ export function useStayForm({ stay, retry, onSaved }, words) {
   }, [isRefusedMeanwhile]);
 
   /** Carries the operator's changes over to `current`, and with them those of the refused `earlier` that they built on. */
-  async function rebase(current, earlier) {
+  function rebase(current, earlier) {
     const own = editBetween(editing, form.getValues());
     const edit = earlier ? editWith(earlier, own) : own;
     const merged = mergeEdit(earlier?.seen ?? editing, edit, current);
@@ -181,52 +176,39 @@ export function useStayForm({ stay, retry, onSaved }, words) {
     setSeen(current);
     if (earlier) setIsRetry(true);
     // The price builds on what the stay has agreed, which may be what changed.
-    await offer.refresh();
+    offer.refresh();
     return hasNews(merged);
   }
 
   /** Acts on a refusal so that the next try can go otherwise, and gives it as the form tells it. */
   async function learnFrom(error) {
-    const { code, details = {} } = error;
+    const { code, details } = error;
     const earlier = editing && entryOf(editing.lastWriteId);
     // A channel may lock a field without making a new version.
-    if (earlier || details.current || code === "set_by_channel") {
+    if (earlier || details?.current || code === "set_by_channel") {
       const current = (!earlier && details.current) || (await fetchStay(id));
-      const isTold = await rebase(current, earlier);
-      if (isTold) return refusal("changed_elsewhere");
+      if (rebase(current, earlier)) return refusal("changed_elsewhere");
       return refusal(earlier ? "earlier_refused" : "save_again");
     }
     // The doubt may be newer than the last live event.
     if (code === "room_in_doubt") offer.refresh();
-    if (code === "not_found") {
-      const channelId = !editing && !isDirect && form.getValues("channelId");
-      if (channelId && !channels?.some((it) => it.id === channelId)) {
-        return refusal("channel_removed", { field: "channelId" });
-      }
-      if (!offer.room) return refusal("room_removed");
-    }
-    if (details.field === "unit") details.field = "unitNames";
-    return error;
-  }
-
-  /** What this device can tell is in the way of a save, as a refusal. */
-  function obstacleTo(choice) {
-    const clash = elsewhere?.clashes.find((it) =>
-      isUndecided(it, form.getValues()),
-    );
-    if (clash) return refusal("pick_one", { field: `picks.${clash.part}` });
-    const { fullOn, doubtOn } = !isOnline() && needsFreeNights ? offer : {};
-    if (fullOn) return refusal("room_full", { date: fullOn });
-    if (doubtOn && !choice) return refusal("room_in_doubt", { date: doubtOn });
-    return (
-      unitProblem &&
-      refusal(unitProblem.code, { ...unitProblem.details, field: "unitNames" })
-    );
+    const channelId = form.getValues("channelId");
+    return explained(error, {
+      hasRoom: Boolean(offer.room),
+      hasChannel:
+        editing || isDirect || channels?.some((it) => it.id === channelId),
+    });
   }
 
   /** `choice` is `{ despiteDoubt: true }` only for the press that asks for it. */
   async function send(fields, choice) {
-    const obstacle = obstacleTo(choice);
+    const { fullOn, doubtOn } = !isOnline() && needsFreeNights ? offer : {};
+    const obstacle = obstacleTo(form.getValues(), {
+      clashes: elsewhere?.clashes,
+      fullOn,
+      doubtOn: !choice && doubtOn,
+      unitProblem,
+    });
     if (obstacle) throw obstacle;
     const steps = notSaved
       ? await chooseSteps(notSaved, { current: editing, edit: fields }, words)

@@ -6,7 +6,7 @@ import { formValuesOf } from "../desk/stayForm.js";
 import { withWrites } from "./overlay.js";
 
 const NEVER_TYPED = ["id", "status", "release", "despiteDoubt"];
-const MONEY = [...PARTS.payment, "refundedAmount"];
+export const MONEY = [...PARTS.payment, "refundedAmount"];
 
 const stayAfter = (write) => withWrites([], [write])[0];
 
@@ -53,7 +53,7 @@ function typedEdit(writes) {
 const isTyped = ({ kind, fields }, isNew) =>
   kind === "move" ? isNew && !fields.from : kind !== "undo";
 
-/** `{ money }`: not the totals that `write` sent but what it added to them, so that it can go on top of other totals. */
+/** Not the totals that `write` sent but what it added to them, so that it can go on top of other totals. */
 function moneyIn(write) {
   const { fields, stay } = write;
   const added = (field) =>
@@ -61,7 +61,7 @@ function moneyIn(write) {
   const [paid, refunded] = [added("paidAmount"), added("refundedAmount")];
   const { paymentMethod } = fields;
   const hasMoney = hasStepMoney(write) && (paid || refunded);
-  return hasMoney ? { money: { paid, refunded, paymentMethod } } : {};
+  return hasMoney ? { paid, refunded, paymentMethod } : null;
 }
 
 export const moneyOnly = ({ money }) =>
@@ -84,6 +84,18 @@ function withoutStatusAt(steps, undone) {
   ];
 }
 
+/** A refund that was corrected or taken back comes to one sum, or to none. */
+function withRefund(steps, money) {
+  const last = steps.at(-1);
+  if (!last?.money || last.fields.status)
+    return [...steps, ...moneyOnly({ money })];
+  const [paid, refunded] = ["paid", "refunded"].map(
+    (it) => last.money[it] + money[it],
+  );
+  const sum = (paid || refunded) && { ...last.money, paid, refunded };
+  return [...steps.slice(0, -1), ...moneyOnly({ money: sum })];
+}
+
 function stepsOf(writes, isNew) {
   let steps = [];
   for (const write of writes) {
@@ -102,8 +114,13 @@ function stepsOf(writes, isNew) {
         steps = steps.flatMap(withoutPayment);
       }
       const money = moneyIn(write);
-      if (status) steps.push({ kind: "edit", fields: { status }, ...money });
-      else steps.push(...moneyOnly(money));
+      if (status)
+        steps.push({
+          kind: "edit",
+          fields: { status },
+          ...(money && { money }),
+        });
+      else if (money) steps = withRefund(steps, money);
       if (release) steps.push({ kind: "edit", fields: { release }, preview });
     }
   }

@@ -1,11 +1,11 @@
 // What the steps of a "Not saved" entry come to on the stay as it is now.
-import { clamp } from "es-toolkit";
+import { clamp, omit } from "es-toolkit";
 import { heldUntil, holdsNights } from "../../../rules/availability.js";
 import {
   RELEASING_STATUSES,
   statusMoveProblem,
 } from "../../../rules/status.js";
-import { moneyOnly } from "./notSaved.js";
+import { MONEY, moneyOnly } from "./notSaved.js";
 
 // Only the server knows of these, and sending the undo again cannot change its answer.
 const LASTING_REFUSALS = [
@@ -40,6 +40,16 @@ function problemOf(step, stay, { writes, refusal }, today) {
   return code && { code };
 }
 
+export const hasMoneyChanged = (seen, stay) =>
+  stay.paidAmount !== seen.paidAmount ||
+  (stay.refundedAmount ?? 0) !== (seen.refundedAmount ?? 0);
+
+/** An undo takes no money back once more was recorded, so later steps must not count on it. */
+const asItGoes = (step, seen, stay) =>
+  step.kind === "undo" && hasMoneyChanged(seen, stay)
+    ? { ...step, preview: omit(step.preview, MONEY) }
+    : step;
+
 /**
  * `{ left, barred }`: the steps that `stay` lacks and can take, and `{ step, problem }` for those that it cannot.
  * Money has changed hands either way, so that of a step which is done or barred is still left.
@@ -59,7 +69,7 @@ export function planSteps(entry, stay, today) {
     if (isDone || problem) {
       plan.left.push(...moneyOnly(step));
     } else {
-      plan.left.push(step);
+      plan.left.push(asItGoes(step, entry.seen, stay));
       now = { ...now, status: statusAfter(step) ?? now.status };
       if (step.kind === "undo") now.releasedFrom = null;
     }

@@ -4,7 +4,7 @@ import { differences } from "../desk/mergeEdit";
 import { guestLabel } from "../desk/stayWords";
 import { confirm } from "../feedback";
 import { errorText } from "../i18n";
-import { moneyFields, planSteps, withoutMoney } from "./redo";
+import { hasMoneyChanged, moneyFields, planSteps, withoutMoney } from "./redo";
 
 function actionText({ kind, fields, undoes }, words) {
   const { t, format } = words;
@@ -40,7 +40,11 @@ export const barredText = ({ step, problem }, words) =>
 
 function totalsText(stay, steps, { t, format }) {
   const { paidAmount, refundedAmount } = steps.reduce(
-    (now, step) => ({ ...now, ...moneyFields(step.money, now) }),
+    (now, step) => ({
+      ...now,
+      ...step.preview,
+      ...moneyFields(step.money, now),
+    }),
     stay,
   );
   return t(`desk.redo.${refundedAmount ? "totalsRefunded" : "totals"}`, {
@@ -79,7 +83,8 @@ export async function chooseSteps(entry, { current, edit }, words) {
     [t(`desk.redo.${name}`), ...lines.map((line) => `• ${line}`)].join("\n");
   const mayBeDouble =
     left.some((step) => step.money) &&
-    Boolean(changes.paidAmount || changes.refundedAmount);
+    current &&
+    hasMoneyChanged(entry.seen, current);
   const cancels = left.some(({ fields }) => fields.status === "cancelled");
   const apply = {
     value: left,
