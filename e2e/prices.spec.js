@@ -327,6 +327,7 @@ test("of 20 rooms the free ones that fit come first, and a pick folds the rest a
   await button(page, "Show 3 full rooms").click();
   await expect(rooms.last()).toHaveText("No. 103 Full", asSeen);
 
+  await roomChoice(page, "No. 118").evaluate((it) => it.scrollIntoView());
   await roomChoice(page, "No. 118").click();
   await expect(rooms).toHaveCount(1);
   await expect(rooms).toBeInViewport();

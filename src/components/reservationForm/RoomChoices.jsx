@@ -1,8 +1,9 @@
-import { useState } from "react";
+import { useContext, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { inOfferOrder, vacancyOf } from "../../lib/desk/roomOrder";
 import { useIsWide } from "../../lib/layout";
 import { useOnline } from "../../lib/online";
+import { ScrollContext } from "../../lib/shownErrors";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
 import Button from "../Button";
 import FieldFrame from "../fields/FieldFrame";
@@ -39,7 +40,17 @@ export default function RoomChoices({
   const shown = shownChoices();
   const hiddenCount = choices.length - shown.length;
 
+  // A pick goes to the top of a long list, which may be off screen.
+  const scroll = useContext(ScrollContext);
+  const heading = useRef(null);
+  const [pickCount, setPickCount] = useState(0);
+  useEffect(() => {
+    if (pickCount === 0) return;
+    scroll.measure(heading.current).then((box) => box && scroll.show(box));
+  }, [pickCount, scroll]);
+
   function pick(room) {
+    if (choices.length > SHORT_LIST) setPickCount(pickCount + 1);
     setAsked(null);
     onPick(room);
     onChange(room.id);
@@ -47,7 +58,7 @@ export default function RoomChoices({
 
   return (
     <View style={styles.field}>
-      <Text variant="label">
+      <Text ref={heading} variant="label">
         {t("desk.field.roomId")}
         {isComplete && offer.hasDates && (
           <Text variant="caption" muted>

@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { partyOf } from "../../../rules/reservations.js";
 import { useAction } from "../../lib/action";
-import { agreedPartOf } from "../../lib/desk/estimate";
 import { usualStart } from "../../lib/desk/moving";
+import { amountWrite } from "../../lib/desk/stayForm";
 import { amountLabel, roomLabel, savedText } from "../../lib/desk/stayWords";
 import { useDropPrice } from "../../lib/desk/useDropPrice";
 import { toast } from "../../lib/feedback";
@@ -39,11 +39,11 @@ export default function DropDialog({ stay, leg, isInHouse, words, onClose }) {
       const kept = names.length > 0 && { unitNames };
       return moveWrite(stay, { ...fields, ...kept, roomId: leg.roomId, from });
     }
-    const { amount, isEstimate } = price;
+    const priced = amountWrite(undefined, price, stay);
     return editWrite(
       stay,
-      { ...fields, ...party, ...(!isEstimate && { amount }) },
-      { ...agreedPartOf(price), amount, isEstimate },
+      { ...fields, ...party, ...priced.fields },
+      priced.preview,
     );
   }
 

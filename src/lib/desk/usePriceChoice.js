@@ -8,6 +8,7 @@ import { useEffect, useState } from "react";
 export function usePriceChoice(form, isTyped, price, editing) {
   const { setValue } = form;
   const [picked, setPicked] = useState(null);
+  if (picked && !isTyped) setPicked(null);
   const amounts = {
     computed: price?.amount,
     anew: price?.amountAnew,
@@ -21,13 +22,12 @@ export function usePriceChoice(form, isTyped, price, editing) {
   );
 
   // A pick follows later changes of the dates, and ends with the need for a price.
-  const isPicked = isTyped && picked !== null;
   const pickedAmount = amounts[picked];
   useEffect(() => {
-    if (!isPicked) return;
+    if (!picked) return;
     if (pickedAmount == null) setValue("amountIsTyped", false);
     else setValue("amount", pickedAmount);
-  }, [isPicked, pickedAmount, setValue]);
+  }, [picked, pickedAmount, setValue]);
 
   function hold(kind) {
     const isComputed = kind === "computed";
