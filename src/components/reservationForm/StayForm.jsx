@@ -45,6 +45,17 @@ export default function StayForm(props) {
     disabled: !isEditable(name),
   });
 
+  // Above the rooms, whose order and prices depend on it.
+  const party = (
+    <>
+      <Row equal gap="lg">
+        <NumberField {...field("adults")} {...GUESTS} />
+        <NumberField {...field("children")} {...GUESTS} />
+      </Row>
+      <OfferWarnings warnings={offer.guestWarnings} words={words} />
+    </>
+  );
+
   const footer = (
     <>
       <FormNotes {...state} words={words} />
@@ -87,6 +98,7 @@ export default function StayForm(props) {
               units={offer.units}
               editing={editing}
             />
+            {party}
             <Field form={form} name="roomId">
               {(room) => (
                 <RoomChoices
@@ -118,11 +130,7 @@ export default function StayForm(props) {
       <Card>
         <TextField {...field("guestName")} />
         <TextField {...field("guestPhone")} kind="phone" />
-        <Row equal gap="lg">
-          <NumberField {...field("adults")} {...GUESTS} />
-          <NumberField {...field("children")} {...GUESTS} />
-        </Row>
-        <OfferWarnings warnings={offer.guestWarnings} words={words} />
+        {!isEditable("roomId") && party}
       </Card>
       <PaymentFields {...state} field={field} words={words} />
       <Card>
