@@ -31,3 +31,10 @@ test("a tap on the next row is meant at once, and one whose spot is unknown is a
   );
   assert.deepEqual(judged(undefined, [[510, 300]]), ["repeat"]);
 });
+
+test("a tap just after going back from a question is asked about, wherever it lands", () => {
+  const taps = createTapJudge();
+  taps.noteGoingBack(5000);
+  assert.equal(taps.judge(600, 5200), "repeat");
+  assert.equal(taps.judge(600, 6500), "first");
+});

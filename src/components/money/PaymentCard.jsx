@@ -1,4 +1,4 @@
-import { balanceOf, keptOf } from "../../../rules/balance.js";
+import { balanceOf, isOverdue, keptOf } from "../../../rules/balance.js";
 import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
 import { useEstimateDiscounts } from "../../lib/api/reservations";
 import { valueText } from "../../lib/desk/history";
@@ -26,7 +26,7 @@ export default function PaymentCard({ stay, words }) {
   const balance = balanceOf(stay);
   const surplus = surplusOf(stay);
   const isPaid = surplus === 0 && stay.amount > 0;
-  const isLate = stay.payBy < today;
+  const isLate = isOverdue(stay, today);
 
   const fact = (field, value = valueText(field, stay[field], words), look) => (
     <Fact label={t(`desk.field.${field}`)} value={value} {...look} />

@@ -8,12 +8,16 @@ const SAME_SPOT = 30;
 /** `y` is where on the screen a tap was, which a keyboard, a screen reader and a dialog leave unknown. */
 export function createTapJudge() {
   let last = null;
+  let wentBackAt = -Infinity;
   return {
     noteMove: (y, at = Date.now()) => void (last = { y, at }),
+    /** A question was closed with a no, which bares the buttons behind it. */
+    noteGoingBack: (at = Date.now()) => void (wentBackAt = at),
     forget: () => void (last = null),
 
     /** "bounce" is to be ignored, "repeat" to be asked about, and "first" is meant. */
     judge(y, at = Date.now()) {
+      if (at - wentBackAt <= BOUNCE_MS) return "repeat";
       if (!last || at - last.at > REPEAT_MS) return "first";
       if (y === undefined || last.y === undefined) return "repeat";
       if (Math.abs(y - last.y) > SAME_SPOT) return "first";

@@ -43,7 +43,7 @@ export function useStatusMove(stay, words) {
     const isRepeat = tap === "repeat";
     const question = statusQuestion(stay, status, words, { isRepeat });
     const answer = !question || (await confirm(question));
-    if (!answer) return;
+    if (!answer) return statusTaps.noteGoingBack();
     const lastTapY = question ? undefined : tapY;
     statusTaps.noteMove(lastTapY);
     try {

@@ -107,8 +107,7 @@ export default {
     },
     checkIn: {
       title: "Check in {{guest}} too?",
-      message:
-        "Booked for {{dates}}. You changed another reservation a moment ago.",
+      message: "Booked for {{dates}}. This asks in case of a second tap.",
     },
     checkOut: {
       title: "Check out {{guest}} now?",

@@ -106,8 +106,7 @@ export default {
     },
     checkIn: {
       title: "{{guest}} 손님도 체크인할까요?",
-      message:
-        "{{dates}} 예약입니다. 방금 다른 예약을 처리하셔서 한 번 더 여쭙니다.",
+      message: "{{dates}} 예약입니다. 두 번 눌렸을 수 있어 한 번 더 여쭙니다.",
     },
     checkOut: {
       title: "{{guest}} 손님을 지금 체크아웃할까요?",
