@@ -65,6 +65,8 @@ test.each(
     [`reservations/${desk.stayId}`, /History/],
     ["reservations/new", /Guest name/],
     ["calendar", /Ocean A/],
+    ["calendar?view=month", /Rooms free/],
+    ["calendar?date=2032-01-24", /₩150,000/],
     ["inbox", /Attic/],
     ["paste", /Paste/],
     ["alerts", /needs a look/],
