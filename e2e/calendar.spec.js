@@ -1,4 +1,5 @@
 import { legsOf } from "../rules/availability.js";
+import { holidayOn } from "../rules/holidays.js";
 import { day, goOffline, reconnect, shown } from "./deskSteps.js";
 import { button, field, radio } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
@@ -9,7 +10,8 @@ const cell = (page, name) => page.getByRole("button", { name });
 function nightName(offset) {
   const parts = { weekday: "short", month: "short", day: "numeric" };
   const format = new Intl.DateTimeFormat("en", { ...parts, timeZone: "UTC" });
-  return `${format.format(new Date(day(offset)))}(, \\d{4})?`;
+  const holiday = holidayOn(day(offset)) ? ", [^,]+" : "";
+  return `${format.format(new Date(day(offset)))}(, \\d{4})?${holiday}`;
 }
 
 const night = (page, place, offset, state = "Free") =>
