@@ -81,7 +81,7 @@ export default function MonthDay({
         tone={holiday ? tone : "accent"}
         style={styles.note}
       >
-        {holiday?.[isWide ? "name" : "short"] ?? (isToday && t("picker.today"))}
+        {holiday?.short ?? (isToday && t("picker.today"))}
       </Text>
       {!isPast && vacancy(free)}
     </Touchable>
