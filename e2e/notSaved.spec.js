@@ -128,7 +128,7 @@ test.describe("a refused offline write", { tag: "@phone-only" }, () => {
   });
 
   for (const [answer, paidAmount] of [
-    ["The same: count it once", 100000],
+    ["The same: count it once", 300000],
     ["Not the same: add mine", 400000],
   ]) {
     test(`that took money asks about a payment recorded elsewhere: ${answer}`, async ({
@@ -149,7 +149,7 @@ test.describe("a refused offline write", { tag: "@phone-only" }, () => {
       ).toBeVisible();
       await button(page, "Apply again").click();
       await expect(dialog(page)).toContainText(
-        /in all: ₩100,000.*in all: ₩400,000/s,
+        /in all: ₩300,000.*in all: ₩400,000/s,
       );
       await button(dialog(page), answer).click();
       await expect
@@ -222,7 +222,9 @@ test.describe("a refused offline write", { tag: "@phone-only" }, () => {
     await reconnect(page);
 
     await expect(
-      page.getByText(/^No longer possible: Status: Cancelled/),
+      page.getByText(
+        "no longer be applied. The reservation is now “Checked in”",
+      ),
     ).toBeVisible();
     await expect(button(page, "Apply again")).toBeHidden();
     await agreeTo(page, "Discard");

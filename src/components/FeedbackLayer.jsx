@@ -4,12 +4,14 @@ import { useStore } from "../lib/store";
 import BalanceQuestion from "./money/BalanceQuestion";
 import PaymentQuestion from "./money/PaymentQuestion";
 import RefundQuestion from "./money/RefundQuestion";
+import RedoQuestion from "./offline/RedoQuestion";
 import Question from "./Question";
 import Toast from "./Toast";
 
 const QUESTIONS = {
   balance: BalanceQuestion,
   payment: PaymentQuestion,
+  redo: RedoQuestion,
   refund: RefundQuestion,
 };
 

@@ -1,50 +1,40 @@
 import { useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
 import { ScrollContext } from "../lib/shownErrors";
-import { space } from "../styles/theme";
 
-const MARGIN = space.lg;
+// Room for a label above the error, and for the edge of its card.
+const MARGIN = 48;
+
+const boxOf = (view) =>
+  new Promise((resolve) =>
+    view.measureInWindow((x, top, width, height) =>
+      resolve({ top, bottom: top + height, height }),
+    ),
+  );
+
+async function bringIntoView(scrollView, view) {
+  const parts = [scrollView.getNativeScrollRef(), scrollView.getInnerViewRef()];
+  const [frame, content, box] = await Promise.all([...parts, view].map(boxOf));
+  if (box.top >= frame.top && box.bottom <= frame.bottom) return;
+  // At the top it stays clear of a keyboard. Of a tall field the end shows, where its error is.
+  const top = Math.max(box.top - MARGIN, box.bottom + MARGIN - frame.height);
+  // An animation would miss its aim if a price arrived on the way.
+  scrollView.scrollTo({ y: Math.max(0, top - content.top), animated: false });
+}
 
 /** A scroll view in which a form can bring an error into view. */
 export default function FormScroll({ children, ...props }) {
   const scrollView = useRef(null);
-  const offset = useRef(0);
-
   const scroll = useMemo(
     () => ({
-      measure: (view) =>
-        new Promise((resolve) =>
-          view.measureLayout(
-            scrollView.current.getInnerViewRef(),
-            (left, top, width, height) =>
-              resolve({ top, bottom: top + height }),
-            () => resolve(null),
-          ),
-        ),
-      show({ top, bottom }) {
-        const frame = scrollView.current?.getNativeScrollRef();
-        frame?.measure((x, y, width, height) => {
-          const isInView =
-            top >= offset.current && bottom <= offset.current + height;
-          // At the top it stays clear of a keyboard. Of a tall field the end shows, where its error is.
-          const to = Math.max(0, top - MARGIN, bottom + MARGIN - height);
-          if (!isInView) scrollView.current?.scrollTo({ y: to });
-        });
-      },
+      boxOf,
+      show: (view) =>
+        scrollView.current && bringIntoView(scrollView.current, view),
     }),
     [],
   );
-
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      ref={scrollView}
-      scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) => {
-        offset.current = nativeEvent.contentOffset.y;
-      }}
-    >
+    <ScrollView keyboardShouldPersistTaps="handled" {...props} ref={scrollView}>
       <ScrollContext value={scroll}>{children}</ScrollContext>
     </ScrollView>
   );

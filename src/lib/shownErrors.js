@@ -2,7 +2,7 @@
 import { minBy } from "es-toolkit";
 import { createContext, useContext, useEffect, useRef } from "react";
 
-/** The nearest `FormScroll`'s `{ measure(view), show(box) }`. A footer has none, as it is always in view. */
+/** The nearest `FormScroll`'s `{ boxOf(view), show(view) }`. A footer has none, as it is always in view. */
 export const ScrollContext = createContext(null);
 
 /** `{ form, name }` of the nearest `Field`. */
@@ -27,13 +27,10 @@ export async function showFirstError(shownErrors, focus) {
   const measured = await Promise.all(
     [...shownErrors].map(async (error) => ({
       ...error,
-      box: await error.scroll.measure(error.view),
+      box: await error.scroll.boxOf(error.view),
     })),
   );
-  const first = minBy(
-    measured.filter(({ box }) => box),
-    ({ box }) => box.top,
-  );
+  const first = minBy(measured, ({ box }) => box.top);
   if (first?.name) focus(first.name);
-  first?.scroll.show(first.box);
+  first?.scroll.show(first.view);
 }

@@ -10,7 +10,7 @@ import {
 import {
   moneyFields,
   planSteps,
-  withoutMoney,
+  countedOnce,
 } from "../../src/lib/offline/redo.js";
 import { freezeClock, openDesk } from "../support/desk.js";
 import { LATER, openApp } from "./queuedApp.js";
@@ -58,12 +58,19 @@ test("a payment that came with a check-in goes on top of one recorded elsewhere"
   assert.deepEqual(await take(left), ["checked_in", 500000, 0]);
 });
 
-test("the same payment, recorded on both sides, can be counted once", async (t) => {
-  const { left, take } = await refused(t, [paidCheckIn], {
-    paidAmount: 450000,
+for (const [theirs, total] of [
+  [300000, 450000],
+  [450000, 450000],
+  [500000, 500000],
+]) {
+  test(`the same money, recorded elsewhere up to ${theirs}, is counted once`, async (t) => {
+    const { entry, current, left, take } = await refused(t, [paidCheckIn], {
+      paidAmount: theirs,
+    });
+    const once = countedOnce(left, entry.seen, current);
+    assert.deepEqual(await take(once), ["checked_in", total, 0]);
   });
-  assert.deepEqual(await take(withoutMoney(left)), ["checked_in", 450000, 0]);
-});
+}
 
 for (const [status, problems] of [
   ["checked_in", []],

@@ -179,6 +179,6 @@ test("a refused undo is sent again only for the status that it was meant for", a
   assert.deepEqual(planAt(entry, "confirmed"), { left: [], barred: [] });
   assert.deepEqual(planAt(entry, "checked_out"), {
     left: [],
-    barred: [{ step, problem: { code: "status_move" } }],
+    barred: [{ step, problem: { code: "status_move" }, status: "checked_out" }],
   });
 });

@@ -10,9 +10,9 @@ import { confirm, toast } from "../../lib/feedback";
 import { errorText } from "../../lib/i18n";
 import { planSteps } from "../../lib/offline/redo";
 import {
-  barredText,
   chooseSteps,
   stepText,
+  whyBarred,
 } from "../../lib/offline/redoQuestion";
 import { useWriter } from "../../lib/offline/useWrites";
 import Button from "../Button";
@@ -142,12 +142,11 @@ export default function NotSavedCard({ entry }) {
       <Text variant="caption" selectable>
         {enteredFacts(entry, words)}
       </Text>
-      {!remedy &&
-        barred.map((it, index) => (
-          <Text key={index}>
-            {t("desk.notSaved.barred", { step: barredText(it, words) })}
-          </Text>
-        ))}
+      {!remedy && barred.length > 0 && (
+        <Text>
+          {t("desk.notSaved.barred", { reason: whyBarred(barred[0], words) })}
+        </Text>
+      )}
       {isUndoBlocked && <Text>{t("desk.notSaved.freeFirst")}</Text>}
       {isDone && <Text>{t("desk.notSaved.doneElsewhere")}</Text>}
       <Row wrap>

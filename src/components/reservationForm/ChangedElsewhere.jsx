@@ -5,6 +5,7 @@ import { partLabel, partText } from "../../lib/desk/partWords";
 import { useShownError } from "../../lib/shownErrors";
 import styles from "../../styles/reservationForm/ChangedElsewhere.styles";
 import Banner from "../Banner";
+import Bullets from "../Bullets";
 import Card from "../Card";
 import Text from "../Text";
 import ClashChoice from "./ClashChoice";
@@ -35,22 +36,11 @@ export default function ChangedElsewhere({
         </Text>
       </View>
       {sentences.length > 0 && (
-        <View
-          role="list"
-          aria-label={t("errors.changed_elsewhere")}
-          style={styles.lines}
-        >
-          {sentences.map((sentence) => (
-            <View key={sentence} role="listitem" style={styles.change}>
-              <Text aria-hidden muted>
-                •
-              </Text>
-              <Text muted style={styles.sentence}>
-                {sentence}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <Bullets
+          muted
+          label={t("errors.changed_elsewhere")}
+          lines={sentences}
+        />
       )}
       {changes.status && !holdsNights(editing) && (
         <Banner tone="danger" message={t("desk.elsewhere.cancelled")} />

@@ -40,7 +40,7 @@ function problemOf(step, stay, { writes, refusal }, today) {
   return code && { code };
 }
 
-export const hasMoneyChanged = (seen, stay) =>
+const hasMoneyChanged = (seen, stay) =>
   stay.paidAmount !== seen.paidAmount ||
   (stay.refundedAmount ?? 0) !== (seen.refundedAmount ?? 0);
 
@@ -65,7 +65,7 @@ export function planSteps(entry, stay, today) {
       ? now.releasedFrom
       : step.kind !== "move" && at <= reached;
     const problem = !isDone && problemOf(step, now, entry, today);
-    if (problem) plan.barred.push({ step, problem });
+    if (problem) plan.barred.push({ step, problem, status: now.status });
     if (isDone || problem) {
       plan.left.push(...moneyOnly(step));
     } else {
@@ -90,8 +90,23 @@ export function moneyFields(money, stay) {
   };
 }
 
-/** `steps` for when their money is the same that was recorded elsewhere. */
-export const withoutMoney = (steps) =>
-  steps.flatMap(({ money, ...step }) =>
-    money && !step.fields.status ? [] : step,
-  );
+/** `steps` for when the money that `stay` gained since `seen` is the same as theirs: they add only what is more. */
+export function countedOnce(steps, seen, stay) {
+  const gained = (field) =>
+    Math.max(0, (stay[field] ?? 0) - (seen[field] ?? 0));
+  const unmatched = {
+    paid: gained("paidAmount"),
+    refunded: gained("refundedAmount"),
+  };
+  return steps.flatMap(({ money, ...step }) => {
+    if (!money) return step;
+    const rest = { ...money };
+    for (const kind of ["paid", "refunded"]) {
+      const matched = clamp(money[kind], 0, unmatched[kind]);
+      unmatched[kind] -= matched;
+      rest[kind] -= matched;
+    }
+    if (rest.paid || rest.refunded) return { ...step, money: rest };
+    return step.fields.status ? step : [];
+  });
+}

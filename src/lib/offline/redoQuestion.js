@@ -1,10 +1,11 @@
 // What is asked before the steps of a "Not saved" entry are taken again. `words` is `useWords()`.
+import { isEqual } from "es-toolkit";
 import { changeSentences, placeText } from "../desk/history";
 import { differences } from "../desk/mergeEdit";
 import { guestLabel } from "../desk/stayWords";
 import { confirm } from "../feedback";
 import { errorText } from "../i18n";
-import { hasMoneyChanged, moneyFields, planSteps, withoutMoney } from "./redo";
+import { moneyFields, planSteps, countedOnce } from "./redo";
 
 function actionText({ kind, fields, undoes }, words) {
   const { t, format } = words;
@@ -35,8 +36,11 @@ export function stepText(step, words) {
     .join(" · ");
 }
 
-export const barredText = ({ step, problem }, words) =>
-  `${actionText(step, words)} — ${errorText(problem)}`;
+/** Why one of `planSteps`' `barred` cannot be taken. */
+export const whyBarred = ({ problem, status }, { t }) =>
+  problem.code === "status_move"
+    ? t("desk.notSaved.nowStatus", { status: t(`status.${status}`) })
+    : errorText(problem);
 
 function totalsText(stay, steps, { t, format }) {
   const { paidAmount, refundedAmount } = steps.reduce(
@@ -53,17 +57,6 @@ function totalsText(stay, steps, { t, format }) {
   });
 }
 
-/** Whether money that was recorded elsewhere is the same as the steps' own, only the operator knows. */
-function moneyChoices(stay, steps, words) {
-  const choice = (name, value) => ({
-    value,
-    kind: "secondary",
-    label: words.t(`desk.redo.${name}`),
-    means: totalsText(stay, value, words),
-  });
-  return [choice("sameMoney", withoutMoney(steps)), choice("moreMoney", steps)];
-}
-
 /**
  * Resolves to the steps of `entry` to take, or to false if the operator goes back. `current` is the stay now, if it
  * exists. With `edit`, the fields that the form saves first, it asks only if the stay changed or a step is barred.
@@ -78,13 +71,24 @@ export async function chooseSteps(entry, { current, edit }, words) {
   const isRoutine = left.length === 0 || changed.length === 0;
   if (edit && isRoutine && barred.length === 0) return left;
 
-  const section = (name, lines) =>
-    lines.length > 0 &&
-    [t(`desk.redo.${name}`), ...lines.map((line) => `• ${line}`)].join("\n");
-  const mayBeDouble =
-    left.some((step) => step.money) &&
-    current &&
-    hasMoneyChanged(entry.seen, current);
+  // Whether money that was recorded elsewhere is the same as the steps' own, only the operator knows.
+  const once = current ? countedOnce(left, entry.seen, current) : left;
+  const mayBeDouble = !isEqual(once, left);
+  const moneyChoices = Object.entries({ sameMoney: once, moreMoney: left }).map(
+    ([name, value]) => ({
+      value,
+      kind: "secondary",
+      label: t(`desk.redo.${name}`),
+      means: totalsText(stay, value, words),
+    }),
+  );
+  const sections = {
+    changed,
+    left: left.map((step) => stepText(step, words)),
+    barred: barred.map(
+      (it) => `${actionText(it.step, words)} — ${whyBarred(it, words)}`,
+    ),
+  };
   const cancels = left.some(({ fields }) => fields.status === "cancelled");
   const apply = {
     value: left,
@@ -97,23 +101,14 @@ export async function chooseSteps(entry, { current, edit }, words) {
     label: t("desk.redo.onlyEdit"),
   };
   return confirm({
+    kind: "redo",
     title: t("desk.redo.title", { guest: guestLabel(stay, words) }),
-    message: [
-      section("changed", changed),
-      section(
-        "left",
-        left.map((step) => stepText(step, words)),
-      ),
-      section(
-        "barred",
-        barred.map((it) => barredText(it, words)),
-      ),
-      mayBeDouble && t("desk.redo.whichMoney"),
-    ]
-      .filter(Boolean)
-      .join("\n\n"),
+    sections: Object.entries(sections)
+      .filter(([, lines]) => lines.length > 0)
+      .map(([name, lines]) => ({ label: t(`desk.redo.${name}`), lines })),
+    asks: mayBeDouble && t("desk.redo.whichMoney"),
     choices: [
-      ...(mayBeDouble ? moneyChoices(stay, left, words) : []),
+      ...(mayBeDouble ? moneyChoices : []),
       ...(left.length > 0 && !mayBeDouble ? [apply] : []),
       ...(edit ? [onlyEdit] : []),
     ],

@@ -4,6 +4,4 @@ import { space, tones } from "../theme";
 export default StyleSheet.create({
   card: { backgroundColor: tones.warning.soft },
   lines: { gap: space.xs },
-  change: { flexDirection: "row", gap: space.sm },
-  sentence: { flex: 1 },
 });
