@@ -44,7 +44,7 @@ export default function CompletionForm({ item, children }) {
     onSubmit: (answer) => resolve("complete", answer, t("common.saved")),
   });
   const unsaved = useContext(UnsavedItems);
-  const { isDirty, errors } = form.formState;
+  const { isDirty } = form.formState;
   useEffect(() => {
     if (isDirty) unsaved.add(item.id);
     return () => void unsaved.delete(item.id);
@@ -121,12 +121,6 @@ export default function CompletionForm({ item, children }) {
       )}
       <Text variant="caption">{t("inbox.unreadable.answersMean")}</Text>
       <FormError form={form} />
-      {/* A choice takes no focus, so on a phone its error is out of sight. */}
-      {Object.keys(errors).length > 0 && (
-        <Text variant="label" tone="danger">
-          {t("inbox.unreadable.seeAbove")}
-        </Text>
-      )}
       <Row wrap>
         <Button
           kind={cancels ? "danger" : "primary"}

@@ -433,7 +433,6 @@ export default {
     },
     learns:
       "The app learns this kind of message from your answer. Type each value as the message has it.",
-    seeAbove: "Not saved yet. See what is marked above.",
     textAgain: "See the original here",
     fillIn: "Fill in and save",
     fillInMeans: "You add what is missing, and it goes into your list.",
