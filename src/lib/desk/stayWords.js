@@ -2,6 +2,7 @@
 import { legsOf } from "../../../rules/availability.js";
 import { nightsBetween } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
+import { partyOf } from "../../../rules/reservations.js";
 
 export const STATUS_TONES = {
   confirmed: "success",
@@ -109,9 +110,9 @@ export function placeLabel(stay, words) {
 }
 
 /** Nothing for a stay whose channel did not say how many come. */
-export function partyLabel({ adults, children }, { t }) {
-  const count = (adults ?? 0) + (children ?? 0);
-  return count > 0 ? unbroken(t("desk.row.guests", { count })) : undefined;
+export function partyLabel(stay, { t }) {
+  const count = partyOf(stay);
+  return count > 0 ? unbroken(t("today.guests", { count })) : undefined;
 }
 
 /** `done`, and that it is only on this device if `saved` still waits. */

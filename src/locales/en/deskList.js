@@ -37,8 +37,6 @@ export default {
     balance: "Balance",
   },
   row: {
-    guests_one: "{{count}} guest",
-    guests_other: "{{count}} guests",
     owes: "{{amount}} due",
     allOwed: "unpaid",
     overdue: "Was to pay by {{date}}",

@@ -32,7 +32,6 @@ export default {
     balance: "잔금",
   },
   row: {
-    guests: "{{count}}명",
     owes: "잔금 {{amount}}",
     allOwed: "전액 미수",
     overdue: "입금 기한 지남 ({{date}})",
