@@ -34,7 +34,7 @@ const statusesOf = async (owner) =>
     ]),
   );
 
-/** Booked two hours ago, so that none of them counts as just changed. */
+/** Booked two hours ago, so that they are in their places in the list and not under "Just added". */
 async function arrivals(server, owner, guests, from = 0, to = 2) {
   const room = await owner.addRoom({ units: 9 });
   const stays = [];
