@@ -9,12 +9,11 @@ import { PAGE_WIDTH } from "../styles/theme";
 export default function Page({
   width = PAGE_WIDTH,
   footer,
-  hasFab,
   onRefresh,
   children,
   ...props
 }) {
-  const column = useListStyle({ width, hasFab });
+  const column = useListStyle({ width });
   const { bottom } = useSafeAreaInsets();
   const online = useOnline();
   const [isRefreshing, setRefreshing] = useState(false);

@@ -2,12 +2,10 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, space, WIDE_FROM } from "../styles/theme";
 
-const FAB_CLEARANCE = 80;
-
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
 
-/** The content style of a scrolling column that stays clear of the home bar and floating button. */
-export function useListStyle({ width = PAGE_WIDTH, hasFab = false } = {}) {
+/** The content style of a scrolling column that stays clear of the home bar. */
+export function useListStyle({ width = PAGE_WIDTH } = {}) {
   const { bottom } = useSafeAreaInsets();
   return {
     flexGrow: 1,
@@ -16,6 +14,6 @@ export function useListStyle({ width = PAGE_WIDTH, hasFab = false } = {}) {
     maxWidth: width,
     gap: space.md,
     padding: space.lg,
-    paddingBottom: space.lg + bottom + (hasFab ? FAB_CLEARANCE : 0),
+    paddingBottom: space.lg + bottom,
   };
 }

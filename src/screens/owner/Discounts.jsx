@@ -42,7 +42,7 @@ export default function Discounts({ navigation }) {
 
   return (
     <Screen title={t("screens.Discounts")}>
-      <Page hasFab onRefresh={query.refetch}>
+      <Page onRefresh={query.refetch}>
         <QueryState query={query}>{list}</QueryState>
       </Page>
       <Fab
