@@ -26,7 +26,8 @@ export function useKnownStays(more) {
   const { waiting } = useWrites();
   return useMemo(() => {
     const items = snapshot?.items ?? [];
-    const stays = withWrites(more ? newestOf(items, more) : items, waiting);
+    // The snapshot wins a tie, so that a search's answer redraws no row that it repeats.
+    const stays = withWrites(more ? newestOf(more, items) : items, waiting);
     // A live event brings the record of a stay that turned out to be an own block.
     return stays.filter((stay) => !stay.ownBlock);
   }, [snapshot, more, waiting]);
