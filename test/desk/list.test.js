@@ -142,7 +142,7 @@ test("today's guests come before whatever just came in, and after only the booki
     day(2),
     "later",
   ]);
-  assert.deepEqual(keysOf(stays, {}, stays[2]), [
+  assert.deepEqual(keysOf(stays, {}, stays[3]), [
     "justSaved",
     "unsent",
     ...todays,
