@@ -14,7 +14,8 @@ export function obstacleTo(
   { clashes = [], fullOn, doubtOn, unitProblem },
 ) {
   const clash = clashes.find((it) => isUndecided(it, values));
-  if (clash) return refusal("pick_one", { field: `picks.${clash.part}` });
+  if (clash)
+    return refusal("clash_undecided", { field: `picks.${clash.part}` });
   if (fullOn) return refusal("room_full", { date: fullOn });
   if (doubtOn) return refusal("room_in_doubt", { date: doubtOn });
   return (

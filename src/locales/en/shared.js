@@ -132,7 +132,7 @@ export default {
       "Changed elsewhere, but in nothing that this form shows. Save again.",
     earlier_refused:
       "Your earlier change to this reservation was not saved. It is in this form now. Check it and save again.",
-    pick_one: "Choose which one to keep",
+    clash_undecided: "Choose which one to keep",
     channel_removed:
       "This channel has been removed since. Choose another channel or source.",
   },
