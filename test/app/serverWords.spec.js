@@ -19,7 +19,7 @@ const DATE = "2027-07-10";
 const ERROR_CODES = [
   ...foundIn("server", /(?:brokenRule\(|new Refusal\([^,]+,)\s*"(\w+)"/g),
   ...foundIn("rules/status.js", /return "(\w+)"/g),
-  ...foundIn("src", /new ApiError\(\d+, \{\s*code: "(\w+)"/g),
+  ...foundIn("src", /(?:new ApiError\(\d+, \{\s*code: |\brefusal\()"(\w+)"/g),
   ...namesIn("server/channels/readers/files/problems.js", "PROBLEMS"),
   ...namesIn(
     "server/channels/sources/mailbox/connection.js",
