@@ -26,7 +26,7 @@ test("Today has the day's guests, free rooms and cleaning, and a cleaner's text 
 
   const part = (name) => page.getByRole("group", { name, exact: true });
   await expect(part("Arriving").getByTestId("guest")).toHaveText([
-    /Ocean.*Cho · 2 guests · 2 nights/,
+    /Ocean.*Cho · 2\sguests · 2 nights/,
   ]);
   await expect(part("Leaving").getByTestId("guest")).toHaveText([/Ahn/, /Bae/]);
   await expect(part("Staying on")).toContainText("Owes ₩200,000");
@@ -50,7 +50,7 @@ test("Today has the day's guests, free rooms and cleaning, and a cleaner's text 
   expect(text.split("\n\n").slice(1)).toEqual([
     "Clean first, guests arrive from 15:00\n- Ocean",
     "Clean, nobody arrives\n- Garden",
-    "Get ready for\n- Ocean · 2 guests · 2 nights",
+    "Get ready for\n- Ocean · 2\u00a0guests · 2 nights",
     "Staying on\n- Pine",
   ]);
 

@@ -1,6 +1,7 @@
 import { useContext } from "react";
 import { View } from "react-native";
 import { nightsBetween, weekdayOf } from "../../../rules/dates.js";
+import { dayMarks } from "../../lib/dayMarks";
 import { StripContext } from "../../lib/desk/stripContext";
 import styles from "../../styles/reservations/StripDay.styles";
 import Text from "../Text";
@@ -14,10 +15,11 @@ export default function StripDay({ date: { dateString: date, month, day } }) {
   const isToday = date === strip.today;
   const isPicked = date === strip.picked;
   const count = strip.arrivals.get(date) ?? 0;
+  const { tone, label } = dayMarks(date, strip);
   const ink = isPicked ? styles.pickedText : isToday && styles.todayText;
   const name = [
     isToday && t("picker.today"),
-    format.day(date),
+    label,
     t("desk.strip.arrivals", { count }),
   ];
   // The weeks on either side can be swiped to and tapped, but are not in the keyboard's way.
@@ -38,12 +40,18 @@ export default function StripDay({ date: { dateString: date, month, day } }) {
       onPress={() => strip.pick(isPicked ? undefined : date)}
       style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
     >
-      <Text {...FIXED_SIZE} variant="caption" style={[styles.weekday, ink]}>
+      <Text
+        {...FIXED_SIZE}
+        variant="caption"
+        tone={tone}
+        style={[styles.weekday, ink]}
+      >
         {isToday ? t("picker.today") : format.weekday(weekdayOf(date))}
       </Text>
       <Text
         {...FIXED_SIZE}
         variant="heading"
+        tone={tone}
         style={[styles.number, namesMonth && styles.withMonth, ink]}
       >
         {namesMonth ? `${month}/${day}` : day}

@@ -1,7 +1,6 @@
 // The day's work as a message for a cleaner. It is made of rooms and counts alone: a name or memo could hold a phone or an amount.
 import { nightsBetween } from "../../../rules/dates.js";
-import { partyOf } from "../../../rules/reservations.js";
-import { roomLabel } from "./stayWords";
+import { partyLabel, roomLabel } from "./stayWords";
 
 /** A room with all the names of its units, which a cleaner has to find. */
 export function placeText(place, words) {
@@ -12,15 +11,10 @@ export function placeText(place, words) {
 }
 
 /** The party, if it is known, and the nights that `leg` has. */
-export function partyAndNights({ stay, from, to }, { t, format }) {
-  const count = partyOf(stay);
-  return [
-    count > 0 && t("today.guests", { count }),
-    format.nights(nightsBetween(from, to)),
-  ]
+export const partyAndNights = ({ stay, from, to }, words) =>
+  [partyLabel(stay, words), words.format.nights(nightsBetween(from, to))]
     .filter(Boolean)
     .join(" · ");
-}
 
 export function cleanersText(plan, { day, property }, words) {
   const { t, format } = words;

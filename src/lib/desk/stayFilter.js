@@ -3,11 +3,12 @@ import { balanceOf } from "../../../rules/balance.js";
 import { addDays, isDate } from "../../../rules/dates.js";
 import { needsAttention } from "../../../rules/reservations.js";
 import { stayMatcher } from "../../../rules/search.js";
+import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
 import { STATUSES } from "../../../rules/status.js";
 import { PAST_DAYS } from "../offline/snapshot.js";
 import { leavesOn } from "./dayPlan.js";
 
-const takesPlace = ({ status }) => !["cancelled", "no_show"].includes(status);
+const takesPlace = ({ status }) => !UNSOLD_STATUSES.includes(status);
 
 /** For each tile: the server's query that holds its stays, and which of those count. */
 export const TILES = {
