@@ -69,6 +69,15 @@ async function pickCheckOut(page, date) {
   await pickDay(page, date);
 }
 
+/** Goes offline once the device has stored `text`, which the estimate needs. */
+async function goOfflineWith(page, text) {
+  await page.waitForFunction(
+    (it) => Object.values(localStorage).join().includes(it),
+    text,
+  );
+  await goOffline(page);
+}
+
 /** Saves the open room, and gives what was sent. */
 async function saveRoom(page) {
   const [request] = await Promise.all([
@@ -197,7 +206,7 @@ test("offline, a booking and its edit are estimated at what the server then save
   await owner.post("/discounts", LONG_STAY);
   await open(formFor(THURSDAY, WEDNESDAY));
   await expect(field(page, "Amount")).toHaveValue("828,000");
-  await goOffline(page);
+  await goOfflineWith(page, '"minNights":3');
   await field(page, "Guest name").fill("Kim");
   await field(page, "Adults").fill("3");
   await expect(field(page, "Amount")).toHaveValue("948,000");
@@ -213,7 +222,7 @@ test("offline, a booking and its edit are estimated at what the server then save
   await open(`reservations/${id}/edit`);
   await field(page, "Adults").fill("4");
   await expect(field(page, "Amount")).toHaveValue("1,128,000");
-  await goOffline(page);
+  await goOfflineWith(page, '"extraGuestPrice":30000');
   await pickCheckOut(page, TUESDAY);
   await expectLines(page, [
     "Agreed nights 5 nights ₩748,000",
@@ -358,7 +367,7 @@ test("dropping a bed takes its share off a typed amount, offline too", async ({
   }
   await open(`reservations/${id}`);
   await drop("₩100,000 → ₩75,000");
-  await goOffline(page);
+  await goOfflineWith(page, '"amount":75000');
   await drop(/₩75,000 → about ₩50,000/i);
   await reconnect(page);
   await expect
