@@ -3,12 +3,10 @@ export default {
     view: "View",
     free: "Free",
     freeRooms: "{{count}} of {{total}} free",
-    allRooms: "Show all {{count}} rooms",
     pickRoom: "Choose a room",
     pickAnotherRoom: "Not saved. Choose another room.",
     pickOther: "Choose another room or other dates.",
     refused: "Not saved. Choose another room or other dates.",
-    roomPrice: "Room price",
     usePrice: "Use the computed price, {{amount}}",
     estimate:
       "This is an estimate. Unless you type an amount, the server sets the price.",

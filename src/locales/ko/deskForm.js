@@ -3,12 +3,10 @@ export default {
     view: "보기",
     free: "빈방",
     freeRooms: "{{total}}개 중 {{count}}개 가능",
-    allRooms: "객실 {{count}}개 모두 보기",
     pickRoom: "객실을 골라 주세요",
     pickAnotherRoom: "저장하지 못했습니다. 다른 객실을 골라 주세요.",
     pickOther: "다른 객실이나 날짜를 골라 주세요.",
     refused: "저장하지 못했습니다. 다른 객실이나 날짜를 골라 주세요.",
-    roomPrice: "객실 요금",
     usePrice: "계산된 요금 {{amount}} 적용",
     estimate:
       "예상 금액입니다. 직접 입력하지 않으면 연결된 뒤 다시 계산합니다.",
