@@ -45,8 +45,7 @@ export default function RoomChoices({
   const heading = useRef(null);
   const [pickCount, setPickCount] = useState(0);
   useEffect(() => {
-    if (pickCount === 0) return;
-    scroll.measure(heading.current).then((box) => box && scroll.show(box));
+    if (pickCount > 0) scroll.show(heading.current);
   }, [pickCount, scroll]);
 
   function pick(room) {
