@@ -1,6 +1,8 @@
+import { uniq } from "es-toolkit";
 import { addDays } from "../../rules/dates.js";
 import { withNoticeDefaults } from "../../rules/notices.js";
 import { queueMail } from "../mail/outbox.js";
+import { sellerName } from "../sales/sellerName.js";
 
 // The server does not know a reader's language, so mail carries both.
 const WORDING = {
@@ -46,8 +48,9 @@ function datesOf({ kind, details: { checkIn, checkOut } }) {
 export function noticeMail({ app, property }, notice) {
   const { subject, ko, en } = WORDING[notice.kind];
   const { channelName, roomName, guestName, checkIn, count } = notice.details;
+  const names = ["ko", "en"].map((it) => sellerName(notice.details, it));
   const facts = [
-    channelName,
+    channelName && uniq(names).join(" / "),
     roomName,
     guestName,
     checkIn && datesOf(notice),

@@ -132,5 +132,8 @@ test("mail about nights to close ends on the last night, not the check-out day",
   await desk.book(desk.room, "2027-07-03", "2027-07-05");
   await desk.app.jobs.run("byHand");
   await desk.app.jobs.run("mail");
-  assert.match(relay.received[0].text, /2027-07-03 ~ 2027-07-04/);
+  assert.match(
+    relay.received[0].text,
+    /^네이버 예약 \/ Naver Booking · .*2027-07-03 ~ 2027-07-04/,
+  );
 });
