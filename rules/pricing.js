@@ -105,6 +105,12 @@ export function priceStay({ room, discounts, today, channelId, ...stay }) {
   };
 }
 
+/** Whether `edit` gives a direct stay in `room` another party that may cost more or less. An unknown amount stays unknown. */
+export const isPartyRepriced = (stay, edit, room) =>
+  ["adults", "children"].some((it) => it in edit && edit[it] !== stay[it]) &&
+  stay.amount !== null &&
+  (room?.extraGuestPrice > 0 || stay.extraGuests > 0);
+
 const nightsOfLegs = (legs) =>
   legs.flatMap(({ from, to, roomId, units }) =>
     nightsOf(from, to).map((night) => ({ night, roomId, units })),

@@ -3,6 +3,7 @@ import { pick } from "es-toolkit";
 import { legsOf } from "../../rules/availability.js";
 import { laterOf } from "../../rules/dates.js";
 import { chosenNames, fieldsAfterEdit } from "../../rules/moves.js";
+import { isPartyRepriced } from "../../rules/pricing.js";
 import {
   DIRECT_DEFAULTS,
   editableFields,
@@ -35,11 +36,11 @@ async function makeDirectStay(app, caller, body) {
   const unitNames = chosenNames(body) ?? [];
   const isNew = await changeProperty(app, propertyId, async (change) => {
     if (await isIdTaken(change, input.id)) return false;
+    const wanted = { ...DIRECT_DEFAULTS, ...input };
     const fields = {
-      ...DIRECT_DEFAULTS,
-      ...input,
+      ...wanted,
       ...{ unitNames, unitPinned: unitNames.length > 0 },
-      ...(await priceFields(change, input, input.amount)),
+      ...(await priceFields(change, wanted, input.amount)),
     };
     await insertReservation(change, memberActor(caller), fields, {
       despiteDoubt,
@@ -99,16 +100,10 @@ function requireRefundWithinPaid({ paidAmount, refundedAmount }, edits) {
 
 const PLACE = ["roomId", "units", "checkIn", "checkOut"];
 
-/** A new party changes the price only where extra guests are, or were, charged for. */
-async function isRepriced({ trx }, stay, edits) {
-  if (PLACE.some((field) => field in edits)) return true;
-  const isNewParty = "adults" in edits || "children" in edits;
-  if (!isNewParty || stay.source === "channel" || stay.amount === null) {
-    return false;
-  }
-  const room = await readRoom(trx, stay.roomId);
-  return room.extraGuestPrice > 0 || stay.extraGuests > 0;
-}
+const isRepriced = async ({ trx }, stay, edits) =>
+  PLACE.some((field) => field in edits) ||
+  (stay.source !== "channel" &&
+    isPartyRepriced(stay, edits, await readRoom(trx, stay.roomId)));
 
 async function withPrice(change, stay, edits, sentAmount) {
   if (!(await isRepriced(change, stay, edits))) {

@@ -1,7 +1,8 @@
+import { pick } from "es-toolkit";
 import { holdOf } from "../../rules/availability.js";
 import { todayIn } from "../../rules/dates.js";
 import { legsAfterEdit } from "../../rules/moves.js";
-import { stayWarnings } from "../../rules/reservations.js";
+import { DIRECT_DEFAULTS, stayWarnings } from "../../rules/reservations.js";
 import { readRoom } from "../rooms/stored.js";
 import { obstaclesTo, occupancyOf } from "./occupancy.js";
 import { pricesOf } from "./prices.js";
@@ -25,8 +26,14 @@ async function findEdited(db, property, id) {
 export async function quoteStay(app, property, { excludeId, ...stay }) {
   const { db } = app;
   const editing = excludeId && (await findEdited(db, property, excludeId));
+  const party = pick(editing || DIRECT_DEFAULTS, ["adults", "children"]);
   // First, as it refuses a room that is not the property's.
-  const { price, anew } = await pricesOf(db, property, stay, editing);
+  const { price, anew } = await pricesOf(
+    db,
+    property,
+    { ...party, ...stay },
+    editing,
+  );
   const legs =
     editing && keepsMoves(editing, stay)
       ? legsAfterEdit(editing, stay)

@@ -92,17 +92,6 @@ export function isMoved(values, stay) {
   return PLACE_FIELDS.some((field) => values[field] !== opened[field]);
 }
 
-/** Whether the server prices a direct `stay` again for `values`. A new party counts only where extra guests cost more. */
-export function isRepriced(values, stay, room) {
-  const isNewParty = ["adults", "children"].some(
-    (field) => values[field] !== stay[field],
-  );
-  return (
-    isMoved(values, stay) ||
-    (isNewParty && stay.amount !== null && room?.extraGuestPrice > 0)
-  );
-}
-
 /** The fields of `values` that the operator changed from `stay`. */
 function changedFields(values, stay) {
   const opened = formValuesOf(stay);

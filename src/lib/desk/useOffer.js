@@ -2,6 +2,7 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
 import {
+  DIRECT_DEFAULTS,
   partyOf,
   reservationEditSchema,
   stayWarnings,
@@ -20,8 +21,8 @@ import { useRoomNights } from "./useRoomNights";
 import { legsIn, takenUnits, vacancyFor } from "./vacancy";
 
 // The form's fields may be empty, or hold text that is no number.
-const guestsOf = (value) =>
-  reservationEditSchema.shape.adults.safeParse(value).data ?? 0;
+const guestsOf = (value, blank) =>
+  reservationEditSchema.shape.adults.safeParse(value).data ?? blank;
 
 /**
  * What is free on the picked dates and at what price: from this device at once, and for the
@@ -29,8 +30,8 @@ const guestsOf = (value) =>
  */
 export function useOffer(values, editing) {
   const { source, roomId, checkIn, checkOut } = values;
-  const adults = guestsOf(values.adults);
-  const children = guestsOf(values.children);
+  const adults = guestsOf(values.adults, editing ? 0 : DIRECT_DEFAULTS.adults);
+  const children = guestsOf(values.children, 0);
   const units = unitCount.safeParse(values.units).data ?? 1;
   const today = useToday();
   const isOnline = useOnline();

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
+import { isPartyRepriced } from "../../../rules/pricing.js";
 import { newReservationSchema } from "../../../rules/reservations.js";
 import { useChannelNames } from "../api/reservations";
 import { fetchStay } from "../api/stayRecord";
@@ -17,7 +18,6 @@ import {
   editInputOf,
   formValuesOf,
   isMoved,
-  isRepriced,
   newInputOf,
   PLACE_FIELDS,
   unitProblemOf,
@@ -89,7 +89,8 @@ export function useStayForm({ stay, retry, onSaved }, words) {
   // A channel's new booking is sold already, so only a later move can be refused.
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
   const needsPrice =
-    isDirect && (!editing || isRepriced(values, editing, offer.room));
+    isDirect &&
+    (needsFreeNights || isPartyRepriced(editing, values, offer.room));
 
   const unitProblem = unitProblemOf(values, offer, editing);
 

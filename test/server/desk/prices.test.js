@@ -149,6 +149,16 @@ test("an added guest costs today's price, and one who drops out what was agreed"
   assert.equal((await desk.edit(three, { adults: 2 })).amount, 200000);
 });
 
+test("a booking that names only children is priced with the one adult that it is saved with", async (t) => {
+  const { desk, room, quote } = await deskWith(t, EXTRA);
+  const night = { checkIn: "2027-07-05", checkOut: "2027-07-06" };
+  const stay = await desk.book(room, night.checkIn, night.checkOut, {
+    children: 2,
+  });
+  assert.deepEqual([stay.adults, stay.amount], [1, 170000]);
+  assert.equal((await quote({ ...night, children: 2 })).amount, 170000);
+});
+
 test("a guest who was never charged for takes nothing off by dropping out", async (t) => {
   const { desk, room, reprice } = await deskWith(t);
   const stay = await desk.book(room, "2027-07-05", "2027-07-07", { adults: 4 });
