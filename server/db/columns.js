@@ -25,3 +25,12 @@ export const createPropertyTable = (db, table) =>
 
 export const createIndex = (db, table, name, columns) =>
   db.schema.createIndex(`${table}_${name}`).on(table).columns(columns);
+
+/** Gives `(table, name, type, shape?)`, which adds that column. */
+export const columnAdder =
+  (db) =>
+  (table, ...column) =>
+    db.schema
+      .alterTable(table)
+      .addColumn(...column)
+      .execute();

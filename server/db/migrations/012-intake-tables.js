@@ -1,5 +1,6 @@
 // Database format 2: intake keeps its inputs, bookings and links in tables. 013 moves format 1's state into them.
 import {
+  columnAdder,
   createIndex,
   createPropertyTable,
   mayReferTo,
@@ -197,11 +198,7 @@ export async function up(db) {
   await addLinks(db);
   await addQuestions(db);
 
-  const add = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
+  const add = columnAdder(db);
   await add("reservations", "bookingId", "text", mayReferTo("bookings"));
   await add("reservations", "linkId", "text", mayReferTo("links"));
   await add("reservations", "ownBlock", "integer", startsAt(0));

@@ -1,5 +1,6 @@
 // Database format 3, with 015: taught layouts, edited lists, and channels' bookings that people entered.
 import {
+  columnAdder,
   createIndex,
   createPropertyTable,
   refersTo,
@@ -8,11 +9,7 @@ import {
 } from "../columns.js";
 
 export async function up(db) {
-  const add = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
+  const add = columnAdder(db);
 
   await add("reservations", "requests", "text");
   // A channel's stay that only people have told of so far.

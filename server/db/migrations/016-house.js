@@ -1,13 +1,9 @@
 // Database format 4 begins here: whole houses, named units, and stays that are moved or released.
 import { sql } from "kysely";
-import { createIndex, startsAt } from "../columns.js";
+import { columnAdder, createIndex, startsAt } from "../columns.js";
 
 export async function up(db) {
-  const add = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
+  const add = columnAdder(db);
 
   // Lists, as JSON, or null where there is none: the ids of the rooms that a whole house takes, and names.
   await add("rooms", "includes", "text");

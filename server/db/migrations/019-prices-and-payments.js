@@ -1,7 +1,7 @@
 // Database format 5 begins here: nightly prices, what a stay agreed and owes, and a wider search.
 import { sql } from "kysely";
 import { namePatternOf, searchTextOf } from "../../../rules/search.js";
-import { createIndex, startsAt } from "../columns.js";
+import { columnAdder, createIndex, startsAt } from "../columns.js";
 
 async function renewSearch(db) {
   const stays = await db
@@ -20,11 +20,7 @@ async function renewSearch(db) {
 }
 
 export async function up(db) {
-  const add = (table, ...column) =>
-    db.schema
-      .alterTable(table)
-      .addColumn(...column)
-      .execute();
+  const add = columnAdder(db);
 
   await add("rooms", "fridayPrice", "bigint");
   await add("rooms", "saturdayPrice", "bigint");
