@@ -1,6 +1,8 @@
 // What a guest has paid, and still owes the house.
 import { UNSOLD_STATUSES } from "./settlement.js";
 
+export const PAYMENT_FIELDS = ["paidAmount", "refundedAmount", "paymentMethod"];
+
 /** What the house has kept of the guest's payments. */
 export const keptOf = ({ paidAmount, refundedAmount = 0 }) =>
   paidAmount - refundedAmount;

@@ -1,10 +1,11 @@
-// A stay's price is a sum of charges, each `{ night, kind, price, count, season? }`.
-import { groupBy, maxBy, sumBy } from "es-toolkit";
+// A stay's price is a sum of charges, each `{ night, kind, price, count, season? }`. What they come to is kept as the stay's
+// `agreedNights`: for each night, what its units cost and then what each extra guest does.
+import { groupBy, maxBy, sum, sumBy } from "es-toolkit";
 import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
 import { percentOf, splitInProportion } from "./money.js";
 import { allLegsOf, legsAfterEdit } from "./moves.js";
 import { extraGuestsIn, nightPrice } from "./nightPrices.js";
-import { partyOf } from "./reservations.js";
+import { partyOf, PLACE_FIELDS } from "./reservations.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;
@@ -37,6 +38,7 @@ const guestCharge = (room, night, count) => ({
   count,
   kind: "extraGuests",
   price: room.extraGuestPrice,
+  isFee: true,
 });
 
 const todaysCharges = (room, night, units, party) => [
@@ -44,7 +46,7 @@ const todaysCharges = (room, night, units, party) => [
   guestCharge(room, night, extraGuestsIn(room, units, party)),
 ];
 
-const isDiscountable = ({ kind }) => !["agreed", "extraGuests"].includes(kind);
+const isDiscountable = ({ kind, isFee }) => kind !== "agreed" && !isFee;
 
 const lineRank = ({ kind }) =>
   Number(kind === "extraGuests") - Number(kind === "agreed");
@@ -56,9 +58,10 @@ function linesOf(charges) {
   );
   return Object.values(alike)
     .map((group) => {
-      const { night, ...charge } = group[0];
+      const { night, isFee, ...charge } = group[0];
       const line = charge.kind === "agreed" ? { kind: "agreed" } : charge;
-      return { ...line, nights: group.length, amount: costOf(group) };
+      const nights = new Set(group.map((it) => it.night)).size;
+      return { ...line, nights, amount: costOf(group) };
     })
     .sort((a, b) => lineRank(a) - lineRank(b));
 }
@@ -85,48 +88,84 @@ function sumUp(allCharges, discounts, terms) {
     discountId: saving > 0 ? best.id : null,
     amount: base - saving,
     lines: linesOf(charges),
-    nightPrices: byNight.map((it, at) => costOf(it) - savings[at]),
+    agreedNights: byNight.map((ofNight, at) => [
+      costOf(ofNight.filter(({ isFee }) => !isFee)) - savings[at],
+      ...ofNight.flatMap((it) =>
+        it.isFee ? Array(it.count).fill(it.price) : [],
+      ),
+    ]),
   };
 }
 
 /**
- * Today's price of a stay: `{ nights, base, saving, discountId, amount, lines }`, and the `nightPrices`, `extraGuests` and
- * `extraGuestPrice` that the stay keeps as agreed. `channelId` prices a pushed rate; without it the stay is a direct one.
+ * Today's price of a stay: `{ nights, base, saving, discountId, amount, lines, agreedNights }`.
+ * `channelId` prices a pushed rate; without it the stay is a direct one.
  */
 export function priceStay({ room, discounts, today, channelId, ...stay }) {
   const { checkIn, checkOut, units = 1 } = stay;
   const nights = nightsOf(checkIn, checkOut);
   const charges = nights.flatMap((it) => todaysCharges(room, it, units, stay));
-  const extraGuests = extraGuestsIn(room, units, stay);
-  return {
-    ...sumUp(charges, discounts, { room, nights, today, channelId }),
-    extraGuests,
-    extraGuestPrice: extraGuests > 0 ? room.extraGuestPrice : 0,
-  };
+  return sumUp(charges, discounts, { room, nights, today, channelId });
 }
 
-/** Whether `edit` gives a direct stay in `room` another party that may cost more or less. An unknown amount stays unknown. */
-export const isPartyRepriced = (stay, edit, room) =>
-  ["adults", "children"].some((it) => it in edit && edit[it] !== stay[it]) &&
-  stay.amount !== null &&
-  (room?.extraGuestPrice > 0 || stay.extraGuests > 0);
+/** Whether `edit` changes what a stay in `room` costs. An unknown amount stays unknown, and filling in an unknown party adds nobody. */
+export function isRepriced(stay, edit, room) {
+  if (stay.source === "channel" || stay.amount === null) return false;
+  const isChanged = (field) => field in edit && edit[field] !== stay[field];
+  const hasFees =
+    room?.extraGuestPrice > 0 || stay.agreedNights?.some((it) => it.length > 1);
+  return (
+    PLACE_FIELDS.some(isChanged) ||
+    Boolean(
+      hasFees && stay.adults !== null && ["adults", "children"].some(isChanged),
+    )
+  );
+}
 
 const nightsOfLegs = (legs) =>
   legs.flatMap(({ from, to, roomId, units }) =>
     nightsOf(from, to).map((night) => ({ night, roomId, units })),
   );
 
-/** Each night of `stay` with its `price`. The stored prices give only the shares, as the amount may have been typed since. */
-function agreedNights(stay) {
+/** Each night of `stay` with its units' `price` and its `fees`. An amount that was typed leaves the fees whole, if it covers them. */
+function agreedByNight(stay) {
   const nights = nightsOfLegs(allLegsOf(stay));
-  const shares =
-    stay.nightPrices?.length === nights.length
-      ? stay.nightPrices
-      : nights.map(() => 1);
-  const prices = splitInProportion(stay.amount, shares);
-  return new Map(
-    nights.map((it, at) => [it.night, { ...it, price: prices[at] }]),
+  const isStored = stay.agreedNights?.length === nights.length;
+  const stored = isStored ? stay.agreedNights : nights.map(() => [1]);
+  const allFees = sumBy(stored, ([, ...fees]) => sum(fees));
+  const hasFees = allFees <= stay.amount;
+  const prices = splitInProportion(
+    stay.amount - (hasFees ? allFees : 0),
+    stored.map(([price]) => price),
   );
+  return new Map(
+    nights.map((it, at) => [
+      it.night,
+      { ...it, price: prices[at], fees: hasFees ? stored[at].slice(1) : [] },
+    ]),
+  );
+}
+
+/** How many more extra guests the edit has. A room that no longer charges for any can only lose them. */
+function moreGuestsIn(room, before, after) {
+  if (before.adults === null) return 0;
+  return room.extraGuestPrice
+    ? extraGuestsIn(room, after.units, after) -
+        extraGuestsIn(room, before.units, before)
+    : Math.min(0, partyOf(after) - partyOf(before));
+}
+
+/** The charges for a night that the stay `had`, now with so many `units` and `moreGuests`. The last guests to be added go first. */
+function keptCharges(had, room, units, moreGuests) {
+  const { night } = had;
+  const agreed = (price) => ({ night, kind: "agreed", price, count: 1 });
+  const keptFees = had.fees.slice(0, Math.max(0, had.fees.length + moreGuests));
+  return [
+    agreed(Math.round(had.price * Math.min(1, units / had.units))),
+    ...keptFees.map((fee) => ({ ...agreed(fee), isFee: true })),
+    roomCharge(room, night, units - had.units),
+    guestCharge(room, night, room.extraGuestPrice ? moreGuests : 0),
+  ];
 }
 
 /**
@@ -142,45 +181,29 @@ export function priceEdit({ stay, edit, rooms, discounts, today }) {
   const room = roomOf(after.roomId);
   const isSameRoom = after.roomId === before.roomId;
   const isAgreed = stay.amount != null && (isSameRoom || stay.amountIsTyped);
-  const agreed = isAgreed ? agreedNights(before) : new Map();
+  const agreed = isAgreed ? agreedByNight(before) : new Map();
   const nights = nightsOf(after.checkIn, after.checkOut);
   if (!nights.some((night) => agreed.has(night))) {
     return priceStay({ ...after, room, discounts, today, channelId: null });
   }
 
-  const { extraGuests: charged = 0, extraGuestPrice: agreedFee = 0 } = stay;
-  const moreGuests = room.extraGuestPrice
-    ? extraGuestsIn(room, after.units, after) -
-      extraGuestsIn(room, before.units, before)
-    : Math.min(0, partyOf(after) - partyOf(before));
-  const keptGuests = Math.max(0, charged + Math.min(0, moreGuests));
-  const addedGuests = Math.max(0, moreGuests);
   const legs = isSameRoom
     ? legsAfterEdit(before, after)
     : allLegsOf({ ...after, moves: [] });
-  const charges = nightsOfLegs(legs).flatMap((leg) => {
-    const { night } = leg;
-    const legRoom = roomOf(leg.roomId);
+  const moreGuests = moreGuestsIn(room, before, after);
+  const charges = nightsOfLegs(legs).flatMap(({ night, roomId, units }) => {
     const had = agreed.get(night);
-    if (!had) return todaysCharges(legRoom, night, leg.units, after);
-    const forUnits = Math.max(0, had.price - charged * agreedFee);
-    const keptShare = Math.min(1, leg.units / had.units);
-    const kept = Math.round(forUnits * keptShare) + keptGuests * agreedFee;
-    return [
-      { night, kind: "agreed", price: Math.min(kept, had.price), count: 1 },
-      roomCharge(legRoom, night, leg.units - had.units),
-      guestCharge(room, night, addedGuests),
-    ];
+    if (!had) return todaysCharges(roomOf(roomId), night, units, after);
+    // Four beds that become one room are no fewer units.
+    return isSameRoom
+      ? keptCharges(had, roomOf(roomId), units, moreGuests)
+      : keptCharges(had, room, had.units, 0);
   });
-  // A fixed discount is given once a stay.
+  // A fixed discount is given once a stay, and a typed amount may have it already.
+  const hadOne = stay.discountId || stay.amountIsTyped;
   const stillOpen = discounts.filter(
-    ({ valueType }) => valueType === "percent" || !stay.discountId,
+    ({ valueType }) => valueType === "percent" || !hadOne,
   );
   const price = sumUp(charges, stillOpen, { room, nights, today });
-  return {
-    ...price,
-    discountId: price.discountId ?? stay.discountId ?? null,
-    extraGuests: keptGuests + addedGuests,
-    extraGuestPrice: addedGuests > 0 ? room.extraGuestPrice : agreedFee,
-  };
+  return { ...price, discountId: price.discountId ?? stay.discountId ?? null };
 }

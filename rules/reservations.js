@@ -93,6 +93,8 @@ export const moveSchema = changeSchema.extend({
   ...units,
 });
 
+export const PLACE_FIELDS = ["roomId", "units", "checkIn", "checkOut"];
+
 export const DETAIL_FIELDS = Object.keys(details.shape);
 
 const DIRECT_ONLY = ["source", "units", "payBy"];

@@ -7,6 +7,7 @@ const fold = (text) =>
     .normalize("NFKC")
     .toLowerCase()
     .replace(/[○●◯]/g, "*")
+    .replace(/[가-힣]o+(?![a-z])/g, (masked) => masked.replaceAll("o", "*"))
     .replace(/[^\p{L}\p{N}*]/gu, "");
 
 const domestic = (phone) => phone.replace(/^\s*\+82\D*0?/, "0");

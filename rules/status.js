@@ -1,3 +1,5 @@
+import { laterOf } from "./dates.js";
+
 const MOVES = {
   confirmed: ["checked_in", "cancelled", "no_show"],
   checked_in: ["checked_out"],
@@ -19,6 +21,10 @@ export function statusMoveProblem(stay, status, today) {
 
 export const nextStatuses = (stay, today) =>
   STATUSES.filter((status) => !statusMoveProblem(stay, status, today));
+
+/** The `leftOn` of a stay that is given its status `today`: null unless that is a check-out before its time. */
+export const leftEarlyOn = ({ status, checkIn, checkOut }, today) =>
+  status === "checked_out" && today < checkOut ? laterOf(today, checkIn) : null;
 
 export const RELEASING_STATUSES = ["checked_out", "no_show"];
 

@@ -1,12 +1,14 @@
 // What the owner and staff do to reservations.
 import { pick } from "es-toolkit";
 import { legsOf } from "../../rules/availability.js";
+import { keptOf } from "../../rules/balance.js";
 import { laterOf } from "../../rules/dates.js";
 import { chosenNames, fieldsAfterEdit } from "../../rules/moves.js";
-import { isPartyRepriced } from "../../rules/pricing.js";
+import { isRepriced } from "../../rules/pricing.js";
 import {
   DIRECT_DEFAULTS,
   editableFields,
+  PLACE_FIELDS,
   staySchema,
 } from "../../rules/reservations.js";
 import {
@@ -19,7 +21,7 @@ import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
 import { readRoom } from "../rooms/stored.js";
 import { memberActor } from "./history.js";
-import { priceFields, typedFields } from "./prices.js";
+import { priceFields } from "./prices.js";
 import { shownReservation } from "./stored.js";
 import { requireChosenUnits } from "./unitChoices.js";
 import {
@@ -91,33 +93,30 @@ async function requireUnusedNumber(trx, { channelId }, externalId) {
   if (other) throw numberTaken(other.id);
 }
 
-function requireRefundWithinPaid({ paidAmount, refundedAmount }, edits) {
-  if (refundedAmount <= paidAmount) return;
+function requireRefundWithinPaid(stay, edits) {
+  const field = ["refundedAmount", "paidAmount"].find((it) => it in edits);
+  if (!field || keptOf({ ...stay, ...edits }) >= 0) return;
   throw brokenRule("refund_over_paid", "More is refunded than was paid", {
-    field: "refundedAmount" in edits ? "refundedAmount" : "paidAmount",
+    field,
   });
 }
 
-const PLACE = ["roomId", "units", "checkIn", "checkOut"];
-
-const isRepriced = async ({ trx }, stay, edits) =>
-  PLACE.some((field) => field in edits) ||
-  (stay.source !== "channel" &&
-    isPartyRepriced(stay, edits, await readRoom(trx, stay.roomId)));
-
 async function withPrice(change, stay, edits, sentAmount) {
-  if (!(await isRepriced(change, stay, edits))) {
-    return "amount" in edits
-      ? { ...edits, ...typedFields(edits.amount) }
-      : edits;
-  }
   const after = { ...stay, ...edits };
-  checked(staySchema, after);
-  if (stay.byHand) return { ...edits, soldRoomId: edits.roomId };
-  const wanted = pick(after, [...PLACE, "adults", "children"]);
-  const price = await priceFields(change, wanted, sentAmount, stay);
-  // In another room it is booked anew, not moved.
-  return { ...edits, ...price, ...(edits.roomId && { soldRoomId: null }) };
+  if (PLACE_FIELDS.some((field) => field in edits)) checked(staySchema, after);
+  if (stay.source === "channel") {
+    const amountIsTyped = "amount" in edits || undefined;
+    return { ...edits, amountIsTyped, soldRoomId: edits.roomId };
+  }
+  const room = await readRoom(change.trx, stay.roomId);
+  const wanted = pick(after, [...PLACE_FIELDS, "adults", "children"]);
+  const isPriced = "amount" in edits || isRepriced(stay, edits, room);
+  return {
+    ...edits,
+    ...(isPriced && (await priceFields(change, wanted, sentAmount, stay))),
+    // In another room it is booked anew, not moved.
+    ...(edits.roomId && { soldRoomId: null }),
+  };
 }
 
 /**
@@ -194,7 +193,7 @@ export function editReservation(app, caller, id, input) {
       Object.entries(fields).filter(([field, value]) => value !== stay[field]),
     );
     requireAllowed(stay, edits, change.today);
-    requireRefundWithinPaid({ ...stay, ...edits }, edits);
+    requireRefundWithinPaid(stay, edits);
     if (edits.externalId)
       await requireUnusedNumber(change.trx, stay, edits.externalId);
     const saved = await updateReservation(

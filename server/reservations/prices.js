@@ -1,9 +1,14 @@
 // What a direct stay costs, and what it keeps of that as agreed.
+import { z } from "zod";
 import { todayIn } from "../../rules/dates.js";
+import { money } from "../../rules/fields.js";
 import { priceEdit, priceStay } from "../../rules/pricing.js";
 import { listDiscounts } from "../discounts/stored.js";
+import { checked } from "../http/schemas.js";
 import { listRooms } from "../rooms/rooms.js";
 import { findRoom, readRoom } from "../rooms/stored.js";
+
+const amountSchema = z.object({ amount: money });
 
 /** The prices of `wanted`, which is new or what an edit makes of `editing`: `price` keeps what was agreed, and `anew` does not. */
 export async function pricesOf(db, property, wanted, editing) {
@@ -26,17 +31,19 @@ export async function pricesOf(db, property, wanted, editing) {
   return { price: named(price), anew };
 }
 
-const agreedFields = (price, amountIsTyped) => ({
-  amount: price.amount,
+/** Most stays cost the same each night, and need no list. */
+const storedNights = (nights) =>
+  nights.some((it) => it.length > 1 || it[0] !== nights[0][0]) ? nights : [];
+
+const agreedFields = ({ amount, discountId, agreedNights }, amountIsTyped) => ({
+  // Enough nights and units come to more than can be paid.
+  ...checked(amountSchema, { amount }),
   amountIsTyped,
-  discountId: price.discountId,
-  // Most stays cost the same each night, and need no list.
-  nightPrices: new Set(price.nightPrices).size > 1 ? price.nightPrices : [],
-  extraGuests: price.extraGuests,
-  extraGuestPrice: price.extraGuestPrice,
+  discountId,
+  agreedNights: storedNights(agreedNights),
 });
 
-/** An `amount` that is neither of those prices was typed: it bears no discount, and is shared among the nights as the price is. */
+/** An `amount` that is neither of those prices was typed: it bears no discount, and is shared among the nights as today's prices are. */
 export async function priceFields({ trx, property }, wanted, amount, editing) {
   const { price, anew } = await pricesOf(trx, property, wanted, editing);
   if (amount === undefined || amount === price.amount) {
@@ -44,13 +51,5 @@ export async function priceFields({ trx, property }, wanted, amount, editing) {
     return agreedFields(price, keepsNights && editing.amountIsTyped);
   }
   if (amount === anew.amount) return agreedFields(anew, false);
-  return { ...agreedFields(price, true), ...typedFields(amount) };
+  return agreedFields({ ...anew, amount, discountId: null }, true);
 }
-
-export const typedFields = (amount) => ({
-  amount,
-  amountIsTyped: true,
-  discountId: null,
-  extraGuests: 0,
-  extraGuestPrice: 0,
-});

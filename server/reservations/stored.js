@@ -44,7 +44,7 @@ export function reservationFromRow(row) {
   row.lockedFields = JSON.parse(row.lockedFields);
   row.unitNames = listFromColumn(row.unitNames);
   row.moves = listFromColumn(row.moves);
-  row.nightPrices = listFromColumn(row.nightPrices);
+  row.agreedNights = listFromColumn(row.agreedNights);
   return row;
 }
 
@@ -54,7 +54,7 @@ export function rowFromFields(fields) {
   if (row.lockedFields) row.lockedFields = JSON.stringify(row.lockedFields);
   if (row.unitNames) row.unitNames = listToColumn(row.unitNames);
   if (row.moves) row.moves = listToColumn(row.moves);
-  if (row.nightPrices) row.nightPrices = listToColumn(row.nightPrices);
+  if (row.agreedNights) row.agreedNights = listToColumn(row.agreedNights);
   return row;
 }
 
@@ -63,8 +63,7 @@ const SHOWN_COLUMNS = [
   ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
   ...["amount", "paidAmount", "paymentMethod", "discountId", "status", "memo"],
   ...["units", "unitNames", "moves", "releasedFrom"],
-  ...["refundedAmount", "payBy", "nightPrices"],
-  ...["extraGuests", "extraGuestPrice"],
+  ...["refundedAmount", "payBy", "agreedNights", "leftOn"],
   ...[
     "requests",
     "lockedFields",
@@ -117,6 +116,7 @@ async function shown(db, propertyId, narrow) {
     unitClash: row.unitClash === 1 || undefined,
     moves: row.moves ? JSON.parse(row.moves).map(withRoomName) : undefined,
     releasedFrom: row.releasedFrom ?? undefined,
+    leftOn: row.leftOn ?? undefined,
     channelId: row.channelId,
     channelCode: channels.get(row.channelId)?.code ?? null,
     channelName: channels.get(row.channelId)?.displayName ?? null,
@@ -135,9 +135,7 @@ async function shown(db, propertyId, narrow) {
     refundedAmount: row.refundedAmount || undefined,
     paymentMethod: row.paymentMethod,
     payBy: row.payBy ?? undefined,
-    nightPrices: row.nightPrices ? JSON.parse(row.nightPrices) : undefined,
-    extraGuests: row.extraGuests || undefined,
-    extraGuestPrice: row.extraGuestPrice || undefined,
+    agreedNights: row.agreedNights ? JSON.parse(row.agreedNights) : undefined,
     discountId: row.discountId,
     status: row.status,
     memo: row.memo,

@@ -1,12 +1,11 @@
 // Taking back a person's status move. The history says which one is next.
 import { mapValues, pick } from "es-toolkit";
+import { PAYMENT_FIELDS } from "../../rules/balance.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
 import { changeReservation } from "./desk.js";
 import { historyOf, memberActor } from "./history.js";
 import { updateReservation } from "./write.js";
-
-const MONEY = ["paidAmount", "refundedAmount", "paymentMethod"];
 
 /**
  * `{ from, to, money? }` of the move that an undo would take back, or null. What a channel did ends all undoing.
@@ -17,7 +16,7 @@ export function lastStatusMove(events) {
   for (const event of events) {
     const changed = JSON.parse(event.change);
     const { status } = changed;
-    const money = pick(changed, MONEY);
+    const money = pick(changed, PAYMENT_FIELDS);
     const hasMoney = Object.keys(money).length > 0;
     if (event.note?.code === "undone") {
       moves.pop();

@@ -4,7 +4,7 @@ import { pick } from "es-toolkit";
 import { heldUntil, holdsNights, holdsOf } from "../../rules/availability.js";
 import { fieldsThatFollow } from "../../rules/moves.js";
 import { namePatternOf, searchTextOf } from "../../rules/search.js";
-import { hasArrived } from "../../rules/status.js";
+import { hasArrived, leftEarlyOn } from "../../rules/status.js";
 import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
@@ -27,6 +27,7 @@ const BLANK_STAY = {
   unitClash: false,
   moves: [],
   releasedFrom: null,
+  leftOn: null,
   checkIn: null,
   checkOut: null,
   channelId: null,
@@ -39,9 +40,7 @@ const BLANK_STAY = {
   amount: null,
   amountIsNet: false,
   amountIsTyped: false,
-  nightPrices: [],
-  extraGuests: 0,
-  extraGuestPrice: 0,
+  agreedNights: [],
   paidAmount: 0,
   refundedAmount: 0,
   payBy: null,
@@ -88,9 +87,7 @@ const UNSEEN = [
   "bookingId",
   "linkId",
   "amountIsTyped",
-  "nightPrices",
-  "extraGuests",
-  "extraGuestPrice",
+  "agreedNights",
   "byHand",
 ];
 const NO_FLAGS = { missing: false, pending: false };
@@ -268,6 +265,10 @@ export async function updateReservation(
   } else if (grown.length > 0) {
     edits.claim = fields.claim ?? change.nextPosition();
   }
+  if (edits.status) edits.leftOn = leftEarlyOn(after, change.today);
+  // What was agreed for some nights says nothing of others.
+  if (edits.checkIn || edits.checkOut)
+    edits.agreedNights = fields.agreedNights ?? [];
   if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
   if (holdsOf([after]).length === 0) Object.assign(edits, NO_CLASHES);
   if (before.overbooked || [before, after].some(mayBeAskedAbout)) {

@@ -1,3 +1,4 @@
+import { keptOf } from "../../rules/balance.js";
 import { calendarDay } from "../../rules/dates.js";
 import { currencyDigits, toMajorUnits } from "../../rules/money.js";
 import { moneyText } from "./moneyText.js";
@@ -85,7 +86,7 @@ function staysSheet(stays, { currency, language }) {
     [words.nights, 8, (it) => numberCell(it.nights)],
     [words.status, 13, (it) => textCell(words.statuses[it.status])],
     [words.amount, 16, (it) => moneyCell(it.amount)],
-    [words.paid, 16, (it) => moneyCell(it.paidAmount)],
+    [words.paid, 16, (it) => moneyCell(keptOf(it))],
     [words.note, 26, (it) => textCell(noteOf(it))],
   ];
   return sheetOf(words.stays, columns, stays);

@@ -97,6 +97,11 @@ test("an amount clashes only if it was typed, and two payments may both stand", 
     { paidAmount: 100000, paymentMethod: "transfer" },
   ).clashes;
   assert.deepEqual(sides.both, { paidAmount: 150000, paymentMethod: "cash" });
+  const half = { paidAmount: 150000, paymentMethod: "cash" };
+  assert.deepEqual(merged(half, half).clashes[0].sides, {
+    once: half,
+    both: { ...half, paidAmount: 300000 },
+  });
 });
 
 test("what a channel has set since is left out, and named", () => {
@@ -148,7 +153,9 @@ test("over any run of conflicts, each part ends as one side had it, and is lost 
     for (const { theirs, side } of conflicts) {
       const current = { ...seen, ...theirs };
       const result = mergeEdit(seen, editBetween(seen, values), current);
-      const picked = result.clashes.map(({ sides }) => sides[side]);
+      const picked = result.clashes.map(
+        ({ sides }) => sides[side] ?? sides.once,
+      );
       const next = Object.assign({}, result.values, ...picked);
       const saved = { ...current, ...editInputOf(next, current) };
 
@@ -160,7 +167,9 @@ test("over any run of conflicts, each part ends as one side had it, and is lost 
           formValuesOf(saved),
         ].map((it) => pick(it, fields));
         const isMine = !isEqual(mine, base);
-        const clashes = isMine && !isEqual(now, base) && !isEqual(now, mine);
+        const isPaidTwice = now.paidAmount > base.paidAmount;
+        const clashes =
+          isMine && !isEqual(now, base) && (isPaidTwice || !isEqual(now, mine));
         assert.equal(partsOf(result).includes(part), clashes);
         const keepsMine = clashes ? side === "mine" : isMine;
         assert.deepEqual(ends, keepsMine ? mine : now);

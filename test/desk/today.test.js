@@ -13,8 +13,7 @@ async function houseOn10July(t) {
   async function planOn(day) {
     const { items: rooms } = await desk.get("/rooms");
     const stays = await desk.stays();
-    const clockFacts = { today: july(day), timeZone: "Asia/Seoul" };
-    const plan = dayPlan({ stays, rooms, day: july(day), ...clockFacts });
+    const plan = dayPlan({ stays, rooms, day: july(day) });
     const guests = (legs) => legs.map(({ stay }) => stay.guestName);
     return {
       arriving: guests(plan.arriving),
@@ -73,7 +72,7 @@ test("a room is left by a move or an early check-out too, and taken with its who
     });
   await checkOut(await book(a, 8, 12, "Released"), { release: true });
   await book(house, 10, 11, "Party");
-  await checkOut(await book(b, 8, 11, "Kept"));
+  const kept = await checkOut(await book(b, 8, 12, "Kept"));
   const { id, version } = await book(c, 9, 12, "Moved");
   await desk.post(`/reservations/${id}/move`, {
     ...{ version, roomId: d.id, from: july(10) },
@@ -85,6 +84,7 @@ test("a room is left by a move or an early check-out too, and taken with its who
     toClean: ["A 1 first", "B 1 later", "C 1 later"],
   });
   clock.set("2027-07-11T03:00:00Z");
+  await desk.edit(kept, { paidAmount: 1000 });
   assert.deepEqual(await planOn(11), {
     arriving: [],
     leaving: ["Party"],

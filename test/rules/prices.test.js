@@ -111,8 +111,10 @@ const anyParty = fc.record({
 test("whatever prices and discounts become, a kept night costs what was agreed", () => {
   const terms = fc.record({ room: anyRoom, discounts: anyDiscounts });
   const edits = fc.array(fc.tuple(terms, anyDates), { maxLength: 3 });
-  const byNight = ({ checkIn, checkOut, nightPrices }) =>
-    new Map(nightsOf(checkIn, checkOut).map((it, at) => [it, nightPrices[at]]));
+  const byNight = ({ checkIn, checkOut, agreedNights }) =>
+    new Map(
+      nightsOf(checkIn, checkOut).map((it, at) => [it, sum(agreedNights[at])]),
+    );
   fc.assert(
     fc.property(terms, anyDates, anyParty, edits, (then, dates, party, all) => {
       const booked = { ...dates, ...party, roomId: "room" };
@@ -127,7 +129,7 @@ test("whatever prices and discounts become, a kept night costs what was agreed",
           today,
         });
         stay = { ...stay, ...edit, ...priced };
-        assert.equal(sum(stay.nightPrices), stay.amount);
+        assert.equal(sum(stay.agreedNights.flat()), stay.amount);
         assert.equal(
           sumBy(stay.lines, (line) => line.amount) - stay.saving,
           stay.amount,

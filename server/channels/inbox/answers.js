@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { date, id, text } from "../../../rules/fields.js";
+import { date, id, money, text } from "../../../rules/fields.js";
 import { completionFields } from "../../../rules/inbox.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { PAYMENT_METHODS } from "../../../rules/reservations.js";
@@ -17,6 +17,7 @@ export const answerSchema = completionFields.extend({
 
 export const roomAnswer = z.object({ roomId: id });
 export const stayAnswer = z.object({ reservationId: id });
+export const paidAnswer = z.object({ amount: money.min(1).optional() });
 export const payByAnswer = z.object({ payBy: date.nullable() });
 export const channelAnswer = z.object({ channelId: id });
 

@@ -5,13 +5,19 @@ import {
   findReservation,
   updateReservation,
 } from "../../reservations/write.js";
-import { alreadyAnswered, payByAnswer, requireAction } from "./answers.js";
+import {
+  alreadyAnswered,
+  paidAnswer,
+  payByAnswer,
+  requireAction,
+} from "./answers.js";
 
 const EDITS = {
-  paid: (stay, { amount, paymentMethod }) => ({
-    paidAmount: stay.paidAmount + (amount ?? balanceOf(stay)),
-    paymentMethod,
-  }),
+  paid(stay, answer) {
+    const { amount = balanceOf(stay) } = checked(paidAnswer, answer);
+    const { paymentMethod } = answer;
+    return { paidAmount: stay.paidAmount + amount, paymentMethod };
+  },
   extend: (_stay, answer) => checked(payByAnswer, answer),
   cancel: () => ({ status: "cancelled" }),
 };

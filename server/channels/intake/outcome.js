@@ -11,7 +11,8 @@ const SHOWN_FIELDS = [
 const SEEN_FIELDS = [
   ...SHOWN_FIELDS,
   ...["externalId", "soldVia", "amountIsNet"],
-  ...["missing", "ownBlock", "channelId", "paymentMethod"],
+  ...["missing", "ownBlock", "channelId"],
+  ...["paymentMethod", "refundedAmount", "payBy"],
 ];
 const STAY_FIELDS = [
   ...SEEN_FIELDS,

@@ -29,10 +29,10 @@ export async function up(db) {
   await add("rooms", "baseGuests", "integer");
   await add("rooms", "extraGuestPrice", "bigint");
 
-  // What each night was agreed at, as JSON, or null if they cost the same; and the extra guests who are paid for in that.
-  await add("reservations", "nightPrices", "text");
-  await add("reservations", "extraGuests", "integer", startsAt(0));
-  await add("reservations", "extraGuestPrice", "bigint", startsAt(0));
+  // As JSON, or null if all nights cost the same: for each, what its units cost and then each extra guest.
+  await add("reservations", "agreedNights", "text");
+  // The day of a check-out before its time.
+  await add("reservations", "leftOn", "text");
   await add("reservations", "refundedAmount", "bigint", startsAt(0));
   await add("reservations", "payBy", "text");
   await createIndex(db, "reservations", "due", [

@@ -4,7 +4,7 @@ import { useOpenElsewhere } from "../../lib/api/openElsewhere";
 import { useShowOpen } from "../../lib/channels/useShowOpen";
 import { TILES } from "../../lib/desk/stayFilter";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
-import { useProperty, useToday } from "../../lib/today";
+import { useToday } from "../../lib/today";
 import styles from "../../styles/reservations/DeskTiles.styles";
 import Row from "../Row";
 import Tile from "../Tile";
@@ -15,7 +15,6 @@ const TODAYS = ["arrivals", "departures", "inHouse"];
 export default function DeskTiles({ selected, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
-  const { timeZone } = useProperty();
   const known = useKnownStays();
   // These may lie beyond the snapshot, so they are counted from their own list.
   const attention = useStayList(NEEDING_ATTENTION);
@@ -25,10 +24,9 @@ export default function DeskTiles({ selected, onSelect }) {
     () =>
       TODAYS.map(
         (name) =>
-          known.filter((stay) => TILES[name].counts(stay, { today, timeZone }))
-            .length,
+          known.filter((stay) => TILES[name].counts(stay, today)).length,
       ),
-    [known, today, timeZone],
+    [known, today],
   );
 
   const tile = (name, value, more) => (

@@ -1,17 +1,16 @@
 // Who comes, goes and stays on one day, and which rooms that leaves to clean.
 import { groupBy, partition, sumBy } from "es-toolkit";
 import { heldUntil } from "../../../rules/availability.js";
-import { dateIn, earlierOf, laterOf } from "../../../rules/dates.js";
+import { earlierOf } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
 import { roomsSharingWith } from "../../../rules/rooms.js";
 import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
 
-/** A guest who checked out early and kept the nights has no date for it but the stay's last change. */
-export function leavesOn(stay, { today, timeZone }) {
-  if (stay.status !== "checked_out") return stay.checkOut;
-  const changedOn = stay.lastWriteId ? today : dateIn(timeZone, stay.updatedAt);
-  return earlierOf(heldUntil(stay), laterOf(changedOn, stay.checkIn));
-}
+/** A check-out from before `leftOn` was kept has a date only if it released the nights. */
+export const leavesOn = (stay) =>
+  stay.status === "checked_out"
+    ? earlierOf(stay.leftOn ?? stay.checkOut, heldUntil(stay))
+    : stay.checkOut;
 
 /** The units of `leg` that its guest does not also have in `other`. */
 function apartFrom(leg, other) {
@@ -63,13 +62,13 @@ function jobsIn(room, vacated, taken, sharingIds) {
  * `arriving`, `leaving` and `staying` are legs, each with its `stay`, in the order of `rooms`; `movingIn` are those that a guest
  * in the house takes that day. `toClean` is `{ roomId, units, unitNames, isTurnover }`, same-day turnovers first.
  */
-export function dayPlan({ stays, rooms, day, ...clock }) {
+export function dayPlan({ stays, rooms, day }) {
   const plan = { arriving: [], leaving: [], staying: [], movingIn: [] };
   const [vacated, taken] = [[], []];
   for (const stay of stays) {
     const mayBeThere = stay.checkIn <= day && day <= stay.checkOut;
     if (!mayBeThere || UNSOLD_STATUSES.includes(stay.status)) continue;
-    const end = leavesOn(stay, clock);
+    const end = leavesOn(stay);
     if (end < day) continue;
     const { before, after } = nightsAround(stay, end, day);
     const entered = [apartFrom(after, before)].flat();

@@ -19,4 +19,4 @@ export function estimateOf(wanted, editing, { rooms, discounts, today }) {
 
 /** What a stay keeps of its `price`. A waiting write shows it, so that a second edit builds on the first. */
 export const agreedPartOf = (price) =>
-  pick(price, ["nightPrices", "extraGuests", "extraGuestPrice", "discountId"]);
+  pick(price, ["agreedNights", "discountId"]);

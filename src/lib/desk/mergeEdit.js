@@ -78,7 +78,8 @@ function bothPayments(base, mine, theirs) {
  * `edit` has the whole parts that the operator changed on `seen`, and `current` is the stay now. Gives
  * - `values`: the form's, which are `current` with `edit` on top
  * - `changes`: all that was changed elsewhere, as `differences` has it
- * - `clashes`: `{ part, sides: { mine, theirs, both? } }` for each part that both changed, in different ways
+ * - `clashes`: `{ part, sides: { mine, theirs, both? } }` for each part that both changed, in different ways.
+ *   Two equal payments may be one or two, so their sides are `{ once, both }`
  * - `locked`: `{ part, mine }` for what is left out because a channel has since set it
  */
 export function mergeEdit(seen, edit, current) {
@@ -100,9 +101,11 @@ export function mergeEdit(seen, edit, current) {
       fields.some((field) => !isEqual(base[field], now[field])) ||
       // Saving another room would end their move.
       (part === "place" && "moves" in changes);
+    const both = part === "payment" && bothPayments(base, mine, theirs);
     if (isTheirsToo && differing.length > 0) {
-      const both = part === "payment" && bothPayments(base, mine, theirs);
       merged.clashes.push({ part, sides: { mine, theirs, ...both } });
+    } else if (both) {
+      merged.clashes.push({ part, sides: { once: mine, ...both } });
     }
   }
   return merged;
@@ -110,4 +113,4 @@ export function mergeEdit(seen, edit, current) {
 
 /** A clash ends with a pick, or once its fields are changed by hand. */
 export const isUndecided = ({ part, sides }, values) =>
-  !values.picks?.[part] && hasPart(values, part, sides.mine);
+  !values.picks?.[part] && hasPart(values, part, sides.mine ?? sides.once);

@@ -1,11 +1,9 @@
 // Payments and refunds at the desk: what is asked, what an undo puts back, and what is said after.
-import { keptOf } from "../../../rules/balance.js";
+import { keptOf, PAYMENT_FIELDS } from "../../../rules/balance.js";
 import { money } from "../../../rules/fields.js";
 import { check } from "../../../rules/problems.js";
 import { PAYMENT_METHODS } from "../../../rules/reservations.js";
 import { guestLabel } from "./stayWords.js";
-
-const MONEY_FIELDS = ["paidAmount", "refundedAmount", "paymentMethod"];
 
 export const DESK_METHODS = PAYMENT_METHODS.filter((it) => it !== "channel");
 
@@ -41,7 +39,7 @@ export function sumProblem(sum, most, tooMuch, { t, format }) {
 /** The edit that takes back the money in `edits`; null if they record none. */
 export function moneyBefore(stay, edits) {
   const before = { ...stay, refundedAmount: stay.refundedAmount ?? 0 };
-  const changed = MONEY_FIELDS.filter(
+  const changed = PAYMENT_FIELDS.filter(
     (field) => field in edits && edits[field] !== before[field],
   ).map((field) => [field, before[field]]);
   return changed.length > 0 ? Object.fromEntries(changed) : null;

@@ -14,14 +14,11 @@ const takesPlace = ({ status }) => !UNSOLD_STATUSES.includes(status);
 export const TILES = {
   arrivals: {
     query: (today) => ({ from: today, to: today }),
-    counts: (stay, { today }) => stay.checkIn === today && takesPlace(stay),
+    counts: (stay, today) => stay.checkIn === today && takesPlace(stay),
   },
   departures: {
     query: (today) => ({ from: today, to: today }),
-    counts: (stay, clock) =>
-      stay.checkOut >= clock.today &&
-      leavesOn(stay, clock) === clock.today &&
-      takesPlace(stay),
+    counts: (stay, today) => leavesOn(stay) === today && takesPlace(stay),
   },
   inHouse: {
     // Reaches back, so that a guest whom nobody checked out still shows.
@@ -33,7 +30,7 @@ export const TILES = {
   },
   attention: {
     query: (today) => ({ from: today, attention: true }),
-    counts: (stay, { today }) => needsAttention(stay, today),
+    counts: needsAttention,
   },
 };
 
@@ -93,9 +90,8 @@ export function comparerOf({ order }) {
   };
 }
 
-/** `clock` is `{ today, timeZone }`. */
-export function filterStays(stays, filter, clock) {
-  const query = queryOf(filter, clock.today);
+export function filterStays(stays, filter, today) {
+  const query = queryOf(filter, today);
   const { from, to, channel, status, unpaid, q } = query;
   const isFound = q && stayMatcher(q);
   const tile = q ? undefined : TILES[filter.tile];
@@ -107,7 +103,7 @@ export function filterStays(stays, filter, clock) {
         (!channel || isOfChannel(stay, channel)) &&
         (!status || stay.status === status) &&
         (!unpaid || balanceOf(stay) > 0) &&
-        (!tile || tile.counts(stay, clock)) &&
+        (!tile || tile.counts(stay, today)) &&
         (!q || isFound(stay)),
     )
     .sort(comparerOf(query));

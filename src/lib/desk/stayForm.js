@@ -8,11 +8,11 @@ import {
   DETAIL_FIELDS,
   DIRECT_DEFAULTS,
   editableFields,
+  PLACE_FIELDS,
   reservationEditSchema,
 } from "../../../rules/reservations.js";
 import { agreedPartOf } from "./estimate.js";
 
-export const PLACE_FIELDS = ["roomId", "units", "checkIn", "checkOut"];
 export const FORM_FIELDS = [
   ...DETAIL_FIELDS.filter((field) => field !== "unit"),
   "channelId",
@@ -23,7 +23,6 @@ const TYPED_AMOUNT = {
   amountIsTyped: true,
   isEstimate: false,
   discountId: null,
-  extraGuests: 0,
 };
 const EMPTIED = { paidAmount: 0, payBy: null };
 

@@ -1,15 +1,12 @@
 import { useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
 import { useSnapshot } from "../api/reservations";
-import { useProperty, useToday } from "../today";
 import { dayPlan } from "./dayPlan";
 import { useFreeRooms } from "./useFreeRooms";
 import { useKnownStays } from "./useStays";
 
 /** `dayPlan` with the night's `free` offers, shaped like a query for `QueryState`. */
 export function useDayPlan(day) {
-  const today = useToday();
-  const { timeZone } = useProperty();
   const snapshot = useSnapshot();
   const stays = useKnownStays();
   const { offers, roomsQuery, isComplete } = useFreeRooms(day, addDays(day, 1));
@@ -20,21 +17,12 @@ export function useDayPlan(day) {
     if (!isLoaded) return undefined;
     const rooms = roomsQuery.data.map((it) => ({ unitNames: [], ...it }));
     return {
-      ...dayPlan({ stays, rooms, day, today, timeZone }),
+      ...dayPlan({ stays, rooms, day }),
       free: offers.filter(({ fullOn, doubtOn }) => !fullOn && !doubtOn),
       hasRooms: rooms.length > 0,
       isComplete,
     };
-  }, [
-    isLoaded,
-    roomsQuery.data,
-    stays,
-    day,
-    today,
-    timeZone,
-    offers,
-    isComplete,
-  ]);
+  }, [isLoaded, roomsQuery.data, stays, day, offers, isComplete]);
 
   return { ...(awaited ?? snapshot), data };
 }

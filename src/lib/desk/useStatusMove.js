@@ -1,4 +1,5 @@
 import { balanceOf } from "../../../rules/balance.js";
+import { leftEarlyOn } from "../../../rules/status.js";
 import { confirm, toast, toastError } from "../feedback";
 import { editWrite } from "../offline/overlay";
 import { useWriter } from "../offline/useWrites";
@@ -16,11 +17,10 @@ export function useStatusMove(stay, words) {
   const undo = useUndo(words);
 
   const writeOf = (edits) =>
-    editWrite(
-      stay,
-      edits,
-      edits.release && { releasedFrom: firstFreedNight(stay, today) },
-    );
+    editWrite(stay, edits, {
+      leftOn: leftEarlyOn({ ...stay, ...edits }, today),
+      ...(edits.release && { releasedFrom: firstFreedNight(stay, today) }),
+    });
 
   function announce(saved, edits, tapY) {
     const owed = balanceOf(saved);

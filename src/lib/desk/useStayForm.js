@@ -1,7 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
-import { isPartyRepriced } from "../../../rules/pricing.js";
-import { newReservationSchema } from "../../../rules/reservations.js";
+import { isRepriced } from "../../../rules/pricing.js";
+import {
+  newReservationSchema,
+  PLACE_FIELDS,
+} from "../../../rules/reservations.js";
 import { useChannelNames } from "../api/reservations";
 import { fetchStay } from "../api/stayRecord";
 import { CALLED_OFF, useForm } from "../form";
@@ -19,7 +22,6 @@ import {
   formValuesOf,
   isMoved,
   newInputOf,
-  PLACE_FIELDS,
   unitProblemOf,
   unitsOnPicking,
 } from "./stayForm";
@@ -88,9 +90,9 @@ export function useStayForm({ stay, retry, onSaved }, words) {
   const isDirect = values.source !== "channel";
   // A channel's new booking is sold already, so only a later move can be refused.
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
-  const needsPrice =
-    isDirect &&
-    (needsFreeNights || isPartyRepriced(editing, values, offer.room));
+  const needsPrice = editing
+    ? isRepriced({ units: 1, ...editing }, values, offer.room)
+    : isDirect;
 
   const unitProblem = unitProblemOf(values, offer, editing);
 

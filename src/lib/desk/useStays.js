@@ -5,7 +5,7 @@ import { withWrites } from "../offline/overlay";
 import { covers, newestOf } from "../offline/snapshot";
 import { useWrites } from "../offline/useWrites";
 import { useOnline } from "../online";
-import { useProperty, useToday } from "../today";
+import { useToday } from "../today";
 import { comparerOf, filterStays, queryOf, spansAllDates } from "./stayFilter";
 
 // The snapshot answers each keystroke; the server is asked once typing pauses.
@@ -36,7 +36,6 @@ export function useKnownStays(more) {
 /** `filter` must keep its identity between renders. `isPartial`: the server may have more. */
 export function useStayList(filter) {
   const today = useToday();
-  const { timeZone } = useProperty();
   const isOnline = useOnline();
   const snapshot = useSnapshot();
   const query = useMemo(() => queryOf(filter, today), [filter, today]);
@@ -54,13 +53,13 @@ export function useStayList(filter) {
   const hasMore = Boolean(fetched && pages.hasNextPage);
 
   const stays = useMemo(() => {
-    const matching = filterStays(known, filter, { today, timeZone });
+    const matching = filterStays(known, filter, today);
     // Over all dates the snapshot's stays lead, so they wait for no page.
     if (!hasMore || !isOnline || spansAllDates(filter)) return matching;
     // Past the last page, the snapshot's stays would show with gaps between them.
     const compare = comparerOf(query);
     return matching.filter((stay) => compare(stay, fetched.at(-1)) <= 0);
-  }, [known, filter, today, timeZone, hasMore, isOnline, query, fetched]);
+  }, [known, filter, today, hasMore, isOnline, query, fetched]);
 
   const source = isCovered ? snapshot : pages;
   return {

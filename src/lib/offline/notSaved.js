@@ -1,12 +1,12 @@
 // Refused writes, gathered by reservation so that they can be put right. What was typed is merged,
 // for the form. Status moves, releases, moves and undos stay `steps`, in order.
 import { omit, sumBy } from "es-toolkit";
+import { PAYMENT_FIELDS } from "../../../rules/balance.js";
 import { editOf, PARTS } from "../desk/mergeEdit.js";
 import { formValuesOf } from "../desk/stayForm.js";
 import { withWrites } from "./overlay.js";
 
 const NEVER_TYPED = ["id", "status", "release", "despiteDoubt"];
-export const MONEY = [...PARTS.payment, "refundedAmount"];
 
 const stayAfter = (write) => withWrites([], [write])[0];
 
@@ -15,7 +15,10 @@ const hasStepMoney = ({ fields }) =>
   Boolean(fields.status) || "refundedAmount" in fields;
 
 const typedIn = (write) =>
-  omit(write.fields, [...NEVER_TYPED, ...(hasStepMoney(write) ? MONEY : [])]);
+  omit(write.fields, [
+    ...NEVER_TYPED,
+    ...(hasStepMoney(write) ? PAYMENT_FIELDS : []),
+  ]);
 
 function typedFields(writes) {
   let all = {};

@@ -1,11 +1,12 @@
 // What the steps of a "Not saved" entry come to on the stay as it is now.
 import { clamp, omit } from "es-toolkit";
 import { heldUntil, holdsNights } from "../../../rules/availability.js";
+import { PAYMENT_FIELDS } from "../../../rules/balance.js";
 import {
   RELEASING_STATUSES,
   statusMoveProblem,
 } from "../../../rules/status.js";
-import { MONEY, moneyOnly } from "./notSaved.js";
+import { moneyOnly } from "./notSaved.js";
 
 // Only the server knows of these, and sending the undo again cannot change its answer.
 const LASTING_REFUSALS = [
@@ -47,7 +48,7 @@ const hasMoneyChanged = (seen, stay) =>
 /** An undo takes no money back once more was recorded, so later steps must not count on it. */
 const asItGoes = (step, seen, stay) =>
   step.kind === "undo" && hasMoneyChanged(seen, stay)
-    ? { ...step, preview: omit(step.preview, MONEY) }
+    ? { ...step, preview: omit(step.preview, PAYMENT_FIELDS) }
     : step;
 
 /**

@@ -57,6 +57,15 @@ function totalsText(stay, steps, { t, format }) {
   });
 }
 
+/** The stay with the payment that has been recorded since `entry` began, apart from the entry's own. */
+function recorded({ seen, edit: typed }, current, { paidAmount = 0 } = {}) {
+  const inForm = paidAmount - (typed.paidAmount ?? seen.paidAmount);
+  return {
+    ...current,
+    paidAmount: Math.max(current.paidAmount, seen.paidAmount + inForm),
+  };
+}
+
 /**
  * Resolves to the steps of `entry` to take, or to false if the operator goes back. `current` is the stay now, if it
  * exists. With `edit`, the fields that the form saves first, it asks only if the stay changed or a step is barred.
@@ -68,12 +77,17 @@ export async function chooseSteps(entry, { current, edit }, words) {
   const { left, barred } = planSteps(entry, stay, today);
   const changes = current ? differences(entry.seen, current) : {};
   const changed = changeSentences(changes, words);
-  const isRoutine = left.length === 0 || changed.length === 0;
+
+  // Whether money that was recorded elsewhere or in the form is the same as the steps' own, only the operator knows.
+  const once = countedOnce(
+    left,
+    entry.seen,
+    recorded(entry, current ?? entry.seen, edit),
+  );
+  const mayBeDouble = !isEqual(once, left);
+  const isRoutine = !mayBeDouble && (left.length === 0 || changed.length === 0);
   if (edit && isRoutine && barred.length === 0) return left;
 
-  // Whether money that was recorded elsewhere is the same as the steps' own, only the operator knows.
-  const once = current ? countedOnce(left, entry.seen, current) : left;
-  const mayBeDouble = !isEqual(once, left);
   const moneyChoices = Object.entries({ sameMoney: once, moreMoney: left }).map(
     ([name, value]) => ({
       value,

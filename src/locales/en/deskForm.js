@@ -52,7 +52,12 @@ export default {
       party: "Guests",
       payment: "Payment",
     },
-    side: { mine: "Mine", theirs: "Theirs", both: "Both payments" },
+    side: {
+      mine: "Mine",
+      theirs: "Theirs",
+      once: "The same payment",
+      both: "Both payments",
+    },
   },
   redo: {
     title: "Apply this to {{guest}}?",
@@ -62,7 +67,8 @@ export default {
     apply: "Apply",
     saveAndApply: "Save and apply",
     onlyEdit: "Save only the form",
-    whichMoney: "Money was recorded elsewhere too. Is it the same money?",
+    whichMoney:
+      "Other money has been recorded on this stay too. Is it the same money?",
     sameMoney: "The same: count it once",
     moreMoney: "Not the same: add mine",
     totals: "Paid in all: {{paid}}",

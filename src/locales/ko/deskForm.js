@@ -48,6 +48,7 @@ export default {
     side: {
       mine: "내가 입력한 내용",
       theirs: "먼저 저장된 내용",
+      once: "같은 돈 (한 번만 기록)",
       both: "둘 다 받음 (합계)",
     },
   },
@@ -59,7 +60,7 @@ export default {
     apply: "적용",
     saveAndApply: "저장하고 적용",
     onlyEdit: "입력한 내용만 저장",
-    whichMoney: "다른 곳에서도 금액을 기록했습니다. 같은 돈인가요?",
+    whichMoney: "이 예약에 따로 기록된 금액이 있습니다. 같은 돈인가요?",
     sameMoney: "같은 돈: 한 번만 기록",
     moreMoney: "다른 돈: 더해서 기록",
     totals: "받은 금액 합계 {{paid}}",

@@ -165,3 +165,70 @@ test("a guest who was never charged for takes nothing off by dropping out", asyn
   await reprice(EXTRA);
   assert.equal((await desk.edit(stay, { adults: 3 })).amount, 300000);
 });
+
+test("each extra guest comes off at the fee that was charged for them, on each night", async (t) => {
+  const { desk, room, reprice } = await deskWith(t);
+  const early = await desk.book(room, "2027-07-12", "2027-07-14", {
+    adults: 4,
+  });
+  await reprice(EXTRA);
+  const longer = await desk.edit(early, { checkOut: "2027-07-15" });
+  assert.equal(longer.amount, 490000);
+  assert.equal((await desk.edit(longer, { adults: 2 })).amount, 450000);
+
+  const stay = await desk.book(room, "2027-07-05", "2027-07-07", { adults: 4 });
+  await reprice({ extraGuestPrice: 50000 });
+  const five = await desk.edit(stay, { adults: 5 });
+  assert.equal(five.amount, 480000);
+  assert.equal((await desk.edit(five, { adults: 2 })).amount, 300000);
+});
+
+test("a typed amount survives a guest who goes and comes back, and a change from beds to a room", async (t) => {
+  const { desk, room } = await deskWith(t, EXTRA);
+  const typed = { adults: 4, amount: 350000 };
+  const stay = await desk.book(room, "2027-07-05", "2027-07-07", typed);
+  const three = await desk.edit(stay, { adults: 3 });
+  assert.equal(three.amount, 310000);
+  assert.equal((await desk.edit(three, { adults: 4 })).amount, 350000);
+
+  const dorm = await desk.addRoom({ name: "Dorm", units: 6, basePrice: 30000 });
+  const beds = await desk.book(dorm, "2027-07-12", "2027-07-14", {
+    ...typed,
+    units: 4,
+  });
+  const own = await desk.edit(beds, { roomId: room.id, units: 1 });
+  assert.equal(own.amount, 350000);
+  assert.equal(
+    (await desk.edit(own, { roomId: dorm.id, units: 4 })).amount,
+    350000,
+  );
+});
+
+test("an amount that is typed later is shared anew, and earns no fixed discount again", async (t) => {
+  const { desk, room, discount } = await deskWith(t);
+  const free = await desk.book(room, "2027-07-05", "2027-07-07", { amount: 0 });
+  const longer = await desk.edit(free, { checkOut: "2027-07-08" });
+  const typed = await desk.edit(longer, { amount: 300000 });
+  assert.equal(
+    (await desk.edit(typed, { checkOut: "2027-07-07" })).amount,
+    200000,
+  );
+
+  await discount({ valueType: "fixed", value: 30000 });
+  const stay = await desk.book(room, "2027-07-12", "2027-07-14");
+  const rounded = await desk.edit(stay, { amount: 265000 });
+  assert.equal(
+    (await desk.edit(rounded, { checkOut: "2027-07-15" })).amount,
+    415000,
+  );
+});
+
+test("a price past the limit on money is refused", async (t) => {
+  const { desk, room } = await deskWith(t, { basePrice: 1e12 });
+  const booking = desk.bookingFor(room, "2027-07-05", "2027-07-07");
+  const { status, body } = await desk.send("POST", "/reservations", booking);
+  assert.deepEqual(
+    [status, body.field, body.problem],
+    [400, "amount", "too_big"],
+  );
+});

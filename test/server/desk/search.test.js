@@ -12,7 +12,15 @@ test("the server and the device find the same stays by masked name, memo, room a
   });
   const book = (guestName, more, room = ocean) =>
     desk.book(room, "2027-07-05", "2027-07-07", { guestName, ...more });
-  for (const name of ["박*준", "박민준", "박준", "남＊수", "이○○", "***"]) {
+  for (const name of [
+    "박*준",
+    "박민준",
+    "박준",
+    "남＊수",
+    "이○○",
+    "오O훈",
+    "***",
+  ]) {
     await book(name);
   }
   await book("K** Min*", { guestPhone: "010-****-5678" });
@@ -33,6 +41,7 @@ test("the server and the device find the same stays by masked name, memo, room a
     박민호: [],
     남궁민수: ["남＊수"],
     이서연: ["이○○"],
+    오세훈: ["오O훈"],
     "kim minsu": ["K** Min*"],
     5678: ["K** Min*"],
     늦은입실: ["최하늘"],

@@ -86,6 +86,7 @@ export function addStay(draft, fields) {
     amount: null,
     amountIsNet: false,
     paidAmount: 0,
+    refundedAmount: 0,
     memo: "",
     lockedFields: [],
     status: "confirmed",

@@ -68,9 +68,9 @@ export function takeDetails(stay, sent, { replaces }) {
   );
   if (sent.amount != null && isBetterAmount(sent, stay, replaces)) {
     // A payment that the owner recorded stands.
-    if (sent.paid && [0, stay.amount].includes(stay.paidAmount)) {
-      stay.paidAmount = sent.amount;
-    }
+    const isOwners =
+      stay.refundedAmount > 0 || ![0, stay.amount].includes(stay.paidAmount);
+    if (sent.paid && !isOwners) stay.paidAmount = sent.amount;
     stay.amountIsNet = Boolean(sent.amountIsNet);
     taken.push("amount");
   }

@@ -14,6 +14,11 @@ const DETAILS = [...GUEST_FIELDS, "amount", "paidAmount", "paymentMethod"];
 
 export const isTheDesks = (stay) => editableFields(stay).includes("checkIn");
 
+/** A channel collects for what it sold, unless the desk has taken money already. */
+function leaveToChannel(stay) {
+  if (stay.isNew || stay.paidAmount === 0) stay.paymentMethod = "channel";
+}
+
 /** It is the channel's from now on, and the channel's own word will outrank what people typed. */
 export function giveToChannel(stay, channelId) {
   Object.assign(stay, {
@@ -22,9 +27,10 @@ export function giveToChannel(stay, channelId) {
     soldRoomId: stay.soldRoomId ?? stay.roomId,
     soldVia: null,
     discountId: null,
+    payBy: null,
     byHand: true,
   });
-  if (stay.isNew || stay.paidAmount === 0) stay.paymentMethod = "channel";
+  leaveToChannel(stay);
 }
 
 /** A channel that is not connected yet is noted as `soldVia`, and gets the stay once it is. */
@@ -34,6 +40,10 @@ function noteSeller(stay, { channelId, soldOn = null, source = "phone" }) {
   const direct = { channelId: null, byHand: false };
   if (stay.soldRoomId === stay.roomId) stay.soldRoomId = null;
   Object.assign(stay, direct, { source, soldVia: soldOn });
+  if (soldOn) leaveToChannel(stay);
+  else if (stay.paymentMethod === "channel") {
+    stay.paymentMethod = DIRECT_DEFAULTS.paymentMethod;
+  }
 }
 
 export function addListedStay(draft, part) {
@@ -63,9 +73,14 @@ export function takeChanges(draft, stay, earlier, part) {
     part[field] !== undefined && part[field] !== earlier[field];
   if (part.soldOn !== earlier.soldOn) noteSeller(stay, part);
   const editable = editableFields(stay);
+  const { paidAmount, refundedAmount } = stay;
+  const isPaidAtDesk =
+    paidAmount !== (earlier.paidAmount || 0) || refundedAmount > 0;
   for (const field of [...DETAILS, "externalId"].filter(isChanged)) {
     if (editable.includes(field) || !stay.channelId) stay[field] = part[field];
   }
+  // A list that lags behind the desk takes no payment back.
+  if (isPaidAtDesk) stay.paidAmount = Math.max(stay.paidAmount, paidAmount);
   if (isChanged("amount") && editable.includes("amount")) {
     Object.assign(stay, { amountIsTyped: true, discountId: null });
   }

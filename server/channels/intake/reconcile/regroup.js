@@ -46,6 +46,21 @@ export function narrowTo(draft, stay, dates) {
   Object.assign(stay, datesOf(dates));
 }
 
+/** What a report says is paid may be what the desk has recorded, so only two stored records add up. */
+function takeMoney(kept, gone) {
+  if (gone.isNew) {
+    kept.paidAmount ||= gone.paidAmount;
+    return;
+  }
+  if (gone.paymentMethod !== "channel" && kept.paidAmount === 0) {
+    kept.paymentMethod = gone.paymentMethod;
+  }
+  for (const field of ["paidAmount", "refundedAmount"]) {
+    kept[field] += gone[field];
+    gone[field] = 0;
+  }
+}
+
 /** Two records are one guest. `kept` gets what only `gone` had, but not its dates. */
 export function absorb(draft, kept, gone, why = regrouping(gone)) {
   const isSent = (field) => gone.lockedFields.includes(field);
@@ -59,7 +74,7 @@ export function absorb(draft, kept, gone, why = regrouping(gone)) {
   kept.memo = [kept.memo, gone.memo].filter(Boolean).join("\n");
   kept.claim = Math.min(...[kept, gone].map((it) => it.claim ?? Infinity));
   kept.keepsClaim = kept.claim < Infinity;
-  if (!gone.isNew || kept.paidAmount === 0) kept.paidAmount += gone.paidAmount;
+  takeMoney(kept, gone);
   if (gone.booking) {
     const { booking, externalId, pending, foreignAmount } = gone;
     Object.assign(kept, { booking, externalId, pending, foreignAmount });
