@@ -78,6 +78,28 @@ test("what is free on Saturday, and for how much, takes two taps from home on an
   }
 });
 
+test("the party on the phone changes the prices, and goes into the form", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await addHouse(owner);
+  await setToday(page, FRIDAY);
+  await open(`calendar?date=${SATURDAY}`);
+  await button(page, "One guest more").click();
+  await button(page, "One guest more").click();
+  await expect(offers(page)).toHaveText([
+    /^Maple₩190,000/,
+    /^Dorm₩25,000/,
+    /^Twin₩80,000/,
+    /^House/,
+    /^Pine/,
+  ]);
+  await offers(page).first().click();
+  await expect(field(page, "Adults")).toHaveValue("4");
+  await expect(field(page, "Amount")).toHaveValue("190,000");
+});
+
 test("a date of the grid lists its rooms, more nights change them, and a room opens the form", async ({
   page,
   owner,

@@ -415,3 +415,29 @@ test.describe("a refused offline write", { tag: "@phone-only" }, () => {
     ]);
   });
 });
+
+test("a payment typed while rebooking is not added to the check-in's own unasked", async ({
+  page,
+  owner,
+  open,
+  room,
+}) => {
+  await owner.addRoom({ name: "Garden B" });
+  await open("reservations");
+  await goOffline(page);
+  await fillBooking(page, "Seo Dain", day(0), day(2));
+  await roomOption(page, room.name).click();
+  await saveAndLeave(page);
+  await button(page, "Check in: Seo Dain").click();
+  await button(dialog(page), "Card").click();
+  await owner.book(room, day(0), day(2));
+  await reconnect(page);
+  await button(page, "Rebook").click();
+  await roomOption(page, "Garden B").click();
+  await field(page, "Paid amount").fill("300000");
+  await save(page);
+  await button(dialog(page), "The same: count it once").click();
+  await expect
+    .poll(() => owner.stays("q=Dain"))
+    .toMatchObject([{ status: "checked_in", paidAmount: 300000 }]);
+});

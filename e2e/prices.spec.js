@@ -171,7 +171,7 @@ test("a season's dates are taken from another room, and only changes are sent", 
   await pickSeasonNights(page, TUESDAY, WEDNESDAY);
   await button(page, "Done").click();
   await expect(
-    shown(page, "These nights are already in the season Peak"),
+    page.getByText("These nights overlap Peak, which is just as long"),
   ).toBeVisible();
   await button(dialog(page, "Add season"), "Cancel").click();
   await button(page, "Discard").click();

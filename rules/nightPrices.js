@@ -1,5 +1,6 @@
 // What a room costs today, before any discount.
-import { addDays, weekdayOf } from "./dates.js";
+import { minBy } from "es-toolkit";
+import { addDays, nightsBetween, weekdayOf } from "./dates.js";
 import { holidayOn } from "./holidays.js";
 import { partyOf } from "./reservations.js";
 
@@ -19,9 +20,13 @@ function dayPrice({ basePrice, fridayPrice, saturdayPrice }, night) {
   return { kind: "base", price: basePrice };
 }
 
-/** `{ price, kind, season? }` for one unit. A season, from its first to its last night, replaces all of the room's own prices. */
+/** `{ price, kind, season? }` for one unit. A season, from its first to its last night, replaces all of the room's own prices. Of two, the shorter counts. */
 export function nightPrice(room, night) {
-  const season = room.seasons?.find((it) => it.from <= night && night <= it.to);
+  const { seasons = [] } = room;
+  const season = minBy(
+    seasons.filter(({ from, to }) => from <= night && night <= to),
+    ({ from, to }) => nightsBetween(from, to),
+  );
   return season
     ? { ...dayPrice(season, night), season: season.name }
     : dayPrice(room, night);

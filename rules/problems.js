@@ -23,7 +23,8 @@ export const PROBLEMS = {
   too_many_nights: "Choose at most {{limit}} nights",
   too_many_decimals: "Use at most {{limit}} decimal places",
   repeated_name: "Give each name only once",
-  seasons_overlap: "These nights are already in the season {{limit}}",
+  seasons_overlap:
+    "These nights overlap {{limit}}, which is just as long. Make one of them shorter",
   above_base_price: "The discount must not be more than the room's base price",
 };
 

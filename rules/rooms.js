@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { nightsBetween } from "./dates.js";
 import { date, id, money, name, nightRange, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
@@ -30,6 +31,7 @@ export const seasonSchema = z
     error: "before_start",
   });
 
+// Where two seasons meet the shorter counts, so two of one length may not meet.
 const seasonList = z
   .array(seasonSchema)
   .max(LIMITS.seasons)
@@ -37,6 +39,9 @@ const seasonList = z
     for (const [at, { from, to }] of seasons.entries()) {
       const other = seasons
         .slice(0, at)
+        .filter(
+          (it) => nightsBetween(it.from, it.to) === nightsBetween(from, to),
+        )
         .find((it) => it.from <= to && from <= it.to);
       if (!other) continue;
       context.addIssue({

@@ -38,10 +38,13 @@ export function searchTermOf(query) {
   return /[^*]/.test(term) ? term.replaceAll("*", "_") : "";
 }
 
+const withoutCounter = (text) => text.replace(/(\d)호실?$/, "$1");
+
 /** A room is found by any part of its name, and a unit by all of its own: "1" is not bed 12. */
-export const isRoomFound = (name, term) => fold(name).includes(term);
+export const isRoomFound = (name, term) =>
+  fold(name).includes(withoutCounter(term));
 export const isUnitFound = (name, term) =>
-  [term, term.replace(/호$/, "")].includes(fold(name));
+  withoutCounter(fold(name)) === withoutCounter(term);
 
 const likePattern = (like) => like.replaceAll("_", ".").replaceAll("%", ".*");
 

@@ -104,6 +104,12 @@ test("an amount clashes only if it was typed, and two payments may both stand", 
   });
 });
 
+test("two notes that were added to a memo may both stand", () => {
+  const seen = { ...STAY, memo: "Cot" };
+  const { clashes } = merged({ memo: "Cot Dog" }, { memo: "Cot, late" }, seen);
+  assert.deepEqual(clashes[0].sides.both, { memo: "Cot, late\nDog" });
+});
+
 test("what a channel has set since is left out, and named", () => {
   const seen = { ...STAY, source: "channel", byHand: true };
   const { sent, locked } = merged(

@@ -37,6 +37,7 @@ test("a season comes first, and a holiday's eve costs as a Saturday", () => {
     ...{ basePrice: 100, fridayPrice: 120, saturdayPrice: 150 },
     seasons: [
       { ...peak, basePrice: 200, saturdayPrice: 250 },
+      { name: "Fair", from: "2027-08-03", to: "2027-08-04", basePrice: 300 },
       { name: "Flat", from: "2027-12-20", to: "2027-12-31", basePrice: 170 },
     ],
   };
@@ -52,6 +53,7 @@ test("a season comes first, and a holiday's eve costs as a Saturday", () => {
     "2027-07-23": 120,
     "2027-07-24": 250,
     "2027-07-30": 200,
+    "2027-08-04": 300,
     "2027-08-15": 250,
     "2027-08-16": 100,
     "2027-12-25": 170,

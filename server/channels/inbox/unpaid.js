@@ -30,7 +30,7 @@ export async function unpaidItems(db, propertyId, today) {
     .where("propertyId", "=", propertyId)
     .where("status", "=", "confirmed")
     .where("payBy", "<", today)
-    .orderBy("payBy")
+    .orderBy("checkIn")
     .execute();
   return stays
     .filter((stay) => isOverdue(stay, today))

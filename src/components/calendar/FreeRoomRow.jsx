@@ -9,15 +9,26 @@ import Text from "../Text";
 import Touchable from "../Touchable";
 
 /** An offer of `useFreeRooms`. Unless `isKnown`, a room that looks free may be taken. */
-export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
+export default function FreeRoomRow({
+  offer,
+  dates,
+  adults,
+  isKnown,
+  words,
+  onPress,
+}) {
   const { t, format } = words;
-  const { room, fullOn, doubtOn, left } = offer;
+  const { room, fullOn, doubtOn, left, isTooSmall } = offer;
   const { isOwner } = useSession();
   const isOnline = useOnline();
   // Staff are not sent the discounts, so only the server knows their price.
   const asksServer = !isOwner && isOnline && !fullOn;
-  const { data: quote } = useQuote({ roomId: room.id, ...dates }, asksServer);
-  const price = (asksServer && quote) || offer.price;
+  const { data, isPlaceholderData } = useQuote(
+    { roomId: room.id, ...dates, adults },
+    asksServer,
+  );
+  const quote = asksServer && !isPlaceholderData && data;
+  const price = quote || offer.price;
   const amount = format.money(price.amount);
   const { maxGuests, baseGuests, extraGuestPrice } = room;
   const chargesExtra = extraGuestPrice > 0 && baseGuests < maxGuests && !fullOn;
@@ -60,7 +71,12 @@ export default function FreeRoomRow({ offer, dates, isKnown, words, onPress }) {
           <Text variant="label" tone={tone}>
             {vacancy()}
           </Text>
-          {` · ${t("desk.calendar.sleeps", { count: maxGuests })}`}
+          {" · "}
+          <Text variant="caption" tone={isTooSmall ? "warning" : undefined}>
+            {t(isTooSmall ? "prices.rooms.tooSmall" : "desk.calendar.sleeps", {
+              count: maxGuests,
+            })}
+          </Text>
         </Text>
         {!fullOn && price.saving > 0 && (
           <Text variant="caption" tone="accent">

@@ -2,11 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { addDays } from "../../../rules/dates.js";
 import { LIMITS } from "../../../rules/limits.js";
+import { useRooms } from "../../lib/api/rooms";
 import { dayMarks } from "../../lib/dayMarks";
 import { countFree, freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
 import { useFreeRooms } from "../../lib/desk/useFreeRooms";
 import { useWords } from "../../lib/desk/useWords";
 import { useOnline } from "../../lib/online";
+import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/calendar/FreeRooms.styles";
 import Banner from "../Banner";
 import IconButton from "../IconButton";
@@ -15,6 +17,8 @@ import Row from "../Row";
 import Text from "../Text";
 import FreeRoomRow from "./FreeRoomRow";
 
+const USUAL_PARTY = 2;
+
 /** The rooms for a stay that starts on `date`, the free ones first. `onBook` gets the form's parameters. */
 export default function FreeRooms({ date, onDate, onBook }) {
   const words = useWords();
@@ -22,12 +26,27 @@ export default function FreeRooms({ date, onDate, onBook }) {
   const isOnline = useOnline();
   const [nights, setNights] = useState(1);
   const dates = { checkIn: date, checkOut: addDays(date, nights) };
-  const { offers, calendar, isComplete } = useFreeRooms(date, dates.checkOut);
+  const [guests, setGuests] = useState(USUAL_PARTY);
+  const asksParty = useRooms().data?.some((room) => room.extraGuestPrice > 0);
+  const adults = asksParty ? guests : undefined;
+  const { offers, calendar, isComplete } = useFreeRooms(
+    date,
+    dates.checkOut,
+    adults,
+  );
   const isWaiting = !isComplete && isOnline;
   const { tone, holiday } = dayMarks(date, words);
   const counts = isComplete ? countFree(offers) : undefined;
   const hasDoubt = offers.some(({ doubtOn }) => doubtOn);
   const hasFree = counts && freeKindsIn(counts).length > 0;
+
+  // A bed's price is for one, whatever the party.
+  const book = (room) =>
+    onBook({
+      roomId: room.id,
+      ...dates,
+      ...(unitKind(room) === "room" && { adults }),
+    });
 
   const dayButton = (direction, step) => (
     <IconButton
@@ -36,15 +55,29 @@ export default function FreeRooms({ date, onDate, onBook }) {
       onPress={() => onDate(addDays(date, step))}
     />
   );
-  const nightsButton = (step, limit) => (
-    <IconButton
-      icon={step > 0 ? "plus" : "minus"}
-      label={t(`desk.calendar.${step > 0 ? "moreNights" : "fewerNights"}`)}
-      disabled={nights === limit}
-      onPress={() => setNights(nights + step)}
-      style={styles.step}
-    />
-  );
+  function counter(name, count, onChange, { caption, text, most }) {
+    const button = (icon, way, step, limit) => (
+      <IconButton
+        icon={icon}
+        label={t(`desk.calendar.${way}${name}`)}
+        disabled={count === limit}
+        onPress={() => onChange(count + step)}
+        style={styles.step}
+      />
+    );
+    return (
+      <Row gap="xs">
+        <Text variant="caption" style={styles.caption}>
+          {caption}
+        </Text>
+        {button("minus", "fewer", -1, 1)}
+        <Text variant="heading" style={styles.count}>
+          {text}
+        </Text>
+        {button("plus", "more", 1, most)}
+      </Row>
+    );
+  }
 
   return (
     <View style={styles.panel}>
@@ -62,16 +95,19 @@ export default function FreeRooms({ date, onDate, onBook }) {
         </View>
         {dayButton("right", 1)}
       </Row>
-      <Row gap="xs">
-        <Text variant="caption" style={styles.checkOut}>
-          {t("desk.calendar.leaves", { date: format.day(dates.checkOut) })}
-        </Text>
-        {nightsButton(-1, 1)}
-        <Text variant="heading" style={styles.nights}>
-          {format.nights(nights)}
-        </Text>
-        {nightsButton(1, LIMITS.stayNights)}
-      </Row>
+      {counter("Nights", nights, setNights, {
+        caption: t("desk.calendar.leaves", {
+          date: format.day(dates.checkOut),
+        }),
+        text: format.nights(nights),
+        most: LIMITS.stayNights,
+      })}
+      {asksParty &&
+        counter("Guests", guests, setGuests, {
+          caption: t("desk.calendar.pricedFor"),
+          text: t("today.guests", { count: guests }),
+          most: LIMITS.guests,
+        })}
       {isWaiting ? (
         <QueryState query={calendar}>{() => null}</QueryState>
       ) : (
@@ -90,9 +126,9 @@ export default function FreeRooms({ date, onDate, onBook }) {
           {offers.map((offer) => (
             <FreeRoomRow
               key={offer.room.id}
-              {...{ offer, dates, words }}
+              {...{ offer, dates, adults, words }}
               isKnown={isComplete}
-              onPress={() => onBook({ roomId: offer.room.id, ...dates })}
+              onPress={() => book(offer.room)}
             />
           ))}
         </>

@@ -27,9 +27,19 @@ export default function RangeDialog({
     setPicking("to");
   }
 
+  // A stay can end on the first night that is taken, so that day is not marked while the end is picked.
+  const { fullNights = [] } = calendar;
+  const lastEnd =
+    picking === "to" && fullNights.filter((it) => it > range.from).sort()[0];
+
   return (
     <Dialog dark title={labels[picking === "from" ? 0 : 1]} onClose={onClose}>
-      <MonthPicker {...calendar} {...range} onPick={pick} />
+      <MonthPicker
+        {...calendar}
+        {...range}
+        fullNights={fullNights.filter((it) => it !== lastEnd)}
+        onPick={pick}
+      />
     </Dialog>
   );
 }

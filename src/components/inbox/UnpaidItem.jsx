@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { laterOf } from "../../../rules/dates.js";
 import { useAction } from "../../lib/action";
 import { useResolve } from "../../lib/api/inbox";
 import { moneySentences, paymentQuestion } from "../../lib/desk/payments";
@@ -65,7 +66,11 @@ export default function UnpaidItem({ item }) {
       <CancelAnswer item={item} means={say("cancelMeans")} />
       {isPicking && (
         <Dialog dark title={say("newDate")} onClose={() => setPicking(false)}>
-          <MonthPicker min={today} onPick={extend.run} />
+          <MonthPicker
+            min={today}
+            max={laterOf(today, stay.checkIn)}
+            onPick={extend.run}
+          />
         </Dialog>
       )}
     </ItemCard>

@@ -56,10 +56,10 @@ export default function PaymentCard({ stay, words }) {
         )}
       {(stay.paidAmount > 0 || !channelCollects(stay)) && fact("paidAmount")}
       {stay.refundedAmount > 0 && fact("refundedAmount")}
-      {fact("paymentMethod")}
+      {(stay.paidAmount > 0 || channelCollects(stay)) && fact("paymentMethod")}
       {balance > 0 && figure("owed", balance)}
       {surplus > 0 && figure("surplus", surplus)}
-      {Boolean(balance > 0 && stay.payBy) &&
+      {Boolean(balance > 0 && keptOf(stay) === 0 && stay.payBy) &&
         fact(
           "payBy",
           t(isLate ? "desk.money.passed" : "desk.money.due", {

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { balanceOf, keptOf } from "../../../rules/balance.js";
-import { addDays } from "../../../rules/dates.js";
+import { addDays, laterOf } from "../../../rules/dates.js";
 import styles from "../../styles/reservationForm/BalanceFields.styles";
 import Button from "../Button";
 import ChoiceField from "../fields/ChoiceField";
@@ -23,6 +23,7 @@ export default function BalanceFields({ form, values, editing, words }) {
   const isKnown = [amount, stay.paidAmount].every(Number.isInteger);
   const balance = isKnown ? balanceOf(stay) : 0;
   const surplus = isKnown ? keptOf(stay) - amount : null;
+  const lastDay = laterOf(today, values.checkIn ?? today);
   const isDirect = values.source !== "channel";
   const showsDate = isDirect && (isAsked || Boolean(payBy));
   const isExpected = !editing || editing.status === "confirmed";
@@ -61,15 +62,18 @@ export default function BalanceFields({ form, values, editing, words }) {
             name="payBy"
             label={t("prices.payBy.label")}
             min={today}
+            max={lastDay}
             clearable
             onChange={(date) => setAsked(Boolean(date))}
           />
           <ChoiceField
             hint={t("prices.payBy.hint")}
-            options={Object.entries(DAYS_TO_PAY).map(([name, days]) => ({
-              value: addDays(today, days),
-              label: t(`prices.payBy.${name}`),
-            }))}
+            options={Object.entries(DAYS_TO_PAY)
+              .map(([name, days]) => ({
+                value: addDays(today, days),
+                label: t(`prices.payBy.${name}`),
+              }))
+              .filter(({ value }) => value <= lastDay)}
             value={payBy}
             onChange={(date) =>
               form.setValue("payBy", date, { shouldDirty: true })

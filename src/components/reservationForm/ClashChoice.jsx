@@ -38,7 +38,7 @@ export default function ClashChoice({ form, clash, editing, onPick, words }) {
         />
         <View style={styles.words}>
           <Text variant="caption" style={ink}>
-            {words.t(`desk.elsewhere.side.${side}`)}
+            {words.t(`desk.elsewhere.side.${side}`, { context: part })}
           </Text>
           <Text style={[styles.value, ink]}>
             {part === "place" && side === "theirs"

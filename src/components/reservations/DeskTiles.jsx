@@ -1,6 +1,7 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenElsewhere } from "../../lib/api/openElsewhere";
+import { useSnapshot } from "../../lib/api/reservations";
 import { useShowOpen } from "../../lib/channels/useShowOpen";
 import { TILES } from "../../lib/desk/stayFilter";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
@@ -15,6 +16,7 @@ const TODAYS = ["arrivals", "departures", "inHouse"];
 export default function DeskTiles({ selected, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
+  const isLoaded = Boolean(useSnapshot().data);
   const known = useKnownStays();
   // These may lie beyond the snapshot, so they are counted from their own list.
   const attention = useStayList(NEEDING_ATTENTION);
@@ -50,7 +52,7 @@ export default function DeskTiles({ selected, onSelect }) {
 
   return (
     <Row equal gap={6}>
-      {TODAYS.map((name, index) => tile(name, counts[index]))}
+      {TODAYS.map((name, index) => tile(name, isLoaded ? counts[index] : "–"))}
       {tile("attention", attention.hasMore ? `${urgent}+` : shown, {
         tone: urgent ? "danger" : undefined,
         ...(leadsAway && {

@@ -29,10 +29,14 @@ export default function SeasonsField({ field, rooms }) {
   const offered = hasSpace ? seasonsToBorrow(rooms, seasons, today) : [];
 
   return (
-    <FieldFrame label={t("rooms.seasons.label")} error={error}>
+    <FieldFrame
+      label={t("rooms.seasons.label")}
+      hint={seasons.length > 0 && t("rooms.seasons.shorterCounts")}
+      error={error}
+    >
       {seasons.map((season) => (
         <ShadedRow
-          key={season.from}
+          key={season.from + season.to}
           title={seasonTitle(season, format)}
           detail={pricesLine(season, t, format)}
         >

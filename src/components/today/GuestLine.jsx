@@ -35,7 +35,12 @@ export default function GuestLine({ leg, due, words }) {
         </Text>
         {balance > 0 && (
           <Text variant="label" tone="warning">
-            {t("today.owes", { amount: format.money(balance) })}
+            {t("desk.row.owes", { amount: format.money(balance) })}
+          </Text>
+        )}
+        {leg.isOccupied && due && stay.status === "confirmed" && (
+          <Text variant="caption" tone="info">
+            {t("today.occupied")}
           </Text>
         )}
         <FlagPills stay={stay} />

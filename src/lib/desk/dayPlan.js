@@ -58,9 +58,22 @@ function jobsIn(room, vacated, taken, sharingIds) {
   );
 }
 
+/** Of a room with several units and no names, any other may be the one that is meant. */
+function isInTheWay(other, leg, rooms) {
+  if (other.roomId !== leg.roomId) {
+    return roomsSharingWith(rooms, leg.roomId).includes(other.roomId);
+  }
+  const room = rooms.find(({ id }) => id === leg.roomId);
+  return (
+    room?.units === 1 ||
+    other.unitNames.some((it) => leg.unitNames.includes(it))
+  );
+}
+
 /**
  * `arriving`, `leaving` and `staying` are legs, each with its `stay`, in the order of `rooms`; `movingIn` are those that a guest
  * in the house takes that day. `toClean` is `{ roomId, units, unitNames, isTurnover }`, same-day turnovers first.
+ * An arrival `isOccupied` until the guest before has checked out.
  */
 export function dayPlan({ stays, rooms, day }) {
   const plan = { arriving: [], leaving: [], staying: [], movingIn: [] };
@@ -88,6 +101,12 @@ export function dayPlan({ stays, rooms, day }) {
   const rank = (leg) => places.indexOf(`${leg.roomId} ${leg.unitNames[0]}`);
   for (const legs of Object.values(plan))
     legs.sort((a, b) => rank(a) - rank(b));
+  const stillIn = plan.leaving.filter(
+    ({ stay }) => stay.status === "checked_in",
+  );
+  for (const leg of plan.arriving) {
+    leg.isOccupied = stillIn.some((other) => isInTheWay(other, leg, rooms));
+  }
   const vacatedIn = groupBy(vacated, ({ roomId }) => roomId);
   const toClean = rooms
     .filter(({ id }) => vacatedIn[id])

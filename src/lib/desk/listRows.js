@@ -70,7 +70,7 @@ function byUrgency(stays, today) {
   const groups = groupBy(stays, (stay) => {
     if (isOverdue(stay, today)) return "overdue";
     if (stay.checkIn > today) return "coming";
-    if (stay.checkOut >= today) return "here";
+    if (stay.checkOut >= today && stay.status !== "checked_out") return "here";
     return stay.checkOut >= longAgo ? "left" : "leftLongAgo";
   });
   const {
@@ -99,6 +99,7 @@ function groupsOf(stays, filter, today) {
     ];
   }
   if (spansAllDates(filter)) return byUrgency(stays, today);
+  if (tile === "departures") return [inRoomOrder("leaving", stays)];
   if (tile || from !== to) return byArrival(stays);
   const isNarrowed = Object.values(filter).some(Boolean);
   return aroundDay(

@@ -74,6 +74,14 @@ function bothPayments(base, mine, theirs) {
   return isEach && { both: { ...mine, paidAmount: theirs.paidAmount + added } };
 }
 
+/** Each side may have a note of its own. What the operator only added goes after theirs. */
+function bothMemos({ memo: base }, { memo: mine }, { memo: theirs }) {
+  const added = mine.startsWith(base) ? mine.slice(base.length).trim() : mine;
+  return added && theirs && { both: { memo: `${theirs}\n${added}` } };
+}
+
+const BOTH = { payment: bothPayments, memo: bothMemos };
+
 /**
  * `edit` has the whole parts that the operator changed on `seen`, and `current` is the stay now. Gives
  * - `values`: the form's, which are `current` with `edit` on top
@@ -101,10 +109,10 @@ export function mergeEdit(seen, edit, current) {
       fields.some((field) => !isEqual(base[field], now[field])) ||
       // Saving another room would end their move.
       (part === "place" && "moves" in changes);
-    const both = part === "payment" && bothPayments(base, mine, theirs);
+    const both = BOTH[part]?.(base, mine, theirs);
     if (isTheirsToo && differing.length > 0) {
       merged.clashes.push({ part, sides: { mine, theirs, ...both } });
-    } else if (both) {
+    } else if (part === "payment" && both) {
       merged.clashes.push({ part, sides: { once: mine, ...both } });
     }
   }

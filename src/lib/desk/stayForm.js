@@ -52,7 +52,7 @@ export const formValuesOf = (stay) => ({
   amountIsTyped: false,
 });
 
-/** A new booking: from a link's `roomId`, `unit`, `checkIn` and `checkOut`, or as more nights `after` a stay. */
+/** A new booking: from a link's `roomId`, `unit`, `checkIn`, `checkOut` and `adults`, or as more nights `after` a stay. */
 export function newStayOf({ params = {}, after, rooms, today }) {
   const checkIn =
     after?.checkOut ?? (isDate(params.checkIn) ? params.checkIn : today);
@@ -75,7 +75,7 @@ export function newStayOf({ params = {}, after, rooms, today }) {
     checkOut: hasEnd ? params.checkOut : addDays(checkIn, 1),
     guestName: after?.guestName,
     guestPhone: after?.guestPhone,
-    adults: after?.adults ?? DIRECT_DEFAULTS.adults,
+    adults: after?.adults ?? (Number(params.adults) || DIRECT_DEFAULTS.adults),
     children: after?.children ?? DIRECT_DEFAULTS.children,
   };
 }

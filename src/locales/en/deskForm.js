@@ -57,6 +57,7 @@ export default {
       theirs: "Theirs",
       once: "The same payment",
       both: "Both payments",
+      both_memo: "Both notes",
     },
   },
   redo: {

@@ -48,6 +48,7 @@ export default {
     today: "Arriving today",
     day: "{{date}}",
     earlier: "Staying or leaving",
+    leaving: "Leaving today",
     past: "Past stays",
     overdue: "Past the date to pay",
     here: "Here today",

@@ -61,6 +61,7 @@ export default {
     add: "Add season",
     edit: "Edit season",
     editNamed: "Edit {{name}}",
+    shorterCounts: "Where seasons overlap, the shorter one counts.",
     borrow: "Use the dates that another room has:",
     name: "Season name",
     nameExample: "Summer peak",

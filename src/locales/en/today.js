@@ -5,7 +5,7 @@ export default {
   incomplete: "This device does not have all of the day's stays yet.",
   guests_one: "{{count}} guest",
   guests_other: "{{count}} guests",
-  owes: "Owes {{amount}}",
+  occupied: "Last guest is still in",
   turnover: "Guest arrives",
   tile: {
     arriving: "Arriving",

@@ -49,6 +49,7 @@ export default {
       mine: "내가 입력한 내용",
       theirs: "먼저 저장된 내용",
       once: "같은 돈 (한 번만 기록)",
+      both_memo: "둘 다 남기기",
       both: "둘 다 받음 (합계)",
     },
   },

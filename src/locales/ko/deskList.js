@@ -43,6 +43,7 @@ export default {
     today: "오늘 오시는 손님",
     day: "{{date}} 입실",
     earlier: "연박·퇴실 손님",
+    leaving: "오늘 가시는 손님",
     past: "지난 예약",
     overdue: "입금 기한이 지난 예약",
     here: "오늘 오시거나 계신 손님",

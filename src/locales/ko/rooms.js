@@ -58,6 +58,7 @@ export default {
     add: "시즌 추가",
     edit: "시즌 수정",
     editNamed: "{{name}} 수정",
+    shorterCounts: "기간이 겹치면 더 짧은 시즌의 요금을 받습니다.",
     borrow: "다른 객실의 시즌 기간 가져오기",
     name: "시즌 이름",
     nameExample: "여름 성수기",

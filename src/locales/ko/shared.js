@@ -36,8 +36,8 @@ export default {
   },
   status: {
     confirmed: "예약 확정",
-    checked_in: "입실",
-    checked_out: "퇴실",
+    checked_in: "투숙 중",
+    checked_out: "퇴실 완료",
     cancelled: "취소",
     no_show: "노쇼",
     own_block: "손님 없음",
@@ -155,7 +155,8 @@ export default {
     too_many_nights: "{{limit}}박까지 선택할 수 있습니다",
     too_many_decimals: "소수점 아래 {{limit}}자리까지 입력할 수 있습니다",
     repeated_name: "같은 이름은 한 번만 쓸 수 있습니다",
-    seasons_overlap: "{{limit}} 기간과 겹칩니다",
+    seasons_overlap:
+      "길이가 같은 {{limit}} 기간과 겹칩니다. 한쪽 기간을 줄여 주세요",
     above_base_price: "할인액이 객실 기본 요금보다 클 수 없습니다",
   },
 };

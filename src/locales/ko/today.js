@@ -4,7 +4,7 @@ export default {
   copy: "청소 목록 복사",
   incomplete: "이 기기에 아직 받지 못한 예약이 있을 수 있습니다.",
   guests: "{{count}}명",
-  owes: "잔금 {{amount}}",
+  occupied: "앞 손님 퇴실 전",
   turnover: "당일 입실",
   tile: {
     arriving: "입실",

@@ -10,7 +10,7 @@ export default StyleSheet.create({
     backgroundColor: colors.page,
   },
   day: { flex: 1, alignItems: "center" },
-  checkOut: { flex: 1 },
+  caption: { flex: 1 },
   step: { backgroundColor: colors.tray },
-  nights: { minWidth: 80, textAlign: "center" },
+  count: { minWidth: 80, textAlign: "center" },
 });

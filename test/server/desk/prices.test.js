@@ -67,7 +67,9 @@ test("a room's prices are cleared by null, and ambiguous ones are refused", asyn
   };
   const peak = { ...PEAK, basePrice: 1 };
   assert.deepEqual(
-    await refusal({ seasons: [peak, { ...peak, from: "2027-08-15" }] }),
+    await refusal({
+      seasons: [peak, { ...peak, from: "2027-08-15", to: "2027-09-05" }],
+    }),
     [400, "seasons.1.from"],
   );
   assert.deepEqual(

@@ -8,7 +8,7 @@ test("the server and the device find the same stays by masked name, memo, room a
   const desk = await openDesk(t);
   const ocean = await desk.addRoom({ name: "Ocean A", units: 10 });
   const ondol = await desk.addRoom({
-    ...{ name: "솔숲 온돌", units: 3, unitNames: ["201", "202", "12"] },
+    ...{ name: "솔숲 온돌 7", units: 3, unitNames: ["201", "202", "12"] },
   });
   const book = (guestName, more, room = ocean) =>
     desk.book(room, "2027-07-05", "2027-07-07", { guestName, ...more });
@@ -46,6 +46,7 @@ test("the server and the device find the same stays by masked name, memo, room a
     5678: ["K** Min*"],
     늦은입실: ["최하늘"],
     온돌: ["정유나", "한지우"],
+    "온돌 7호": ["정유나", "한지우"],
     201: ["정유나"],
     "202호": ["한지우"],
     20: [],
