@@ -111,7 +111,8 @@ test("the detail screen takes a part, then the rest in one tap", async ({
     payBy: day(2),
   });
   await open(`reservations/${stay.id}`);
-  await expect(payment(page)).toContainText("Still to pay₩200,000Pay by");
+  await expect(payment(page)).toContainText("Still to pay₩200,000");
+  await expect(payment(page)).not.toContainText("Pay by");
 
   await button(page, "Take a part").click();
   await field(page, "Amount received").fill("500000");

@@ -88,6 +88,7 @@ const UNSEEN = [
   "linkId",
   "amountIsTyped",
   "agreedNights",
+  "leftOn",
   "byHand",
 ];
 const NO_FLAGS = { missing: false, pending: false };
