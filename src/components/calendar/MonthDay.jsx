@@ -42,9 +42,10 @@ export default function MonthDay({
   function vacancy({ counts, hasDoubt }) {
     if (!counts) return tag("neutral", "?");
     const kinds = freeKindsIn(counts);
-    const wording = isWide ? "units" : "shortUnits";
     const count = (kind) =>
-      t(`desk.calendar.${wording}.${kind}`, { count: counts[kind] });
+      isWide
+        ? t(`desk.calendar.units.${kind}`, { count: counts[kind] })
+        : counts[kind];
     if (kinds.length === 0 && !hasDoubt) {
       return tag("neutral", t("desk.calendar.night.full"));
     }

@@ -25,7 +25,6 @@ export default {
       bed_one: "{{count}} bed",
       bed_other: "{{count}} beds",
     },
-    shortUnits: { room: "{{count}}", bed: "{{count}}" },
     notKnown: "Not known",
     freeRooms: "Free rooms",
     previousDay: "Previous day",

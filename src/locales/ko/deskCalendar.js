@@ -11,7 +11,6 @@ export default {
     key: { room: "빈방", bed: "빈 침대", doubt: "확인 중 (빈방에서 뺌)" },
     free: { room: "빈방 {{count}}실", bed: "빈 침대 {{count}}개" },
     units: { room: "{{count}}실", bed: "침대 {{count}}개" },
-    shortUnits: { room: "{{count}}실", bed: "{{count}}" },
     notKnown: "알 수 없음",
     freeRooms: "빈방과 요금",
     previousDay: "전날",
