@@ -139,9 +139,12 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
       roomCode: "Sea view",
     });
     await desk.open(`reservations/${stay.id}/edit`);
-    await page.getByRole("button", { name: /^Check-out:/ }).click();
+    await page.getByRole("button", { name: /^Check-in:/ }).click();
     await expect(page.getByTestId(`day-${second}`)).toHaveText("2Doubt");
     await expect(page.getByTestId(`day-${third}`)).toHaveText("3Full");
+    await page.getByTestId(`day-${first}`).click();
+    // A stay can end on the day that the next one begins.
+    await expect(page.getByTestId(`day-${third}`)).not.toContainText("Full");
     await page.getByTestId(`day-${third}`).click();
     await button(page, "Book anyway").click();
     await expect

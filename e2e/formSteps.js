@@ -20,7 +20,7 @@ export async function pickDates(page, checkIn, checkOut) {
 export const sideOf = (page, part, side) =>
   page
     .getByRole("radiogroup", { name: `${part}: which to keep` })
-    .getByRole("radio", { name: new RegExp(side) });
+    .getByRole("radio", { name: new RegExp(`^\\W*${side}`) });
 
 export const roomOption = (page, name) =>
   page.getByRole("radio", { name: new RegExp(`^${name}`) });

@@ -31,6 +31,10 @@
         outline: 2px solid #f97316;
         outline-offset: -2px;
       }
+      /* A dialog's backdrop takes the focus first. */
+      [aria-hidden="true"]:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -9,7 +9,7 @@ export default StyleSheet.create({
     justifyContent: "center",
     padding: space.lg,
   },
-  outside: { position: "absolute", inset: 0, cursor: "auto", outlineWidth: 0 },
+  outside: { position: "absolute", inset: 0, cursor: "auto" },
   card: {
     width: "100%",
     maxWidth: 460,

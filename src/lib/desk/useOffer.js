@@ -137,7 +137,10 @@ export function useOffer(values, editing) {
     fullOn,
     doubtOn,
     doubts,
-    nightWarnings: quote?.warnings.filter((it) => !isToldAsDoubt(it)) ?? [],
+    nightWarnings:
+      quote?.warnings.filter(
+        (it) => it.code !== "too_many_guests" && !isToldAsDoubt(it),
+      ) ?? [],
     guestWarnings: picked
       ? stayWarnings(picked.room, { adults, children, units })
       : [],
