@@ -46,7 +46,11 @@ export default function MailboxDialog({ mailbox, onClose }) {
   const test = useAction(
     form.handleSubmit(async (account) => {
       const { folders } = await testMailbox(account);
-      toast(t("channels.mailbox.testPassed", { count: folders.length }));
+      const passed = t("channels.mailbox.testPassed", {
+        count: folders.length,
+      });
+      // An alert about the mail that has just been read must not replace it.
+      toast(passed, { isSaidOnce: true });
     }),
   );
 
