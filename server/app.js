@@ -10,6 +10,7 @@ import { jsonSchemaTransform } from "fastify-type-provider-zod";
 import { LIMITS } from "../rules/limits.js";
 import { FOR_ANYONE, guardRoute } from "./accounts/access.js";
 import { backUp } from "./backups/backups.js";
+import { watchClock } from "./clock.js";
 import { migrate } from "./db/migrate.js";
 import { openDatabase } from "./db/open.js";
 import serveDesktop from "./http/desktop.js";
@@ -109,6 +110,8 @@ export async function buildApp(settings, { logStream } = {}) {
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: settings.trustProxy,
     frameworkErrors: answerError,
+    // Loading takes as long as the disk does.
+    pluginTimeout: 0,
   });
   app.decorate("settings", settings);
   app.decorate("live", new EventEmitter().setMaxListeners(0));
@@ -121,6 +124,7 @@ export async function buildApp(settings, { logStream } = {}) {
 
   await addStorage(app);
   app.addHook("onClose", () => app.jobs.stop());
+  watchClock(app);
   await addHttpConventions(app);
 
   const open = { config: FOR_ANYONE };

@@ -33,8 +33,17 @@ export async function backupCommand(settings, parent) {
   sqlite.close();
 }
 
-export function restoreCommand(settings, folder) {
+export async function restoreCommand(settings, folder) {
   if (!folder) throw new Error("Name the backup's folder: restore FOLDER");
-  const replaced = restore(settings, folder);
-  console.log(`Restored. The data that it replaced is in ${replaced}`);
+  const { backupAt, replacedFolder, isCarried } = await restore(
+    settings,
+    folder,
+  );
+  console.log(`Restored the backup of ${backupAt}. Everyone is signed out.`);
+  console.log(`The data that it replaced is in ${replacedFolder}`);
+  console.log(
+    isCarried
+      ? "Members, passwords and secret addresses are as they were just now."
+      : "Members, passwords and secret addresses are the backup's: no later ones could be read. Check them.",
+  );
 }

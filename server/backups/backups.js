@@ -1,22 +1,46 @@
 // A backup is a folder with the database and the key that opens its links and passwords.
 import fs from "node:fs";
 import path from "node:path";
+import { uniq } from "es-toolkit";
 import { timestamp } from "../../rules/dates.js";
 
-const KEPT = { daily: 14, upgrade: 5 };
+const DATE_LENGTH = 10;
+
+// How many are kept of each kind. Backups with the same `key` count as one.
+const KEPT = {
+  daily: { count: 14, key: (name) => name.slice(0, DATE_LENGTH) },
+  upgrade: { count: 5, key: (name) => name },
+};
 
 // Sorts by time, and is a valid folder name on Windows too.
 const stampOf = (instant) => instant.replace(/[:.]/g, "-");
+
+/** When the backup in `folder` was made, unless it has been renamed. */
+export function madeAtOf(folder) {
+  const stamp = /^(\d{4}-\d\d-\d\dT\d\d)-(\d\d)-(\d\d)-(\d{3}Z)/;
+  const parts = stamp.exec(path.basename(path.resolve(folder)));
+  return parts && `${parts[1]}:${parts[2]}:${parts[3]}.${parts[4]}`;
+}
 
 const backupsIn = ({ dataDir }) => path.join(dataDir, "backups");
 
 export const newBackupFolder = (settings, kind, parent = backupsIn(settings)) =>
   path.join(parent, `${stampOf(timestamp())}-${kind}`);
 
-function backupsOfKind(settings, kind) {
-  const parent = backupsIn(settings);
-  const names = fs.existsSync(parent) ? fs.readdirSync(parent) : [];
-  return names.filter((name) => name.endsWith(`-${kind}`)).sort();
+const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true });
+
+/** Those dated after `newest` are from before the clock was put back. They stay, and push none out. */
+function removeOld(newest, kind) {
+  const { count, key } = KEPT[kind];
+  const parent = path.dirname(newest);
+  const earlier = fs
+    .readdirSync(parent)
+    .filter((it) => it.endsWith(`-${kind}`) && it <= path.basename(newest))
+    .sort();
+  const kept = uniq(earlier.map(key)).slice(-count);
+  for (const name of earlier) {
+    if (!kept.includes(key(name))) remove(path.join(parent, name));
+  }
 }
 
 export function flushToDisk(file) {
@@ -30,7 +54,6 @@ export async function backUp(sqlite, settings, kind, parent) {
   const folder = newBackupFolder(settings, kind, parent);
   const draft = path.join(path.dirname(folder), `${kind}.unfinished`);
   const inDraft = (file) => path.join(draft, path.basename(file));
-  const remove = (it) => fs.rmSync(it, { recursive: true, force: true });
   remove(draft);
   fs.mkdirSync(draft, { recursive: true, mode: 0o700 });
   try {
@@ -41,16 +64,21 @@ export async function backUp(sqlite, settings, kind, parent) {
   } finally {
     remove(draft);
   }
-  if (kind in KEPT) {
-    for (const old of backupsOfKind(settings, kind).slice(0, -KEPT[kind])) {
-      remove(path.join(backupsIn(settings), old));
-    }
-  }
+  if (kind in KEPT) removeOld(folder, kind);
   return folder;
 }
 
+/** A file names the last one made, since dates do not tell that once the clock has been put back. */
 export async function backUpIfDue({ sqlite, settings }) {
-  const newest = backupsOfKind(settings, "daily").at(-1) ?? "";
-  if (sqlite.memory || newest.startsWith(timestamp().slice(0, 10))) return;
-  await backUp(sqlite, settings, "daily");
+  if (sqlite.memory) return;
+  const note = path.join(settings.dataDir, "last-backup");
+  const last = fs.existsSync(note) ? fs.readFileSync(note, "utf8") : "";
+  const isDone =
+    last.startsWith(timestamp().slice(0, DATE_LENGTH)) &&
+    fs.existsSync(path.join(backupsIn(settings), last));
+  if (isDone) return;
+  fs.writeFileSync(
+    note,
+    path.basename(await backUp(sqlite, settings, "daily")),
+  );
 }

@@ -4,7 +4,7 @@ import { timestamp } from "../../rules/dates.js";
 const FOLDER = new URL("./migrations/", import.meta.url);
 
 /** Runs the numbered migrations that this database has not had, oldest first. */
-export async function migrate(db, { beforeUpgrade }) {
+export async function migrate(db, { beforeUpgrade } = {}) {
   await db.schema
     .createTable("migrations")
     .ifNotExists()
@@ -25,17 +25,18 @@ export async function migrate(db, { beforeUpgrade }) {
     );
   }
   const pending = known.filter((name) => !applied.includes(name));
-  if (applied.length > 0 && pending.length > 0) await beforeUpgrade();
+  if (applied.length > 0 && pending.length > 0) await beforeUpgrade?.();
 
-  // Kysely's own migrator uses no transaction on SQLite, so a crash would leave half a step.
-  for (const name of pending) {
-    const { up } = await import(new URL(`${name}.js`, FOLDER));
-    await db.transaction().execute(async (trx) => {
+  // All or none, so that the older version still opens what a failed upgrade leaves.
+  // Kysely's own migrator uses no transaction on SQLite.
+  await db.transaction().execute(async (trx) => {
+    for (const name of pending) {
+      const { up } = await import(new URL(`${name}.js`, FOLDER));
       await up(trx);
       await trx
         .insertInto("migrations")
         .values({ name, appliedAt: timestamp() })
         .execute();
-    });
-  }
+    }
+  });
 }

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { HOUR_MS, MINUTE_MS, timestamp } from "../../rules/dates.js";
 import { canMail, sendMail } from "./send.js";
 
+export const LONGEST_RETRY_MS = HOUR_MS;
 // With waits that double up to an hour, this is three days.
 const MOST_ATTEMPTS = 78;
 
@@ -32,7 +33,7 @@ export async function sendDueMail(app) {
       await sendMail(app, { to, subject, text: app.vault.open(sealedText) });
     } catch {
       if (attempts < MOST_ATTEMPTS) {
-        const waitMs = Math.min(MINUTE_MS * 2 ** attempts, HOUR_MS);
+        const waitMs = Math.min(MINUTE_MS * 2 ** attempts, LONGEST_RETRY_MS);
         await db
           .updateTable("outgoingMail")
           .set({ attempts: attempts + 1, dueAt: timestamp(waitMs) })

@@ -7,7 +7,7 @@ import { queueMail } from "../mail/outbox.js";
 import { changeProperty } from "../properties/change.js";
 import { hashToken, newToken } from "../secrets.js";
 
-const INVITE_LIFE_MS = 7 * DAY_MS;
+export const INVITE_LIFE_MS = 7 * DAY_MS;
 
 const present = ({ id, propertyId, userId, email, role, status, ...row }) => ({
   id,

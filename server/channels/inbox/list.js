@@ -7,10 +7,12 @@ import {
 import { closeByHandItems } from "../outbound/closeByHand.js";
 import { overbookedItems } from "./overbooked.js";
 import { hasId, questionItems } from "./questions.js";
+import { restoredItems } from "./restored.js";
 import { unpaidItems } from "./unpaid.js";
 
 // What can still cost a double booking comes first.
 const MOST_URGENT_FIRST = [
+  "restored",
   "overbooked",
   "unmapped_room",
   "close_by_hand",
@@ -30,6 +32,7 @@ async function openItems(db, { property, role }) {
   const rank = ({ kind }) => MOST_URGENT_FIRST.indexOf(kind);
   return [
     ...forStaff,
+    ...(await restoredItems(db, property.id)),
     ...(await overbookedItems(db, property.id, today)),
     ...(await questionItems(db, property.id, today)),
     ...(await unpaidItems(db, property.id, today)),

@@ -23,6 +23,7 @@ import {
 import { complete } from "./completion.js";
 import { answerOverbooked } from "./overbooked.js";
 import { hasId, questionItems, readQuestion } from "./questions.js";
+import { answerRestored } from "./restored.js";
 import { answerUnpaid } from "./unpaid.js";
 
 async function findQuestions({ trx, property, today }, id, { action }) {
@@ -111,9 +112,10 @@ async function mapRoomCode(app, { propertyId, channelId, roomCode }, answer) {
   await addMapping(app, channel, { externalRoomCode: roomCode, roomId });
 }
 
-const ABOUT_A_STAY = new Map([
+const ANSWERS_BY_KIND = new Map([
   ["overbooked", answerOverbooked],
   ["unpaid", answerUnpaid],
+  ["restored", answerRestored],
 ]);
 
 /** Returns `{ outcome, reservationIds }`; `outcome` is "inbox" if the answer led to another question. See `teach` for the rest. */
@@ -125,7 +127,7 @@ export async function resolveItem(app, caller, id, answer) {
     await answerCloseByHand(app, caller, about, answer);
   } else {
     requireOwner(caller);
-    const work = ABOUT_A_STAY.get(prefix) ?? answerQuestions;
+    const work = ANSWERS_BY_KIND.get(prefix) ?? answerQuestions;
     result = await changeByIntake(app, propertyId, (change) => {
       change.touch("inbox");
       return work(change, memberActor(caller), id, answer);

@@ -16,6 +16,9 @@ export const doneRecord = (available, { sold, cancelled }, night) => [
   cancelled[night],
 ];
 
+/** A record that no count of sales matches, so that its night is to be checked again. */
+export const lapsed = ([available]) => [available, -1, -1];
+
 /** A sale may have been on its way, and a cancellation may reopen a night or leave it switched off. */
 export const stillHolds = ([, sold, cancelled], sales, night) =>
   sold === sales.sold[night] && cancelled === sales.cancelled[night];

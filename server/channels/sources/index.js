@@ -14,15 +14,18 @@ const REFRESH_GAP_MS = MINUTE_MS / 2;
 // After a round that could not even be recorded, as on a full disk.
 const REST_AFTER_CRASH_MS = MINUTE_MS;
 
+// Either way, since the clock may have been put back.
+const isRecent = (at, ms) => Math.abs(Date.now() - at) < ms;
+
 const syncsOf = perServer(() => ({
   rounds: new Set(),
   wholeRounds: new Map(),
-  restsUntil: new Map(),
+  crashedAt: new Map(),
   refreshedAt: new Map(),
 }));
 
 async function tryRound(app, channelId, { sources, isUrgent }) {
-  const { wholeRounds, restsUntil } = syncsOf(app);
+  const { wholeRounds, crashedAt } = syncsOf(app);
   const begun = { at: Date.now() };
   try {
     const channel = await findActiveChannel(app.db, channelId);
@@ -32,7 +35,7 @@ async function tryRound(app, channelId, { sources, isUrgent }) {
     await runRound(app, channel, { isWhole: !sources, sources, isUrgent });
   } catch (err) {
     app.log.error({ err }, "sync failed");
-    restsUntil.set(channelId, Date.now() + REST_AFTER_CRASH_MS);
+    crashedAt.set(channelId, Date.now());
   } finally {
     if (wholeRounds.get(channelId) === begun) wholeRounds.delete(channelId);
   }
@@ -56,11 +59,11 @@ export const syncChannel = (app, channel, sources) =>
 
 /** A channel stays due until its round ends. It is due anew after an edit, or if that round outlasts the interval. */
 const isInHand = (begun, { syncDueAt }) =>
-  begun?.dueAt === syncDueAt && Date.now() - begun.at < SYNC_LIMITS.pollEveryMs;
+  begun?.dueAt === syncDueAt && isRecent(begun.at, SYNC_LIMITS.pollEveryMs);
 
 /** Starts what is due and returns at once, so that a slow channel holds up no later tick. */
 export async function startDueSyncs(app) {
-  const { wholeRounds, restsUntil } = syncsOf(app);
+  const { wholeRounds, crashedAt } = syncsOf(app);
   const due = await activeChannels(app.db)
     .clearSelect()
     .select(["id", "syncDueAt"])
@@ -68,7 +71,7 @@ export async function startDueSyncs(app) {
     .execute();
   for (const channel of due) {
     const { id } = channel;
-    const isResting = restsUntil.get(id) > Date.now();
+    const isResting = isRecent(crashedAt.get(id), REST_AFTER_CRASH_MS);
     if (isResting || isInHand(wholeRounds.get(id), channel)) continue;
     startRound(app, id, { isUrgent: false });
   }
@@ -83,7 +86,7 @@ export async function syncsInHand(app) {
 export async function refreshRoom(app, room) {
   const { id: roomId } = room;
   const { refreshedAt } = syncsOf(app);
-  if (Math.abs(Date.now() - refreshedAt.get(roomId)) < REFRESH_GAP_MS) return;
+  if (isRecent(refreshedAt.get(roomId), REFRESH_GAP_MS)) return;
   refreshedAt.set(roomId, Date.now());
   const sellers = await app.db
     .selectFrom("mappings")

@@ -9,6 +9,7 @@ import ConfirmLayoutItem from "./ConfirmLayoutItem";
 import HeldItem from "./HeldItem";
 import MissingItem from "./MissingItem";
 import OverbookedItem from "./OverbookedItem";
+import RestoredItem from "./RestoredItem";
 import StillListedItem from "./StillListedItem";
 import UnmappedItem from "./UnmappedItem";
 import UnpaidItem from "./UnpaidItem";
@@ -25,6 +26,7 @@ const CARDS = {
   still_listed: StillListedItem,
   closed_nights: ClosedNightsItem,
   unpaid: UnpaidItem,
+  restored: RestoredItem,
 };
 
 const CARDS_BY_REASON = {

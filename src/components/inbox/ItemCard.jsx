@@ -16,6 +16,7 @@ const TONES = {
   unreadable: "warning",
   held: "warning",
   unpaid: "warning",
+  restored: "warning",
 };
 
 /** What every Inbox item shares: whose it is, what happened and what that means. */

@@ -10,6 +10,7 @@ export default {
     still_listed: "Still listed",
     closed_nights: "Closed nights",
     unpaid: "Not paid",
+    restored: "Restored",
   },
   filter: "Kind of item",
   emptyTitle: "Nothing needs you",
@@ -91,6 +92,26 @@ export default {
     ownBlock: "No guest: it is my own block",
     ownBlockMeans:
       "If you closed these nights on the channel yourself. The stay that came in later leaves the list, and you can undo that.",
+  },
+  restored: {
+    title: "The data was put back to {{time}}",
+    message:
+      "A backup was restored. Calendar links and the mailbox are read again by themselves. Check the rest:",
+    bookings:
+      "Enter again the bookings, changes and cancellations since then that came by phone, at the door or by text.",
+    members:
+      "Members and passwords were kept as they last were. See that the list is right.",
+    links:
+      "Renewed addresses were kept. Connect again any channel or link that you added since then.",
+    oldMembers:
+      "Members and passwords are the backup's too. Remove again anyone who has left since then.",
+    oldLinks:
+      "Secret addresses are the backup's too. Renew again any that you had renewed, and connect again what you added.",
+    lost: "Bookings that are not back in the list yet",
+    openStaff: "Open Staff",
+    openChannels: "Open Channels",
+    checked: "I have checked",
+    checkedMeans: "This item goes for good.",
   },
   unpaid: {
     title: "{{guest}} has not paid {{amount}}",

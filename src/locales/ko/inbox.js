@@ -10,6 +10,7 @@ export default {
     still_listed: "취소 확인",
     closed_nights: "막힌 날짜",
     unpaid: "미입금",
+    restored: "백업 복원",
   },
   filter: "종류",
   emptyTitle: "확인할 일이 없습니다",
@@ -87,6 +88,26 @@ export default {
     ownBlock: "손님이 아니라 제가 막은 날짜예요",
     ownBlockMeans:
       "채널에서 직접 막으신 날짜일 때 고르세요. 나중에 들어온 예약을 목록에서 빼며, 되돌릴 수 있습니다.",
+  },
+  restored: {
+    title: "{{time}} 상태로 되돌렸습니다",
+    message:
+      "백업을 복원했습니다. 캘린더 링크와 메일함은 자동으로 다시 읽습니다. 나머지는 직접 확인해 주세요.",
+    bookings:
+      "그 뒤에 전화, 현장, 문자로 받은 예약과 변경, 취소는 다시 입력해 주세요.",
+    members:
+      "직원과 비밀번호는 복원 직전 그대로입니다. 명단이 맞는지 봐 주세요.",
+    links:
+      "새로 발급한 주소는 그대로입니다. 그 뒤에 추가한 채널과 링크는 다시 연결해 주세요.",
+    oldMembers:
+      "직원과 비밀번호도 백업 때로 돌아갔습니다. 그 뒤에 그만둔 직원은 다시 내보내 주세요.",
+    oldLinks:
+      "비밀 주소도 백업 때로 돌아갔습니다. 새로 발급했던 주소는 다시 발급하고, 추가했던 링크는 다시 연결해 주세요.",
+    lost: "아직 목록에 돌아오지 않은 예약",
+    openStaff: "직원 보기",
+    openChannels: "채널 보기",
+    checked: "확인했습니다",
+    checkedMeans: "이 안내는 다시 볼 수 없습니다.",
   },
   unpaid: {
     title: "{{guest}} 손님, {{amount}} 미입금",

@@ -8,6 +8,7 @@ import {
   clientOf,
   freezeClock,
   openDesk,
+  PASSWORD,
   startServer,
 } from "../../support/desk.js";
 import { everyStay, install } from "../../support/installation.js";
@@ -39,7 +40,12 @@ test("a backup of a running server restores on a new machine, and syncs", async 
 
   const elsewhere = temporaryFolder(t);
   await runCommand(elsewhere, "restore", backup);
-  const { client } = await site.startAgain(elsewhere);
+  const { server } = await site.startAgain(elsewhere);
+  const { token } = await clientOf(server).post("/auth/sign-in", {
+    email: site.owner.email,
+    password: PASSWORD,
+  });
+  const client = clientOf(server, token);
   site.feed.publish({
     id: "A",
     status: "confirmed",
@@ -87,6 +93,41 @@ test("an upgrade is backed up first; a newer database or a lost key is refused",
   await assert.rejects(open(), /newer version/);
   fs.rmSync(path.join(dataDir, "secret.key"));
   await assert.rejects(open(), /key .* is missing/);
+});
+
+test("an upgrade that fails leaves the database as it was", async (t) => {
+  const dataDir = temporaryFolder(t);
+  const open = () =>
+    startServer(t, { onDisk: true, environment: { DATA_DIR: dataDir } });
+  await (await open()).close();
+  alterDatabase(
+    dataDir,
+    "drop table discounts; delete from migrations where name in ('005-discounts', '006-notices')",
+  );
+  await assert.rejects(open(), /"notices" already exists/);
+  assert.throws(
+    () => alterDatabase(dataDir, "select * from discounts"),
+    /no such table/,
+  );
+});
+
+test("a second server on one data folder is refused, until the first has ended in any way", async (t) => {
+  const site = await install(t);
+  await assert.rejects(
+    site.startAgain(),
+    /A server is running on .+ Stop it first/,
+  );
+  assert.equal((await site.owner.get("/rooms")).items.length, 1);
+  await site.server.stop("SIGKILL");
+  const { client } = await site.startAgain();
+  assert.equal((await client.get("/rooms")).items.length, 1);
+});
+
+test("the server starts however long its loading takes", async (t) => {
+  t.mock.timers.enable({ apis: ["setTimeout"] });
+  const hurry = setInterval(() => t.mock.timers.tick(HOUR_MS), 1);
+  const app = await startServer(t).finally(() => clearInterval(hurry));
+  assert.equal((await clientOf(app).get("/health")).status, "ok");
 });
 
 test("a forgotten password is reset by a command, which ends every session", async (t) => {

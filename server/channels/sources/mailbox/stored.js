@@ -9,7 +9,7 @@ import { MAILBOX_PROBLEMS, tryMailbox } from "./connection.js";
 // The first retry is quick and raises no alarm: servers drop idle connections all day.
 const RETRY_MS = [1000, 2000, 5000, 15_000, MINUTE_MS, 5 * MINUTE_MS];
 // Providers lock an account that keeps failing to sign in.
-const SIGN_IN_RETRY_MS = 15 * MINUTE_MS;
+export const SIGN_IN_RETRY_MS = 15 * MINUTE_MS;
 export const HEALTHY = { failures: 0, retryAt: null, errorCode: null };
 
 export const findMailbox = (db, propertyId) =>

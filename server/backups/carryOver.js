@@ -1,0 +1,142 @@
+// A restore takes the bookings back in time, but not who has access or which secret addresses work.
+// Each function here is given `later`: one property's rows from the database that is being replaced.
+import { pick } from "es-toolkit";
+import { setChannelColumns, setMappingColumns } from "../channels/stored.js";
+
+const ownRows = (trx, table, propertyId) =>
+  trx.selectFrom(table).selectAll().where("propertyId", "=", propertyId);
+
+/** A row that stays keeps what refers to it. Columns of another format are left out. */
+async function putRows(trx, table, rows) {
+  const tables = await trx.introspection.getTables();
+  const { columns } = tables.find(({ name }) => name === table);
+  const names = columns.map(({ name }) => name);
+  for (const row of rows.map((it) => pick(it, names))) {
+    await trx
+      .insertInto(table)
+      .values(row)
+      .onConflict((conflict) => conflict.column("id").doUpdateSet(row))
+      .execute();
+  }
+}
+
+async function replaceRows(trx, table, propertyId, rows) {
+  await trx
+    .deleteFrom(table)
+    .where("propertyId", "=", propertyId)
+    .where("id", "not in", ["", ...rows.map(({ id }) => id)])
+    .execute();
+  await putRows(trx, table, rows);
+}
+
+async function carryMembers(trx, propertyId, { members, users }) {
+  const before = await ownRows(trx, "members", propertyId).execute();
+  await trx
+    .deleteFrom("members")
+    .where("propertyId", "=", propertyId)
+    .execute();
+  // One who left another property for this one has a new account under the same address.
+  const outdated = trx
+    .selectFrom("users")
+    .select("id")
+    .where(
+      "id",
+      "not in",
+      users.map(({ id }) => id),
+    )
+    .where(({ or, eb }) =>
+      or([
+        eb(
+          "id",
+          "in",
+          before.map(({ userId }) => userId),
+        ),
+        eb(
+          "email",
+          "in",
+          users.map(({ email }) => email),
+        ),
+      ]),
+    );
+  await trx.deleteFrom("members").where("userId", "in", outdated).execute();
+  await trx.deleteFrom("users").where("id", "in", outdated).execute();
+  await putRows(trx, "users", users);
+  await putRows(trx, "members", members);
+}
+
+const listingOf = (it) => `${it.channelId} ${it.roomId} ${it.externalRoomCode}`;
+
+/** A mapping that was removed comes back under a new export address, or that of the one made in its place. */
+async function carryExports(trx, mappings, later) {
+  const ids = new Set(mappings.map(({ id }) => id));
+  const added = later.filter(({ id }) => !ids.has(id));
+  const takeAdded = (mapping) => {
+    const index = added.findIndex((it) => listingOf(it) === listingOf(mapping));
+    return index < 0 ? undefined : added.splice(index, 1)[0];
+  };
+  const pairs = mappings.map((mapping) => [
+    mapping,
+    later.find(({ id }) => id === mapping.id) ?? takeAdded(mapping),
+  ]);
+  for (const [mapping, now] of pairs) {
+    await setMappingColumns(trx, mapping.id, {
+      sealedExportToken: now?.sealedExportToken ?? null,
+      exportTokenHash: now?.exportTokenHash ?? null,
+    });
+  }
+  return pairs;
+}
+
+/** An address that has gone to another room's mapping would bring that room's guests here, so it is not taken. */
+async function carryLinks(trx, pairs) {
+  const inUse = new Set(pairs.map(([mapping]) => mapping.feedUrlHash));
+  for (const [mapping, now] of pairs) {
+    const isRenewed =
+      mapping.feedUrlHash &&
+      now?.feedUrlHash &&
+      now.roomId === mapping.roomId &&
+      !inUse.has(now.feedUrlHash);
+    if (!isRenewed) continue;
+    const address = pick(now, ["sealedFeedUrl", "feedUrlHash"]);
+    await setMappingColumns(trx, mapping.id, address);
+    await trx
+      .updateTable("links")
+      .set({ addressHash: now.feedUrlHash })
+      .where("mappingId", "=", mapping.id)
+      .execute();
+  }
+}
+
+async function carryFeeds(trx, propertyId, later) {
+  for (const channel of await ownRows(trx, "channels", propertyId).execute()) {
+    const now = later.find(({ id }) => id === channel.id);
+    if (!channel.sealedBookingFeed || !now?.sealedBookingFeed) continue;
+    if (now.sealedBookingFeed === channel.sealedBookingFeed) continue;
+    await setChannelColumns(trx, channel.id, {
+      ...pick(now, ["sealedBookingFeed", "externalAccount"]),
+      feedCursor: null,
+    });
+  }
+}
+
+/** Gives whether all of it could be read. */
+export async function carryOver(trx, propertyId, later) {
+  const { members, users, mappings, channels } = later;
+  const hasOwner = members?.some(
+    ({ role, userId }) =>
+      role === "owner" && users?.some(({ id }) => id === userId),
+  );
+  if (hasOwner) await carryMembers(trx, propertyId, later);
+  if (mappings) {
+    const own = await ownRows(trx, "mappings", propertyId).execute();
+    await carryLinks(trx, await carryExports(trx, own, mappings));
+  }
+  if (channels) await carryFeeds(trx, propertyId, channels);
+  // How far each folder was read stays as the backup has it, so the mail since then is read again.
+  const replacedWhole = ["forwardingAddresses", "mailboxes"];
+  for (const table of replacedWhole.filter((it) => later[it])) {
+    await replaceRows(trx, table, propertyId, later[table]);
+  }
+  const others = [mappings, channels, ...replacedWhole.map((it) => later[it])];
+  return Boolean(hasOwner) && others.every(Boolean);
+}

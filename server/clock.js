@@ -1,0 +1,59 @@
+// When the server's clock is put back, stored times lie ahead of it, and whatever waits on one would wait that much longer.
+import { SYNC_LIMITS } from "../rules/channels.js";
+import { timestamp } from "../rules/dates.js";
+import { SIGN_IN_RETRY_MS } from "./channels/sources/mailbox/stored.js";
+import { LONGEST_RETRY_MS } from "./mail/outbox.js";
+import { announce } from "./properties/change.js";
+import { INVITE_LIFE_MS } from "./staff/members.js";
+
+// Each time that something waits on, with how far ahead it can rightly be. What only records history is left alone.
+const FURTHEST_AHEAD_MS = {
+  channels: { syncDueAt: SYNC_LIMITS.pollEveryMs, echoesLearntAt: 0 },
+  sourceStates: { checkedAt: 0, goodAt: 0 },
+  mappings: { exportReadAt: 0 },
+  mailboxes: { retryAt: SIGN_IN_RETRY_MS },
+  outgoingMail: { dueAt: LONGEST_RETRY_MS },
+  members: { inviteExpiresAt: INVITE_LIFE_MS },
+  links: { polledAt: 0, emptiedAt: 0 },
+  linkStays: { goneAt: 0, shortenedAt: 0 },
+  linkNights: { since: 0 },
+  exportedNights: { readAt: 0, freedAt: 0 },
+};
+
+// A time service steps the clock by moments, which is no reason to end a wait.
+const SLACK_MS = 5000;
+
+async function bringTimesBack(trx) {
+  // A site may ask for a wait of any length, so these show only by when they were set.
+  await trx
+    .updateTable("sourceStates")
+    .set({ retryAt: null, quietUntil: null })
+    .where("checkedAt", ">", timestamp(SLACK_MS))
+    .execute();
+  for (const [table, columns] of Object.entries(FURTHEST_AHEAD_MS)) {
+    for (const [column, aheadMs] of Object.entries(columns)) {
+      await trx
+        .updateTable(table)
+        .set({ [column]: timestamp() })
+        .where(column, ">", timestamp(aheadMs + SLACK_MS))
+        .execute();
+    }
+  }
+}
+
+export function watchClock(app) {
+  // The clock may have been put back while the server was stopped.
+  let latest = Infinity;
+  async function work() {
+    if (Date.now() > latest - SLACK_MS) {
+      latest = Math.max(latest, Date.now());
+      return;
+    }
+    await app.db.transaction().execute(bringTimesBack);
+    latest = Date.now();
+    // Pushes and reminders keep their due times in memory, and start over on this news.
+    const rows = await app.db.selectFrom("properties").select("id").execute();
+    for (const { id } of rows) announce(app, id, { topics: ["channels"] });
+  }
+  app.jobs.add("clock", { everyMs: 1000, work });
+}
