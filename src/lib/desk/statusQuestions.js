@@ -56,6 +56,11 @@ function releaseWords(stay, words) {
     t("desk.release.means", { date: format.day(from) }),
     stay.source === "channel" &&
       t("desk.release.onChannel", factsOf(stay, words)),
+    // With no booking number it may come from closed nights, where touching guests look like one.
+    stay.source === "channel" &&
+      !stay.externalId &&
+      nightsBetween(stay.checkIn, stay.checkOut) > 1 &&
+      t("desk.release.mayBeTwo"),
   ];
   return {
     nights: format.nights(nightsBetween(from, stay.checkOut)),

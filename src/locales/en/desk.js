@@ -158,6 +158,8 @@ export default {
     means: "The nights from {{date}} on go back on sale.",
     onChannel:
       "{{channel}} still has them as sold: change the booking there to sell them on {{channel}} too.",
+    mayBeTwo:
+      "Check there first that no other guest arrives on them: a calendar can show two as one stay.",
     keepMeans: "Nobody else can book them. You can release them later.",
     done: "The remaining nights are back on sale.",
     from: "Released from {{date}}",

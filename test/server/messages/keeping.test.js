@@ -86,6 +86,15 @@ test("a text that names a connected channel is kept under it if it has dates or 
   }
 });
 
+test("a text that names no channel is kept, and holds the room, if it tells a stay in one of ours", async (t) => {
+  const desk = await openKeepingDesk(t);
+  const text = "김하늘님 7/9부터 2박 ocean a 예약하셨어요";
+  assert.equal((await desk.forward(text)).inbox, 1);
+  assert.equal((await desk.questionOn(text)).details.holdsNights, true);
+  const chat = "Ocean A 청소는 7/9로 예약했어";
+  assert.equal((await desk.forward(chat)).ignored, 1);
+});
+
 test("what is known to be no booking is stored by no route", async (t) => {
   const desk = await openKeepingDesk(t);
   const texts = [

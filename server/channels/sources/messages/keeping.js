@@ -1,4 +1,5 @@
 // Which messages are kept when nobody chose them. A phone or a mailbox brings everything.
+import { roomNameKey } from "../../../../rules/rooms.js";
 import { readWhereIn } from "../../../db/batches.js";
 
 /** `{ channelId, externalId }` of the stays and waiting bookings that have one of `numbers`. */
@@ -43,16 +44,42 @@ async function aboutKnownBookings(db, channels, messages) {
   });
 }
 
+/** The rooms that the channels sell, by our names and by theirs. One letter or digit would be in any text. */
+async function roomKeysOf(db, channels) {
+  if (!channels.length) return [];
+  const { propertyId } = channels[0];
+  const rooms = await db
+    .selectFrom("rooms")
+    .leftJoin("mappings", "mappings.roomId", "rooms.id")
+    .select(["name", "externalRoomCode"])
+    .where("rooms.propertyId", "=", propertyId)
+    .where("archivedAt", "is", null)
+    .execute();
+  return rooms
+    .flatMap(({ name, externalRoomCode }) => [name, externalRoomCode ?? ""])
+    .map(roomNameKey)
+    .filter((key) => key.length > 1);
+}
+
 /** Each of `messages` has its `channel`, and `channels` are the property's connected ones. Gives the same objects, in order. */
 export async function worthKeeping(db, channels, messages) {
   const numbered = new Set(await aboutKnownBookings(db, channels, messages));
   const namesOurs = ({ channel, mentioned }) =>
     channel || channels.some(({ code }) => mentioned.includes(code));
+  const roomKeys = await roomKeysOf(db, channels);
+  // Some channels sign no text, and then only the room shows that it is ours.
+  function tellsStayInOurRoom({ report }) {
+    const written = roomNameKey(report.text);
+    return (
+      report.found?.checkOut && roomKeys.some((key) => written.includes(key))
+    );
+  }
+  const isOurs = (message) => namesOurs(message) || tellsStayInOurRoom(message);
   return messages.filter(
     (message) =>
       message.isTaught ||
       message.likeness === "booking" ||
-      (message.likeness === "likely" && namesOurs(message)) ||
+      (message.likeness === "likely" && isOurs(message)) ||
       numbered.has(message),
   );
 }
