@@ -1,9 +1,7 @@
+import { chunk } from "es-toolkit";
+
 /** `items` in runs of `size`, which keeps a statement under SQL's parameter limit. */
-export function* inBatches(items, size = 200) {
-  for (let start = 0; start < items.length; start += size) {
-    yield items.slice(start, start + size);
-  }
-}
+export const inBatches = (items, size = 200) => chunk(items, size);
 
 /** The rows of `query` whose `column` is one of `values`, which may be too many for one statement. */
 export async function readWhereIn(query, column, values) {

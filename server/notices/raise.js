@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { groupBy } from "es-toolkit";
 import { URGENT_NOTICE_KINDS } from "../../rules/notices.js";
 import { factsAbout } from "./facts.js";
 import { forgetSeen } from "./unseen.js";
@@ -20,13 +21,8 @@ function summarise(notices) {
 }
 
 function collapse(notices) {
-  const groups = new Map();
-  for (const notice of notices) {
-    const key = isUrgent(notice) ? notice.kind : "routine";
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(notice);
-  }
-  return [...groups.values()].flatMap((group) =>
+  const groups = groupBy(notices, (it) => (isUrgent(it) ? it.kind : "routine"));
+  return Object.values(groups).flatMap((group) =>
     group.length > MOST_SINGLE_NOTICES ? [summarise(group)] : group,
   );
 }

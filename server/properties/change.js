@@ -1,4 +1,5 @@
 import { timestamp, todayIn } from "../../rules/dates.js";
+import { precompiled } from "../db/precompiled.js";
 
 // Past this many, a client reloads its lists anyway.
 const MOST_ANNOUNCED_IDS = 50;
@@ -52,6 +53,15 @@ function beginChange(app, trx, property) {
   };
 }
 
+// Writing first takes the lock, so that what the change then reads stays true.
+const raiseRevision = precompiled((db, { propertyId }) =>
+  db
+    .updateTable("properties")
+    .set((row) => ({ revision: row("revision", "+", 1) }))
+    .where("id", "=", propertyId)
+    .returningAll(),
+);
+
 /**
  * Runs `work(change)` in a transaction that holds the property's lock.
  * Inside it, query through `change.trx` only, and make no network call.
@@ -62,13 +72,7 @@ export async function changeProperty(app, propertyId, work, { dryRun } = {}) {
   let result;
   try {
     await app.db.transaction().execute(async (trx) => {
-      // Writing first takes the lock, so that what `work` reads stays true.
-      const property = await trx
-        .updateTable("properties")
-        .set((row) => ({ revision: row("revision", "+", 1) }))
-        .where("id", "=", propertyId)
-        .returningAll()
-        .executeTakeFirstOrThrow();
+      const [property] = await raiseRevision(trx, { propertyId });
       running = beginChange(app, trx, property);
       result = await work(running.change);
       if (dryRun) throw ROLL_BACK;

@@ -47,17 +47,18 @@ export async function roomsByNight(db, propertyId, { from, to }) {
   return {
     from,
     to,
-    rooms: occupancies.map((occupancy, index) => ({
-      ...rooms[index],
-      stays: own(occupancy.stays).map((leg) => barOf(leg, channels)),
-      closures: own(occupancy.closures),
-      doubts: own(occupancy.doubts),
-      shared: [
-        ...sharedAs("stay", occupancy.stays),
-        ...sharedAs("closure", occupancy.closures),
-        ...sharedAs("doubt", occupancy.doubts),
-      ],
-      free: freeUnitsIn(occupancy),
-    })),
+    rooms: occupancies.map((occupancy, index) =>
+      Object.assign(rooms[index], {
+        stays: own(occupancy.stays).map((leg) => barOf(leg, channels)),
+        closures: own(occupancy.closures),
+        doubts: own(occupancy.doubts),
+        shared: [
+          ...sharedAs("stay", occupancy.stays),
+          ...sharedAs("closure", occupancy.closures),
+          ...sharedAs("doubt", occupancy.doubts),
+        ],
+        free: freeUnitsIn(occupancy),
+      }),
+    ),
   };
 }

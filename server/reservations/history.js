@@ -1,5 +1,5 @@
-import { inBatches } from "../db/batches.js";
-import { newId } from "../db/ids.js";
+import { v7 as newId } from "uuid";
+import { precompiled } from "../db/precompiled.js";
 
 /** Who did it: `kind` is "member", "channel" or "system". */
 export const memberActor = (caller) => ({
@@ -16,10 +16,12 @@ export const channelActor = (channel) => ({
 
 export const SYSTEM_ACTOR = { kind: "system", id: "system", name: null };
 
+const insertEvent = precompiled((db, event) =>
+  db.insertInto("reservationEvents").values(event),
+);
+
 async function insertEvents({ trx }, events) {
-  for (const batch of inBatches(events)) {
-    await trx.insertInto("reservationEvents").values(batch).execute();
-  }
+  for (const event of events) await insertEvent(trx, event);
 }
 
 /** `changed` is `{ field: { from, to } }`; `note` is `{ code, ...facts }`, worded by the app. */

@@ -1,13 +1,14 @@
 import { sql } from "kysely";
-import { addDays, todayIn } from "../../rules/dates.js";
-import { LIMITS } from "../../rules/limits.js";
+import { earlierOf, todayIn } from "../../rules/dates.js";
 import { ATTENTION_FLAGS } from "../../rules/reservations.js";
 import { searchTermOf } from "../../rules/search.js";
 import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";
+import { jsonOfStays } from "./keptJson.js";
 import { matching } from "./search.js";
-import { shownReservations } from "./stored.js";
+import { monthOf, nightSpan } from "./stored.js";
 
 // The SQL twin of `needsAttention` in rules/reservations.js.
 const needingAttention = (db, { id, timeZone }) =>
@@ -26,11 +27,23 @@ const owing = (query) =>
     .where(sql`amount > "paidAmount" - "refundedAmount"`)
     .where("status", "not in", UNSOLD_STATUSES);
 
-// The bound on `checkIn` follows from the longest stay; it lets the scan start late.
-const endingFrom = (query, from) =>
-  query
+// Whoever is here at `from` and came before its month is in a small index.
+const readFirstArrival = precompiled((db, { propertyId, from, lastCheckOut }) =>
+  db
+    .selectFrom("reservations")
+    .select(({ fn }) => fn.min("checkIn").as("checkIn"))
+    .where("propertyId", "=", propertyId)
+    .where(monthOf("checkOut"), "!=", monthOf("checkIn"))
     .where("checkOut", ">=", from)
-    .where("checkIn", ">=", addDays(from, -LIMITS.stayNights));
+    .where("checkOut", "<=", lastCheckOut),
+);
+
+/** No stay that ends on or after `from` begins before this, so a scan by arrival can start there. */
+async function earliestCheckIn(db, propertyId, from) {
+  const span = { propertyId, ...nightSpan(from, from) };
+  const [{ checkIn }] = await readFirstArrival(db, span);
+  return earlierOf(checkIn ?? from, `${from.slice(0, 7)}-01`);
+}
 
 function afterCursor(query, cursor, order) {
   const [checkIn, id = ""] = cursor.split("_");
@@ -43,38 +56,56 @@ function afterCursor(query, cursor, order) {
   );
 }
 
-export async function listReservations(db, property, filter) {
+/** A page of the stays that `filter` picks, each only as `{ id, revision }`. */
+async function pickStays(db, property, filter) {
   const { to, channel, roomId, status, q, attention, unpaid } = filter;
   const { cursor, limit, order } = filter;
   const from = filter.from ?? (attention && todayIn(property.timeZone));
   const term = q && searchTermOf(q);
   if (q && !term) return wholeList([]);
-  const isFound = term && (await matching(db, property.id, term));
 
-  const rows = await shownReservations(db, property.id, (all) => {
-    let query = all;
-    if (from) query = endingFrom(query, from);
-    if (to) query = query.where("checkIn", "<=", to);
-    if (attention) {
-      query = query.where("id", "in", needingAttention(db, property));
-    }
-    if (channel === "direct") query = query.where("source", "!=", "channel");
-    else if (channel) query = query.where(unindexed("channelId"), "=", channel);
-    if (roomId) {
-      query = query.where(({ or, eb }) =>
-        or([eb("roomId", "=", roomId), eb("moves", "like", `%${roomId}%`)]),
-      );
-    }
-    if (status) query = query.where("status", "=", status);
-    if (unpaid) query = owing(query);
-    if (isFound) query = query.where(isFound);
+  let query = db
+    .selectFrom("reservations")
+    .select(["id", "revision", "checkIn"])
+    .where("propertyId", "=", property.id);
+  if (from) {
+    query = query
+      .where("checkOut", ">=", from)
+      .where("checkIn", ">=", await earliestCheckIn(db, property.id, from));
+  }
+  if (to) query = query.where("checkIn", "<=", to);
+  if (attention)
+    query = query.where("id", "in", needingAttention(db, property));
+  if (channel === "direct") query = query.where("source", "!=", "channel");
+  else if (channel) query = query.where(unindexed("channelId"), "=", channel);
+  if (roomId) {
+    query = query.where(({ or, eb }) =>
+      or([eb("roomId", "=", roomId), eb("moves", "like", `%${roomId}%`)]),
+    );
+  }
+  if (status) query = query.where("status", "=", status);
+  if (unpaid) query = owing(query);
+  if (term) query = query.where(await matching(db, property.id, term));
+  if (cursor) query = afterCursor(query, cursor, order);
+  const rows = await query
     // Nights that the owner blocked on a channel were never a guest.
-    query = query.where("ownBlock", "=", 0);
-    if (cursor) query = afterCursor(query, cursor, order);
-    return query
-      .orderBy("checkIn", order)
-      .orderBy("id", order)
-      .limit(limit + 1);
-  });
+    .where("ownBlock", "=", 0)
+    .orderBy("checkIn", order)
+    .orderBy("id", order)
+    .limit(limit + 1)
+    .execute();
   return pageOf(rows, limit, (last) => `${last.checkIn}_${last.id}`);
+}
+
+const COMMA = Buffer.from(",");
+
+/** `{ items, next }`, as the bytes of its JSON. */
+export async function listReservations(app, property, filter) {
+  const { items, next } = await pickStays(app.db, property, filter);
+  const stays = await jsonOfStays(app, property.id, items);
+  return Buffer.concat([
+    Buffer.from('{"items":['),
+    ...stays.flatMap((json) => [COMMA, json]).slice(1),
+    Buffer.from(`],"next":${JSON.stringify(next)}}`),
+  ]);
 }

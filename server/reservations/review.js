@@ -11,7 +11,7 @@ import { readRoom } from "../rooms/stored.js";
 import { recordEvent, SYSTEM_ACTOR } from "./history.js";
 import { stayOfLeg } from "./holds.js";
 import { occupancyOf, overbookedIn } from "./occupancy.js";
-import { rowFromFields } from "./stored.js";
+import { updateRow } from "./stored.js";
 
 const FLAGS = ["overbooked", "unitClash", "unitPinned"];
 
@@ -116,11 +116,7 @@ async function writeFindings(change, row, findings) {
   for (const flag of FLAGS) stay[flag] = Boolean(row[flag]);
   const edits = pickBy(findings, (to, field) => !isEqual(to, stay[field]));
   if (Object.keys(edits).length === 0) return;
-  await change.trx
-    .updateTable("reservations")
-    .set(rowFromFields({ ...edits, updatedAt: change.now }))
-    .where("id", "=", stay.id)
-    .execute();
+  await updateRow(change, stay.id, { ...edits, updatedAt: change.now });
   change.touch("reservations", stay.id);
 
   // Getting a unit is routine. Losing one is history.

@@ -64,7 +64,10 @@ export default async function reservationRoutes(app) {
   app.get(
     "/reservations",
     { config, schema: { querystring: listQuery } },
-    ({ caller, query }) => listReservations(app.db, caller.property, query),
+    ({ caller, query }, reply) => {
+      reply.type("application/json; charset=utf-8");
+      return listReservations(app, caller.property, query);
+    },
   );
 
   app.get(

@@ -58,6 +58,14 @@ export function rowFromFields(fields) {
   return row;
 }
 
+/** Every update goes through here, since lists go by `revision` to tell that a stay has changed. */
+export const updateRow = ({ trx, property }, id, fields) =>
+  trx
+    .updateTable("reservations")
+    .set({ ...rowFromFields(fields), revision: property.revision })
+    .where("id", "=", id)
+    .execute();
+
 const SHOWN_COLUMNS = [
   ...["id", "roomId", "channelId", "source", "externalId", "soldVia"],
   ...["checkIn", "checkOut", "guestName", "guestPhone", "adults", "children"],
@@ -94,11 +102,18 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 export const channelsById = async (db, propertyId) =>
   byId(await readChannels(db, { propertyId }));
 
-async function shown(db, propertyId, narrow) {
-  const all = db.selectFrom("reservations").select(SHOWN_COLUMNS);
-  const rows = await narrow(all).execute();
-  const rooms = byId(await readRooms(db, { propertyId }));
-  const channels = await channelsById(db, propertyId);
+/** The rooms and channels that a property's records name. Read them after the rows, which may be of a new one. */
+export const namesIn = async (db, propertyId) => ({
+  propertyId,
+  rooms: byId(await readRooms(db, { propertyId })),
+  channels: await channelsById(db, propertyId),
+});
+
+export const shownRows = (db) =>
+  db.selectFrom("reservations").select(SHOWN_COLUMNS);
+
+/** The API's records for rows of `shownRows`. */
+export function recordsOf(rows, { propertyId, rooms, channels }) {
   const withRoomName = (move) => ({
     ...move,
     roomName: rooms.get(move.roomId).name,
@@ -155,18 +170,25 @@ async function shown(db, propertyId, narrow) {
 }
 
 /** The API's records for those of the property's reservations that `narrow` picks. */
-export const shownReservations = (db, propertyId, narrow) =>
-  shown(db, propertyId, (all) =>
-    narrow(all.where("propertyId", "=", propertyId)),
-  );
+export async function shownReservations(db, propertyId, narrow) {
+  const own = shownRows(db).where("propertyId", "=", propertyId);
+  return recordsOf(await narrow(own).execute(), await namesIn(db, propertyId));
+}
 
-export const shownReservationsById = (db, propertyId, ids) =>
-  shown(db, propertyId, (all) =>
-    all.where("id", "in", ids).where(unindexed("propertyId"), "=", propertyId),
-  );
+export async function shownReservationsById(db, propertyId, ids) {
+  const rows = await shownRows(db)
+    .where("id", "in", ids)
+    .where(unindexed("propertyId"), "=", propertyId)
+    .execute();
+  return recordsOf(rows, await namesIn(db, propertyId));
+}
+
+const readShown = precompiled((db, { propertyId, id }) =>
+  shownRows(db).where("id", "=", id).where("propertyId", "=", propertyId),
+);
 
 export async function shownReservation(db, propertyId, id) {
-  const [reservation] = await shownReservationsById(db, propertyId, [id]);
-  if (!reservation) throw notFound();
-  return reservation;
+  const rows = await readShown(db, { propertyId, id });
+  if (rows.length === 0) throw notFound();
+  return recordsOf(rows, await namesIn(db, propertyId))[0];
 }

@@ -1,70 +1,21 @@
 // The only code that writes a reservation, for people and channels alike.
 import { isDeepStrictEqual } from "node:util";
 import { pick } from "es-toolkit";
+import { v7 as newId } from "uuid";
 import { heldUntil, holdsNights, holdsOf } from "../../rules/availability.js";
 import { fieldsThatFollow } from "../../rules/moves.js";
 import { namePatternOf, searchTextOf } from "../../rules/search.js";
 import { hasArrived, leftEarlyOn } from "../../rules/status.js";
-import { newId } from "../db/ids.js";
 import { findOwned } from "../db/owned.js";
 import { precompiled } from "../db/precompiled.js";
 import { brokenRule, notFound } from "../http/refusal.js";
 import { raiseStayNotice } from "../notices/raise.js";
 import { readRoom } from "../rooms/stored.js";
+import { BLANK_STAY, UNSEEN } from "./fields.js";
 import { recordEvent } from "./history.js";
 import { requireFreeNights } from "./occupancy.js";
 import { nightsChanged } from "./review.js";
-import { reservationFromRow, rowFromFields } from "./stored.js";
-
-const BLANK_STAY = {
-  id: null,
-  propertyId: null,
-  source: null,
-  roomId: null,
-  units: 1,
-  unitNames: [],
-  unitPinned: false,
-  unitClash: false,
-  moves: [],
-  releasedFrom: null,
-  leftOn: null,
-  checkIn: null,
-  checkOut: null,
-  channelId: null,
-  externalId: null,
-  soldVia: null,
-  guestName: null,
-  guestPhone: null,
-  adults: null,
-  children: null,
-  amount: null,
-  amountIsNet: false,
-  amountIsTyped: false,
-  agreedNights: [],
-  paidAmount: 0,
-  refundedAmount: 0,
-  payBy: null,
-  paymentMethod: "channel",
-  discountId: null,
-  status: "confirmed",
-  pending: false,
-  missing: false,
-  overbooked: false,
-  ownBlock: false,
-  byHand: false,
-  requests: null,
-  memo: "",
-  lockedFields: [],
-  soldRoomId: null,
-  bookingId: null,
-  linkId: null,
-  claim: null,
-  search: "",
-  namePattern: null,
-  version: 1,
-  createdAt: null,
-  updatedAt: null,
-};
+import { reservationFromRow, rowFromFields, updateRow } from "./stored.js";
 
 const GIVEN_AT_INSERT = Object.keys(BLANK_STAY).filter(
   (field) => !["createdAt", "updatedAt"].includes(field),
@@ -78,19 +29,6 @@ const insertRow = precompiled((db, row) =>
     ),
 );
 
-// Bookkeeping that nobody sees: changing it makes no history row and no new version.
-const UNSEEN = [
-  "id",
-  "claim",
-  "lockedFields",
-  "soldRoomId",
-  "bookingId",
-  "linkId",
-  "amountIsTyped",
-  "agreedNights",
-  "leftOn",
-  "byHand",
-];
 const NO_FLAGS = { missing: false, pending: false };
 const NO_CLASHES = { overbooked: false, unitClash: false };
 const PLACE = ["roomId", "checkIn", "checkOut"];
@@ -171,13 +109,13 @@ export const numberTaken = (reservationId) =>
     reservationId,
   });
 
+const readPropertyOf = precompiled((db, { id }) =>
+  db.selectFrom("reservations").select("propertyId").where("id", "=", id),
+);
+
 /** Whether a client's id is a stay of this property already. Another property's is refused. */
 export async function isIdTaken({ trx, property }, id) {
-  const stay = await trx
-    .selectFrom("reservations")
-    .select("propertyId")
-    .where("id", "=", id)
-    .executeTakeFirst();
+  const [stay] = await readPropertyOf(trx, { id });
   if (stay && stay.propertyId !== property.id) throw notFound();
   return Boolean(stay);
 }
@@ -197,6 +135,7 @@ export async function insertReservation(change, actor, fields, options = {}) {
   const given = differences(BLANK_STAY, placed, GIVEN_AT_INSERT);
   const stay = { ...BLANK_STAY };
   for (const [field, value] of given) stay[field] = value;
+  // Ids in time order go to the end of an index, so a bulk write touches few pages.
   stay.id ??= newId();
   stay.propertyId = change.property.id;
   // Of two stays that clash, the one with the later claim is the overbooked one.
@@ -285,11 +224,7 @@ export async function updateReservation(
     edits.updatedAt = change.now;
     recordEvent(change, actor, before.id, { changed, note });
   }
-  await change.trx
-    .updateTable("reservations")
-    .set(rowFromFields(edits))
-    .where("id", "=", before.id)
-    .execute();
+  await updateRow(change, before.id, edits);
 
   // With a status goes the right to keep a unit, which may end a clash.
   if (

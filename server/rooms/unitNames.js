@@ -4,7 +4,7 @@ import { laterOf } from "../../rules/dates.js";
 import { allLegsOf, fieldsOfLegs } from "../../rules/moves.js";
 import { brokenRule } from "../http/refusal.js";
 import { comingOccupancyOf } from "../reservations/occupancy.js";
-import { reservationFromRow, rowFromFields } from "../reservations/stored.js";
+import { reservationFromRow, updateRow } from "../reservations/stored.js";
 import { holdersIn } from "../reservations/unitChoices.js";
 
 /** `before` with `details`. Names that come without a count are the count. */
@@ -70,11 +70,7 @@ async function renameInStays(change, room, gone) {
   for (const stay of rows.map(reservationFromRow)) {
     const legs = allLegsOf(stay);
     if (isEqual(legs, legs.map(renamed))) continue;
-    await trx
-      .updateTable("reservations")
-      .set(rowFromFields(fieldsOfLegs(legs.map(renamed), stay)))
-      .where("id", "=", stay.id)
-      .execute();
+    await updateRow(change, stay.id, fieldsOfLegs(legs.map(renamed), stay));
     change.touch("reservations", stay.id);
   }
 }

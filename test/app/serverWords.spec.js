@@ -12,7 +12,7 @@ import { createFormat } from "../../src/lib/format";
 import { errorText, i18n } from "../../src/lib/i18n";
 import { foundIn, namesIn } from "./support/sources";
 
-const WRITER = "server/reservations/write.js";
+const FIELDS = "server/reservations/fields.js";
 const ENGLISH = "What the server said";
 const DATE = "2027-07-10";
 
@@ -28,13 +28,13 @@ const ERROR_CODES = [
 ];
 
 const NOT_IN_HISTORY = [
-  ...namesIn(WRITER, "UNSEEN"),
+  ...namesIn(FIELDS, "UNSEEN"),
   ...["propertyId", "search", "namePattern"],
   ...["version", "createdAt", "updatedAt"],
   // It changes with the status, and is told as one.
   "ownBlock",
 ];
-const HISTORY_FIELDS = namesIn(WRITER, "BLANK_STAY").filter(
+const HISTORY_FIELDS = namesIn(FIELDS, "BLANK_STAY").filter(
   (field) => !NOT_IN_HISTORY.includes(field),
 );
 

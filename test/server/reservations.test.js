@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { pick } from "es-toolkit";
 import { freezeClock, openDesk } from "../support/desk.js";
 
 async function deskWithRoom(t, room) {
@@ -207,4 +208,31 @@ test("bad input names its field and saves nothing", async (t) => {
     assert.ok(body.message.startsWith(`${field}: `));
   }
   assert.deepEqual(await desk.stays(), []);
+});
+
+test("a list shows each later change to a stay, also one that makes no new version", async (t) => {
+  freezeClock(t, "2027-07-01T03:00:00Z");
+  const desk = await openDesk(t);
+  const room = await desk.addRoom({ unitNames: ["201"] });
+  const long = await desk.book(room, "2026-07-20", "2027-07-10");
+  const stay = await desk.book(room, "2027-07-10", "2027-07-12");
+  async function assertListIsCurrent() {
+    const listed = await desk.stays("from=2027-07-10&to=2027-07-10");
+    assert.deepEqual(
+      listed.map(({ id }) => id),
+      [long.id, stay.id],
+    );
+    for (const it of listed) {
+      const record = await desk.get(`/reservations/${it.id}`);
+      assert.deepEqual(it, pick(record, Object.keys(it)));
+    }
+    return listed[1];
+  }
+  await assertListIsCurrent();
+  await desk.edit(stay, { memo: "Late" });
+  assert.equal((await assertListIsCurrent()).memo, "Late");
+  await desk.patch(`/rooms/${room.id}`, { unitNames: ["301"] });
+  assert.equal((await assertListIsCurrent()).unit, "301");
+  await desk.patch(`/rooms/${room.id}`, { name: "Pine" });
+  assert.equal((await assertListIsCurrent()).roomName, "Pine");
 });

@@ -1,10 +1,10 @@
 // Takes what people tell of stays through intake: the owner's own list, and channels' bookings entered by hand.
 import { chunk, partition } from "es-toolkit";
+import { v7 as newId } from "uuid";
 import { holdOf } from "../../../rules/availability.js";
 import { todayIn } from "../../../rules/dates.js";
 import { chosenNames } from "../../../rules/moves.js";
 import { readWhereIn } from "../../db/batches.js";
-import { newId } from "../../db/ids.js";
 import { findOwned } from "../../db/owned.js";
 import { requireChosenUnits } from "../../reservations/unitChoices.js";
 import { isIdTaken, numberTaken } from "../../reservations/write.js";

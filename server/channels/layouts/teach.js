@@ -1,8 +1,8 @@
 // Completing an unread message teaches its layout, and the messages that wait are then read again.
 import { chunk, isEqual, uniqBy } from "es-toolkit";
+import { v7 as newId } from "uuid";
 import { dateIn } from "../../../rules/dates.js";
 import { roomNameKey } from "../../../rules/rooms.js";
-import { newId } from "../../db/ids.js";
 import { changeProperty } from "../../properties/change.js";
 import { rereadInputs, unreadMessages } from "../intake/index.js";
 import { inputOf } from "../intake/receive.js";

@@ -1,5 +1,6 @@
 // Close-by-hand items are worked out from the stock, so one that is no longer true is simply not there.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { groupBy } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { countsToSet } from "./byHand.js";
@@ -81,8 +82,7 @@ export async function pendingByHand(db, property, trx = db) {
 }
 
 function nearest(ranges, count) {
-  const byStart = {};
-  for (const range of ranges) (byStart[range.from] ??= []).push(range);
+  const byStart = groupBy(ranges, ({ from }) => from);
   const found = [];
   for (const from of Object.keys(byStart).sort()) {
     if (found.push(...byStart[from]) >= count) break;

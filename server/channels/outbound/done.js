@@ -1,5 +1,6 @@
 // Done: records what the owner has set on a channel's own site.
 import { setImmediate as yieldToOthers } from "node:timers/promises";
+import { groupBy } from "es-toolkit";
 import { runsOf } from "../../../rules/dates.js";
 import { noteSetByHand } from "../intake/index.js";
 import { changeByIntake } from "../intake/run.js";
@@ -118,11 +119,9 @@ export async function markDone(app, property, channelId, rangeIds) {
   const ranges =
     rangeIds?.flatMap((id) => rangeOfId(id) ?? []) ??
     before.flatMap((place) => place.ranges);
-  const rangesFor = new Map();
-  for (const range of ranges) {
-    if (!rangesFor.has(range.targetId)) rangesFor.set(range.targetId, []);
-    rangesFor.get(range.targetId).push(range);
-  }
+  const rangesFor = new Map(
+    Object.entries(groupBy(ranges, (it) => it.targetId)),
+  );
   const isNamed = ({ roomId, listings = [{ id: roomId }] }) =>
     listings.some(({ id }) => rangesFor.has(id));
 

@@ -1,7 +1,7 @@
 // Reads all that is known of the bookings and links that some news is about.
+import { v7 as newId } from "uuid";
 import { hourIn } from "../../../../rules/dates.js";
 import { readWhereIn } from "../../../db/batches.js";
-import { newId } from "../../../db/ids.js";
 import { reservationFromRow } from "../../../reservations/stored.js";
 import { withArrivals } from "../receive.js";
 import { bookingFromRow, inputFromRow, questionFromRow } from "../tables.js";

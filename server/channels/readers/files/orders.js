@@ -8,6 +8,7 @@ import { textOf } from "./records.js";
 // An option's row often leaves out what the order's first row says.
 const INHERITED = ["status", "roomCode", "checkIn", "checkOut", "guestName"];
 
+// In the file's order. A library's grouping is an object, which would sort booking numbers.
 function groupBy(items, keyOf) {
   const groups = new Map();
   for (const item of items) {

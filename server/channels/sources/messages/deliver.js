@@ -1,4 +1,5 @@
 // Hands messages that were read to intake, each under its channel.
+import { groupBy } from "es-toolkit";
 import { setTimeout as sleep } from "node:timers/promises";
 import { catalogueEntry, OTHER } from "../../catalogue/index.js";
 import {
@@ -102,16 +103,15 @@ async function noteWayIn({ trx, now }, channel, trust) {
  * and in `results` intake's result for each message.
  */
 export async function deliver(app, propertyId, messages) {
-  const groups = new Map();
-  for (const message of messages) {
-    const key = `${message.channel?.id ?? message.channelCode} ${message.trust}`;
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(message);
-  }
+  const groups = groupBy(
+    messages,
+    ({ channel, channelCode, trust }) =>
+      `${channel?.id ?? channelCode} ${trust}`,
+  );
 
   const counts = emptyOutcome();
   const results = new Map();
-  for (const group of groups.values()) {
+  for (const group of Object.values(groups)) {
     const [{ channel, channelCode, trust }] = group;
     const reports = group.map(reportOf);
     if (channel) await pollFirst(app, channel, reports);
