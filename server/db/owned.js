@@ -11,3 +11,14 @@ export async function findOwned(db, table, propertyId, id) {
   if (!row || row.archivedAt) throw notFound();
   return row;
 }
+
+/** Whether a create with this id of the client's has been saved before. */
+export async function isIdTaken({ trx, property }, table, id) {
+  const row = await trx
+    .selectFrom(table)
+    .select("propertyId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  if (row && row.propertyId !== property.id) throw notFound();
+  return Boolean(row);
+}

@@ -12,6 +12,10 @@ export class Refusal extends Error {
 
 export const notFound = () => new Refusal(404, "not_found", "Not found");
 
+/** `current` is the record as it is now, for the client to put its edit on. */
+export const changedElsewhere = (current) =>
+  new Refusal(409, "changed_elsewhere", "Changed elsewhere", { current });
+
 export const brokenRule = (code, message, details) =>
   new Refusal(422, code, message, details);
 

@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { id } from "../../rules/fields.js";
 import { LIMITS } from "../../rules/limits.js";
 import { check } from "../../rules/problems.js";
 import { invalidInput } from "./refusal.js";
@@ -18,6 +19,17 @@ export const validatorCompiler =
   };
 
 export const idParams = z.object({ id: z.string().toLowerCase() });
+
+/** A create with the client's own id can be sent again: it then answers 200 with the record that it made. */
+export const withClientId = (schema) =>
+  schema.safeExtend({ id: id.optional() });
+
+export const sendCreated = (reply, { isNew, record }) =>
+  reply.code(isNew ? 201 : 200).send(record);
+
+/** An edit of some of `schema`'s fields. With a `version`, it is refused unless that is still the record's. */
+export const editOf = (schema) =>
+  schema.partial().extend({ version: z.int().min(1).optional() });
 
 export const pageQuery = (defaultLimit) => ({
   cursor: z.string().max(LIMITS.code).optional(),

@@ -16,7 +16,8 @@ import {
   RELEASING_STATUSES,
   statusMoveProblem,
 } from "../../rules/status.js";
-import { brokenRule, Refusal } from "../http/refusal.js";
+import { isIdTaken } from "../db/owned.js";
+import { brokenRule, changedElsewhere } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
 import { readRoom } from "../rooms/stored.js";
@@ -27,7 +28,6 @@ import { requireChosenUnits } from "./unitChoices.js";
 import {
   findReservation,
   insertReservation,
-  isIdTaken,
   numberTaken,
   updateReservation,
 } from "./write.js";
@@ -37,7 +37,7 @@ async function makeDirectStay(app, caller, body) {
   const { despiteDoubt, channelId, externalId, unit, ...input } = body;
   const unitNames = chosenNames(body) ?? [];
   const isNew = await changeProperty(app, propertyId, async (change) => {
-    if (await isIdTaken(change, input.id)) return false;
+    if (await isIdTaken(change, "reservations", input.id)) return false;
     const wanted = { ...DIRECT_DEFAULTS, ...input };
     const fields = {
       ...wanted,
@@ -146,9 +146,7 @@ export async function changeReservation(
         .executeTakeFirst());
     if (applied) return applied.version;
     if (version !== stay.version) {
-      throw new Refusal(409, "changed_elsewhere", "Changed elsewhere", {
-        current: await shownReservation(trx, propertyId, id),
-      });
+      throw changedElsewhere(await shownReservation(trx, propertyId, id));
     }
 
     const saved = await work(change, stay);

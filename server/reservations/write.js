@@ -171,17 +171,6 @@ export const numberTaken = (reservationId) =>
     reservationId,
   });
 
-/** Whether a client's id is a stay of this property already. Another property's is refused. */
-export async function isIdTaken({ trx, property }, id) {
-  const stay = await trx
-    .selectFrom("reservations")
-    .select("propertyId")
-    .where("id", "=", id)
-    .executeTakeFirst();
-  if (stay && stay.propertyId !== property.id) throw notFound();
-  return Boolean(stay);
-}
-
 /**
  * Options, here and for `updateReservation`:
  * `mayOverbook` stores and flags a clash that would otherwise be refused (channels' default);

@@ -5,9 +5,9 @@ import { todayIn } from "../../../rules/dates.js";
 import { chosenNames } from "../../../rules/moves.js";
 import { readWhereIn } from "../../db/batches.js";
 import { newId } from "../../db/ids.js";
-import { findOwned } from "../../db/owned.js";
+import { findOwned, isIdTaken } from "../../db/owned.js";
 import { requireChosenUnits } from "../../reservations/unitChoices.js";
-import { isIdTaken, numberTaken } from "../../reservations/write.js";
+import { numberTaken } from "../../reservations/write.js";
 import { inputOf } from "./receive.js";
 import { markEdits } from "./reconcile/editedRows.js";
 import { fingerprint } from "./report.js";
@@ -90,7 +90,8 @@ export function recordByHand(app, propertyId, actor, booking) {
     const { trx } = change;
     const channel = await findOwned(trx, "channels", propertyId, channelId);
     await findOwned(trx, "rooms", propertyId, roomId);
-    if (await isIdTaken(change, id)) return { channel, stayId: id };
+    if (await isIdTaken(change, "reservations", id))
+      return { channel, stayId: id };
 
     const soldOn =
       channel.code === "other" ? `other:${channelId}` : channel.code;
