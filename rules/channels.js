@@ -131,6 +131,7 @@ export const mappingSchema = z.object({
 });
 
 export const newChannelSchema = channelDetails.extend({
+  id: id.optional(),
   code: channelCode,
   mappings: z.array(mappingSchema).max(LIMITS.mappingsAtOnce).optional(),
 });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { MINUTE_MS, timestamp } from "../../rules/dates.js";
-import { findOwned } from "../db/owned.js";
+import { findOwned, isIdTaken } from "../db/owned.js";
 import { brokenRule, invalidInput } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
@@ -72,16 +72,20 @@ async function saveDetails(change, channel, { bookingFeed, status, ...given }) {
 }
 
 /** The row that this code had before, so that its stays and ids are the same channel's again. */
-async function findEarlier({ trx, property }, { code, displayName }) {
+async function findEarlier(change, { code, displayName }, clientId) {
+  const { trx, property } = change;
+  // A try whose reply was lost has made it.
+  if (clientId && (await isIdTaken(change, "channels", clientId))) {
+    return findOwned(trx, "channels", property.id, clientId);
+  }
   const rows = await trx
     .selectFrom("channels")
     .selectAll()
     .where("propertyId", "=", property.id)
     .where("code", "=", code)
+    .$if(code === OTHER.code, (it) => it.where("displayName", "=", displayName))
     .execute();
-  if (code === OTHER.code) {
-    return rows.find((it) => it.archivedAt && it.displayName === displayName);
-  }
+  if (code === OTHER.code && !clientId) return rows.find((it) => it.archivedAt);
   if (rows[0] && !rows[0].archivedAt) {
     throw brokenRule("channel_connected", "This channel is already connected", {
       field: "code",
@@ -92,13 +96,13 @@ async function findEarlier({ trx, property }, { code, displayName }) {
 }
 
 export async function connectChannel(app, propertyId, given) {
-  const { code, mappings = [], ...details } = given;
+  const { id: clientId, code, mappings = [], ...details } = given;
   const entry = requireCatalogueEntry(code);
   const identity = { code, displayName: details.displayName ?? entry.name };
   const channel = await changeProperty(app, propertyId, async (change) => {
     const { trx, now } = change;
-    const earlier = await findEarlier(change, identity);
-    const id = earlier?.id ?? randomUUID();
+    const earlier = await findEarlier(change, identity, clientId);
+    const id = earlier?.id ?? clientId ?? randomUUID();
     if (earlier) {
       await setChannelColumns(trx, id, {
         archivedAt: null,

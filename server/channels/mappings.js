@@ -117,9 +117,12 @@ async function putMapping(change, channel, { feedUrl, ...details }) {
   const { trx, now: createdAt } = change;
   await findOwned(trx, "channels", propertyId, channelId);
   const { externalRoomCode, roomId } = details;
-  const same = (await withSameCode(trx, channelId, externalRoomCode)).find(
-    (it) => it.roomId === roomId && !(feedUrl && it.feedUrlHash),
+  const ofRoom = (await withSameCode(trx, channelId, externalRoomCode)).filter(
+    (it) => it.roomId === roomId,
   );
+  const same =
+    ofRoom.find((it) => feedUrl && it.feedUrlHash === linkHash(feedUrl)) ??
+    ofRoom.find((it) => !(feedUrl && it.feedUrlHash));
   const id = same?.id ?? randomUUID();
   if (!same) {
     await trx

@@ -1,7 +1,9 @@
+import { useState } from "react";
 import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
 import { useForm } from "../form";
+import { newId } from "../newId";
 import { mayOfferNoLink } from "./links";
 
 const connectSchema = newChannelSchema
@@ -26,11 +28,12 @@ function mappingsOf(way, typed, rooms) {
 /** Connects a channel and maps its rooms. `way` is "calendar", "message" or "feed". */
 export function useConnectForm({ entry, rooms, onConnected }) {
   const { saveChannel } = useChannelWrites();
+  const [id] = useState(newId);
 
   async function connect({ mappings: byRoom, ...details }) {
     const mappings = Object.values(byRoom);
     try {
-      return await saveChannel(null, { ...details, mappings });
+      return await saveChannel(null, { ...details, id, mappings });
     } catch (error) {
       // The server names a mapping by its place in the list, and the form by its room.
       if (error.details?.field) {
