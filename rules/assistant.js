@@ -29,3 +29,10 @@ export const questionSchema = z.object({
   preset: z.enum(PRESETS).nullish(),
   language: language.optional(),
 });
+
+/** A suggested discount without the nights that have passed; null if all have. */
+export function fromToday(discount, today) {
+  if (discount.kind !== "period" || discount.startDate >= today)
+    return discount;
+  return discount.endDate >= today ? { ...discount, startDate: today } : null;
+}

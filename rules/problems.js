@@ -20,6 +20,7 @@ export const PROBLEMS = {
   date_out_of_range: "Enter a date between the years 2000 and 2099",
   not_after_start: "The end date must be after the start date",
   before_start: "The end date must not be before the start date",
+  in_the_past: "These dates have passed",
   too_many_nights: "Choose at most {{limit}} nights",
   too_many_decimals: "Use at most {{limit}} decimal places",
   repeated_name: "Give each name only once",

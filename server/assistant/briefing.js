@@ -48,6 +48,6 @@ export const briefingFor = (figures, language) =>
 Reply with one JSON object: {"answer": "...", "suggestedDiscount": null}
 To suggest a discount, give this in place of null:
 {"name": "...", "kind": "period" or "permanent", "startDate": "YYYY-MM-DD", "endDate": "YYYY-MM-DD", "valueType": "percent" or "fixed", "value": number, "minNights": number or null, "weekdays": [0 to 6, where 0 is Sunday] or null, "daysBeforeMin": number or null}
-A percent is a whole number from 1 to ${DISCOUNT_LIMITS.percent}. A fixed value is taken off once for a stay, and is at most lowestBasePrice. A period's dates are its first and last night, and are not in the past.
+A percent is a whole number from 1 to ${DISCOUNT_LIMITS.percent}. A fixed value is taken off once for a stay, and is at most lowestBasePrice. A period's dates are its first and last night, and neither is before today. In the question, [guest], [phone] and [address] stand for details that were taken out.
 
 Figures: ${JSON.stringify(totalsOf(figures, language))}`;

@@ -1,33 +1,31 @@
-import { sql } from "kysely";
+import { catalogueEntry } from "../channels/catalogue/index.js";
+import { withoutNames } from "./guestNames.js";
 
 const DATE_OR_PHONE = /(\d{4}-\d\d-\d\d(?!\d))|\+?\d(?:[ ().-]{0,2}\d){8,}/g;
+const MAIL_ADDRESS = /[\w.+-]+@[\w-]+(?:\.[\w-]+)+/g;
 
-function namePattern(guestName) {
-  const literal = guestName.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&");
-  // "Al" is not in "total". A Korean name runs straight into its particle, so only Latin letters bound it.
-  return new RegExp(`(?<![a-z])${literal}(?![a-z])`, "giu");
-}
-
-/** The owner's question without phone numbers and the names of the property's guests. */
+/** The owner's question without phone numbers, mail addresses and the names of the property's guests. */
 export async function withoutGuestDetails(db, propertyId, question) {
-  const guests = await db
-    .selectFrom("reservations")
-    .select("guestName")
-    .distinct()
-    .where("propertyId", "=", propertyId)
-    .where(
-      sql`lower(${question})`,
-      "like",
-      sql`'%' || lower("guestName") || '%'`,
-    )
-    .execute();
-  return guests
-    .map(({ guestName }) => guestName)
-    .filter((guestName) => guestName.length > 1)
-    .sort((a, b) => b.length - a.length)
-    .reduce(
-      (text, name) => text.replace(namePattern(name), "[guest]"),
-      question,
-    )
-    .replace(DATE_OR_PHONE, (_, date) => date ?? "[phone]");
+  const distinct = (table, columns) =>
+    db
+      .selectFrom(table)
+      .select(columns)
+      .distinct()
+      .where("propertyId", "=", propertyId)
+      .execute();
+  const guests = await distinct("reservations", "guestName");
+  const rooms = await distinct("rooms", "name");
+  const channels = await distinct("channels", ["code", "displayName"]);
+  const ownNames = [
+    ...rooms.map(({ name }) => name),
+    ...channels.flatMap((it) => [
+      it.displayName,
+      catalogueEntry(it.code)?.nameKo,
+    ]),
+  ];
+  return withoutNames(
+    question.replace(MAIL_ADDRESS, "[address]"),
+    guests.map(({ guestName }) => guestName).filter(Boolean),
+    ownNames.filter(Boolean),
+  ).replace(DATE_OR_PHONE, (_, date) => date ?? "[phone]");
 }

@@ -38,32 +38,40 @@ function refusalFor(error) {
     : modelFailed(error.code ?? error.name);
 }
 
-/** The text that the model answers to `messages`. */
-export async function askModel(settings, messages) {
+/** The text that the model answers to `messages`. `format` is the `response_format` to ask for. */
+export async function askModel(settings, messages, format) {
   const { assistantUrl, assistantModel, assistantKey } = settings;
   const dispatcher = new Agent({
     maxResponseSize: ASSISTANT_LIMITS.answerBytes,
   });
-  try {
-    const { statusCode, body } = await request(
-      `${assistantUrl}/chat/completions`,
-      {
-        dispatcher,
-        method: "POST",
-        signal: AbortSignal.timeout(TIME_LIMIT_MS),
-        headers: {
-          "content-type": "application/json",
-          ...(assistantKey && { authorization: `Bearer ${assistantKey}` }),
-        },
-        body: JSON.stringify({ model: assistantModel, messages }),
+  const signal = AbortSignal.timeout(TIME_LIMIT_MS);
+  const post = (more) =>
+    request(`${assistantUrl}/chat/completions`, {
+      dispatcher,
+      method: "POST",
+      signal,
+      headers: {
+        "content-type": "application/json",
+        ...(assistantKey && { authorization: `Bearer ${assistantKey}` }),
       },
-    );
+      body: JSON.stringify({ model: assistantModel, messages, ...more }),
+    });
+  try {
+    let response = await post({ response_format: format });
+    // Some endpoints refuse a schema. The briefing describes the form too.
+    if ([400, 422].includes(response.statusCode)) {
+      await response.body.dump();
+      response = await post();
+    }
+    const { statusCode, body } = response;
     if (statusCode !== 200) {
       await body.dump();
       throw modelFailed(`HTTP ${statusCode}`);
     }
-    const content = (await body.json())?.choices?.[0]?.message?.content;
-    if (typeof content !== "string") throw unreadableAnswer();
+    const choice = (await body.json())?.choices?.[0];
+    const content = choice?.message?.content;
+    const isCutOff = choice?.finish_reason === "length";
+    if (typeof content !== "string" || isCutOff) throw unreadableAnswer();
     return content;
   } catch (error) {
     throw refusalFor(error);

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { findOwned, isIdTaken } from "../db/owned.js";
 import { pageOf } from "../http/schemas.js";
 
 const requestFromRow = ({ position, suggestedDiscount, ...request }) => ({
@@ -8,18 +9,30 @@ const requestFromRow = ({ position, suggestedDiscount, ...request }) => ({
   }),
 });
 
-export async function saveRequest(change, prompt, reply) {
-  const { answer, suggestedDiscount } = reply;
+/** A question that is sent again with its `id` is kept once, with its first answer. */
+export async function saveRequest(
+  change,
+  { id = randomUUID(), prompt },
+  reply,
+) {
+  const { trx, property } = change;
+  if (await isIdTaken(change, "assistantRequests", id)) {
+    return requestFromRow(
+      await findOwned(trx, "assistantRequests", property.id, id),
+    );
+  }
+  const { answer, suggestedDiscount, sentPrompt = null } = reply;
   const row = {
-    id: randomUUID(),
-    propertyId: change.property.id,
+    id,
+    propertyId: property.id,
     position: change.nextPosition(),
     prompt,
+    sentPrompt,
     answer,
     suggestedDiscount: JSON.stringify(suggestedDiscount) ?? null,
     createdAt: change.now,
   };
-  await change.trx.insertInto("assistantRequests").values(row).execute();
+  await trx.insertInto("assistantRequests").values(row).execute();
   return requestFromRow(row);
 }
 

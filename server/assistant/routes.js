@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { questionSchema } from "../../rules/assistant.js";
-import { pageQuery } from "../http/schemas.js";
+import { pageQuery, withClientId } from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
 import { answerQuestion } from "./answer.js";
 import { listRequests, saveRequest } from "./requests.js";
@@ -16,11 +16,11 @@ export default async function assistantRoutes(app) {
 
   app.post(
     "/assistant",
-    { schema: { body: questionSchema } },
+    { schema: { body: withClientId(questionSchema) } },
     async ({ caller, body }) => {
       const reply = await answerQuestion(app, caller.property, body);
       return changeProperty(app, caller.propertyId, (change) =>
-        saveRequest(change, body.prompt, reply),
+        saveRequest(change, body, reply),
       );
     },
   );

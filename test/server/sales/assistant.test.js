@@ -190,3 +190,103 @@ test("a model that misbehaves gives a clear error, and nothing is saved", async 
   assert.deepEqual((await desk.get("/assistant")).items, []);
   assert.deepEqual((await desk.get("/discounts")).items, []);
 });
+
+test("a given name does not reach the model, and the answer says what did", async (t) => {
+  const { model, ask } = await deskWithModel(t);
+  model.says({ answer: "Fine." });
+  const { sentPrompt } = await ask({
+    prompt: "민수 씨(m.s@example.com) 덕에 매출이 올랐어?",
+  });
+  assert.equal(sentPrompt, "[guest] 씨([address]) 덕에 매출이 올랐어?");
+  assert.equal(model.requests[0].body.messages[1].content, sentPrompt);
+  assert.equal((await ask({ prompt: "How was June?" })).sentPrompt, null);
+});
+
+test("a suggestion starts today at the earliest, and one that is over is refused", async (t) => {
+  const { desk, model, ask } = await deskWithModel(t);
+  const suggests = (startDate, endDate) =>
+    model.says({
+      answer: "Do it.",
+      suggestedDiscount: { ...SUGGESTION, startDate, endDate },
+    });
+  suggests("2027-07-01", "2027-07-07");
+  assert.equal((await ask(DISCOUNT)).suggestedDiscount.startDate, "2027-07-07");
+  suggests("2027-07-01", "2027-07-06");
+  const { body } = await desk.send("POST", "/assistant", DISCOUNT);
+  assert.deepEqual(
+    [body.code, body.suggested.problem],
+    ["assistant_bad_discount", "in_the_past"],
+  );
+});
+
+test("JSON is asked for by its schema, and without one where the endpoint refuses that", async (t) => {
+  const { model, ask } = await deskWithModel(t);
+  model.says({ answer: "Fine.", suggestedDiscount: null });
+  const answering = model.respond;
+  model.respond = (response) =>
+    model.requests.at(-1).body.response_format
+      ? response.writeHead(400).end()
+      : answering(response);
+  assert.equal((await ask(WEEK)).answer, "Fine.");
+  const { type, json_schema: asked } = model.requests[0].body.response_format;
+  assert.deepEqual(
+    [type, asked.schema.required],
+    ["json_schema", ["answer", "suggestedDiscount"]],
+  );
+});
+
+test("thinking, fences and empty JSON give the answer or an error, never raw text", async (t) => {
+  const { desk, model } = await deskWithModel(t);
+  async function outcome() {
+    const { body } = await desk.send("POST", "/assistant", WEEK);
+    return body.code ?? body.answer;
+  }
+  const json = '{"answer": "Fine."}';
+  for (const content of [
+    `<think>Say {"answer": "Bad."}?</think>${json}`,
+    `Hm, {so}.</think>\n${json}`,
+    `${json}<think>Or`,
+    "<THINKING>Hm.</THINKING> Fine.",
+    `Here, as {asked}:\n\`\`\`json\n${json}\n\`\`\``,
+    { answer: "<think>Hm.</think>Fine." },
+    { answer: "Fine.", suggestedDiscount: {} },
+  ]) {
+    model.says(content);
+    assert.equal(await outcome(), "Fine.", JSON.stringify(content));
+  }
+  for (const content of [
+    ...[
+      "{}",
+      "[]",
+      "null",
+      '["Fine."]',
+      "```\nFine.\n```",
+      "<|channel|>analysis",
+    ],
+    ...[
+      "<think>The owner wants",
+      `<think>Perhaps ${json}`,
+      "<think>Hm.</think>",
+    ],
+    ...[
+      { answer: "" },
+      { answer: "{}" },
+      { answer: "<think>Hm" },
+      { reply: "Fine." },
+    ],
+  ]) {
+    model.says(content);
+    assert.equal(
+      await outcome(),
+      "assistant_unreadable",
+      JSON.stringify(content),
+    );
+  }
+  const cutOff = {
+    message: { content: "The owner wants" },
+    finish_reason: "length",
+  };
+  model.respond = (response) =>
+    response.end(JSON.stringify({ choices: [cutOff] }));
+  assert.equal(await outcome(), "assistant_unreadable");
+});
