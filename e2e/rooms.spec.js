@@ -37,8 +37,44 @@ test("a room is edited and closed, and is not deleted while it has a guest", asy
   await expect(card).not.toContainText("Boiler");
 
   await button(card, "Delete Ocean A").click();
-  await button(page, "Delete").click();
   await expect(page.getByRole("alert")).toContainText(
     "This room has future reservations",
   );
+});
+
+test("deleting a room waits for its guest's check-out, and names what goes with it", async ({
+  page,
+  owner,
+  open,
+}) => {
+  const today = todayIn(owner.property.timeZone);
+  const room = await owner.addRoom();
+  const roomId = room.id;
+  await owner.post("/channels", {
+    code: "naver",
+    mappings: [{ externalRoomCode: "SEA", roomId }],
+  });
+  await owner.post("/discounts", {
+    name: "Sea sale",
+    kind: "permanent",
+    valueType: "percent",
+    value: 10,
+    roomIds: [roomId],
+  });
+  const stay = await owner.edit(
+    await owner.book(room, addDays(today, -1), today),
+    { status: "checked_in" },
+  );
+  await open("rooms");
+  await button(page, "Delete Ocean A").click();
+  await expect(page.getByRole("alert")).toContainText("still checked in");
+
+  await owner.edit(stay, { status: "checked_out" });
+  await button(page, "Delete Ocean A").click();
+  await expect(page.getByRole("dialog").getByRole("listitem")).toContainText([
+    "the mapping of “SEA” is removed",
+    "“Sea sale” has no other room",
+  ]);
+  await button(page, "Delete").click();
+  await expect(page.getByText("No rooms yet")).toBeVisible();
 });

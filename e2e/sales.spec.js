@@ -187,3 +187,39 @@ test("a suggested discount opens as an inactive draft; a bad one is refused and 
   await context.setOffline(true);
   await expect(suggest).toBeDisabled();
 });
+
+test("the assistant shows what it sent, and leaving its draft asks first", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  const today = todayIn(owner.property.timeZone);
+  await owner.book(await owner.addRoom(), today, addDays(today, 1), {
+    guestName: "Emily Carter",
+  });
+  const model = await startStandInModel(server);
+  server.app.settings.assistantUrl = model.url;
+  const suggestedDiscount = {
+    name: "Sale",
+    kind: "permanent",
+    valueType: "percent",
+    value: 5,
+  };
+  model.says({ answer: "A little.", suggestedDiscount });
+  await open("assistant");
+  await box(page, "Your question").fill("A discount for Emily?");
+  await button(page, "Ask").click();
+  await expect(
+    words(page, "Sent to the AI model as: A discount for [guest]?"),
+  ).toBeVisible();
+
+  await button(page, "Save as draft").click();
+  await button(page, "Back").click();
+  await button(page, "Keep editing").click();
+  await expect(box(page, "Value")).toHaveValue("5");
+  await button(page, "Back").click();
+  await button(page, "Discard").click();
+  await expect(box(page, "Value")).toBeHidden();
+  expect((await owner.get("/discounts")).items).toEqual([]);
+});

@@ -1,7 +1,9 @@
 // A stay keeps the amount that it was saved with, so nothing here touches a reservation.
 import { randomUUID } from "node:crypto";
+import { isEqual } from "es-toolkit";
 import { DISCOUNT_DEFAULTS, discountSchema } from "../../rules/discounts.js";
-import { findOwned } from "../db/owned.js";
+import { findOwned, isIdTaken } from "../db/owned.js";
+import { changedElsewhere } from "../http/refusal.js";
 import { checked } from "../http/schemas.js";
 import { listRooms } from "../rooms/rooms.js";
 import { discountFromRow, rowFromDiscount } from "./stored.js";
@@ -24,9 +26,16 @@ async function checkedEdit({ trx, property }, before, edits) {
 const findDiscount = async ({ trx, property }, id) =>
   discountFromRow(await findOwned(trx, "discounts", property.id, id));
 
-export async function createDiscount(change, details) {
+export async function createDiscount(
+  change,
+  { id = randomUUID(), ...details },
+) {
+  if (await isIdTaken(change, "discounts", id)) {
+    return { isNew: false, record: await findDiscount(change, id) };
+  }
   const discount = {
-    id: randomUUID(),
+    id,
+    version: 1,
     propertyId: change.property.id,
     ...(await checkedEdit(change, DISCOUNT_DEFAULTS, details)),
     createdAt: change.now,
@@ -36,19 +45,21 @@ export async function createDiscount(change, details) {
     .values(rowFromDiscount(discount))
     .execute();
   change.touch("discounts");
-  return discount;
+  return { isNew: true, record: discount };
 }
 
-export async function updateDiscount(change, id, edits) {
+export async function updateDiscount(change, id, { version, ...edits }) {
   const before = await findDiscount(change, id);
-  const details = await checkedEdit(change, before, edits);
+  if (version && version !== before.version) throw changedElsewhere(before);
+  const after = { ...before, ...(await checkedEdit(change, before, edits)) };
+  if (!isEqual(after, before)) after.version += 1;
   await change.trx
     .updateTable("discounts")
-    .set(rowFromDiscount(details))
+    .set(rowFromDiscount(after))
     .where("id", "=", id)
     .execute();
   change.touch("discounts");
-  return { ...before, ...details };
+  return after;
 }
 
 export async function deleteDiscount(change, id) {

@@ -1,5 +1,11 @@
 import { discountFields } from "../../rules/discounts.js";
-import { idParams, wholeList } from "../http/schemas.js";
+import {
+  editOf,
+  idParams,
+  sendCreated,
+  wholeList,
+  withClientId,
+} from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
 import { createDiscount, deleteDiscount, updateDiscount } from "./discounts.js";
 import { listDiscounts } from "./stored.js";
@@ -11,18 +17,19 @@ export default async function discountRoutes(app) {
 
   app.post(
     "/discounts",
-    { schema: { body: discountFields } },
-    ({ caller, body }, reply) => {
-      reply.code(201);
-      return changeProperty(app, caller.propertyId, (change) =>
-        createDiscount(change, body),
-      );
-    },
+    { schema: { body: withClientId(discountFields) } },
+    async ({ caller, body }, reply) =>
+      sendCreated(
+        reply,
+        await changeProperty(app, caller.propertyId, (change) =>
+          createDiscount(change, body),
+        ),
+      ),
   );
 
   app.patch(
     "/discounts/:id",
-    { schema: { params: idParams, body: discountFields.partial() } },
+    { schema: { params: idParams, body: editOf(discountFields) } },
     ({ caller, params, body }) =>
       changeProperty(app, caller.propertyId, (change) =>
         updateDiscount(change, params.id, body),

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { findOwned } from "../db/owned.js";
+import { findOwned, isIdTaken } from "../db/owned.js";
 import { closuresQuery } from "../reservations/holds.js";
 import { requireFreeNights } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/review.js";
@@ -15,12 +15,11 @@ export const listClosures = (db, propertyId, { from, to }) =>
     .orderBy("from")
     .execute();
 
-export async function closeNights(change, details) {
+async function insertClosure(change, details) {
   const { trx, property } = change;
   const room = await findRoom(trx, property.id, details.roomId);
   const { unit = null } = details;
   const row = {
-    id: randomUUID(),
     ...details,
     unit,
     units: unit ? 1 : details.units,
@@ -42,10 +41,26 @@ export async function closeNights(change, details) {
   return closure;
 }
 
+export async function closeNights(change, { id = randomUUID(), ...details }) {
+  const isNew = !(await isIdTaken(change, "closures", id));
+  const record = isNew
+    ? await insertClosure(change, { id, ...details })
+    : await closuresQuery(change.trx)
+        .where("closures.id", "=", id)
+        .executeTakeFirst();
+  return { isNew, record };
+}
+
 export async function reopenNights(change, id) {
   const { trx, property } = change;
   const closure = await findOwned(trx, "closures", property.id, id);
   await trx.deleteFrom("closures").where("id", "=", id).execute();
   nightsChanged(change, closure);
   change.touch("closures");
+}
+
+/** In one change, so that no night is on sale in between, and a refusal keeps the old closure. */
+export async function replaceClosure(change, id, details) {
+  await reopenNights(change, id);
+  return insertClosure(change, { id, ...details });
 }

@@ -3,13 +3,14 @@ import { isEqual, uniq } from "es-toolkit";
 import { LIMITS } from "../../rules/limits.js";
 import { ROOM_DEFAULTS, roomNameKey } from "../../rules/rooms.js";
 import { listToColumn } from "../db/lists.js";
-import { brokenRule } from "../http/refusal.js";
+import { isIdTaken } from "../db/owned.js";
+import { brokenRule, changedElsewhere } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { comingOccupancyOf, obstaclesTo } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/review.js";
 import { findRoom, roomFromRow, roomsQuery, sharingRoomsOf } from "./stored.js";
 import { renameUnits, withUnitCount } from "./unitNames.js";
-import { requireIncludable, takeOutOfWholeHouses } from "./wholeHouses.js";
+import { requireIncludable } from "./wholeHouses.js";
 
 const BLANK_ROOM = {
   ...ROOM_DEFAULTS,
@@ -61,9 +62,15 @@ const rowOf = (room) => ({
   seasons: listToColumn(room.seasons),
 });
 
-export function createRoom(app, propertyId, details) {
+export function createRoom(app, propertyId, { id = randomUUID(), ...details }) {
   return changeProperty(app, propertyId, async (change) => {
-    const blank = { id: randomUUID(), propertyId, ...BLANK_ROOM };
+    if (await isIdTaken(change, "rooms", id)) {
+      return {
+        isNew: false,
+        record: await findRoom(change.trx, propertyId, id),
+      };
+    }
+    const blank = { id, propertyId, version: 1, ...BLANK_ROOM };
     const room = await checkedRoom(change, blank, details);
     await change.trx
       .insertInto("rooms")
@@ -74,7 +81,7 @@ export function createRoom(app, propertyId, details) {
       })
       .execute();
     change.touch("rooms");
-    return room;
+    return { isNew: true, record: room };
   });
 }
 
@@ -91,18 +98,20 @@ async function requireStaysToFit({ trx, today }, room) {
   }
 }
 
-function reviewComingNights(change, roomIds) {
+export function reviewComingNights(change, roomIds) {
   for (const roomId of roomIds) {
     nightsChanged(change, { roomId, from: change.today, to: LIMITS.lastDate });
   }
 }
 
-export function updateRoom(app, propertyId, id, details) {
+export function updateRoom(app, propertyId, id, { version, ...details }) {
   return changeProperty(app, propertyId, async (change) => {
     const { trx } = change;
     const before = await findRoom(trx, propertyId, id);
+    if (version && version !== before.version) throw changedElsewhere(before);
     const wasSharing = await sharingRoomsOf(trx, before);
     const room = await checkedRoom(change, before, details);
+    if (!isEqual(room, before)) room.version += 1;
     await trx
       .updateTable("rooms")
       .set(rowOf(room))
@@ -116,37 +125,5 @@ export function updateRoom(app, propertyId, id, details) {
     if (isReshaped) reviewComingNights(change, [id, ...wasSharing]);
     change.touch("rooms");
     return room;
-  });
-}
-
-/** The room is archived, so that its past stays and their settlement remain. */
-export function removeRoom(app, propertyId, id) {
-  return changeProperty(app, propertyId, async (change) => {
-    const { trx } = change;
-    const room = await findRoom(trx, propertyId, id);
-    const { stays } = await comingOccupancyOf(trx, room, change.today);
-    const own = stays.filter(({ isShared }) => !isShared);
-    const count = uniq(own.map((stay) => stay.id)).length;
-    if (count > 0) {
-      throw brokenRule(
-        "room_has_reservations",
-        "This room has future reservations. Move or cancel them first",
-        { count },
-      );
-    }
-    reviewComingNights(change, await sharingRoomsOf(trx, room));
-    await takeOutOfWholeHouses(change, room);
-    for (const forgetRoom of app.onRoomRemoved) await forgetRoom(change, id);
-    await trx
-      .deleteFrom("closures")
-      .where("roomId", "=", id)
-      .where("to", ">", change.today)
-      .execute();
-    await trx
-      .updateTable("rooms")
-      .set({ archivedAt: change.now })
-      .where("id", "=", id)
-      .execute();
-    change.touch("rooms");
   });
 }

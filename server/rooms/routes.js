@@ -1,11 +1,24 @@
 import { z } from "zod";
+import { todayIn } from "../../rules/dates.js";
 import { date } from "../../rules/fields.js";
 import { closureSchema, roomSchema } from "../../rules/rooms.js";
 import { FOR_STAFF } from "../accounts/access.js";
-import { idParams, wholeList } from "../http/schemas.js";
+import {
+  editOf,
+  idParams,
+  sendCreated,
+  wholeList,
+  withClientId,
+} from "../http/schemas.js";
 import { changeProperty } from "../properties/change.js";
-import { closeNights, listClosures, reopenNights } from "./closures.js";
-import { createRoom, listRooms, removeRoom, updateRoom } from "./rooms.js";
+import {
+  closeNights,
+  listClosures,
+  reopenNights,
+  replaceClosure,
+} from "./closures.js";
+import { previewRemoval, removeRoom } from "./removal.js";
+import { createRoom, listRooms, updateRoom } from "./rooms.js";
 
 const closureQuery = z.object({ from: date.optional(), to: date.optional() });
 
@@ -16,18 +29,28 @@ export default async function roomRoutes(app) {
 
   app.post(
     "/rooms",
-    { schema: { body: roomSchema } },
-    ({ caller, body }, reply) => {
-      reply.code(201);
-      return createRoom(app, caller.propertyId, body);
-    },
+    { schema: { body: withClientId(roomSchema) } },
+    async ({ caller, body }, reply) =>
+      sendCreated(reply, await createRoom(app, caller.propertyId, body)),
   );
 
   app.patch(
     "/rooms/:id",
-    { schema: { params: idParams, body: roomSchema.partial() } },
+    { schema: { params: idParams, body: editOf(roomSchema) } },
     ({ caller, params, body }) =>
       updateRoom(app, caller.propertyId, params.id, body),
+  );
+
+  app.get(
+    "/rooms/:id/removal",
+    { schema: { params: idParams } },
+    ({ caller: { property }, params }) =>
+      previewRemoval(
+        app.db,
+        property.id,
+        params.id,
+        todayIn(property.timeZone),
+      ),
   );
 
   app.delete(
@@ -48,13 +71,23 @@ export default async function roomRoutes(app) {
 
   app.post(
     "/closures",
-    { schema: { body: closureSchema } },
-    ({ caller, body }, reply) => {
-      reply.code(201);
-      return changeProperty(app, caller.propertyId, (change) =>
-        closeNights(change, body),
-      );
-    },
+    { schema: { body: withClientId(closureSchema) } },
+    async ({ caller, body }, reply) =>
+      sendCreated(
+        reply,
+        await changeProperty(app, caller.propertyId, (change) =>
+          closeNights(change, body),
+        ),
+      ),
+  );
+
+  app.put(
+    "/closures/:id",
+    { schema: { params: idParams, body: closureSchema } },
+    ({ caller, params, body }) =>
+      changeProperty(app, caller.propertyId, (change) =>
+        replaceClosure(change, params.id, body),
+      ),
   );
 
   app.delete(

@@ -9,7 +9,7 @@ export const roomsQuery = (db) =>
     .selectFrom("rooms")
     .select(["id", "propertyId", "name", "units", "basePrice", "maxGuests"])
     .select(["fridayPrice", "saturdayPrice", "baseGuests", "extraGuestPrice"])
-    .select(["includes", "unitNames", "seasons"]);
+    .select(["includes", "unitNames", "seasons", "version"]);
 
 export const roomFromRow = (row) => ({
   ...row,

@@ -43,7 +43,10 @@ export async function takeOutOfWholeHouses({ trx, property }, room) {
     );
     await trx
       .updateTable("rooms")
-      .set({ includes: listToColumn(uniq(left)) })
+      .set((row) => ({
+        includes: listToColumn(uniq(left)),
+        version: row("version", "+", 1),
+      }))
       .where("id", "=", id)
       .execute();
   }

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import Bullets from "./Bullets";
 import Button from "./Button";
 import DialogFrame from "./DialogFrame";
 import Explained from "./inbox/Explained";
@@ -44,6 +45,7 @@ export default function Question({
       }
     >
       {Boolean(message) && <Text>{message}</Text>}
+      {question.lines?.length > 0 && <Bullets lines={question.lines} />}
       {children?.(isEarly)}
       {choices?.map(({ value, means, ...button }) => (
         <Explained key={button.label} means={means}>

@@ -1,3 +1,4 @@
+import { isEqual, pick } from "es-toolkit";
 import {
   useCallback,
   useEffect,
@@ -53,6 +54,8 @@ const firstMessage = (errors) =>
 /**
  * react-hook-form, checked by the schema that the server uses.
  * `onSubmit` gets the parsed values and throws to fail; `onSaved` may then navigate.
+ * With `changesOnly` it gets just the fields that the person changed, so that what others have saved meanwhile stands.
+ * A form that `startsUnsaved` asks before it is left, even untouched.
  */
 export function useForm({
   schema,
@@ -61,6 +64,8 @@ export function useForm({
   onSubmit,
   onSaved,
   guard = true,
+  changesOnly = false,
+  startsUnsaved = false,
 }) {
   const form = useHookForm({
     defaultValues,
@@ -74,10 +79,13 @@ export function useForm({
   const [saved, setSaved] = useState(null);
   const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
+  const [opened] = useState(defaultValues);
+  const changed = useRef(new Set());
   const { isDirty, isSubmitting, submitCount } = form.formState;
   const { setFocus } = form;
 
-  useLeaveGuard(guard && isDirty);
+  const hasUnsaved = isDirty || (startsUnsaved && !saved);
+  useLeaveGuard(guard && hasUnsaved);
 
   useEffect(() => {
     if (submitCount > 0) showFirstError(shownErrors, setFocus);
@@ -89,9 +97,22 @@ export function useForm({
     if (saved) finish(saved.result);
   }, [saved]);
 
+  // A field that a try has changed is sent from then on: that try may have been saved without an answer.
+  function changesIn(values) {
+    const before = toInput(opened);
+    const typed = toInput(form.getValues());
+    for (const field of Object.keys(values)) {
+      if (!isEqual(typed[field], before[field])) changed.current.add(field);
+    }
+    return pick(values, [...changed.current]);
+  }
+
   async function send(values, choice) {
     try {
-      const result = await onSubmit(values, choice);
+      const result = await onSubmit(
+        changesOnly ? changesIn(values) : values,
+        choice,
+      );
       form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
@@ -132,6 +153,6 @@ export function useForm({
     forgetFailure,
     shownFields,
     shownErrors,
-    confirmClose: async () => !isDirty || confirmDiscard(),
+    confirmClose: async () => !hasUnsaved || confirmDiscard(),
   };
 }

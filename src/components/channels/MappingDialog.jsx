@@ -30,6 +30,7 @@ export default function MappingDialog({
     defaultValues: { externalRoomCode, roomId, feedUrl },
     toInput: (values) =>
       values.roomId ? values : { ...values, feedUrl: null },
+    changesOnly: Boolean(id),
     onSubmit: (details) => saveMapping(channel.id, id, details),
     onSaved: onClose,
   });

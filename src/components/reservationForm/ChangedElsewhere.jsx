@@ -1,14 +1,12 @@
-import { View } from "react-native";
 import { holdsNights } from "../../../rules/availability.js";
 import { changeSentences } from "../../lib/desk/history";
+import { hasPart } from "../../lib/desk/mergeEdit";
 import { partLabel, partText } from "../../lib/desk/partWords";
-import { useShownError } from "../../lib/shownErrors";
-import styles from "../../styles/reservationForm/ChangedElsewhere.styles";
+import { legsLabel } from "../../lib/desk/stayWords";
 import Banner from "../Banner";
 import Bullets from "../Bullets";
-import Card from "../Card";
-import Text from "../Text";
 import ClashChoice from "./ClashChoice";
+import ElsewhereCard from "./ElsewhereCard";
 
 /** What `mergeEdit` found: each change made elsewhere, and a choice wherever it meets the operator's own. */
 export default function ChangedElsewhere({
@@ -19,22 +17,10 @@ export default function ChangedElsewhere({
   words,
 }) {
   const { t } = words;
-  const isNews = form.failure?.code === "changed_elsewhere";
-  const heading = useShownError(form, isNews);
   const sentences = changeSentences(changes, words);
 
   return (
-    <Card tone="warning" style={styles.card}>
-      <View ref={heading} role="alert" style={styles.lines}>
-        <Text variant="heading" tone="warning">
-          {t("errors.changed_elsewhere")}
-        </Text>
-        <Text>
-          {clashes.length > 0
-            ? t("desk.elsewhere.pick", { count: clashes.length })
-            : t("desk.elsewhere.bothKept")}
-        </Text>
-      </View>
+    <ElsewhereCard form={form} clashCount={clashes.length}>
       {sentences.length > 0 && (
         <Bullets
           muted
@@ -55,13 +41,22 @@ export default function ChangedElsewhere({
           })}
         />
       ))}
-      {clashes.map((clash) => (
+      {clashes.map(({ part, sides }) => (
         <ClashChoice
-          key={clash.part}
-          {...{ form, clash, editing, words }}
-          onPick={takeValues}
+          key={part}
+          form={form}
+          part={part}
+          label={partLabel(part, words)}
+          sides={Object.keys(sides)}
+          textOf={(side) =>
+            part === "place" && side === "theirs"
+              ? legsLabel(editing, words)
+              : partText(part, sides[side], words)
+          }
+          hasSide={(values, side) => hasPart(values, part, sides[side])}
+          onPick={(side) => takeValues(sides[side])}
         />
       ))}
-    </Card>
+    </ElsewhereCard>
   );
 }

@@ -1,8 +1,6 @@
 import { useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { hasPart } from "../../lib/desk/mergeEdit";
-import { partLabel, partText } from "../../lib/desk/partWords";
-import { legsLabel } from "../../lib/desk/stayWords";
 import styles from "../../styles/reservationForm/ClashChoice.styles";
 import { colors } from "../../styles/theme";
 import Field from "../fields/Field";
@@ -12,14 +10,21 @@ import Text from "../Text";
 import Touchable from "../Touchable";
 
 /** One thing that both changed. Nothing is picked at first, so that neither side is lost unseen. */
-export default function ClashChoice({ form, clash, editing, onPick, words }) {
-  const { part, sides } = clash;
+export default function ClashChoice({
+  form,
+  part,
+  label,
+  sides,
+  textOf,
+  hasSide,
+  onPick,
+}) {
+  const { t } = useTranslation();
   const values = useWatch({ control: form.control });
-  const label = partLabel(part, words);
 
   function option(side, pick) {
     // The fields below may have been changed by hand since.
-    const isPicked = pick.value === side && hasPart(values, part, sides[side]);
+    const isPicked = pick.value === side && hasSide(values, side);
     const ink = isPicked && styles.pickedText;
     return (
       <Touchable
@@ -27,7 +32,7 @@ export default function ClashChoice({ form, clash, editing, onPick, words }) {
         role="radio"
         selected={isPicked}
         onPress={() => {
-          onPick(sides[side]);
+          onPick(side);
           pick.onChange(side);
         }}
         style={[styles.option, isPicked && styles.picked]}
@@ -38,13 +43,9 @@ export default function ClashChoice({ form, clash, editing, onPick, words }) {
         />
         <View style={styles.words}>
           <Text variant="caption" style={ink}>
-            {words.t(`desk.elsewhere.side.${side}`, { context: part })}
+            {t(`desk.elsewhere.side.${side}`, { context: part })}
           </Text>
-          <Text style={[styles.value, ink]}>
-            {part === "place" && side === "theirs"
-              ? legsLabel(editing, words)
-              : partText(part, sides[side], words)}
-          </Text>
+          <Text style={[styles.value, ink]}>{textOf(side)}</Text>
         </View>
       </Touchable>
     );
@@ -56,10 +57,10 @@ export default function ClashChoice({ form, clash, editing, onPick, words }) {
         <FieldFrame label={label} error={pick.error}>
           <View
             role="radiogroup"
-            aria-label={words.t("desk.elsewhere.which", { part: label })}
+            aria-label={t("desk.elsewhere.which", { part: label })}
             style={styles.options}
           >
-            {Object.keys(sides).map((side) => option(side, pick))}
+            {sides.map((side) => option(side, pick))}
           </View>
         </FieldFrame>
       )}

@@ -1,4 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { addDays, nightsBetween } from "../../../rules/dates.js";
@@ -6,6 +7,7 @@ import { closureSchema, roomsSharingWith } from "../../../rules/rooms.js";
 import { closeNights } from "../../lib/api/rooms";
 import { useForm } from "../../lib/form";
 import { useFormat } from "../../lib/format";
+import { newId } from "../../lib/newId";
 import { unitKind } from "../../lib/rooms/words";
 import { useToday } from "../../lib/today";
 import Banner from "../Banner";
@@ -20,6 +22,7 @@ export default function ClosureDialog({ room, rooms, onClose }) {
   const format = useFormat();
   const today = useToday();
   const queryClient = useQueryClient();
+  const [closureId] = useState(newId);
   const form = useForm({
     schema: closureSchema,
     defaultValues: {
@@ -35,7 +38,7 @@ export default function ClosureDialog({ room, rooms, onClose }) {
       // Without units, the closure also covers units that are added later.
       return units === room.units ? values : { ...values, units };
     },
-    onSubmit: closeNights,
+    onSubmit: (closure) => closeNights(closureId, closure),
     onSaved() {
       queryClient.invalidateQueries({ queryKey: ["closures"] });
       onClose();

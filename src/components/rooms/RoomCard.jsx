@@ -1,10 +1,11 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../lib/action";
-import { removeRoom } from "../../lib/api/rooms";
+import { useChannelName } from "../../lib/api/catalogue";
+import { previewRemoval, removeRoom } from "../../lib/api/rooms";
 import { confirm, toast } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
-import { unitKind } from "../../lib/rooms/words";
+import { removalLines, unitKind } from "../../lib/rooms/words";
 import Button from "../Button";
 import Card from "../Card";
 import IconButton from "../IconButton";
@@ -23,12 +24,19 @@ export default function RoomCard({
   const { t } = useTranslation();
   const format = useFormat();
   const queryClient = useQueryClient();
+  const channelName = useChannelName();
   const { name } = room;
 
   const remove = useAction(async () => {
+    const removal = await previewRemoval(room.id);
     const question = {
       title: t("rooms.deleteTitle", { name }),
-      message: t("rooms.deleteMessage"),
+      message: t(
+        removal.mappings.length > 0
+          ? "rooms.deleteSoldMessage"
+          : "rooms.deleteMessage",
+      ),
+      lines: removalLines(removal, t, channelName),
       confirmLabel: t("common.delete"),
       danger: true,
     };

@@ -3,16 +3,16 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
 import { roomSchema } from "../../../rules/rooms.js";
-import { saveRoom } from "../../lib/api/rooms";
-import { useForm } from "../../lib/form";
+import { createRoom, updateRoom } from "../../lib/api/rooms";
+import { useRecordForm } from "../../lib/recordForm";
 import {
-  changedDetails,
   hasSpecialPrices,
   includableRooms,
   roomInputOf,
   roomValuesOf,
   typedNames,
 } from "../../lib/rooms/roomForm";
+import { roomPartsOf } from "../../lib/rooms/roomParts";
 import Field from "../fields/Field";
 import MoneyField from "../fields/MoneyField";
 import NumberField from "../fields/NumberField";
@@ -22,6 +22,7 @@ import FormDialog from "../FormDialog";
 import Row from "../Row";
 import Text from "../Text";
 import PriceFields from "./PriceFields";
+import RoomClashes from "./RoomClashes";
 import UnitNamesField from "./UnitNamesField";
 import WholeHouseFields from "./WholeHouseFields";
 
@@ -34,12 +35,15 @@ const SOUNDS_WHOLE = /독채|전체|whole|entire/i;
 export default function RoomDialog({ room, rooms, onClose }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const form = useForm({
-    schema,
-    defaultValues: roomValuesOf(room, t),
-    toInput: (values) => roomInputOf(values, room, t),
-    onSubmit: (details) =>
-      saveRoom(room?.id, room ? changedDetails(details, room, t) : details),
+  const kind = {
+    schemaOf: () => schema,
+    valuesOf: (details) => roomValuesOf(details, t),
+    inputOf: (values, saved) => roomInputOf(values, saved, t),
+    partsOf: roomPartsOf,
+    create: createRoom,
+    update: updateRoom,
+  };
+  const { form, seen, elsewhere } = useRecordForm(kind, room, {
     onSaved() {
       queryClient.invalidateQueries({ queryKey: ["rooms"] });
       onClose();
@@ -49,8 +53,8 @@ export default function RoomDialog({ room, rooms, onClose }) {
     control: form.control,
     name: ["name", "isWholeHouse", "unitNames"],
   });
-  const names = isWholeHouse ? [] : typedNames(namesText, room, t);
-  const includable = includableRooms(rooms, room);
+  const names = isWholeHouse ? [] : typedNames(namesText, seen, t);
+  const includable = includableRooms(rooms, seen);
   const offersWholeHouse = includable.length > 0;
   // The typed count is kept meanwhile, and is back once the names are cleared.
   const fixedUnits = isWholeHouse ? 1 : names.length;
@@ -70,6 +74,7 @@ export default function RoomDialog({ room, rooms, onClose }) {
       form={form}
       onClose={onClose}
     >
+      <RoomClashes form={form} elsewhere={elsewhere} rooms={rooms} />
       <TextField
         form={form}
         name="name"
@@ -119,8 +124,8 @@ export default function RoomDialog({ room, rooms, onClose }) {
         title={t(offersWholeHouse ? "rooms.more" : "rooms.moreNames")}
         startsOpen={
           isWholeHouse ||
-          room?.includes?.length > 0 ||
-          room?.unitNames?.length > 0 ||
+          seen?.includes?.length > 0 ||
+          seen?.unitNames?.length > 0 ||
           (offersWholeHouse && SOUNDS_WHOLE.test(name))
         }
       >
@@ -132,7 +137,7 @@ export default function RoomDialog({ room, rooms, onClose }) {
           />
         )}
         {!isWholeHouse && (
-          <UnitNamesField form={form} names={names} room={room} />
+          <UnitNamesField form={form} names={names} room={seen} />
         )}
       </Fold>
     </FormDialog>

@@ -12,8 +12,20 @@ export default function AssistantAnswers({ query }) {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const card = ({ id, prompt, answer, suggestedDiscount, createdAt }) => (
+  const card = ({
+    id,
+    prompt,
+    sentPrompt,
+    answer,
+    suggestedDiscount,
+    createdAt,
+  }) => (
     <Card key={id} title={prompt} subtitle={format.instant(createdAt)}>
+      {Boolean(sentPrompt) && (
+        <Text variant="caption">
+          {t("sales.assistant.sentAs", { sentPrompt })}
+        </Text>
+      )}
       <Text selectable>{answer}</Text>
       {suggestedDiscount && <SuggestedDiscount discount={suggestedDiscount} />}
     </Card>

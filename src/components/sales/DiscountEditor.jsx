@@ -3,15 +3,34 @@ import { useQueryClient } from "@tanstack/react-query";
 import { useTranslation } from "react-i18next";
 import { discountSchema } from "../../../rules/discounts.js";
 import { useAction } from "../../lib/action";
-import { deleteDiscount, saveDiscount } from "../../lib/api/sales";
+import {
+  createDiscount,
+  deleteDiscount,
+  updateDiscount,
+} from "../../lib/api/sales";
 import { confirm, toast } from "../../lib/feedback";
-import { useForm } from "../../lib/form";
+import { fieldParts } from "../../lib/mergeRecord";
+import { useRecordForm } from "../../lib/recordForm";
 import Banner from "../Banner";
 import Button from "../Button";
 import FormError from "../fields/FormError";
 import Page from "../Page";
+import DiscountClashes from "./DiscountClashes";
 import DiscountConditions from "./DiscountConditions";
 import DiscountOffer from "./DiscountOffer";
+
+// Half of one person's period or value and half of the other's would be something that neither entered.
+const PARTS = fieldParts({
+  name: ["name"],
+  period: ["kind", "startDate", "endDate"],
+  value: ["valueType", "value"],
+  active: ["active"],
+  minNights: ["minNights"],
+  daysBeforeMin: ["daysBeforeMin"],
+  weekdays: ["weekdays"],
+  roomIds: ["roomIds"],
+  channelIds: ["channelIds"],
+});
 
 /** `discount` is a saved one if it has an id, else what the form starts with. */
 export default function DiscountEditor({ discount, rooms, isSuggested }) {
@@ -26,10 +45,16 @@ export default function DiscountEditor({ discount, rooms, isSuggested }) {
     queries.invalidateQueries({ queryKey: ["discounts"] });
   }
 
-  const form = useForm({
-    schema: discountSchema(rooms, id && discount),
-    defaultValues: discount,
-    onSubmit: (details) => saveDiscount(id, details),
+  const kind = {
+    schemaOf: (saved) => discountSchema(rooms, saved),
+    valuesOf: (details) => details,
+    inputOf: (values) => values,
+    partsOf: () => PARTS,
+    create: createDiscount,
+    update: updateDiscount,
+  };
+  const { form, seen, elsewhere } = useRecordForm(kind, discount, {
+    startsUnsaved: isSuggested,
     onSaved: () => finish(t("common.saved")),
   });
 
@@ -61,8 +86,9 @@ export default function DiscountEditor({ discount, rooms, isSuggested }) {
       }
     >
       {isSuggested && <Banner message={t("sales.discounts.draftNote")} />}
+      <DiscountClashes form={form} elsewhere={elsewhere} />
       <DiscountOffer form={form} rooms={rooms} />
-      <DiscountConditions form={form} rooms={rooms} saved={discount} />
+      <DiscountConditions form={form} rooms={rooms} saved={seen ?? discount} />
       {Boolean(id) && (
         <Button
           kind="secondary"

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { useToday } from "../today";
-import { api } from "./client";
+import { api, request } from "./client";
 
 export const useRooms = () =>
   useQuery({
@@ -18,11 +18,19 @@ export function useClosures() {
   });
 }
 
-export const saveRoom = (id, details) =>
-  id ? api.patch(`/rooms/${id}`, details) : api.post("/rooms", details);
+export const createRoom = (details) => api.post("/rooms", details);
+
+export const updateRoom = (id, details) => api.patch(`/rooms/${id}`, details);
+
+export const previewRemoval = (id) => api.get(`/rooms/${id}/removal`);
 
 export const removeRoom = (id) => api.delete(`/rooms/${id}`);
 
-export const closeNights = (closure) => api.post("/closures", closure);
+/** If an earlier try has made the closure with this `id`, it becomes what the form says now. */
+export async function closeNights(id, closure) {
+  const body = { ...closure, id };
+  const { status } = await request("POST", "/closures", { body });
+  if (status !== 201) await api.put(`/closures/${id}`, closure);
+}
 
 export const reopenNights = (id) => api.delete(`/closures/${id}`);

@@ -43,8 +43,10 @@ export const useDiscounts = () =>
     queryFn: async () => (await api.get("/discounts")).items,
   });
 
-export const saveDiscount = (id, details) =>
-  id ? api.patch(`/discounts/${id}`, details) : api.post("/discounts", details);
+export const createDiscount = (details) => api.post("/discounts", details);
+
+export const updateDiscount = (id, details) =>
+  api.patch(`/discounts/${id}`, details);
 
 export const deleteDiscount = (id) => api.delete(`/discounts/${id}`);
 

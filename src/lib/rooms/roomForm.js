@@ -1,5 +1,5 @@
 // Between the room dialog's values and what is sent. `unitNames` is the text as typed.
-import { isEqual, pickBy } from "es-toolkit";
+import { isEqual } from "es-toolkit";
 import { ROOM_DEFAULTS, roomsWithin } from "../../../rules/rooms.js";
 import { readUnitNames } from "./unitNames";
 import { namesLine } from "./words";
@@ -40,12 +40,6 @@ export function roomInputOf({ isWholeHouse, ...values }, room, t) {
   const unitNames = typedNames(values.unitNames, room, t);
   const units = unitNames.length || values.units;
   return { ...values, includes: [], units, unitNames };
-}
-
-/** Only these are sent, so that what another device has saved meanwhile stands. */
-export function changedDetails(details, room, t) {
-  const opened = roomInputOf(roomValuesOf(room, t), room, t);
-  return pickBy(details, (value, field) => !isEqual(value, opened[field]));
 }
 
 /** The rooms that `room` can include: not itself, nor a whole house that it is part of. */

@@ -28,3 +28,21 @@ export const pricesLine = (prices, t, format) =>
         }),
     ),
   );
+
+/** A sentence for each thing that goes with a deleted room. */
+export const removalLines = (
+  { mappings, discounts, wholeHouses },
+  t,
+  channelName,
+) => [
+  ...mappings.map((it) =>
+    t(`rooms.goes.${it.hasLink ? "link" : "mapping"}`, {
+      channel: channelName(it.channelCode, it.channelName),
+      code: it.externalRoomCode,
+    }),
+  ),
+  ...discounts.map(({ name, hasOtherRooms }) =>
+    t(`rooms.goes.${hasOtherRooms ? "sharedDiscount" : "discount"}`, { name }),
+  ),
+  ...wholeHouses.map(({ name }) => t("rooms.goes.wholeHouse", { name })),
+];

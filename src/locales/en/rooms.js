@@ -17,8 +17,16 @@ export default {
   guestCount_other: "up to {{count}} guests",
   deleteNamed: "Delete {{name}}",
   deleteTitle: "Delete {{name}}?",
-  deleteMessage:
-    "Its past reservations and their settlement stay. Its links to channels are removed, so stop selling it there too.",
+  deleteMessage: "Its past reservations and their settlement stay.",
+  deleteSoldMessage:
+    "Its past reservations and their settlement stay. Deleting it here does not close it on a channel, so stop selling it there too.",
+  goes: {
+    link: "{{channel}}: the calendar link and mapping of “{{code}}” are removed.",
+    mapping: "{{channel}}: the mapping of “{{code}}” is removed.",
+    discount: "The discount “{{name}}” has no other room, and stops applying.",
+    sharedDiscount: "The discount “{{name}}” goes on for its other rooms.",
+    wholeHouse: "“{{name}}” no longer includes this room.",
+  },
   deleted: "Room deleted",
   close: "Close nights",
   closeNamed: "Close nights: {{name}}",
@@ -70,6 +78,7 @@ export default {
     basePrice: "Season price per night",
     weekendHint:
       "Left empty, they cost the season price, not the room's weekend price.",
+    deleted: "Season deleted",
     done: "Done",
   },
   room: {
@@ -151,6 +160,8 @@ export default {
     unknown_unit: "This room no longer has {{unit}}",
     room_name_taken: "Another room has this name",
     too_few_units: "More units than that are booked or closed on {{date, day}}",
+    room_has_guest:
+      "A guest with check-out on {{date, day}} is still checked in to this room. Check them out first.",
     room_has_reservations:
       "This room has future reservations. Move or cancel them first.",
   },

@@ -121,7 +121,9 @@ export default {
   assistant: {
     question: "Your question",
     example: "Which month was my best?",
-    privacy: "The model sees totals only, never a guest's name or phone.",
+    privacy:
+      "The AI model is sent your question, your lowest room price and sales totals by date and channel. Phone numbers, e-mail addresses and the names on your reservations are taken out first; a nickname or another spelling is not.",
+    sentAs: "Sent to the AI model as: {{sentPrompt}}",
     offline: "The Assistant needs a connection.",
     ask: "Ask",
     thinking: "Working on it. This can take up to 30 seconds.",

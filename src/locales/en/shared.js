@@ -15,6 +15,7 @@ export default {
     saved: "Saved",
     unknown: "Unknown",
     unknownAmount: "Amount unknown",
+    notSet: "Not set",
     all: "All",
     showMore: "Show more",
     direct: "Phone and on-site",

@@ -15,8 +15,16 @@ export default {
   guestCount: "최대 {{count}}명",
   deleteNamed: "{{name}} 삭제",
   deleteTitle: "{{name}} 객실을 삭제할까요?",
-  deleteMessage:
-    "지난 예약과 정산 내역은 남습니다. 채널 연결은 끊어지니 채널에서도 판매를 중지해 주세요.",
+  deleteMessage: "지난 예약과 정산 내역은 남습니다.",
+  deleteSoldMessage:
+    "지난 예약과 정산 내역은 남습니다. 여기서 삭제해도 채널에서는 계속 팔리니, 채널에서도 판매를 중지해 주세요.",
+  goes: {
+    link: "{{channel}}: ‘{{code}}’ 객실 연결과 달력 링크가 지워집니다.",
+    mapping: "{{channel}}: ‘{{code}}’ 객실 연결이 지워집니다.",
+    discount: "‘{{name}}’ 할인은 이 객실 전용이라 더는 적용되지 않습니다.",
+    sharedDiscount: "‘{{name}}’ 할인은 나머지 객실에만 적용됩니다.",
+    wholeHouse: "‘{{name}}’에서 이 객실이 빠집니다.",
+  },
   deleted: "객실을 삭제했습니다",
   close: "방 막기",
   closeNamed: "{{name}} 방 막기",
@@ -66,6 +74,7 @@ export default {
     to: "마지막 숙박일",
     basePrice: "시즌 1박 요금",
     weekendHint: "비워 두면 평소 주말 요금이 아닌 시즌 1박 요금을 받습니다.",
+    deleted: "시즌 삭제",
     done: "확인",
   },
   room: {
@@ -143,6 +152,8 @@ export default {
     unknown_unit: "{{unit}}: 이 객실에 없는 번호입니다",
     room_name_taken: "같은 이름의 객실이 이미 있습니다",
     too_few_units: "{{date, day}}에 예약되었거나 막아 둔 방이 이보다 많습니다",
+    room_has_guest:
+      "퇴실일이 {{date, day}}인 손님이 아직 입실 중입니다. 먼저 퇴실 처리해 주세요.",
     room_has_reservations:
       "남은 예약이 있는 객실입니다. 예약을 먼저 옮기거나 취소해 주세요.",
   },

@@ -20,6 +20,7 @@ import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
 import { askAssistant, useAssistantRequests } from "../../lib/api/sales";
 import { errorText, problemWords } from "../../lib/i18n";
+import { newId } from "../../lib/newId";
 import { useOnline } from "../../lib/online";
 import styles from "../../styles/sales/Assistant.styles";
 
@@ -46,6 +47,8 @@ export default function Assistant() {
       if (!preset) setText("");
     },
   });
+  // "Try again" sends the same id, so that the question is kept once.
+  const ask = (question) => asking.mutate({ ...question, id: newId() });
   const canAsk = online && !asking.isPending;
   const prompts = PRESET_PROMPTS[i18n.language];
   const word = (key) => t(`sales.assistant.${key}`);
@@ -60,9 +63,7 @@ export default function Assistant() {
                 key={preset}
                 label={prompts[preset]}
                 disabled={!canAsk}
-                onPress={() =>
-                  asking.mutate({ prompt: prompts[preset], preset })
-                }
+                onPress={() => ask({ prompt: prompts[preset], preset })}
                 style={styles.preset}
               >
                 <Icon name={PRESET_ICONS[preset]} size={18} />
@@ -85,7 +86,7 @@ export default function Assistant() {
           <Button
             label={word("ask")}
             disabled={!canAsk || !text.trim()}
-            onPress={() => asking.mutate({ prompt: text })}
+            onPress={() => ask({ prompt: text })}
           />
         </Card>
         {asking.isPending && (

@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { fromToday } from "../../../rules/assistant.js";
 import { DISCOUNT_DEFAULTS, discountFields } from "../../../rules/discounts.js";
 import Empty from "../../components/Empty";
 import QueryState from "../../components/QueryState";
@@ -6,6 +7,7 @@ import DiscountEditor from "../../components/sales/DiscountEditor";
 import Screen from "../../components/Screen";
 import { useRooms } from "../../lib/api/rooms";
 import { useDiscounts } from "../../lib/api/sales";
+import { useToday } from "../../lib/today";
 
 const BLANK = {
   ...DISCOUNT_DEFAULTS,
@@ -16,9 +18,10 @@ const BLANK = {
 };
 
 /** The assistant's suggestion travels in the link, where anything may stand. */
-function draftIn(text) {
+function draftIn(text, today) {
   try {
-    return { ...discountFields.parse(JSON.parse(text)), active: false };
+    const draft = discountFields.parse(JSON.parse(text));
+    return fromToday({ ...draft, active: false }, today);
   } catch {
     return null;
   }
@@ -29,7 +32,7 @@ export default function DiscountForm({ route }) {
   const rooms = useRooms();
   const discounts = useDiscounts();
   const id = route.params?.id;
-  const draft = draftIn(route.params?.draft);
+  const draft = draftIn(route.params?.draft, useToday());
 
   function editor(saved) {
     const discount = id

@@ -106,7 +106,7 @@ test("an edit keeps what it leaves out, and is checked as a whole", async (t) =>
   );
   await desk.patch(url, { kind: "permanent" });
   assert.deepEqual((await desk.get("/discounts")).items, [
-    { ...saved, kind: "permanent", startDate: null, endDate: null },
+    { ...saved, kind: "permanent", startDate: null, endDate: null, version: 2 },
   ]);
 });
 
