@@ -2,6 +2,7 @@ import { z } from "zod";
 import { HOUR_MS, MINUTE_MS } from "./dates.js";
 import { id, name, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
+import { month } from "./settlement.js";
 
 export const SYNC_LIMITS = Object.freeze({
   pollEveryMs: 5 * MINUTE_MS,
@@ -120,6 +121,7 @@ const channelDetails = z.object({
 const channelCode = text(LIMITS.code).min(1).toLowerCase();
 
 export const channelEditSchema = channelDetails.extend({
+  commissionFrom: month.optional(),
   status: z.enum(["connected", "paused"]).optional(),
 });
 

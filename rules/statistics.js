@@ -1,7 +1,7 @@
-import { freeByNight, holdOf, legsOf } from "./availability.js";
+import { sum } from "es-toolkit";
+import { holdOf, legsOf } from "./availability.js";
 import { calendarDay, earlierOf, laterOf, nightsBetween } from "./dates.js";
 import { splitEvenly } from "./money.js";
-import { roomsWithin } from "./rooms.js";
 import { sumOf } from "./settlement.js";
 
 export const PERIODS = ["day", "month", "year"];
@@ -32,7 +32,7 @@ function emptyBuckets(period, span) {
 
 /** Percentages with one decimal that add up to exactly 100.0: the largest remainders round up. */
 export function sharesOf(weights) {
-  const whole = weights.reduce((sum, weight) => sum + BigInt(weight), 0n);
+  const whole = weights.reduce((all, weight) => all + BigInt(weight), 0n);
   if (whole === 0n) return weights.map(() => 0);
   const parts = weights.map((weight) => {
     const scaled = BigInt(weight) * BigInt(TENTHS_OF_PERCENT);
@@ -57,46 +57,19 @@ export function totalOf(buckets) {
   return { revenue, nights, nightsOnSale, occupancy };
 }
 
-const isWhole = ({ includes }) => includes?.length > 0;
-
-/** Gives what a leg fills: for a whole house, which has no units of its own, each of its rooms while that was there. */
-function fillingIn(rooms) {
-  const partsOf = ({ id }) => {
-    const within = roomsWithin(rooms, id);
-    return rooms.filter((it) => within.has(it.id) && !isWhole(it));
-  };
-  const parts = new Map(
-    rooms.filter(isWhole).map((it) => [it.id, partsOf(it)]),
-  );
-  return (leg) =>
-    parts.get(leg.roomId)?.map(({ units, opensOn, closesOn }) => ({
-      units,
-      from: laterOf(leg.from, opensOn ?? leg.from),
-      to: earlierOf(leg.to, closesOn ?? leg.to),
-    })) ?? leg;
-}
-
-/** Unit-nights that `room` had on sale, for each night of the span. */
-function onSaleByNight(room, { from, to }) {
-  const { units, closures, opensOn, closesOn } = room;
-  const holds = [...closures];
-  if (opensOn) holds.push({ from, to: opensOn, units });
-  if (closesOn) holds.push({ from: closesOn, to, units });
-  return freeByNight(units, holds, from, to);
-}
+/** What a leg fills in each era: for a whole house, the rooms that it included then. */
+const filledBy = (leg, eras) =>
+  eras.map(({ from, to, wholeHouses }) => ({
+    from: laterOf(leg.from, from),
+    to: earlierOf(leg.to, to),
+    units: wholeHouses.get(leg.roomId) ?? leg.units,
+  }));
 
 /** `edges` are where the buckets begin and the last one ends, in nights from the span's start. */
-function addOccupancy(buckets, edges, rooms, span) {
-  const byRoom = rooms
-    .filter((room) => !isWhole(room))
-    .map((room) => onSaleByNight(room, span));
+function addOccupancy(buckets, edges, eras) {
+  const onSale = [].concat(...eras.map((era) => era.onSale));
   for (const [at, bucket] of buckets.entries()) {
-    bucket.nightsOnSale = 0;
-    for (const units of byRoom) {
-      for (let night = edges[at]; night < edges[at + 1]; night++) {
-        bucket.nightsOnSale += Math.max(0, units[night]);
-      }
-    }
+    bucket.nightsOnSale = sum(onSale.slice(edges[at], edges[at + 1]));
     bucket.occupancy = occupancyOf(bucket.nights, bucket.nightsOnSale);
   }
 }
@@ -125,11 +98,11 @@ const NO_SALES = { bookings: 0, nights: 0, revenue: 0, unknownAmounts: 0 };
 
 /**
  * Revenue and occupancy for each `period` of `span`, and each channel's part of the whole.
- * `stays` have a night in the span, and their amounts are spread over their nights.
+ * `eras` cover the span. `stays` have a night in the span, and their amounts are spread over their nights.
  * `subtotals` are further stays, already added up by channel, each within the bucket of its `date`.
  * Both count one unit a night. The `uneven` among them come again, to be counted by the units that they fill.
  */
-export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
+export function tally({ period, span, eras, stays, subtotals, uneven = [] }) {
   const buckets = emptyBuckets(period, span);
   const numberOf = nightNumbersFrom(span.from);
   const edges = [0, ...buckets.map((bucket) => numberOf(bucket.to))];
@@ -153,10 +126,10 @@ export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
     }
   }
 
-  for (const sum of subtotals) {
-    const channel = countBookings(sum, sum.bookings, sum.unknownAmounts);
-    const bucket = buckets[indexOf(numberOf(sum.date))];
-    countNights(channel, bucket, sum.nights, sum.revenue);
+  for (const part of subtotals) {
+    const channel = countBookings(part, part.bookings, part.unknownAmounts);
+    const bucket = buckets[indexOf(numberOf(part.date))];
+    countNights(channel, bucket, part.nights, part.revenue);
   }
   for (const stay of stays) {
     const channel = countBookings(stay, 1, Number(stay.amount === null));
@@ -166,7 +139,7 @@ export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
     for (let at = indexOf(first); buckets[at] && edges[at] < end; at++) {
       const start = Math.max(0, edges[at] - first);
       const amounts = nightly.slice(start, edges[at + 1] - first);
-      const revenue = amounts.reduce((sum, amount) => sum + amount, 0);
+      const revenue = sum(amounts);
       countNights(channel, buckets[at], amounts.length, revenue);
     }
   }
@@ -177,15 +150,14 @@ export function tally({ period, span, rooms, stays, subtotals, uneven = [] }) {
       countNights(channel, buckets[at], nights * units, 0);
     }
   }
-  const filledBy = fillingIn(rooms);
   for (const stay of uneven) {
     const channel = countBookings(stay, 0, 0);
     countUnits(channel, holdOf(stay), -1);
-    for (const hold of legsOf(stay).flatMap(filledBy)) {
+    for (const hold of legsOf(stay).flatMap((leg) => filledBy(leg, eras))) {
       if (hold.from < hold.to) countUnits(channel, hold, hold.units);
     }
   }
-  addOccupancy(buckets, edges, rooms, span);
+  addOccupancy(buckets, edges, eras);
 
   const { channels, shareBy } = withShares([...byChannel.values()]);
   const total = {

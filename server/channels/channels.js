@@ -1,9 +1,11 @@
 import { randomUUID } from "node:crypto";
+import { firstRates } from "../../rules/commission.js";
 import { MINUTE_MS, timestamp } from "../../rules/dates.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule, invalidInput } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
+import { changeRate, storeRates } from "./commission.js";
 import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
 import { claimListedStays, reviewWaiting } from "./intake/index.js";
 import { addFirstMappings, dropMapping } from "./mappings.js";
@@ -56,11 +58,14 @@ async function saveFeed(change, channel, { bookingFeed, externalAccount }) {
   await forgetSource(change, channel.id, INVENTORY);
 }
 
-async function saveDetails(change, channel, { bookingFeed, status, ...given }) {
+async function saveDetails(change, channel, details) {
   const { trx, property } = change;
+  const { bookingFeed, status, commissionPct, commissionFrom, ...given } =
+    details;
   const { externalAccount: account = channel.externalAccount } = given;
   const externalAccount = account ?? "";
   await setChannelColumns(trx, channel.id, { ...given, externalAccount });
+  await changeRate(change, channel.id, { commissionPct, commissionFrom });
   await saveFeed(change, channel, { bookingFeed, externalAccount });
   if (status && (status === "paused") !== (channel.status === "paused")) {
     await setChannelColumns(trx, channel.id, { status, syncDueAt: change.now });
@@ -71,7 +76,7 @@ async function saveDetails(change, channel, { bookingFeed, status, ...given }) {
   return findOwned(trx, "channels", property.id, channel.id);
 }
 
-/** The row that this code had before, so that its stays and ids are the same channel's again. */
+/** The row that this code had before, so that its stays, ids and rates are the same channel's again. */
 async function findEarlier({ trx, property }, { code, displayName }) {
   const rows = await trx
     .selectFrom("channels")
@@ -105,11 +110,12 @@ export async function connectChannel(app, propertyId, given) {
         status: "connected",
       });
     } else {
-      const commissionPct = entry.commissionPct ?? 0;
       await trx
         .insertInto("channels")
-        .values({ id, propertyId, ...identity, commissionPct, createdAt: now })
+        .values({ id, propertyId, ...identity, createdAt: now })
         .execute();
+      const percent = details.commissionPct ?? entry.commissionPct ?? 0;
+      await storeRates(trx, id, firstRates(percent));
     }
     const row = await findOwned(trx, "channels", propertyId, id);
     const saved = await saveDetails(change, row, details);

@@ -15,7 +15,12 @@ import {
 } from "./mappings.js";
 import { openElsewhere } from "./openElsewhere.js";
 import { renewExportLink } from "./outbound/exportLink.js";
-import { shownChannel, shownChannels, shownMappings } from "./shown.js";
+import {
+  shownChannel,
+  shownChannels,
+  shownMappings,
+  shownRemovedChannels,
+} from "./shown.js";
 import { mappingsOf } from "./stored.js";
 
 const byId = { schema: { params: idParams } };
@@ -31,6 +36,10 @@ export default async function channelRoutes(app) {
 
   app.get("/channels", { config: FOR_STAFF }, async ({ caller }) =>
     wholeList(await shownChannels(app, caller)),
+  );
+
+  app.get("/removed-channels", async ({ caller }) =>
+    wholeList(await shownRemovedChannels(app.db, caller.property)),
   );
 
   app.get("/open-elsewhere", { config: FOR_STAFF }, async ({ caller }) =>

@@ -1,9 +1,12 @@
 // Channels and mappings as the API gives them.
+import { rateIn } from "../../rules/commission.js";
+import { todayIn } from "../../rules/dates.js";
 import { linkBase } from "../http/links.js";
 import { notFound } from "../http/refusal.js";
 import { isLocalHostname } from "../net/guard.js";
 import { listRooms } from "../rooms/rooms.js";
 import { catalogueEntry } from "./catalogue/index.js";
+import { ratesByChannel } from "./commission.js";
 import { FEED, INVENTORY, sourceStatesOf } from "./health.js";
 import { taskCounter } from "./openElsewhere.js";
 import { isClosedByHand } from "./outbound/byHand.js";
@@ -49,7 +52,18 @@ function withMailboxFailure(channel, { problem, channelIds }) {
   return { ...channel, status: "error", errorCode, lastError };
 }
 
-async function ownersView(app, stored, { ways, roomFacts, tasksOf }) {
+/** Gives a channel's rate of this month, and all its rates. */
+async function commissionsOf(db, property) {
+  const rates = await ratesByChannel(db, property.id);
+  const month = todayIn(property.timeZone).slice(0, 7);
+  return ({ id }) => ({
+    commissionPct: rateIn(rates[id], month),
+    commissionRates: rates[id],
+  });
+}
+
+async function ownersView(app, stored, around) {
+  const { ways, roomFacts, tasksOf, commissionOf } = around;
   const channel = withMailboxFailure(stored, ways.mailbox);
   const mappings = await mappingsOf(app.db, channel.id).execute();
   const states = await sourceStatesOf(app.db, channel.id);
@@ -70,7 +84,7 @@ async function ownersView(app, stored, { ways, roomFacts, tasksOf }) {
     code: channel.code,
     displayName: channel.displayName,
     externalAccount: channel.externalAccount,
-    commissionPct: channel.commissionPct,
+    ...commissionOf(channel),
     status: channel.status,
     ...verdictOf(channel, { ...ways, listings, states, tasks }),
     health: healthOf(channel, links),
@@ -113,6 +127,7 @@ export async function shownChannels(app, { propertyId, property, role }, id) {
         rooms.map(({ id, name, units }) => [id, { roomName: name, units }]),
       ),
       tasksOf: await taskCounter(app.db, property),
+      commissionOf: await commissionsOf(app.db, property),
     };
     return Promise.all(channels.map((it) => ownersView(app, it, around)));
   }
@@ -122,6 +137,18 @@ export async function shownChannels(app, { propertyId, property, role }, id) {
     displayName,
     status,
   }));
+}
+
+/** What each removed channel has kept for when it is connected again. */
+export async function shownRemovedChannels(db, property) {
+  const channels = await db
+    .selectFrom("channels")
+    .select(["id", "code", "displayName", "externalAccount"])
+    .where("propertyId", "=", property.id)
+    .where("archivedAt", "is not", null)
+    .execute();
+  const commissionOf = await commissionsOf(db, property);
+  return channels.map((channel) => ({ ...channel, ...commissionOf(channel) }));
 }
 
 export async function shownChannel(app, caller, id) {

@@ -84,7 +84,7 @@ const readRooms = precompiled((db, { propertyId }) =>
 const readChannels = precompiled((db, { propertyId }) =>
   db
     .selectFrom("channels")
-    .select(["id", "code", "displayName", "commissionPct"])
+    .select(["id", "code", "displayName"])
     .where("propertyId", "=", propertyId),
 );
 

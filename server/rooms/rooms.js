@@ -7,6 +7,7 @@ import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { comingOccupancyOf, obstaclesTo } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/review.js";
+import { endRoom, keepPastNights, openingNight } from "./history.js";
 import { findRoom, roomFromRow, roomsQuery, sharingRoomsOf } from "./stored.js";
 import { renameUnits, withUnitCount } from "./unitNames.js";
 import { requireIncludable, takeOutOfWholeHouses } from "./wholeHouses.js";
@@ -70,6 +71,7 @@ export function createRoom(app, propertyId, details) {
       .values({
         ...rowOf(room),
         position: change.nextPosition(),
+        opensOn: await openingNight(change),
         createdAt: change.now,
       })
       .execute();
@@ -113,7 +115,10 @@ export function updateRoom(app, propertyId, id, details) {
     const isReshaped = ["units", "includes", "unitNames"].some(
       (field) => !isEqual(before[field], room[field]),
     );
-    if (isReshaped) reviewComingNights(change, [id, ...wasSharing]);
+    if (isReshaped) {
+      await keepPastNights(change, before);
+      reviewComingNights(change, [id, ...wasSharing]);
+    }
     change.touch("rooms");
     return room;
   });
@@ -137,16 +142,7 @@ export function removeRoom(app, propertyId, id) {
     reviewComingNights(change, await sharingRoomsOf(trx, room));
     await takeOutOfWholeHouses(change, room);
     for (const forgetRoom of app.onRoomRemoved) await forgetRoom(change, id);
-    await trx
-      .deleteFrom("closures")
-      .where("roomId", "=", id)
-      .where("to", ">", change.today)
-      .execute();
-    await trx
-      .updateTable("rooms")
-      .set({ archivedAt: change.now })
-      .where("id", "=", id)
-      .execute();
+    await endRoom(change, id);
     change.touch("rooms");
   });
 }

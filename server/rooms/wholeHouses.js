@@ -3,6 +3,7 @@ import { uniq } from "es-toolkit";
 import { roomsWithin } from "../../rules/rooms.js";
 import { listToColumn } from "../db/lists.js";
 import { brokenRule, notFound } from "../http/refusal.js";
+import { keepPastNights } from "./history.js";
 import { wholeHousesOf } from "./stored.js";
 
 /** `rooms` are the property's as they are stored, and `room` is about to be. */
@@ -28,16 +29,13 @@ export function requireIncludable(rooms, room) {
 }
 
 /** What a removed room itself included stays part of the larger house. */
-export async function takeOutOfWholeHouses({ trx, property }, room) {
+export async function takeOutOfWholeHouses(change, room) {
+  const { trx, property } = change;
   const wholes = (await wholeHousesOf(trx, property.id)).filter(
     ({ includes }) => includes.includes(room.id),
   );
-  await trx
-    .updateTable("rooms")
-    .set({ wasPartOf: listToColumn(wholes.map(({ id }) => id)) })
-    .where("id", "=", room.id)
-    .execute();
   for (const { id, includes } of wholes) {
+    await keepPastNights(change, { id, units: 1, includes });
     const left = includes.flatMap((it) =>
       it === room.id ? room.includes : it,
     );

@@ -1,11 +1,47 @@
 import { groupBy } from "es-toolkit";
-import { addDays, dateIn, earlierOf } from "../../rules/dates.js";
-import { roomsSharingWith } from "../../rules/rooms.js";
+import { dateIn } from "../../rules/dates.js";
 import { listFromColumn } from "../db/lists.js";
-import { listClosures } from "../rooms/closures.js";
+import { precompiled } from "../db/precompiled.js";
 
-// A room entered this soon after the property was there before the app was.
-const SET_UP_DAYS = 30;
+const readRooms = precompiled((db, { propertyId }) =>
+  db
+    .selectFrom("rooms")
+    .select(["id", "units", "includes", "opensOn", "archivedAt"])
+    .select((room) =>
+      room
+        .selectFrom("reservations")
+        .select("checkIn")
+        .whereRef("roomId", "=", "rooms.id")
+        .orderBy("checkOut")
+        .limit(1)
+        .as("firstStayOn"),
+    )
+    .where("propertyId", "=", propertyId),
+);
+
+const readHistory = precompiled((db, { propertyId, from }) =>
+  db
+    .selectFrom("rooms")
+    .innerJoin("roomHistory", "roomId", "rooms.id")
+    .selectAll("roomHistory")
+    .where("propertyId", "=", propertyId)
+    .where("until", ">", from)
+    .orderBy("until"),
+);
+
+const readClosures = precompiled((db, { propertyId, from, to }) =>
+  db
+    .selectFrom("closures")
+    .select(["roomId", "from", "to", "units"])
+    .where("propertyId", "=", propertyId)
+    .where("to", ">", from)
+    .where("from", "<", to),
+);
+
+const withIncludes = (row) => ({
+  ...row,
+  includes: listFromColumn(row.includes),
+});
 
 /** All the property's moves, by the room that they led to. */
 async function movesOf(db, propertyId) {
@@ -21,61 +57,27 @@ async function movesOf(db, propertyId) {
   );
 }
 
-/**
- * The rooms that count towards occupancy, archived ones too, each with its closures in the span
- * and, where it was added or removed since set-up, the night that it `opensOn` or `closesOn`.
- */
-export async function roomsOnSale(db, property, span) {
-  const rows = await db
-    .selectFrom("rooms")
-    .select(["id", "units", "includes", "wasPartOf", "createdAt", "archivedAt"])
-    .select((room) =>
-      room
-        .selectFrom("reservations")
-        .select("checkIn")
-        .whereRef("roomId", "=", "rooms.id")
-        .orderBy("checkOut")
-        .limit(1)
-        .as("firstStayOn"),
-    )
-    .where("propertyId", "=", property.id)
-    .execute();
-  const moves = await movesOf(db, property.id);
-  const removed = rows.filter(({ wasPartOf }) => wasPartOf);
-  const rooms = rows.map((row) => ({
-    ...row,
-    includes: [
-      ...listFromColumn(row.includes),
-      ...removed.flatMap((it) =>
-        listFromColumn(it.wasPartOf).includes(row.id) ? it.id : [],
-      ),
-    ],
-    firstStayOn: (moves[row.id] ?? [])
-      .map(({ from }) => from)
-      .concat(row.firstStayOn ?? [])
-      .sort()[0],
-  }));
-  const closures = await listClosures(db, property.id, span);
+/** A stay that is entered for an earlier night shows that its room was there by then. */
+const openingOf = ({ opensOn, firstStayOn }, moves = []) =>
+  opensOn &&
+  [opensOn, firstStayOn ?? opensOn, ...moves.map(({ from }) => from)].sort()[0];
 
-  const dateOf = (instant) => dateIn(property.timeZone, instant);
-  const setUpEnds = addDays(dateOf(property.createdAt), SET_UP_DAYS);
-  const wasEverUsed = (room) => !room.archivedAt || room.firstStayOn;
-  return rooms.filter(wasEverUsed).map((room) => {
-    const addedOn = dateOf(room.createdAt);
-    const opensOn = earlierOf(addedOn, room.firstStayOn ?? addedOn);
-    const sharing = roomsSharingWith(rooms, room.id);
-    return {
-      id: room.id,
-      units: room.units,
-      includes: room.includes,
-      closures: closures.flatMap((closure) => {
-        if (closure.roomId === room.id) return closure;
-        return sharing.includes(closure.roomId)
-          ? { ...closure, isShared: true }
-          : [];
-      }),
-      opensOn: addedOn > setUpEnds ? opensOn : null,
-      closesOn: room.archivedAt && dateOf(room.archivedAt),
-    };
-  });
+/** The property's rooms, removed ones too, and their closures in the span, as `erasOf` takes them. */
+export async function roomsOnSale(db, property, { from, to }) {
+  const values = { propertyId: property.id, from, to };
+  const rows = await readRooms(db, values);
+  const history = groupBy(
+    (await readHistory(db, values)).map(withIncludes),
+    (it) => it.roomId,
+  );
+  const moves = await movesOf(db, property.id);
+  const rooms = rows.map((row) => ({
+    id: row.id,
+    units: row.units,
+    includes: listFromColumn(row.includes),
+    history: history[row.id] ?? [],
+    opensOn: openingOf(row, moves[row.id]),
+    closesOn: row.archivedAt && dateIn(property.timeZone, row.archivedAt),
+  }));
+  return { rooms, closures: await readClosures(db, values) };
 }

@@ -1,6 +1,9 @@
+import { mapValues } from "es-toolkit";
+import { rateIn } from "../../rules/commission.js";
 import { settle, UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { spanAround } from "../../rules/statistics.js";
-import { channelsById, shownReservations } from "../reservations/stored.js";
+import { ratesByChannel } from "../channels/commission.js";
+import { shownReservations } from "../reservations/stored.js";
 
 /** The one definition of what a month settles, for its lines, their stays and the spreadsheet. */
 function settledIn(month) {
@@ -14,16 +17,26 @@ function settledIn(month) {
       .orderBy("checkIn");
 }
 
+/** Gives each stay its channel's rate in `month`; null for a direct one. */
+async function withRates(db, propertyId, month, stays) {
+  const percents = mapValues(await ratesByChannel(db, propertyId), (rates) =>
+    rateIn(rates, month),
+  );
+  for (const stay of stays)
+    stay.commissionPct = percents[stay.channelId] ?? null;
+  return stays;
+}
+
 export async function settlementOf(db, propertyId, month) {
   const stays = await db
     .selectFrom("reservations")
     .leftJoin("channels", "channels.id", "reservations.channelId")
     .select(["channelId", "code as channelCode", "displayName as channelName"])
-    .select(["amount", "amountIsNet", "commissionPct"])
+    .select(["amount", "amountIsNet"])
     .where("reservations.propertyId", "=", propertyId)
     .$call(settledIn(month))
     .execute();
-  return { month, ...settle(stays) };
+  return { month, ...settle(await withRates(db, propertyId, month, stays)) };
 }
 
 /** `channel` is a channel's id or "direct"; without it, all of the month's stays. */
@@ -33,9 +46,5 @@ export async function settledStays(db, propertyId, { month, channel }) {
     if (channel === "direct") return query.where("channelId", "is", null);
     return channel ? query.where("channelId", "=", channel) : query;
   });
-  const channels = await channelsById(db, propertyId);
-  for (const stay of stays) {
-    stay.commissionPct = channels.get(stay.channelId)?.commissionPct ?? null;
-  }
-  return stays;
+  return withRates(db, propertyId, month, stays);
 }

@@ -1,5 +1,7 @@
+import { uniq } from "es-toolkit";
 import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
+import { erasOf } from "../../rules/eras.js";
 import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
 import { readWhereIn } from "../db/batches.js";
@@ -37,14 +39,14 @@ const subtotalsByMonth = (stays, { from, to }) =>
 const IS_UNEVEN = sql`(units > 1 or moves is not null or "releasedFrom" is not null)`;
 
 /** The stays that do not fill exactly one unit on each of their nights. */
-async function unevenStaysIn(db, propertyId, rooms, { from, to }) {
+async function unevenStaysIn(db, propertyId, eras, { from, to }) {
   const stays = db
     .selectFrom("reservations")
     .select(["channelId", "roomId", "checkIn", "checkOut"])
     .select(["units", "moves", "releasedFrom"])
     .where("status", "not in", UNSOLD_STATUSES)
     .$call(withNightsIn(nightSpan(from, to)));
-  const wholeIds = rooms.flatMap((it) => (it.includes.length > 0 ? it.id : []));
+  const wholeIds = uniq(eras.flatMap((era) => [...era.wholeHouses.keys()]));
   return [
     ...(await stays
       .where("propertyId", "=", propertyId)
@@ -90,12 +92,12 @@ async function withNames(db, propertyId, figures) {
 
 /** The figures for each `period` of `span`, whose `to` is exclusive. */
 export async function figuresFor(db, property, period, span) {
-  const rooms = await roomsOnSale(db, property, span);
+  const eras = erasOf(await roomsOnSale(db, property, span), span);
   const figures = tally({
     period,
     span,
-    rooms,
-    uneven: await unevenStaysIn(db, property.id, rooms, span),
+    eras,
+    uneven: await unevenStaysIn(db, property.id, eras, span),
     ...(await salesIn(db, property.id, period, span)),
   });
   const channels = await withNames(db, property.id, figures.channels);

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { read, utils } from "@e965/xlsx";
+import { DAY_MS } from "../../rules/dates.js";
 import { changeProperty } from "../../server/properties/change.js";
 import { insertReservation } from "../../server/reservations/write.js";
 
@@ -34,4 +35,13 @@ export function sheetsOf(bytes) {
       { cells, rows: utils.sheet_to_json(cells, { header: 1, UTC: true }) },
     ]),
   );
+}
+
+/** Moves a desk's stopped clock on to noon of `date` in Seoul, by steps, as a session lasts only while it is used. */
+export async function liveUntil(desk, date) {
+  const noon = Date.parse(`${date}T12:00:00+09:00`);
+  while (Date.now() < noon) {
+    desk.clock.set(Math.min(noon, Date.now() + 10 * DAY_MS));
+    await desk.get("/rooms");
+  }
 }

@@ -19,13 +19,14 @@ import RoomLink from "./RoomLink";
 import Steps from "./Steps";
 import TermsFields from "./TermsFields";
 
-export default function ConnectForm({ entry, rooms }) {
+export default function ConnectForm({ entry, rooms, removed }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const channel = useChannelName()(entry.code);
-  const form = useConnectForm({
+  const { form, kept } = useConnectForm({
     entry,
     rooms,
+    removed,
     onConnected({ id }) {
       navigation.popTo("Channels");
       navigation.navigate("Channel", { id });
@@ -107,7 +108,12 @@ export default function ConnectForm({ entry, rooms }) {
         {rooms.map(roomField)}
       </Card>
       <Card title={t("channels.form.terms")}>
-        <TermsFields form={form} />
+        <TermsFields
+          form={form}
+          commissionHint={
+            kept && t("channels.rates.kept", { percent: kept.commissionPct })
+          }
+        />
       </Card>
     </Page>
   );

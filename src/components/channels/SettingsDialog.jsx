@@ -1,10 +1,14 @@
+import { omit } from "es-toolkit";
+import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { channelEditSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
 import { useForm } from "../../lib/form";
+import { useToday } from "../../lib/today";
 import SwitchField from "../fields/SwitchField";
 import TextField from "../fields/TextField";
+import CommissionMonth from "./CommissionMonth";
 import FeedFields from "./FeedFields";
 import FormDialog from "../FormDialog";
 import TermsFields from "./TermsFields";
@@ -18,14 +22,20 @@ export default function SettingsDialog({ channel, onClose }) {
     displayName,
     externalAccount,
     commissionPct,
+    commissionRates: rates = [],
     bookingFeed: feed,
   } = channel;
+  const thisMonth = useToday().slice(0, 7);
+  const [opened] = useState({ commissionPct, commissionFrom: thisMonth });
+  const changesRate = (values) =>
+    values.commissionPct !== opened.commissionPct ||
+    values.commissionFrom !== opened.commissionFrom;
   const form = useForm({
     schema: settingsSchema,
     defaultValues: {
       displayName,
       externalAccount,
-      commissionPct,
+      ...opened,
       hasFeed: Boolean(feed),
       bookingFeed: { url: feed?.url ?? "", token: "" },
     },
@@ -33,10 +43,16 @@ export default function SettingsDialog({ channel, onClose }) {
       ...details,
       bookingFeed: hasFeed ? { url, token: token || undefined } : null,
     }),
-    onSubmit: (details) => saveChannel(channel.id, details),
+    // A rate that was not touched is not sent: it would replace one that is set for a later month.
+    onSubmit: (details) =>
+      saveChannel(
+        channel.id,
+        changesRate(details) ? details : omit(details, Object.keys(opened)),
+      ),
     onSaved: onClose,
   });
-  const hasFeed = useWatch({ control: form.control, name: "hasFeed" });
+  const values = useWatch({ control: form.control });
+  const isChanged = changesRate(values);
   return (
     <FormDialog
       title={t("channels.settings.title")}
@@ -51,12 +67,15 @@ export default function SettingsDialog({ channel, onClose }) {
         />
       )}
       <TermsFields form={form} />
+      {(isChanged || rates.length > 1) && (
+        <CommissionMonth {...{ form, rates, isChanged }} />
+      )}
       <SwitchField
         form={form}
         name="hasFeed"
         label={t("channels.routes.feed")}
       />
-      {hasFeed && <FeedFields form={form} hasToken={feed?.hasToken} />}
+      {values.hasFeed && <FeedFields form={form} hasToken={feed?.hasToken} />}
     </FormDialog>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import NumberField from "../fields/NumberField";
 import TextField from "../fields/TextField";
 
-export default function TermsFields({ form }) {
+export default function TermsFields({ form, commissionHint }) {
   const { t } = useTranslation();
   return (
     <>
@@ -19,7 +19,7 @@ export default function TermsFields({ form }) {
         decimal
         suffix="%"
         label={t("channels.form.commission")}
-        hint={t("channels.form.commissionHint")}
+        hint={commissionHint ?? t("channels.form.commissionHint")}
       />
     </>
   );

@@ -20,6 +20,13 @@ const CHANNELS = {
 
 export const useChannels = () => useQuery(CHANNELS);
 
+/** What disconnected channels have kept. */
+export const useRemovedChannels = () =>
+  useQuery({
+    queryKey: ["channels", "removed"],
+    queryFn: async () => (await api.get("/removed-channels")).items,
+  });
+
 /** Whether the channels on screen are too old to vouch for. It renders each minute, which keeps ages right. */
 export function useHasLapsed() {
   const { dataUpdatedAt } = useQuery({

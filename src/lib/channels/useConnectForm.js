@@ -1,3 +1,5 @@
+import { useEffect, useEffectEvent } from "react";
+import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
@@ -23,8 +25,24 @@ function mappingsOf(way, typed, rooms) {
   return Object.fromEntries(filled);
 }
 
-/** Connects a channel and maps its rooms. `way` is "calendar", "message" or "feed". */
-export function useConnectForm({ entry, rooms, onConnected }) {
+/** An "other" channel is the same one again if it has the same name. */
+const keptBy = (removed, { code }, name) =>
+  removed.find(
+    (it) =>
+      it.code === code &&
+      (code !== "other" || it.displayName === name.trim().normalize("NFC")),
+  );
+
+const startingTerms = (entry, kept) => ({
+  externalAccount: kept?.externalAccount ?? "",
+  commissionPct: kept?.commissionPct ?? entry.commissionPct,
+});
+
+/**
+ * Connects a channel and maps its rooms. `way` is "calendar", "message" or "feed".
+ * If it is among the `removed` channels, the form starts from the terms that it has `kept`.
+ */
+export function useConnectForm({ entry, rooms, removed, onConnected }) {
   const { saveChannel } = useChannelWrites();
 
   async function connect({ mappings: byRoom, ...details }) {
@@ -43,13 +61,12 @@ export function useConnectForm({ entry, rooms, onConnected }) {
     }
   }
 
-  return useForm({
+  const form = useForm({
     schema: connectSchema,
     defaultValues: {
       way: entry.routes.includes("calendar") ? "calendar" : "message",
       displayName: entry.code === "other" ? "" : undefined,
-      externalAccount: "",
-      commissionPct: entry.commissionPct,
+      ...startingTerms(entry, keptBy(removed, entry, "")),
       bookingFeed: { url: "", token: "" },
       mappings: Object.fromEntries(
         rooms.map((room) => [
@@ -71,4 +88,19 @@ export function useConnectForm({ entry, rooms, onConnected }) {
     onSubmit: connect,
     onSaved: onConnected,
   });
+
+  const name = useWatch({ control: form.control, name: "displayName" });
+  const kept = keptBy(removed, entry, name);
+  const restartTerms = useEffectEvent(() => {
+    if (form.busy) return;
+    const terms = Object.entries(startingTerms(entry, kept));
+    for (const [field, defaultValue] of terms) {
+      if (!form.getFieldState(field).isDirty)
+        form.resetField(field, { defaultValue });
+    }
+  });
+  // It is known only once the name is typed, or a cached list has been renewed.
+  useEffect(() => restartTerms(), [kept]);
+
+  return { form, kept };
 }

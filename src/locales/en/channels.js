@@ -253,6 +253,14 @@ export default {
     inbox: "{{count}} in the Inbox",
     times: "{{count}} times in a row",
   },
+  rates: {
+    ask: "From which month?",
+    always: "{{percent}}% in every month",
+    until: "{{percent}}% up to {{month}}",
+    from: "{{percent}}% from {{month}}",
+    replaces: "This replaces the {{percent}}% set from {{month}}.",
+    kept: "{{percent}}% is kept from before it was disconnected. Another rate counts from this month, and earlier months stay.",
+  },
   settings: {
     title: "Channel settings",
     edit: "Commission and account",

@@ -270,6 +270,14 @@ export default {
     inbox: "확인할 일 {{count}}건",
     times: "{{count}}회 연속",
   },
+  rates: {
+    ask: "몇 월 정산부터 적용할까요?",
+    always: "모든 달 {{percent}}%",
+    until: "{{month}}까지 {{percent}}%",
+    from: "{{month}}부터 {{percent}}%",
+    replaces: "{{month}}부터로 정해 둔 {{percent}}%는 없어집니다.",
+    kept: "연결을 해제하기 전의 수수료는 {{percent}}%입니다. 바꾸면 이번 달부터 적용되고, 지난 정산은 그대로입니다.",
+  },
   settings: {
     title: "채널 설정",
     edit: "수수료·업체 코드",

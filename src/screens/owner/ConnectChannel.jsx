@@ -8,14 +8,21 @@ import Page from "../../components/Page";
 import QueryState from "../../components/QueryState";
 import Screen from "../../components/Screen";
 import { useCatalogue } from "../../lib/api/catalogue";
-import { useChannels } from "../../lib/api/channels";
+import { useChannels, useRemovedChannels } from "../../lib/api/channels";
 import { useRooms } from "../../lib/api/rooms";
 
 /** The catalogue, or with a `code` that channel's form. */
 export default function ConnectChannel({ navigation, route }) {
   const { t } = useTranslation();
-  const queries = [useCatalogue(), useChannels(), useRooms()];
-  const [entries, channels, rooms] = queries.map((query) => query.data);
+  const queries = [
+    useCatalogue(),
+    useChannels(),
+    useRooms(),
+    useRemovedChannels(),
+  ];
+  const [entries, channels, rooms, removed] = queries.map(
+    (query) => query.data,
+  );
   const awaited = queries.find((query) => query.data === undefined);
   const entry = entries?.find(({ code }) => code === route.params?.code);
 
@@ -38,7 +45,7 @@ export default function ConnectChannel({ navigation, route }) {
   return (
     <Screen title={t("screens.ConnectChannel")}>
       {canConnect ? (
-        <ConnectForm key={entry.code} entry={entry} rooms={rooms} />
+        <ConnectForm key={entry.code} {...{ entry, rooms, removed }} />
       ) : (
         <Page>{content()}</Page>
       )}
