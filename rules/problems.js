@@ -15,7 +15,7 @@ export const PROBLEMS = {
   not_a_date: "Enter a real date as YYYY-MM-DD",
   not_a_month: "Enter a month as YYYY-MM",
   not_a_time: "Enter a time as HH:mm, such as 15:00",
-  not_a_currency: "Enter a three-letter currency code such as KRW",
+  not_a_currency: "Choose a currency in use, such as KRW or USD",
   not_a_time_zone: "Enter a time zone such as Asia/Seoul",
   date_out_of_range: "Enter a date between the years 2000 and 2099",
   not_after_start: "The end date must be after the start date",

@@ -3,6 +3,7 @@ import { timestamp } from "../../rules/dates.js";
 import { PROPERTY_DEFAULTS } from "../../rules/property.js";
 import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "./change.js";
+import { changeCurrency } from "./currency.js";
 
 export const PROPERTY_FIELDS = [
   "id",
@@ -48,23 +49,14 @@ export function createProperty(db, { userId, email }, details) {
   });
 }
 
-export function updateProperty(app, id, details) {
-  return changeProperty(app, id, async ({ trx, property, touch }) => {
-    if (details.currency && details.currency !== property.currency) {
-      const stay = await trx
-        .selectFrom("reservations")
-        .select("id")
-        .where("propertyId", "=", id)
-        .limit(1)
-        .executeTakeFirst();
-      // Stored amounts would silently mean something else.
-      if (stay) {
-        throw brokenRule(
-          "currency_in_use",
-          "The currency cannot change once there are reservations",
-          { field: "currency" },
-        );
-      }
+export function updateProperty(app, id, { keepFigures, ...details }) {
+  return changeProperty(app, id, async (change) => {
+    const { trx, property, touch } = change;
+    if (
+      details.currency !== undefined &&
+      details.currency !== property.currency
+    ) {
+      await changeCurrency(change, details.currency, { keepFigures });
     }
     await trx
       .updateTable("properties")

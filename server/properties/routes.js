@@ -1,4 +1,4 @@
-import { propertySchema } from "../../rules/property.js";
+import { propertyEditSchema, propertySchema } from "../../rules/property.js";
 import {
   FOR_ANY_ACCOUNT,
   FOR_STAFF,
@@ -28,7 +28,7 @@ export default async function propertyRoutes(app) {
 
   app.patch(
     "/properties/current",
-    { schema: { body: propertySchema.partial() } },
+    { schema: { body: propertyEditSchema } },
     ({ caller, body }) => updateProperty(app, caller.propertyId, body),
   );
 }

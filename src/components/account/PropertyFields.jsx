@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import CurrencyField from "../fields/CurrencyField";
 import TextField from "../fields/TextField";
 import Row from "../Row";
 
@@ -20,10 +21,12 @@ export default function PropertyFields({ form }) {
         {field("checkInTime", { inputMode: "numeric", placeholder: "15:00" })}
         {field("checkOutTime", { inputMode: "numeric", placeholder: "11:00" })}
       </Row>
-      <Row equal>
-        {field("currency", { kind: "code", autoCapitalize: "characters" })}
-        {field("timeZone", { kind: "code" })}
-      </Row>
+      <CurrencyField
+        form={form}
+        name="currency"
+        label={t("account.property.currency")}
+      />
+      {field("timeZone", { kind: "code" })}
     </>
   );
 }

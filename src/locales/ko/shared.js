@@ -147,7 +147,7 @@ export default {
     not_a_date: "날짜를 선택해 주세요",
     not_a_month: "2027-07 형식으로 입력해 주세요",
     not_a_time: "15:00 형식으로 입력해 주세요",
-    not_a_currency: "KRW처럼 영문 세 글자로 입력해 주세요",
+    not_a_currency: "목록에서 통화를 골라 주세요",
     not_a_time_zone: "Asia/Seoul 형식으로 입력해 주세요",
     date_out_of_range: "2000년부터 2099년 사이의 날짜를 골라 주세요",
     not_after_start: "끝 날짜는 시작 날짜보다 뒤여야 합니다",
