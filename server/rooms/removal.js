@@ -7,6 +7,7 @@ import { brokenRule } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { comingOccupancyOf } from "../reservations/occupancy.js";
 import { reservationFromRow } from "../reservations/stored.js";
+import { endRoom } from "./history.js";
 import { listRooms, reviewComingNights } from "./rooms.js";
 import { findRoom, sharingRoomsOf, wholeHousesOf } from "./stored.js";
 import { takeOutOfWholeHouses } from "./wholeHouses.js";
@@ -91,16 +92,7 @@ export function removeRoom(app, propertyId, id) {
     reviewComingNights(change, await sharingRoomsOf(trx, room));
     await takeOutOfWholeHouses(change, room);
     for (const forgetRoom of app.onRoomRemoved) await forgetRoom(change, id);
-    await trx
-      .deleteFrom("closures")
-      .where("roomId", "=", id)
-      .where("to", ">", change.today)
-      .execute();
-    await trx
-      .updateTable("rooms")
-      .set({ archivedAt: change.now })
-      .where("id", "=", id)
-      .execute();
+    await endRoom(change, id);
     change.touch("rooms");
   });
 }

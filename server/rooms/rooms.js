@@ -8,6 +8,7 @@ import { brokenRule, changedElsewhere } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { comingOccupancyOf, obstaclesTo } from "../reservations/occupancy.js";
 import { nightsChanged } from "../reservations/review.js";
+import { keepPastNights, openingNight } from "./history.js";
 import { findRoom, roomFromRow, roomsQuery, sharingRoomsOf } from "./stored.js";
 import { renameUnits, withUnitCount } from "./unitNames.js";
 import { requireIncludable } from "./wholeHouses.js";
@@ -77,6 +78,7 @@ export function createRoom(app, propertyId, { id = randomUUID(), ...details }) {
       .values({
         ...rowOf(room),
         position: change.nextPosition(),
+        opensOn: await openingNight(change),
         createdAt: change.now,
       })
       .execute();
@@ -122,7 +124,10 @@ export function updateRoom(app, propertyId, id, { version, ...details }) {
     const isReshaped = ["units", "includes", "unitNames"].some(
       (field) => !isEqual(before[field], room[field]),
     );
-    if (isReshaped) reviewComingNights(change, [id, ...wasSharing]);
+    if (isReshaped) {
+      await keepPastNights(change, before);
+      reviewComingNights(change, [id, ...wasSharing]);
+    }
     change.touch("rooms");
     return room;
   });
