@@ -116,7 +116,7 @@ test("the second person chooses where both changed a room's price, season or uni
     "₩160,000",
   );
   await sideOf(page, "Base price per night", "Mine").click();
-  await sideOf(page, "Units", "Theirs").click();
+  await sideOf(page, "Numbers or names", "Theirs").click();
   await save(page);
   await expectInView(page.getByText("Choose which one to keep"));
   expect(await listed("/rooms")).toMatchObject([{ basePrice: 160000 }]);
@@ -209,4 +209,49 @@ test("a room and a closure whose replies were lost are made once", async ({
   await close();
   await expect(page.getByRole("dialog")).toBeHidden();
   expect(await listed("/closures")).toMatchObject([{ note: "Boiler" }]);
+});
+
+test("the property, channel and mapping dialogs leave what was saved elsewhere meanwhile", async ({
+  page,
+  owner,
+  open,
+  listed,
+}) => {
+  const { id: roomId } = await owner.addRoom();
+  const { id: gardenId } = await owner.addRoom({ name: "Garden" });
+  const { id } = await owner.post("/channels", {
+    code: "naver",
+    mappings: [{ externalRoomCode: "SEA", roomId }],
+  });
+  const mappings = `/channels/${id}/mappings`;
+
+  await open("settings");
+  await button(page, "Edit property").click();
+  await saveAndClose(page);
+  await button(page, "Edit property").click();
+  await field(page, "Property name").fill("Pine House");
+  await owner.patch("/properties/current", { checkInTime: "16:00" });
+  await saveAndClose(page);
+  expect(await owner.get("/properties/current")).toMatchObject({
+    name: "Pine House",
+    checkInTime: "16:00",
+  });
+
+  await open(`channels/${id}`);
+  await button(page, "Commission and account").click();
+  await field(page, "Commission").fill("7");
+  await owner.patch(`/channels/${id}`, { externalAccount: "pine" });
+  await saveAndClose(page);
+  expect(await listed("/channels")).toMatchObject([
+    { commissionPct: 7, externalAccount: "pine" },
+  ]);
+
+  await button(page, "Edit SEA").click();
+  await field(page, "Channel's room code").fill("OCEAN");
+  const [mapping] = await listed(mappings);
+  await owner.patch(`/mappings/${mapping.id}`, { roomId: gardenId });
+  await saveAndClose(page);
+  expect(await listed(mappings)).toMatchObject([
+    { externalRoomCode: "OCEAN", roomId: gardenId },
+  ]);
 });

@@ -1,7 +1,7 @@
 import ClashChoice from "./reservationForm/ClashChoice";
 import ElsewhereCard from "./reservationForm/ElsewhereCard";
 
-/** The choices that `useRecordForm` leaves to a person. `labelOf(part)` and `textOf(part, value)` word them. */
+/** The choices that `useRecordForm` leaves to a person. `labelOf(clash)` and `textOf(part, value)` word them. */
 export default function RecordClashes({ form, elsewhere, labelOf, textOf }) {
   const { clashes, hasSide, takeSide } = elsewhere;
   if (clashes.length === 0) return null;
@@ -12,7 +12,7 @@ export default function RecordClashes({ form, elsewhere, labelOf, textOf }) {
           key={clash.part.name}
           form={form}
           part={clash.part.name}
-          label={labelOf(clash.part)}
+          label={labelOf(clash)}
           sides={Object.keys(clash.sides)}
           textOf={(side) => textOf(clash.part, clash.sides[side])}
           hasSide={(values, side) => hasSide(values, clash, side)}

@@ -80,7 +80,8 @@ export function useForm({
   const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
   const [opened] = useState(defaultValues);
-  const changed = useRef(new Set());
+  // What tries with no answer sent. It may have been saved, so it is sent again even if it is taken back.
+  const unanswered = useRef({});
   const { isDirty, isSubmitting, submitCount } = form.formState;
   const { setFocus } = form;
 
@@ -97,26 +98,22 @@ export function useForm({
     if (saved) finish(saved.result);
   }, [saved]);
 
-  // A field that a try has changed is sent from then on: that try may have been saved without an answer.
   function changesIn(values) {
-    const before = toInput(opened);
-    const typed = toInput(form.getValues());
-    for (const field of Object.keys(values)) {
-      if (!isEqual(typed[field], before[field])) changed.current.add(field);
-    }
-    return pick(values, [...changed.current]);
+    const [before, typed] = [opened, form.getValues()].map((it) => toInput(it));
+    const isChanged = (field) =>
+      field in unanswered.current || !isEqual(typed[field], before[field]);
+    return pick(values, Object.keys(values).filter(isChanged));
   }
 
   async function send(values, choice) {
+    const sent = changesOnly ? changesIn(values) : values;
     try {
-      const result = await onSubmit(
-        changesOnly ? changesIn(values) : values,
-        choice,
-      );
+      const result = await onSubmit(sent, choice);
       form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
       if (error === CALLED_OFF) return;
+      if (error.unreachable) Object.assign(unanswered.current, sent);
       const { field } = error.details ?? {};
       if (!shownFields.has(field)) return setFailure(error);
       const message = errorText(error);

@@ -1,4 +1,3 @@
-import { omit } from "es-toolkit";
 import { useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -43,12 +42,12 @@ export default function SettingsDialog({ channel, onClose }) {
       ...details,
       bookingFeed: hasFeed ? { url, token: token || undefined } : null,
     }),
-    // A rate that was not touched is not sent: it would replace one that is set for a later month.
-    onSubmit: (details) =>
-      saveChannel(
-        channel.id,
-        changesRate(details) ? details : omit(details, Object.keys(opened)),
-      ),
+    changesOnly: true,
+    // A rate and its month go together. Untouched, they would replace a rate that is set for a later month.
+    onSubmit(changes) {
+      const hasRate = Object.keys(opened).some((field) => field in changes);
+      return saveChannel(channel.id, { ...(hasRate && opened), ...changes });
+    },
     onSaved: onClose,
   });
   const values = useWatch({ control: form.control });

@@ -7,8 +7,10 @@ export default function RoomClashes({ form, elsewhere, rooms }) {
   const { t } = useTranslation();
   const format = useFormat();
 
-  const labelOf = ({ name, seasonName }) =>
-    seasonName ?? t([`rooms.${name}`, `rooms.prices.${name}`]);
+  function labelOf({ part: { name, seasonName }, sides }) {
+    if (sides.mine?.unitNames?.length > 0) return t("rooms.names.label");
+    return seasonName ?? t([`rooms.${name}`, `rooms.prices.${name}`]);
+  }
 
   function unitsText({ units, unitNames, includes }) {
     const included = rooms.filter(({ id }) => includes.includes(id));

@@ -22,7 +22,7 @@ export default function DiscountClashes({ form, elsewhere }) {
   return (
     <RecordClashes
       {...{ form, elsewhere }}
-      labelOf={({ name }) => t(`sales.discounts.${name}`)}
+      labelOf={({ part }) => t(`sales.discounts.${part.name}`)}
       textOf={({ name }, side) => texts[name](side) || t("common.notSet")}
     />
   );

@@ -48,6 +48,7 @@ export default function PropertyDialog({ onClose }) {
     schema: propertyEditSchema,
     defaultValues: property,
     toInput: toProperty,
+    changesOnly: true,
     onSubmit: save,
     onSaved: onClose,
   });
