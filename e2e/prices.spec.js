@@ -179,6 +179,7 @@ test("a season's dates are taken from another room, and only changes are sent", 
   const unused = { fridayPrice: null, saturdayPrice: null };
   expect(await saveRoom(page)).toEqual({
     seasons: [{ ...SEASON, ...unused, basePrice: 250000 }],
+    version: 1,
   });
   await expect(card(page, "Garden")).toContainText(/₩170,000.*₩250,000/s);
 
