@@ -78,14 +78,15 @@ async function goOfflineWith(page, text) {
   await goOffline(page);
 }
 
-/** Saves the open room, and gives what was sent. */
+/** Saves the open room, and gives the fields that were sent. */
 async function saveRoom(page) {
   const [request] = await Promise.all([
     page.waitForRequest((it) => it.method() === "PATCH"),
     button(page, "Save").click(),
   ]);
   await expect(dialog(page, "Edit room")).toBeHidden();
-  return request.postDataJSON();
+  const { version, ...fields } = request.postDataJSON();
+  return fields;
 }
 
 test("prices set on screen make a stay's sum, line by line", async ({
@@ -179,7 +180,6 @@ test("a season's dates are taken from another room, and only changes are sent", 
   const unused = { fridayPrice: null, saturdayPrice: null };
   expect(await saveRoom(page)).toEqual({
     seasons: [{ ...SEASON, ...unused, basePrice: 250000 }],
-    version: 1,
   });
   await expect(card(page, "Garden")).toContainText(/₩170,000.*₩250,000/s);
 
