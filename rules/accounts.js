@@ -20,6 +20,13 @@ export const passwordChangeSchema = z.object({
   next: newPassword,
 });
 
+export const forgottenPasswordSchema = z.object({ email });
+
+export const passwordResetSchema = z.object({
+  token: z.string().max(LIMITS.code),
+  password: newPassword,
+});
+
 export const inviteSchema = z.object({
   email,
   role: z.enum(ROLES).default("staff"),

@@ -39,15 +39,33 @@ export async function authenticate(db, { email, password }) {
   throw new Refusal(401, "wrong_sign_in", "Wrong e-mail or password");
 }
 
-async function setPassword(app, userId, password, keptSession = "") {
-  await app.db
+/** Whatever was got with the old password ends with it: sessions but `keptSession`, and password links. */
+export async function storePassword(
+  { live },
+  trx,
+  { userId, passwordHash, keptSession = "" },
+) {
+  await trx
     .updateTable("users")
-    .set({ passwordHash: await hashPassword(password) })
+    .set({ passwordHash })
     .where("id", "=", userId)
     .execute();
-  await endSessions(app, (sessions) =>
+  await trx
+    .deleteFrom("passwordLinks")
+    .where((row) => row.or({ userId, madeBy: userId }))
+    .execute();
+  await endSessions({ db: trx, live }, (sessions) =>
     sessions.where("userId", "=", userId).where("tokenHash", "!=", keptSession),
   );
+}
+
+async function setPassword(app, userId, password, keptSession) {
+  const passwordHash = await hashPassword(password);
+  await app.db
+    .transaction()
+    .execute((trx) =>
+      storePassword(app, trx, { userId, passwordHash, keptSession }),
+    );
 }
 
 export async function changePassword(app, caller, { current, next }) {

@@ -1,10 +1,17 @@
 import {
+  forgottenPasswordSchema,
   passwordChangeSchema,
+  passwordResetSchema,
   signInSchema,
   signUpSchema,
 } from "../../rules/accounts.js";
-import { failureThrottle } from "../http/throttle.js";
+import { callThrottle, failureThrottle } from "../http/throttle.js";
 import { FOR_ANY_ACCOUNT, FOR_ANYONE } from "./access.js";
+import {
+  canMailLinks,
+  mailPasswordLink,
+  redeemPasswordLink,
+} from "./passwordLinks.js";
 import { authenticate, changePassword } from "./passwords.js";
 import { endSessions, startSession } from "./sessions.js";
 import { signUp } from "./signUp.js";
@@ -39,6 +46,43 @@ export default async function accountRoutes(app) {
         authenticate(app.db, request.body),
       );
       return startSession(app.db, user.id);
+    },
+  );
+
+  // Addresses are looked up on a timer, so no request takes longer for one that has an account.
+  const askedFor = new Set();
+  app.jobs.add("passwordLinks", {
+    everyMs: 2000,
+    async work() {
+      for (const email of askedFor) {
+        askedFor.delete(email);
+        await mailPasswordLink(app, email);
+      }
+    },
+  });
+
+  app.post(
+    "/auth/forgot-password",
+    {
+      config: FOR_ANYONE,
+      schema: { body: forgottenPasswordSchema },
+      preHandler: callThrottle(app, { max: 10 }),
+    },
+    async ({ body }) => {
+      const canMail = await canMailLinks(app);
+      if (canMail) askedFor.add(body.email);
+      return { canMail };
+    },
+  );
+
+  app.post(
+    "/auth/reset-password",
+    { config: FOR_ANYONE, schema: { body: passwordResetSchema } },
+    async (request) => {
+      const userId = await byAddress(request, () =>
+        redeemPasswordLink(app, request.body),
+      );
+      return startSession(app.db, userId);
     },
   );
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { timestamp } from "../../rules/dates.js";
-import { brokenRule, Refusal } from "../http/refusal.js";
+import { brokenRule, linkExpired, Refusal } from "../http/refusal.js";
 import { announce } from "../properties/change.js";
 import { hashToken, newToken } from "../secrets.js";
 import { findUser, hashPassword } from "./passwords.js";
@@ -34,9 +34,7 @@ async function redeem(trx, token, email) {
     .where("inviteHash", "=", tokenHash)
     .where("inviteExpiresAt", ">", timestamp())
     .executeTakeFirst();
-  if (!member) {
-    throw new Refusal(403, "link_expired", "This link is used up or expired");
-  }
+  if (!member) throw linkExpired();
   if (member.email !== email) {
     throw new Refusal(
       403,
@@ -46,6 +44,17 @@ async function redeem(trx, token, email) {
     );
   }
   return member;
+}
+
+/** A device keeps unsent writes under the account's id, so a member who comes back takes it again. */
+async function formerIdOf(trx, { propertyId, email }) {
+  const former = await trx
+    .deleteFrom("formerMembers")
+    .where("propertyId", "=", propertyId)
+    .where("email", "=", email)
+    .returning("userId")
+    .executeTakeFirst();
+  return former?.userId;
 }
 
 /** Creates an account and returns its id. It never changes one that exists. */
@@ -70,6 +79,7 @@ export async function signUp(app, { email, password, token }) {
         field: "email",
       });
     }
+    if (member) user.id = (await formerIdOf(trx, member)) ?? user.id;
     await trx.insertInto("users").values(user).execute();
     await trx.deleteFrom("setupTokens").execute();
     if (member) {

@@ -12,6 +12,9 @@ export class Refusal extends Error {
 
 export const notFound = () => new Refusal(404, "not_found", "Not found");
 
+export const linkExpired = () =>
+  new Refusal(403, "link_expired", "This link is used up or expired");
+
 export const brokenRule = (code, message, details) =>
   new Refusal(422, code, message, details);
 

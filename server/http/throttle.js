@@ -3,6 +3,25 @@ import { Refusal } from "./refusal.js";
 
 const WINDOW_MS = 15 * MINUTE_MS;
 
+function tooManyAttempts(waitSeconds) {
+  const minutes = Math.ceil(waitSeconds / 60);
+  return new Refusal(
+    429,
+    "too_many_attempts",
+    `Too many attempts. Try again in ${minutes} min`,
+    { minutes },
+  );
+}
+
+/** A hook that refuses an address which has called `max` times lately. */
+export function callThrottle(app, { max }) {
+  const count = app.createRateLimit({ max, timeWindow: WINDOW_MS });
+  return async (request) => {
+    const { isExceeded, ttlInSeconds } = await count(request);
+    if (isExceeded) throw tooManyAttempts(ttlInSeconds);
+  };
+}
+
 /**
  * Counts failed attempts only. Returns `(request, attempt)`, which runs `attempt`
  * unless this caller (by address, or by `keyOf`) has failed `max` times lately.
@@ -18,13 +37,7 @@ export function failureThrottle(app, { max, keyOf }) {
     const { isExceeded, ttlInSeconds } = await count(request);
     if (isExceeded) {
       await count(request, { refund: true });
-      const minutes = Math.ceil(ttlInSeconds / 60);
-      throw new Refusal(
-        429,
-        "too_many_attempts",
-        `Too many failed attempts. Try again in ${minutes} min`,
-        { minutes },
-      );
+      throw tooManyAttempts(ttlInSeconds);
     }
     const result = await attempt();
     await count(request, { refund: true });

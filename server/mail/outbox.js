@@ -6,14 +6,21 @@ import { canMail, sendMail } from "./send.js";
 const MOST_ATTEMPTS = 78;
 
 /** Queues a mail with the change that caused it; false if this server cannot mail. */
-export async function queueMail(change, to, { subject, text }) {
+export async function queueMail(change, to, { subject, text, expiresAt }) {
   const { app, trx, now } = change;
   if (!canMail(app)) return false;
-  // Sealed, because an invitation's text holds its token.
+  // Sealed, because the text of an invitation or a password link holds its token.
   const sealedText = app.vault.seal(text);
   await trx
     .insertInto("outgoingMail")
-    .values({ id: randomUUID(), to, subject, sealedText, dueAt: now })
+    .values({
+      id: randomUUID(),
+      to,
+      subject,
+      sealedText,
+      expiresAt,
+      dueAt: now,
+    })
     .execute();
   app.jobs.wake("mail");
   return true;
@@ -21,6 +28,10 @@ export async function queueMail(change, to, { subject, text }) {
 
 export async function sendDueMail(app) {
   const { db } = app;
+  await db
+    .deleteFrom("outgoingMail")
+    .where("expiresAt", "<=", timestamp())
+    .execute();
   const due = await db
     .selectFrom("outgoingMail")
     .selectAll()

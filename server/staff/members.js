@@ -1,5 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, timestamp } from "../../rules/dates.js";
+import {
+  makePasswordLink,
+  voidOwnersLinks,
+} from "../accounts/passwordLinks.js";
 import { endSessions } from "../accounts/sessions.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
@@ -78,6 +82,21 @@ export function inviteMember(app, propertyId, { email, role }, linkBase) {
   });
 }
 
+/** A new link replaces the one that an owner made before, which may have gone to the wrong person. */
+export function makeStaffPasswordLink(app, caller, id, linkBase) {
+  return changeProperty(app, caller.propertyId, async ({ trx }) => {
+    const member = await findOwned(trx, "members", caller.propertyId, id);
+    if (member.role !== "staff" || member.status !== "active") {
+      throw brokenRule(
+        "not_active_staff",
+        "A password link can be made only for staff who have an account",
+      );
+    }
+    await voidOwnersLinks(trx, member.userId);
+    return makePasswordLink(trx, member, linkBase, caller.userId);
+  });
+}
+
 async function keepAnOwner(trx, leaving) {
   const members = await listMembers(trx, leaving.propertyId);
   const anotherOwner = members.some(
@@ -93,6 +112,8 @@ export function changeRole(app, propertyId, id, role) {
   return changeProperty(app, propertyId, async ({ trx, touch }) => {
     const member = await findOwned(trx, "members", propertyId, id);
     if (role !== "owner") await keepAnOwner(trx, member);
+    // Or a link that was made for staff would open an owner's account.
+    if (role !== member.role) await voidOwnersLinks(trx, member.userId);
     await trx
       .updateTable("members")
       .set({ role })
@@ -102,6 +123,15 @@ export function changeRole(app, propertyId, id, role) {
     return present({ ...member, role });
   });
 }
+
+const rememberFormerMember = (trx, { propertyId, email, userId }) =>
+  trx
+    .insertInto("formerMembers")
+    .values({ propertyId, email, userId })
+    .onConflict((conflict) =>
+      conflict.columns(["propertyId", "email"]).doUpdateSet({ userId }),
+    )
+    .execute();
 
 /** The account goes too: left without a property, it could set up one of its own. */
 export async function removeMember(app, propertyId, id) {
@@ -113,6 +143,7 @@ export async function removeMember(app, propertyId, id) {
     );
     await trx.deleteFrom("members").where("id", "=", id).execute();
     await trx.deleteFrom("users").where("id", "=", member.userId).execute();
+    if (member.userId) await rememberFormerMember(trx, member);
     touch("staff");
   });
 }

@@ -5,6 +5,7 @@ import {
   changeRole,
   inviteMember,
   listMembers,
+  makeStaffPasswordLink,
   removeMember,
 } from "./members.js";
 
@@ -20,6 +21,16 @@ export default async function staffRoutes(app) {
       const { caller, body } = request;
       reply.code(201);
       return inviteMember(app, caller.propertyId, body, linkBase(request));
+    },
+  );
+
+  app.post(
+    "/staff/:id/password-link",
+    { schema: { params: idParams } },
+    (request, reply) => {
+      const { caller, params } = request;
+      reply.code(201);
+      return makeStaffPasswordLink(app, caller, params.id, linkBase(request));
     },
   );
 

@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 import { setPageLanguage } from "../lib/device/page";
 import QueryProvider from "../lib/offline/QueryProvider";
 import { useSession } from "../lib/session";
+import ForgotPassword from "../screens/ForgotPassword";
+import NewPassword from "../screens/NewPassword";
 import Setup from "../screens/owner/Setup";
 import SignIn from "../screens/SignIn";
 import SignUp from "../screens/SignUp";
@@ -22,6 +24,8 @@ export default function Root() {
           screens={{
             SignIn: { component: SignIn },
             SignUp: { component: SignUp },
+            ForgotPassword: { component: ForgotPassword },
+            NewPassword: { component: NewPassword },
           }}
         />
       </Stage>

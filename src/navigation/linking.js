@@ -13,7 +13,15 @@ const DESK = {
 };
 
 const CONFIGS = {
-  signedOut: { path: "app", screens: { SignIn: "sign-in", SignUp: "sign-up" } },
+  signedOut: {
+    path: "app",
+    screens: {
+      SignIn: "sign-in",
+      SignUp: "sign-up",
+      ForgotPassword: "forgot-password",
+      NewPassword: "new-password",
+    },
+  },
   setup: { path: "app", screens: { Setup: "setup" } },
   desk: DESK,
 };

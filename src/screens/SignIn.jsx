@@ -1,8 +1,7 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { signInSchema } from "../../rules/accounts.js";
 import Entrance from "../components/account/Entrance";
-import Banner from "../components/Banner";
+import ServerField from "../components/account/ServerField";
 import Button from "../components/Button";
 import FormError from "../components/fields/FormError";
 import TextField from "../components/fields/TextField";
@@ -16,7 +15,6 @@ const schema = signInSchema.extend({ server: serverAddress });
 
 export default function SignIn({ navigation }) {
   const { t } = useTranslation();
-  const [hasForgotten, setForgotten] = useState(false);
   const form = useForm({
     schema,
     defaultValues: { server: suggestedServer(), email: "", password: "" },
@@ -24,18 +22,17 @@ export default function SignIn({ navigation }) {
     guard: false,
   });
 
+  function askForLink() {
+    const { server, email } = form.getValues();
+    navigation.navigate("ForgotPassword", {
+      ...(CAN_CHOOSE_SERVER && { server }),
+      ...(email && { email }),
+    });
+  }
+
   return (
     <Entrance title={t("screens.SignIn")}>
-      {CAN_CHOOSE_SERVER && (
-        <TextField
-          form={form}
-          name="server"
-          kind="url"
-          label={t("account.server")}
-          hint={t("account.serverHint")}
-          placeholder="https://"
-        />
-      )}
+      <ServerField form={form} />
       <TextField
         form={form}
         name="email"
@@ -59,18 +56,13 @@ export default function SignIn({ navigation }) {
         onPress={form.submit}
       />
       <Row wrap spread gap={0}>
-        <Button
-          kind="quiet"
-          label={t("account.forgot")}
-          onPress={() => setForgotten(!hasForgotten)}
-        />
+        <Button kind="quiet" label={t("account.forgot")} onPress={askForLink} />
         <Button
           kind="quiet"
           label={t("screens.SignUp")}
           onPress={() => navigation.navigate("SignUp")}
         />
       </Row>
-      {hasForgotten && <Banner message={t("account.forgotHelp")} />}
     </Entrance>
   );
 }

@@ -11,6 +11,8 @@ const OPEN = [
   "GET /openapi.json",
   "POST /auth/sign-up",
   "POST /auth/sign-in",
+  "POST /auth/forgot-password",
+  "POST /auth/reset-password",
   "GET /calendars/{token}.ics",
   "GET /forward/{token}",
   "POST /forward/{token}",

@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "../../rules/dates.js";
 import { issueSetupToken } from "../../server/accounts/signUp.js";
+import { up as addPasswordTables } from "../../server/db/migrations/022-passwords.js";
 import {
+  addOwner,
   clientOf,
   freezeClock,
   openDesk,
@@ -145,4 +147,41 @@ test("roles change at once, removal ends access, and one owner always remains", 
   await desk.delete(`/staff/${member.id}`);
   assert.equal(await statusOf(staff), 401);
   assert.equal((await signIn(desk.app, staff.email, PASSWORD)).status, 401);
+});
+
+test("a removed member gets their id back only from the same property, at the same address", async (t) => {
+  const desk = await openDesk(t);
+  const neighbour = await addOwner(desk.app);
+  async function idDuringStay(owner, email) {
+    const { userId } = (await owner.addStaff(email)).session;
+    await owner.delete(`/staff/${(await owner.get("/staff")).items[1].id}`);
+    return userId;
+  }
+  const first = await desk.addStaff("sun@example.com");
+  await desk.delete(`/staff/${(await desk.get("/staff")).items[1].id}`);
+  const { userId } = first.session;
+
+  assert.notEqual(await idDuringStay(desk, "moon@example.com"), userId);
+  assert.notEqual(await idDuringStay(neighbour, "sun@example.com"), userId);
+  assert.equal(await idDuringStay(desk, "sun@example.com"), userId);
+  assert.equal((await desk.addStaff("sun@example.com")).session.userId, userId);
+  assert.equal(await statusOf(first), 401);
+});
+
+test("a member who was removed before the upgrade is known from the history", async (t) => {
+  const desk = await openDesk(t);
+  const { db } = desk.app;
+  const staff = await desk.addStaff();
+  const room = await desk.addRoom();
+  await staff.post(
+    "/reservations",
+    desk.bookingFor(room, "2037-07-10", "2037-07-11"),
+  );
+  await desk.delete(`/staff/${(await desk.get("/staff")).items[1].id}`);
+
+  await db.schema.dropTable("formerMembers").execute();
+  await db.schema.dropTable("passwordLinks").execute();
+  await db.schema.alterTable("outgoingMail").dropColumn("expiresAt").execute();
+  await addPasswordTables(db);
+  assert.equal((await desk.addStaff()).session.userId, staff.session.userId);
 });

@@ -1,6 +1,12 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../lib/action";
-import { changeRole, invite, removeMember } from "../../lib/api/staff";
+import {
+  changeRole,
+  invite,
+  makePasswordLink,
+  removeMember,
+} from "../../lib/api/staff";
 import { confirm, toast } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
 import { useSession } from "../../lib/session";
@@ -8,7 +14,7 @@ import Button from "../Button";
 import Card from "../Card";
 import Pill from "../Pill";
 import Row from "../Row";
-import InviteLink from "./InviteLink";
+import LinkToSend from "./LinkToSend";
 
 export default function MemberCard({
   member,
@@ -23,10 +29,13 @@ export default function MemberCard({
   const { id, email, role, isExpired } = member;
   const isInvited = member.status === "invited";
   const otherRole = role === "owner" ? "staff" : "owner";
+  const isActiveStaff = !isInvited && role === "staff";
+  const [passwordLink, setPasswordLink] = useState(null);
 
   const act = useAction(async (question, call, done) => {
     if (!(await confirm(question))) return;
     await call();
+    setPasswordLink(null);
     toast(done);
     await onChanged();
   });
@@ -57,6 +66,9 @@ export default function MemberCard({
       t("staff.removed"),
     );
   const renew = useAction(async () => onInvited(await invite(member)));
+  const makeLink = useAction(async () =>
+    setPasswordLink((await makePasswordLink(id)).link),
+  );
 
   const facts = [
     t(`roles.${role}`),
@@ -79,7 +91,21 @@ export default function MemberCard({
         )
       }
     >
-      {isInvited && invitation && <InviteLink invitation={invitation} />}
+      {isInvited && invitation && (
+        <LinkToSend
+          label={t("staff.link")}
+          help={t("staff.linkHelp", { email })}
+          link={invitation.link}
+          mailed={invitation.mailed}
+        />
+      )}
+      {isActiveStaff && passwordLink && (
+        <LinkToSend
+          label={t("staff.passwordLink")}
+          help={t("staff.passwordLinkHelp", { email })}
+          link={passwordLink}
+        />
+      )}
       {!isLastOwner && (
         <Row wrap>
           {isInvited && !invitation && (
@@ -89,6 +115,15 @@ export default function MemberCard({
               label={t("staff.newLink")}
               loading={renew.busy}
               onPress={renew.run}
+            />
+          )}
+          {isActiveStaff && (
+            <Button
+              kind="secondary"
+              needsServer
+              label={t("staff.passwordLink")}
+              loading={makeLink.busy}
+              onPress={makeLink.run}
             />
           )}
           <Button

@@ -13,6 +13,11 @@ async function enter(path, { server, ...credentials }) {
 
 export const signIn = (details) => enter("/auth/sign-in", details);
 export const signUp = (details) => enter("/auth/sign-up", details);
+export const resetPassword = (details) =>
+  enter("/auth/reset-password", details);
+
+export const askForPasswordLink = ({ server, email }) =>
+  api.post("/auth/forgot-password", { email }, { server });
 
 /** Leaves this device even when the server cannot be told. */
 export async function signOut() {

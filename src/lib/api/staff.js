@@ -19,3 +19,5 @@ export const invite = ({ email, role }) =>
 export const changeRole = (id, role) => api.patch(`/staff/${id}`, { role });
 
 export const removeMember = (id) => api.delete(`/staff/${id}`);
+
+export const makePasswordLink = (id) => api.post(`/staff/${id}/password-link`);

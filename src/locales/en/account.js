@@ -5,12 +5,27 @@ export default {
   email: "E-mail",
   password: "Password",
   passwordHint: "{{min}} characters or more",
-  forgot: "Forgot it?",
-  forgotHelp:
-    "Staff: ask the owner to remove you and invite you again. Owners: on the server, run “guesthouse reset-password” followed by your e-mail address.",
+  forgot: "Forgot password?",
+  reset: {
+    intro:
+      "Enter the address that you sign in with, to get a link for a new password.",
+    send: "Send me a link",
+    sentTitle: "Check your mail",
+    sent: "If {{email}} has an account, a link is on its way. It works once, for an hour. Look in spam too.",
+    notCome: "If no mail comes",
+    noMail: "This server cannot mail you a link",
+    whomToAsk: [
+      "Staff: ask the owner for a password link, from the Staff screen.",
+      "Owners: ask whoever runs the server to run “guesthouse reset-password” with your e-mail address.",
+    ],
+    chooseFor: "For {{email}}. Your other devices will be signed out.",
+    save: "Save and sign in",
+    askAgain: "Get a new link",
+    back: "Back to sign in",
+  },
   haveAccount: "I already have an account",
   alreadySignedIn:
-    "You are signed in as {{email}}. To make a new account with this link, sign out in Settings and open it again.",
+    "You are signed in as {{email}}. To use this link, sign out in Settings and open it again.",
   signUpLink: "Invite or set-up link",
   signUpIntro: {
     firstOwner: "This is the owner's account. You can invite staff later.",
@@ -60,6 +75,9 @@ export default {
       "Send it to {{email}}. It works once, for 7 days, and is shown only now.",
     mailed: "It is also on its way by e-mail.",
     newLink: "New link",
+    passwordLink: "Password link",
+    passwordLinkHelp:
+      "Send it only to {{email}}, who chooses a new password with it. It works once, for an hour, and is shown only now.",
     makeOwner: "Make owner",
     makeStaff: "Make staff",
     changeRoleTitle: "Change the role of {{email}} to {{role}}?",
@@ -86,6 +104,8 @@ export default {
     has_property: "This account already has a property",
     currency_in_use: "The currency cannot change once there are reservations",
     already_member: "This person is already a member",
+    not_active_staff:
+      "A password link can be made only for staff who have an account",
     last_owner: "The property needs at least one owner",
   },
 };

@@ -50,6 +50,8 @@ export default {
   screens: {
     SignIn: "Sign in",
     SignUp: "Create account",
+    ForgotPassword: "Forgot password",
+    NewPassword: "Choose a new password",
     Setup: "Property Setup",
     Reservations: "Reservations",
     ReservationDetail: "Reservation",
@@ -119,8 +121,7 @@ export default {
     desktop_not_built: "The desktop app is not built",
     sign_in_required: "Sign in again",
     owner_required: "Owner access required",
-    too_many_attempts:
-      "Too many failed attempts. Try again in {{minutes}} min.",
+    too_many_attempts: "Too many attempts. Try again in {{minutes}} min.",
     mail_not_set_up:
       "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
     mail_failed: "The mail server did not take the message ({{reason}})",

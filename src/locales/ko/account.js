@@ -6,11 +6,27 @@ export default {
   password: "비밀번호",
   passwordHint: "{{min}}자 이상",
   forgot: "비밀번호 찾기",
-  forgotHelp:
-    "직원은 사장님께 삭제 후 다시 초대해 달라고 요청해 주세요. 사장님은 서버에서 “guesthouse reset-password 이메일주소”를 실행하면 새 비밀번호를 받습니다.",
+  reset: {
+    intro:
+      "로그인할 때 쓰는 이메일을 입력하면 비밀번호를 새로 정하는 링크를 보내 드립니다.",
+    send: "링크 받기",
+    sentTitle: "메일함을 확인해 주세요",
+    sent: "{{email}} 주소로 가입한 계정이 있으면 곧 링크가 도착합니다. 1시간 동안 한 번만 쓸 수 있습니다. 스팸함도 확인해 주세요.",
+    notCome: "메일이 오지 않으면",
+    noMail: "이 서버는 메일로 링크를 보낼 수 없습니다",
+    whomToAsk: [
+      "직원: 사장님께 ‘직원’ 화면의 비밀번호 재설정 링크를 보내 달라고 하세요.",
+      "사장님: 서버를 설치한 분께 “guesthouse reset-password 이메일주소”를 실행해 달라고 하세요.",
+    ],
+    chooseFor:
+      "{{email}} 계정의 비밀번호를 바꿉니다. 다른 기기에서는 로그아웃됩니다.",
+    save: "저장하고 로그인",
+    askAgain: "새 링크 받기",
+    back: "로그인으로 돌아가기",
+  },
   haveAccount: "이미 계정이 있습니다",
   alreadySignedIn:
-    "지금 {{email}} 계정으로 로그인되어 있습니다. 이 링크로 새 계정을 만들려면 설정에서 로그아웃한 뒤 다시 열어 주세요.",
+    "지금 {{email}} 계정으로 로그인되어 있습니다. 이 링크를 쓰려면 설정에서 로그아웃한 뒤 다시 열어 주세요.",
   signUpLink: "초대 링크 또는 첫 설정 링크",
   signUpIntro: {
     firstOwner: "사장님 계정을 만듭니다. 직원은 나중에 초대할 수 있습니다.",
@@ -58,6 +74,9 @@ export default {
       "{{email}} 님께 카카오톡이나 문자로 보내세요. 7일 동안 한 번만 쓸 수 있고, 이 화면을 나가면 다시 볼 수 없습니다.",
     mailed: "이메일로도 보내고 있습니다.",
     newLink: "링크 다시 만들기",
+    passwordLink: "비밀번호 재설정 링크",
+    passwordLinkHelp:
+      "{{email}} 님께만 보내세요. 이 링크로 새 비밀번호를 정합니다. 1시간 동안 한 번만 쓸 수 있고, 이 화면을 나가면 다시 볼 수 없습니다.",
     makeOwner: "사장님으로 변경",
     makeStaff: "직원으로 변경",
     changeRoleTitle: "{{email}} 님을 {{role}} 권한으로 바꿀까요?",
@@ -84,6 +103,8 @@ export default {
     has_property: "이미 숙소가 등록된 계정입니다",
     currency_in_use: "예약이 있으면 통화를 바꿀 수 없습니다",
     already_member: "이미 등록된 직원입니다",
+    not_active_staff:
+      "비밀번호 재설정 링크는 가입을 마친 직원에게만 만들어 줄 수 있습니다",
     last_owner: "사장님 권한이 한 명은 있어야 합니다",
   },
 };

@@ -46,6 +46,8 @@ export default {
   screens: {
     SignIn: "로그인",
     SignUp: "계정 만들기",
+    ForgotPassword: "비밀번호 찾기",
+    NewPassword: "비밀번호 재설정",
     Setup: "숙소 등록",
     Reservations: "예약",
     ReservationDetail: "예약 상세",
@@ -115,7 +117,7 @@ export default {
     sign_in_required: "다시 로그인해 주세요",
     owner_required: "사장님 권한이 필요합니다",
     too_many_attempts:
-      "여러 번 실패했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
+      "너무 여러 번 시도했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
     mail_not_set_up:
       "아직 메일을 보낼 수 없습니다. 서버를 설치한 분께 메일 설정(SMTP_URL)을 요청하세요.",
     mail_failed:
