@@ -1,3 +1,5 @@
+import { LIMITS } from "../rules/limits.js";
+import { CACHE_BYTES } from "../src/lib/offline/boundedCache.js";
 import { PASSWORD } from "../test/support/desk.js";
 import {
   agreeTo,
@@ -11,7 +13,7 @@ import {
   rows,
   shown,
 } from "./deskSteps.js";
-import { button, field } from "./support/find.js";
+import { button, field, sendCredentials } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
 async function bookOffline(page, guest, checkIn, checkOut) {
@@ -171,6 +173,77 @@ test.describe("on the phone", { tag: "@phone-only" }, () => {
     expect(await owner.stays()).toMatchObject([
       { adults: 2, memo: "Needs a cot" },
     ]);
+  });
+
+  test("a removed member's writes wait for that member alone, and go once they are invited again", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    await owner.addRoom();
+    const staff = await owner.addStaff();
+    const colleague = await owner.addStaff("colleague@example.com");
+    const stored = () =>
+      page.evaluate(() =>
+        Object.keys(localStorage).flatMap(
+          (key) => /^(cache|writes):/.exec(key)?.[1] ?? [],
+        ),
+      );
+    await open("reservations", { as: staff });
+    await goOffline(page);
+    await bookOffline(page, "Jang Yul", day(1), day(2));
+
+    await owner.delete(`/staff/${(await owner.get("/staff")).items[1].id}`);
+    await page.context().setOffline(false);
+    await expect(button(page, "Sign in")).toBeVisible();
+    await expect.poll(stored).toEqual(["writes"]);
+
+    await sendCredentials(page, colleague.email);
+    await expect(button(page, "New Reservation").first()).toBeVisible();
+    await expect(rows(page)).toHaveCount(0);
+    await goTo(page, "Settings");
+    await button(page, "Sign out").click();
+    await expect(button(page, "Sign in")).toBeVisible();
+    expect(await owner.stays()).toEqual([]);
+
+    await owner.addStaff(staff.email);
+    await sendCredentials(page, staff.email);
+    await expect
+      .poll(() => owner.stays())
+      .toMatchObject([{ guestName: "Jang Yul" }]);
+  });
+
+  test("more Korean text than the store holds leaves the nearest stays to read offline", async ({
+    page,
+    owner,
+    open,
+  }) => {
+    const room = await owner.addRoom({ units: 20 });
+    const memo = "가".repeat(LIMITS.memo);
+    const count = Math.ceil(2 ** 21 / Buffer.byteLength(memo));
+    for (let n = 0; n < count; n++) {
+      const first = Math.floor(n / 10);
+      await owner.book(room, day(first), day(first + 1), {
+        guestName: `손님 ${n}번`,
+        memo,
+      });
+    }
+    await open("reservations");
+    await page.evaluate(() =>
+      localStorage.setItem("cache:another", "left behind"),
+    );
+    await page.reload();
+    await page.evaluate(() => navigator.serviceWorker.ready);
+    await goOffline(page);
+    const sizes = await page.evaluate(() =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith("cache:"))
+        .map(([, text]) => new Blob([text]).size),
+    );
+    expect(sizes).toHaveLength(1);
+    expect(sizes[0]).toBeLessThanOrEqual(CACHE_BYTES);
+    await page.reload();
+    await expect(rows(page).first()).toContainText(/손님 \d번/);
   });
 
   test("writes warn at sign-out, and outlive a session that expired", async ({

@@ -1,11 +1,13 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
 
 export default function QueryProvider({ children }) {
-  const [{ queryClient, persistOptions, queue }] = useState(currentAccount);
+  const [{ queryClient, persistOptions, queue, closeIfSignedOut }] =
+    useState(currentAccount);
+  useEffect(() => closeIfSignedOut, [closeIfSignedOut]);
   return (
     <PersistQueryClientProvider
       client={queryClient}

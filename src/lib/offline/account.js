@@ -2,7 +2,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
-import { DAY_MS } from "../../../rules/dates.js";
+import { DAY_MS, todayIn } from "../../../rules/dates.js";
 import { request } from "../api/client";
 import { announceAlreadyListed } from "../desk/alreadyListed";
 import { newId } from "../newId";
@@ -15,6 +15,7 @@ import { openWriteStore } from "./writeStore";
 
 // Raise this when a cached reply changes shape; the old cache is then dropped.
 const CACHE_FORMAT = "1";
+const CACHE_PREFIX = "cache:";
 const EXTRAS_LIFE_MS = 14 * DAY_MS;
 
 // Nothing else is stored: other replies may hold secret links or raw messages.
@@ -78,8 +79,17 @@ function skippingRepeats(persister) {
   };
 }
 
-function createAccount(scope) {
-  const cacheKey = `cache:${scope}`;
+/** One account is signed in at a time. A cache that another left behind would use up the store. */
+async function dropCachesBut(keptKey) {
+  const keys = await AsyncStorage.getAllKeys();
+  for (const key of keys) {
+    if (key.startsWith(CACHE_PREFIX) && key !== keptKey)
+      await AsyncStorage.removeItem(key);
+  }
+}
+
+function createAccount({ scope, property }) {
+  const cacheKey = CACHE_PREFIX + scope;
   const dropCache = () => AsyncStorage.removeItem(cacheKey);
   const queryClient = createQueryClient();
   let isClosed = false;
@@ -87,13 +97,18 @@ function createAccount(scope) {
   const persister = createAsyncStoragePersister({
     key: cacheKey,
     storage: {
-      getItem: (key) => AsyncStorage.getItem(key),
+      getItem: (key) =>
+        dropCachesBut(key).then(() => AsyncStorage.getItem(key)),
       // A throttled save may come due after sign-out.
       setItem: async (key, text) => isClosed || AsyncStorage.setItem(key, text),
       removeItem: dropCache,
     },
     serialize: (saved) =>
-      boundedCacheText(saved, (query) => isUnder(ESSENTIAL_KEYS, query)),
+      boundedCacheText(saved, {
+        isEssential: (query) => isUnder(ESSENTIAL_KEYS, query),
+        isSnapshot: (query) => isUnder([SNAPSHOT_KEY], query),
+        today: todayIn(property.timeZone),
+      }),
   });
 
   return {
@@ -112,17 +127,19 @@ function createAccount(scope) {
       onAlreadyListed: announceAlreadyListed,
       newId,
     }),
-    forgetCache() {
+    /** However the session ended, the cache goes with it. Unsent writes stay. */
+    closeIfSignedOut() {
+      if (getSession()?.scope === scope) return;
       isClosed = true;
-      opened = null;
-      return dropCache();
+      if (opened?.scope === scope) opened = null;
+      dropCache();
     },
   };
 }
 
 /** The signed-in user's account. */
 export function currentAccount() {
-  const { scope } = getSession();
-  if (opened?.scope !== scope) opened = createAccount(scope);
+  const session = getSession();
+  if (opened?.scope !== session.scope) opened = createAccount(session);
   return opened;
 }

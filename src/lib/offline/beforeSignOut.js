@@ -4,11 +4,11 @@ import { currentAccount } from "./account";
 
 /** Resolves to false if the user chooses to stay. Unsent writes are kept; the cache is not. */
 export async function beforeSignOut() {
-  const { queue, forgetCache } = currentAccount();
+  const { queue } = currentAccount();
   await queue.reload();
   const { waiting, refused } = queue.getState();
   const count = waiting.length + refused.length;
-  const mayLeave =
+  return (
     count === 0 ||
     (await confirm({
       title: i18n.t("desk.signOut.title", { count }),
@@ -16,7 +16,6 @@ export async function beforeSignOut() {
       confirmLabel: i18n.t("desk.signOut.confirm"),
       cancelLabel: i18n.t("desk.signOut.stay"),
       danger: true,
-    }));
-  if (mayLeave) await forgetCache();
-  return mayLeave;
+    }))
+  );
 }

@@ -1,25 +1,53 @@
-// Android reads at most 2 MB under one key, and a browser holds about 5 MB in all.
-const CACHE_CHARACTERS = 1_600_000;
+import { cutSnapshot } from "./snapshot.js";
 
-/** The query cache as text, within a budget: `first` queries, then the most recently fetched. */
-export function boundedCacheText(saved, isFirst, budget = CACHE_CHARACTERS) {
-  const ranked = saved.clientState.queries
-    .slice()
-    .sort(
-      (a, b) =>
-        isFirst(b) - isFirst(a) ||
-        b.state.dataUpdatedAt - a.state.dataUpdatedAt,
-    );
-  let left = budget;
+// Android reads at most 2 MiB under one key, in UTF-8, where a Korean letter takes three bytes.
+// A browser holds about 5 MB in all, at up to two bytes a character. No text has more characters
+// than UTF-8 bytes, so this leaves room there for unsent writes.
+export const CACHE_BYTES = 1_800_000;
+
+const encoder = new TextEncoder();
+
+function measured(query, data = query.state.data) {
+  // A refetch that failed must not make good data look failed after a restart.
+  const state = { ...query.state, data, status: "success", error: null };
+  const text = JSON.stringify({ ...query, state });
+  // One more for the comma between queries.
+  return { text, bytes: encoder.encode(text).length + 1 };
+}
+
+/** The desk cannot work offline without stays, so too many are cut to the nearest that fit. */
+function snapshotWithin(query, room, today) {
+  const snapshot = query.state.data;
+  let entry = measured(query);
+  let count = snapshot.items.length;
+  while (entry.bytes > room && count > 0) {
+    count = Math.floor((count * room) / entry.bytes);
+    entry = measured(query, cutSnapshot(snapshot, today, count));
+  }
+  return entry;
+}
+
+/** The query cache as text within `budget` bytes: the essentials, the snapshot, then the most recently fetched. */
+export function boundedCacheText(
+  { buster, timestamp, clientState },
+  { isEssential, isSnapshot, today, budget = CACHE_BYTES },
+) {
+  const rankOf = (query) => (isSnapshot(query) ? 1 : 2 * isEssential(query));
+  const ranked = [...clientState.queries].sort(
+    (a, b) =>
+      rankOf(b) - rankOf(a) || b.state.dataUpdatedAt - a.state.dataUpdatedAt,
+  );
+  const whole = (queries) =>
+    `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${queries}]}}`;
+  let room = budget - whole([]).length;
   const kept = [];
   for (const query of ranked) {
-    // A refetch that failed must not make good data look failed after a restart.
-    const state = { ...query.state, status: "success", error: null };
-    const text = JSON.stringify({ ...query, state });
-    if (text.length > left) continue;
-    left -= text.length;
+    const { text, bytes } = isSnapshot(query)
+      ? snapshotWithin(query, room, today)
+      : measured(query);
+    if (bytes > room) continue;
+    room -= bytes;
     kept.push(text);
   }
-  const { buster, timestamp } = saved;
-  return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":{"mutations":[],"queries":[${kept}]}}`;
+  return whole(kept);
 }

@@ -1,6 +1,7 @@
 // The snapshot is the stays around today: { items, from, before }. It holds every stay that ends
 // on or after `from` and starts before `before` (null: however late). Screens draw from it at
 // once, online or not, and ask the server only for what lies outside it.
+import { sortBy } from "es-toolkit";
 import { addDays } from "../../../rules/dates.js";
 import { LIMITS } from "../../../rules/limits.js";
 
@@ -29,6 +30,20 @@ export async function fetchSnapshot(fetchPage, today) {
     items: newestOf(past.items, coming.items),
     from: past.next ? today : from,
     before: coming.before,
+  };
+}
+
+/** A snapshot of at most `count` stays, the nearest from `today` on, which says where it ends. */
+export function cutSnapshot({ items, from, before }, today, count) {
+  const coming = sortBy(
+    items.filter(({ checkOut }) => checkOut >= today),
+    ["checkIn"],
+  );
+  const ends = [before, coming[count]?.checkIn].filter(Boolean).sort();
+  return {
+    items: coming.slice(0, count),
+    from: from > today ? from : today,
+    before: ends[0] ?? null,
   };
 }
 
