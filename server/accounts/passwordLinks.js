@@ -25,14 +25,6 @@ export async function makePasswordLink(db, { userId, email }, base, madeBy) {
   return { token, link: `${base}/app/new-password?${query}`, expiresAt };
 }
 
-/** Voids the links that this user made as an owner, and those that an owner made for them. */
-export const voidOwnersLinks = (db, userId) =>
-  db
-    .deleteFrom("passwordLinks")
-    .where("madeBy", "is not", null)
-    .where((row) => row.or({ userId, madeBy: userId }))
-    .execute();
-
 /** The same for every address, so it tells nothing of any account. */
 export const canMailLinks = (app) =>
   Boolean(app.settings.publicUrl) && canMail(app);
@@ -53,8 +45,8 @@ export const mailPasswordLink = (app, email) =>
     const now = timestamp();
     const user = await trx
       .selectFrom("users")
-      .select(["users.id as userId", "users.email"])
-      .where("users.email", "=", email)
+      .select(["id as userId", "email"])
+      .where("email", "=", email)
       .executeTakeFirst();
     if (!user) return;
     const mailed = await trx

@@ -39,6 +39,13 @@ export async function authenticate(db, { email, password }) {
   throw new Refusal(401, "wrong_sign_in", "Wrong e-mail or password");
 }
 
+/** Those for this account, and those that it made as an owner. */
+export const voidPasswordLinks = (db, userId) =>
+  db
+    .deleteFrom("passwordLinks")
+    .where((row) => row.or({ userId, madeBy: userId }))
+    .execute();
+
 /** Whatever was got with the old password ends with it: sessions but `keptSession`, and password links. */
 export async function storePassword(
   { live },
@@ -50,10 +57,7 @@ export async function storePassword(
     .set({ passwordHash })
     .where("id", "=", userId)
     .execute();
-  await trx
-    .deleteFrom("passwordLinks")
-    .where((row) => row.or({ userId, madeBy: userId }))
-    .execute();
+  await voidPasswordLinks(trx, userId);
   await endSessions({ db: trx, live }, (sessions) =>
     sessions.where("userId", "=", userId).where("tokenHash", "!=", keptSession),
   );

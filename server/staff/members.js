@@ -1,9 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { DAY_MS, timestamp } from "../../rules/dates.js";
-import {
-  makePasswordLink,
-  voidOwnersLinks,
-} from "../accounts/passwordLinks.js";
+import { makePasswordLink } from "../accounts/passwordLinks.js";
+import { voidPasswordLinks } from "../accounts/passwords.js";
 import { endSessions } from "../accounts/sessions.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
@@ -82,7 +80,7 @@ export function inviteMember(app, propertyId, { email, role }, linkBase) {
   });
 }
 
-/** A new link replaces the one that an owner made before, which may have gone to the wrong person. */
+/** A new link replaces earlier ones, which may have gone to the wrong person. */
 export function makeStaffPasswordLink(app, caller, id, linkBase) {
   return changeProperty(app, caller.propertyId, async ({ trx }) => {
     const member = await findOwned(trx, "members", caller.propertyId, id);
@@ -92,7 +90,7 @@ export function makeStaffPasswordLink(app, caller, id, linkBase) {
         "A password link can be made only for staff who have an account",
       );
     }
-    await voidOwnersLinks(trx, member.userId);
+    await voidPasswordLinks(trx, member.userId);
     return makePasswordLink(trx, member, linkBase, caller.userId);
   });
 }
@@ -113,7 +111,7 @@ export function changeRole(app, propertyId, id, role) {
     const member = await findOwned(trx, "members", propertyId, id);
     if (role !== "owner") await keepAnOwner(trx, member);
     // Or a link that was made for staff would open an owner's account.
-    if (role !== member.role) await voidOwnersLinks(trx, member.userId);
+    if (role !== member.role) await voidPasswordLinks(trx, member.userId);
     await trx
       .updateTable("members")
       .set({ role })

@@ -121,7 +121,7 @@ export default function MemberCard({
             <Button
               kind="secondary"
               needsServer
-              label={t("staff.passwordLink")}
+              label={t(passwordLink ? "staff.newLink" : "staff.passwordLink")}
               loading={makeLink.busy}
               onPress={makeLink.run}
             />
