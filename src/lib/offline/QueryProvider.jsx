@@ -1,13 +1,20 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
+import { getSession } from "../session";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
 
 export default function QueryProvider({ children }) {
-  const [{ queryClient, persistOptions, queue, closeIfSignedOut }] =
+  const [{ scope, queryClient, persistOptions, queue, forgetCache }] =
     useState(currentAccount);
-  useEffect(() => closeIfSignedOut, [closeIfSignedOut]);
+  // However the session ends, the cache goes with it. Unsent writes stay.
+  useEffect(
+    () => () => {
+      if (getSession()?.scope !== scope) forgetCache();
+    },
+    [scope, forgetCache],
+  );
   return (
     <PersistQueryClientProvider
       client={queryClient}

@@ -127,12 +127,10 @@ function createAccount({ scope, property }) {
       onAlreadyListed: announceAlreadyListed,
       newId,
     }),
-    /** However the session ended, the cache goes with it. Unsent writes stay. */
-    closeIfSignedOut() {
-      if (getSession()?.scope === scope) return;
+    forgetCache() {
       isClosed = true;
       if (opened?.scope === scope) opened = null;
-      dropCache();
+      return dropCache();
     },
   };
 }
