@@ -1,6 +1,7 @@
 // When the server's clock is put back, stored times lie ahead of it, and whatever waits on one would wait that much longer.
 import { SYNC_LIMITS } from "../rules/channels.js";
 import { timestamp } from "../rules/dates.js";
+import { LINK_LIFE_MS } from "./accounts/passwordLinks.js";
 import { SIGN_IN_RETRY_MS } from "./channels/sources/mailbox/stored.js";
 import { LONGEST_RETRY_MS } from "./mail/outbox.js";
 import { announce } from "./properties/change.js";
@@ -14,6 +15,7 @@ const FURTHEST_AHEAD_MS = {
   mailboxes: { retryAt: SIGN_IN_RETRY_MS },
   outgoingMail: { dueAt: LONGEST_RETRY_MS },
   members: { inviteExpiresAt: INVITE_LIFE_MS },
+  passwordLinks: { expiresAt: LINK_LIFE_MS },
   links: { polledAt: 0, emptiedAt: 0 },
   linkStays: { goneAt: 0, shortenedAt: 0 },
   linkNights: { since: 0 },

@@ -6,7 +6,7 @@ import { canMail } from "../mail/send.js";
 import { hashToken, newToken } from "../secrets.js";
 import { hashPassword, storePassword } from "./passwords.js";
 
-const LINK_LIFE_MS = HOUR_MS;
+export const LINK_LIFE_MS = HOUR_MS;
 // Anyone can ask for a mail. At this limit its reader still holds a link that works, so nobody is locked out.
 const MOST_MAILED_LINKS = 2;
 

@@ -2,6 +2,7 @@
 // Each function here is given `later`: one property's rows from the database that is being replaced.
 import { pick } from "es-toolkit";
 import { setChannelColumns, setMappingColumns } from "../channels/stored.js";
+import { rememberFormerMember } from "../staff/members.js";
 
 const ownRows = (trx, table, propertyId) =>
   trx.selectFrom(table).selectAll().where("propertyId", "=", propertyId);
@@ -127,6 +128,8 @@ export async function carryOver(trx, propertyId, later) {
       role === "owner" && users?.some(({ id }) => id === userId),
   );
   if (hasOwner) await carryMembers(trx, propertyId, later);
+  for (const former of later.formerMembers ?? [])
+    await rememberFormerMember(trx, former);
   if (mappings) {
     const own = await ownRows(trx, "mappings", propertyId).execute();
     await carryLinks(trx, await carryExports(trx, own, mappings));

@@ -8,7 +8,7 @@ import { readWhereIn } from "../db/batches.js";
 import { carryOver } from "./carryOver.js";
 
 // Each holds a token that may have been spent or withdrawn since.
-const EMPTIED = ["sessions", "setupTokens", "outgoingMail"];
+const EMPTIED = ["sessions", "setupTokens", "passwordLinks", "outgoingMail"];
 
 // A device tells only of notices past the last position that it saw. This is more than a busy year's changes.
 const REVISIONS_SKIPPED = 20_000_000;

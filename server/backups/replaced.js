@@ -5,6 +5,7 @@ import { todayIn } from "../../rules/dates.js";
 
 const OF_A_PROPERTY = [
   "members",
+  "formerMembers",
   "mappings",
   "channels",
   "forwardingAddresses",

@@ -122,7 +122,7 @@ export function changeRole(app, propertyId, id, role) {
   });
 }
 
-const rememberFormerMember = (trx, { propertyId, email, userId }) =>
+export const rememberFormerMember = (trx, { propertyId, email, userId }) =>
   trx
     .insertInto("formerMembers")
     .values({ propertyId, email, userId })

@@ -61,6 +61,27 @@ test("a restore ends every session, and keeps removals, roles, new members and n
   assert.equal(await statusOf(app, "POST", "/auth/sign-up", signUp), 403);
 });
 
+test("a restore voids password links, and a member who was removed since still gets their id back", async (t) => {
+  const desk = await openDesk(t);
+  await desk.addStaff("stays@example.com");
+  const left = await desk.addStaff("left@example.com");
+  const { id } = (await desk.get("/staff")).items[1];
+  const { token } = await desk.post(`/staff/${id}/password-link`);
+  const backup = await backUpDesk(desk);
+  await removeMember(desk, left.email);
+  const app = await restoreDesk(t, desk, backup);
+
+  const reset = { token, password: PASSWORD };
+  assert.equal(await statusOf(app, "POST", "/auth/reset-password", reset), 403);
+  const invite = await desk.post("/staff/invite", { email: left.email });
+  const { userId } = await clientOf(app).post("/auth/sign-up", {
+    email: left.email,
+    password: PASSWORD,
+    token: invite.token,
+  });
+  assert.equal(userId, left.session.userId);
+});
+
 test("renewed addresses work after a restore, and the old or removed ones do not", async (t) => {
   const desk = await openDesk(t);
   const [renewed, removed, remade] = [
