@@ -4,6 +4,7 @@ import {
   messageText,
 } from "../test/support/channelMessages.js";
 import { startDovecot, WITHOUT_DOVECOT } from "../test/support/dovecot.js";
+import { startMailRelay } from "../test/support/mailRelay.js";
 import { day, rowOf, shown } from "./deskSteps.js";
 import { button, field } from "./support/find.js";
 import { expect, test } from "./support/test.js";
@@ -104,4 +105,43 @@ test("the set-up tells what became of each forwarded text", async ({
     await expect(shown(page, words)).toBeVisible();
   }
   await expect(shown(page, "Last text arrived just now")).toBeVisible();
+});
+
+test("one switch lets the mailbox send, after a test mail that says why it failed", async ({
+  page,
+  server,
+  owner,
+  open,
+}) => {
+  test.skip(Boolean(WITHOUT_DOVECOT), "Dovecot is not installed");
+  const { account } = await startDovecot(server);
+  const relay = await startMailRelay(server, {
+    user: { ...account, password: "another" },
+  });
+  const switchOf = (name) =>
+    page.getByRole("switch", { name }).filter({ visible: true });
+  const sending = switchOf("Send mail through my mailbox");
+  await open("settings");
+  await button(page, "Connect mailbox").click();
+  await expect(page).toHaveURL(/channels\/messages$/);
+
+  await owner.put("/mailbox", account);
+  await sending.click();
+  await field(page, "Port").fill(String(relay.port));
+  await field(page, "Sender's address").fill("inn@example.com");
+  await button(page, "Test and turn on").click();
+  await expect(page.getByText(/refused the name or password/)).toBeVisible();
+  relay.user = account;
+  await button(page, "Test and turn on").click();
+  await expect(sending).toBeChecked();
+  expect(relay.received.map(({ to }) => to.text)).toEqual([owner.email]);
+
+  await open("settings");
+  await expect(switchOf("E-mail me the urgent ones")).toBeChecked();
+  await expect(page.getByText("No alert can reach you")).toBeHidden();
+  relay.refusing = true;
+  await button(page, "Send a test e-mail").click();
+  await expect(shown(page, "The last e-mail could not be sent")).toBeVisible();
+  await sending.click();
+  await expect(page.getByText("No alert can reach you")).toBeVisible();
 });

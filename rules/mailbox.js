@@ -1,6 +1,6 @@
 // What the owner gives for the three ways in of messages: paste, forwarding and the mailbox.
 import { z } from "zod";
-import { id, text } from "./fields.js";
+import { email, id, text } from "./fields.js";
 import { LIMITS } from "./limits.js";
 
 export const MESSAGE_LIMITS = Object.freeze({
@@ -37,18 +37,27 @@ export const pasteSchema = z.object({
   receivedAt: z.iso.datetime({ offset: true }).nullish(),
 });
 
+const host = text(LIMITS.email)
+  .toLowerCase()
+  .min(1)
+  .regex(/^[a-z0-9.:-]*$/, { error: "invalid" });
+const port = z.int().min(1).max(65535);
+const password = z.string().max(LIMITS.passwordMax);
+
 export const mailboxSchema = z.object({
-  host: text(LIMITS.email)
-    .toLowerCase()
-    .min(1)
-    .regex(/^[a-z0-9.:-]*$/, { error: "invalid" }),
-  port: z.int().min(1).max(65535).default(993),
+  host,
+  port: port.default(993),
   secure: z.boolean().default(true),
   username: text(LIMITS.email).min(1),
   /** Left out or empty, the saved one is kept. */
-  password: z.string().max(LIMITS.passwordMax).optional(),
+  password: password.optional(),
   /** Given, it alone is watched. Otherwise all folders that mail is sorted into are. */
   folder: text(LIMITS.code)
     .nullish()
     .transform((folder) => folder || null),
 });
+
+/** The mailbox's outgoing server. What is left out is taken from its provider. */
+export const sendingSchema = z
+  .object({ host, port, secure: z.boolean(), from: email, password })
+  .partial();

@@ -1,6 +1,7 @@
 import {
   createCipheriv,
   createDecipheriv,
+  createHmac,
   hash,
   randomBytes,
 } from "node:crypto";
@@ -19,6 +20,8 @@ export function openVault(keyFile) {
   }
   const key = Buffer.from(fs.readFileSync(keyFile, "utf8").trim(), "base64url");
   return {
+    /** A code for `text` that only this install can work out. */
+    sign: (text) => createHmac("sha256", key).update(text).digest("hex"),
     seal(text) {
       const iv = randomBytes(12);
       const cipher = createCipheriv(CIPHER, key, iv);

@@ -2,7 +2,7 @@
 import { HOUR_MS, timestamp } from "../../rules/dates.js";
 import { linkExpired } from "../http/refusal.js";
 import { queueMail } from "../mail/outbox.js";
-import { canMail } from "../mail/send.js";
+import { sendingMailboxes, sendingMailboxOf } from "../mail/send.js";
 import { hashToken, newToken } from "../secrets.js";
 import { hashPassword, storePassword } from "./passwords.js";
 
@@ -26,8 +26,22 @@ export async function makePasswordLink(db, { userId, email }, base, madeBy) {
 }
 
 /** The same for every address, so it tells nothing of any account. */
-export const canMailLinks = (app) =>
-  Boolean(app.settings.publicUrl) && canMail(app);
+export const canMailLinks = async ({ settings, db }) =>
+  Boolean(
+    settings.publicUrl &&
+    (settings.smtpUrl || (await sendingMailboxes(db).executeTakeFirst())),
+  );
+
+/**
+ * The owner who let a mailbox send can read what it sends. They may make a link for staff anyway,
+ * but must not come by another owner's.
+ */
+async function mayGoByMailbox(db, { userId, propertyId, role }) {
+  const mailbox = await sendingMailboxOf(db, propertyId);
+  return (
+    Boolean(mailbox) && (role === "staff" || mailbox.sendingAgreedBy === userId)
+  );
+}
 
 const linkMail = ({ link, expiresAt }) => ({
   subject: "비밀번호 재설정 · Reset your password",
@@ -39,16 +53,18 @@ const linkMail = ({ link, expiresAt }) => ({
   expiresAt,
 });
 
-/** Does nothing if `email` has no account. */
+/** Does nothing if `email` has no account, or none that mail can reach. */
 export const mailPasswordLink = (app, email) =>
   app.db.transaction().execute(async (trx) => {
     const now = timestamp();
     const user = await trx
       .selectFrom("users")
-      .select(["id as userId", "email"])
-      .where("email", "=", email)
+      .leftJoin("members", "members.userId", "users.id")
+      .select(["users.id as userId", "users.email", "propertyId", "role"])
+      .where("users.email", "=", email)
       .executeTakeFirst();
     if (!user) return;
+    if (!app.settings.smtpUrl && !(await mayGoByMailbox(trx, user))) return;
     const mailed = await trx
       .selectFrom("passwordLinks")
       .select("tokenHash")
@@ -58,7 +74,8 @@ export const mailPasswordLink = (app, email) =>
       .execute();
     if (mailed.length >= MOST_MAILED_LINKS) return;
     const made = await makePasswordLink(trx, user, app.settings.publicUrl);
-    await queueMail({ app, trx, now }, email, linkMail(made));
+    const property = { id: user.propertyId };
+    await queueMail({ app, trx, now, property }, email, linkMail(made));
   });
 
 /** Returns the id of the account whose password it set. */

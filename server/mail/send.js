@@ -1,35 +1,63 @@
+// Mail goes through SMTP_URL, or without it through the mailbox of the property that it is from.
 import { brokenRule, Refusal } from "../http/refusal.js";
+import { announce } from "../properties/change.js";
+import { sendThroughMailbox } from "./throughMailbox.js";
+import { transmit } from "./transmit.js";
 
-const TIME_LIMIT_MS = 10_000;
+export const sendingMailboxes = (db) =>
+  db
+    .selectFrom("mailboxes")
+    .innerJoin("properties", "properties.id", "propertyId")
+    .selectAll("mailboxes")
+    .select("properties.name")
+    .where("smtpHost", "is not", null);
 
-export const canMail = (app) => Boolean(app.settings.smtpUrl);
+export const sendingMailboxOf = (db, propertyId) =>
+  sendingMailboxes(db).where("propertyId", "=", propertyId).executeTakeFirst();
 
-/** Sends now, or throws a refusal that says whether mail is not set up or the relay failed. */
-export async function sendMail(app, message) {
-  if (!canMail(app)) {
-    throw brokenRule(
-      "mail_not_set_up",
-      "Mail is not set up on this server: set SMTP_URL and MAIL_FROM",
-    );
-  }
-  const { default: nodemailer } = await import("nodemailer");
-  const transport = nodemailer.createTransport({
-    url: app.settings.smtpUrl,
-    connectionTimeout: TIME_LIMIT_MS,
-    greetingTimeout: TIME_LIMIT_MS,
-    socketTimeout: 2 * TIME_LIMIT_MS,
-  });
+export const canMail = async ({ settings }, db, propertyId) =>
+  Boolean(settings.smtpUrl || (await sendingMailboxOf(db, propertyId)));
+
+async function sendThroughRelay(app, message) {
+  const { smtpUrl: url, mailFrom: from = "guesthouse@localhost" } =
+    app.settings;
   try {
-    await transport.sendMail({
-      from: app.settings.mailFrom ?? "guesthouse@localhost",
-      ...message,
-    });
+    await transmit(app, { url }, { ...message, from });
   } catch (error) {
-    app.log.warn({ code: error.code }, "mail failed");
     // A refused certificate has only the code of any broken connection.
     const isUntrusted = /certificate/.test(error.message);
     const reason = error.response ?? (isUntrusted ? error.message : error.code);
     const message = `The mail server did not take the message (${reason})`;
     throw new Refusal(502, "mail_failed", message, { reason });
   }
+}
+
+/** Alerts are sent with nobody watching, so Settings shows how the last try went. */
+async function noteOutcome(app, mailbox, sendErrorCode) {
+  if (sendErrorCode === mailbox.sendErrorCode) return;
+  await app.db
+    .updateTable("mailboxes")
+    .set({ sendErrorCode })
+    .where("id", "=", mailbox.id)
+    .execute();
+  announce(app, mailbox.propertyId, { topics: ["mailbox"] });
+}
+
+/** Sends now, or throws a refusal that says whether mail is not set up or why it failed. */
+export async function sendMail(app, propertyId, message) {
+  if (app.settings.smtpUrl) return sendThroughRelay(app, message);
+  const mailbox = await sendingMailboxOf(app.db, propertyId);
+  if (!mailbox) {
+    throw brokenRule(
+      "mail_not_set_up",
+      "Mail is not set up: let the connected mailbox send, or set SMTP_URL and MAIL_FROM",
+    );
+  }
+  try {
+    await sendThroughMailbox(app, mailbox, message);
+  } catch (error) {
+    await noteOutcome(app, mailbox, error.code);
+    throw error;
+  }
+  await noteOutcome(app, mailbox, null);
 }

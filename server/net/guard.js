@@ -36,3 +36,9 @@ export async function allowedAddresses({ allowPrivateHosts }, hostname) {
   if (!isPublic && !allowPrivateHosts) throw new SyncProblem("private_address");
   return addresses;
 }
+
+/** One of those, for a client that tries no second. */
+export async function addressToCall(settings, hostname) {
+  const addresses = await allowedAddresses(settings, hostname);
+  return (addresses.find(({ family }) => family === 4) ?? addresses[0]).address;
+}

@@ -56,12 +56,14 @@ export default async function noticeRoutes(app) {
     ({ caller, body }) => savePreferences(app.db, caller, body),
   );
 
-  app.get("/notices/mail", () => ({ available: canMail(app) }));
+  app.get("/notices/mail", async ({ caller }) => ({
+    available: await canMail(app, app.db, caller.propertyId),
+  }));
 
   app.post("/notices/mail/test", async ({ caller }, reply) => {
     const { property, email } = caller;
     const mail = noticeMail({ app, property }, { kind: "test", details: {} });
-    await sendMail(app, { to: email, ...mail });
+    await sendMail(app, property.id, { to: email, ...mail });
     return reply.code(204).send();
   });
 }

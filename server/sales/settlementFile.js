@@ -32,7 +32,7 @@ export async function mailSettlement(app, property, request) {
     commission: money(total.commission),
     net: money(total.net),
   });
-  await sendMail(app, {
+  await sendMail(app, property.id, {
     to,
     subject: words.title(property.name, month),
     text: total.incomplete

@@ -25,6 +25,7 @@ const ERROR_CODES = [
     "server/channels/sources/mailbox/connection.js",
     "MAILBOX_PROBLEMS",
   ),
+  ...namesIn("server/mail/throughMailbox.js", "SENDING_PROBLEMS"),
 ];
 
 const NOT_IN_HISTORY = [

@@ -1,36 +1,50 @@
 import { once } from "node:events";
 import fs from "node:fs";
+import { buffer } from "node:stream/consumers";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 const USER = { username: "desk", password: "relay-password" };
 
-/** It takes mail only from USER, whose password it takes only over TLS. */
 const withTls = ({ certFile, keyFile }, startsPlain) => ({
   secure: !startsPlain,
   cert: fs.readFileSync(certFile),
   key: fs.readFileSync(keyFile),
-  onAuth: ({ username, password }, session, done) =>
-    username === USER.username && password === USER.password
-      ? done(null, { user: username })
-      : done(new Error("Wrong password")),
 });
 
 /**
  * A real SMTP server on loopback. Set `refusing` to make it turn mail away.
  * With a `certificate` it speaks TLS: from the start, or after STARTTLS if `startsPlain`.
+ * Then, or with a `user`, it takes mail only from `relay.user`, and counts `signIns`.
  */
-export async function startMailRelay(t, { certificate, startsPlain } = {}) {
-  const relay = { received: [], refusing: false };
+export async function startMailRelay(
+  t,
+  { certificate, startsPlain, user } = {},
+) {
+  const relay = {
+    received: [],
+    refusing: false,
+    signIns: 0,
+    user: user ?? USER,
+  };
   const server = new SMTPServer({
     ...(certificate
       ? withTls(certificate, startsPlain)
-      : { authOptional: true, disabledCommands: ["STARTTLS"] }),
+      : { authOptional: !user, disabledCommands: ["STARTTLS"] }),
+    onAuth({ username, password }, session, done) {
+      relay.signIns++;
+      if (username === relay.user.username && password === relay.user.password)
+        done(null, { user: username });
+      else done(new Error("Wrong password"));
+    },
     disableReverseLookup: true,
     async onData(stream, session, done) {
-      const mail = await simpleParser(stream);
+      const source = await buffer(stream);
+      const mail = await simpleParser(source);
       if (relay.refusing) return done(new Error("Mailbox is full"));
-      relay.received.push(Object.assign(mail, { wasSecure: session.secure }));
+      relay.received.push(
+        Object.assign(mail, { source, wasSecure: session.secure }),
+      );
       done();
     },
   });
@@ -39,6 +53,7 @@ export async function startMailRelay(t, { certificate, startsPlain } = {}) {
   await once(server.listen(0, "127.0.0.1"), "listening");
   t.after(() => new Promise((closed) => server.close(closed)));
   const { port } = server.server.address();
+  relay.port = port;
   relay.url = certificate
     ? `${startsPlain ? "smtp" : "smtps"}://${USER.username}:${USER.password}@localhost:${port}`
     : `smtp://127.0.0.1:${port}`;

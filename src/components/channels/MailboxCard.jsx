@@ -9,6 +9,7 @@ import Button from "../Button";
 import Card from "../Card";
 import QueryState from "../QueryState";
 import Row from "../Row";
+import SendingSwitch from "../settings/SendingSwitch";
 import ActionButton from "./ActionButton";
 import MailboxDialog from "./MailboxDialog";
 import MailboxFacts from "./MailboxFacts";
@@ -57,6 +58,7 @@ export default function MailboxCard() {
           folders={mailbox.folders}
           serverName={mailbox.serverName}
         />
+        <SendingSwitch />
         <Row wrap>
           <Button
             kind="secondary"

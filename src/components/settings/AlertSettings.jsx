@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../lib/action";
 import { useAlertAccess } from "../../lib/alerts/permission";
@@ -5,6 +6,7 @@ import {
   sendTestMail,
   useCanMail,
   useNoticePreferences,
+  useSending,
 } from "../../lib/api/notices";
 import { showNotification } from "../../lib/device/notifications";
 import { toast } from "../../lib/feedback";
@@ -17,6 +19,7 @@ import QueryState from "../QueryState";
 import Row from "../Row";
 import Text from "../Text";
 import AlertToggles from "./AlertToggles";
+import SendingSwitch from "./SendingSwitch";
 
 export default function AlertSettings() {
   const { t } = useTranslation(undefined, { keyPrefix: "alerts" });
@@ -24,6 +27,9 @@ export default function AlertSettings() {
   const access = useAlertAccess();
   const preferences = useNoticePreferences();
   const canMail = useCanMail(isOwner) && isOwner;
+  const lacksMailbox =
+    useSending(isOwner).data?.status === "no_mailbox" && isOwner;
+  const navigation = useNavigation();
   const isGranted = access.permission === "granted";
   const isMailed = canMail && preferences.data?.mail;
   const isKnown =
@@ -53,9 +59,16 @@ export default function AlertSettings() {
       {isCutOff && (
         <Banner
           tone="warning"
-          message={t(isOwner && !canMail ? "cutOffNoMail" : "cutOff")}
+          message={t(lacksMailbox ? "cutOffNoMail" : "cutOff")}
+          action={
+            lacksMailbox && {
+              label: t("connectMailbox"),
+              onPress: () => navigation.navigate("MessagesSetup"),
+            }
+          }
         />
       )}
+      {isOwner && <SendingSwitch />}
       {isGranted && access.checksInBackground && (
         <Text variant="caption">{t("background")}</Text>
       )}

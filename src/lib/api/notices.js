@@ -1,7 +1,14 @@
-import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
 import { api } from "./client";
 
 export const PREFERENCES_KEY = ["notices", "preferences"];
+const MAIL_KEY = ["notices", "mail"];
+const SENDING_KEY = ["mailbox", "sending"];
+const WHILE_MAIL_GOES = { timeoutMs: 45_000 };
 
 export const useNotices = () =>
   useInfiniteQuery({
@@ -26,10 +33,33 @@ export const saveNoticePreferences = (chosen) =>
 /** Only the owner may ask, and only the owner is mailed. */
 export const useCanMail = (isOwner) =>
   useQuery({
-    queryKey: ["notices", "mail"],
+    queryKey: MAIL_KEY,
     queryFn: async () => (await api.get("/notices/mail")).available,
     enabled: isOwner,
+    meta: { topics: ["mailbox"] },
   }).data;
 
 export const sendTestMail = () =>
-  api.post("/notices/mail/test", undefined, { timeoutMs: 45_000 });
+  api.post("/notices/mail/test", undefined, WHILE_MAIL_GOES);
+
+export const useSending = (isOwner = true) =>
+  useQuery({
+    queryKey: SENDING_KEY,
+    queryFn: () => api.get("/mailbox/sending"),
+    enabled: isOwner,
+  });
+
+export function useSendingWrites() {
+  const client = useQueryClient();
+  const refresh = () =>
+    Promise.all(
+      [SENDING_KEY, MAIL_KEY].map((queryKey) =>
+        client.invalidateQueries({ queryKey }),
+      ),
+    );
+  return {
+    startSending: (server) =>
+      api.put("/mailbox/sending", server, WHILE_MAIL_GOES).then(refresh),
+    stopSending: () => api.delete("/mailbox/sending").then(refresh),
+  };
+}

@@ -69,7 +69,28 @@ export default {
   },
   cutOff: "No alert can reach you while the app is closed.",
   cutOffNoMail:
-    "No alert can reach you while the app is closed. To get the urgent ones by e-mail, set SMTP_URL on the server.",
+    "No alert can reach you while the app is closed. To get the urgent ones by e-mail, connect your mailbox.",
+  connectMailbox: "Connect mailbox",
+  sending: {
+    label: "Send mail through my mailbox",
+    offHint:
+      "Urgent alerts then reach a closed phone. Settlements, invitations and password links also go out from {{from}}.",
+    onHint:
+      "Urgent alerts, settlements, invitations and password links go out from {{from}}.",
+    checking: "Sending you a test e-mail…",
+    failed: "The test e-mail could not be sent",
+    failing: "The last e-mail could not be sent",
+    typeServer: "Enter the server myself",
+    title: "Outgoing mail server",
+    intro: "Your mail provider's help gives these under “SMTP”.",
+    host: "SMTP server",
+    port: "Port",
+    portHint: "Usually 465 or 587",
+    from: "Sender's address",
+    password: "App password",
+    passwordHint: "The one that you connected the mailbox with",
+    turnOn: "Test and turn on",
+  },
   background:
     "While the app is closed, the phone checks when its system allows: every 15 minutes at best, and sometimes hours apart.",
   test: {

@@ -126,6 +126,20 @@ export const mailbox = {
 };
 
 export const mailboxErrors = {
+  sending_sign_in:
+    "The outgoing mail server refused the name or password. In your mail's settings turn on SMTP, and connect the mailbox with an app password",
+  sending_not_found: "No outgoing mail server has this name",
+  sending_unreachable:
+    "The outgoing mail server did not answer. Check its name and port. Some hosting companies block outgoing mail until you ask",
+  sending_certificate:
+    "The outgoing mail server's certificate cannot be trusted",
+  sending_encryption:
+    "No encrypted connection could be made, so the password was not sent. Use port 465 or 587",
+  sending_private_host: "The outgoing mail server is on a private network",
+  sending_refused:
+    "The outgoing mail server did not take the message. Check both addresses, and whether the account has reached its daily limit",
+  not_mailbox_password:
+    "This is not the password that the mailbox was connected with",
   mailbox_sign_in:
     "The mailbox refused the ID or password. Turn on IMAP, and use an app password",
   mailbox_not_found: "No mail server has this name",

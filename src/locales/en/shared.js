@@ -123,7 +123,7 @@ export default {
     owner_required: "Owner access required",
     too_many_attempts: "Too many attempts. Try again in {{minutes}} min.",
     mail_not_set_up:
-      "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
+      "Mail cannot be sent yet. In Settings, under Alerts, let your mailbox send it.",
     mail_failed: "The mail server did not take the message ({{reason}})",
     room_removed: "Its room has been deleted since",
     room_full: "Room full on {{date}}",

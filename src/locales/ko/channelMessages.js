@@ -120,6 +120,18 @@ export const mailbox = {
 };
 
 export const mailboxErrors = {
+  sending_sign_in:
+    "보내는 메일 서버에 로그인하지 못했습니다. 메일 설정에서 SMTP 사용을 켜고, 메일함을 앱 비밀번호로 연결해 주세요",
+  sending_not_found: "이런 이름의 보내는 메일 서버가 없습니다",
+  sending_unreachable:
+    "보내는 메일 서버가 응답하지 않습니다. 서버 이름과 포트를 확인해 주세요. 서버 임대 업체에서 메일 발송을 막아 두었다면 풀어 달라고 요청하세요",
+  sending_certificate: "보내는 메일 서버의 보안 인증서를 믿을 수 없습니다",
+  sending_encryption:
+    "암호화 연결이 되지 않아 비밀번호를 보내지 않았습니다. 465 또는 587 포트를 써 주세요",
+  sending_private_host: "내부망에 있는 메일 서버로는 보낼 수 없습니다",
+  sending_refused:
+    "메일 서버가 발송을 거절했습니다. 보내는 주소와 받는 주소가 맞는지, 하루 발송 한도를 넘지 않았는지 확인해 주세요",
+  not_mailbox_password: "메일함을 연결할 때 넣은 비밀번호와 다릅니다",
   mailbox_sign_in:
     "메일 아이디나 비밀번호가 맞지 않습니다. IMAP을 켜고 앱 비밀번호를 넣어 주세요",
   mailbox_not_found: "이런 이름의 메일 서버가 없습니다",

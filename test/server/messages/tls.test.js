@@ -144,3 +144,40 @@ for (const [way, startsPlain] of [
     );
   });
 }
+
+for (const secure of [true, false]) {
+  imapTest(
+    `the mailbox sends through ${secure ? "TLS" : "STARTTLS"}, and only to a certificate of that name`,
+    async (t) => {
+      const certificate = makeCertificate(t);
+      const { account } = await startDovecot(t, { certificate });
+      const relay = await startMailRelay(t, {
+        certificate,
+        startsPlain: !secure,
+        user: account,
+      });
+      const owner = await ownerOfServer(t, {
+        NODE_EXTRA_CA_CERTS: certificate.certFile,
+      });
+      await owner.put("/mailbox", account);
+      const server = { port: relay.port, secure, from: "inn@example.com" };
+
+      const otherName = {
+        ...server,
+        host: "127.0.0.1",
+        password: account.password,
+      };
+      const refused = await owner.send("PUT", "/mailbox/sending", otherName);
+      assert.deepEqual(
+        [refused.body.code, relay.signIns],
+        ["sending_certificate", 0],
+      );
+
+      await owner.put("/mailbox/sending", server);
+      assert.deepEqual(
+        relay.received.map(({ to, wasSecure }) => [to.text, wasSecure]),
+        [[owner.email, true]],
+      );
+    },
+  );
+}

@@ -1,6 +1,6 @@
 import { isIP } from "node:net";
 import { MINUTE_MS } from "../../../../rules/dates.js";
-import { allowedAddresses, isPublicAddress } from "../../../net/guard.js";
+import { addressToCall, isPublicAddress } from "../../../net/guard.js";
 import { listSortedFolders } from "./folders.js";
 
 const CONNECT_MS = 15_000;
@@ -72,8 +72,7 @@ export const openFolder = (client, path) =>
 
 /** A client with the home folder open. `signal` closes it. */
 export async function openMailbox(app, account, signal) {
-  const addresses = await allowedAddresses(app.settings, account.host);
-  const { address } = addresses.find((it) => it.family === 4) ?? addresses[0];
+  const address = await addressToCall(app.settings, account.host);
   // It loads slowly, and many servers have no mailbox.
   const { ImapFlow } = await import("imapflow");
   signal.throwIfAborted();

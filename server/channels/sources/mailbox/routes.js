@@ -1,4 +1,5 @@
-import { mailboxSchema } from "../../../../rules/mailbox.js";
+import { mailboxSchema, sendingSchema } from "../../../../rules/mailbox.js";
+import { shownSending, startSending, stopSending } from "./sending.js";
 import {
   checkAccount,
   findMailbox,
@@ -43,6 +44,24 @@ export default async function mailboxRoutes(app) {
     await watchers.whileStopped(propertyId, () =>
       removeMailbox(app, propertyId),
     );
+    return reply.code(204).send();
+  });
+
+  app.get("/mailbox/sending", ({ caller }) =>
+    shownSending(app, caller.propertyId),
+  );
+
+  app.put(
+    "/mailbox/sending",
+    { schema: { body: sendingSchema } },
+    async ({ caller, body }) => {
+      await startSending(app, caller, body);
+      return shownSending(app, caller.propertyId);
+    },
+  );
+
+  app.delete("/mailbox/sending", async ({ caller }, reply) => {
+    await stopSending(app, caller.propertyId);
     return reply.code(204).send();
   });
 }

@@ -61,7 +61,7 @@ function passedDomains(trace, serverName) {
   return (full.length > 0 ? full : own).flatMap(({ passed }) => passed);
 }
 
-const ownAddress = ({ username, host }) =>
+export const ownAddress = ({ username, host }) =>
   username.includes("@")
     ? username.toLowerCase()
     : `${username.toLowerCase()}@${host.replace(/^imap\./, "")}`;

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { uniqBy } from "es-toolkit";
 import { DAY_MS, timestamp, todayIn } from "../../../../rules/dates.js";
 import { MESSAGE_LIMITS } from "../../../../rules/mailbox.js";
+import { isOwnMail } from "../../../mail/ownMail.js";
 import {
   channelFor,
   connectedChannels,
@@ -44,7 +45,7 @@ async function opened(app, fetched) {
   for (const { uid, hash, source, headers, internalDate } of fetched) {
     const bytes = source ?? headers;
     const mail = bytes && (await orLogged(app, openMail(bytes)));
-    if (!mail) continue;
+    if (!mail || isOwnMail(app, bytes, mail.text)) continue;
     mail.sentAt ??= new Date(internalDate).toISOString();
     mails.push({ ...mail, uid, hash });
   }
