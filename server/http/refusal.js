@@ -16,6 +16,9 @@ export const notFound = () => new Refusal(404, "not_found", "Not found");
 export const changedElsewhere = (current) =>
   new Refusal(409, "changed_elsewhere", "Changed elsewhere", { current });
 
+export const linkExpired = () =>
+  new Refusal(403, "link_expired", "This link is used up or expired");
+
 export const brokenRule = (code, message, details) =>
   new Refusal(422, code, message, details);
 

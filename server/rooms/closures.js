@@ -51,16 +51,33 @@ export async function closeNights(change, { id = randomUUID(), ...details }) {
   return { isNew, record };
 }
 
-export async function reopenNights(change, id) {
-  const { trx, property } = change;
-  const closure = await findOwned(trx, "closures", property.id, id);
-  await trx.deleteFrom("closures").where("id", "=", id).execute();
+async function deleteClosure(change, closure) {
+  await change.trx
+    .deleteFrom("closures")
+    .where("id", "=", closure.id)
+    .execute();
   nightsChanged(change, closure);
   change.touch("closures");
 }
 
+const findClosure = ({ trx, property }, id) =>
+  findOwned(trx, "closures", property.id, id);
+
+/** One that has begun keeps its past nights, which were off sale. One that is over can only be a mistake, and goes whole. */
+export async function reopenNights(change, id) {
+  const { trx, today } = change;
+  const closure = await findClosure(change, id);
+  await deleteClosure(change, closure);
+  if (closure.from < today && today < closure.to) {
+    await trx
+      .insertInto("closures")
+      .values({ ...closure, to: today })
+      .execute();
+  }
+}
+
 /** In one change, so that no night is on sale in between, and a refusal keeps the old closure. */
 export async function replaceClosure(change, id, details) {
-  await reopenNights(change, id);
+  await deleteClosure(change, await findClosure(change, id));
   return insertClosure(change, { id, ...details });
 }

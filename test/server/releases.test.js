@@ -4,7 +4,9 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { HOUR_MS } from "../../rules/dates.js";
+import { restore } from "../../server/backups/restore.js";
 import { applyReports } from "../../server/channels/intake/index.js";
+import { readSettings } from "../../server/settings.js";
 import { on } from "../support/channelDesk.js";
 import {
   clientOf,
@@ -45,13 +47,19 @@ const comparableInbox = ({ items }) => ({
     .sort(),
 });
 
-async function openRelease(t, format) {
+async function openRelease(t, format, { asBackup } = {}) {
   const dataDir = temporaryFolder(t);
   fs.cpSync(path.join(RELEASES, format), dataDir, { recursive: true });
   const release = JSON.parse(
     fs.readFileSync(path.join(dataDir, "answers.json")),
   );
   const clock = freezeClock(t, release.now);
+  if (asBackup) {
+    await restore(
+      readSettings({ DATA_DIR: dataDir }),
+      path.join(RELEASES, format),
+    );
+  }
   const app = await startServer(t, {
     onDisk: true,
     environment: { DATA_DIR: dataDir },
@@ -82,6 +90,17 @@ for (const format of fs.readdirSync(RELEASES)) {
       guestName: "Walk-in",
     });
     assert.equal(amount, 270000);
+  });
+
+  test(`a backup of ${format} is restored over a database of that format`, async (t) => {
+    const { owner, answers } = await openRelease(t, format, { asBackup: true });
+    const [stays, actual] = [
+      answers["/reservations"],
+      await owner.get("/reservations"),
+    ];
+    assert.deepEqual(asKnownTo(stays, actual), stays);
+    const [{ details }] = (await owner.get("/inbox?kind=restored")).items;
+    assert.deepEqual([details.isCarried, details.lostStays], [true, []]);
   });
 }
 

@@ -47,6 +47,8 @@ export default {
   screens: {
     SignIn: "로그인",
     SignUp: "계정 만들기",
+    ForgotPassword: "비밀번호 찾기",
+    NewPassword: "비밀번호 재설정",
     Setup: "숙소 등록",
     Reservations: "예약",
     ReservationDetail: "예약 상세",
@@ -116,9 +118,9 @@ export default {
     sign_in_required: "다시 로그인해 주세요",
     owner_required: "사장님 권한이 필요합니다",
     too_many_attempts:
-      "여러 번 실패했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
+      "너무 여러 번 시도했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
     mail_not_set_up:
-      "아직 메일을 보낼 수 없습니다. 서버를 설치한 분께 메일 설정(SMTP_URL)을 요청하세요.",
+      "아직 메일을 보낼 수 없습니다. 메일함을 연결하고, 설정에서 ‘내 메일 계정으로 보내기’를 켜 주세요.",
     mail_failed:
       "메일을 보내지 못했습니다. 받는 주소가 맞다면 서버를 설치한 분께 메일 설정(SMTP_URL) 확인을 요청하세요.",
     room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
