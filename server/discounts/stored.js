@@ -1,3 +1,5 @@
+import { precompiled } from "../db/precompiled.js";
+
 export const discountFromRow = (row) => ({
   ...row,
   weekdays: JSON.parse(row.weekdays),
@@ -14,13 +16,14 @@ export const rowFromDiscount = (discount) => ({
   active: Number(discount.active),
 });
 
-export async function listDiscounts(db, propertyId) {
-  const rows = await db
+const readDiscounts = precompiled((db, { propertyId }) =>
+  db
     .selectFrom("discounts")
     .selectAll()
     .where("propertyId", "=", propertyId)
     .orderBy("createdAt")
-    .orderBy("id")
-    .execute();
-  return rows.map(discountFromRow);
-}
+    .orderBy("id"),
+);
+
+export const listDiscounts = async (db, propertyId) =>
+  (await readDiscounts(db, { propertyId })).map(discountFromRow);

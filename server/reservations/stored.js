@@ -58,7 +58,7 @@ export function rowFromFields(fields) {
   return row;
 }
 
-/** Every update goes through here, since lists go by `revision` to tell that a stay has changed. */
+/** Lists go by `revision` to tell that a stay has changed, so every update must set it. */
 export const updateRow = ({ trx, property }, id, fields) =>
   trx
     .updateTable("reservations")
@@ -92,7 +92,7 @@ const readRooms = precompiled((db, { propertyId }) =>
 const readChannels = precompiled((db, { propertyId }) =>
   db
     .selectFrom("channels")
-    .select(["id", "code", "displayName", "commissionPct"])
+    .select(["id", "code", "displayName"])
     .where("propertyId", "=", propertyId),
 );
 

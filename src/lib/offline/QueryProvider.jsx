@@ -1,11 +1,20 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
-import { useState } from "react";
+import { useEffect, useState } from "react";
+import { getSession } from "../session";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
 
 export default function QueryProvider({ children }) {
-  const [{ queryClient, persistOptions, queue }] = useState(currentAccount);
+  const [{ scope, queryClient, persistOptions, queue, forgetCache }] =
+    useState(currentAccount);
+  // However the session ends, the cache goes with it. Unsent writes stay.
+  useEffect(
+    () => () => {
+      if (getSession()?.scope !== scope) forgetCache();
+    },
+    [scope, forgetCache],
+  );
   return (
     <PersistQueryClientProvider
       client={queryClient}
