@@ -69,7 +69,7 @@ const VALUES = {
 
 // Names that Korean writes in Latin letters too, examples of what to type, and a setting to pass on to the installer.
 const LATIN_IN_KOREAN =
-  /AI|PC|MB|CSV|TSV|IMAP|SSL|KRW|Asia\/Seoul|https:|name@example\.com|\([A-Z]+_URL\)/g;
+  /AI|PC|MB|CSV|TSV|IMAP|SMTP(?!_)|SSL|KRW|Asia\/Seoul|https:|name@example\.com|\([A-Z]+_URL\)/g;
 
 describe.each(["ko", "en"])("in %s", (language) => {
   const format = createFormat(
