@@ -114,6 +114,7 @@ test("a made-up code that an earlier release stored works on, and is corrected w
     (await desk.patch(PATH, { name: "Pine", currency: "WON" })).name,
     "Pine",
   );
+  assert.equal((await desk.stays())[0].amount, 250000_00);
 
   const unasked = await desk.send("PATCH", PATH, { currency: "KRW" });
   assert.equal(unasked.body.code, "currency_has_prices");
