@@ -1,3 +1,4 @@
+import { groupBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 import { isDate } from "./dates.js";
 import { date, email } from "./fields.js";
@@ -20,8 +21,7 @@ export const settlementFileName = (yearMonth) => `settlement-${yearMonth}.xlsx`;
 export const XLSX_TYPE =
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet";
 
-export const sumOf = (items, field) =>
-  items.reduce((sum, item) => sum + (item[field] ?? 0), 0);
+export const sumOf = (items, field) => sumBy(items, (item) => item[field] ?? 0);
 
 function lineOf(stays) {
   const { channelId, channelCode, channelName } = stays[0];
@@ -57,12 +57,8 @@ const marked = (line) => ({ ...line, incomplete: line.unknownAmounts > 0 });
 
 /** One line for each channel and one for direct stays, largest first, and their total. */
 export function settle(stays) {
-  const byChannel = new Map();
-  for (const stay of stays) {
-    if (!byChannel.has(stay.channelId)) byChannel.set(stay.channelId, []);
-    byChannel.get(stay.channelId).push(stay);
-  }
-  const lines = [...byChannel.values()]
+  const byChannel = groupBy(stays, ({ channelId }) => channelId);
+  const lines = Object.values(byChannel)
     .map(lineOf)
     .sort((a, b) => b.gross - a.gross || b.bookings - a.bookings);
   const sums = SUMMED.map((field) => [field, sumOf(lines, field)]);

@@ -1,4 +1,5 @@
 // Which named unit of a room each stay has. A leg of several units has a slot for each.
+import { orderBy, sortBy } from "es-toolkit";
 import { shareANight } from "./availability.js";
 import { hasArrived } from "./status.js";
 
@@ -25,9 +26,7 @@ const isFree = (board, name, slot) =>
 function slotsOf(names, legs) {
   const board = boardOf(names, []);
   const slots = [];
-  const inOrder = legs.toSorted(
-    (a, b) => b.isFixed - a.isFixed || a.claim - b.claim,
-  );
+  const inOrder = orderBy(legs, ["isFixed", "claim"], ["desc", "asc"]);
   for (const leg of inOrder) {
     const { from, to, isFixed, isInView } = leg;
     for (let unit = 0; unit < leg.units; unit++) {
@@ -62,9 +61,7 @@ function slotsOf(names, legs) {
 function shuffled(names, settled, movable) {
   const board = boardOf(names, settled);
   const waiting = boardOf(names, movable);
-  const inOrder = movable.toSorted(
-    (a, b) => a.from.localeCompare(b.from) || !a.name - !b.name,
-  );
+  const inOrder = sortBy(movable, ["from", (slot) => !slot.name]);
   const found = new Map();
   for (const slot of inOrder) {
     const disturbed = (name) =>

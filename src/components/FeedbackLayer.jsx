@@ -1,6 +1,5 @@
 import { useEffect, useId } from "react";
-import { layers, openQuestion, openToast } from "../lib/feedback";
-import { useStore } from "../lib/store";
+import { addLayer, useFeedback } from "../lib/feedback";
 import BalanceQuestion from "./money/BalanceQuestion";
 import PaymentQuestion from "./money/PaymentQuestion";
 import RefundQuestion from "./money/RefundQuestion";
@@ -21,14 +20,10 @@ const QUESTIONS = {
  */
 export default function FeedbackLayer({ inDialog }) {
   const id = useId();
-  const isTop = useStore(layers).at(-1) === id;
-  const question = useStore(openQuestion);
-  const toast = useStore(openToast);
+  const { layers, question, toast } = useFeedback();
+  const isTop = layers.at(-1) === id;
 
-  useEffect(() => {
-    layers.set([...layers.get(), id]);
-    return () => layers.set(layers.get().filter((other) => other !== id));
-  }, [id]);
+  useEffect(() => addLayer(id), [id]);
 
   if (!isTop) return null;
   const Asked = QUESTIONS[question?.kind] ?? Question;

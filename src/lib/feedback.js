@@ -1,18 +1,26 @@
+import { without } from "es-toolkit";
+import { create } from "zustand";
 import { errorText } from "./i18n";
-import { createStore, useStore } from "./store";
 
-export const openQuestion = createStore(null);
-export const openToast = createStore(null);
-/** The ids of the app's `FeedbackLayer` and of each open dialog's, the topmost last. */
-export const layers = createStore([]);
+/** `layers` are the ids of the app's `FeedbackLayer` and of each open dialog's, the topmost last. */
+export const useFeedback = create(() => ({
+  question: null,
+  toast: null,
+  layers: [],
+}));
+const { getState, setState } = useFeedback;
+
+/** Returns the way to remove it. */
+export function addLayer(id) {
+  setState({ layers: [...getState().layers, id] });
+  return () => setState({ layers: without(getState().layers, id) });
+}
 
 /** Differs whenever a dialog, a question or a toast has come or gone. */
 export const useCover = () =>
-  [
-    useStore(layers).length,
-    useStore(openQuestion)?.id,
-    useStore(openToast)?.text,
-  ].join();
+  useFeedback(({ layers, question, toast }) =>
+    [layers.length, question?.id, toast?.text].join(),
+  );
 
 let questionsAsked = 0;
 
@@ -21,13 +29,13 @@ let questionsAsked = 0;
  * to the `value` of the one of its `choices` that was pressed, or to what its `kind` asks for.
  */
 export function confirm(question) {
-  openQuestion.get()?.answer(false);
+  getState().question?.answer(false);
   return new Promise((resolve) => {
     const answer = (agreed) => {
-      openQuestion.set(null);
+      setState({ question: null });
       resolve(agreed);
     };
-    openQuestion.set({ ...question, id: ++questionsAsked, answer });
+    setState({ question: { ...question, id: ++questionsAsked, answer } });
   });
 }
 
@@ -36,12 +44,12 @@ let waitingToast = null;
 /** A toast replaces the one before, unless it `canWait` and that one `isSaidOnce`. */
 export function toast(text, { tone = "success", canWait, ...more } = {}) {
   const next = { text, tone, ...more };
-  if (canWait && openToast.get()?.isSaidOnce) waitingToast = next;
-  else openToast.set(next);
+  if (canWait && getState().toast?.isSaidOnce) waitingToast = next;
+  else setState({ toast: next });
 }
 
 export function dismissToast() {
-  openToast.set(waitingToast);
+  setState({ toast: waitingToast });
   waitingToast = null;
 }
 

@@ -1,13 +1,12 @@
 // "Online" means that our server answers, whatever the device thinks of its network.
 import { onlineManager } from "@tanstack/react-query";
-import { createStore, useStore } from "./store";
+import { create } from "zustand";
 
-const online = createStore(true);
+export const useOnline = create(() => true);
+export const isOnline = useOnline.getState;
+export const setOnline = useOnline.setState;
+export const onOnlineChange = useOnline.subscribe;
+
 // Told directly: its own listener is dropped while nobody is signed in, and would miss a change.
 onlineManager.setEventListener(() => {});
-online.subscribe((isUp) => onlineManager.setOnline(isUp));
-
-export const isOnline = online.get;
-export const setOnline = online.set;
-export const onOnlineChange = online.subscribe;
-export const useOnline = () => useStore(online);
+onOnlineChange((isUp) => onlineManager.setOnline(isUp));

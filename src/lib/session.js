@@ -1,24 +1,23 @@
+import { create } from "zustand";
 import {
   onSessionWrittenElsewhere,
   readSession,
   writeSession,
 } from "./device/sessionStorage";
-import { createStore, useStore } from "./store";
 
-const session = createStore(null);
+export const useSession = create(() => null);
 let savedText = null;
 
 function show(text) {
   if (text === savedText) return;
   savedText = text;
   const saved = JSON.parse(text);
-  session.set(
-    saved && {
-      ...saved,
-      isOwner: saved.role === "owner",
-      scope: `${saved.server}|${saved.userId}`,
-    },
-  );
+  const session = saved && {
+    ...saved,
+    isOwner: saved.role === "owner",
+    scope: `${saved.server}|${saved.userId}`,
+  };
+  useSession.setState(session, true);
 }
 
 function save(text) {
@@ -26,8 +25,7 @@ function save(text) {
   return writeSession(text);
 }
 
-export const getSession = session.get;
-export const useSession = () => useStore(session);
+export const getSession = useSession.getState;
 
 /** Needs no server, so the app opens offline. */
 export const restoreSession = async () => show(await readSession());

@@ -1,6 +1,7 @@
 import { useCallback, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { createStore } from "zustand";
 import { date as dateField } from "../../rules/fields.js";
 import Button from "../components/Button";
 import CalendarToolbar from "../components/calendar/CalendarToolbar";
@@ -13,7 +14,6 @@ import Screen from "../components/Screen";
 import { useRooms } from "../lib/api/rooms";
 import { useFormat } from "../lib/format";
 import { firstOfMonth } from "../lib/months";
-import { createStore } from "../lib/store";
 import { useToday } from "../lib/today";
 import styles from "../styles/Calendar.styles";
 
@@ -31,7 +31,7 @@ export default function Calendar({ navigation, route: { params = {} } }) {
 
   const grid = useRef(null);
   // A store, so that scrolling draws the toolbar again and not the grid.
-  const [scrolled] = useState(() => createStore(0));
+  const [scrolled] = useState(() => createStore(() => 0));
 
   function goTo(changes) {
     navigation.setParams(changes);

@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { useStore } from "zustand";
 import { addDays } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
 import { firstOfMonth } from "../../lib/months";
-import { useStore } from "../../lib/store";
 import styles from "../../styles/calendar/CalendarToolbar.styles";
 import Chip from "../Chip";
 import Dialog from "../Dialog";

@@ -79,7 +79,7 @@ export default function NightGrid({
   const sideways = useRef(null);
   const scrollToStart = useCallback(() => {
     sideways.current.scrollTo({ x: 0, animated: false });
-    scrolled.set(0);
+    scrolled.setState(0);
   }, [scrolled]);
   useEffect(scrollToStart, [from, scrollToStart]);
   useImperativeHandle(ref, () => ({ scrollToStart }), [scrollToStart]);
@@ -89,7 +89,9 @@ export default function NightGrid({
         useNativeDriver: Platform.OS !== "web",
         // A phone lets the grid be pulled past its start.
         listener: ({ nativeEvent: { contentOffset } }) =>
-          scrolled.set(Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH))),
+          scrolled.setState(
+            Math.max(0, Math.round(contentOffset.x / NIGHT_WIDTH)),
+          ),
       }),
     [scrollX, scrolled],
   );

@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,10 +18,9 @@ export default function RowGroup({ title, hint, tone, rows, count }) {
   const format = useFormat();
   const [shown, setShown] = useState(FIRST_ROWS);
   const hasMore = rows.length > shown;
-  const listedStays = rows.reduce(
-    (sum, { units, otherRoomCodes = [] }) =>
-      sum + (units || 1 + otherRoomCodes.length),
-    0,
+  const listedStays = sumBy(
+    rows,
+    ({ units, otherRoomCodes = [] }) => units || 1 + otherRoomCodes.length,
   );
   return (
     <Card

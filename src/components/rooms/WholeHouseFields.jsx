@@ -1,3 +1,4 @@
+import { sumBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
 import { ROOM_DEFAULTS } from "../../../rules/rooms.js";
@@ -15,7 +16,7 @@ export default function WholeHouseFields({ form, rooms, isWholeHouse }) {
       "includes",
       plain.map(({ id }) => id),
     );
-    const sleeps = plain.reduce((sum, it) => sum + it.maxGuests * it.units, 0);
+    const sleeps = sumBy(plain, (it) => it.maxGuests * it.units);
     if (form.getValues("maxGuests") === ROOM_DEFAULTS.maxGuests) {
       form.setValue("maxGuests", Math.min(sleeps, LIMITS.guests));
     }

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSettledStays } from "../../lib/api/sales";
@@ -11,7 +12,7 @@ import Text from "../Text";
 import Touchable from "../Touchable";
 
 const unknownFirst = (stays) =>
-  [...stays].sort((a, b) => (b.amount === null) - (a.amount === null));
+  sortBy(stays, [({ amount }) => amount !== null]);
 
 /** The stays that one settlement line counts. */
 export default function SettledStays({ month, line, onOpen, onClose }) {

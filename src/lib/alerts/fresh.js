@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { limitAsync, sortBy } from "es-toolkit";
 import { todayIn } from "../../../rules/dates.js";
 import { URGENT_NOTICE_KINDS } from "../../../rules/notices.js";
 import { channelNamer, fetchCatalogue } from "../api/catalogue";
@@ -14,7 +15,6 @@ const MOST_SHOWN = 4;
 
 // Kept in memory as well, so that each open tab tells of every notice.
 const lastPositions = new Map();
-let lastCheck = Promise.resolve();
 
 async function takeFresh({ scope }) {
   const key = `alerts|${scope}`;
@@ -43,7 +43,7 @@ async function alertsFor(notices, { property, isOwner }) {
     property,
     todayIn(property.timeZone),
   );
-  const ranked = [...notices].sort((a, b) => isUrgent(a) - isUrgent(b));
+  const ranked = sortBy(notices, [isUrgent]);
   const alerts = ranked
     .slice(-MOST_SHOWN)
     .map((notice) => describeNotice(notice, { format, isOwner, nameOf }));
@@ -68,9 +68,8 @@ async function check(session) {
   return alerts;
 }
 
-/** Raises a notification for each notice that this device has not told of, and returns them. */
-export function raiseFreshAlerts(session) {
-  // One at a time, or two checks would both find the same notice.
-  lastCheck = lastCheck.catch(() => {}).then(() => check(session));
-  return lastCheck;
-}
+/**
+ * Raises a notification for each notice that this device has not told of, and returns them.
+ * One check runs at a time, or two would both find the same notice.
+ */
+export const raiseFreshAlerts = limitAsync(check, 1);

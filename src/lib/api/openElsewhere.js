@@ -1,9 +1,10 @@
 import { useQuery } from "@tanstack/react-query";
+import { sumBy } from "es-toolkit";
 import { MINUTE_MS } from "../../../rules/dates.js";
 import { api } from "./client";
 
 function summaryOf(channels) {
-  const sumOf = (task) => channels.reduce((sum, it) => sum + it[task], 0);
+  const sumOf = (task) => sumBy(channels, (it) => it[task]);
   const toClose = sumOf("toClose");
   const unmapped = channels.filter((it) => it.unmapped);
   return {

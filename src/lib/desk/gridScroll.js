@@ -1,4 +1,5 @@
-import { createContext, use, useSyncExternalStore } from "react";
+import { createContext, use } from "react";
+import { useStore } from "zustand";
 
 /** How far the grid is scrolled sideways: `scrollX`, an animated value, and `scrolled`, a store of the nights out of view. */
 export const GridScroll = createContext(null);
@@ -9,7 +10,7 @@ export const GridScroll = createContext(null);
  */
 export function useScrollAtEdge({ start, end }) {
   const { scrollX, scrolled } = use(GridScroll);
-  return useSyncExternalStore(scrolled.subscribe, () =>
-    start - 1 <= scrolled.get() && scrolled.get() <= end ? scrollX : null,
+  return useStore(scrolled, (nights) =>
+    start - 1 <= nights && nights <= end ? scrollX : null,
   );
 }

@@ -1,23 +1,18 @@
 // The status moves that this device is saving or has just saved. Their buttons take no press meanwhile.
-import { useSyncExternalStore } from "react";
-import { createStore } from "../store";
+import { create } from "zustand";
 
 const SHOWN_MS = 4000;
 
-const moves = createStore({});
+const useMoves = create(() => ({}));
 
-function keep(id, move) {
-  const { [id]: earlier, ...others } = moves.get();
-  moves.set(move ? { ...others, [id]: move } : others);
-}
+const keep = (id, move) => useMoves.setState({ [id]: move });
 
 /** `{ status, isSaving }`, or undefined. */
-export const justMoved = (id) => moves.get()[id];
+export const justMoved = (id) => useMoves.getState()[id];
 
-export const useJustMoved = (id) =>
-  useSyncExternalStore(moves.subscribe, () => justMoved(id));
+export const useJustMoved = (id) => useMoves((moves) => moves[id]);
 
-export const forgetMove = (id) => keep(id, null);
+export const forgetMove = (id) => keep(id, undefined);
 
 /** Resolves to what `save` does. */
 export async function whileMoving(id, status, save) {

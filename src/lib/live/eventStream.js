@@ -1,36 +1,32 @@
+import { withTimeout } from "es-toolkit";
+import { createParser } from "eventsource-parser";
+
 // The server sends a heartbeat every 15 seconds.
 const SILENCE_LIMIT_MS = 35_000;
 
+// On iOS an abort may never end a wait, so each one has a timer of its own.
+const unlessSilent = (wait) => withTimeout(wait, SILENCE_LIMIT_MS);
+
 /** Reads server-sent events until the stream ends, fails, falls silent or is aborted. */
 export async function readEvents({ server, token }, controller, onEvent) {
-  let silence;
-  const expectMore = () => {
-    clearTimeout(silence);
-    silence = setTimeout(() => controller.abort(), SILENCE_LIMIT_MS);
-  };
+  const { signal } = controller;
+  const headers = { Authorization: `Bearer ${token}` };
+  const decoder = new TextDecoder();
+  const parser = createParser({
+    onEvent: ({ event, data }) => onEvent(event, JSON.parse(data)),
+  });
   try {
-    expectMore();
-    const response = await fetch(`${server}/events`, {
-      headers: { Authorization: `Bearer ${token}` },
-      signal: controller.signal,
-    });
+    const response = await unlessSilent(() =>
+      fetch(`${server}/events`, { headers, signal }),
+    );
     if (!response.ok) return;
     const reader = response.body.getReader();
-    const decoder = new TextDecoder();
-    let unfinished = "";
     for (;;) {
-      const { done, value } = await reader.read();
-      if (done) return;
-      expectMore();
-      const text = unfinished + decoder.decode(value, { stream: true });
-      const blocks = text.split("\n\n");
-      unfinished = blocks.pop();
-      for (const block of blocks) {
-        const [, name, data] = /^event: (.*)\ndata: (.*)$/.exec(block);
-        onEvent(name, JSON.parse(data));
-      }
+      const { done, value } = await unlessSilent(() => reader.read());
+      if (done || signal.aborted) return;
+      parser.feed(decoder.decode(value, { stream: true }));
     }
   } finally {
-    clearTimeout(silence);
+    controller.abort();
   }
 }

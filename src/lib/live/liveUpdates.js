@@ -1,15 +1,15 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
+import { createStore } from "zustand";
 import { refreshSession } from "../api/account";
 import { useIsAwake } from "../device/awake";
 import { useOnline } from "../online";
-import { createStore } from "../store";
 import { readEvents } from "./eventStream";
 import { createRefetcher, EVERYTHING } from "./refetcher";
 
 const RECONNECT_MS = 2000;
 
-const lastChange = createStore(null);
+const lastChange = createStore(() => null);
 
 /** Calls `listener({ topics, reservationIds })` for each change; returns the way to stop. */
 export const onLiveChange = lastChange.subscribe;
@@ -31,7 +31,7 @@ export function useLiveUpdates({ server, token }) {
       // Changes made while no stream was open were never announced.
       if (name === "ready") refetch([EVERYTHING]);
       if (name !== "change") return;
-      lastChange.set(data);
+      lastChange.setState(data, true);
       refetch(data.topics);
     })
       .catch(() => {})

@@ -1,3 +1,5 @@
+import { delay } from "es-toolkit";
+
 const PAUSE_MS = 200;
 
 export const EVERYTHING = "*";
@@ -37,7 +39,7 @@ export function createRefetcher(queryClient) {
           .catch(() => {});
       }
       queryClient.invalidateQueries({ predicate });
-      await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+      await delay(PAUSE_MS);
     }
     isRunning = false;
   }

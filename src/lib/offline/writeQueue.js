@@ -1,5 +1,7 @@
 // Every reservation write goes through here, online too: it is stored, then sent in order.
 // The server knows a create by its id and any other write by its changeId, so sending twice is harmless.
+import { limitAsync } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 import { DAY_MS } from "../../../rules/dates.js";
 import { isReceipt } from "./writeStore.js";
 
@@ -43,11 +45,13 @@ export function createWriteQueue({
   onAlreadyListed,
   newId,
 }) {
-  const listeners = new Set();
   // The outcomes of writes whose author is still waiting at the screen.
   const attended = new Map();
-  let state = { waiting: [], refused: [], listedIds: {} };
-  let lastRound = Promise.resolve();
+  const state = createStore(() => ({
+    waiting: [],
+    refused: [],
+    listedIds: {},
+  }));
   let lastOrder = 0;
 
   async function reload() {
@@ -60,9 +64,8 @@ export function createWriteQueue({
       refused: writes.filter((write) => write.refusal),
       listedIds,
     };
-    if (JSON.stringify(next) !== JSON.stringify(state)) {
-      state = next;
-      listeners.forEach((listener) => listener());
+    if (JSON.stringify(next) !== JSON.stringify(state.getState())) {
+      state.setState(next);
     }
     return writes;
   }
@@ -129,10 +132,7 @@ export function createWriteQueue({
     }
   }
 
-  function flush() {
-    lastRound = lastRound.then(sendAll, sendAll);
-    return lastRound;
-  }
+  const flush = limitAsync(sendAll, 1);
 
   /**
    * Stores `draft`, and with `sendNow` waits for the server. Resolves to `{ writeId, record }`,
@@ -175,10 +175,7 @@ export function createWriteQueue({
     reload,
     requeue,
     discard,
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: state.getState,
+    subscribe: state.subscribe,
   };
 }

@@ -1,3 +1,4 @@
+import { sortBy } from "es-toolkit";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
 import ChannelCard from "../../components/channels/ChannelCard";
@@ -30,9 +31,9 @@ export default function Channels({ navigation }) {
         <Button {...connect} label={t("channels.chooseFirst")} />
       </Empty>
     ) : (
-      [...channels]
-        .sort((a, b) => rankOf(a) - rankOf(b))
-        .map((channel) => <ChannelCard key={channel.id} channel={channel} />)
+      sortBy(channels, [rankOf]).map((channel) => (
+        <ChannelCard key={channel.id} channel={channel} />
+      ))
     );
 
   return (
