@@ -2,6 +2,7 @@ import js from "@eslint/js";
 import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import globals from "globals";
+import NOT_IN_HERMES from "./scripts/notInHermes.js";
 
 const APP_FILES = [
   "App.js",
@@ -16,6 +17,11 @@ const forbidImports = (files, group, message) => ({
     "no-restricted-imports": ["error", { patterns: [{ group, message }] }],
   },
 });
+
+const message = "Hermes lacks this, so it would crash on a phone.";
+// Without types, an iterator is known only where it is made: `map.values().filter(...)`.
+const ITERATOR_HELPER =
+  "MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/] > CallExpression.object:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name='matchAll'])";
 
 export default defineConfig([
   globalIgnores([
@@ -50,17 +56,39 @@ export default defineConfig([
     },
   },
 
+  {
+    files: ["App.js", "index.js", "src/**/*.{js,jsx}", "rules/**"],
+    ignores: ["**/*.web.{js,jsx}"],
+    rules: {
+      "no-restricted-globals": [
+        "error",
+        ...NOT_IN_HERMES.globals.map((name) => ({ name, message })),
+      ],
+      "no-restricted-properties": [
+        "error",
+        ...NOT_IN_HERMES.methods.map((property) => ({ property, message })),
+        ...Object.entries(NOT_IN_HERMES.statics).flatMap(([object, names]) =>
+          names.map((property) => ({ object, property, message })),
+        ),
+      ],
+      "no-restricted-syntax": ["error", { selector: ITERATOR_HELPER, message }],
+    },
+  },
+
   // Imports run one way.
   forbidImports(
     ["rules/**"],
     ["**/server/**", "**/src/**", "node:*", "react*"],
     "rules/ runs on both sides and uses neither.",
   ),
-  forbidImports(
-    ["App.js", "index.js", "src/**"],
-    ["**/server/**"],
-    "The app meets the server only over HTTP.",
-  ),
+  {
+    ...forbidImports(
+      ["App.js", "index.js", "src/**"],
+      ["**/server/**", "@react-native-async-storage/*"],
+      "The app meets the server only over HTTP, and storage only through device/asyncStorage.js.",
+    ),
+    ignores: ["src/lib/device/asyncStorage.js"],
+  },
   forbidImports(["server/**"], ["**/src/**"], "The server never uses the app."),
   forbidImports(
     ["server/{reservations,rooms,notices,properties}/**"],

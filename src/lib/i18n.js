@@ -1,10 +1,10 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { isDate } from "../../rules/dates.js";
 import { WORDS } from "../locales";
 import { formatDate } from "./dateText";
+import AsyncStorage from "./device/asyncStorage";
 
 const KEY = "language";
 

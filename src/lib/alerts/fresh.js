@@ -1,9 +1,9 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { limitAsync, sortBy } from "es-toolkit";
 import { todayIn } from "../../../rules/dates.js";
 import { URGENT_NOTICE_KINDS } from "../../../rules/notices.js";
 import { channelNamer, fetchCatalogue } from "../api/catalogue";
 import { noticesAfter } from "../api/notices";
+import AsyncStorage from "../device/asyncStorage";
 import { showNotification } from "../device/notifications";
 import { createFormat } from "../format";
 import { i18n } from "../i18n";

@@ -7,7 +7,7 @@ const SIGN_OUT_TIMEOUT_MS = 3000;
 
 async function enter(path, { server, ...credentials }) {
   const account = await api.post(path, credentials, { server });
-  await rememberServer(server);
+  rememberServer(server);
   await saveSession({ ...account, server });
 }
 

@@ -1,3 +1,4 @@
+import { TimeoutError, withTimeout } from "es-toolkit";
 import { saveFile } from "../device/saveFile";
 import { setOnline } from "../online";
 import { forgetSession, getSession } from "../session";
@@ -23,13 +24,23 @@ function queryString(query) {
   return given.length ? `?${new URLSearchParams(given)}` : "";
 }
 
+async function readBytes(response) {
+  const { headers } = response;
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const promised = headers.has("Content-Encoding")
+    ? 0
+    : Number(headers.get("Content-Length"));
+  if (bytes.length < promised) throw new Error("The answer was cut short");
+  return bytes;
+}
+
+/** Android gives a body that broke off as if it were whole, so each kind is checked. */
 async function readBody(response, wantsBytes) {
   if (response.status === 204) return null;
-  if (response.ok && wantsBytes) {
-    return new Uint8Array(await response.arrayBuffer());
-  }
+  if (response.ok && wantsBytes) return readBytes(response);
   const text = await response.text();
-  if (response.ok && text === "") return null;
+  const hasNoBody = text === "" && !response.headers.has("Content-Type");
+  if (response.ok && hasNoBody) return null;
   // A proxy's own page, which stands before our server's limit.
   if (response.status === 413 && !text.startsWith("{")) {
     return { code: "too_large" };
@@ -43,18 +54,21 @@ async function readBody(response, wantsBytes) {
 async function exchange(url, init, { timeoutMs, signal, wantsBytes }) {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  const timer = setTimeout(abort, timeoutMs);
-  signal?.addEventListener("abort", abort);
-  try {
+  async function ask() {
     const response = await fetch(url, { ...init, signal: controller.signal });
     const { status, headers } = response;
     return { status, headers, body: await readBody(response, wantsBytes) };
+  }
+  signal?.addEventListener("abort", abort);
+  try {
+    // On iOS an aborted fetch or body may never settle, so the timer itself ends the wait.
+    return await withTimeout(ask, timeoutMs);
   } catch (error) {
+    abort();
     if (signal?.aborted) throw error;
-    const code = controller.signal.aborted ? "timeout" : "unreachable";
+    const code = error instanceof TimeoutError ? "timeout" : "unreachable";
     throw new ApiError(0, { code });
   } finally {
-    clearTimeout(timer);
     signal?.removeEventListener("abort", abort);
   }
 }
@@ -92,7 +106,8 @@ export async function request(method, path, options = {}) {
   }
   if (isCurrent()) setOnline(true);
   if (answer.status < 400) return answer;
-  if (answer.status === 401 && isCurrent()) await forgetSession();
+  // The token is of no use now, even if the device fails to erase it.
+  if (answer.status === 401 && isCurrent()) forgetSession().catch(() => {});
   throw new ApiError(answer.status, answer.body);
 }
 

@@ -1,4 +1,4 @@
-import AsyncStorage from "@react-native-async-storage/async-storage";
+import AsyncStorage from "./asyncStorage";
 
 const KEY = "server";
 
@@ -16,5 +16,6 @@ export const suggestedServer = () =>
 
 export function rememberServer(server) {
   lastServer = server;
-  return AsyncStorage.setItem(KEY, server);
+  // Only a convenience, so signing in does not wait for it.
+  AsyncStorage.setItem(KEY, server).catch(() => {});
 }

@@ -1,4 +1,5 @@
 import * as SecureStore from "expo-secure-store";
+import { guarded } from "./asyncStorage";
 
 const KEY = "session";
 // The background check reads the session while the phone is locked.
@@ -6,12 +7,15 @@ const OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
-export const readSession = () => SecureStore.getItemAsync(KEY, OPTIONS);
+export const readSession = guarded(() =>
+  SecureStore.getItemAsync(KEY, OPTIONS),
+);
 
-export const writeSession = (text) =>
+export const writeSession = guarded((text) =>
   text
     ? SecureStore.setItemAsync(KEY, text, OPTIONS)
-    : SecureStore.deleteItemAsync(KEY, OPTIONS);
+    : SecureStore.deleteItemAsync(KEY, OPTIONS),
+);
 
 /** A phone runs one copy of the app. */
 export function onSessionWrittenElsewhere() {}

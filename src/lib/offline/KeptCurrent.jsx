@@ -1,4 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
+import { retry } from "es-toolkit";
 import { useEffect } from "react";
 import { useCatalogue } from "../api/catalogue";
 import {
@@ -39,9 +40,14 @@ export default function KeptCurrent({ queue }) {
   );
 
   useEffect(() => {
-    queue.reload();
-    return onOtherTabWrite(queue.reload);
+    const controller = new AbortController();
+    const { signal } = controller;
+    // Until storage answers, nothing is known to wait, and nothing would be sent.
+    retry(queue.reload, { delay: RETRY_MS, signal }).catch(() => {});
+    return () => controller.abort();
   }, [queue]);
+
+  useEffect(() => onOtherTabWrite(queue.reload), [queue]);
 
   useEffect(() => {
     if (!isOnline || !hasWaiting) return;

@@ -1,10 +1,10 @@
 // What this device keeps for one user of one server: the query cache and the write queue.
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
 import { DAY_MS } from "../../../rules/dates.js";
 import { request } from "../api/client";
 import { announceAlreadyListed } from "../desk/alreadyListed";
+import AsyncStorage from "../device/asyncStorage";
 import { newId } from "../newId";
 import { getSession } from "../session";
 import { boundedCacheText } from "./boundedCache";

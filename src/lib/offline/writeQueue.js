@@ -13,6 +13,11 @@ const TRY_AGAIN_STATUSES = [401, 408, 429, 502, 503, 504];
 const isVerdict = ({ status }) =>
   status >= 400 && !TRY_AGAIN_STATUSES.includes(status);
 
+// What is stored stays stored, and the next round takes it up.
+function ignoreStorageFailure(error) {
+  if (error.code !== "storage") throw error;
+}
+
 const isWaiting = (write) => !isReceipt(write) && !write.refusal;
 
 /** For each booking that the list already had: the id that it was entered under, to that record's id. */
@@ -52,10 +57,14 @@ export function createWriteQueue({
     refused: [],
     listedIds: {},
   }));
+  // The ids of writes whose author was told of a failure. Storage may still hold them, or take them late.
+  const withdrawn = new Set();
+  let lastRead = [];
   let lastOrder = 0;
 
-  async function reload() {
-    const stored = await store.all();
+  function show(all) {
+    lastRead = all;
+    const stored = all.filter(({ id }) => !withdrawn.has(id));
     const listedIds = listedIdsOf(stored);
     const writes = stored.map((write) => redirected(write, listedIds));
     lastOrder = Math.max(lastOrder, writes.at(-1)?.order ?? 0);
@@ -70,12 +79,26 @@ export function createWriteQueue({
     return writes;
   }
 
+  const erase = (id) => store.remove(id).catch(ignoreStorageFailure);
+
+  async function reload() {
+    const all = await store.all();
+    for (const { id } of all) if (withdrawn.has(id)) erase(id);
+    return show(all);
+  }
+
+  function withdraw(id) {
+    withdrawn.add(id);
+    show(lastRead);
+    return erase(id);
+  }
+
   async function refuse(write, error) {
     const { status, code, details } = error;
     if (details?.current) onRecord(details.current);
     if (attended.has(write.id)) {
       attended.set(write.id, { error });
-      return store.remove(write.id);
+      return withdraw(write.id);
     }
     // Another tab may have settled it meanwhile.
     const stored = (await store.all()).find(({ id }) => id === write.id);
@@ -132,7 +155,7 @@ export function createWriteQueue({
     }
   }
 
-  const flush = limitAsync(sendAll, 1);
+  const flush = limitAsync(() => sendAll().catch(ignoreStorageFailure), 1);
 
   /**
    * Stores `draft`, and with `sendNow` waits for the server. Resolves to `{ writeId, record }`,
@@ -145,8 +168,15 @@ export function createWriteQueue({
     const write = { ...draft, id: newId(), order: lastOrder };
     if (sendNow) attended.set(write.id, {});
     try {
-      await store.put(write);
-      await (sendNow ? flush() : reload());
+      await store.put(write).catch((error) => {
+        withdraw(write.id);
+        throw error;
+      });
+      // From here a storage failure is not the operator's: told of it, they would enter the booking again.
+      await (sendNow ? flush() : reload().catch(ignoreStorageFailure));
+      if (!lastRead.some(({ id }) => id === write.id)) {
+        show([...lastRead, write]);
+      }
       const { record, error } = attended.get(write.id) ?? {};
       if (error) throw error;
       return { writeId: write.id, record };

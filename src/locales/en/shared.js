@@ -108,6 +108,8 @@ export default {
     unreachable:
       "The server cannot be reached. Check the connection and try again.",
     timeout: "The server took too long to answer. Try again.",
+    storage:
+      "This device's storage is full or not responding. Free some space and try again.",
     unexpected: "Something went wrong: {{message}}",
     bad_request: "The server could not read the request",
     invalid_input: "Some of what was entered is not valid",

@@ -1,6 +1,21 @@
 // Stands in for the phone's native modules. The app's own code and the server are real.
 import { runInThisContext } from "node:vm";
 import { AccessibilityInfo } from "react-native";
+import NOT_IN_HERMES from "../../../scripts/notInHermes.js";
+
+// The linter reads only our code. This shows that the libraries do without them too.
+for (const [owner, names] of Object.entries(NOT_IN_HERMES.statics)) {
+  for (const name of names) delete globalThis[owner][name];
+}
+for (const { prototype } of [
+  Array,
+  Map,
+  Uint8Array,
+  Intl.DateTimeFormat,
+  Intl.NumberFormat,
+]) {
+  for (const name of NOT_IN_HERMES.methods) delete prototype[name];
+}
 
 // Expo's fetch is native code, so Node's own takes its place.
 for (const name of ["fetch", "AbortController", "TextDecoder"]) {
@@ -34,9 +49,9 @@ jest.mock("expo-crypto", () => require("node:crypto"));
 jest.mock("expo-secure-store", () => {
   const items = new Map();
   return {
-    getItemAsync: async (key) => items.get(key) ?? null,
-    setItemAsync: async (key, text) => void items.set(key, text),
-    deleteItemAsync: async (key) => void items.delete(key),
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, text) => void items.set(key, text)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
   };
 });
 
