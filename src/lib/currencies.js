@@ -11,10 +11,12 @@ function nameOf(code, language) {
   if (COMMON.includes(code)) {
     return i18n.t(`account.currency.names.${code}`, { lng: language });
   }
-  if (!Intl.DisplayNames) return undefined;
+  // eslint-disable-next-line no-restricted-properties -- only used where it exists
+  const { DisplayNames } = Intl;
+  if (!DisplayNames) return undefined;
   if (!systemNames.has(language)) {
     const options = { type: "currency", fallback: "none" };
-    systemNames.set(language, new Intl.DisplayNames(language, options));
+    systemNames.set(language, new DisplayNames(language, options));
   }
   return systemNames.get(language).of(code);
 }
