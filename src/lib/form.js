@@ -1,3 +1,4 @@
+import { isEqual, pick } from "es-toolkit";
 import {
   useCallback,
   useEffect,
@@ -53,6 +54,8 @@ const firstMessage = (errors) =>
 /**
  * react-hook-form, checked by the schema that the server uses.
  * `onSubmit` gets the parsed values and throws to fail; `onSaved` may then navigate.
+ * With `changesOnly` it gets just the fields that the person changed, so that what others have saved meanwhile stands.
+ * A form that `startsUnsaved` asks before it is left, even untouched.
  */
 export function useForm({
   schema,
@@ -61,6 +64,8 @@ export function useForm({
   onSubmit,
   onSaved,
   guard = true,
+  changesOnly = false,
+  startsUnsaved = false,
 }) {
   const form = useHookForm({
     defaultValues,
@@ -74,10 +79,14 @@ export function useForm({
   const [saved, setSaved] = useState(null);
   const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
+  const [opened] = useState(defaultValues);
+  // What tries with no answer sent. It may have been saved, so it is sent again even if it is taken back.
+  const unanswered = useRef({});
   const { isDirty, isSubmitting, submitCount } = form.formState;
   const { setFocus } = form;
 
-  useLeaveGuard(guard && isDirty);
+  const hasUnsaved = isDirty || (startsUnsaved && !saved);
+  useLeaveGuard(guard && hasUnsaved);
 
   useEffect(() => {
     if (submitCount > 0) showFirstError(shownErrors, setFocus);
@@ -89,13 +98,22 @@ export function useForm({
     if (saved) finish(saved.result);
   }, [saved]);
 
+  function changesIn(values) {
+    const [before, typed] = [opened, form.getValues()].map((it) => toInput(it));
+    const isChanged = (field) =>
+      field in unanswered.current || !isEqual(typed[field], before[field]);
+    return pick(values, Object.keys(values).filter(isChanged));
+  }
+
   async function send(values, choice) {
+    const sent = changesOnly ? changesIn(values) : values;
     try {
-      const result = await onSubmit(values, choice);
+      const result = await onSubmit(sent, choice);
       form.reset(form.getValues());
       setSaved({ result });
     } catch (error) {
       if (error === CALLED_OFF) return;
+      if (error.unreachable) Object.assign(unanswered.current, sent);
       const { field } = error.details ?? {};
       if (!shownFields.has(field)) return setFailure(error);
       const message = errorText(error);
@@ -132,6 +150,6 @@ export function useForm({
     forgetFailure,
     shownFields,
     shownErrors,
-    confirmClose: async () => !isDirty || confirmDiscard(),
+    confirmClose: async () => !hasUnsaved || confirmDiscard(),
   };
 }

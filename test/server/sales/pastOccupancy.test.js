@@ -111,3 +111,12 @@ test("a stay of the whole house fills, on each night, the rooms of that night", 
     [100, 100, 50, 50, 0],
   );
 });
+
+test("reopening a closure that has begun leaves its past nights closed", async (t) => {
+  const desk = await openHouse(t);
+  const { id } = await close(desk, desk.room, "07-22", "09-20");
+  await liveUntil(desk, "2027-08-11");
+  await desk.delete(`/closures/${id}`);
+  assert.deepEqual(await monthsOf(desk), ["0/21", "0/21", "0/30", "0/31"]);
+  assert.deepEqual((await desk.get("/closures?from=2027-08-11")).items, []);
+});
