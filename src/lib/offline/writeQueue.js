@@ -1,5 +1,7 @@
 // Every reservation write goes through here, online too: it is stored, then sent in order.
 // The server knows a create by its id and any other write by its changeId, so sending twice is harmless.
+import { limitAsync } from "es-toolkit";
+import { createStore } from "zustand/vanilla";
 import { DAY_MS } from "../../../rules/dates.js";
 import { isReceipt } from "./writeStore.js";
 
@@ -10,6 +12,11 @@ const RECEIPT_LIFE_MS = 2 * DAY_MS;
 const TRY_AGAIN_STATUSES = [401, 408, 429, 502, 503, 504];
 const isVerdict = ({ status }) =>
   status >= 400 && !TRY_AGAIN_STATUSES.includes(status);
+
+// What is stored stays stored, and the next round takes it up.
+function ignoreStorageFailure(error) {
+  if (error.code !== "storage") throw error;
+}
 
 const isWaiting = (write) => !isReceipt(write) && !write.refusal;
 
@@ -43,15 +50,21 @@ export function createWriteQueue({
   onAlreadyListed,
   newId,
 }) {
-  const listeners = new Set();
   // The outcomes of writes whose author is still waiting at the screen.
   const attended = new Map();
-  let state = { waiting: [], refused: [], listedIds: {} };
-  let lastRound = Promise.resolve();
+  const state = createStore(() => ({
+    waiting: [],
+    refused: [],
+    listedIds: {},
+  }));
+  // The ids of writes whose author was told of a failure. Storage may still hold them, or take them late.
+  const withdrawn = new Set();
+  let lastRead = [];
   let lastOrder = 0;
 
-  async function reload() {
-    const stored = await store.all();
+  function show(all) {
+    lastRead = all;
+    const stored = all.filter(({ id }) => !withdrawn.has(id));
     const listedIds = listedIdsOf(stored);
     const writes = stored.map((write) => redirected(write, listedIds));
     lastOrder = Math.max(lastOrder, writes.at(-1)?.order ?? 0);
@@ -60,11 +73,24 @@ export function createWriteQueue({
       refused: writes.filter((write) => write.refusal),
       listedIds,
     };
-    if (JSON.stringify(next) !== JSON.stringify(state)) {
-      state = next;
-      listeners.forEach((listener) => listener());
+    if (JSON.stringify(next) !== JSON.stringify(state.getState())) {
+      state.setState(next);
     }
     return writes;
+  }
+
+  const erase = (id) => store.remove(id).catch(ignoreStorageFailure);
+
+  async function reload() {
+    const all = await store.all();
+    for (const { id } of all) if (withdrawn.has(id)) erase(id);
+    return show(all);
+  }
+
+  function withdraw(id) {
+    withdrawn.add(id);
+    show(lastRead);
+    return erase(id);
   }
 
   async function refuse(write, error) {
@@ -72,7 +98,7 @@ export function createWriteQueue({
     if (details?.current) onRecord(details.current);
     if (attended.has(write.id)) {
       attended.set(write.id, { error });
-      return store.remove(write.id);
+      return withdraw(write.id);
     }
     // Another tab may have settled it meanwhile.
     const stored = (await store.all()).find(({ id }) => id === write.id);
@@ -129,10 +155,7 @@ export function createWriteQueue({
     }
   }
 
-  function flush() {
-    lastRound = lastRound.then(sendAll, sendAll);
-    return lastRound;
-  }
+  const flush = limitAsync(() => sendAll().catch(ignoreStorageFailure), 1);
 
   /**
    * Stores `draft`, and with `sendNow` waits for the server. Resolves to `{ writeId, record }`,
@@ -145,8 +168,15 @@ export function createWriteQueue({
     const write = { ...draft, id: newId(), order: lastOrder };
     if (sendNow) attended.set(write.id, {});
     try {
-      await store.put(write);
-      await (sendNow ? flush() : reload());
+      await store.put(write).catch((error) => {
+        withdraw(write.id);
+        throw error;
+      });
+      // From here a storage failure is not the operator's: told of it, they would enter the booking again.
+      await (sendNow ? flush() : reload().catch(ignoreStorageFailure));
+      if (!lastRead.some(({ id }) => id === write.id)) {
+        show([...lastRead, write]);
+      }
       const { record, error } = attended.get(write.id) ?? {};
       if (error) throw error;
       return { writeId: write.id, record };
@@ -175,10 +205,7 @@ export function createWriteQueue({
     reload,
     requeue,
     discard,
-    getState: () => state,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    getState: state.getState,
+    subscribe: state.subscribe,
   };
 }
