@@ -14,16 +14,32 @@ const FURTHEST_AHEAD_MS = {
   mappings: { exportReadAt: 0 },
   mailboxes: { retryAt: SIGN_IN_RETRY_MS },
   outgoingMail: { dueAt: LONGEST_RETRY_MS },
-  members: { inviteExpiresAt: INVITE_LIFE_MS },
-  passwordLinks: { expiresAt: LINK_LIFE_MS },
   links: { polledAt: 0, emptiedAt: 0 },
   linkStays: { goneAt: 0, shortenedAt: 0 },
   linkNights: { since: 0 },
   exportedNights: { readAt: 0, freedAt: 0 },
 };
 
+// These are not brought to an end, but to their full life.
+const LONGEST_LIFE_MS = {
+  members: { inviteExpiresAt: INVITE_LIFE_MS },
+  passwordLinks: { expiresAt: LINK_LIFE_MS },
+};
+
 // A time service steps the clock by moments, which is no reason to end a wait.
 const SLACK_MS = 5000;
+
+async function replaceTimes(trx, limits, timeFor) {
+  for (const [table, columns] of Object.entries(limits)) {
+    for (const [column, aheadMs] of Object.entries(columns)) {
+      await trx
+        .updateTable(table)
+        .set({ [column]: timeFor(aheadMs) })
+        .where(column, ">", timestamp(aheadMs + SLACK_MS))
+        .execute();
+    }
+  }
+}
 
 async function bringTimesBack(trx) {
   // A site may ask for a wait of any length, so these show only by when they were set.
@@ -32,18 +48,13 @@ async function bringTimesBack(trx) {
     .set({ retryAt: null, quietUntil: null })
     .where("checkedAt", ">", timestamp(SLACK_MS))
     .execute();
-  for (const [table, columns] of Object.entries(FURTHEST_AHEAD_MS)) {
-    for (const [column, aheadMs] of Object.entries(columns)) {
-      await trx
-        .updateTable(table)
-        .set({ [column]: timestamp() })
-        .where(column, ">", timestamp(aheadMs + SLACK_MS))
-        .execute();
-    }
-  }
+  await replaceTimes(trx, FURTHEST_AHEAD_MS, () => timestamp());
+  await replaceTimes(trx, LONGEST_LIFE_MS, timestamp);
 }
 
 export function watchClock(app) {
+  const clock = { timesPutBack: 0 };
+  app.decorate("clock", clock);
   // The clock may have been put back while the server was stopped.
   let latest = Infinity;
   async function work() {
@@ -52,6 +63,7 @@ export function watchClock(app) {
       return;
     }
     await app.db.transaction().execute(bringTimesBack);
+    if (latest !== Infinity) clock.timesPutBack++;
     latest = Date.now();
     // Pushes and reminders keep their due times in memory, and start over on this news.
     const rows = await app.db.selectFrom("properties").select("id").execute();

@@ -35,12 +35,14 @@ export async function backupCommand(settings, parent) {
 
 export async function restoreCommand(settings, folder) {
   if (!folder) throw new Error("Name the backup's folder: restore FOLDER");
-  const { backupAt, replacedFolder, isCarried } = await restore(
+  const { backupAt, replacedFolder, isCarried, lacking } = await restore(
     settings,
     folder,
   );
   console.log(`Restored the backup of ${backupAt}. Everyone is signed out.`);
   console.log(`The data that it replaced is in ${replacedFolder}`);
+  for (const name of lacking)
+    console.log(`The backup lacks "${name}" and its accounts.`);
   console.log(
     isCarried
       ? "Members, passwords and secret addresses are as they were just now."

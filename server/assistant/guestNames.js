@@ -16,10 +16,6 @@ const TITLE_AFTER = /^ ?(?:씨|님|(?:사장|선생|대표|고객)님)/;
 const ADDRESSED = /^이(?:에게|한테|네)/;
 // These are no names, though there are guests named 손 and 고.
 const ROLE = /^(?:손|고객|사장|선생|대표)님/;
-const NAME_ENDING = new RegExp(
-  "^이?(?:손님|고객|예약|가족|일행|팀|" +
-    "(?:[이가은는을를의도만과와랑네아야요나고군양방]|에게|한테|께서?|하고|부터|까지|보다|처럼|말고|으?로|라는|라고|인데|인가|입니다|[였예에]\\S+)*$)",
-);
 
 /** Channels hide letters with several signs. This keeps each letter's place. */
 const withPlainMasks = (text) =>
@@ -68,7 +64,7 @@ function koreanNameLength({ word, after }, parts, isOrdinary) {
     if (word.slice(0, part.length).includes("*")) return true;
     if (TITLE_AFTER.test(ending + after)) return !ROLE.test(word);
     if (shown > 1 && ADDRESSED.test(ending)) return true;
-    return shown > 1 && !startsOrdinary && NAME_ENDING.test(ending);
+    return shown > 1 && !startsOrdinary;
   };
   const found = parts.filter((part) => startLike(word, part) && isName(part));
   return Math.max(0, ...found.map((part) => part.length));
@@ -79,7 +75,8 @@ function isForeignName({ typed, word, before, after }, parts, isOrdinary) {
   if (TITLE_BEFORE.test(before) || TITLE_AFTER.test(after)) return true;
   if (CALENDAR_WORDS.has(word)) return false;
   const isCapitalised =
-    /^\p{Lu}\p{Ll}/u.test(typed) && /\p{L},? $/u.test(before);
+    /^\p{Lu}\p{Ll}/u.test(typed) &&
+    (/\p{L},? $/u.test(before) || /^['’]s\b/.test(after));
   return ORDINARY_WORDS.has(word) ? isCapitalised : !isOrdinary(word);
 }
 

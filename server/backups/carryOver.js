@@ -1,8 +1,12 @@
 // A restore takes the bookings back in time, but not who has access or which secret addresses work.
 // Each function here is given `later`: one property's rows from the database that is being replaced.
-import { pick } from "es-toolkit";
+import { noop, pick } from "es-toolkit";
+import { attachLink } from "../channels/intake/index.js";
 import { setChannelColumns, setMappingColumns } from "../channels/stored.js";
 import { rememberFormerMember } from "../staff/members.js";
+
+const NO_LINK = { sealedFeedUrl: null, feedUrlHash: null };
+const LINK = Object.keys(NO_LINK);
 
 const ownRows = (trx, table, propertyId) =>
   trx.selectFrom(table).selectAll().where("propertyId", "=", propertyId);
@@ -88,23 +92,25 @@ async function carryExports(trx, mappings, later) {
   return pairs;
 }
 
-/** An address that has gone to another room's mapping would bring that room's guests here, so it is not taken. */
+/** A mapping that still has its room takes its later link, or none. No other mapping keeps that address. */
 async function carryLinks(trx, pairs) {
-  const inUse = new Set(pairs.map(([mapping]) => mapping.feedUrlHash));
-  for (const [mapping, now] of pairs) {
-    const isRenewed =
-      mapping.feedUrlHash &&
-      now?.feedUrlHash &&
-      now.roomId === mapping.roomId &&
-      !inUse.has(now.feedUrlHash);
-    if (!isRenewed) continue;
-    const address = pick(now, ["sealedFeedUrl", "feedUrlHash"]);
-    await setMappingColumns(trx, mapping.id, address);
+  const isSameRoom = ([mapping, now]) => now?.roomId === mapping.roomId;
+  const taken = pairs.filter(isSameRoom).map(([, now]) => now.feedUrlHash);
+  const changed = pairs
+    .map(([mapping, now]) => {
+      if (isSameRoom([mapping, now])) return [mapping, pick(now, LINK)];
+      return [mapping, taken.includes(mapping.feedUrlHash) ? NO_LINK : mapping];
+    })
+    .filter(([mapping, link]) => link.feedUrlHash !== mapping.feedUrlHash);
+  // All go first, since two may have been swapped.
+  for (const [{ id }] of changed) await setMappingColumns(trx, id, NO_LINK);
+  for (const [mapping, link] of changed) {
     await trx
-      .updateTable("links")
-      .set({ addressHash: now.feedUrlHash })
-      .where("mappingId", "=", mapping.id)
+      .deleteFrom("sourceStates")
+      .where("source", "=", mapping.id)
       .execute();
+    await attachLink({ trx, touch: noop }, { ...mapping, ...link }, mapping);
+    await setMappingColumns(trx, mapping.id, link);
   }
 }
 

@@ -1,4 +1,5 @@
 // Makes the copy of a backup fit to be served today, before it is put in place.
+import { sortBy, uniqBy } from "es-toolkit";
 import { timestamp } from "../../rules/dates.js";
 import {
   doubtEchoes,
@@ -13,27 +14,48 @@ const EMPTIED = ["sessions", "setupTokens", "passwordLinks", "outgoingMail"];
 // A device tells only of notices past the last position that it saw. This is more than a busy year's changes.
 const REVISIONS_SKIPPED = 20_000_000;
 
-async function staysLacking(trx, stays) {
+const placeOf = (stay) =>
+  `${stay.id} ${stay.roomId} ${stay.checkIn} ${stay.checkOut}`;
+
+/** The coming stays that the backup lacks or has on other nights, with those that an earlier restore left so. */
+async function lostStaysOf(trx, replaced, changedSince) {
+  const { comingStays, restores } = replaced;
+  const stays = [
+    ...(comingStays ?? []).filter((it) => it.updatedAt >= changedSince),
+    ...(restores ?? []).flatMap((it) => JSON.parse(it.lostStays)),
+  ];
   const kept = await readWhereIn(
-    trx.selectFrom("reservations").select("id"),
+    trx
+      .selectFrom("reservations")
+      .select(["id", "roomId", "checkIn", "checkOut"])
+      .where("status", "!=", "cancelled"),
     "id",
     stays.map(({ id }) => id),
   );
-  const keptIds = new Set(kept.map(({ id }) => id));
-  return stays.filter(({ id }) => !keptIds.has(id));
+  const places = new Set(kept.map(placeOf));
+  const lost = stays.filter((it) => !places.has(placeOf(it)));
+  return sortBy(
+    uniqBy(lost, ({ id }) => id),
+    ["checkIn"],
+  );
 }
 
-/** The replaced rows, unless they are older than the backup: a machine that was left behind, or a wrong backup restored first. */
-function laterRows(replaced, revision, backupAt) {
-  const unchecked = replaced?.restores?.find(({ isCarried }) => !isCarried);
-  const isLater =
-    replaced?.revision >= revision && !(unchecked?.backupAt < backupAt);
-  return isLater ? { ...replaced, isUnchecked: Boolean(unchecked) } : {};
+/**
+ * Whether the replaced rows are later than the backup's. They are not on a machine that was left behind,
+ * nor if they are an older backup's, which was restored with nothing to carry over.
+ */
+function judge({ revision, restores }, backupRevision, backupAt) {
+  const gap = restores?.find((it) => !it.isCarried && backupAt < it.restoredAt);
+  return {
+    isLater: revision >= backupRevision && !(gap?.backupAt < backupAt),
+    isUnchecked: Boolean(gap) && !gap.checkedAt,
+  };
 }
 
-async function catchUpProperty(trx, { id, revision }, replaced, backupAt) {
-  const later = laterRows(replaced, revision, backupAt);
-  const isCarried = (await carryOver(trx, id, later)) && !later.isUnchecked;
+async function catchUpProperty(trx, { id, revision }, replaced = {}, backupAt) {
+  const { isLater, isUnchecked } = judge(replaced, revision, backupAt);
+  const later = isLater ? replaced : {};
+  const isCarried = (await carryOver(trx, id, later)) && !isUnchecked;
   if (!isCarried) {
     await trx
       .deleteFrom("members")
@@ -42,12 +64,13 @@ async function catchUpProperty(trx, { id, revision }, replaced, backupAt) {
       .execute();
   }
   await doubtEchoes(trx, id, later.exportedByLink);
+  const skipped = isLater ? revision : revision + REVISIONS_SKIPPED;
   await trx
     .updateTable("properties")
-    .set({ revision: later.revision ?? revision + REVISIONS_SKIPPED })
+    .set({ revision: Math.max(skipped, replaced.revision ?? 0) })
     .where("id", "=", id)
     .execute();
-  const { comingStays } = later;
+  const lostStays = await lostStaysOf(trx, replaced, isLater ? "" : backupAt);
   await trx
     .insertInto("restores")
     .values({
@@ -55,19 +78,25 @@ async function catchUpProperty(trx, { id, revision }, replaced, backupAt) {
       backupAt,
       restoredAt: timestamp(),
       isCarried: Number(isCarried),
-      lostStays: JSON.stringify(await staysLacking(trx, comingStays ?? [])),
+      lostStays: JSON.stringify(lostStays),
     })
     .execute();
   return isCarried;
 }
 
-/** `replaced` is from `readReplaced`. Gives whether every property's members and addresses were carried over. */
+/** `replaced` is from `readReplaced`. Gives whether all members and addresses were carried over, and the names of the properties that the backup lacks. */
 export async function catchUp(trx, replaced, backupAt) {
   for (const table of [...EMPTIED, "restores"])
     await trx.deleteFrom(table).execute();
+  const properties = await trx.selectFrom("properties").selectAll().execute();
   const carried = [];
-  for (const it of await trx.selectFrom("properties").selectAll().execute())
+  for (const it of properties)
     carried.push(await catchUpProperty(trx, it, replaced.get(it.id), backupAt));
   await forgetWhatChannelsShow(trx);
-  return carried.every(Boolean);
+  return {
+    isCarried: carried.length > 0 && carried.every(Boolean),
+    lacking: [...replaced]
+      .filter(([id]) => !properties.some((it) => it.id === id))
+      .map(([, { name }]) => name),
+  };
 }

@@ -28,13 +28,14 @@ function readTables(sqlite, property) {
   );
   return {
     ...found,
+    name: property.name,
     revision: property.revision,
     users: rowsOf(
       `select users.* from users join members on "userId" = users.id where "propertyId" = ?`,
     ),
     exportedByLink: exported && groupBy(exported, ({ linkId }) => linkId),
     comingStays: rowsOf(
-      `select stay.id, "guestName", "guestPhone", "checkIn", "checkOut", "roomId", rooms.name as "roomName"
+      `select stay.id, "guestName", "guestPhone", "checkIn", "checkOut", "roomId", "updatedAt", rooms.name as "roomName"
        from reservations as stay join rooms on rooms.id = "roomId"
        where stay."propertyId" = ? and "checkOut" >= ? and status != 'cancelled' order by "checkIn"`,
       todayIn(property.timeZone),
@@ -47,6 +48,8 @@ export function readReplaced(file) {
   const [, sqlite] = attempt(() => new Database(file, { fileMustExist: true }));
   if (!sqlite) return new Map();
   try {
+    // With this SQLite reads on in a file that is cut short or has a broken table.
+    attempt(() => sqlite.unsafeMode().pragma("writable_schema = ON"));
     const [, properties] = attempt(() =>
       sqlite.prepare("select * from properties").all(),
     );

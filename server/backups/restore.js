@@ -59,10 +59,10 @@ async function prepareCopy({ databaseFile, keyFile }, folder) {
   const { db } = openDatabase(incoming(databaseFile));
   try {
     await migrate(db);
-    const isCarried = await db
+    const outcome = await db
       .transaction()
       .execute((trx) => catchUp(trx, replaced, backupAt));
-    return { backupAt, isCarried };
+    return { backupAt, ...outcome };
   } finally {
     await db.destroy();
   }
@@ -74,13 +74,16 @@ function putCopyInPlace(settings) {
   for (const file of files) flushToDisk(incoming(file));
   const replacedFolder = newBackupFolder(settings, "replaced");
   fs.mkdirSync(replacedFolder, { recursive: true, mode: 0o700 });
-  for (const file of [keyFile, ...withLogs(databaseFile)].filter(fs.existsSync))
-    fs.renameSync(file, inFolder(replacedFolder, file));
+  const [, ...logs] = withLogs(databaseFile);
+  // Linked and then replaced, so that a crash never leaves the folder without a database.
+  for (const file of [...files, ...logs].filter(fs.existsSync))
+    fs.linkSync(file, inFolder(replacedFolder, file));
+  for (const file of logs) fs.rmSync(file, { force: true });
   for (const file of files) fs.renameSync(incoming(file), file);
   return replacedFolder;
 }
 
-/** Puts a backup in place. Gives its time, the folder that the replaced data went to, and whether its members and addresses were carried over. */
+/** Puts a backup in place. Gives its time, the folder that the replaced data went to, and what `catchUp` gives. */
 export async function restore(settings, folder) {
   const { databaseFile, keyFile } = settings;
   const absent = [keyFile, databaseFile].find(

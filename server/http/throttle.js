@@ -1,3 +1,4 @@
+import { normalizeIP } from "@fastify/rate-limit";
 import { MINUTE_MS } from "../../rules/dates.js";
 import { Refusal } from "./refusal.js";
 
@@ -13,9 +14,17 @@ function tooManyAttempts(waitSeconds) {
   );
 }
 
+/** The counts start over when the clock is put back, which would lengthen their windows. */
+const counterOf = (app, { max, keyOf = ({ ip }) => normalizeIP(ip) }) =>
+  app.createRateLimit({
+    max,
+    timeWindow: WINDOW_MS,
+    keyGenerator: (request) => `${app.clock.timesPutBack} ${keyOf(request)}`,
+  });
+
 /** A hook that refuses an address which has called `max` times lately. */
 export function callThrottle(app, { max }) {
-  const count = app.createRateLimit({ max, timeWindow: WINDOW_MS });
+  const count = counterOf(app, { max });
   return async (request) => {
     const { isExceeded, ttlInSeconds } = await count(request);
     if (isExceeded) throw tooManyAttempts(ttlInSeconds);
@@ -27,11 +36,7 @@ export function callThrottle(app, { max }) {
  * unless this caller (by address, or by `keyOf`) has failed `max` times lately.
  */
 export function failureThrottle(app, { max, keyOf }) {
-  const count = app.createRateLimit({
-    max,
-    timeWindow: WINDOW_MS,
-    ...(keyOf && { keyGenerator: keyOf }),
-  });
+  const count = counterOf(app, { max, keyOf });
   return async (request, attempt) => {
     // Counted first and refunded after, so that a burst cannot slip past the check.
     const { isExceeded, ttlInSeconds } = await count(request);

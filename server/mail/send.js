@@ -4,6 +4,14 @@ import { announce } from "../properties/change.js";
 import { sendThroughMailbox } from "./throughMailbox.js";
 import { transmit } from "./transmit.js";
 
+export const NOT_SENDING = {
+  smtpHost: null,
+  smtpPort: null,
+  smtpSecure: null,
+  sendsFrom: null,
+  sendingAgreedBy: null,
+};
+
 export const sendingMailboxes = (db) =>
   db
     .selectFrom("mailboxes")

@@ -1,5 +1,6 @@
 import { groupBy } from "es-toolkit";
 import { dateIn } from "../../rules/dates.js";
+import { UNSOLD_STATUSES } from "../../rules/settlement.js";
 import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 
@@ -12,6 +13,7 @@ const readRooms = precompiled((db, { propertyId }) =>
         .selectFrom("reservations")
         .select("checkIn")
         .whereRef("roomId", "=", "rooms.id")
+        .where("status", "not in", UNSOLD_STATUSES)
         .orderBy("checkOut")
         .limit(1)
         .as("firstStayOn"),
@@ -50,6 +52,7 @@ async function movesOf(db, propertyId) {
     .select("moves")
     .where("propertyId", "=", propertyId)
     .where("moves", "is not", null)
+    .where("status", "not in", UNSOLD_STATUSES)
     .execute();
   return groupBy(
     rows.flatMap(({ moves }) => listFromColumn(moves)),

@@ -6,6 +6,7 @@ import { endSessions } from "../accounts/sessions.js";
 import { findOwned } from "../db/owned.js";
 import { brokenRule } from "../http/refusal.js";
 import { queueMail } from "../mail/outbox.js";
+import { NOT_SENDING } from "../mail/send.js";
 import { changeProperty } from "../properties/change.js";
 import { hashToken, newToken } from "../secrets.js";
 
@@ -106,10 +107,23 @@ async function keepAnOwner(trx, leaving) {
   }
 }
 
+/** Whoever let their mailbox send can read what it sends, password links included. */
+const endSending = async ({ trx, touch }, { userId }) => {
+  await trx
+    .updateTable("mailboxes")
+    .set(NOT_SENDING)
+    .where("sendingAgreedBy", "=", userId)
+    .execute();
+  touch("mailbox");
+};
+
 export function changeRole(app, propertyId, id, role) {
   return changeProperty(app, propertyId, async ({ trx, touch }) => {
     const member = await findOwned(trx, "members", propertyId, id);
-    if (role !== "owner") await keepAnOwner(trx, member);
+    if (role !== "owner") {
+      await keepAnOwner(trx, member);
+      await endSending({ trx, touch }, member);
+    }
     // Or a link that was made for staff would open an owner's account.
     if (role !== member.role) await voidPasswordLinks(trx, member.userId);
     await trx
@@ -136,6 +150,7 @@ export async function removeMember(app, propertyId, id) {
   await changeProperty(app, propertyId, async ({ trx, touch }) => {
     const member = await findOwned(trx, "members", propertyId, id);
     await keepAnOwner(trx, member);
+    await endSending({ trx, touch }, member);
     await endSessions({ db: trx, live: app.live }, (sessions) =>
       sessions.where("userId", "=", member.userId),
     );

@@ -16,13 +16,17 @@ export async function restoreDesk(
   { meanwhile, password = PASSWORD } = {},
 ) {
   const { settings } = desk.app;
-  await desk.app.close();
+  await (desk.restarted ?? desk.app).close();
   meanwhile?.(settings);
-  for (const backup of [backups].flat()) await restore(settings, backup);
+  for (const backup of [backups].flat()) {
+    desk.clock.advance(1);
+    await restore(settings, backup);
+  }
   const app = await startServer(t, {
     onDisk: true,
     environment: { DATA_DIR: settings.dataDir },
   });
+  desk.restarted = app;
   const { token } = await clientOf(app).post("/auth/sign-in", {
     email: desk.email,
     password,
@@ -30,6 +34,7 @@ export async function restoreDesk(
   const authorization = `Bearer ${token}`;
   Object.assign(desk.app, {
     jobs: app.jobs,
+    sqlite: app.sqlite,
     inject: (request) =>
       app.inject({
         ...request,

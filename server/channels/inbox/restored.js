@@ -1,23 +1,28 @@
 // After a restore, one item tells the owner what to check, until they say that they have.
+import { uniq } from "es-toolkit";
 import { alreadyAnswered, requireAction } from "./answers.js";
 
 const ACTIONS = ["dismiss"];
 
-/** Leaves out those that a channel has brought again or a person has typed in, going by room and dates. */
+/** Leaves out those that a channel or a person has since entered again or moved, going by room and dates. */
 async function stillLost(db, stays, restoredAt) {
   const placeOf = (it) => `${it.roomId} ${it.checkIn} ${it.checkOut}`;
   if (stays.length === 0) return stays;
-  const added = await db
+  const changed = await db
     .selectFrom("reservations")
-    .select(["roomId", "checkIn", "checkOut"])
-    .where("roomId", "in", [...new Set(stays.map(({ roomId }) => roomId))])
+    .select(["id", "roomId", "checkIn", "checkOut", "createdAt"])
+    .where("roomId", "in", uniq(stays.map(({ roomId }) => roomId)))
     .where("checkOut", ">=", stays[0].checkIn)
-    .where("createdAt", ">=", restoredAt)
+    .where("updatedAt", ">=", restoredAt)
+    .where("status", "!=", "cancelled")
     .execute();
-  const places = added.map(placeOf);
   return stays.filter((stay) => {
-    const index = places.indexOf(placeOf(stay));
-    if (index >= 0) places.splice(index, 1);
+    const index = changed.findIndex(
+      (it) =>
+        placeOf(it) === placeOf(stay) &&
+        (it.id === stay.id || it.createdAt >= restoredAt),
+    );
+    if (index >= 0) changed.splice(index, 1);
     return index < 0;
   });
 }
@@ -27,6 +32,7 @@ export async function restoredItems(db, propertyId) {
     .selectFrom("restores")
     .selectAll()
     .where("propertyId", "=", propertyId)
+    .where("checkedAt", "is", null)
     .execute();
   return rows.map(({ backupAt, restoredAt, isCarried, lostStays }) => ({
     id: `restored:${propertyId}`,
@@ -44,12 +50,18 @@ export async function restoredItems(db, propertyId) {
   }));
 }
 
-export async function answerRestored({ trx, property }, _owner, id, answer) {
+export async function answerRestored(
+  { trx, property, now },
+  _owner,
+  id,
+  answer,
+) {
   const [item] = await restoredItems(trx, property.id);
   if (item?.id !== id) throw alreadyAnswered();
   requireAction(ACTIONS, answer.action);
   await trx
-    .deleteFrom("restores")
+    .updateTable("restores")
+    .set({ checkedAt: now, lostStays: "[]" })
     .where("propertyId", "=", property.id)
     .execute();
 }

@@ -102,12 +102,12 @@ export default {
     members:
       "Members and passwords were kept as they last were. See that the list is right.",
     links:
-      "Renewed addresses were kept. Connect again any channel or link that you added since then.",
+      "Renewed addresses were kept. Do again any channel or room that you connected or re-mapped since then.",
     oldMembers:
       "Members and passwords are the backup's too. Remove again anyone who has left since then.",
     oldLinks:
       "Secret addresses are the backup's too. Renew again any that you had renewed, and connect again what you added.",
-    lost: "Bookings that are not back in the list yet",
+    lost: "Bookings that the list lacks, or has on other nights",
     openStaff: "Open Staff",
     openChannels: "Open Channels",
     checked: "I have checked",

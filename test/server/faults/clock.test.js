@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../rules/dates.js";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
 import { on } from "../../support/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
-import { freezeClock, openDesk } from "../../support/desk.js";
+import { freezeClock, openDesk, PASSWORD } from "../../support/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { startMailRelay } from "../../support/mailRelay.js";
 
@@ -93,6 +93,23 @@ test("a failed push and a refused mail are tried again", async (t) => {
   await desk.push();
   await desk.app.jobs.run("mail");
   assert.deepEqual([feed.lastPush(), relay.received.length], [["07-10 0"], 1]);
+});
+
+test("a lock on signing in does not grow, and an invitation keeps its week", async (t) => {
+  const desk = await openClosingDesk(t);
+  const { email, token } = await desk.post("/staff/invite", {
+    email: "staff@example.com",
+  });
+  const signIn = async (password) =>
+    (await desk.send("POST", "/auth/sign-in", { email: desk.email, password }))
+      .status;
+  for (let tries = 0; tries < 10; tries++) await signIn("wrong");
+  assert.equal(await signIn(PASSWORD), 429);
+
+  await putBack(desk);
+  desk.clock.advance(15 * MINUTE_MS);
+  assert.equal(await signIn(PASSWORD), 200);
+  await desk.post("/auth/sign-up", { email, token, password: PASSWORD });
 });
 
 imapTest("a mailbox that waits to be tried again is", async (t) => {

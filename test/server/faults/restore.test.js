@@ -3,11 +3,17 @@ import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import { HOUR_MS } from "../../../rules/dates.js";
+import { restore } from "../../../server/backups/restore.js";
 import { pushesInHand } from "../../../server/channels/outbound/push.js";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
 import { on } from "../../support/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
-import { clientOf, PASSWORD } from "../../support/desk.js";
+import {
+  addOwner,
+  clientOf,
+  PASSWORD,
+  startServer,
+} from "../../support/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { backUpDesk, restoreDesk } from "../../support/restoring.js";
 
@@ -22,6 +28,9 @@ const signInStatus = (app, email, password = PASSWORD) =>
   statusOf(app, "POST", "/auth/sign-in", { email, password });
 const restoredItem = async (desk) =>
   (await desk.get("/inbox?kind=restored")).items[0];
+
+const lostArrivals = async (desk) =>
+  (await restoredItem(desk)).details.lostStays.map((it) => it.checkIn);
 
 async function removeMember(desk, email) {
   const { items } = await desk.get("/staff");
@@ -133,8 +142,7 @@ test("one item gives the backup's time and the stays that are not back yet", asy
   const [newest] = (await desk.get("/notices")).items;
   const app = await restoreDesk(t, desk, backup);
 
-  const lost = async () =>
-    (await restoredItem(desk)).details.lostStays.map((it) => it.checkIn);
+  const lost = () => lostArrivals(desk);
   const { id, details } = await restoredItem(desk);
   assert.deepEqual(
     [details.backupAt, details.isCarried, details.lostStays[0].guestName],
@@ -179,15 +187,119 @@ test("over a database that cannot be read, sessions and invitations end and the 
   });
 });
 
-test("members are not taken from an older backup that was restored by mistake just before", async (t) => {
+for (const isChecked of [false, true]) {
+  test(`members are not taken from an older backup that was restored first${isChecked ? " and checked" : ""}`, async (t) => {
+    const desk = await openDesk(t);
+    const { email } = await desk.addStaff();
+    const older = await backUpDesk(desk);
+    desk.clock.advance(HOUR_MS);
+    await removeMember(desk, email);
+    const newer = await backUpDesk(desk);
+    desk.clock.advance(HOUR_MS);
+    await restoreDesk(t, desk, older, { meanwhile: damage });
+    if (isChecked) await desk.answer("dismiss");
+    desk.clock.advance(HOUR_MS);
+    assert.equal(
+      await signInStatus(await restoreDesk(t, desk, newer), email),
+      401,
+    );
+  });
+}
+
+test("a removal after a restore over damage outlives the next restore", async (t) => {
   const desk = await openDesk(t);
   const { email } = await desk.addStaff();
-  const older = await backUpDesk(desk);
+  await restoreDesk(t, desk, await backUpDesk(desk), { meanwhile: damage });
   desk.clock.advance(HOUR_MS);
+  const backup = await backUpDesk(desk);
   await removeMember(desk, email);
-  const newer = await backUpDesk(desk);
-  const app = await restoreDesk(t, desk, [older, newer], { meanwhile: damage });
+  assert.equal(
+    await signInStatus(await restoreDesk(t, desk, backup), email),
+    401,
+  );
+});
+
+test("a removal is read from a database that is cut short", async (t) => {
+  const desk = await openDesk(t);
+  const { email } = await desk.addStaff();
+  const backup = await backUpDesk(desk);
+  await removeMember(desk, email);
+  const meanwhile = ({ databaseFile }) =>
+    fs.truncateSync(databaseFile, fs.statSync(databaseFile).size - 4096);
+  const app = await restoreDesk(t, desk, backup, { meanwhile });
   assert.equal(await signInStatus(app, email), 401);
+});
+
+test("a stay that was moved or made since is listed, also after a second restore", async (t) => {
+  const desk = await openDesk(t);
+  const stay = await desk.take("07-10/07-12");
+  const backup = await backUpDesk(desk);
+  desk.clock.advance(HOUR_MS);
+  await desk.edit(stay, on("07-20/07-22"));
+  await desk.take("07-05/07-06");
+  await restoreDesk(t, desk, [backup, backup]);
+  assert.deepEqual(await lostArrivals(desk), ["2027-07-05", "2027-07-20"]);
+  await desk.edit(stay, on("07-20/07-22"));
+  assert.deepEqual(await lostArrivals(desk), ["2027-07-05"]);
+});
+
+test("links that were swapped, added or taken off since are as they last were", async (t) => {
+  const desk = await openDesk(t);
+  const pine = await desk.addRoom({ name: "Pine" });
+  const [a, b] = [await desk.link("airbnb"), await desk.link("airbnb", pine)];
+  const dropped = await desk.link("vrbo");
+  const bare = await desk.sellOn("expedia", pine);
+  const backup = await backUpDesk(desk);
+  const added = desk.standIn.addCalendar("expedia");
+  for (const [{ id }, feedUrl] of [
+    [a.mapping, null],
+    [b.mapping, a.calendar.url],
+    [a.mapping, b.calendar.url],
+    [dropped.mapping, null],
+    [bare, added.url],
+  ]) {
+    await desk.patch(`/mappings/${id}`, { feedUrl });
+  }
+  const app = await restoreDesk(t, desk, backup);
+
+  a.calendar.events = [on("07-10/07-12")];
+  added.events = [on("07-14/07-15")];
+  dropped.calendar.events = [on("07-20/07-22")];
+  await app.jobs.run("polls");
+  await syncsInHand(app);
+  assert.deepEqual(
+    (await desk.stays()).map((it) => [it.roomName, it.checkIn]),
+    [
+      ["Pine", "2027-07-10"],
+      ["Pine", "2027-07-14"],
+    ],
+  );
+});
+
+test("a restore that is cut off leaves the data that it was to replace", async (t) => {
+  const desk = await openDesk(t);
+  const backup = await backUpDesk(desk);
+  await desk.take("07-10/07-12");
+  const { settings } = desk.app;
+  await desk.app.close();
+  const { renameSync } = fs;
+  const failing = t.mock.method(fs, "renameSync", (from, to) => {
+    if (to === settings.databaseFile) throw new Error("Power cut");
+    renameSync(from, to);
+  });
+  await assert.rejects(restore(settings, backup), /Power cut/);
+  failing.mock.restore();
+  await restoreDesk(t, desk, []);
+  assert.deepEqual(await desk.brief(), ["07-10/07-12"]);
+});
+
+test("a restore names the properties that the backup lacks", async (t) => {
+  const app = await startServer(t, { onDisk: true });
+  const backup = await backUpDesk({ app });
+  await addOwner(app);
+  await app.close();
+  const { isCarried, lacking } = await restore(app.settings, backup);
+  assert.deepEqual([isCarried, lacking], [false, ["Sea Pine"]]);
 });
 
 test("what channels show is unknown after a restore: all is pushed and checked again", async (t) => {

@@ -257,6 +257,27 @@ imapTest(
   },
 );
 
+imapTest(
+  "sending ends when the owner who agreed is removed or demoted",
+  async (t) => {
+    const desk = await openSendingDesk(t);
+    const partner = await desk.addStaff("partner@example.com");
+    const [own, partners] = (await desk.get("/staff")).items.map(
+      ({ id }) => `/staff/${id}`,
+    );
+    await desk.patch(partners, { role: "owner" });
+    for (const leave of [
+      () => partner.patch(own, { role: "staff" }),
+      () => partner.delete(own),
+    ]) {
+      await partner.patch(own, { role: "owner" });
+      await desk.agree();
+      await leave();
+      assert.equal((await partner.get("/mailbox/sending")).status, "off");
+    }
+  },
+);
+
 imapTest("with SMTP_URL, the mailbox is not used", async (t) => {
   const desk = await openSendingDesk(t);
   await desk.agree();

@@ -43,6 +43,8 @@ const sent = (question) =>
 
 test("a guest's name is taken out, whole or in part", () => {
   for (const [question, expected] of Object.entries({
+    "민수에 대해, 민수한테서 받은 민수꺼": "@에 대해, @한테서 받은 @꺼",
+    "Will's booking?": "@'s booking?",
     "민수는 몇 번 왔어?": "@는 몇 번 왔어?",
     "민수씨랑 지훈이가, 예진님께서도": "@씨랑 @이가, @님께서도",
     "어제김민수예약 말고 민수예약": "어제@예약 말고 @예약",

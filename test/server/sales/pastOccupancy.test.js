@@ -120,3 +120,13 @@ test("reopening a closure that has begun leaves its past nights closed", async (
   assert.deepEqual(await monthsOf(desk), ["0/21", "0/21", "0/30", "0/31"]);
   assert.deepEqual((await desk.get("/closures?from=2027-08-11")).items, []);
 });
+
+test("a stay entered for an earlier night by mistake, and cancelled, does not open its room then", async (t) => {
+  const desk = await openHouse(t);
+  await liveUntil(desk, "2027-09-01");
+  const annex = await desk.addRoom({ name: "Annex", units: 4 });
+  await desk.edit(await desk.take(annex, "07-10/07-12"), {
+    status: "cancelled",
+  });
+  assert.deepEqual(await monthsOf(desk), ["0/31", "0/31", "0/150", "0/155"]);
+});

@@ -1,6 +1,7 @@
 // An owner's agreement that the property's mail goes out through its mailbox.
 import wellKnown from "nodemailer/lib/well-known";
 import { brokenRule, invalidInput, notFound } from "../../../http/refusal.js";
+import { NOT_SENDING } from "../../../mail/send.js";
 import { sendThroughMailbox } from "../../../mail/throughMailbox.js";
 import { noticeMail } from "../../../notices/urgentMail.js";
 import { changeProperty } from "../../../properties/change.js";
@@ -104,11 +105,5 @@ export async function startSending(app, caller, given) {
 export async function stopSending(app, propertyId) {
   const mailbox = await findMailbox(app.db, propertyId);
   if (!mailbox) return;
-  await saveSending(app, mailbox, {
-    smtpHost: null,
-    smtpPort: null,
-    smtpSecure: null,
-    sendsFrom: null,
-    sendingAgreedBy: null,
-  });
+  await saveSending(app, mailbox, NOT_SENDING);
 }
