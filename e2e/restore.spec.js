@@ -27,7 +27,7 @@ test("after a restore the Inbox names the backup's time and the lost booking, un
 
   await openAs(page, { url }, clientOf(app, token), "inbox");
   const card = page.getByRole("article", {
-    name: /put back to Jul 1, 2040 9:30/,
+    name: /put back to Jul 1, 2040 09:30/,
   });
   await expect(card).toContainText(/박민준 · Ocean A · .+ · 010-1234-5678/);
   await card.getByRole("button", { name: "I have checked" }).click();
