@@ -1,4 +1,4 @@
-// Installs the package outside the checkout, from `npm pack`'s file and from a git URL,
+// Installs the package outside the checkout, from `npm pack`'s file, a git URL and the installer's file,
 // and proves that each `guesthouse` command serves the desktop app and takes a booking.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
@@ -12,11 +12,12 @@ import {
   startServerProcess,
   temporaryFolder,
 } from "../test/support/serverProcess.js";
+import { build } from "./install/build.js";
 
 const ROOT = path.join(import.meta.dirname, "..");
 
 const npm = (cwd, ...words) =>
-  execFileSync("npm", [...words, "--loglevel=error"], {
+  execFileSync("npm", ["--loglevel=error", ...words], {
     cwd,
     stdio: ["ignore", "ignore", "inherit"],
   });
@@ -40,11 +41,35 @@ async function requireDesktopApp(origin) {
   assert.equal((await fetch(origin + font)).status, 200, font);
 }
 
-async function prove(t, source) {
+function installByNpm(t, source) {
   const folder = temporaryFolder(t);
-  fs.writeFileSync(path.join(folder, "package.json"), "{}");
+  const { allowScripts } = JSON.parse(
+    fs.readFileSync(path.join(ROOT, "package.json")),
+  );
+  // npm 12 runs no install script, and takes no git URL, unless told to.
+  fs.writeFileSync(
+    path.join(folder, "package.json"),
+    JSON.stringify({ allowScripts }),
+  );
+  fs.writeFileSync(path.join(folder, ".npmrc"), "allow-git=root\n");
   npm(folder, "install", source);
-  const command = [path.join(folder, "node_modules/.bin/guesthouse")];
+  return [path.join(folder, "node_modules/.bin/guesthouse")];
+}
+
+/** The installer's own file and build step, without the service and the proxy. */
+async function buildFromInstaller(t) {
+  const [folder, release] = [temporaryFolder(t), temporaryFolder(t)];
+  npm(ROOT, "run", "installer", "--", folder);
+  const file = fs.readFileSync(path.join(folder, fs.readdirSync(folder)[0]));
+  const mark = "\n# PROGRAM\n";
+  execFileSync("tar", ["-xz", "-C", release], {
+    input: file.subarray(file.indexOf(mark) + mark.length),
+  });
+  await build({ release, current: folder });
+  return [process.execPath, path.join(release, "server/main.js")];
+}
+
+async function prove(t, origin, command) {
   const server = await startServerProcess(t, temporaryFolder(t), { command });
   await requireDesktopApp(server.origin);
   const owner = await addOwner(server, { token: setupTokenOf(server) });
@@ -55,13 +80,13 @@ async function prove(t, source) {
   );
   assert.equal(stay.amount, 300000);
   assert.equal(await server.stop(), 0);
+  console.log(`From ${origin}: starts, serves the app and takes a booking.`);
 }
 
 await withScope(async (t) => {
-  await prove(t, packed(t));
-  console.log(
-    "From the packed file: starts, serves the app and takes a booking.",
-  );
-  await prove(t, `git+${pathToFileURL(ROOT)}`);
-  console.log("From the git URL: starts, serves the app and takes a booking.");
+  await prove(t, "the packed file", installByNpm(t, packed(t)));
+  await prove(t, "the git URL", installByNpm(t, `git+${pathToFileURL(ROOT)}`));
+  if (process.platform === "linux") {
+    await prove(t, "the installer's file", await buildFromInstaller(t));
+  }
 });

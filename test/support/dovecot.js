@@ -23,7 +23,7 @@ export const WITHOUT_DOVECOT =
 const output = (...command) =>
   execFileSync(command[0], command.slice(1), { encoding: "utf8" }).trim();
 
-async function freePort() {
+export async function freePort() {
   const probe = net.createServer().listen(0, HOST);
   await once(probe, "listening");
   const { port } = probe.address();
