@@ -12,6 +12,7 @@ export const PROPERTY_FIELDS = [
   "currency",
   "timeZone",
   "createdAt",
+  "checklistClosedAt",
 ];
 
 export const findProperty = (db, id) =>

@@ -18,3 +18,13 @@ export function linkParameter(link, name) {
   const query = link.trim().split("#")[0].split("?")[1];
   return new URLSearchParams(query).get(name) ?? undefined;
 }
+
+/** Opens the phone app at sign-in, with the address filled in. */
+export const signInLink = (server) =>
+  `guesthouse://sign-in?server=${encodeURIComponent(server)}`;
+
+/** The server that such a link names, unless it is spelled so that it could pass for another. */
+export function linkedServer(params) {
+  const origin = toOrigin(String(params?.server ?? ""));
+  return /^https?:\/\/[\w.:[\]-]+$/.test(origin) ? origin : undefined;
+}

@@ -1,6 +1,7 @@
 import enAccount from "./en/account";
 import enAlerts from "./en/alerts";
 import enChannels from "./en/channels";
+import enChecklist from "./en/checklist";
 import enDesk from "./en/desk";
 import enGrid from "./en/grid";
 import enImports from "./en/imports";
@@ -13,6 +14,7 @@ import enToday from "./en/today";
 import koAccount from "./ko/account";
 import koAlerts from "./ko/alerts";
 import koChannels from "./ko/channels";
+import koChecklist from "./ko/checklist";
 import koDesk from "./ko/desk";
 import koGrid from "./ko/grid";
 import koImports from "./ko/imports";
@@ -44,6 +46,7 @@ export const WORDS = {
     account: enAccount,
     alerts: enAlerts,
     channels: enChannels,
+    checklist: enChecklist,
     desk: enDesk,
     grid: enGrid,
     imports: enImports,
@@ -57,6 +60,7 @@ export const WORDS = {
     account: koAccount,
     alerts: koAlerts,
     channels: koChannels,
+    checklist: koChecklist,
     desk: koDesk,
     grid: koGrid,
     imports: koImports,

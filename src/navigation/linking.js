@@ -1,6 +1,7 @@
 import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
 import { toast } from "../lib/feedback";
 import { i18n } from "../lib/i18n";
+import { linkedServer } from "../lib/serverAddress";
 import { getSession } from "../lib/session";
 import { HOME, navigator } from "./navigator";
 import { PATHS } from "./paths";
@@ -35,12 +36,16 @@ export const wantedState = (stage) =>
     ? getStateFromPath(underApp(wantedPath), DESK)
     : undefined;
 
-const isInvitation = (path) =>
-  Boolean(getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params?.token);
-
-function explainUnusedLink() {
-  const { email } = getSession();
-  toast(i18n.t("account.alreadySignedIn", { email }), { tone: "info" });
+/** An invitation, or a link to another server, does nothing while someone is signed in. */
+function explainUnusedLink(path) {
+  const params = getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params;
+  const linked = linkedServer(params);
+  if (!params) return;
+  const { email, server } = getSession();
+  const say = (key) =>
+    toast(i18n.t(key, { email, server, linked }), { tone: "info" });
+  if (params?.token) say("account.alreadySignedIn");
+  else if (linked && linked !== server) say("account.linkForOtherServer");
 }
 
 export const linkingFor = (stage) => ({
@@ -50,7 +55,7 @@ export const linkingFor = (stage) => ({
     const path = underApp(link);
     if (stage !== "desk" && getStateFromPath(path, DESK)) openNext(path);
     // Links are read during a render, where no toast may be opened.
-    if (stage === "desk" && isInvitation(path)) setTimeout(explainUnusedLink);
+    if (stage !== "signedOut") setTimeout(() => explainUnusedLink(path));
     return getStateFromPath(path, config);
   },
 });

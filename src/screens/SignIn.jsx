@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { signInSchema } from "../../rules/accounts.js";
 import Entrance from "../components/account/Entrance";
@@ -10,11 +10,11 @@ import Row from "../components/Row";
 import { signIn } from "../lib/api/account";
 import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
 import { useForm } from "../lib/form";
-import { serverAddress } from "../lib/serverAddress";
+import { linkedServer, serverAddress } from "../lib/serverAddress";
 
 const schema = signInSchema.extend({ server: serverAddress });
 
-export default function SignIn({ navigation }) {
+export default function SignIn({ navigation, route }) {
   const { t } = useTranslation();
   const [hasForgotten, setForgotten] = useState(false);
   const form = useForm({
@@ -24,8 +24,20 @@ export default function SignIn({ navigation }) {
     guard: false,
   });
 
+  // A password that was typed for one server must not go to another unseen.
+  const linked = CAN_CHOOSE_SERVER ? linkedServer(route.params) : undefined;
+  const { setValue } = form;
+  useEffect(() => {
+    if (!linked) return;
+    setValue("server", linked);
+    setValue("password", "");
+  }, [linked, setValue]);
+
   return (
     <Entrance title={t("screens.SignIn")}>
+      {Boolean(linked) && (
+        <Banner message={t("account.serverFromLink", { server: linked })} />
+      )}
       {CAN_CHOOSE_SERVER && (
         <TextField
           form={form}

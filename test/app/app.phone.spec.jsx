@@ -9,13 +9,14 @@ import {
 import * as Notifications from "expo-notifications";
 import * as SecureStore from "expo-secure-store";
 import * as TaskManager from "expo-task-manager";
-import { Platform } from "react-native";
+import { Linking, Platform } from "react-native";
 import App from "../../App";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { signIn } from "../../src/lib/api/account";
 import { api } from "../../src/lib/api/client";
 import { currentAccount } from "../../src/lib/offline/account";
-import { forgetSession } from "../../src/lib/session";
+import { signInLink } from "../../src/lib/serverAddress";
+import { forgetSession, getSession } from "../../src/lib/session";
 import { loadOwnerScreens } from "../../src/navigation/loadOwnerScreens";
 import { openPath } from "../../src/navigation/linking";
 
@@ -57,6 +58,33 @@ test("signing in takes a pasted link as the server, and keeps the token in secur
     server: url,
     token: expect.any(String),
   });
+});
+
+const openLink = (link) =>
+  act(async () => Linking.addEventListener.mock.calls.at(-1)[1]({ url: link }));
+
+test("the QR code's link fills in the server and says so, and never moves a typed password or a session", async () => {
+  const other = "https://other.example.com";
+  Linking.getInitialURL.mockResolvedValueOnce(signInLink(other));
+  render(<App />);
+  await screen.findByText(new RegExp(`^The link filled in ${other}\\.`));
+  const input = (label) => screen.getByLabelText(label);
+  expect(input("Server address").props.value).toBe(other);
+
+  fireEvent.changeText(input("E-mail"), email);
+  fireEvent.changeText(input("Password"), password);
+  await openLink(signInLink(url));
+  await screen.findByText(new RegExp(`^The link filled in ${url}\\.`));
+  expect(input("Password").props.value).toBe("");
+  await openLink(signInLink("https://other.example.com\\.example.org"));
+  expect(input("Server address").props.value).toBe(url);
+
+  fireEvent.changeText(input("Password"), password);
+  fireEvent.press(screen.getByRole("button", { name: "Sign in" }));
+  await screen.findByText("Mina Seo");
+  await openLink(signInLink(other));
+  await screen.findByText(new RegExp(`^This link is for ${other}\\.`));
+  expect(getSession().server).toBe(url);
 });
 
 // Each screen with something that only its loaded content shows.

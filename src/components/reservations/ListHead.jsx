@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { NO_DATES, NO_FILTER, pickedDay } from "../../lib/desk/stayFilter";
 import { useNotSaved } from "../../lib/offline/useWrites";
 import styles from "../../styles/reservations/ListHead.styles";
+import Checklist from "../checklist/Checklist";
+import ChecklistButton from "../checklist/ChecklistButton";
 import IconButton from "../IconButton";
 import NotSavedCard from "../offline/NotSavedCard";
 import Row from "../Row";
@@ -44,9 +46,11 @@ export default function ListHead({
       {notSaved.map((entry) => (
         <NotSavedCard key={entry.id} entry={entry} />
       ))}
+      <Checklist />
       <View style={styles.line}>
         <Row gap={6} style={styles.search}>
           <SearchBox value={search} onChange={onSearch} style={styles.fill} />
+          {!q && <ChecklistButton />}
           {isNarrow && !q && (
             <IconButton
               icon={hasChosen ? "filter-remove-outline" : "filter-outline"}

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../lib/action";
 import { useAlertAccess } from "../../lib/alerts/permission";
+import { useChecklistChanges } from "../../lib/api/checklist";
 import {
   sendTestMail,
   useCanMail,
@@ -33,6 +34,7 @@ export default function AlertSettings() {
   const isCutOff =
     isKnown && !isMailed && !(isGranted && access.checksInBackground);
 
+  const { noteTestAlert } = useChecklistChanges();
   const testHere = useAction(async () => {
     const alert = {
       id: `test-${Date.now()}`,
@@ -40,10 +42,12 @@ export default function AlertSettings() {
       body: t("test.body"),
       path: "settings",
     };
-    if (await showNotification(alert)) toast(t("test.shown"));
-    else toast(t("test.notShown"), { tone: "danger" });
+    if (!(await showNotification(alert)))
+      return toast(t("test.notShown"), { tone: "danger" });
+    toast(t("test.shown"));
+    noteTestAlert();
   });
-  const testMail = useAction(sendTestMail, {
+  const testMail = useAction(() => sendTestMail().then(noteTestAlert), {
     success: t("test.mailed", { email }),
   });
 

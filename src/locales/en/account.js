@@ -2,6 +2,10 @@ export default {
   tagline: "Every channel's bookings in one list",
   server: "Server address",
   serverHint: "Settings on the desktop shows it",
+  serverFromLink:
+    "The link filled in {{server}}. Sign in only if that is your guesthouse's address.",
+  linkForOtherServer:
+    "This link is for {{linked}}. You are still signed in to {{server}}. To change, sign out in Settings and open it again.",
   email: "E-mail",
   password: "Password",
   passwordHint: "{{min}} characters or more",
@@ -36,7 +40,17 @@ export default {
   currentPassword: "Current password",
   newPassword: "New password",
   passwordChanged: "Password changed. Your other devices are signed out.",
-  serverHelp: "Enter this address when you sign in on a phone.",
+  phone: {
+    title: "Use it on a phone",
+    opens: "Scan the code with its camera to open",
+    app: "The app",
+    browser: "The browser",
+    appHelp:
+      "The app opens with the server address filled in. If the phone does not have the app, choose the browser.",
+    browserHelp:
+      "Nothing to install. Sign in, then choose “Add to Home Screen” in the browser's menu.",
+    code: "QR code",
+  },
   serverIsLocal:
     "A phone cannot reach “localhost”. Use this computer's address on your network, or the server's public one.",
   serverChange: "To use another server, sign out and enter its address.",

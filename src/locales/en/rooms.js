@@ -33,9 +33,6 @@ export default {
   noteExample: "Repairs, family visit",
   reopen: "Reopen",
   reopenTitle: "Put these nights back on sale?",
-  nextStep:
-    "When all your rooms are in, connect a channel and its bookings join the list.",
-  connect: "Connect a channel",
   more: "Whole house and unit numbers",
   moreNames: "Room or bed numbers",
   prices: {

@@ -2,6 +2,10 @@ export default {
   tagline: "모든 채널의 예약을 한곳에서",
   server: "서버 주소",
   serverHint: "PC 화면의 설정에서 확인할 수 있습니다",
+  serverFromLink:
+    "링크에 담긴 서버 주소는 {{server}} 입니다. 우리 숙소 주소가 맞을 때만 로그인하세요.",
+  linkForOtherServer:
+    "다른 서버({{linked}})의 링크입니다. 지금은 {{server}} 서버에 로그인되어 있습니다. 바꾸려면 설정에서 로그아웃한 뒤 다시 열어 주세요.",
   email: "이메일",
   password: "비밀번호",
   passwordHint: "{{min}}자 이상",
@@ -35,7 +39,17 @@ export default {
   currentPassword: "현재 비밀번호",
   newPassword: "새 비밀번호",
   passwordChanged: "비밀번호를 바꿨습니다. 다른 기기에서는 로그아웃됩니다.",
-  serverHelp: "휴대폰 앱에서 로그인할 때 이 주소를 입력하세요.",
+  phone: {
+    title: "휴대폰에서 쓰기",
+    opens: "휴대폰 카메라로 QR 코드를 찍으세요",
+    app: "앱으로 열기",
+    browser: "브라우저로 열기",
+    appHelp:
+      "서버 주소가 입력된 채로 앱이 열립니다. 휴대폰에 앱이 없다면 ‘브라우저로 열기’를 고르세요.",
+    browserHelp:
+      "따로 설치하지 않아도 됩니다. 로그인한 뒤 브라우저 메뉴에서 ‘홈 화면에 추가’를 누르세요.",
+    code: "QR 코드",
+  },
   serverIsLocal:
     "“localhost”는 휴대폰에서 열리지 않습니다. 이 컴퓨터의 네트워크 주소나 서버의 공개 주소를 쓰세요.",
   serverChange: "다른 서버를 쓰려면 로그아웃한 뒤 그 주소를 입력하세요.",

@@ -31,9 +31,6 @@ export default {
   noteExample: "보일러 수리, 가족 방문",
   reopen: "다시 열기",
   reopenTitle: "이 날짜를 다시 판매할까요?",
-  nextStep:
-    "객실을 모두 등록했다면 채널을 연결해 보세요. 채널 예약이 목록에 함께 들어옵니다.",
-  connect: "채널 연결하기",
   more: "독채 판매, 호수·침대 번호 설정",
   moreNames: "호수·침대 번호 설정",
   prices: {

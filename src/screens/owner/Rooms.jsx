@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "../../components/Button";
+import Checklist from "../../components/checklist/Checklist";
 import Empty from "../../components/Empty";
 import Page from "../../components/Page";
 import QueryState from "../../components/QueryState";
 import ClosureDialog from "../../components/rooms/ClosureDialog";
-import NextStep from "../../components/rooms/NextStep";
 import RoomCard from "../../components/rooms/RoomCard";
 import RoomDialog from "../../components/rooms/RoomDialog";
 import Screen from "../../components/Screen";
@@ -38,7 +38,7 @@ export default function Rooms() {
           onCloseNights={() => setDialog({ Form: ClosureDialog, room })}
         />
       ))}
-      <NextStep />
+      <Checklist />
     </>
   );
 

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useChecklist } from "../../lib/api/checklist";
+import styles from "../../styles/checklist/ChecklistButton.styles";
+import DialogFrame from "../DialogFrame";
+import Text from "../Text";
+import Touchable from "../Touchable";
+import ChecklistSteps from "./ChecklistSteps";
+
+/** The checklist beside the search box, where it takes no line from the stays. */
+export default function ChecklistButton() {
+  const { t } = useTranslation();
+  const checklist = useChecklist();
+  const [isOpen, setOpen] = useState(false);
+  if (!checklist?.hasStays) return null;
+
+  const { items } = checklist;
+  const past = items.filter(({ state }) => state !== "todo").length;
+  const close = () => setOpen(false);
+  return (
+    <>
+      <Touchable onPress={() => setOpen(true)} style={styles.button}>
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2}>
+          {t("checklist.brief")}
+        </Text>
+        <Text variant="label" tone="accent" maxFontSizeMultiplier={1.2}>
+          {past}/{items.length}
+        </Text>
+      </Touchable>
+      {isOpen && (
+        <DialogFrame title={t("checklist.title")} onClose={close}>
+          <ChecklistSteps items={items} onLeave={close} />
+        </DialogFrame>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+export default {
+  title: "First steps",
+  brief: "Set-up",
+  steps: {
+    rooms: {
+      title: "Enter your rooms",
+      why: "Every booking goes into one",
+    },
+    channel: {
+      title: "Connect your first channel",
+      why: "Its bookings join this list",
+    },
+    mailbox: {
+      title: "Connect your mailbox",
+      why: "Booking mail is read for you",
+    },
+    alert: {
+      title: "Try an alert",
+      why: "Be sure to hear of a double booking",
+    },
+  },
+  done: "Done",
+  skipped: "Skipped",
+  skip: "Skip",
+  skipNamed: "Skip: {{title}}",
+  close: "Don't show again",
+};
