@@ -32,7 +32,7 @@ test("the checklist leads a new owner through each step, and goes when done", as
   // With a stay to show, it makes room.
   const today = todayIn("Asia/Seoul");
   await owner.book(room, addDays(today, 1), addDays(today, 2));
-  await expect(heading(page, "First steps")).toBeHidden();
+  await expect(heading(page, "Set-up steps")).toBeHidden();
   await step(page, "Set-up 3/4").click();
   await step(page, "Try an alert").click();
   await button(page, "Send a test alert").click();
@@ -56,13 +56,13 @@ test("put away, the checklist costs the home screen no request, and staff never 
     asked.length = 0;
     await open("", { as });
     await expect(page.getByText("No reservations yet")).toBeVisible();
-    await expect(heading(page, "First steps")).toBeHidden();
+    await expect(heading(page, "Set-up steps")).toBeHidden();
     expect(asked).not.toContain("/checklist");
   }
   await expectNone(await owner.addStaff());
   await open("");
   await button(page, "Don't show again").click();
-  await expect(heading(page, "First steps")).toBeHidden();
+  await expect(heading(page, "Set-up steps")).toBeHidden();
   await expectNone(owner);
 });
 

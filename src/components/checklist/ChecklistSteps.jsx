@@ -55,6 +55,7 @@ export default function ChecklistSteps({ items, onLeave }) {
           <Button
             kind="quiet"
             size="narrow"
+            textColor={colors.muted}
             needsServer
             label={t("skip")}
             accessibilityLabel={t("skipNamed", { title })}

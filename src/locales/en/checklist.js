@@ -1,5 +1,5 @@
 export default {
-  title: "First steps",
+  title: "Set-up steps",
   brief: "Set-up",
   steps: {
     rooms: {
@@ -16,7 +16,7 @@ export default {
     },
     alert: {
       title: "Try an alert",
-      why: "Be sure to hear of a double booking",
+      why: "So you hear of overbookings",
     },
   },
   done: "Done",
