@@ -5,7 +5,7 @@ import { domainToASCII } from "node:url";
 import { build } from "./build.js";
 import { allOrNothing, step } from "./machine.js";
 import { setUpHttps } from "./proxy.js";
-import { DATA_DIR, inspectService, SPARE_DATA, switchTo } from "./service.js";
+import { DATA_DIR, inspectService, switchTo } from "./service.js";
 
 // Where `npm install --global` put a version that was installed by hand.
 const GLOBAL_PACKAGE = "/usr/local/lib/node_modules/guesthouse";
@@ -46,9 +46,7 @@ function clearAway() {
     .readdirSync(releases)
     .map((name) => path.join(releases, name))
     .filter((folder) => folder !== release);
-  return Promise.allSettled(
-    [...earlier, GLOBAL_PACKAGE, SPARE_DATA].map(remove),
-  );
+  return Promise.allSettled([...earlier, GLOBAL_PACKAGE].map(remove));
 }
 
 try {

@@ -6,7 +6,6 @@ import { parseEnv } from "node:util";
 import { InstallError, readIfThere, run, succeeds } from "./machine.js";
 
 export const DATA_DIR = "/var/lib/guesthouse";
-export const SPARE_DATA = `${DATA_DIR}/before-install`;
 const NAME = "guesthouse";
 const UNIT_FILE = `/etc/systemd/system/${NAME}.service`;
 const COMMAND = `/usr/local/bin/${NAME}`;
@@ -113,14 +112,25 @@ async function start() {
   );
 }
 
-/** The earlier version cannot open what a failed start has migrated. That start took no booking, so going back loses none. */
-async function guardData(changes) {
-  if (!fs.existsSync(path.join(DATA_DIR, "guesthouse.db"))) return;
-  const guesthouse = (...words) =>
-    run(COMMAND, words, { cwd: "/", env: { PATH: process.env.PATH } });
-  await guesthouse("backup", SPARE_DATA);
-  const newest = fs.readdirSync(SPARE_DATA).sort().at(-1);
-  changes.onFailure(() => guesthouse("restore", path.join(SPARE_DATA, newest)));
+const databaseFilesIn = (folder) =>
+  ["", "-wal", "-shm"]
+    .map((ending) => path.join(folder, `guesthouse.db${ending}`))
+    .filter(fs.existsSync);
+
+/**
+ * The earlier version cannot open what a failed start has migrated. That start took no booking, so the
+ * stopped server's files go back as they are: `guesthouse restore` would migrate them and sign everyone out.
+ */
+export async function guardData(changes, dataDir, spare) {
+  const files = databaseFilesIn(dataDir);
+  if (files.length === 0) return;
+  fs.mkdirSync(spare, { mode: 0o700 });
+  await run("cp", ["-p", ...files, spare]);
+  changes.onFailure(async () => {
+    for (const file of databaseFilesIn(dataDir)) fs.rmSync(file);
+    await run("mv", [...databaseFilesIn(spare), dataDir]);
+    fs.rmdirSync(spare);
+  });
 }
 
 /** Puts `release` in the running one's place. Resolves with the owner's link, if there is no account yet. */
@@ -151,7 +161,7 @@ export async function switchTo(changes, install) {
   await systemctl("enable", NAME);
   if (!earlierUnit) changes.onFailure(() => systemctl("disable", NAME));
 
-  await guardData(changes);
+  await guardData(changes, DATA_DIR, `${install.release}.data`);
   changes.onFailure(() => systemctl("stop", NAME));
   return /\S+\/sign-up\?token=\S+/.exec(await start())?.[0];
 }

@@ -3,8 +3,10 @@ import { spawnSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
+import Database from "better-sqlite3";
 import { allOrNothing } from "../../scripts/install/machine.js";
-import { ownersLines, unit } from "../../scripts/install/service.js";
+import { guardData, ownersLines, unit } from "../../scripts/install/service.js";
+import { everyStay, install } from "../support/installation.js";
 import { temporaryFolder } from "../support/serverProcess.js";
 
 const ROOT = path.join(import.meta.dirname, "../..");
@@ -76,6 +78,23 @@ test("a failed install puts back files and links, and goes on past an undo that 
   assert.equal(fs.readlinkSync(link), program);
   assert.equal(fs.readFileSync(program, "utf8"), "old");
   assert.equal(fs.statSync(program).mode & 0o777, 0o700);
+});
+
+test("a version that migrates and then fails leaves the data, and its sessions, to the earlier one", async (t) => {
+  const { dataDir, server, owner, room, startAgain } = await install(t);
+  const stay = await owner.book(room, "2037-07-10", "2037-07-12");
+  // Killed, it leaves the booking in the write-ahead log.
+  await server.stop("SIGKILL");
+  const failing = allOrNothing(async (changes) => {
+    await guardData(changes, dataDir, path.join(temporaryFolder(t), "spare"));
+    new Database(path.join(dataDir, "guesthouse.db"))
+      .exec("insert into migrations values ('999-later', '')")
+      .close();
+    throw new Error("Did not start");
+  });
+  await assert.rejects(failing, { message: "Did not start", notUndone: [] });
+  const [kept] = await everyStay((await startAgain()).client);
+  assert.equal(kept.id, stay.id);
 });
 
 test("the installer refuses what is no domain name, in both languages", (t) => {
