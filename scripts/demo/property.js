@@ -18,6 +18,7 @@ async function openHouse(scope, app, today) {
     token: await issueSetupToken(app),
     property: { name: "강릉 해솔 게스트하우스" },
   });
+  await owner.delete("/checklist");
   const rooms = new Map();
   for (const { details } of ROOMS)
     rooms.set(details.name, await owner.addRoom(withSummers(details, today)));
