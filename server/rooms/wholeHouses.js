@@ -41,7 +41,10 @@ export async function takeOutOfWholeHouses(change, room) {
     );
     await trx
       .updateTable("rooms")
-      .set({ includes: listToColumn(uniq(left)) })
+      .set((row) => ({
+        includes: listToColumn(uniq(left)),
+        version: row("version", "+", 1),
+      }))
       .where("id", "=", id)
       .execute();
   }

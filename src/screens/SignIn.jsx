@@ -1,7 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { signInSchema } from "../../rules/accounts.js";
 import Entrance from "../components/account/Entrance";
+import ServerField from "../components/account/ServerField";
 import Banner from "../components/Banner";
 import Button from "../components/Button";
 import FormError from "../components/fields/FormError";
@@ -16,7 +17,6 @@ const schema = signInSchema.extend({ server: serverAddress });
 
 export default function SignIn({ navigation, route }) {
   const { t } = useTranslation();
-  const [hasForgotten, setForgotten] = useState(false);
   const form = useForm({
     schema,
     defaultValues: { server: suggestedServer(), email: "", password: "" },
@@ -33,21 +33,20 @@ export default function SignIn({ navigation, route }) {
     setValue("password", "");
   }, [linked, setValue]);
 
+  function askForLink() {
+    const { server, email } = form.getValues();
+    navigation.navigate("ForgotPassword", {
+      ...(CAN_CHOOSE_SERVER && { server }),
+      ...(email && { email }),
+    });
+  }
+
   return (
     <Entrance title={t("screens.SignIn")}>
       {Boolean(linked) && (
         <Banner message={t("account.serverFromLink", { server: linked })} />
       )}
-      {CAN_CHOOSE_SERVER && (
-        <TextField
-          form={form}
-          name="server"
-          kind="url"
-          label={t("account.server")}
-          hint={t("account.serverHint")}
-          placeholder="https://"
-        />
-      )}
+      <ServerField form={form} />
       <TextField
         form={form}
         name="email"
@@ -71,18 +70,13 @@ export default function SignIn({ navigation, route }) {
         onPress={form.submit}
       />
       <Row wrap spread gap={0}>
-        <Button
-          kind="quiet"
-          label={t("account.forgot")}
-          onPress={() => setForgotten(!hasForgotten)}
-        />
+        <Button kind="quiet" label={t("account.forgot")} onPress={askForLink} />
         <Button
           kind="quiet"
           label={t("screens.SignUp")}
           onPress={() => navigation.navigate("SignUp")}
         />
       </Row>
-      {hasForgotten && <Banner message={t("account.forgotHelp")} />}
     </Entrance>
   );
 }

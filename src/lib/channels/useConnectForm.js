@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
 import { useForm } from "../form";
+import { newId } from "../newId";
 import { mayOfferNoLink } from "./links";
 
 const connectSchema = newChannelSchema
@@ -44,11 +45,12 @@ const startingTerms = (entry, kept) => ({
  */
 export function useConnectForm({ entry, rooms, removed, onConnected }) {
   const { saveChannel } = useChannelWrites();
+  const [id] = useState(newId);
 
   async function connect({ mappings: byRoom, ...details }) {
     const mappings = Object.values(byRoom);
     try {
-      return await saveChannel(null, { ...details, mappings });
+      return await saveChannel(null, { ...details, id, mappings });
     } catch (error) {
       // The server names a mapping by its place in the list, and the form by its room.
       if (error.details?.field) {

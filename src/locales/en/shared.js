@@ -15,6 +15,7 @@ export default {
     saved: "Saved",
     unknown: "Unknown",
     unknownAmount: "Amount unknown",
+    notSet: "Not set",
     all: "All",
     showMore: "Show more",
     direct: "Phone and on-site",
@@ -50,6 +51,8 @@ export default {
   screens: {
     SignIn: "Sign in",
     SignUp: "Create account",
+    ForgotPassword: "Forgot password",
+    NewPassword: "Choose a new password",
     Setup: "Property Setup",
     Reservations: "Reservations",
     ReservationDetail: "Reservation",
@@ -119,10 +122,9 @@ export default {
     desktop_not_built: "The desktop app is not built",
     sign_in_required: "Sign in again",
     owner_required: "Owner access required",
-    too_many_attempts:
-      "Too many failed attempts. Try again in {{minutes}} min.",
+    too_many_attempts: "Too many attempts. Try again in {{minutes}} min.",
     mail_not_set_up:
-      "Mail is not set up on this server. Set SMTP_URL and MAIL_FROM there.",
+      "Mail cannot be sent yet. In Settings, under Alerts, let your mailbox send it.",
     mail_failed: "The mail server did not take the message ({{reason}})",
     room_removed: "Its room has been deleted since",
     room_full: "Room full on {{date}}",
