@@ -47,8 +47,8 @@ export const wantedState = (stage) =>
 /** An invitation, or a link to another server, does nothing while someone is signed in. */
 function explainUnusedLink(path) {
   const params = getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params;
-  const linked = linkedServer(params);
   if (!params) return;
+  const linked = linkedServer(params);
   const { email, server } = getSession();
   const say = (key) =>
     toast(i18n.t(key, { email, server, linked }), { tone: "info" });
@@ -63,7 +63,7 @@ export const linkingFor = (stage) => ({
     const path = underApp(link);
     if (stage !== "desk" && getStateFromPath(path, DESK)) openNext(path);
     // Links are read during a render, where no toast may be opened.
-    if (stage !== "signedOut") setTimeout(() => explainUnusedLink(path));
+    if (stage === "desk") setTimeout(() => explainUnusedLink(path));
     return getStateFromPath(path, config);
   },
 });
