@@ -1,7 +1,9 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { signInSchema } from "../../rules/accounts.js";
 import Entrance from "../components/account/Entrance";
 import ServerField from "../components/account/ServerField";
+import Banner from "../components/Banner";
 import Button from "../components/Button";
 import FormError from "../components/fields/FormError";
 import TextField from "../components/fields/TextField";
@@ -9,11 +11,11 @@ import Row from "../components/Row";
 import { signIn } from "../lib/api/account";
 import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
 import { useForm } from "../lib/form";
-import { serverAddress } from "../lib/serverAddress";
+import { linkedServer, serverAddress } from "../lib/serverAddress";
 
 const schema = signInSchema.extend({ server: serverAddress });
 
-export default function SignIn({ navigation }) {
+export default function SignIn({ navigation, route }) {
   const { t } = useTranslation();
   const form = useForm({
     schema,
@@ -21,6 +23,15 @@ export default function SignIn({ navigation }) {
     onSubmit: signIn,
     guard: false,
   });
+
+  // A password that was typed for one server must not go to another unseen.
+  const linked = CAN_CHOOSE_SERVER ? linkedServer(route.params) : undefined;
+  const { setValue } = form;
+  useEffect(() => {
+    if (!linked) return;
+    setValue("server", linked);
+    setValue("password", "");
+  }, [linked, setValue]);
 
   function askForLink() {
     const { server, email } = form.getValues();
@@ -32,6 +43,9 @@ export default function SignIn({ navigation }) {
 
   return (
     <Entrance title={t("screens.SignIn")}>
+      {Boolean(linked) && (
+        <Banner message={t("account.serverFromLink", { server: linked })} />
+      )}
       <ServerField form={form} />
       <TextField
         form={form}

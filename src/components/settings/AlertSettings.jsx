@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useAction } from "../../lib/action";
 import { useAlertAccess } from "../../lib/alerts/permission";
+import { useChecklistChanges } from "../../lib/api/checklist";
 import {
   sendTestMail,
   useCanMail,
@@ -39,6 +40,7 @@ export default function AlertSettings() {
   const isCutOff =
     isKnown && !isMailed && !(isGranted && access.checksInBackground);
 
+  const { noteTestAlert } = useChecklistChanges();
   const testHere = useAction(async () => {
     const alert = {
       id: `test-${Date.now()}`,
@@ -46,10 +48,12 @@ export default function AlertSettings() {
       body: t("test.body"),
       path: "settings",
     };
-    if (await showNotification(alert)) toast(t("test.shown"));
-    else toast(t("test.notShown"), { tone: "danger" });
+    if (!(await showNotification(alert)))
+      return toast(t("test.notShown"), { tone: "danger" });
+    toast(t("test.shown"));
+    noteTestAlert();
   });
-  const testMail = useAction(sendTestMail, {
+  const testMail = useAction(() => sendTestMail().then(noteTestAlert), {
     success: t("test.mailed", { email }),
   });
 
