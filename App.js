@@ -1,15 +1,18 @@
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import FeedbackLayer from "./src/components/FeedbackLayer";
+import GestureRoot from "./src/components/GestureRoot";
+import Icon from "./src/components/Icon";
 import { restoreServer } from "./src/lib/device/server";
 import { restoreLanguage } from "./src/lib/i18n";
 import { restoreSession } from "./src/lib/session";
 import Root from "./src/navigation/Root";
 import styles from "./src/styles/App.styles";
 import { paperTheme } from "./src/styles/theme";
+
+const paperSettings = { icon: (props) => <Icon {...props} /> };
 
 export default function App() {
   const [isRestored, setRestored] = useState(false);
@@ -22,14 +25,14 @@ export default function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme}>
+        <PaperProvider theme={paperTheme} settings={paperSettings}>
           <StatusBar style="light" />
           {isRestored && <Root />}
           <FeedbackLayer />
         </PaperProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -16,6 +16,7 @@ const SOURCES = [
   "index.js",
   "app.json",
   "babel.config.cjs",
+  "metro.config.cjs",
   "package.json",
   "package-lock.json",
   "assets",
@@ -65,8 +66,8 @@ function exportWithExpo() {
 
 async function precompress(file) {
   const bytes = fs.readFileSync(file);
-  // Brotli's default level takes ten times as long for a few per cent.
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 9 };
+  // Brotli's highest level takes three times as long for one or two per cent.
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: 10 };
   const [gzip, brotli] = await Promise.all([
     promisify(zlib.gzip)(bytes),
     promisify(zlib.brotliCompress)(bytes, { params }),
@@ -91,7 +92,7 @@ async function build(hash) {
   tellServiceWorker(hash);
   const files = filesIn(WORK_FOLDER);
   await Promise.all(
-    files.filter((file) => /\.(js|ttf)$/.test(file)).map(precompress),
+    files.filter((file) => file.endsWith(".js")).map(precompress),
   );
   fs.writeFileSync(path.join(WORK_FOLDER, STAMP), hash);
   // Swapped in whole, so that a failed build leaves the last one serving.

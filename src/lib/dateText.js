@@ -29,6 +29,15 @@ export function formatInstant(instant, language, style, timeZone) {
   return formats.get(key).format(new Date(instant));
 }
 
+// A list or a calendar names the same few dates hundreds of times.
+const dateTexts = new Map();
+
 /** Read and written in UTC, so that the device's zone cannot shift the date. */
-export const formatDate = (date, language, style) =>
-  formatInstant(calendarDay(date).valueOf(), language, style, "UTC");
+export function formatDate(date, language, style) {
+  const key = `${language} ${style} ${date}`;
+  if (!dateTexts.has(key)) {
+    const instant = calendarDay(date).valueOf();
+    dateTexts.set(key, formatInstant(instant, language, style, "UTC"));
+  }
+  return dateTexts.get(key);
+}

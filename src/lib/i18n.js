@@ -3,7 +3,7 @@ import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
 import { isDate } from "../../rules/dates.js";
-import { WORDS } from "../locales";
+import { LOAD_WORDS } from "../locales";
 import { formatDate } from "./dateText";
 
 const KEY = "language";
@@ -16,9 +16,9 @@ export const LANGUAGES = [
 export const i18n = createInstance();
 
 i18n.use(initReactI18next).init({
-  resources: { ko: { translation: WORDS.ko }, en: { translation: WORDS.en } },
+  resources: {},
   lng: getLocales()[0]?.languageCode === "ko" ? "ko" : "en",
-  fallbackLng: "en",
+  fallbackLng: false,
   initAsync: false,
   // React draws text as text, and a guest's name is never a key.
   interpolation: { escapeValue: false },
@@ -29,13 +29,20 @@ i18n.services.formatter.add("day", (date, language) =>
   isDate(date) ? formatDate(date, language, "day") : date,
 );
 
+async function speak(language) {
+  const { default: words } = await LOAD_WORDS[language]();
+  i18n.addResourceBundle(language, "translation", words);
+  await i18n.changeLanguage(language);
+}
+
+/** The app has no words until this is done. */
 export async function restoreLanguage() {
-  const chosen = await AsyncStorage.getItem(KEY);
-  if (chosen) await i18n.changeLanguage(chosen);
+  const chosen = await AsyncStorage.getItem(KEY).catch(() => null);
+  await speak(chosen ?? i18n.language);
 }
 
 export async function chooseLanguage(language) {
-  await i18n.changeLanguage(language);
+  await speak(language);
   await AsyncStorage.setItem(KEY, language);
 }
 

@@ -30,17 +30,26 @@ function onEachMinute(listener) {
   };
 }
 
+const thisMinute = () => Date.now() - (Date.now() % MINUTE_MS);
+
 /** The start of this minute, for what goes by the clock alone. */
-export const useMinute = () =>
-  useSyncExternalStore(
-    onEachMinute,
-    () => Date.now() - (Date.now() % MINUTE_MS),
-  );
+export const useMinute = () => useSyncExternalStore(onEachMinute, thisMinute);
+
+let known = {};
+
+// Most components ask at each render, and `Intl` is slow.
+function currentDate(timeZone) {
+  const minute = thisMinute();
+  if (known.minute !== minute || known.timeZone !== timeZone) {
+    known = { minute, timeZone, date: todayIn(timeZone) };
+  }
+  return known.date;
+}
 
 export const useProperty = () => useSession()?.property ?? PROPERTY_DEFAULTS;
 
 /** The date at the property, wherever the device is. */
 export function useToday() {
   const { timeZone } = useProperty();
-  return useSyncExternalStore(onEachMinute, () => todayIn(timeZone));
+  return useSyncExternalStore(onEachMinute, () => currentDate(timeZone));
 }

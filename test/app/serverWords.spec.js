@@ -9,7 +9,7 @@ import { channelNamer } from "../../src/lib/api/catalogue";
 import { syncProblemText } from "../../src/lib/channels/words";
 import { tellEvent } from "../../src/lib/desk/history";
 import { createFormat } from "../../src/lib/format";
-import { errorText, i18n } from "../../src/lib/i18n";
+import { chooseLanguage, errorText, i18n } from "../../src/lib/i18n";
 import { foundIn, namesIn } from "./support/sources";
 
 const WRITER = "server/reservations/write.js";
@@ -122,7 +122,7 @@ describe.each(["ko", "en"])("in %s", (language) => {
         .map((text) => `${name}: ${text}`),
     );
 
-  beforeAll(() => i18n.changeLanguage(language));
+  beforeAll(() => chooseLanguage(language));
 
   test("every error code has plain words", () => {
     expect(ERROR_CODES).toEqual(
@@ -224,14 +224,14 @@ test("only English quotes the server or a crash", async () => {
     syncProblemText(newer.code, newer.message),
   ];
 
-  await i18n.changeLanguage("en");
+  await chooseLanguage("en");
   expect(told()).toEqual([
     "Room full on 2027-07-10",
     "Not now",
     "Something went wrong: x is not a function",
     "Not now",
   ]);
-  await i18n.changeLanguage("ko");
+  await chooseLanguage("ko");
   const [whenFull, ...others] = told();
   expect(whenFull).toContain("7월 10일 (토)");
   expect(others).toEqual([

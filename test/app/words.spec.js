@@ -1,4 +1,5 @@
-import { WORDS } from "../../src/locales";
+import en from "../../src/locales/en";
+import ko from "../../src/locales/ko";
 import { foundIn } from "./support/sources";
 
 const withoutPlural = (key) => key.replace(/_(one|other)$/, "");
@@ -15,8 +16,8 @@ const keysOf = (words) => new Set(entriesOf(words).map(([key]) => key));
 const missingFrom = (known, wanted) =>
   [...new Set(wanted)].filter((key) => !known.has(key));
 
-const english = keysOf(WORDS.en);
-const korean = keysOf(WORDS.ko);
+const english = keysOf(en);
+const korean = keysOf(ko);
 
 test("Korean and English have the same keys", () => {
   expect({
@@ -30,11 +31,11 @@ test("Korean and English have the same keys", () => {
 
 // Without Intl.PluralRules, as on a phone, a count of 1 would miss "_other".
 test("Korean has no plural forms", () => {
-  expect(JSON.stringify(WORDS.ko).match(/"\w+_(one|other)":/g)).toBeNull();
+  expect(JSON.stringify(ko).match(/"\w+_(one|other)":/g)).toBeNull();
 });
 
 test("every key that the app spells out exists", () => {
-  const areas = Object.keys(WORDS.en).join("|");
+  const areas = Object.keys(en).join("|");
   const keys = foundIn(
     "src",
     new RegExp(`\\bt\\(\\s*"((?:${areas})\\.[\\w.]+)"`, "g"),

@@ -33,7 +33,7 @@ export default function CalendarToolbar({
   const date = view === "grid" ? addDays(start, nights) : start;
   const goTo = t("desk.calendar.goTo");
 
-  function arrow(direction, sign) {
+  function arrow(icon, sign) {
     const [label, to] =
       view === "month"
         ? [
@@ -44,18 +44,12 @@ export default function CalendarToolbar({
             t(`desk.calendar.${sign > 0 ? "later" : "earlier"}`, { count }),
             addDays(date, sign * count),
           ];
-    return (
-      <IconButton
-        icon={`chevron-${direction}`}
-        label={label}
-        onPress={() => onGoTo(to)}
-      />
-    );
+    return <IconButton icon={icon} label={label} onPress={() => onGoTo(to)} />;
   }
 
   return (
     <View style={styles.toolbar}>
-      {arrow("left", -1)}
+      {arrow("chevron-left", -1)}
       <Touchable
         label={`${goTo}: ${format.month(date)}`}
         onPress={() => setPicking(true)}
@@ -66,7 +60,7 @@ export default function CalendarToolbar({
         </Text>
         <Icon name="menu-down" size={18} />
       </Touchable>
-      {arrow("right", 1)}
+      {arrow("chevron-right", 1)}
       <View
         role="radiogroup"
         aria-label={t("desk.calendar.view.label")}

@@ -48,9 +48,9 @@ export default function FreeRooms({ date, onDate, onBook }) {
       ...(unitKind(room) === "room" && { adults }),
     });
 
-  const dayButton = (direction, step) => (
+  const dayButton = (icon, step) => (
     <IconButton
-      icon={`chevron-${direction}`}
+      icon={icon}
       label={t(`desk.calendar.${step > 0 ? "nextDay" : "previousDay"}`)}
       onPress={() => onDate(addDays(date, step))}
     />
@@ -82,7 +82,7 @@ export default function FreeRooms({ date, onDate, onBook }) {
   return (
     <View style={styles.panel}>
       <Row style={styles.days}>
-        {dayButton("left", -1)}
+        {dayButton("chevron-left", -1)}
         <View style={styles.day}>
           <Text variant="heading" tone={tone}>
             {format.day(date)}
@@ -93,7 +93,7 @@ export default function FreeRooms({ date, onDate, onBook }) {
             </Text>
           )}
         </View>
-        {dayButton("right", 1)}
+        {dayButton("chevron-right", 1)}
       </Row>
       {counter("Nights", nights, setNights, {
         caption: t("desk.calendar.leaves", {

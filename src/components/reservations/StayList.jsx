@@ -1,6 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   FlatList,
   RefreshControl,
@@ -12,8 +11,8 @@ import { listRows } from "../../lib/desk/listRows";
 import { memoMatcher } from "../../lib/desk/memoMatch";
 import { useJustSaved } from "../../lib/desk/useJustSaved";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
+import { useWords } from "../../lib/desk/useWords";
 import { useOnline } from "../../lib/online";
-import { useToday } from "../../lib/today";
 import styles from "../../styles/reservations/StayList.styles";
 import Button from "../Button";
 import Failure from "../Failure";
@@ -36,8 +35,8 @@ export default function StayList({
   onOpen,
   onShow,
 }) {
-  const { t } = useTranslation();
-  const today = useToday();
+  const words = useWords();
+  const { t, today } = words;
   const isOnline = useOnline();
   const queryClient = useQueryClient();
   const list = useStayList(filter);
@@ -79,6 +78,7 @@ export default function StayList({
       stay ? (
         <StayRow
           stay={stay}
+          words={words}
           layout={layout}
           foundMemo={foundIn(stay.memo)}
           isLast={isLast}
@@ -91,7 +91,7 @@ export default function StayList({
           namesColumns={layout === "ledger" && index === 0}
         />
       ),
-    [layout, foundIn, openId, onOpen],
+    [words, layout, foundIn, openId, onOpen],
   );
 
   function footer() {

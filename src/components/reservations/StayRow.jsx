@@ -11,7 +11,6 @@ import {
   STATUS_TONES,
   statusOf,
 } from "../../lib/desk/stayWords";
-import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/reservations/StayRow.styles";
 import ChannelBadge from "../ChannelBadge";
 import Pill from "../Pill";
@@ -88,8 +87,7 @@ function partsOf(stay, words, layout) {
 }
 
 /** `layout` is "stacked", "paired" or "ledger". `foundMemo` is the part of the memo that a search found. */
-function StayRow({ stay, layout, foundMemo, isLast, isOpen, onOpen }) {
-  const words = useWords();
+function StayRow({ stay, words, layout, foundMemo, isLast, isOpen, onOpen }) {
   const Lines = layout === "stacked" ? StackedLines : LedgerLine;
   const open = () => onOpen(stay.id);
 

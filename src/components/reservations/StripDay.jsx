@@ -1,34 +1,36 @@
-import { useContext } from "react";
+import { memo } from "react";
 import { View } from "react-native";
-import { nightsBetween, weekdayOf } from "../../../rules/dates.js";
+import { weekdayOf } from "../../../rules/dates.js";
 import { dayMarks } from "../../lib/dayMarks";
-import { StripContext } from "../../lib/desk/stripContext";
 import styles from "../../styles/reservations/StripDay.styles";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-export default function StripDay({ date: { dateString: date, month, day } }) {
-  const strip = useContext(StripContext);
-  const { t, format } = strip;
-  const isToday = date === strip.today;
-  const isPicked = date === strip.picked;
-  const count = strip.arrivals.get(date) ?? 0;
-  const { tone, label } = dayMarks(date, strip);
+function StripDay({
+  date,
+  arrivals,
+  isToday,
+  isPicked,
+  isAside,
+  startsWeek,
+  disabled,
+  onPick,
+  t,
+  format,
+}) {
+  const [, month, day] = date.split("-").map(Number);
+  const { tone, label } = dayMarks(date, { t, format });
   const ink = isPicked ? styles.pickedText : isToday && styles.todayText;
   const name = [
     isToday && t("picker.today"),
     label,
-    t("desk.strip.arrivals", { count }),
+    t("desk.strip.arrivals", { count: arrivals }),
   ];
   // The weeks on either side can be swiped to and tapped, but are not in the keyboard's way.
-  const offset = nightsBetween(strip.week, date);
-  const aside = (offset < 0 || offset >= 7) && {
-    "aria-hidden": true,
-    tabIndex: -1,
-  };
-  const namesMonth = day === 1 || (offset % 7 === 0 && !isToday);
+  const aside = isAside && { "aria-hidden": true, tabIndex: -1 };
+  const namesMonth = day === 1 || (startsWeek && !isToday);
 
   return (
     <Touchable
@@ -36,8 +38,8 @@ export default function StripDay({ date: { dateString: date, month, day } }) {
       dataSet={{ date }}
       label={name.filter(Boolean).join(", ")}
       selected={isPicked}
-      disabled={date < strip.first || date > strip.last}
-      onPress={() => strip.pick(isPicked ? undefined : date)}
+      disabled={disabled}
+      onPress={() => onPick(isPicked ? undefined : date)}
       style={[styles.day, isToday && styles.today, isPicked && styles.picked]}
     >
       <Text
@@ -59,9 +61,11 @@ export default function StripDay({ date: { dateString: date, month, day } }) {
       <View
         style={[
           styles.dot,
-          count > 0 && (isPicked ? styles.pickedDot : styles.busyDot),
+          arrivals > 0 && (isPicked ? styles.pickedDot : styles.busyDot),
         ]}
       />
     </Touchable>
   );
 }
+
+export default memo(StripDay);

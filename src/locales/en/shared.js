@@ -96,7 +96,6 @@ export default {
     clear: "Clear: {{name}}",
   },
   picker: {
-    monthFormat: "MMMM yyyy",
     choose: "Choose a date",
     previousMonth: "Previous month",
     nextMonth: "Next month",

@@ -92,7 +92,6 @@ export default {
     clear: "{{name}} 지우기",
   },
   picker: {
-    monthFormat: "yyyy년 M월",
     choose: "날짜 선택",
     previousMonth: "이전 달",
     nextMonth: "다음 달",

@@ -1,0 +1,4 @@
+export const LOAD_WORDS = {
+  en: () => import("./en"),
+  ko: () => import("./ko"),
+};
