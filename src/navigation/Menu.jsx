@@ -1,10 +1,11 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Text from "../components/Text";
 import { useInboxCount } from "../lib/api/inboxCount";
-import { useIsWide } from "../lib/layout";
+import { useIsPainted, useIsWide } from "../lib/layout";
 import { useSession } from "../lib/session";
 import styles from "../styles/navigation/Menu.styles";
 import MenuRow from "./MenuRow";
@@ -21,17 +22,20 @@ export default function Menu({ state, navigation }) {
   const { top, bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const isOpen = useDrawerStatus() === "open";
-  if (!session) return null;
+  const isPainted = useIsPainted();
+  const open = useCallback(
+    (name) => {
+      navigation.closeDrawer();
+      navigator.dispatch(openFromMenu(name));
+    },
+    [navigation],
+  );
+  if (!session || !(isWide || isPainted)) return null;
 
   const current = state.routes[0].state?.routes.at(-1).name ?? HOME;
   const entries = Object.entries(SCREENS).filter(
     ([, { icon, ownerOnly }]) => icon && (session.isOwner || !ownerOnly),
   );
-
-  function open(name) {
-    navigation.closeDrawer();
-    navigator.dispatch(openFromMenu(name));
-  }
 
   return (
     <View
@@ -54,15 +58,13 @@ export default function Menu({ state, navigation }) {
       </View>
       <ScrollView contentContainerStyle={styles.rows}>
         {entries.map(([name, { icon, startsGroup }]) => (
-          <View key={name} style={startsGroup && styles.group}>
-            <MenuRow
-              icon={icon}
-              title={t(`screens.${name}`)}
-              count={name === "Inbox" ? inboxCount : 0}
-              isCurrent={section(name) === section(current)}
-              onPress={() => open(name)}
-            />
-          </View>
+          <MenuRow
+            key={name}
+            {...{ name, icon, startsGroup }}
+            count={name === "Inbox" ? inboxCount : 0}
+            isCurrent={section(name) === section(current)}
+            onOpen={open}
+          />
         ))}
       </ScrollView>
     </View>

@@ -3,9 +3,6 @@ import { useTranslation } from "react-i18next";
 import { setPageLanguage } from "../lib/device/page";
 import QueryProvider from "../lib/offline/QueryProvider";
 import { useSession } from "../lib/session";
-import Setup from "../screens/owner/Setup";
-import SignIn from "../screens/SignIn";
-import SignUp from "../screens/SignUp";
 import Desk from "./Desk";
 import Stack from "./Stack";
 import Stage from "./Stage";
@@ -20,8 +17,12 @@ export default function Root() {
       <Stage key="signedOut" name="signedOut">
         <Stack
           screens={{
-            SignIn: { component: SignIn },
-            SignUp: { component: SignUp },
+            SignIn: {
+              getComponent: () => require("../screens/SignIn").default,
+            },
+            SignUp: {
+              getComponent: () => require("../screens/SignUp").default,
+            },
           }}
         />
       </Stage>
@@ -30,7 +31,13 @@ export default function Root() {
   if (!session.property) {
     return (
       <Stage key="setup" name="setup">
-        <Stack screens={{ Setup: { component: Setup } }} />
+        <Stack
+          screens={{
+            Setup: {
+              getComponent: () => require("../screens/owner/Setup").default,
+            },
+          }}
+        />
       </Stage>
     );
   }

@@ -19,14 +19,16 @@ export default function Stack({ screens }) {
         </IsMenuScreen>
       )}
     >
-      {Object.entries(screens).map(([name, { component, icon }]) => (
-        <Screen
-          key={name}
-          name={name}
-          component={component}
-          options={icon && { animation: "none" }}
-        />
-      ))}
+      {Object.entries(screens).map(
+        ([name, { component, getComponent, icon }]) => (
+          <Screen
+            key={name}
+            name={name}
+            {...{ component, getComponent }}
+            options={icon && { animation: "none" }}
+          />
+        ),
+      )}
     </Navigator>
   );
 }

@@ -9,4 +9,3 @@ export { default as MessagesSetup } from "../screens/owner/MessagesSetup";
 export { default as Rooms } from "../screens/owner/Rooms";
 export { default as Settlement } from "../screens/owner/Settlement";
 export { default as Staff } from "../screens/owner/Staff";
-export { default as Statistics } from "../screens/owner/Statistics";

@@ -1,39 +1,47 @@
 import { lazy } from "react";
-import Alerts from "../screens/Alerts";
-import Calendar from "../screens/Calendar";
-import Inbox from "../screens/Inbox";
-import Paste from "../screens/Paste";
-import ReservationDetail from "../screens/ReservationDetail";
-import ReservationForm from "../screens/ReservationForm";
-import Reservations from "../screens/Reservations";
-import Settings from "../screens/Settings";
-import Today from "../screens/Today";
-import { loadOwnerScreens } from "./loadOwnerScreens";
+import { loadOwnerScreens, loadStatistics } from "./loadOwnerScreens";
 
-// The owner's screens, with their charts, are fetched after the list is on screen.
-const forOwner = (name) => ({
-  ownerOnly: true,
-  component: lazy(async () => ({
-    default: (await loadOwnerScreens())[name],
-  })),
-});
+// A screen's code runs when it is first opened. The desk's is always at hand, since a browser on
+// plain HTTP has no service worker to store it. The owner's is fetched then.
+const ownersScreen = (load) => ({ ownerOnly: true, component: lazy(load) });
+const forOwner = (name) =>
+  ownersScreen(async () => ({ default: (await loadOwnerScreens())[name] }));
 
 /** Every screen of the signed-in app. Those with an icon are in the menu, in this order. */
 export const SCREENS = {
   Reservations: {
     icon: "format-list-bulleted",
-    component: Reservations,
+    getComponent: () => require("../screens/Reservations").default,
   },
-  NewReservation: { component: ReservationForm },
-  ReservationDetail: { component: ReservationDetail },
+  NewReservation: {
+    getComponent: () => require("../screens/ReservationForm").default,
+  },
+  ReservationDetail: {
+    getComponent: () => require("../screens/ReservationDetail").default,
+  },
   EditReservation: {
-    component: ReservationForm,
+    getComponent: () => require("../screens/ReservationForm").default,
   },
-  Today: { icon: "clipboard-check-outline", component: Today },
-  Calendar: { icon: "calendar-month", component: Calendar },
-  Inbox: { icon: "inbox", component: Inbox },
-  Paste: { icon: "content-paste", component: Paste },
-  Alerts: { icon: "bell", component: Alerts },
+  Today: {
+    icon: "clipboard-check-outline",
+    getComponent: () => require("../screens/Today").default,
+  },
+  Calendar: {
+    icon: "calendar-month",
+    getComponent: () => require("../screens/Calendar").default,
+  },
+  Inbox: {
+    icon: "inbox",
+    getComponent: () => require("../screens/Inbox").default,
+  },
+  Paste: {
+    icon: "content-paste",
+    getComponent: () => require("../screens/Paste").default,
+  },
+  Alerts: {
+    icon: "bell",
+    getComponent: () => require("../screens/Alerts").default,
+  },
 
   Rooms: {
     icon: "bed",
@@ -56,7 +64,7 @@ export const SCREENS = {
   EditDiscount: { ...forOwner("DiscountForm") },
   Statistics: {
     icon: "chart-bar",
-    ...forOwner("Statistics"),
+    ...ownersScreen(loadStatistics),
   },
   Assistant: { icon: "creation", ...forOwner("Assistant") },
 
@@ -65,5 +73,8 @@ export const SCREENS = {
     startsGroup: true,
     ...forOwner("Staff"),
   },
-  Settings: { icon: "cog", component: Settings },
+  Settings: {
+    icon: "cog",
+    getComponent: () => require("../screens/Settings").default,
+  },
 };

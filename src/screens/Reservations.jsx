@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button";
@@ -39,6 +39,9 @@ export default function Reservations({ navigation, route }) {
     [from, to, channel, status, tile, unpaid, q],
   );
 
+  // A chip answers first, and the rows follow.
+  const listedFilter = useDeferredValue(filter);
+
   const open = useCallback(
     (id) =>
       isDesktop
@@ -60,54 +63,64 @@ export default function Reservations({ navigation, route }) {
   const picked = pickedDay(filter);
   const comingDay = picked >= today ? picked : undefined;
   const night = comingDay ?? today;
-  const add = {
-    label: t("screens.NewReservation"),
-    onPress: () =>
-      navigation.navigate(
-        "NewReservation",
-        comingDay && { checkIn: comingDay },
-      ),
-  };
-  const ways = (
-    <>
-      <Button
-        kind={isDesktop ? "onDark" : "secondary"}
-        label={t("screens.Today")}
-        onPress={() => navigation.navigate("Today")}
-      />
-      <Button
-        kind={isDesktop ? "onDark" : "secondary"}
-        label={
-          night === today
-            ? t("desk.list.freeTonight")
-            : t("desk.list.freeOn", { date: format.briefDay(night) })
-        }
-        onPress={() => navigation.navigate("Calendar", { date: night })}
-      />
-    </>
+  // The buttons are not drawn again for each filter.
+  const add = useMemo(
+    () => ({
+      label: t("screens.NewReservation"),
+      onPress: () =>
+        navigation.navigate(
+          "NewReservation",
+          comingDay && { checkIn: comingDay },
+        ),
+    }),
+    [t, navigation, comingDay],
+  );
+  const ways = useMemo(
+    () => (
+      <>
+        <Button
+          kind={isDesktop ? "onDark" : "secondary"}
+          label={t("screens.Today")}
+          onPress={() => navigation.navigate("Today")}
+        />
+        <Button
+          kind={isDesktop ? "onDark" : "secondary"}
+          label={
+            night === today
+              ? t("desk.list.freeTonight")
+              : t("desk.list.freeOn", { date: format.briefDay(night) })
+          }
+          onPress={() => navigation.navigate("Calendar", { date: night })}
+        />
+      </>
+    ),
+    [t, format, navigation, isDesktop, night, today],
   );
 
-  const actions = (
-    <>
-      {/* A browser cannot pull to refresh. */}
-      {Platform.OS === "web" && (
-        <IconButton
-          onDark
-          needsServer
-          icon="refresh"
-          label={t("desk.list.refresh")}
-          onPress={() => queryClient.invalidateQueries()}
+  const actions = useMemo(
+    () => (
+      <>
+        {/* A browser cannot pull to refresh. */}
+        {Platform.OS === "web" && (
+          <IconButton
+            onDark
+            needsServer
+            icon="refresh"
+            label={t("desk.list.refresh")}
+            onPress={() => queryClient.invalidateQueries()}
+          />
+        )}
+        {isDesktop && ways}
+        <Button
+          kind="onDark"
+          icon="content-paste"
+          label={t("screens.Paste")}
+          onPress={() => navigation.navigate("Paste")}
         />
-      )}
-      {isDesktop && ways}
-      <Button
-        kind="onDark"
-        icon="content-paste"
-        label={t("screens.Paste")}
-        onPress={() => navigation.navigate("Paste")}
-      />
-      {isDesktop && <Button kind="accent" icon="plus" {...add} />}
-    </>
+        {isDesktop && <Button kind="accent" icon="plus" {...add} />}
+      </>
+    ),
+    [t, navigation, queryClient, isDesktop, ways, add],
   );
 
   return (
@@ -119,7 +132,7 @@ export default function Reservations({ navigation, route }) {
       <View style={styles.columns}>
         <View style={styles.list}>
           <StayList
-            filter={filter}
+            filter={listedFilter}
             layout={layout}
             header={
               <ListHead

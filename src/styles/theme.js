@@ -1,4 +1,5 @@
-import { MD3LightTheme } from "react-native-paper";
+// By its other name, MD3LightTheme, it would bring every component of Paper along.
+import { DefaultTheme } from "react-native-paper";
 
 export const colors = {
   navy: "#0f172a",
@@ -75,15 +76,15 @@ export const SIDEBAR_WIDTH = 260;
 export const WIDE_FROM = 768;
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   fonts: Object.fromEntries(
-    Object.entries(MD3LightTheme.fonts).map(([variant, font]) => [
+    Object.entries(DefaultTheme.fonts).map(([variant, font]) => [
       variant,
       { ...font, fontFamily: "System", letterSpacing: 0 },
     ]),
   ),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.navy,
     background: colors.page,
     surface: colors.card,

@@ -12,7 +12,16 @@ import Touchable from "../Touchable";
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
 /** `days` have their `dayMarks`, and `free` is `freeByDay`'s. Under each date is a line for each of `kinds`. */
-function DateHeader({ days, today, picked, free, kinds, scrollX, onPick }) {
+function DateHeader({
+  days,
+  drawnNights,
+  today,
+  picked,
+  free,
+  kinds,
+  scrollX,
+  onPick,
+}) {
   const { t } = useTranslation();
   const format = useFormat();
   const hasHoliday = days.some(({ holiday }) => holiday);
@@ -69,7 +78,7 @@ function DateHeader({ days, today, picked, free, kinds, scrollX, onPick }) {
       <Animated.View
         style={[styles.days, { width: days.length * NIGHT_WIDTH }, follow]}
       >
-        {days.map(column)}
+        {days.slice(0, drawnNights).map(column)}
       </Animated.View>
     </View>
   );

@@ -1,9 +1,7 @@
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
-import { useCatalogueEntry } from "../../lib/api/catalogue";
 import { cellLabel } from "../../lib/desk/cellWords";
 import { cellAt } from "../../lib/desk/gridCursor";
-import { useWords } from "../../lib/desk/useWords";
 import styles from "../../styles/calendar/Lane.styles";
 import {
   LANE_HEIGHT,
@@ -17,9 +15,7 @@ import Bar from "./Bar";
 
 const FIXED_SIZE = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
-function Lane({ row, index, days, cursor, onPress }) {
-  const words = useWords();
-  const entryOf = useCatalogueEntry();
+function Lane({ row, index, days, drawnNights, words, cursor, onPress }) {
   const current = cursor && cellAt(row, cursor.night);
   const currentView = useRef(null);
   const focusKey = cursor?.takesFocus ? current.key : null;
@@ -37,48 +33,50 @@ function Lane({ row, index, days, cursor, onPress }) {
         { top: index * LANE_HEIGHT },
       ]}
     >
-      {row.cells.map((cell) => (
-        <Pressable
-          key={cell.key}
-          ref={cell === current ? currentView : null}
-          role="button"
-          aria-label={cellLabel(cell, row, days, words)}
-          tabIndex={cell === current ? 0 : -1}
-          onPress={() => onPress(index, row, cell)}
-          style={({ pressed, hovered }) => [
-            { width: (cell.end - cell.start) * NIGHT_WIDTH },
-            cell.vacancy && styles.gap,
-            row.kind !== "room" && styles[cell.vacancy],
-            (pressed || hovered) &&
-              (cell.vacancy === "free" ? styles.hovered : styles.dimmed),
-          ]}
-        >
-          {cell.vacancy === "doubt" && (
-            <Icon name={DOUBT_ICON} size={14} color={tones.warning.solid} />
-          )}
-          {Boolean(row.unit) && cell.vacancy === "full" && (
-            <Icon name="close" size={14} color={colors.muted} />
-          )}
-          {row.kind === "room" && cell.vacancy !== "doubt" && (
-            <Text
-              {...FIXED_SIZE}
-              variant="label"
-              tone={cell.left > 0 ? "success" : "danger"}
-            >
-              {cell.left}
-            </Text>
-          )}
-          {!cell.vacancy && (
-            <Bar
-              bar={cell}
-              entry={entryOf(
-                (cell.stay ?? cell.doubt ?? cell.block)?.channelCode,
-              )}
-              words={words}
-            />
-          )}
-        </Pressable>
-      ))}
+      {row.cells
+        .filter(({ start }) => start < drawnNights)
+        .map((cell) => (
+          <Pressable
+            key={cell.key}
+            ref={cell === current ? currentView : null}
+            role="button"
+            aria-label={cellLabel(cell, row, days, words)}
+            tabIndex={cell === current ? 0 : -1}
+            onPress={() => onPress(index, row, cell)}
+            style={({ pressed, hovered }) => [
+              { width: (cell.end - cell.start) * NIGHT_WIDTH },
+              cell.vacancy && styles.gap,
+              row.kind !== "room" && styles[cell.vacancy],
+              (pressed || hovered) &&
+                (cell.vacancy === "free" ? styles.hovered : styles.dimmed),
+            ]}
+          >
+            {cell.vacancy === "doubt" && (
+              <Icon name={DOUBT_ICON} size={14} color={tones.warning.solid} />
+            )}
+            {Boolean(row.unit) && cell.vacancy === "full" && (
+              <Icon name="close" size={14} color={colors.muted} />
+            )}
+            {row.kind === "room" && cell.vacancy !== "doubt" && (
+              <Text
+                {...FIXED_SIZE}
+                variant="label"
+                tone={cell.left > 0 ? "success" : "danger"}
+              >
+                {cell.left}
+              </Text>
+            )}
+            {!cell.vacancy && (
+              <Bar
+                bar={cell}
+                entry={words.channelOf(
+                  (cell.stay ?? cell.doubt ?? cell.block)?.channelCode,
+                )}
+                words={words}
+              />
+            )}
+          </Pressable>
+        ))}
     </View>
   );
 }

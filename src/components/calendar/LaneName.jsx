@@ -1,5 +1,4 @@
 import { memo } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { laneLabel } from "../../lib/desk/cellWords";
 import styles from "../../styles/calendar/Lane.styles";
@@ -13,8 +12,7 @@ const TONES = {
   unassigned: "warning",
 };
 
-function LaneName({ row, index }) {
-  const { t } = useTranslation();
+function LaneName({ row, index, t }) {
   const { kind, unit, isFirst, isLast } = row;
   const tone = TONES[kind];
   return (

@@ -6,7 +6,6 @@ import {
   useRef,
   useState,
 } from "react";
-import { useTranslation } from "react-i18next";
 import {
   Animated,
   Platform,
@@ -21,11 +20,11 @@ import { gridOf } from "../../lib/desk/grid";
 import { movedCursor } from "../../lib/desk/gridCursor";
 import { GridScroll } from "../../lib/desk/gridScroll";
 import { useBarDrag } from "../../lib/desk/useBarDrag";
-import { useFormat } from "../../lib/format";
-import { useIsWide } from "../../lib/layout";
-import { useToday } from "../../lib/today";
+import { useWords } from "../../lib/desk/useWords";
+import { useIsPainted, useIsWide } from "../../lib/layout";
 import styles, {
   LANE_HEIGHT,
+  NAMES_WIDTH,
   NIGHT_WIDTH,
 } from "../../styles/calendar/NightGrid.styles";
 import { tones } from "../../styles/theme";
@@ -36,6 +35,8 @@ import LaneName from "./LaneName";
 
 // Only the lanes in view are drawn, with this many to spare on either side.
 const SPARE_LANES = 6;
+// The header, the toolbar and the dates are at least as high as this many lanes.
+const HEAD_LANES = 3;
 
 /**
  * The names stand outside the sideways scroll; the dates stand above both and follow it.
@@ -54,10 +55,9 @@ export default function NightGrid({
   onOpen,
   onDrop,
 }) {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const { height } = useWindowDimensions();
+  const words = useWords();
+  const { t, format, today } = words;
+  const { width, height } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const namesStyle = useIsWide() ? styles.wideNames : styles.names;
   const view = useMemo(() => ({ from, nights, today }), [from, nights, today]);
@@ -121,7 +121,13 @@ export default function NightGrid({
     onDrop,
   );
 
-  const lastLane = topLane + height / LANE_HEIGHT + SPARE_LANES;
+  // The first paint has only what is in view.
+  const isPainted = useIsPainted();
+  const drawnNights = isPainted
+    ? nights
+    : Math.ceil((width - NAMES_WIDTH) / NIGHT_WIDTH);
+  const lastLane =
+    topLane + height / LANE_HEIGHT + (isPainted ? SPARE_LANES : -HEAD_LANES);
   const drawn = [...rows.entries()].filter(
     ([index]) =>
       index === cursor.row ||
@@ -143,6 +149,7 @@ export default function NightGrid({
     <View style={styles.grid}>
       <GridHead
         {...{ rooms, knows, namesStyle, days, today, picked, scrollX, onPick }}
+        drawnNights={drawnNights}
         topRoom={isUnderHeading ? topRow.room : null}
       />
       <ScrollView
@@ -153,7 +160,7 @@ export default function NightGrid({
         <View ref={body} style={styles.body}>
           <View style={[namesStyle, { height: size.height }]}>
             {drawn.map(([index, row]) => (
-              <LaneName key={row.key} row={row} index={index} />
+              <LaneName key={row.key} row={row} index={index} t={t} />
             ))}
           </View>
           <Animated.ScrollView
@@ -168,7 +175,7 @@ export default function NightGrid({
               onKeyDown={onKeyDown}
               style={[styles.nights, size]}
             >
-              {days.map(({ date, tone }) => (
+              {days.slice(0, drawnNights).map(({ date, tone }) => (
                 <View
                   key={date}
                   style={[
@@ -185,7 +192,7 @@ export default function NightGrid({
                     key={row.key}
                     row={row}
                     index={index}
-                    days={days}
+                    {...{ days, drawnNights, words }}
                     cursor={index === cursor.row ? cursor : null}
                     onPress={press}
                   />

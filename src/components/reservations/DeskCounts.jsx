@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { laterOf } from "../../../rules/dates.js";
 import { useChannelName } from "../../lib/api/catalogue";
@@ -80,7 +81,7 @@ function useDoubtCount() {
 }
 
 /** What could sell a night twice, on one line however many there are. */
-export default function DeskCounts({ style }) {
+function DeskCounts({ style }) {
   const { t } = useTranslation();
   const counts = [...useOpenCounts(), useDoubtCount()].filter(
     ({ count }) => count > 0,
@@ -98,3 +99,5 @@ export default function DeskCounts({ style }) {
     </Row>
   );
 }
+
+export default memo(DeskCounts);

@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { useOpenElsewhere } from "../../lib/api/openElsewhere";
 import { useSnapshot } from "../../lib/api/reservations";
@@ -13,7 +13,7 @@ import Tile from "../Tile";
 const NEEDING_ATTENTION = { tile: "attention" };
 const TODAYS = ["arrivals", "departures", "inHouse"];
 
-export default function DeskTiles({ selected, onSelect }) {
+function DeskTiles({ selected, onSelect }) {
   const { t } = useTranslation();
   const today = useToday();
   const isLoaded = Boolean(useSnapshot().data);
@@ -63,3 +63,5 @@ export default function DeskTiles({ selected, onSelect }) {
     </Row>
   );
 }
+
+export default memo(DeskTiles);

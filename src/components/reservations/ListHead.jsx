@@ -28,6 +28,10 @@ export default function ListHead({
     (date) => onChange({ ...NO_DATES, from: date, to: date }),
     [onChange],
   );
+  const pickTile = useCallback(
+    (name) => onChange({ ...NO_FILTER, tile: name }),
+    [onChange],
+  );
 
   const { q, tile, ...byChips } = filter;
   const hasChosen = Object.values(byChips).some(Boolean);
@@ -58,10 +62,7 @@ export default function ListHead({
           )}
         </Row>
         <View style={[styles.tiles, unlessSearching]}>
-          <DeskTiles
-            selected={tile}
-            onSelect={(name) => onChange({ ...NO_FILTER, tile: name })}
-          />
+          <DeskTiles selected={tile} onSelect={pickTile} />
         </View>
         <View
           style={[styles.strip, isNarrow && styles.edgeToEdge, unlessSearching]}

@@ -1,3 +1,4 @@
+import { memo, startTransition, useOptimistic } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
@@ -6,8 +7,15 @@ import Input from "../fields/Input";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 
-export default function SearchBox({ value, onChange, style }) {
+/** A letter shows at once. The list follows, and gives way to the next letter. */
+function SearchBox({ value: searched, onChange: onSearch, style }) {
   const { t } = useTranslation();
+  const [value, showValue] = useOptimistic(searched);
+  const onChange = (text) =>
+    startTransition(() => {
+      showValue(text);
+      onSearch(text);
+    });
   return (
     <View style={style}>
       <Input
@@ -39,3 +47,5 @@ export default function SearchBox({ value, onChange, style }) {
     </View>
   );
 }
+
+export default memo(SearchBox);

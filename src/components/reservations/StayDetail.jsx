@@ -1,6 +1,7 @@
 import { balanceOf } from "../../../rules/balance.js";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
+import { useIsPainted } from "../../lib/layout";
 import { useNotSaved } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
@@ -25,6 +26,8 @@ export default function StayDetail({ id, onClose }) {
   const { t, format } = words;
   const query = useStay(id);
   const notSaved = useNotSaved().find((entry) => entry.id === id);
+  // On a phone the first two cards nearly fill the screen.
+  const drawsRest = useIsPainted() || Boolean(onClose);
 
   const guestCards = (stay) => (
     <>
@@ -42,11 +45,15 @@ export default function StayDetail({ id, onClose }) {
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />
-      <PaymentCard stay={stay} words={words} />
-      {stay.source === "channel" && !stay.byHand && (
-        <FeedActions stay={stay} words={words} />
+      {drawsRest && (
+        <>
+          <PaymentCard stay={stay} words={words} />
+          {stay.source === "channel" && !stay.byHand && (
+            <FeedActions stay={stay} words={words} />
+          )}
+          <StayInputs stay={stay} words={words} />
+        </>
       )}
-      <StayInputs stay={stay} words={words} />
     </>
   );
 
@@ -80,7 +87,9 @@ export default function StayDetail({ id, onClose }) {
             ) : (
               guestCards(stay)
             )}
-            <StayHistory events={stay.events} query={query} words={words} />
+            {drawsRest && (
+              <StayHistory events={stay.events} query={query} words={words} />
+            )}
           </>
         )}
       </QueryState>

@@ -22,8 +22,8 @@ import GroupHeading from "./GroupHeading";
 import ListEmpty from "./ListEmpty";
 import StayRow from "./StayRow";
 
-// The least that the head and a row take, for counting a screenful.
-const HEAD_HEIGHT = 160;
+// The least that a row takes, and all that is around the rows, for counting a screenful.
+const FRAME_HEIGHT = { stacked: 260, paired: 160, ledger: 160 };
 const ROW_HEIGHT = { stacked: 65, paired: 39, ledger: 39 };
 const MORE_ROWS = 30;
 
@@ -60,7 +60,7 @@ export default function StayList({
   const { height } = useWindowDimensions();
   const screenful = Math.max(
     1,
-    Math.ceil((height - HEAD_HEIGHT) / ROW_HEIGHT[layout]),
+    Math.ceil((height - FRAME_HEIGHT[layout]) / ROW_HEIGHT[layout]),
   );
   const [drawn, setDrawn] = useState({ filter, count: screenful });
   if (drawn.filter !== filter) setDrawn({ filter, count: screenful });

@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { KEPT_CURRENT } from "../live/refetcher";
 import { api } from "./client";
 
 export function useInboxCount() {
@@ -6,6 +7,7 @@ export function useInboxCount() {
     queryKey: ["inbox", "count"],
     queryFn: async () => (await api.get("/inbox", { limit: 1 })).total,
     meta: { topics: ["reservations", "closures", "channels", "staff"] },
+    ...KEPT_CURRENT,
   });
   return data;
 }

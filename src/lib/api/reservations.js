@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { isEqual, omit } from "es-toolkit";
+import { KEPT_CURRENT } from "../live/refetcher";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
 import { useSession } from "../session";
 import { api } from "./client";
@@ -57,6 +58,7 @@ export const useDoubts = () =>
     queryFn: async () => (await api.get("/doubts")).items,
     // A doubt leaves out the nights of a stay that it may be about.
     meta: { topics: ["reservations", "rooms"] },
+    ...KEPT_CURRENT,
   });
 
 const withoutParty = (stay) => omit(stay, ["adults", "children"]);
@@ -107,6 +109,7 @@ export const useChannelNames = () =>
         externalAccount,
       }));
     },
+    ...KEPT_CURRENT,
   });
 
 /** Staff may not see discounts, so their estimates are at the base price. */

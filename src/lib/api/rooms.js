@@ -1,4 +1,5 @@
 import { useQuery } from "@tanstack/react-query";
+import { KEPT_CURRENT } from "../live/refetcher";
 import { useToday } from "../today";
 import { api } from "./client";
 
@@ -6,6 +7,7 @@ export const useRooms = () =>
   useQuery({
     queryKey: ["rooms"],
     queryFn: async () => (await api.get("/rooms")).items,
+    ...KEPT_CURRENT,
   });
 
 /** The closures that are not over yet. */
@@ -15,6 +17,7 @@ export function useClosures() {
     queryKey: ["closures"],
     queryFn: async () => (await api.get("/closures", { from: today })).items,
     meta: { topics: ["rooms"] },
+    ...KEPT_CURRENT,
   });
 }
 

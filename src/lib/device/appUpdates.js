@@ -1,2 +1,3 @@
 /** A phone gets new versions from its app store. */
 export function keepAppCurrent() {}
+export const storeApp = () => {};

@@ -3,11 +3,16 @@ import { i18n } from "../i18n";
 import { onOnlineChange } from "../online";
 import { reloadApp } from "./page";
 
-/** Installs the worker that opens the app offline, and offers each new build once it is stored. */
+// Browsers have service workers only on HTTPS and localhost.
+const workers = __DEV__ ? undefined : navigator.serviceWorker;
+
+/** Installs the worker that opens the app offline. It fetches every part of the build. */
+export const storeApp = () =>
+  void workers?.register("/app/worker.js").catch(() => {});
+
+/** Offers each new build once it is stored. */
 export async function keepAppCurrent() {
-  // Browsers have service workers only on HTTPS and localhost.
-  const workers = navigator.serviceWorker;
-  if (__DEV__ || !workers) return;
+  if (!workers) return;
 
   let isInstalled = Boolean(workers.controller);
   workers.addEventListener("controllerchange", () => {
@@ -20,7 +25,7 @@ export async function keepAppCurrent() {
     isInstalled = true;
   });
 
-  const registration = await workers.register("/app/worker.js").catch(() => {});
+  const registration = await workers.ready;
   // An upgrade restarts the server, so coming back online is when to look.
-  onOnlineChange((online) => online && registration?.update().catch(() => {}));
+  onOnlineChange((online) => online && registration.update().catch(() => {}));
 }

@@ -1,8 +1,13 @@
 import { delay } from "es-toolkit";
 
+import { MINUTE_MS } from "../../../rules/dates.js";
+
 const PAUSE_MS = 200;
 
 export const EVERYTHING = "*";
+
+/** For a query that is always in use: live events renew it, so a screen that opens need not. */
+export const KEPT_CURRENT = { staleTime: 15 * MINUTE_MS };
 
 const topicsOf = ({ queryKey, meta }) => [
   EVERYTHING,

@@ -8,6 +8,7 @@ import {
   useEstimateDiscounts,
 } from "../api/reservations";
 import { useClosures, useRooms } from "../api/rooms";
+import { storeApp } from "../device/appUpdates";
 import { onLiveChange } from "../live/liveUpdates";
 import { useOnline } from "../online";
 import { onOtherTabWrite } from "./otherTabs";
@@ -22,13 +23,18 @@ export default function KeptCurrent({ queue }) {
   const isOnline = useOnline();
   const hasWaiting = useWrites().waiting.length > 0;
 
-  useQuery(snapshotOptions);
+  const hasList = !useQuery(snapshotOptions).isPending;
   useRooms();
   useClosures();
   useDoubts();
   useCatalogue();
   useChannelNames();
   useEstimateDiscounts();
+
+  // On a slow line, the list goes first.
+  useEffect(() => {
+    if (hasList) storeApp();
+  }, [hasList]);
 
   useEffect(
     () =>

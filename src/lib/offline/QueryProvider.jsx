@@ -1,8 +1,12 @@
+import { useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState } from "react";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
+
+// The first draw has the stored stays, which come within a moment.
+const OnceRestored = ({ children }) => (useIsRestoring() ? null : children);
 
 export default function QueryProvider({ children }) {
   const [{ queryClient, persistOptions, queue }] = useState(currentAccount);
@@ -15,7 +19,7 @@ export default function QueryProvider({ children }) {
     >
       <QueueContext value={queue}>
         <KeptCurrent queue={queue} />
-        {children}
+        <OnceRestored>{children}</OnceRestored>
       </QueueContext>
     </PersistQueryClientProvider>
   );

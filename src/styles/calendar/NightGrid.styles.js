@@ -2,6 +2,7 @@ import { Platform, StyleSheet } from "react-native";
 import { colors, TOUCH } from "../theme";
 
 export const NIGHT_WIDTH = 52;
+export const NAMES_WIDTH = 98;
 export const LANE_HEIGHT = TOUCH;
 
 // To a browser, a box with hidden overflow can be scrolled: focus shifts it, and sticky words stick to it.
@@ -17,7 +18,7 @@ const names = {
 
 export default StyleSheet.create({
   grid: { flex: 1, borderTopColor: colors.line, borderTopWidth: 1 },
-  names: { ...names, width: 98 },
+  names: { ...names, width: NAMES_WIDTH },
   wideNames: { ...names, width: 168 },
   body: { flexDirection: "row", alignItems: "flex-start" },
   nights: { flexDirection: "row", backgroundColor: colors.card },

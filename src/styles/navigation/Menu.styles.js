@@ -20,10 +20,4 @@ export default StyleSheet.create({
   account: { color: colors.onDark },
   role: { color: colors.accent },
   rows: { paddingVertical: space.sm },
-  group: {
-    marginTop: space.sm,
-    paddingTop: space.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.dark,
-  },
 });

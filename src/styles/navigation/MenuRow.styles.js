@@ -11,4 +11,10 @@ export default StyleSheet.create({
   },
   current: { backgroundColor: colors.accent },
   title: { flex: 1, fontSize: 15, fontWeight: "700" },
+  group: {
+    marginTop: space.sm,
+    paddingTop: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.dark,
+  },
 });
