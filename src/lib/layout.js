@@ -1,12 +1,30 @@
-import { useDeferredValue } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { PAGE_WIDTH, space, WIDE_FROM } from "../styles/theme";
 
+const LONGEST_FRAME_MS = 500;
+
 export const useIsWide = () => useWindowDimensions().width >= WIDE_FROM;
 
 /** False for a component's first paint, which need not wait for the parts that are out of view. */
-export const useIsPainted = () => useDeferredValue(true, false);
+export function useIsPainted() {
+  const [isPainted, setPainted] = useState(false);
+  useEffect(() => {
+    const finish = () => startTransition(() => setPainted(true));
+    // A hidden tab has no frames.
+    let timer = setTimeout(finish, LONGEST_FRAME_MS);
+    const frame = requestAnimationFrame(() => {
+      clearTimeout(timer);
+      timer = setTimeout(finish);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return isPainted;
+}
 
 /** The content style of a scrolling column that stays clear of the home bar. */
 export function useListStyle({ width = PAGE_WIDTH } = {}) {

@@ -1,12 +1,18 @@
-import { useIsRestoring } from "@tanstack/react-query";
+import { IsRestoringProvider, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useState } from "react";
+import { useIsPainted } from "../layout";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
 
-// The first draw has the stored stays, which come within a moment.
-const OnceRestored = ({ children }) => (useIsRestoring() ? null : children);
+// The first paint has the stored stays, which come within a moment. The server is asked after it.
+const OnceRestored = ({ children }) =>
+  !useIsRestoring() && <PaintedFirst>{children}</PaintedFirst>;
+
+const PaintedFirst = ({ children }) => (
+  <IsRestoringProvider value={!useIsPainted()}>{children}</IsRestoringProvider>
+);
 
 export default function QueryProvider({ children }) {
   const [{ queryClient, persistOptions, queue }] = useState(currentAccount);
@@ -18,8 +24,10 @@ export default function QueryProvider({ children }) {
       onSuccess={() => void queryClient.invalidateQueries()}
     >
       <QueueContext value={queue}>
-        <KeptCurrent queue={queue} />
-        <OnceRestored>{children}</OnceRestored>
+        <OnceRestored>
+          <KeptCurrent queue={queue} />
+          {children}
+        </OnceRestored>
       </QueueContext>
     </PersistQueryClientProvider>
   );
