@@ -23,6 +23,12 @@ export default function Root() {
             SignUp: {
               getComponent: () => require("../screens/SignUp").default,
             },
+            ForgotPassword: {
+              getComponent: () => require("../screens/ForgotPassword").default,
+            },
+            NewPassword: {
+              getComponent: () => require("../screens/NewPassword").default,
+            },
           }}
         />
       </Stage>

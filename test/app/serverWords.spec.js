@@ -25,6 +25,7 @@ const ERROR_CODES = [
     "server/channels/sources/mailbox/connection.js",
     "MAILBOX_PROBLEMS",
   ),
+  ...namesIn("server/mail/throughMailbox.js", "SENDING_PROBLEMS"),
 ];
 
 const NOT_IN_HISTORY = [
@@ -68,7 +69,7 @@ const VALUES = {
 
 // Names that Korean writes in Latin letters too, examples of what to type, and a setting to pass on to the installer.
 const LATIN_IN_KOREAN =
-  /AI|PC|MB|CSV|TSV|IMAP|SSL|KRW|Asia\/Seoul|https:|name@example\.com|\([A-Z]+_URL\)/g;
+  /AI|PC|MB|CSV|TSV|IMAP|SMTP(?!_)|SSL|KRW|Asia\/Seoul|https:|name@example\.com|\([A-Z]+_URL\)/g;
 
 describe.each(["ko", "en"])("in %s", (language) => {
   const format = createFormat(

@@ -13,6 +13,7 @@ export default {
     saved: "저장했습니다",
     unknown: "알 수 없음",
     unknownAmount: "금액 미확인",
+    notSet: "설정 안 함",
     all: "전체",
     showMore: "더 보기",
     direct: "전화·현장",
@@ -46,6 +47,8 @@ export default {
   screens: {
     SignIn: "로그인",
     SignUp: "계정 만들기",
+    ForgotPassword: "비밀번호 찾기",
+    NewPassword: "비밀번호 재설정",
     Setup: "숙소 등록",
     Reservations: "예약",
     ReservationDetail: "예약 상세",
@@ -116,9 +119,9 @@ export default {
     sign_in_required: "다시 로그인해 주세요",
     owner_required: "사장님 권한이 필요합니다",
     too_many_attempts:
-      "여러 번 실패했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
+      "너무 여러 번 시도했습니다. {{minutes}}분 뒤에 다시 시도해 주세요.",
     mail_not_set_up:
-      "아직 메일을 보낼 수 없습니다. 서버를 설치한 분께 메일 설정(SMTP_URL)을 요청하세요.",
+      "아직 메일을 보낼 수 없습니다. 메일함을 연결하고, 설정에서 ‘내 메일 계정으로 보내기’를 켜 주세요.",
     mail_failed:
       "메일을 보내지 못했습니다. 받는 주소가 맞다면 서버를 설치한 분께 메일 설정(SMTP_URL) 확인을 요청하세요.",
     room_removed: "그사이 이 예약의 객실이 삭제되었습니다",
@@ -148,11 +151,12 @@ export default {
     not_a_date: "날짜를 선택해 주세요",
     not_a_month: "2027-07 형식으로 입력해 주세요",
     not_a_time: "15:00 형식으로 입력해 주세요",
-    not_a_currency: "KRW처럼 영문 세 글자로 입력해 주세요",
+    not_a_currency: "목록에서 통화를 골라 주세요",
     not_a_time_zone: "Asia/Seoul 형식으로 입력해 주세요",
     date_out_of_range: "2000년부터 2099년 사이의 날짜를 골라 주세요",
     not_after_start: "끝 날짜는 시작 날짜보다 뒤여야 합니다",
     before_start: "끝 날짜가 시작 날짜보다 앞설 수 없습니다",
+    in_the_past: "이미 지난 날짜입니다",
     too_many_nights: "{{limit}}박까지 선택할 수 있습니다",
     too_many_decimals: "소수점 아래 {{limit}}자리까지 입력할 수 있습니다",
     repeated_name: "같은 이름은 한 번만 쓸 수 있습니다",
