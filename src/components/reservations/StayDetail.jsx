@@ -24,10 +24,10 @@ import StayInputs from "./StayInputs";
 export default function StayDetail({ id, onClose }) {
   const words = useWords();
   const { t, format } = words;
-  const query = useStay(id);
+  // The first two cards nearly fill the screen, and the rest need not hold them up.
+  const isPainted = useIsPainted();
+  const query = useStay(id, isPainted);
   const notSaved = useNotSaved().find((entry) => entry.id === id);
-  // On a phone the first two cards nearly fill the screen.
-  const drawsRest = useIsPainted() || Boolean(onClose);
 
   const guestCards = (stay) => (
     <>
@@ -45,7 +45,7 @@ export default function StayDetail({ id, onClose }) {
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />
-      {drawsRest && (
+      {isPainted && (
         <>
           <PaymentCard stay={stay} words={words} />
           {stay.source === "channel" && !stay.byHand && (
@@ -87,7 +87,7 @@ export default function StayDetail({ id, onClose }) {
             ) : (
               guestCards(stay)
             )}
-            {drawsRest && (
+            {isPainted && (
               <StayHistory events={stay.events} query={query} words={words} />
             )}
           </>

@@ -84,7 +84,7 @@ function isUndoable(stay, record, isOnline) {
 }
 
 /** One stay, shaped like a query for `QueryState`. `events` and `hasInputs` are missing until the server sent them. */
-export function useStay(askedId) {
+export function useStay(askedId, asksServer = true) {
   const { data: snapshot } = useSnapshot();
   const { waiting, listedIds } = useWrites();
   const isOnline = useOnline();
@@ -94,7 +94,7 @@ export function useStay(askedId) {
     [waiting, id],
   );
   const isUnsent = writes.some((write) => write.kind === "create");
-  const record = useStayRecord(id, Boolean(id) && !isUnsent);
+  const record = useStayRecord(id, asksServer && Boolean(id) && !isUnsent);
 
   const data = useMemo(() => {
     const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
