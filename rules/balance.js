@@ -1,5 +1,5 @@
 // What a guest has paid, and still owes the house.
-import { UNSOLD_STATUSES } from "./settlement.js";
+import { UNSOLD_STATUSES } from "./status.js";
 
 export const PAYMENT_FIELDS = ["paidAmount", "refundedAmount", "paymentMethod"];
 

@@ -1,5 +1,5 @@
 // How a room suits a stay that is to move there.
-import { partyOf } from "./reservations.js";
+import { partyOf } from "./party.js";
 
 const isBeds = (room) => room?.maxGuests === 1;
 

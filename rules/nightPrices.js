@@ -2,7 +2,7 @@
 import { minBy } from "es-toolkit";
 import { addDays, nightsBetween, weekdayOf } from "./dates.js";
 import { holidayOn } from "./holidays.js";
-import { partyOf } from "./reservations.js";
+import { partyOf } from "./party.js";
 
 const FRIDAY = 5;
 const SATURDAY = 6;

@@ -5,7 +5,8 @@ import { nightsBetween, nightsOf, weekdayOf } from "./dates.js";
 import { percentOf, splitInProportion } from "./money.js";
 import { allLegsOf, legsAfterEdit } from "./moves.js";
 import { extraGuestsIn, nightPrice } from "./nightPrices.js";
-import { partyOf, PLACE_FIELDS } from "./reservations.js";
+import { partyOf } from "./party.js";
+import { PLACE_FIELDS } from "./reservations.js";
 
 function discountApplies(discount, { room, nights, today, channelId }) {
   const { startDate, endDate, minNights, weekdays, daysBeforeMin } = discount;

@@ -29,6 +29,39 @@ export const PROBLEMS = {
   above_base_price: "The discount must not be more than the room's base price",
 };
 
+/** Why a call to a channel failed. The API sends the key and this text; the app translates the key. */
+export const SYNC_PROBLEMS = {
+  private_address:
+    "The address is on a private network, which this server does not call",
+  unknown_host: "No site has this address. Check the link for a typing mistake",
+  unreachable: "The site could not be reached",
+  bad_certificate: "The site's security certificate is not valid",
+  timed_out: "The site did not answer in time",
+  too_large: "The answer is larger than 5 MB",
+  bad_redirect: "The site keeps redirecting, or redirects to no web address",
+  access_denied:
+    "The site refused access. Copy the link or token from the channel again",
+  link_gone:
+    "The site does not know this address. Copy it from the channel again",
+  rate_limited: "The site asked us to wait before calling again",
+  site_error: "The site answered with an error",
+  empty_answer: "The site sent an empty answer",
+  web_page:
+    "This is a web page, not a calendar. Use the channel's calendar export link",
+  not_a_calendar: "The answer is not a calendar",
+  cut_short: "The answer was cut short",
+  too_many_events: "The calendar has more than 10,000 events",
+  too_heavy: "The answer takes too long, or too much memory, to read",
+  own_calendar:
+    "This is this server's own export link. Paste the channel's link here",
+  not_a_feed: "The answer is not a list of bookings",
+  stuck_cursor: "The feed says that there is more, but gives no new cursor",
+  feed_too_long:
+    "The feed has more than one sync reads: 100 pages, 20,000 bookings or 20 MB. What was read is saved, and the next sync goes on from there",
+  page_too_long: "One page of the feed has more than 20,000 bookings",
+  not_applied: "The answer could not be saved. Nothing was lost",
+};
+
 function describe(issue) {
   if (issue.message in PROBLEMS) {
     return { problem: issue.message, limit: issue.params?.limit };

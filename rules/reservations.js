@@ -108,26 +108,3 @@ export function editableFields(reservation) {
   const open = DETAIL_FIELDS.filter((field) => !locked.includes(field));
   return byHand ? [...open, "externalId"] : open;
 }
-
-export const ATTENTION_FLAGS = [
-  "overbooked",
-  "missing",
-  "pending",
-  "unitClash",
-];
-
-/** Something about a stay that is not over yet wants a person's eye. */
-export const needsAttention = (stay, today) =>
-  ATTENTION_FLAGS.some((flag) => stay[flag]) &&
-  ["confirmed", "checked_in"].includes(stay.status) &&
-  stay.checkOut >= today;
-
-export const partyOf = ({ adults, children }) =>
-  (adults ?? 0) + (children ?? 0);
-
-export function stayWarnings(room, stay) {
-  const maxGuests = room.maxGuests * (stay.units ?? 1);
-  return partyOf(stay) > maxGuests
-    ? [{ code: "too_many_guests", maxGuests }]
-    : [];
-}

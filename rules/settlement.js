@@ -4,9 +4,6 @@ import { isDate } from "./dates.js";
 import { date, email } from "./fields.js";
 import { percentOf } from "./money.js";
 
-/** Stays in these states earn nothing, in settlement and statistics alike. */
-export const UNSOLD_STATUSES = ["cancelled", "no_show"];
-
 export const month = z
   .string()
   .refine((text) => isDate(`${text}-01`), { error: "not_a_month", abort: true })

@@ -34,3 +34,19 @@ export const hasNightsLeft = (stay, today) =>
 
 export const canRelease = (stay, today) =>
   RELEASING_STATUSES.includes(stay.status) && hasNightsLeft(stay, today);
+
+/** Stays in these states earn nothing, in settlement and statistics alike. */
+export const UNSOLD_STATUSES = ["cancelled", "no_show"];
+
+export const ATTENTION_FLAGS = [
+  "overbooked",
+  "missing",
+  "pending",
+  "unitClash",
+];
+
+/** Something about a stay that is not over yet wants a person's eye. */
+export const needsAttention = (stay, today) =>
+  ATTENTION_FLAGS.some((flag) => stay[flag]) &&
+  ["confirmed", "checked_in"].includes(stay.status) &&
+  stay.checkOut >= today;

@@ -1,4 +1,4 @@
-import { SYNC_PROBLEMS } from "../../rules/channels.js";
+import { SYNC_PROBLEMS } from "../../rules/problems.js";
 
 /** A call or its answer was no good. It never holds the address, which is a secret. */
 export class SyncProblem extends Error {

@@ -1,9 +1,8 @@
 import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
-import { ATTENTION_FLAGS } from "../../rules/reservations.js";
 import { searchTermOf } from "../../rules/search.js";
-import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { ATTENTION_FLAGS, UNSOLD_STATUSES } from "../../rules/status.js";
 import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";
 import { matching } from "./search.js";

@@ -1,6 +1,6 @@
 // What rooms were on past nights, so that a change of rooms counts from tonight and past occupancy stays.
 import { addDays, dateIn } from "../../rules/dates.js";
-import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { listToColumn } from "../db/lists.js";
 
 const SET_UP_DAYS = 30;

@@ -1,6 +1,7 @@
 import { mapValues } from "es-toolkit";
 import { rateIn } from "../../rules/commission.js";
-import { settle, UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { settle } from "../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { spanAround } from "../../rules/statistics.js";
 import { ratesByChannel } from "../channels/commission.js";
 import { shownReservations } from "../reservations/stored.js";

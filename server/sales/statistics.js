@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit";
 import { sql } from "kysely";
 import { addDays, todayIn } from "../../rules/dates.js";
 import { erasOf } from "../../rules/eras.js";
-import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
 import { readWhereIn } from "../db/batches.js";
 import { listFromColumn } from "../db/lists.js";

@@ -1,7 +1,6 @@
 // Whatever the server can say reaches a person in plain words of their own language.
-import { SYNC_PROBLEMS } from "../../rules/channels.js";
 import { NOTICE_KINDS } from "../../rules/notices.js";
-import { PROBLEMS } from "../../rules/problems.js";
+import { PROBLEMS, SYNC_PROBLEMS } from "../../rules/problems.js";
 import { PAYMENT_METHODS } from "../../rules/reservations.js";
 import { STATUSES } from "../../rules/status.js";
 import { describeNotice } from "../../src/lib/alerts/describe";

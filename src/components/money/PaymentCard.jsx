@@ -1,5 +1,5 @@
 import { balanceOf, isOverdue, keptOf } from "../../../rules/balance.js";
-import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../../rules/status.js";
 import { useEstimateDiscounts } from "../../lib/api/reservations";
 import { valueText } from "../../lib/desk/history";
 import { channelCollects } from "../../lib/desk/payments";

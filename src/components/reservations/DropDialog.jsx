@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { partyOf } from "../../../rules/reservations.js";
+import { partyOf } from "../../../rules/party.js";
 import { useAction } from "../../lib/action";
 import { usualStart } from "../../lib/desk/moving";
 import { amountWrite } from "../../lib/desk/stayForm";

@@ -1,6 +1,6 @@
 import { Fragment } from "react";
 import { View } from "react-native";
-import { partyOf } from "../../../rules/reservations.js";
+import { partyOf } from "../../../rules/party.js";
 import { isIn } from "../../lib/desk/moving";
 import { roomLabel } from "../../lib/desk/stayWords";
 import looks from "../../styles/reservationForm/RoomChoices.styles";

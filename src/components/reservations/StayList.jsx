@@ -130,6 +130,8 @@ export default function StayList({
       ref={scroller}
       data={data}
       renderItem={renderItem}
+      // Without it, each change of the head draws every cell again.
+      strictMode
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
       contentContainerStyle={[

@@ -4,7 +4,7 @@ import { heldUntil } from "../../../rules/availability.js";
 import { earlierOf } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
 import { roomsSharingWith } from "../../../rules/rooms.js";
-import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../../rules/status.js";
 
 /** A check-out from before `leftOn` was kept has a date only if it released the nights. */
 export const leavesOn = (stay) =>

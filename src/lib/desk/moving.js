@@ -1,7 +1,7 @@
 // What the move dialog offers, and what it sends.
 import { heldUntil, holdsOf, legsOf } from "../../../rules/availability.js";
 import { allLegsOf } from "../../../rules/moves.js";
-import { partyOf } from "../../../rules/reservations.js";
+import { partyOf } from "../../../rules/party.js";
 
 /** A property with one room, and no names in it, has nowhere to move a guest. */
 export const canMove = (stay, rooms) =>

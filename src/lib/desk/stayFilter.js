@@ -1,10 +1,12 @@
 // The list's filters, run on the device so that they answer at once and offline.
 import { balanceOf } from "../../../rules/balance.js";
 import { addDays, isDate } from "../../../rules/dates.js";
-import { needsAttention } from "../../../rules/reservations.js";
 import { stayMatcher } from "../../../rules/search.js";
-import { UNSOLD_STATUSES } from "../../../rules/settlement.js";
-import { STATUSES } from "../../../rules/status.js";
+import {
+  needsAttention,
+  STATUSES,
+  UNSOLD_STATUSES,
+} from "../../../rules/status.js";
 import { PAST_DAYS } from "../offline/snapshot.js";
 import { leavesOn } from "./dayPlan.js";
 

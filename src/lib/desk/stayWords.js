@@ -2,7 +2,7 @@
 import { legsOf } from "../../../rules/availability.js";
 import { nightsBetween } from "../../../rules/dates.js";
 import { allLegsOf } from "../../../rules/moves.js";
-import { partyOf } from "../../../rules/reservations.js";
+import { partyOf } from "../../../rules/party.js";
 
 export const STATUS_TONES = {
   confirmed: "success",

@@ -1,11 +1,10 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect, useMemo } from "react";
 import { addDays } from "../../../rules/dates.js";
+import { partyOf, stayWarnings } from "../../../rules/party.js";
 import {
   DIRECT_DEFAULTS,
-  partyOf,
   reservationEditSchema,
-  stayWarnings,
 } from "../../../rules/reservations.js";
 import { unitCount } from "../../../rules/rooms.js";
 import {

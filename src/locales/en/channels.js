@@ -1,4 +1,4 @@
-import { SYNC_PROBLEMS } from "../../../rules/channels.js";
+import { SYNC_PROBLEMS } from "../../../rules/problems.js";
 import findings from "./channelFindings";
 import guides from "./channelGuides";
 import { forwarding, mailbox, mailboxErrors } from "./channelMessages";
