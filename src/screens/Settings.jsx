@@ -12,6 +12,7 @@ import PropertyDialog from "../components/settings/PropertyDialog";
 import ServerCard from "../components/settings/ServerCard";
 import { useAction } from "../lib/action";
 import { signOut } from "../lib/api/account";
+import { toastError } from "../lib/feedback";
 import { chooseLanguage, LANGUAGES } from "../lib/i18n";
 import { beforeSignOut } from "../lib/offline/beforeSignOut";
 import { useSession } from "../lib/session";
@@ -50,7 +51,7 @@ export default function Settings() {
             label={t("account.language")}
             options={LANGUAGES}
             value={i18n.language}
-            onChange={chooseLanguage}
+            onChange={(language) => chooseLanguage(language).catch(toastError)}
           />
           <Row wrap>
             <Button

@@ -2,6 +2,7 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { toastError } from "../../lib/feedback";
 import { chooseLanguage, LANGUAGES } from "../../lib/i18n";
 import styles from "../../styles/account/Entrance.styles";
 import { headerGradient } from "../../styles/theme";
@@ -41,7 +42,7 @@ export default function Entrance({ title, intro, children }) {
             kind="onDark"
             icon="translate"
             label={other.label}
-            onPress={() => chooseLanguage(other.value)}
+            onPress={() => chooseLanguage(other.value).catch(toastError)}
             style={styles.language}
           />
         </FormScroll>
