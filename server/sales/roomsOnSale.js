@@ -1,6 +1,6 @@
 import { groupBy } from "es-toolkit";
 import { dateIn } from "../../rules/dates.js";
-import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 
