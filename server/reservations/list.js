@@ -1,8 +1,7 @@
 import { sql } from "kysely";
 import { earlierOf, todayIn } from "../../rules/dates.js";
-import { ATTENTION_FLAGS } from "../../rules/reservations.js";
 import { searchTermOf } from "../../rules/search.js";
-import { UNSOLD_STATUSES } from "../../rules/settlement.js";
+import { ATTENTION_FLAGS, UNSOLD_STATUSES } from "../../rules/status.js";
 import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
 import { pageOf, wholeList } from "../http/schemas.js";

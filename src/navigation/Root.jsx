@@ -3,11 +3,6 @@ import { useTranslation } from "react-i18next";
 import { setPageLanguage } from "../lib/device/page";
 import QueryProvider from "../lib/offline/QueryProvider";
 import { useSession } from "../lib/session";
-import ForgotPassword from "../screens/ForgotPassword";
-import NewPassword from "../screens/NewPassword";
-import Setup from "../screens/owner/Setup";
-import SignIn from "../screens/SignIn";
-import SignUp from "../screens/SignUp";
 import Desk from "./Desk";
 import Stack from "./Stack";
 import Stage from "./Stage";
@@ -22,10 +17,18 @@ export default function Root() {
       <Stage key="signedOut" name="signedOut">
         <Stack
           screens={{
-            SignIn: { component: SignIn },
-            SignUp: { component: SignUp },
-            ForgotPassword: { component: ForgotPassword },
-            NewPassword: { component: NewPassword },
+            SignIn: {
+              getComponent: () => require("../screens/SignIn").default,
+            },
+            SignUp: {
+              getComponent: () => require("../screens/SignUp").default,
+            },
+            ForgotPassword: {
+              getComponent: () => require("../screens/ForgotPassword").default,
+            },
+            NewPassword: {
+              getComponent: () => require("../screens/NewPassword").default,
+            },
           }}
         />
       </Stage>
@@ -34,7 +37,13 @@ export default function Root() {
   if (!session.property) {
     return (
       <Stage key="setup" name="setup">
-        <Stack screens={{ Setup: { component: Setup } }} />
+        <Stack
+          screens={{
+            Setup: {
+              getComponent: () => require("../screens/owner/Setup").default,
+            },
+          }}
+        />
       </Stage>
     );
   }

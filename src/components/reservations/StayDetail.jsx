@@ -1,6 +1,7 @@
 import { balanceOf } from "../../../rules/balance.js";
 import { useStay } from "../../lib/desk/useStays";
 import { useWords } from "../../lib/desk/useWords";
+import { useIsPainted } from "../../lib/layout";
 import { useNotSaved } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
@@ -23,7 +24,9 @@ import StayInputs from "./StayInputs";
 export default function StayDetail({ id, onClose }) {
   const words = useWords();
   const { t, format } = words;
-  const query = useStay(id);
+  // The first two cards nearly fill the screen, and the rest need not hold them up.
+  const isPainted = useIsPainted();
+  const query = useStay(id, isPainted);
   const notSaved = useNotSaved().find((entry) => entry.id === id);
 
   const guestCards = (stay) => (
@@ -42,11 +45,15 @@ export default function StayDetail({ id, onClose }) {
       </Card>
       <FlagNotes stay={stay} words={words} />
       <StayFacts stay={stay} words={words} />
-      <PaymentCard stay={stay} words={words} />
-      {stay.source === "channel" && !stay.byHand && (
-        <FeedActions stay={stay} words={words} />
+      {isPainted && (
+        <>
+          <PaymentCard stay={stay} words={words} />
+          {stay.source === "channel" && !stay.byHand && (
+            <FeedActions stay={stay} words={words} />
+          )}
+          <StayInputs stay={stay} words={words} />
+        </>
       )}
-      <StayInputs stay={stay} words={words} />
     </>
   );
 
@@ -80,7 +87,9 @@ export default function StayDetail({ id, onClose }) {
             ) : (
               guestCards(stay)
             )}
-            <StayHistory events={stay.events} query={query} words={words} />
+            {isPainted && (
+              <StayHistory events={stay.events} query={query} words={words} />
+            )}
           </>
         )}
       </QueryState>

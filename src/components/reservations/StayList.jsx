@@ -1,6 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import {
   FlatList,
   RefreshControl,
@@ -12,8 +11,8 @@ import { listRows } from "../../lib/desk/listRows";
 import { memoMatcher } from "../../lib/desk/memoMatch";
 import { useJustSaved } from "../../lib/desk/useJustSaved";
 import { useKnownStays, useStayList } from "../../lib/desk/useStays";
+import { useWords } from "../../lib/desk/useWords";
 import { useOnline } from "../../lib/online";
-import { useToday } from "../../lib/today";
 import styles from "../../styles/reservations/StayList.styles";
 import Button from "../Button";
 import Failure from "../Failure";
@@ -23,8 +22,8 @@ import GroupHeading from "./GroupHeading";
 import ListEmpty from "./ListEmpty";
 import StayRow from "./StayRow";
 
-// The least that the head and a row take, for counting a screenful.
-const HEAD_HEIGHT = 160;
+// The least that a row takes, and all that is around the rows, for counting a screenful.
+const FRAME_HEIGHT = { stacked: 260, paired: 160, ledger: 160 };
 const ROW_HEIGHT = { stacked: 65, paired: 39, ledger: 39 };
 const MORE_ROWS = 30;
 
@@ -36,8 +35,8 @@ export default function StayList({
   onOpen,
   onShow,
 }) {
-  const { t } = useTranslation();
-  const today = useToday();
+  const words = useWords();
+  const { t, today } = words;
   const isOnline = useOnline();
   const queryClient = useQueryClient();
   const list = useStayList(filter);
@@ -61,7 +60,7 @@ export default function StayList({
   const { height } = useWindowDimensions();
   const screenful = Math.max(
     1,
-    Math.ceil((height - HEAD_HEIGHT) / ROW_HEIGHT[layout]),
+    Math.ceil((height - FRAME_HEIGHT[layout]) / ROW_HEIGHT[layout]),
   );
   const [drawn, setDrawn] = useState({ filter, count: screenful });
   if (drawn.filter !== filter) setDrawn({ filter, count: screenful });
@@ -79,6 +78,7 @@ export default function StayList({
       stay ? (
         <StayRow
           stay={stay}
+          words={words}
           layout={layout}
           foundMemo={foundIn(stay.memo)}
           isLast={isLast}
@@ -91,7 +91,7 @@ export default function StayList({
           namesColumns={layout === "ledger" && index === 0}
         />
       ),
-    [layout, foundIn, openId, onOpen],
+    [words, layout, foundIn, openId, onOpen],
   );
 
   function footer() {
@@ -130,6 +130,8 @@ export default function StayList({
       ref={scroller}
       data={data}
       renderItem={renderItem}
+      // Without it, each change of the head draws every cell again.
+      strictMode
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
       contentContainerStyle={[

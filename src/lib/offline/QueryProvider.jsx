@@ -1,9 +1,19 @@
+import { IsRestoringProvider, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
+import { useIsPainted } from "../layout";
 import { getSession } from "../session";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";
+
+// The first paint has the stored stays, which come within a moment. The server is asked after it.
+const OnceRestored = ({ children }) =>
+  !useIsRestoring() && <PaintedFirst>{children}</PaintedFirst>;
+
+const PaintedFirst = ({ children }) => (
+  <IsRestoringProvider value={!useIsPainted()}>{children}</IsRestoringProvider>
+);
 
 export default function QueryProvider({ children }) {
   const [{ scope, queryClient, persistOptions, queue, forgetCache }] =
@@ -23,8 +33,10 @@ export default function QueryProvider({ children }) {
       onSuccess={() => void queryClient.invalidateQueries()}
     >
       <QueueContext value={queue}>
-        <KeptCurrent queue={queue} />
-        {children}
+        <OnceRestored>
+          <KeptCurrent queue={queue} />
+          {children}
+        </OnceRestored>
       </QueueContext>
     </PersistQueryClientProvider>
   );
