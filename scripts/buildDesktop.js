@@ -102,6 +102,7 @@ async function build(hash) {
 
 // An installed package has the build, but neither its sources nor Expo.
 if (fs.existsSync(EXPO) && fs.existsSync(path.join(ROOT, "src"))) {
+  (await import("./collectIcons.js")).writeIcons();
   const hash = hashSources();
   const stamp = path.join(DESKTOP_FOLDER, STAMP);
   if (!fs.existsSync(stamp) || fs.readFileSync(stamp, "utf8") !== hash) {

@@ -1,4 +1,4 @@
-// npm run icons: copies the paths of the icons that the app names into src/styles/icons.json.
+// Gives the desktop app the paths of the icons that it names, in src/styles/icons.json.
 // Metro would bundle all 7,000 of @mdi/js.
 import fs from "node:fs";
 import path from "node:path";
@@ -6,7 +6,7 @@ import * as mdi from "@mdi/js";
 import { pascalCase } from "es-toolkit";
 
 const SOURCES = path.join(import.meta.dirname, "../src");
-export const ICONS_FILE = path.join(SOURCES, "styles/icons.json");
+const ICONS_FILE = path.join(SOURCES, "styles/icons.json");
 
 export const pathOf = (name) => mdi[`mdi${pascalCase(name)}`];
 
@@ -19,7 +19,7 @@ export const foundInApp = (pattern) =>
     .flatMap((code) => [...code.matchAll(pattern)].map((match) => match[1]));
 
 /** A name may reach `Icon` by any way, so every string that is an icon's name counts. */
-export const namedIcons = () =>
+const namedIcons = () =>
   Object.fromEntries(
     foundInApp(/"([a-z][a-z\d-]*)"/g)
       .filter(pathOf)
@@ -27,6 +27,5 @@ export const namedIcons = () =>
       .map((name) => [name, pathOf(name)]),
   );
 
-if (process.argv[1] === import.meta.filename) {
-  fs.writeFileSync(ICONS_FILE, `${JSON.stringify(namedIcons(), null, 2)}\n`);
-}
+export const writeIcons = () =>
+  fs.writeFileSync(ICONS_FILE, JSON.stringify(namedIcons()));

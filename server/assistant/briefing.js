@@ -1,7 +1,7 @@
 // What the model is told before the owner's question.
 import { DISCOUNT_LIMITS, mostFixedValue } from "../../rules/discounts.js";
 import { toMajorUnits } from "../../rules/money.js";
-import { sellerName } from "../sales/sellerName.js";
+import { sellerName } from "../sales/words.js";
 
 const LANGUAGE_NAMES = { en: "English", ko: "Korean" };
 

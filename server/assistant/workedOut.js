@@ -1,7 +1,6 @@
 // The two presets, answered by arithmetic when no model is set up.
 import { calendarDay } from "../../rules/dates.js";
-import { moneyText } from "../sales/moneyText.js";
-import { sellerName } from "../sales/sellerName.js";
+import { moneyText, sellerName } from "../sales/words.js";
 import { ASSISTANT_WORDS } from "./words.js";
 
 const PERCENT_OFF = [

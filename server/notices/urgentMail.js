@@ -2,7 +2,7 @@ import { uniq } from "es-toolkit";
 import { addDays } from "../../rules/dates.js";
 import { withNoticeDefaults } from "../../rules/notices.js";
 import { queueMail } from "../mail/outbox.js";
-import { sellerName } from "../sales/sellerName.js";
+import { sellerName } from "../sales/words.js";
 
 // The server does not know a reader's language, so mail carries both.
 const WORDING = {

@@ -4,10 +4,9 @@ import {
   XLSX_TYPE,
 } from "../../rules/settlement.js";
 import { sendMail } from "../mail/send.js";
-import { moneyText } from "./moneyText.js";
+import { moneyText, SETTLEMENT_WORDS } from "./words.js";
 import { settledStays } from "./settlement.js";
 import { settlementWorkbook } from "./spreadsheet.js";
-import { SETTLEMENT_WORDS } from "./words.js";
 
 /** Both sheets come from one reading of the stays, so they always agree. */
 export async function settlementFile(db, property, { month, language }) {

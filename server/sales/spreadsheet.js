@@ -1,8 +1,7 @@
 import { keptOf } from "../../rules/balance.js";
 import { calendarDay } from "../../rules/dates.js";
 import { currencyDigits, toMajorUnits } from "../../rules/money.js";
-import { moneyText } from "./moneyText.js";
-import { sellerName } from "./sellerName.js";
+import { moneyText, sellerName } from "./words.js";
 import { SETTLEMENT_WORDS } from "./words.js";
 
 // Every cell names its type, so that a guest called "=1+1" stays text.

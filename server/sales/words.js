@@ -1,4 +1,6 @@
-// What the spreadsheet and its mail say.
+// Sales in words, for the spreadsheet, mail and the assistant.
+import { toMajorUnits } from "../../rules/money.js";
+import { catalogueEntry } from "../channels/catalogue/index.js";
 export const SETTLEMENT_WORDS = {
   en: {
     title: (property, month) => `${property}: settlement for ${month}`,
@@ -67,3 +69,20 @@ export const SETTLEMENT_WORDS = {
     },
   },
 };
+
+export function moneyText(amount, currency, language) {
+  const isWon = currency === "KRW" && language === "ko";
+  if (isWon) return `${amount.toLocaleString(language)}원`;
+  const style = { style: "currency", currency };
+  return toMajorUnits(amount, currency).toLocaleString(language, style);
+}
+
+const DIRECT = { en: "Phone and on-site", ko: "전화·현장" };
+
+/** Who sold a stay or a line. A channel that the owner has not renamed has a Korean name too. */
+export function sellerName({ channelCode, channelName }, language) {
+  if (!channelName) return DIRECT[language];
+  const entry = catalogueEntry(channelCode);
+  const isTranslated = language === "ko" && channelName === entry?.name;
+  return (isTranslated && entry.nameKo) || channelName;
+}

@@ -1,23 +1,18 @@
-import { memo } from "react";
-import Svg, { Path } from "react-native-svg";
-import styles from "../styles/Icon.styles";
-import PATHS from "../styles/icons.json";
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { View } from "react-native";
 import { colors } from "../styles/theme";
 
-/** `name` is one of Material Design Icons. After naming a new one, run `npm run icons`. */
-function Icon({ name, size = 20, color = colors.muted, style }) {
-  if (name && !PATHS[name]) throw new Error(`The app has no icon "${name}"`);
+/** `name` is one of Material Community Icons, written whole so that the desktop's build finds it. */
+export default function Icon({ name, size = 20, color = colors.muted, style }) {
+  // The box holds its place while the icon font loads.
   return (
-    <Svg
-      aria-hidden
-      width={size}
-      height={size}
-      viewBox="0 0 24 24"
-      style={[styles.icon, style]}
-    >
-      <Path d={PATHS[name]} fill={color} />
-    </Svg>
+    <View aria-hidden style={[{ width: size, height: size }, style]}>
+      <MaterialCommunityIcons
+        name={name}
+        size={size}
+        color={color}
+        style={{ lineHeight: size }}
+      />
+    </View>
   );
 }
-
-export default memo(Icon);

@@ -3,8 +3,10 @@ import { randomUUID } from "node:crypto";
 import fs from "node:fs";
 import { withWrites } from "../../src/lib/offline/overlay.js";
 import { createWriteQueue } from "../../src/lib/offline/writeQueue.js";
-import { writeRequest } from "../../src/lib/offline/writeRequest.js";
-import { openWriteStore } from "../../src/lib/offline/writeStore.js";
+import {
+  openWriteStore,
+  writeRequest,
+} from "../../src/lib/offline/writeStore.js";
 
 export const LATER = { sendNow: false };
 export const NOW = { sendNow: true };

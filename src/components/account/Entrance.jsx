@@ -10,7 +10,18 @@ import Button from "../Button";
 import Card from "../Card";
 import FormScroll from "../FormScroll";
 import Text from "../Text";
-import Logo from "./Logo";
+import Svg, { Path } from "react-native-svg";
+import { LOGO } from "../../styles/logo";
+
+function Logo({ size }) {
+  return (
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
+      {LOGO.map((shape) => (
+        <Path key={shape.d} {...shape} />
+      ))}
+    </Svg>
+  );
+}
 
 /** The frame of the screens that come before the desk. */
 export default function Entrance({ title, intro, children }) {

@@ -16,16 +16,41 @@ import ChangedElsewhere from "./ChangedElsewhere";
 import DoubtNotes from "./DoubtNotes";
 import FormNotes from "./FormNotes";
 import MovesNote from "./MovesNote";
-import OfferWarnings from "./OfferWarnings";
 import PaymentFields from "./PaymentFields";
 import RoomChoices from "./RoomChoices";
-import SoldOverNote from "./SoldOverNote";
 import SourceFields from "./SourceFields";
 import StayDates from "./StayDates";
 import UnitChoice from "./UnitChoice";
 import UnitCount from "./UnitCount";
+import { channelLabel } from "../../lib/desk/doubtWords";
+import Banner from "../Banner";
 
 const GUESTS = { stepper: { min: 0, max: LIMITS.guests }, placeholder: "?" };
+
+function OfferWarnings({ warnings, words }) {
+  const texts = warnings.map(({ code, ...facts }) =>
+    words.t(`desk.warning.${code}`, {
+      replace: { ...facts, channel: channelLabel(facts, words) },
+    }),
+  );
+  return [...new Set(texts)].map((text) => (
+    <Banner key={text} tone="warning" message={text} />
+  ));
+}
+
+/** The channel has sold the nights already, so nights that are taken only warn. */
+function SoldOverNote({ offer: { fullOn, doubtOn }, words }) {
+  const { t, format } = words;
+  if (!fullOn && !doubtOn) return null;
+  const about = `desk.form.soldOver.${fullOn ? "full" : "doubt"}`;
+  return (
+    <Banner
+      tone="warning"
+      title={t(`${about}.title`, { date: format.day(fullOn || doubtOn) })}
+      message={t(`${about}.message`)}
+    />
+  );
+}
 
 export default function StayForm(props) {
   const words = useWords();

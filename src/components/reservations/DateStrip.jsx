@@ -1,27 +1,60 @@
-import { clamp, range } from "es-toolkit";
-import { memo, useLayoutEffect, useMemo, useRef, useState } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
-import { addDays, nightsBetween } from "../../../rules/dates.js";
+import { View } from "react-native";
+import { CalendarProvider, WeekCalendar } from "react-native-calendars";
+import {
+  addDays,
+  earlierOf,
+  laterOf,
+  nightsBetween,
+  weekdayOf,
+} from "../../../rules/dates.js";
 import { arrivalsByDay } from "../../lib/desk/stayFilter";
+import { onStripSwipe } from "../../lib/desk/stripSwipe";
 import { useKnownStays } from "../../lib/desk/useStays";
 import { useFormat } from "../../lib/format";
 import { useIsPainted } from "../../lib/layout";
 import { useToday } from "../../lib/today";
-import styles from "../../styles/reservations/DateStrip.styles";
+import styles, { weekTheme } from "../../styles/reservations/DateStrip.styles";
+import { DAY_HEIGHT } from "../../styles/reservations/StripDay.styles";
 import { space } from "../../styles/theme";
 import IconButton from "../IconButton";
 import StripDay from "./StripDay";
 
 const REACH_DAYS = 30;
 
-// Weeks are counted from today, so that the coming Saturday is always in view.
-const FIRST_WEEK = Math.floor(-REACH_DAYS / 7);
-const LAST_WEEK = Math.floor(REACH_DAYS / 7);
-const WEEKS = range(FIRST_WEEK, LAST_WEEK + 1);
-
+// Weeks start on today's weekday, so that the coming Saturday is always in view.
 const weekOf = (date, today) =>
-  clamp(Math.floor(nightsBetween(today, date) / 7), FIRST_WEEK, LAST_WEEK);
+  addDays(today, Math.floor(nightsBetween(today, date) / 7) * 7);
+
+// The calendar passes its days nothing but a date.
+const StripContext = createContext(null);
+
+function CalendarDay({ date: { dateString: date } }) {
+  const { today, first, last, week, picked, arrivals, ...shared } =
+    use(StripContext);
+  const offset = nightsBetween(week, date);
+  return (
+    <StripDay
+      {...shared}
+      date={date}
+      arrivals={arrivals.get(date) ?? 0}
+      isToday={date === today}
+      isPicked={date === picked}
+      startsWeek={offset % 7 === 0}
+      isAside={offset < 0 || offset >= 7}
+      disabled={date < first || date > last}
+    />
+  );
+}
 
 /** Today and 30 days either way, a week at a time. `onPick` gets a date, or nothing for all coming. */
 function DateStrip({ picked, onPick }) {
@@ -29,96 +62,88 @@ function DateStrip({ picked, onPick }) {
   const format = useFormat();
   const today = useToday();
   const known = useKnownStays();
-  const arrivals = useMemo(() => arrivalsByDay(known), [known]);
+  // The calendar takes as long to start as all the rows, so they go first.
+  const isPainted = useIsPainted();
   const [width, setWidth] = useState(0);
+  const [turnedTo, setTurnedTo] = useState(picked);
 
-  const pickedWeek = picked ? weekOf(picked, today) : 0;
-  const [week, setWeek] = useState(pickedWeek);
+  const first = addDays(today, -REACH_DAYS);
+  const last = addDays(today, REACH_DAYS);
+  const shownDay = earlierOf(last, laterOf(first, turnedTo ?? today));
+  const week = weekOf(shownDay, today);
+  const arrivals = useMemo(() => arrivalsByDay(known), [known]);
+
   // With the day's filter cleared, the strip returns to today.
   const [wasPicked, setWasPicked] = useState(picked);
   if (picked !== wasPicked) {
     setWasPicked(picked);
-    setWeek(pickedWeek);
+    setTurnedTo(picked);
   }
 
-  const scroller = useRef(null);
-  const swipedTo = useRef(null);
-  const scrollToWeek = () =>
-    scroller.current?.scrollTo({
-      x: (week - FIRST_WEEK) * width,
-      animated: false,
-    });
-  useLayoutEffect(() => {
-    // A swipe finds its own way to the week's edge.
-    const { current } = swipedTo;
-    if (current?.week !== week || current.width !== width) scrollToWeek();
-    if (width === 0) swipedTo.current = null;
-  });
-  function followSwipe({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    // The strip is being hidden or resized.
-    if (Math.abs(layoutMeasurement.width - width) > 1) return;
-    const inView = FIRST_WEEK + Math.round(contentOffset.x / width);
-    swipedTo.current = { week: clamp(inView, FIRST_WEEK, LAST_WEEK), width };
-    setWeek(swipedTo.current.week);
-  }
+  const weeks = useRef(null);
+  useEffect(
+    () =>
+      onStripSwipe(weeks.current, (date) => {
+        if (weekOf(date, today) !== week) setTurnedTo(date);
+      }),
+    [week, today],
+  );
 
-  const weeksAround = useIsPainted() ? 1 : 0;
-  const daysOf = (each) =>
-    range(each * 7, each * 7 + 7).map((offset) => {
-      const date = addDays(today, offset);
-      return (
-        <StripDay
-          key={date}
-          {...{ date, t, format, onPick }}
-          arrivals={arrivals.get(date) ?? 0}
-          isToday={offset === 0}
-          isPicked={date === picked}
-          startsWeek={offset % 7 === 0}
-          isAside={each !== week}
-          disabled={Math.abs(offset) > REACH_DAYS}
-        />
-      );
-    });
+  const days = {
+    today,
+    first,
+    last,
+    week,
+    picked,
+    arrivals,
+    onPick,
+    t,
+    format,
+  };
 
   const arrow = (icon, label, step, edge) => (
     <IconButton
       icon={icon}
       label={label}
-      disabled={week === edge}
+      disabled={week === weekOf(edge, today)}
       hitSlop={space.sm}
       style={styles.arrow}
-      onPress={() => setWeek(week + step)}
+      onPress={() => setTurnedTo(addDays(shownDay, step))}
     />
   );
 
   return (
     <View style={styles.strip}>
-      {arrow("chevron-left", t("desk.strip.left"), -1, FIRST_WEEK)}
+      {arrow("chevron-left", t("desk.strip.left"), -7, first)}
       <View
+        ref={weeks}
         style={styles.weeks}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        onLayout={({ nativeEvent }) =>
+          setWidth(Math.floor(nativeEvent.layout.width))
+        }
       >
-        {width > 0 && (
-          <ScrollView
-            ref={scroller}
-            horizontal
-            pagingEnabled
-            showsHorizontalScrollIndicator={false}
-            keyboardShouldPersistTaps="handled"
-            scrollEventThrottle={32}
-            onScroll={followSwipe}
-            // A phone cannot scroll until it has measured the weeks.
-            onContentSizeChange={scrollToWeek}
-          >
-            {WEEKS.map((each) => (
-              <View key={each} style={[styles.week, { width }]}>
-                {Math.abs(each - week) <= weeksAround && daysOf(each)}
-              </View>
-            ))}
-          </ScrollView>
+        {isPainted && width > 0 && (
+          <StripContext value={days}>
+            {/* The calendar reads its width and first day only once. */}
+            <CalendarProvider
+              key={`${width} ${today}`}
+              date={shownDay}
+              onDateChanged={setTurnedTo}
+            >
+              <WeekCalendar
+                hideDayNames
+                firstDay={weekdayOf(today)}
+                allowShadow={false}
+                calendarWidth={width}
+                calendarHeight={DAY_HEIGHT}
+                dayComponent={CalendarDay}
+                theme={weekTheme}
+              />
+            </CalendarProvider>
+          </StripContext>
         )}
       </View>
-      {arrow("chevron-right", t("desk.strip.right"), 1, LAST_WEEK)}
+      {arrow("chevron-right", t("desk.strip.right"), 7, last)}
     </View>
   );
 }

@@ -10,8 +10,7 @@ import { getSession } from "../session";
 import { boundedCacheText } from "./boundedCache";
 import { keepRecord, SNAPSHOT_KEY } from "./snapshotCache";
 import { createWriteQueue } from "./writeQueue";
-import { writeRequest } from "./writeRequest";
-import { openWriteStore } from "./writeStore";
+import { openWriteStore, writeRequest } from "./writeStore";
 
 // Raise this when a cached reply changes shape; the old cache is then dropped.
 const CACHE_FORMAT = "1";

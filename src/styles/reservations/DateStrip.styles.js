@@ -1,6 +1,12 @@
 import { StyleSheet } from "react-native";
-import { TOUCH } from "../theme";
+import { colors, TOUCH } from "../theme";
 import { DAY_HEIGHT } from "./StripDay.styles";
+
+export const weekTheme = {
+  calendarBackground: colors.page,
+  // The library's week has margins that leave no room for 44 px days on a phone.
+  stylesheet: { expandable: { main: { week: { flexDirection: "row" } } } },
+};
 
 export default StyleSheet.create({
   strip: { flexDirection: "row", alignItems: "center" },
@@ -13,5 +19,4 @@ export default StyleSheet.create({
     height: DAY_HEIGHT,
     overflow: "hidden",
   },
-  week: { flexDirection: "row", justifyContent: "space-around" },
 });

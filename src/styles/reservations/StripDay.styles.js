@@ -5,7 +5,7 @@ export const DAY_HEIGHT = 46;
 
 export default StyleSheet.create({
   day: {
-    flex: 1,
+    width: "100%",
     maxWidth: 72,
     height: DAY_HEIGHT,
     alignItems: "center",
