@@ -7,7 +7,7 @@ import GestureRoot from "./src/components/GestureRoot";
 import Icon from "./src/components/Icon";
 import { restoreServer } from "./src/lib/device/server";
 import { restoreLanguage } from "./src/lib/i18n";
-import { restoreSession } from "./src/lib/session";
+import { restoreSession } from "./src/lib/account/session";
 import Root from "./src/navigation/Root";
 import styles from "./src/styles/App.styles";
 import { paperTheme } from "./src/styles/theme";

@@ -1,5 +1,5 @@
 import { issueSetupToken } from "../server/accounts/signUp.js";
-import { clientOf, PASSWORD } from "../test/support/desk.js";
+import { clientOf, PASSWORD } from "../standIns/desk.js";
 import { button, field, heading, sendCredentials } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 

@@ -1,6 +1,6 @@
 import { addDays, todayIn } from "../rules/dates.js";
 import { startMailRelay } from "../test/support/mailRelay.js";
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import { day, nights, openDetail } from "./deskSteps.js";
 import { button, heading } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";

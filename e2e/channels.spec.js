@@ -1,5 +1,5 @@
 import { startDovecot, WITHOUT_DOVECOT } from "../test/support/dovecot.js";
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import { day, openDetail, rowOf, rows, shown } from "./deskSteps.js";
 import { button, field } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";

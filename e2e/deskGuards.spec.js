@@ -1,4 +1,4 @@
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import { day, dialog, fillBooking, rowOf, shown } from "./deskSteps.js";
 import { button } from "./support/find.js";
 import { expect, test } from "./support/test.js";

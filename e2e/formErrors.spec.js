@@ -1,4 +1,4 @@
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import { day, dialog, goOffline, shown } from "./deskSteps.js";
 import { expectInView, pickDates, roomOption, save } from "./formSteps.js";
 import { button, field, radio } from "./support/find.js";

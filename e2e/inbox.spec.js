@@ -1,4 +1,4 @@
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import { day, rowOf, shown } from "./deskSteps.js";
 import { button, field } from "./support/find.js";
 import { expect, test } from "./support/test.js";

@@ -1,4 +1,4 @@
-import { startStandInChannel } from "../test/support/standInChannel.js";
+import { startStandInChannel } from "../standIns/standInChannel.js";
 import {
   agreeTo,
   day,

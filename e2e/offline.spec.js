@@ -1,6 +1,6 @@
 import { LIMITS } from "../rules/limits.js";
 import { CACHE_BYTES } from "../src/lib/offline/boundedCache.js";
-import { PASSWORD } from "../test/support/desk.js";
+import { PASSWORD } from "../standIns/desk.js";
 import {
   agreeTo,
   day,

@@ -1,4 +1,4 @@
-import { clientOf } from "../test/support/desk.js";
+import { clientOf } from "../standIns/desk.js";
 import { startMailRelay } from "../test/support/mailRelay.js";
 import { button, field, heading } from "./support/find.js";
 import { expect, test } from "./support/test.js";

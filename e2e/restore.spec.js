@@ -1,6 +1,6 @@
 import { mock } from "node:test";
-import { openChannelDesk } from "../test/support/channelDesk.js";
-import { clientOf, PASSWORD } from "../test/support/desk.js";
+import { openChannelDesk } from "../standIns/channelDesk.js";
+import { clientOf, PASSWORD } from "../standIns/desk.js";
 import { backUpDesk, restoreDesk } from "../test/support/restoring.js";
 import { expect, openAs, test } from "./support/test.js";
 

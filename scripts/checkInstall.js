@@ -5,9 +5,9 @@ import { execFileSync } from "node:child_process";
 import fs from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
-import { addOwner } from "../test/support/desk.js";
+import { addOwner } from "../standIns/desk.js";
 import { setupTokenOf } from "../test/support/installation.js";
-import { withScope } from "../test/support/scope.js";
+import { withScope } from "../standIns/scope.js";
 import {
   startServerProcess,
   temporaryFolder,

@@ -1,6 +1,6 @@
 // A lived-in guesthouse to look around in. It listens on loopback only, and nothing of it is kept.
-import { PASSWORD, startServer } from "../test/support/desk.js";
-import { withScope } from "../test/support/scope.js";
+import { PASSWORD, startServer } from "../standIns/desk.js";
+import { withScope } from "../standIns/scope.js";
 import { buildDemoProperty } from "./demo/property.js";
 
 const HOST = "127.0.0.1";

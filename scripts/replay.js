@@ -1,7 +1,7 @@
 // npm run replay -- FILE...   The file format is in docs/sync-rules.md.
 import fs from "node:fs";
 import path from "node:path";
-import { withScope } from "../test/support/scope.js";
+import { withScope } from "../standIns/scope.js";
 import { FAULTS } from "./replay/faults.js";
 import { replayHistory } from "./replay/history.js";
 

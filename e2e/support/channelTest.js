@@ -1,7 +1,7 @@
-// Adds `desk`: a property with stand-in channels (test/support/channelDesk.js), served to the browser.
+// Adds `desk`: a property with stand-in channels (standIns/channelDesk.js), served to the browser.
 import { mock } from "node:test";
 import { HOUR_MS } from "../../rules/dates.js";
-import { openChannelDesk } from "../../test/support/channelDesk.js";
+import { openChannelDesk } from "../../standIns/channelDesk.js";
 import { test as base, openAs } from "./test.js";
 
 export const test = base.extend({

@@ -1,4 +1,4 @@
-import { PASSWORD } from "../../test/support/desk.js";
+import { PASSWORD } from "../../standIns/desk.js";
 
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });

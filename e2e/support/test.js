@@ -1,6 +1,6 @@
 // Each test gets the real server on loopback, with a database of its own.
 import { test as base, expect } from "@playwright/test";
-import { addOwner, startServer } from "../../test/support/desk.js";
+import { addOwner, startServer } from "../../standIns/desk.js";
 
 export { expect };
 

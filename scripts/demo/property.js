@@ -1,8 +1,8 @@
 // Plays a guesthouse's last year through the real API, with the clock set back.
 import { addDays, HOUR_MS, todayIn } from "../../rules/dates.js";
 import { issueSetupToken } from "../../server/accounts/signUp.js";
-import { addOwner, freezeClock } from "../../test/support/desk.js";
-import { startStandInChannel } from "../../test/support/standInChannel.js";
+import { addOwner, freezeClock } from "../../standIns/desk.js";
+import { startStandInChannel } from "../../standIns/standInChannel.js";
 import { bookingMessage, connectSellers } from "./sellers.js";
 import { CLEAR_UNTIL, DIRECT, planStays, ROOMS, withSummers } from "./stays.js";
 

@@ -1,7 +1,7 @@
 import { dateIn, DAY_MS } from "../../rules/dates.js";
 import { catalogueEntry } from "../../server/channels/catalogue/index.js";
 import { DIALECTS } from "../../server/channels/readers/calendar/dialects.js";
-import { openChannelDesk } from "../../test/support/channelDesk.js";
+import { openChannelDesk } from "../../standIns/channelDesk.js";
 import { bookingsJudge, FAULTS, nightsJudge, remadeJudge } from "./faults.js";
 
 const MONTH_MS = 30.44 * DAY_MS;

@@ -1,5 +1,5 @@
 import { Button as PaperButton } from "react-native-paper";
-import { useOnline } from "../lib/online";
+import { useOnline } from "../lib/offline/online";
 import styles from "../styles/Button.styles";
 import { colors, tones } from "../styles/theme";
 

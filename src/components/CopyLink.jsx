@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { copyText } from "../lib/clipboard";
+import { copyText } from "../lib/device/clipboard";
 import styles from "../styles/CopyLink.styles";
 import Button from "./Button";
 import Text from "./Text";

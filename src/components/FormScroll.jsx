@@ -1,6 +1,6 @@
 import { useMemo, useRef } from "react";
 import { ScrollView } from "react-native";
-import { ScrollContext } from "../lib/shownErrors";
+import { ScrollContext } from "../lib/fields/shownErrors";
 
 // Room for a label above the error, and for the edge of its card.
 const MARGIN = 48;

@@ -1,4 +1,4 @@
-import { useOnline } from "../lib/online";
+import { useOnline } from "../lib/offline/online";
 import styles from "../styles/IconButton.styles";
 import { colors } from "../styles/theme";
 import Icon from "./Icon";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { RefreshControl, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useListStyle } from "../lib/layout";
-import { useOnline } from "../lib/online";
+import { useOnline } from "../lib/offline/online";
 import styles from "../styles/Page.styles";
 import { PAGE_WIDTH } from "../styles/theme";
 import FormScroll from "./FormScroll";

@@ -11,7 +11,7 @@ import { check } from "../../rules/problems.js";
 import { dismissToast } from "./feedback";
 import { errorText, problemWords } from "./i18n";
 import { confirmDiscard, useLeaveGuard } from "./leaveGuard";
-import { showFirstError } from "./shownErrors";
+import { showFirstError } from "./fields/shownErrors";
 
 /** For `onSubmit` to throw when the user went back from a question: nothing failed, and nothing was saved. */
 export const CALLED_OFF = new Error("Called off");

@@ -11,7 +11,7 @@ import {
 import { toMajorUnits } from "../../rules/money.js";
 import { formatDate, formatInstant } from "./dateText";
 import { i18n } from "./i18n";
-import { useProperty, useToday } from "./today";
+import { useProperty, useToday } from "./propertyTime";
 
 const A_SUNDAY = "2023-01-01";
 

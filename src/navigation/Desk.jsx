@@ -1,7 +1,7 @@
 import { createDrawerNavigator } from "@react-navigation/drawer";
 import { useAlerts } from "../lib/alerts/useAlerts";
 import { useSessionRefresh } from "../lib/api/account";
-import { useConnectionWatch } from "../lib/connection";
+import { useConnectionWatch } from "../lib/offline/connection";
 import { useIsWide } from "../lib/layout";
 import { useLiveUpdates } from "../lib/live/liveUpdates";
 import styles from "../styles/navigation/Menu.styles";

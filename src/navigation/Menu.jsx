@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Text from "../components/Text";
 import { useInboxCount } from "../lib/api/inboxCount";
 import { useIsPainted, useIsWide } from "../lib/layout";
-import { useSession } from "../lib/session";
+import { useSession } from "../lib/account/session";
 import styles from "../styles/navigation/Menu.styles";
 import MenuRow from "./MenuRow";
 import { HOME, navigator, openFromMenu } from "./navigator";

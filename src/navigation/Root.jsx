@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { setPageLanguage } from "../lib/device/page";
 import QueryProvider from "../lib/offline/QueryProvider";
-import { useSession } from "../lib/session";
+import { useSession } from "../lib/account/session";
 import Desk from "./Desk";
 import Stack from "./Stack";
 import Stage from "./Stage";

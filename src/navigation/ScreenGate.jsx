@@ -7,7 +7,7 @@ import Empty from "../components/Empty";
 import Loading from "../components/Loading";
 import Screen from "../components/Screen";
 import { reloadApp } from "../lib/device/page";
-import { useSession } from "../lib/session";
+import { useSession } from "../lib/account/session";
 import { HOME } from "./navigator";
 
 /** What stands in a screen's place while it loads, if it fails, or if it is not the user's. */

@@ -1,8 +1,8 @@
 import { findFocusedRoute, getStateFromPath } from "@react-navigation/native";
 import { toast } from "../lib/feedback";
 import { i18n } from "../lib/i18n";
-import { linkedServer } from "../lib/serverAddress";
-import { getSession } from "../lib/session";
+import { linkedServer } from "../lib/account/serverAddress";
+import { getSession } from "../lib/account/session";
 import { HOME, navigator } from "./navigator";
 import { PATHS } from "./paths";
 

@@ -9,12 +9,12 @@ import FreeRoomsPane from "../components/calendar/FreeRoomsPane";
 import GridView from "../components/calendar/GridView";
 import MonthView from "../components/calendar/MonthView";
 import QueryState from "../components/QueryState";
-import NoRooms from "../components/reservations/NoRooms";
+import NoRooms from "../components/rooms/NoRooms";
 import Screen from "../components/Screen";
 import { useRooms } from "../lib/api/rooms";
 import { useFormat } from "../lib/format";
-import { firstOfMonth } from "../lib/months";
-import { useToday } from "../lib/today";
+import { firstOfMonth } from "../lib/calendar/months";
+import { useToday } from "../lib/propertyTime";
 import styles from "../styles/Calendar.styles";
 
 const dateIn = (param) => dateField.safeParse(param).data;

@@ -11,7 +11,7 @@ import TextField from "../components/fields/TextField";
 import { askForPasswordLink } from "../lib/api/account";
 import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
 import { useForm } from "../lib/form";
-import { serverAddress } from "../lib/serverAddress";
+import { serverAddress } from "../lib/account/serverAddress";
 
 const schema = forgottenPasswordSchema.extend({ server: serverAddress });
 

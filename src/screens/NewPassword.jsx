@@ -9,7 +9,7 @@ import { resetPassword } from "../lib/api/account";
 import { suggestedServer } from "../lib/device/server";
 import { toast } from "../lib/feedback";
 import { useForm } from "../lib/form";
-import { serverAddress } from "../lib/serverAddress";
+import { serverAddress } from "../lib/account/serverAddress";
 
 const schema = passwordResetSchema.extend({ server: serverAddress });
 

@@ -8,7 +8,7 @@ import Card from "../components/Card";
 import ChannelChoice from "../components/channels/ChannelChoice";
 import FormError from "../components/fields/FormError";
 import TextField from "../components/fields/TextField";
-import PasteOutcome from "../components/inbox/PasteOutcome";
+import PasteOutcome from "../components/messages/PasteOutcome";
 import Page from "../components/Page";
 import Screen from "../components/Screen";
 import { pasteMessages } from "../lib/api/inbox";

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import StayDetail from "../components/reservations/StayDetail";
+import StayDetail from "../components/stay/StayDetail";
 import Screen from "../components/Screen";
 import { useSeenOnOpening } from "../lib/alerts/unseen";
 

@@ -3,15 +3,15 @@ import { useTranslation } from "react-i18next";
 import Empty from "../components/Empty";
 import QueryState from "../components/QueryState";
 import StayForm from "../components/reservationForm/StayForm";
-import NoRooms from "../components/reservations/NoRooms";
+import NoRooms from "../components/rooms/NoRooms";
 import Screen from "../components/Screen";
 import { useRooms } from "../lib/api/rooms";
-import { announceAlreadyListed } from "../lib/desk/alreadyListed";
-import { newStayOf } from "../lib/desk/stayForm";
-import { useStay } from "../lib/desk/useStays";
+import { announceAlreadyListed } from "../lib/offline/alreadyListed";
+import { newStayOf } from "../lib/reservationForm/stayForm";
+import { useStay } from "../lib/stay/useStays";
 import { toast } from "../lib/feedback";
 import { useNotSaved } from "../lib/offline/useWrites";
-import { useToday } from "../lib/today";
+import { useToday } from "../lib/propertyTime";
 
 /** Parameters: `id` to edit, `after` for more nights after a stay, `retry` for a "Not saved" entry. */
 export default function ReservationForm({ navigation, route }) {

@@ -5,14 +5,14 @@ import { Platform, useWindowDimensions, View } from "react-native";
 import Button from "../components/Button";
 import Fab from "../components/Fab";
 import IconButton from "../components/IconButton";
-import ListHead from "../components/reservations/ListHead";
-import StayDetail from "../components/reservations/StayDetail";
-import StayList from "../components/reservations/StayList";
+import ListHead from "../components/list/ListHead";
+import StayDetail from "../components/stay/StayDetail";
+import StayList from "../components/list/StayList";
 import Screen from "../components/Screen";
 import { useSeenOnOpening } from "../lib/alerts/unseen";
-import { filterFromParams, NO_FILTER, pickedDay } from "../lib/desk/stayFilter";
+import { filterFromParams, NO_FILTER, pickedDay } from "../lib/list/stayFilter";
 import { useFormat } from "../lib/format";
-import { useToday } from "../lib/today";
+import { useToday } from "../lib/propertyTime";
 import styles, {
   DETAIL_BESIDE_FROM,
   rowLayout,

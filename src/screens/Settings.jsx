@@ -15,7 +15,7 @@ import { signOut } from "../lib/api/account";
 import { toastError } from "../lib/feedback";
 import { chooseLanguage, LANGUAGES } from "../lib/i18n";
 import { beforeSignOut } from "../lib/offline/beforeSignOut";
-import { useSession } from "../lib/session";
+import { useSession } from "../lib/account/session";
 
 export default function Settings() {
   const { t, i18n } = useTranslation();

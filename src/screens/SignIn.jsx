@@ -11,7 +11,7 @@ import Row from "../components/Row";
 import { signIn } from "../lib/api/account";
 import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
 import { useForm } from "../lib/form";
-import { linkedServer, serverAddress } from "../lib/serverAddress";
+import { linkedServer, serverAddress } from "../lib/account/serverAddress";
 
 const schema = signInSchema.extend({ server: serverAddress });
 

@@ -8,7 +8,7 @@ import TextField from "../components/fields/TextField";
 import { signUp } from "../lib/api/account";
 import { CAN_CHOOSE_SERVER, suggestedServer } from "../lib/device/server";
 import { useForm } from "../lib/form";
-import { linkParameter, serverAddress } from "../lib/serverAddress";
+import { linkParameter, serverAddress } from "../lib/account/serverAddress";
 
 const schema = signUpSchema.extend({ server: serverAddress });
 

@@ -6,16 +6,16 @@ import Button from "../components/Button";
 import Chip from "../components/Chip";
 import Page from "../components/Page";
 import QueryState from "../components/QueryState";
-import NoRooms from "../components/reservations/NoRooms";
+import NoRooms from "../components/rooms/NoRooms";
 import Row from "../components/Row";
 import Screen from "../components/Screen";
 import Tile from "../components/Tile";
 import DayPart, { countOf } from "../components/today/DayPart";
-import { copyText } from "../lib/clipboard";
-import { cleanersText } from "../lib/desk/cleanersText";
-import { useDayPlan } from "../lib/desk/useDayPlan";
-import { useWords } from "../lib/desk/useWords";
-import { useProperty } from "../lib/today";
+import { copyText } from "../lib/device/clipboard";
+import { cleanersText } from "../lib/today/cleanersText";
+import { useDayPlan } from "../lib/today/useDayPlan";
+import { useWords } from "../lib/stay/useWords";
+import { useProperty } from "../lib/propertyTime";
 import styles from "../styles/today/Today.styles";
 
 // Side by side where there is room, else one below the other.

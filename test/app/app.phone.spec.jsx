@@ -15,8 +15,8 @@ import { addDays, todayIn } from "../../rules/dates.js";
 import { signIn } from "../../src/lib/api/account";
 import { api } from "../../src/lib/api/client";
 import { currentAccount } from "../../src/lib/offline/account";
-import { signInLink } from "../../src/lib/serverAddress";
-import { forgetSession, getSession } from "../../src/lib/session";
+import { signInLink } from "../../src/lib/account/serverAddress";
+import { forgetSession, getSession } from "../../src/lib/account/session";
 import { loadOwnerScreens } from "../../src/navigation/loadOwnerScreens";
 import { openPath } from "../../src/navigation/linking";
 

@@ -7,8 +7,8 @@ import {
 import { api } from "../../src/lib/api/client";
 import { readEvents } from "../../src/lib/live/eventStream";
 import { createRefetcher } from "../../src/lib/live/refetcher";
-import { isOnline, setOnline } from "../../src/lib/online";
-import { getSession, saveSession } from "../../src/lib/session";
+import { isOnline, setOnline } from "../../src/lib/offline/online";
+import { getSession, saveSession } from "../../src/lib/account/session";
 
 // What may stand between the app and its server.
 const ANSWERS = {

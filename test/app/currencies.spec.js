@@ -1,4 +1,7 @@
-import { currencyLabel, searchCurrencies } from "../../src/lib/currencies";
+import {
+  currencyLabel,
+  searchCurrencies,
+} from "../../src/lib/fields/currencies";
 
 test("currencies are listed and found without the parts of Intl that Hermes lacks", () => {
   const { DisplayNames, supportedValuesOf } = Intl;

@@ -11,8 +11,12 @@ import { readEvents } from "../../src/lib/live/eventStream";
 import { currentAccount } from "../../src/lib/offline/account";
 import QueryProvider from "../../src/lib/offline/QueryProvider";
 import { useWrites } from "../../src/lib/offline/useWrites";
-import { isOnline, setOnline } from "../../src/lib/online";
-import { getSession, restoreSession, saveSession } from "../../src/lib/session";
+import { isOnline, setOnline } from "../../src/lib/offline/online";
+import {
+  getSession,
+  restoreSession,
+  saveSession,
+} from "../../src/lib/account/session";
 
 const SERVER = "http://127.0.0.1";
 const LONGER_THAN_ANY_LIMIT_MS = 200_000;

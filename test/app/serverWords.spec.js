@@ -6,7 +6,7 @@ import { STATUSES } from "../../rules/status.js";
 import { describeNotice } from "../../src/lib/alerts/describe";
 import { channelNamer } from "../../src/lib/api/catalogue";
 import { syncProblemText } from "../../src/lib/channels/words";
-import { tellEvent } from "../../src/lib/desk/history";
+import { tellEvent } from "../../src/lib/stay/history";
 import { createFormat } from "../../src/lib/format";
 import { chooseLanguage, errorText, i18n } from "../../src/lib/i18n";
 import { foundIn, namesIn } from "./support/sources";

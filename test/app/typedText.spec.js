@@ -1,9 +1,12 @@
 import * as fc from "fast-check";
 import { contrast, inkOn } from "../../src/lib/contrast";
 import { createFormat } from "../../src/lib/format";
-import { moneyText, plainNumberText } from "../../src/lib/numberText";
-import { toProperty } from "../../src/lib/propertyInput";
-import { linkParameter, serverAddress } from "../../src/lib/serverAddress";
+import { moneyText, plainNumberText } from "../../src/lib/fields/numberText";
+import { toProperty } from "../../src/lib/account/propertyInput";
+import {
+  linkParameter,
+  serverAddress,
+} from "../../src/lib/account/serverAddress";
 import { colors, tones } from "../../src/styles/theme";
 
 test.each([

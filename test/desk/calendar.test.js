@@ -7,15 +7,15 @@ import {
   overbookedIds,
 } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
-import { dragOf, dropOn, movesFrom } from "../../src/lib/desk/dragMove.js";
-import { freeByDay } from "../../src/lib/desk/freeCounts.js";
-import { gridOf } from "../../src/lib/desk/grid.js";
-import { cellAt, movedCursor } from "../../src/lib/desk/gridCursor.js";
+import { dragOf, dropOn, movesFrom } from "../../src/lib/calendar/dragMove.js";
+import { freeByDay } from "../../src/lib/calendar/freeCounts.js";
+import { gridOf } from "../../src/lib/calendar/grid.js";
+import { cellAt, movedCursor } from "../../src/lib/calendar/gridCursor.js";
 import {
   legStaysOf,
   unitsLeft,
   withHolds,
-} from "../../src/lib/desk/roomNights.js";
+} from "../../src/lib/calendar/roomNights.js";
 import {
   createWrite,
   editWrite,

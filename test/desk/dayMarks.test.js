@@ -3,8 +3,8 @@ import { test } from "node:test";
 import { createInstance } from "i18next";
 import { nightsOf } from "../../rules/dates.js";
 import { holidayOn } from "../../rules/holidays.js";
-import { dayMarks, holidaysBetween } from "../../src/lib/dayMarks.js";
-import { weeksOf } from "../../src/lib/months.js";
+import { dayMarks, holidaysBetween } from "../../src/lib/calendar/dayMarks.js";
+import { weeksOf } from "../../src/lib/calendar/months.js";
 import en from "../../src/locales/en/grid.js";
 import ko from "../../src/locales/ko/grid.js";
 

@@ -1,10 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createInstance } from "i18next";
-import { tellEvent } from "../../src/lib/desk/history.js";
+import { tellEvent } from "../../src/lib/stay/history.js";
 import desk from "../../src/locales/en/desk.js";
 import shared from "../../src/locales/en/shared.js";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 
 async function wordsFor(rooms) {
   const t = await createInstance().init({

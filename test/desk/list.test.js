@@ -2,20 +2,20 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { addDays, HOUR_MS, timestamp } from "../../rules/dates.js";
-import { listRows } from "../../src/lib/desk/listRows.js";
-import { memoMatcher } from "../../src/lib/desk/memoMatch.js";
+import { listRows } from "../../src/lib/list/listRows.js";
+import { memoMatcher } from "../../src/lib/list/memoMatch.js";
 import {
   filterFromParams,
   filterStays,
   queryOf,
-} from "../../src/lib/desk/stayFilter.js";
-import { callLink } from "../../src/lib/desk/stayWords.js";
+} from "../../src/lib/list/stayFilter.js";
+import { callLink } from "../../src/lib/stay/stayWords.js";
 import {
   covers,
   fetchSnapshot,
   newestOf,
 } from "../../src/lib/offline/snapshot.js";
-import { openDesk } from "../support/desk.js";
+import { openDesk } from "../../standIns/desk.js";
 
 const TODAY = "2031-05-09";
 const day = (offset) => addDays(TODAY, offset);

@@ -6,8 +6,11 @@ import {
   editBetween,
   isUndecided,
   mergeEdit,
-} from "../../src/lib/desk/mergeEdit.js";
-import { editInputOf, formValuesOf } from "../../src/lib/desk/stayForm.js";
+} from "../../src/lib/clashes/mergeEdit.js";
+import {
+  editInputOf,
+  formValuesOf,
+} from "../../src/lib/reservationForm/stayForm.js";
 
 const STAY = {
   source: "phone",

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { mergeEdit } from "../../src/lib/desk/mergeEdit.js";
+import { mergeEdit } from "../../src/lib/clashes/mergeEdit.js";
 import { notSavedEntries } from "../../src/lib/offline/notSaved.js";
 import {
   editWrite,
@@ -12,7 +12,7 @@ import {
   planSteps,
   countedOnce,
 } from "../../src/lib/offline/redo.js";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 import { LATER, openApp } from "./queuedApp.js";
 
 const TODAY = "2031-07-03";

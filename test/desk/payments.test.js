@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { moneyUndone } from "../../src/lib/desk/payments.js";
+import { moneyUndone } from "../../src/lib/money/payments.js";
 import {
   editWrite,
   undoWrite,
   withWrites,
 } from "../../src/lib/offline/overlay.js";
-import { openDesk } from "../support/desk.js";
+import { openDesk } from "../../standIns/desk.js";
 
 const UNDO = null;
 const CHECK_IN = {

@@ -11,7 +11,7 @@ import {
   withWrites,
 } from "../../src/lib/offline/overlay.js";
 import { planSteps } from "../../src/lib/offline/redo.js";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 import { diskOf, IDLE, LATER, openApp } from "./queuedApp.js";
 
 async function setUp(t) {

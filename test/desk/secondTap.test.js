@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { createTapJudge } from "../../src/lib/desk/secondTap.js";
+import { createTapJudge } from "../../src/lib/stay/secondTap.js";
 
 function judged(movedAtY, taps) {
   const judge = createTapJudge();

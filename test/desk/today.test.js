@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { dayPlan } from "../../src/lib/desk/dayPlan.js";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { dayPlan } from "../../src/lib/today/dayPlan.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 
 const july = (day) => `2027-07-${String(day).padStart(2, "0")}`;
 

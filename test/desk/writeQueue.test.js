@@ -8,7 +8,7 @@ import {
   withWrites,
 } from "../../src/lib/offline/overlay.js";
 import { openWriteStore } from "../../src/lib/offline/writeStore.js";
-import { openDesk } from "../support/desk.js";
+import { openDesk } from "../../standIns/desk.js";
 import { diskOf, IDLE, LATER, NOW, openApp, storageOver } from "./queuedApp.js";
 
 async function setUp(t) {

@@ -7,7 +7,7 @@ import { IMPORT_LIMITS } from "../../rules/imports.js";
 import { allOrNothing } from "../../scripts/install/machine.js";
 import { writeSite } from "../../scripts/install/proxy.js";
 import { newCaddy, WITHOUT_CADDY } from "../support/caddy.js";
-import { clientOf, openDesk, PASSWORD } from "../support/desk.js";
+import { clientOf, openDesk, PASSWORD } from "../../standIns/desk.js";
 import { upload } from "../support/files.js";
 
 const DESK = "desk.localhost";

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { mergeRecord } from "../../src/lib/mergeRecord.js";
+import { mergeRecord } from "../../src/lib/clashes/mergeRecord.js";
 import { roomPartsOf } from "../../src/lib/rooms/roomParts.js";
 
 const season = (name, from, to, basePrice = 200000) => ({

@@ -3,8 +3,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { LIMITS } from "../../rules/limits.js";
-import { on, openChannelDesk } from "../support/channelDesk.js";
-import { addOwner, clientOf } from "../support/desk.js";
+import { on, openChannelDesk } from "../../standIns/channelDesk.js";
+import { addOwner, clientOf } from "../../standIns/desk.js";
 
 const OPEN = [
   "GET /health",

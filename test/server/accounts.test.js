@@ -10,7 +10,7 @@ import {
   openDesk,
   PASSWORD,
   startServer,
-} from "../support/desk.js";
+} from "../../standIns/desk.js";
 import { startMailRelay } from "../support/mailRelay.js";
 
 const signUp = (app, email, token) =>

@@ -7,7 +7,7 @@ import {
   catalogueEntry,
   OTHER,
 } from "../../server/channels/catalogue/index.js";
-import { openDesk } from "../support/desk.js";
+import { openDesk } from "../../standIns/desk.js";
 
 const rgbOf = (color) =>
   color.match(/\w\w/g).map((pair) => parseInt(pair, 16) / 255);

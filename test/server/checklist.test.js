@@ -7,7 +7,7 @@ import {
   freezeClock,
   openDesk,
   startServer,
-} from "../support/desk.js";
+} from "../../standIns/desk.js";
 import { temporaryFolder } from "../support/serverProcess.js";
 
 const statesOf = async (owner) =>

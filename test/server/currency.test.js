@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on, openChannelDesk } from "../support/channelDesk.js";
-import { clientOf, openDesk, PASSWORD } from "../support/desk.js";
+import { on, openChannelDesk } from "../../standIns/channelDesk.js";
+import { clientOf, openDesk, PASSWORD } from "../../standIns/desk.js";
 
 const PATH = "/properties/current";
 

@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { test } from "node:test";
-import { openChannelDesk } from "../support/channelDesk.js";
-import { addOwner, openDesk } from "../support/desk.js";
-import { startStandInChannel } from "../support/standInChannel.js";
+import { openChannelDesk } from "../../standIns/channelDesk.js";
+import { addOwner, openDesk } from "../../standIns/desk.js";
+import { startStandInChannel } from "../../standIns/standInChannel.js";
 
 const RECORDS = {
   "/rooms": { name: "Twin", basePrice: 100000 },

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { IMPORT_LIMITS } from "../../rules/imports.js";
-import { addOwner, freezeClock, openDesk } from "../support/desk.js";
+import { addOwner, freezeClock, openDesk } from "../../standIns/desk.js";
 import { csvOf, table, upload, workbookOf } from "../support/files.js";
 
 const HEADER = [

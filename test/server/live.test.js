@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addOwner, openDesk } from "../support/desk.js";
+import { addOwner, openDesk } from "../../standIns/desk.js";
 
 async function listen(origin, { token }) {
   const response = await fetch(`${origin}/events`, {

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { MINUTE_MS } from "../../rules/dates.js";
-import { on, openChannelDesk } from "../support/channelDesk.js";
-import { addOwner } from "../support/desk.js";
+import { on, openChannelDesk } from "../../standIns/channelDesk.js";
+import { addOwner } from "../../standIns/desk.js";
 import { startMailRelay } from "../support/mailRelay.js";
 
 const BOOKING = on("07-10/07-12", {

@@ -8,7 +8,7 @@ import {
   freezeClock,
   openDesk,
   PASSWORD,
-} from "../support/desk.js";
+} from "../../standIns/desk.js";
 import { startMailRelay } from "../support/mailRelay.js";
 
 const NEW_PASSWORD = "a brand new password";

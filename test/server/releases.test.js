@@ -7,15 +7,15 @@ import { HOUR_MS } from "../../rules/dates.js";
 import { restore } from "../../server/backups/restore.js";
 import { applyReports } from "../../server/channels/intake/index.js";
 import { readSettings } from "../../server/settings.js";
-import { on } from "../support/channelDesk.js";
+import { on } from "../../standIns/channelDesk.js";
 import {
   clientOf,
   freezeClock,
   PASSWORD,
   startServer,
-} from "../support/desk.js";
+} from "../../standIns/desk.js";
 import { temporaryFolder } from "../support/serverProcess.js";
-import { startStandInChannel } from "../support/standInChannel.js";
+import { startStandInChannel } from "../../standIns/standInChannel.js";
 
 const RELEASES = path.join(import.meta.dirname, "../fixtures/releases");
 

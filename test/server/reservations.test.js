@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pick } from "es-toolkit";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 
 async function deskWithRoom(t, room) {
   const clock = freezeClock(t, "2027-07-01T03:00:00Z");

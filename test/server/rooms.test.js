@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { freezeClock, openDesk } from "../support/desk.js";
+import { freezeClock, openDesk } from "../../standIns/desk.js";
 
 test("units cannot go below what is sold, and the refusal names the night", async (t) => {
   freezeClock(t, "2027-07-01T03:00:00Z");

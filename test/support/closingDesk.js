@@ -1,6 +1,6 @@
 // A channel desk with shortcuts for what is to be closed elsewhere.
 import { pushesInHand } from "../../server/channels/outbound/push.js";
-import { on, openChannelDesk } from "./channelDesk.js";
+import { on, openChannelDesk } from "../../standIns/channelDesk.js";
 
 const short = (from, to) => `${from.slice(5)}/${to.slice(5)}`;
 

@@ -1,6 +1,6 @@
 // A channel desk with shortcuts for whole houses, named units, moves and undoing.
 import { legsOf } from "../../rules/availability.js";
-import { on, openChannelDesk } from "./channelDesk.js";
+import { on, openChannelDesk } from "../../standIns/channelDesk.js";
 import { csvOf, upload } from "./files.js";
 
 export async function openHouse(t, options) {

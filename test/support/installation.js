@@ -1,7 +1,7 @@
 // A server process on its own data folder, with an owner, a room and an open booking feed.
-import { addOwner, clientOf } from "./desk.js";
+import { addOwner, clientOf } from "../../standIns/desk.js";
 import { startServerProcess, temporaryFolder } from "./serverProcess.js";
-import { startStandInChannel } from "./standInChannel.js";
+import { startStandInChannel } from "../../standIns/standInChannel.js";
 
 export const setupTokenOf = (server) => /token=(\S+)/.exec(server.output())[1];
 

@@ -1,7 +1,7 @@
 // A desk with Naver connected and a real IMAP server beside it. A booking is known by its number's last digit.
 import { test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
-import { openChannelDesk } from "./channelDesk.js";
+import { openChannelDesk } from "../../standIns/channelDesk.js";
 import { FORMS, messageMail } from "./channelMessages.js";
 import { startDovecot, WITHOUT_DOVECOT } from "./dovecot.js";
 

@@ -7,7 +7,11 @@ import {
   runsOf,
   timestamp,
 } from "../../rules/dates.js";
-import { NOT_YET_ON_SALE, on, openChannelDesk } from "./channelDesk.js";
+import {
+  NOT_YET_ON_SALE,
+  on,
+  openChannelDesk,
+} from "../../standIns/channelDesk.js";
 
 export const CODES = ["airbnb", "booking", "ddnayo", "naver"];
 const FIRST_DAY = "2027-08-10";

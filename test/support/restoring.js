@@ -1,6 +1,6 @@
 import { backUp } from "../../server/backups/backups.js";
 import { restore } from "../../server/backups/restore.js";
-import { clientOf, PASSWORD, startServer } from "./desk.js";
+import { clientOf, PASSWORD, startServer } from "../../standIns/desk.js";
 
 export const backUpDesk = ({ app }) =>
   backUp(app.sqlite, app.settings, "manual");

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { describeNotice } from "../../lib/alerts/describe";
 import { useChannelName } from "../../lib/api/catalogue";
 import { useFormat } from "../../lib/format";
-import { useSession } from "../../lib/session";
+import { useSession } from "../../lib/account/session";
 import styles from "../../styles/alerts/NoticeCard.styles";
 import { tones } from "../../styles/theme";
 import Card from "../Card";

@@ -5,7 +5,7 @@ import { describeNotice } from "../../lib/alerts/describe";
 import { useMarkSeen, useUnseen } from "../../lib/alerts/unseen";
 import { useChannelName } from "../../lib/api/catalogue";
 import { useFormat } from "../../lib/format";
-import { useSession } from "../../lib/session";
+import { useSession } from "../../lib/account/session";
 import { openPath } from "../../navigation/linking";
 import styles from "../../styles/alerts/OverbookedBar.styles";
 import { colors } from "../../styles/theme";

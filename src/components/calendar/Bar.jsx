@@ -1,8 +1,8 @@
 import { View } from "react-native";
-import { takerLabel } from "../../lib/desk/cellWords";
-import { channelLabel } from "../../lib/desk/doubtWords";
-import { movesFrom } from "../../lib/desk/dragMove";
-import { flagsOf, sourceLabel } from "../../lib/desk/stayWords";
+import { takerLabel } from "../../lib/calendar/cellWords";
+import { channelLabel } from "../../lib/stay/doubtWords";
+import { movesFrom } from "../../lib/calendar/dragMove";
+import { flagsOf, sourceLabel } from "../../lib/stay/stayWords";
 import styles from "../../styles/calendar/Bar.styles";
 import { colors, tones } from "../../styles/theme";
 import { BLOCK_ICON, DOUBT_ICON } from "../../styles/toneIcons";
@@ -56,7 +56,7 @@ function lookOf(bar, entry, words) {
   };
 }
 
-/** A bar of lib/desk/bars.js. `entry` is the catalogue's for its channel. */
+/** A bar of lib/calendar/bars.js. `entry` is the catalogue's for its channel. */
 export default function Bar({ bar, entry, words }) {
   const { text, shortText, mark, icon, fill, outline, ink } = lookOf(
     bar,

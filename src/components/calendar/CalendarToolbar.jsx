@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { addDays } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import { useIsWide } from "../../lib/layout";
-import { firstOfMonth } from "../../lib/months";
+import { firstOfMonth } from "../../lib/calendar/months";
 import styles from "../../styles/calendar/CalendarToolbar.styles";
 import Chip from "../Chip";
 import Dialog from "../Dialog";

@@ -2,7 +2,7 @@ import { memo, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Animated, View } from "react-native";
 import { calendarDay } from "../../../rules/dates.js";
-import { freeWords } from "../../lib/desk/freeCounts";
+import { freeWords } from "../../lib/calendar/freeCounts";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/calendar/DateHeader.styles";
 import { NIGHT_WIDTH } from "../../styles/calendar/NightGrid.styles";

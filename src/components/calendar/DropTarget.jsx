@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { placeOfRow } from "../../lib/desk/cellWords";
+import { placeOfRow } from "../../lib/calendar/cellWords";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/calendar/DropTarget.styles";
 import {

@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { useStay } from "../../lib/desk/useStays";
+import { useStay } from "../../lib/stay/useStays";
 import Button from "../Button";
 import Dialog from "../Dialog";
 import QueryState from "../QueryState";
-import MoveDialog from "../reservations/MoveDialog";
+import MoveDialog from "../moves/MoveDialog";
 
 /** Asks to confirm a drop. A bar is only a leg, and the whole record may have to be fetched first. */
 export default function DroppedMove({ id, initial, onClose }) {

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { useQuote } from "../../lib/api/reservations";
-import { useOnline } from "../../lib/online";
+import { useOnline } from "../../lib/offline/online";
 import { unitKind } from "../../lib/rooms/words";
-import { useSession } from "../../lib/session";
+import { useSession } from "../../lib/account/session";
 import styles from "../../styles/calendar/FreeRoomRow.styles";
 import Row from "../Row";
 import Text from "../Text";

@@ -3,11 +3,15 @@ import { View } from "react-native";
 import { addDays } from "../../../rules/dates.js";
 import { LIMITS } from "../../../rules/limits.js";
 import { useRooms } from "../../lib/api/rooms";
-import { dayMarks } from "../../lib/dayMarks";
-import { countFree, freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
-import { useFreeRooms } from "../../lib/desk/useFreeRooms";
-import { useWords } from "../../lib/desk/useWords";
-import { useOnline } from "../../lib/online";
+import { dayMarks } from "../../lib/calendar/dayMarks";
+import {
+  countFree,
+  freeKindsIn,
+  freeWords,
+} from "../../lib/calendar/freeCounts";
+import { useFreeRooms } from "../../lib/calendar/useFreeRooms";
+import { useWords } from "../../lib/stay/useWords";
+import { useOnline } from "../../lib/offline/online";
 import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/calendar/FreeRooms.styles";
 import Banner from "../Banner";

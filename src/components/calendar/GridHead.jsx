@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { addDays } from "../../../rules/dates.js";
-import { countFree, freeByDay, kindsIn } from "../../lib/desk/freeCounts";
+import { countFree, freeByDay, kindsIn } from "../../lib/calendar/freeCounts";
 import styles from "../../styles/calendar/GridHead.styles";
 import Text from "../Text";
 import DateHeader from "./DateHeader";

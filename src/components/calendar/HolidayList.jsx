@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { addDays, calendarDay } from "../../../rules/dates.js";
-import { holidaysBetween } from "../../lib/dayMarks";
-import { firstOfMonth } from "../../lib/months";
+import { holidaysBetween } from "../../lib/calendar/dayMarks";
+import { firstOfMonth } from "../../lib/calendar/months";
 import Text from "../Text";
 
 const dayOf = (date) => calendarDay(date).date();

@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { Animated, View } from "react-native";
-import { useScrollAtEdge } from "../../lib/desk/gridScroll";
+import { useScrollAtEdge } from "../../lib/calendar/gridScroll";
 import styles from "../../styles/calendar/KeptInView.styles";
 import { NIGHT_WIDTH } from "../../styles/calendar/NightGrid.styles";
 

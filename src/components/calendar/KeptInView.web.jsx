@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { useScrollAtEdge } from "../../lib/desk/gridScroll";
+import { useScrollAtEdge } from "../../lib/calendar/gridScroll";
 import styles from "../../styles/calendar/KeptInView.styles";
 
 /** A browser keeps a bar's words in view by itself, where `Animated` would trail the scroll by a frame. */

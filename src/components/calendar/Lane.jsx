@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef } from "react";
 import { Pressable, View } from "react-native";
-import { cellLabel } from "../../lib/desk/cellWords";
-import { cellAt } from "../../lib/desk/gridCursor";
+import { cellLabel } from "../../lib/calendar/cellWords";
+import { cellAt } from "../../lib/calendar/gridCursor";
 import styles from "../../styles/calendar/Lane.styles";
 import {
   LANE_HEIGHT,

@@ -1,6 +1,6 @@
 import { memo } from "react";
 import { View } from "react-native";
-import { laneLabel } from "../../lib/desk/cellWords";
+import { laneLabel } from "../../lib/calendar/cellWords";
 import styles from "../../styles/calendar/Lane.styles";
 import { LANE_HEIGHT } from "../../styles/calendar/NightGrid.styles";
 import Text from "../Text";

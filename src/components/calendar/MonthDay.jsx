@@ -1,7 +1,7 @@
 import { View } from "react-native";
 import { calendarDay } from "../../../rules/dates.js";
-import { dayMarks } from "../../lib/dayMarks";
-import { freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
+import { dayMarks } from "../../lib/calendar/dayMarks";
+import { freeKindsIn, freeWords } from "../../lib/calendar/freeCounts";
 import styles from "../../styles/calendar/MonthDay.styles";
 import { tones } from "../../styles/theme";
 import { DOUBT_ICON, UNIT_ICONS } from "../../styles/toneIcons";

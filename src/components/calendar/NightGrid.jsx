@@ -15,12 +15,12 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { addDays, nightsOf } from "../../../rules/dates.js";
-import { dayMarks } from "../../lib/dayMarks";
-import { gridOf } from "../../lib/desk/grid";
-import { movedCursor } from "../../lib/desk/gridCursor";
-import { GridScroll } from "../../lib/desk/gridScroll";
-import { useBarDrag } from "../../lib/desk/useBarDrag";
-import { useWords } from "../../lib/desk/useWords";
+import { dayMarks } from "../../lib/calendar/dayMarks";
+import { gridOf } from "../../lib/calendar/grid";
+import { movedCursor } from "../../lib/calendar/gridCursor";
+import { GridScroll } from "../../lib/calendar/gridScroll";
+import { useBarDrag } from "../../lib/calendar/useBarDrag";
+import { useWords } from "../../lib/stay/useWords";
 import { useIsPainted, useIsWide } from "../../lib/layout";
 import styles, {
   LANE_HEIGHT,

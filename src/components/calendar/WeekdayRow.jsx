@@ -1,4 +1,4 @@
-import { weekdayTone } from "../../lib/dayMarks";
+import { weekdayTone } from "../../lib/calendar/dayMarks";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/calendar/WeekdayRow.styles";
 import { tonesOnDark } from "../../styles/theme";

@@ -9,7 +9,7 @@ import QueryState from "../QueryState";
 import Row from "../Row";
 import ChannelHealth from "./ChannelHealth";
 import ExportCard from "./ExportCard";
-import LayoutsCard from "./LayoutsCard";
+import LayoutsCard from "../messages/LayoutsCard";
 import MappingsCard from "./MappingsCard";
 import MessagesWay from "./MessagesWay";
 import RecentSyncs from "./RecentSyncs";

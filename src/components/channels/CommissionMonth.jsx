@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { FIRST_MONTH, withRate } from "../../../rules/commission.js";
-import { firstOfMonth } from "../../lib/months";
+import { firstOfMonth } from "../../lib/calendar/months";
 import { useFormat } from "../../lib/format";
 import Bullets from "../Bullets";
 import Field from "../fields/Field";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useChannelWrites } from "../../lib/api/channels";
 import { guideSteps } from "../../lib/channels/words";
 import { useFormat } from "../../lib/format";
-import { useMinute } from "../../lib/today";
+import { useMinute } from "../../lib/propertyTime";
 import styles from "../../styles/channels/Section.styles";
 import Banner from "../Banner";
 import Card from "../Card";

@@ -9,7 +9,7 @@ import { useForm } from "../../lib/form";
 import ChoiceField from "../fields/ChoiceField";
 import TextField from "../fields/TextField";
 import FormDialog from "../FormDialog";
-import ActionButton from "./ActionButton";
+import ActionButton from "../ActionButton";
 import LinkField from "./LinkField";
 import NoLinkNote from "./NoLinkNote";
 import Steps from "./Steps";

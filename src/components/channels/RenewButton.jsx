@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import ActionButton from "./ActionButton";
+import ActionButton from "../ActionButton";
 
 /** Replaces a secret address. `means` says what stops working. */
 export default function RenewButton({ name, means, onRenew }) {

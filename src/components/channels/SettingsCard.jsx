@@ -5,7 +5,7 @@ import { useChannelWrites } from "../../lib/api/channels";
 import Button from "../Button";
 import Card from "../Card";
 import Row from "../Row";
-import ActionButton from "./ActionButton";
+import ActionButton from "../ActionButton";
 import SettingsDialog from "./SettingsDialog";
 
 export default function SettingsCard({ channel, name }) {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { channelEditSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../../lib/api/channels";
 import { useForm } from "../../lib/form";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import SwitchField from "../fields/SwitchField";
 import TextField from "../fields/TextField";
 import CommissionMonth from "./CommissionMonth";

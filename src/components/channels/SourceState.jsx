@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { foundText, syncProblemText } from "../../lib/channels/words";
 import { useFormat } from "../../lib/format";
-import { useMinute } from "../../lib/today";
+import { useMinute } from "../../lib/propertyTime";
 import Fact from "./Fact";
 
 /** How the last read of one calendar link or feed went. */

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useChannelWrites } from "../../lib/api/channels";
 import { syncChangesText, syncProblemText } from "../../lib/channels/words";
 import { toast } from "../../lib/feedback";
-import ActionButton from "./ActionButton";
+import ActionButton from "../ActionButton";
 
 /** Sync now, or Resume for a paused channel. Nothing for one that has nothing to fetch. */
 export default function SyncButton({ channel, kind }) {

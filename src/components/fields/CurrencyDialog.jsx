@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { currencyLabel, searchCurrencies } from "../../lib/currencies";
+import { currencyLabel, searchCurrencies } from "../../lib/fields/currencies";
 import styles from "../../styles/fields/CurrencyDialog.styles";
 import Dialog from "../Dialog";
 import Icon from "../Icon";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { CURRENCIES } from "../../../rules/money.js";
-import { currencyLabel } from "../../lib/currencies";
+import { currencyLabel } from "../../lib/fields/currencies";
 import styles from "../../styles/fields/CurrencyField.styles";
 import Icon from "../Icon";
 import Text from "../Text";

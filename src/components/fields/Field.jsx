@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { Controller } from "react-hook-form";
-import { FieldContext } from "../../lib/shownErrors";
+import { FieldContext } from "../../lib/fields/shownErrors";
 
 /** Calls `children({ value, onChange, error, onBlur, ref })`, from `form` and `name` or from its own props. */
 export default function Field({

@@ -1,6 +1,6 @@
 import { useContext } from "react";
 import { View } from "react-native";
-import { FieldContext, useShownError } from "../../lib/shownErrors";
+import { FieldContext, useShownError } from "../../lib/fields/shownErrors";
 import styles from "../../styles/fields/FieldFrame.styles";
 import Text from "../Text";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { errorText } from "../../lib/i18n";
-import { useShownError } from "../../lib/shownErrors";
+import { useShownError } from "../../lib/fields/shownErrors";
 import Banner from "../Banner";
 
 /** A failure that belongs to no field. */

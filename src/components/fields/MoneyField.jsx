@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { currencyDigits } from "../../../rules/money.js";
-import { moneyText } from "../../lib/numberText";
-import { useProperty } from "../../lib/today";
+import { moneyText } from "../../lib/fields/numberText";
+import { useProperty } from "../../lib/propertyTime";
 import NumberField from "./NumberField";
 
 /** The value is in the currency's smallest unit. */

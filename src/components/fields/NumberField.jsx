@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { plainNumberText } from "../../lib/numberText";
+import { plainNumberText } from "../../lib/fields/numberText";
 import styles from "../../styles/fields/NumberField.styles";
 import IconButton from "../IconButton";
 import Row from "../Row";

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { dayMarks } from "../../lib/dayMarks";
+import { dayMarks } from "../../lib/calendar/dayMarks";
 import styles from "../../styles/fields/PickerDay.styles";
 import { tonesOnDark } from "../../styles/theme";
 import Text from "../Text";

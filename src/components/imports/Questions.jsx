@@ -6,7 +6,7 @@ import {
 } from "../../../rules/imports.js";
 import { useRooms } from "../../lib/api/rooms";
 import { useFormat } from "../../lib/format";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import Card from "../Card";
 import ChoiceField from "../fields/ChoiceField";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useCatalogueEntry } from "../../lib/api/catalogue";
 import { useChannels } from "../../lib/api/channels";
 import { useFormat } from "../../lib/format";
-import { useProperty } from "../../lib/today";
+import { useProperty } from "../../lib/propertyTime";
 import styles from "../../styles/imports/RowLine.styles";
 import ChannelBadge from "../ChannelBadge";
 import Row from "../Row";

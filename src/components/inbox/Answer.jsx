@@ -1,5 +1,5 @@
 import { useResolve } from "../../lib/api/inbox";
-import ActionButton from "../channels/ActionButton";
+import ActionButton from "../ActionButton";
 import Explained from "./Explained";
 
 /** One way to settle an item, shown only if the server offers it. `means` says what it will do. */

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useTickOff } from "../../lib/inbox/useTickOff";
 import Button from "../Button";
-import ActionButton from "../channels/ActionButton";
+import ActionButton from "../ActionButton";
 import Chip from "../Chip";
 import ChipTray from "../ChipTray";
 import Text from "../Text";

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useChannelName } from "../../lib/api/catalogue";
-import { announceOwnBlock } from "../../lib/desk/ownBlocks";
+import { announceOwnBlock } from "../../lib/stay/ownBlocks";
 import Banner from "../Banner";
 import Answer from "./Answer";
 import ItemCard from "./ItemCard";

@@ -15,7 +15,7 @@ import {
   MESSAGE_KINDS,
   valuesFound,
 } from "../../lib/inbox/completion";
-import { useProperty } from "../../lib/today";
+import { useProperty } from "../../lib/propertyTime";
 import Banner from "../Banner";
 import Button from "../Button";
 import ChannelChoice from "../channels/ChannelChoice";

@@ -1,15 +1,15 @@
 import { useState } from "react";
 import { useResolve } from "../../lib/api/inbox";
-import { doubtSentence } from "../../lib/desk/doubtWords";
-import { splittingDate } from "../../lib/desk/moving";
-import { legsLabel, roomLabel } from "../../lib/desk/stayWords";
-import { useWords } from "../../lib/desk/useWords";
+import { doubtSentence } from "../../lib/stay/doubtWords";
+import { splittingDate } from "../../lib/moves/moving";
+import { legsLabel, roomLabel } from "../../lib/stay/stayWords";
+import { useWords } from "../../lib/stay/useWords";
 import { confirm } from "../../lib/feedback";
 import { useIsWide } from "../../lib/layout";
 import Button from "../Button";
-import ActionButton from "../channels/ActionButton";
+import ActionButton from "../ActionButton";
 import Dialog from "../Dialog";
-import MoveButton from "../reservations/MoveButton";
+import MoveButton from "../moves/MoveButton";
 import Text from "../Text";
 import ReportBox from "./ReportBox";
 

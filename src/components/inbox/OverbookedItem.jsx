@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { legsOf } from "../../../rules/availability.js";
-import { legOn } from "../../lib/desk/moving";
-import { announceOwnBlock } from "../../lib/desk/ownBlocks";
-import { useWords } from "../../lib/desk/useWords";
+import { legOn } from "../../lib/moves/moving";
+import { announceOwnBlock } from "../../lib/stay/ownBlocks";
+import { useWords } from "../../lib/stay/useWords";
 import { useIsWide } from "../../lib/layout";
 import styles from "../../styles/inbox/OverbookedItem.styles";
 import Banner from "../Banner";

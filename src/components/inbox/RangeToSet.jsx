@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { nightsBetween } from "../../../rules/dates.js";
 import { useFormat } from "../../lib/format";
 import styles from "../../styles/inbox/RangeToSet.styles";
-import ActionButton from "../channels/ActionButton";
+import ActionButton from "../ActionButton";
 import Row from "../Row";
 import Text from "../Text";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { useFormat } from "../../lib/format";
 import { messageKindOf } from "../../lib/inbox/completion";
 import styles from "../../styles/inbox/ReadFacts.styles";
-import Fact from "../reservations/Fact";
+import Fact from "../stay/Fact";
 
 /** Each value that was read from a message under its name, so that one in the wrong place shows. */
 export default function ReadFacts({ item: { report, details } }) {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useWords } from "../../lib/desk/useWords";
+import { useWords } from "../../lib/stay/useWords";
 import Bullets from "../Bullets";
 import Button from "../Button";
 import Row from "../Row";

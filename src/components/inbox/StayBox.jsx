@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
-import { legsLabel, statusOf } from "../../lib/desk/stayWords";
-import { useWords } from "../../lib/desk/useWords";
+import { legsLabel, statusOf } from "../../lib/stay/stayWords";
+import { useWords } from "../../lib/stay/useWords";
 import styles from "../../styles/inbox/StayBox.styles";
 import { colors } from "../../styles/theme";
 import ChannelBadge from "../ChannelBadge";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { balanceOf, keptOf } from "../../../rules/balance.js";
-import { amountLabel } from "../../lib/desk/stayWords";
+import { amountLabel } from "../../lib/stay/stayWords";
 import styles from "../../styles/money/BalanceBox.styles";
 import Row from "../Row";
 import Text from "../Text";

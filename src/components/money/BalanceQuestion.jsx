@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { balancePaid } from "../../../rules/balance.js";
-import { DESK_METHODS } from "../../lib/desk/payments";
+import { DESK_METHODS } from "../../lib/money/payments";
 import Button from "../Button";
 import ChoiceField from "../fields/ChoiceField";
 import Question from "../Question";

@@ -5,8 +5,8 @@ import {
   askingRefund,
   channelCollects,
   paymentQuestion,
-} from "../../lib/desk/payments";
-import { useMoneyEdit } from "../../lib/desk/useMoneyEdit";
+} from "../../lib/money/payments";
+import { useMoneyEdit } from "../../lib/money/useMoneyEdit";
 import { confirm, useCover } from "../../lib/feedback";
 import Button from "../Button";
 import Row from "../Row";

@@ -1,6 +1,6 @@
 import { useRef } from "react";
 import { View } from "react-native";
-import { DESK_METHODS } from "../../lib/desk/payments";
+import { DESK_METHODS } from "../../lib/money/payments";
 import styles from "../../styles/money/PayButtons.styles";
 import Button from "../Button";
 import Row from "../Row";

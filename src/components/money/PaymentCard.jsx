@@ -1,12 +1,12 @@
 import { balanceOf, isOverdue, keptOf } from "../../../rules/balance.js";
 import { UNSOLD_STATUSES } from "../../../rules/status.js";
 import { useEstimateDiscounts } from "../../lib/api/reservations";
-import { valueText } from "../../lib/desk/history";
-import { channelCollects } from "../../lib/desk/payments";
-import { amountLabel } from "../../lib/desk/stayWords";
+import { valueText } from "../../lib/stay/history";
+import { channelCollects } from "../../lib/money/payments";
+import { amountLabel } from "../../lib/stay/stayWords";
 import Card from "../Card";
 import Pill from "../Pill";
-import Fact from "../reservations/Fact";
+import Fact from "../stay/Fact";
 import Text from "../Text";
 import MoneyActions from "./MoneyActions";
 

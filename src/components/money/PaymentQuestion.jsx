@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { balanceOf } from "../../../rules/balance.js";
-import { sumProblem } from "../../lib/desk/payments";
+import { sumProblem } from "../../lib/money/payments";
 import MoneyField from "../fields/MoneyField";
 import Question from "../Question";
 import BalanceBox from "./BalanceBox";

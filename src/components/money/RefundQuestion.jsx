@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { balanceOf } from "../../../rules/balance.js";
-import { sumProblem } from "../../lib/desk/payments";
-import { guestLabel } from "../../lib/desk/stayWords";
+import { sumProblem } from "../../lib/money/payments";
+import { guestLabel } from "../../lib/stay/stayWords";
 import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";
 import Question from "../Question";

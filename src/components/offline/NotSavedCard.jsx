@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useAction } from "../../lib/action";
-import { doubtSentence } from "../../lib/desk/doubtWords";
-import { isBlank, valueText } from "../../lib/desk/history";
-import { guestLabel, placeLabel, sourceLabel } from "../../lib/desk/stayWords";
-import { useStay } from "../../lib/desk/useStays";
-import { useWords } from "../../lib/desk/useWords";
+import { doubtSentence } from "../../lib/stay/doubtWords";
+import { isBlank, valueText } from "../../lib/stay/history";
+import { guestLabel, placeLabel, sourceLabel } from "../../lib/stay/stayWords";
+import { useStay } from "../../lib/stay/useStays";
+import { useWords } from "../../lib/stay/useWords";
 import { confirm, toast } from "../../lib/feedback";
 import { errorText } from "../../lib/i18n";
 import { planSteps } from "../../lib/offline/redo";
@@ -18,7 +18,7 @@ import { useWriter } from "../../lib/offline/useWrites";
 import Button from "../Button";
 import Card from "../Card";
 import Pill from "../Pill";
-import MoveDialog from "../reservations/MoveDialog";
+import MoveDialog from "../moves/MoveDialog";
 import Row from "../Row";
 import Text from "../Text";
 

@@ -6,7 +6,7 @@ import { MINUTE_MS } from "../../../rules/dates.js";
 import { useSnapshot } from "../../lib/api/reservations";
 import { useFormat } from "../../lib/format";
 import { useNotSaved, useWrites } from "../../lib/offline/useWrites";
-import { useOnline } from "../../lib/online";
+import { useOnline } from "../../lib/offline/online";
 import styles from "../../styles/offline/OfflineBanner.styles";
 import { colors } from "../../styles/theme";
 import Icon from "../Icon";

@@ -1,4 +1,4 @@
-import { channelLabel } from "../../lib/desk/doubtWords";
+import { channelLabel } from "../../lib/stay/doubtWords";
 import styles from "../../styles/reservationForm/BookAnyway.styles";
 import { DOUBT_ICON } from "../../styles/toneIcons";
 import Banner from "../Banner";

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
-import { doubtSentence } from "../../lib/desk/doubtWords";
-import { useSession } from "../../lib/session";
+import { doubtSentence } from "../../lib/stay/doubtWords";
+import { useSession } from "../../lib/account/session";
 import { doubtLook } from "../../styles/theme";
 import { DOUBT_ICON } from "../../styles/toneIcons";
 import Banner from "../Banner";

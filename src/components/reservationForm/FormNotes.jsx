@@ -1,4 +1,4 @@
-import { PLACE_REFUSALS } from "../../lib/desk/stayRefusals";
+import { PLACE_REFUSALS } from "../../lib/reservationForm/stayRefusals";
 import Banner from "../Banner";
 import FormError from "../fields/FormError";
 import BookAnyway from "./BookAnyway";

@@ -1,5 +1,5 @@
 import { legsOf } from "../../../rules/availability.js";
-import { legsLabel } from "../../lib/desk/stayWords";
+import { legsLabel } from "../../lib/stay/stayWords";
 import Banner from "../Banner";
 
 /** The form has one room, so a stay that changes rooms is told what saving does to its moves. */

@@ -1,6 +1,6 @@
 import { PAYMENT_METHODS } from "../../../rules/reservations.js";
-import { usePriceChoice } from "../../lib/desk/usePriceChoice";
-import { useOnline } from "../../lib/online";
+import { usePriceChoice } from "../../lib/reservationForm/usePriceChoice";
+import { useOnline } from "../../lib/offline/online";
 import Card from "../Card";
 import ChoiceField from "../fields/ChoiceField";
 import MoneyField from "../fields/MoneyField";

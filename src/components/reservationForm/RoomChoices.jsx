@@ -1,9 +1,9 @@
 import { useContext, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
-import { inOfferOrder, vacancyOf } from "../../lib/desk/roomOrder";
+import { inOfferOrder, vacancyOf } from "../../lib/reservationForm/roomOrder";
 import { useIsWide } from "../../lib/layout";
-import { useOnline } from "../../lib/online";
-import { ScrollContext } from "../../lib/shownErrors";
+import { useOnline } from "../../lib/offline/online";
+import { ScrollContext } from "../../lib/fields/shownErrors";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
 import Button from "../Button";
 import FieldFrame from "../fields/FieldFrame";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { fitsParty, vacancyOf } from "../../lib/desk/roomOrder";
+import { fitsParty, vacancyOf } from "../../lib/reservationForm/roomOrder";
 import { unitKind } from "../../lib/rooms/words";
 import styles from "../../styles/reservationForm/RoomOption.styles";
 import Text from "../Text";

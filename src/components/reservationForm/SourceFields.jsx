@@ -3,7 +3,7 @@ import {
   DIRECT_SOURCES,
 } from "../../../rules/reservations.js";
 import { useChannelNames } from "../../lib/api/reservations";
-import { valueText } from "../../lib/desk/history";
+import { valueText } from "../../lib/stay/history";
 import { BY_HAND_DEFAULTS } from "../../lib/offline/overlay";
 import ChannelChoice from "../channels/ChannelChoice";
 import ChoiceField from "../fields/ChoiceField";

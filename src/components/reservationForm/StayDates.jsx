@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { addDays } from "../../../rules/dates.js";
-import { useRoomNights } from "../../lib/desk/useRoomNights";
-import { takenNights } from "../../lib/desk/vacancy";
+import { useRoomNights } from "../../lib/calendar/useRoomNights";
+import { takenNights } from "../../lib/reservationForm/vacancy";
 import DateRangeField from "../fields/DateRangeField";
 
 // A month, and the days of its neighbours that fill its first and last week.

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useFormat } from "../../lib/format";
 import { namesLine, pricesLine, seasonTitle } from "../../lib/rooms/words";
-import RecordClashes from "../RecordClashes";
+import RecordClashes from "../clashes/RecordClashes";
 
 export default function RoomClashes({ form, elsewhere, rooms }) {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { LIMITS } from "../../../rules/limits.js";
 import { roomSchema } from "../../../rules/rooms.js";
 import { createRoom, updateRoom } from "../../lib/api/rooms";
-import { useRecordForm } from "../../lib/recordForm";
+import { useRecordForm } from "../../lib/clashes/recordForm";
 import {
   hasSpecialPrices,
   includableRooms,

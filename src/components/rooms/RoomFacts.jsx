@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../lib/format";
 import { comingSeasons } from "../../lib/rooms/seasons";
 import { namesLine, pricesLine, seasonTitle } from "../../lib/rooms/words";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import styles from "../../styles/rooms/RoomFacts.styles";
 import Icon from "../Icon";
 import Row from "../Row";

@@ -5,7 +5,7 @@ import { LIMITS } from "../../../rules/limits.js";
 import { useFormat } from "../../lib/format";
 import { seasonsToBorrow } from "../../lib/rooms/seasons";
 import { pricesLine, seasonTitle } from "../../lib/rooms/words";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import styles from "../../styles/rooms/SeasonsField.styles";
 import Button from "../Button";
 import FieldFrame from "../fields/FieldFrame";

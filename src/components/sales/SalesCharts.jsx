@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { toMajorUnits } from "../../../rules/money.js";
 import { useFormat } from "../../lib/format";
 import { percentText, shortNumber } from "../../lib/sales/axis";
-import { useProperty } from "../../lib/today";
+import { useProperty } from "../../lib/propertyTime";
 import Button from "../Button";
 import Card from "../Card";
 import BarCard from "./BarCard";

@@ -11,7 +11,7 @@ import {
 } from "../../lib/api/notices";
 import { showNotification } from "../../lib/device/notifications";
 import { toast } from "../../lib/feedback";
-import { useSession } from "../../lib/session";
+import { useSession } from "../../lib/account/session";
 import PermissionHint from "../alerts/PermissionHint";
 import Banner from "../Banner";
 import Button from "../Button";
@@ -20,7 +20,7 @@ import QueryState from "../QueryState";
 import Row from "../Row";
 import Text from "../Text";
 import AlertToggles from "./AlertToggles";
-import SendingSwitch from "./SendingSwitch";
+import SendingSwitch from "../messages/SendingSwitch";
 
 export default function AlertSettings() {
   const { t } = useTranslation(undefined, { keyPrefix: "alerts" });

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { NOTICE_KINDS } from "../../../rules/notices.js";
 import { PREFERENCES_KEY, saveNoticePreferences } from "../../lib/api/notices";
 import { toastError } from "../../lib/feedback";
-import { useOnline } from "../../lib/online";
+import { useOnline } from "../../lib/offline/online";
 import SwitchField from "../fields/SwitchField";
 
 export default function AlertToggles({ chosen, isOwner, canMail }) {

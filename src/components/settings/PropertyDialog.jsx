@@ -5,8 +5,8 @@ import { updateProperty } from "../../lib/api/account";
 import { confirm } from "../../lib/feedback";
 import { CALLED_OFF, useForm } from "../../lib/form";
 import { useFormat } from "../../lib/format";
-import { toProperty } from "../../lib/propertyInput";
-import { useProperty } from "../../lib/today";
+import { toProperty } from "../../lib/account/propertyInput";
+import { useProperty } from "../../lib/propertyTime";
 import PropertyFields from "../account/PropertyFields";
 import FormDialog from "../FormDialog";
 

@@ -2,7 +2,7 @@ import { lazy, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CAN_CHOOSE_SERVER } from "../../lib/device/server";
-import { signInLink } from "../../lib/serverAddress";
+import { signInLink } from "../../lib/account/serverAddress";
 import styles from "../../styles/settings/ServerCard.styles";
 import Banner from "../Banner";
 import Card from "../Card";

@@ -9,7 +9,7 @@ import {
 } from "../../lib/api/staff";
 import { confirm, toast } from "../../lib/feedback";
 import { useFormat } from "../../lib/format";
-import { useSession } from "../../lib/session";
+import { useSession } from "../../lib/account/session";
 import Button from "../Button";
 import Card from "../Card";
 import Pill from "../Pill";

@@ -2,8 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import { sumBy } from "es-toolkit";
 import { View } from "react-native";
 import { addDays } from "../../../rules/dates.js";
-import { placeText } from "../../lib/desk/cleanersText";
-import { countFree, freeKindsIn, freeWords } from "../../lib/desk/freeCounts";
+import { placeText } from "../../lib/today/cleanersText";
+import {
+  countFree,
+  freeKindsIn,
+  freeWords,
+} from "../../lib/calendar/freeCounts";
 import styles from "../../styles/today/DayPart.styles";
 import FreeRoomRow from "../calendar/FreeRoomRow";
 import Card from "../Card";

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { balanceOf } from "../../../rules/balance.js";
-import { partyAndNights, placeText } from "../../lib/desk/cleanersText";
-import { useJustMoved } from "../../lib/desk/justMoved";
-import { guestLabel, STATUS_TONES } from "../../lib/desk/stayWords";
+import { partyAndNights, placeText } from "../../lib/today/cleanersText";
+import { useJustMoved } from "../../lib/stay/justMoved";
+import { guestLabel, STATUS_TONES } from "../../lib/stay/stayWords";
 import styles from "../../styles/today/DayPart.styles";
 import Pill from "../Pill";
-import FlagPills from "../reservations/FlagPills";
-import StatusButton from "../reservations/StatusButton";
+import FlagPills from "../stay/FlagPills";
+import StatusButton from "../stay/StatusButton";
 import Row from "../Row";
 import Text from "../Text";
 import Touchable from "../Touchable";

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { rememberServer } from "../device/server";
-import { forgetSession, getSession, saveSession } from "../session";
+import { forgetSession, getSession, saveSession } from "../account/session";
 import { api } from "./client";
 
 const SIGN_OUT_TIMEOUT_MS = 3000;

@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { MINUTE_MS } from "../../../rules/dates.js";
-import { useMinute } from "../today";
+import { useMinute } from "../propertyTime";
 import { api } from "./client";
 
 // These calls wait for other people's servers; an early timeout would read as being offline.

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
-import { useSession } from "../session";
+import { useSession } from "../account/session";
 import { api } from "./client";
 
 const KEY = ["checklist"];

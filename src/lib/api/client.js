@@ -1,7 +1,7 @@
 import { TimeoutError, withTimeout } from "es-toolkit";
 import { saveFile } from "../device/saveFile";
-import { setOnline } from "../online";
-import { forgetSession, getSession } from "../session";
+import { setOnline } from "../offline/online";
+import { forgetSession, getSession } from "../account/session";
 
 const TIMEOUT_MS = 12_000;
 const TRANSFER_TIMEOUT_MS = 180_000;

@@ -2,7 +2,7 @@ import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { isEqual, omit } from "es-toolkit";
 import { KEPT_CURRENT } from "../live/refetcher";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
-import { useSession } from "../session";
+import { useSession } from "../account/session";
 import { api } from "./client";
 import { fetchInputs, fetchStay } from "./stayRecord";
 

@@ -1,6 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { KEPT_CURRENT } from "../live/refetcher";
-import { useToday } from "../today";
+import { useToday } from "../propertyTime";
 import { api, request } from "./client";
 
 export const useRooms = () =>

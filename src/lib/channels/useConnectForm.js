@@ -4,7 +4,7 @@ import { z } from "zod";
 import { mappingSchema, newChannelSchema } from "../../../rules/channels.js";
 import { useChannelWrites } from "../api/channels";
 import { useForm } from "../form";
-import { newId } from "../newId";
+import { newId } from "../device/newId";
 import { mayOfferNoLink } from "./links";
 
 const connectSchema = newChannelSchema

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { toast } from "../feedback";
 import { i18n } from "../i18n";
-import { useSession } from "../session";
+import { useSession } from "../account/session";
 
 /** The ways to what is open elsewhere: the list of tasks, or the channels that have no room mapped. */
 export function useShowOpen() {

@@ -1,6 +1,6 @@
 import { toast } from "../feedback";
 import { i18n } from "../i18n";
-import { onOnlineChange } from "../online";
+import { onOnlineChange } from "../offline/online";
 import { reloadApp } from "./page";
 
 // Browsers have service workers only on HTTPS and localhost.

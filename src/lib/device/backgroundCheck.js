@@ -2,7 +2,7 @@ import * as BackgroundTask from "expo-background-task";
 import * as TaskManager from "expo-task-manager";
 import { raiseFreshAlerts } from "../alerts/fresh";
 import { restoreLanguage } from "../i18n";
-import { getSession, restoreSession } from "../session";
+import { getSession, restoreSession } from "../account/session";
 
 const TASK = "check-alerts";
 // The least that Android allows. Both systems may wait much longer.

@@ -5,9 +5,9 @@ import {
   moneyBefore,
   moneySentences,
   refundableOf,
-} from "../desk/payments";
-import { savedText } from "../desk/stayWords";
-import { useWords } from "../desk/useWords";
+} from "../money/payments";
+import { savedText } from "../stay/stayWords";
+import { useWords } from "../stay/useWords";
 import { confirm, toast } from "../feedback";
 import { editWrite } from "../offline/overlay";
 import { useWriter } from "../offline/useWrites";

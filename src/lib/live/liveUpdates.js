@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from "react";
 import { createStore } from "zustand";
 import { refreshSession } from "../api/account";
 import { useIsAwake } from "../device/awake";
-import { useOnline } from "../online";
+import { useOnline } from "../offline/online";
 import { readEvents } from "./eventStream";
 import { createRefetcher, EVERYTHING } from "./refetcher";
 

@@ -10,7 +10,7 @@ import {
 import { useClosures, useRooms } from "../api/rooms";
 import { storeApp } from "../device/appUpdates";
 import { onLiveChange } from "../live/liveUpdates";
-import { useOnline } from "../online";
+import { useOnline } from "./online";
 import { onOtherTabWrite } from "./otherTabs";
 import { followStays, snapshotOptions } from "./snapshotCache";
 import { useWrites } from "./useWrites";

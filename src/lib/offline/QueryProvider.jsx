@@ -2,7 +2,7 @@ import { IsRestoringProvider, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
 import { useIsPainted } from "../layout";
-import { getSession } from "../session";
+import { getSession } from "../account/session";
 import { currentAccount } from "./account";
 import KeptCurrent from "./KeptCurrent";
 import { QueueContext } from "./useWrites";

@@ -3,10 +3,10 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import { QueryClient } from "@tanstack/react-query";
 import { DAY_MS, todayIn } from "../../../rules/dates.js";
 import { request } from "../api/client";
-import { announceAlreadyListed } from "../desk/alreadyListed";
+import { announceAlreadyListed } from "./alreadyListed";
 import AsyncStorage from "../device/asyncStorage";
-import { newId } from "../newId";
-import { getSession } from "../session";
+import { newId } from "../device/newId";
+import { getSession } from "../account/session";
 import { boundedCacheText } from "./boundedCache";
 import { keepRecord, SNAPSHOT_KEY } from "./snapshotCache";
 import { createWriteQueue } from "./writeQueue";

@@ -2,8 +2,8 @@
 // for the form. Status moves, releases, moves and undos stay `steps`, in order.
 import { omit, sumBy } from "es-toolkit";
 import { PAYMENT_FIELDS } from "../../../rules/balance.js";
-import { editOf, PARTS } from "../desk/mergeEdit.js";
-import { formValuesOf } from "../desk/stayForm.js";
+import { editOf, PARTS } from "../clashes/mergeEdit.js";
+import { formValuesOf } from "../reservationForm/stayForm.js";
 import { withWrites } from "./overlay.js";
 
 const NEVER_TYPED = ["id", "status", "release", "despiteDoubt"];

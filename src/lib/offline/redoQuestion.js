@@ -1,8 +1,8 @@
 // What is asked before the steps of a "Not saved" entry are taken again. `words` is `useWords()`.
 import { isEqual } from "es-toolkit";
-import { changeSentences, placeText } from "../desk/history";
-import { differences } from "../desk/mergeEdit";
-import { guestLabel } from "../desk/stayWords";
+import { changeSentences, placeText } from "../stay/history";
+import { differences } from "../clashes/mergeEdit";
+import { guestLabel } from "../stay/stayWords";
 import { confirm } from "../feedback";
 import { errorText } from "../i18n";
 import { moneyFields, planSteps, countedOnce } from "./redo";

@@ -2,7 +2,7 @@
 import { MINUTE_MS, todayIn } from "../../../rules/dates.js";
 import { api } from "../api/client";
 import { fetchStay } from "../api/stayRecord";
-import { getSession } from "../session";
+import { getSession } from "../account/session";
 import { fetchSnapshot, newestOf } from "./snapshot";
 
 export const SNAPSHOT_KEY = ["snapshot"];

@@ -6,7 +6,7 @@ import {
   useSyncExternalStore,
 } from "react";
 import { useSnapshot } from "../api/reservations";
-import { isOnline } from "../online";
+import { isOnline } from "./online";
 import { notSavedEntries } from "./notSaved";
 import { withWrites, writeOn } from "./overlay";
 import { moneyFields } from "./redo";

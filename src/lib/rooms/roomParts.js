@@ -1,6 +1,6 @@
 // What two people's edits of a room are compared by.
 import { sortBy } from "es-toolkit";
-import { fieldParts, isAlike } from "../mergeRecord.js";
+import { fieldParts, isAlike } from "../clashes/mergeRecord.js";
 
 const FIELD_PARTS = fieldParts({
   name: ["name"],

@@ -14,14 +14,14 @@ import Icon from "../../components/Icon";
 import Loading from "../../components/Loading";
 import Page from "../../components/Page";
 import Row from "../../components/Row";
-import AssistantAnswers from "../../components/sales/AssistantAnswers";
+import AssistantAnswers from "../../components/assistant/AssistantAnswers";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import Touchable from "../../components/Touchable";
 import { askAssistant, useAssistantRequests } from "../../lib/api/sales";
 import { errorText, problemWords } from "../../lib/i18n";
-import { newId } from "../../lib/newId";
-import { useOnline } from "../../lib/online";
+import { newId } from "../../lib/device/newId";
+import { useOnline } from "../../lib/offline/online";
 import styles from "../../styles/sales/Assistant.styles";
 
 const PRESET_ICONS = { week: "calendar-week", discount: "sale" };

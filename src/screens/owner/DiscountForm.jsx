@@ -3,11 +3,11 @@ import { fromToday } from "../../../rules/assistant.js";
 import { DISCOUNT_DEFAULTS, discountFields } from "../../../rules/discounts.js";
 import Empty from "../../components/Empty";
 import QueryState from "../../components/QueryState";
-import DiscountEditor from "../../components/sales/DiscountEditor";
+import DiscountEditor from "../../components/discounts/DiscountEditor";
 import Screen from "../../components/Screen";
 import { useRooms } from "../../lib/api/rooms";
 import { useDiscounts } from "../../lib/api/sales";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 
 const BLANK = {
   ...DISCOUNT_DEFAULTS,

@@ -3,7 +3,7 @@ import Empty from "../../components/Empty";
 import Fab from "../../components/Fab";
 import Page from "../../components/Page";
 import QueryState from "../../components/QueryState";
-import DiscountCard from "../../components/sales/DiscountCard";
+import DiscountCard from "../../components/discounts/DiscountCard";
 import Screen from "../../components/Screen";
 import Text from "../../components/Text";
 import { useDiscounts } from "../../lib/api/sales";

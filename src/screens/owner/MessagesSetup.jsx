@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
-import ForwardingCard from "../../components/channels/ForwardingCard";
-import MailboxCard from "../../components/channels/MailboxCard";
+import ForwardingCard from "../../components/messages/ForwardingCard";
+import MailboxCard from "../../components/messages/MailboxCard";
 import WayCard from "../../components/channels/WayCard";
 import Page from "../../components/Page";
 import Screen from "../../components/Screen";

@@ -18,7 +18,7 @@ import Text from "../../components/Text";
 import { useAction } from "../../lib/action";
 import { exportSettlement, useSettlement } from "../../lib/api/sales";
 import { useFormat } from "../../lib/format";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import styles from "../../styles/sales/Settlement.styles";
 
 export default function Settlement({ navigation, route }) {

@@ -6,7 +6,7 @@ import Button from "../../components/Button";
 import FormError from "../../components/fields/FormError";
 import { createProperty, refreshSession, signOut } from "../../lib/api/account";
 import { useForm } from "../../lib/form";
-import { toProperty } from "../../lib/propertyInput";
+import { toProperty } from "../../lib/account/propertyInput";
 import { openNext } from "../../navigation/linking";
 
 async function setUp(details) {

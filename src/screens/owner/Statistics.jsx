@@ -16,7 +16,7 @@ import Text from "../../components/Text";
 import { useStatistics } from "../../lib/api/sales";
 import { useFormat } from "../../lib/format";
 import { percentText } from "../../lib/sales/axis";
-import { useToday } from "../../lib/today";
+import { useToday } from "../../lib/propertyTime";
 import styles from "../../styles/sales/Statistics.styles";
 
 export default function Statistics({ navigation, route: { params } }) {

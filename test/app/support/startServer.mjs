@@ -1,7 +1,7 @@
 // The real server on loopback, for the app under test to call.
 import { addDays, todayIn } from "../../../rules/dates.js";
-import { addOwner, PASSWORD, startServer } from "../../support/desk.js";
-import { startStandInChannel } from "../../support/standInChannel.js";
+import { addOwner, PASSWORD, startServer } from "../../../standIns/desk.js";
+import { startStandInChannel } from "../../../standIns/standInChannel.js";
 
 /** One for each platform, since they run at the same time. */
 async function addProperty(app, standIn) {

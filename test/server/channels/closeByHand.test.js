@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { addDays, DAY_MS } from "../../../rules/dates.js";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
 
 async function openHandDesk(t, options) {

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS } from "../../../rules/dates.js";
 import { readCalendar } from "../../../server/channels/readers/calendar/index.js";
-import { CHANNEL_BLOCK, on } from "../../support/channelDesk.js";
+import { CHANNEL_BLOCK, on } from "../../../standIns/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
 
 /** The topics that open apps are told of during `work`. */

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
 
 /** Ocean A, Pine and the house of both, each sold by hand, by link and on an open feed. */

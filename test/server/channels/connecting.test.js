@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pick } from "es-toolkit";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
-import { addOwner } from "../../support/desk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
+import { addOwner } from "../../../standIns/desk.js";
 
 const STAY = on("07-10/07-12", { code: "HMAAAA1111" });
 

@@ -8,10 +8,10 @@ import { range } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { callOut } from "../../../server/net/call.js";
 import { isLocalHostname, isPublicAddress } from "../../../server/net/guard.js";
-import { calendarText } from "../../support/channelCalendars.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
-import { startServer } from "../../support/desk.js";
-import { startStandInChannel } from "../../support/standInChannel.js";
+import { calendarText } from "../../../standIns/channelCalendars.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
+import { startServer } from "../../../standIns/desk.js";
+import { startStandInChannel } from "../../../standIns/standInChannel.js";
 
 const STAY = on("07-10/07-12");
 const check = (desk, feedUrl) =>

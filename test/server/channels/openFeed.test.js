@@ -3,7 +3,7 @@ import { test } from "node:test";
 import { DAY_MS, MINUTE_MS } from "../../../rules/dates.js";
 import { buildApp } from "../../../server/app.js";
 import { pushesInHand } from "../../../server/channels/outbound/push.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 async function openFeedDesk(t, { pageSize, ...options } = {}) {
   const desk = await openChannelDesk(t, options);

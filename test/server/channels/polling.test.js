@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "../../../rules/dates.js";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const A = on("07-10/07-12", { code: "HMAAAA1111" });
 const B = on("07-20/07-23", { code: "HMBBBB2222" });

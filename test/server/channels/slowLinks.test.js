@@ -11,8 +11,8 @@ import { syncsInHand } from "../../../server/channels/sources/index.js";
 import { createBatches } from "../../../server/channels/sources/links/batches.js";
 import { readLink } from "../../../server/channels/sources/links/lastReadings.js";
 import { readCalendarAnswer } from "../../../server/channels/sources/readAnswer.js";
-import { calendarText } from "../../support/channelCalendars.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { calendarText } from "../../../standIns/channelCalendars.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const A = on("07-10/07-12", { code: "HMAAAA1111" });
 const B = on("07-20/07-23", { code: "HMBBBB2222" });

@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../rules/dates.js";
 import { pushesInHand } from "../../../server/channels/outbound/push.js";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import { FORMS, messageText } from "../../support/channelMessages.js";
-import { clientOf } from "../../support/desk.js";
+import { clientOf } from "../../../standIns/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 
 const NOON = "2027-07-01T03:00:00.000Z";

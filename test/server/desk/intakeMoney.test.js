@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { balanceOf } from "../../../rules/balance.js";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { csvOf, upload } from "../../support/files.js";
 import { openHouse } from "../../support/house.js";
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { stayMatcher } from "../../../rules/search.js";
-import { freezeClock, openDesk } from "../../support/desk.js";
+import { freezeClock, openDesk } from "../../../standIns/desk.js";
 
 test("the server and the device find the same stays by masked name, memo, room and unit", async (t) => {
   freezeClock(t, "2027-07-01T03:00:00Z");

@@ -10,7 +10,7 @@ import {
   openDesk,
   PASSWORD,
   startServer,
-} from "../../support/desk.js";
+} from "../../../standIns/desk.js";
 import { everyStay, install } from "../../support/installation.js";
 import { runCommand, temporaryFolder } from "../../support/serverProcess.js";
 

@@ -4,9 +4,9 @@ import path from "node:path";
 import { test } from "node:test";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../rules/dates.js";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
-import { freezeClock, openDesk, PASSWORD } from "../../support/desk.js";
+import { freezeClock, openDesk, PASSWORD } from "../../../standIns/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { startMailRelay } from "../../support/mailRelay.js";
 

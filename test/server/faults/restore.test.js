@@ -6,14 +6,14 @@ import { HOUR_MS } from "../../../rules/dates.js";
 import { restore } from "../../../server/backups/restore.js";
 import { pushesInHand } from "../../../server/channels/outbound/push.js";
 import { syncsInHand } from "../../../server/channels/sources/index.js";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openClosingDesk } from "../../support/closingDesk.js";
 import {
   addOwner,
   clientOf,
   PASSWORD,
   startServer,
-} from "../../support/desk.js";
+} from "../../../standIns/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { backUpDesk, restoreDesk } from "../../support/restoring.js";
 

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
-import { clientOf, PASSWORD } from "../../support/desk.js";
+import { clientOf, PASSWORD } from "../../../standIns/desk.js";
 import { install } from "../../support/installation.js";
 
 test("no token, password, link or phone is logged, and no secret is stored in the clear", async (t) => {

@@ -5,7 +5,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { addDays, nightsOf } from "../../../rules/dates.js";
 import { openHouse } from "../../support/house.js";
-import { withScope } from "../../support/scope.js";
+import { withScope } from "../../../standIns/scope.js";
 
 const NAMES = ["201", "202", "203"];
 const day = (n) => addDays("2027-06-29", n);

@@ -1,7 +1,7 @@
 // Intake puts nights on other records, and meets stays again in the owner's list. Where people put a guest outlasts that.
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openHouse, openPension } from "../../support/house.js";
 
 const CODE = { code: "HMAAAAAAA1" };

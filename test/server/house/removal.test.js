@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { freezeClock, openDesk } from "../../support/desk.js";
+import { freezeClock, openDesk } from "../../../standIns/desk.js";
 
 const noonOf = (day) => `2027-07-${day}T03:00:00Z`;
 

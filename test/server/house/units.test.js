@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { openHouse } from "../../support/house.js";
 
 async function openDormitory(t) {

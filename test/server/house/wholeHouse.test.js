@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on } from "../../support/channelDesk.js";
-import { addOwner } from "../../support/desk.js";
+import { on } from "../../../standIns/channelDesk.js";
+import { addOwner } from "../../../standIns/desk.js";
 import { openPension } from "../../support/house.js";
 
 test("selling the house closes every unit of its rooms, until it is cancelled", async (t) => {

@@ -6,7 +6,7 @@ import {
   NOT_YET_ON_SALE,
   on,
   openChannelDesk,
-} from "../../support/channelDesk.js";
+} from "../../../standIns/channelDesk.js";
 
 const SPANS = ["08-10/08-12", "08-14/08-16", "08-20/08-22"];
 

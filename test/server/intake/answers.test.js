@@ -6,7 +6,7 @@ import {
   CHANNEL_BLOCK,
   on,
   openChannelDesk,
-} from "../../support/channelDesk.js";
+} from "../../../standIns/channelDesk.js";
 
 const UNVERIFIED = { trust: "unverified" };
 const now = () => new Date().toISOString();

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS, MINUTE_MS, timestamp } from "../../../rules/dates.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 /** Two links: on two rooms, or on the two units of one. */
 async function twoLinks(t, { units = 1 } = {}) {

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "../../../rules/dates.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const A = on("07-10/07-12", { code: "HMAAAAAAA1" });
 const B = on("07-12/07-15", { code: "HMBBBBBBB2" });

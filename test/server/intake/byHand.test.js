@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 import { assertReconciled } from "../../support/reconcileAgain.js";
 
 async function openDeskWith(t, code, options) {

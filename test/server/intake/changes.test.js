@@ -6,7 +6,7 @@ import {
   CHANNEL_BLOCK,
   on,
   openChannelDesk,
-} from "../../support/channelDesk.js";
+} from "../../../standIns/channelDesk.js";
 
 const FILE = { route: "file" };
 const now = () => new Date().toISOString();

@@ -2,7 +2,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { pushesInHand } from "../../../server/channels/outbound/push.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const RENAMED = on("07-10/07-12", {
   externalId: "Y1",

@@ -6,7 +6,7 @@ import {
   NOT_YET_ON_SALE,
   on,
   openChannelDesk,
-} from "../../support/channelDesk.js";
+} from "../../../standIns/channelDesk.js";
 
 async function reading(t, code = "booking") {
   const desk = await openChannelDesk(t);

@@ -2,8 +2,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY_MS } from "../../../rules/dates.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
-import { clientOf, PASSWORD } from "../../support/desk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
+import { clientOf, PASSWORD } from "../../../standIns/desk.js";
 import { csvOf, upload } from "../../support/files.js";
 
 const KIM = on("07-10/07-12", {

@@ -3,9 +3,12 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { addDays } from "../../../rules/dates.js";
-import { NOT_YET_ON_SALE, openChannelDesk } from "../../support/channelDesk.js";
+import {
+  NOT_YET_ON_SALE,
+  openChannelDesk,
+} from "../../../standIns/channelDesk.js";
 import { assertReconciled } from "../../support/reconcileAgain.js";
-import { withScope } from "../../support/scope.js";
+import { withScope } from "../../../standIns/scope.js";
 
 // A guest books, may change, and may cancel. Each has ten days of the calendar to themselves.
 const guest = fc.record({

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS, MINUTE_MS } from "../../../rules/dates.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 /** A Booking.com link with an own block from tonight to 07-04, and a guest. */
 async function blocked(t) {

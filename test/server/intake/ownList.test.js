@@ -3,8 +3,8 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { addDays } from "../../../rules/dates.js";
 import { applyReports } from "../../../server/channels/intake/index.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
-import { addOwner } from "../../support/desk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
+import { addOwner } from "../../../standIns/desk.js";
 import { assertReconciled } from "../../support/reconcileAgain.js";
 
 const row = (guestName, span, more) =>

@@ -8,7 +8,7 @@ import {
   findReservation,
   updateReservation,
 } from "../../../server/reservations/write.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const WORK = { status: "checked_in", paidAmount: 100000, memo: "cot" };
 const BOOKING = on("07-10/07-13", {

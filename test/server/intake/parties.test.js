@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const FILE = { route: "file" };
 

@@ -4,7 +4,7 @@ import { test } from "node:test";
 import fc from "fast-check";
 import { CODES, isLive, nightsIn, openMarket } from "../../support/market.js";
 import { assertReconciled } from "../../support/reconcileAgain.js";
-import { withScope } from "../../support/scope.js";
+import { withScope } from "../../../standIns/scope.js";
 
 const step = fc.record({
   // Its link says least, so it gets most turns.

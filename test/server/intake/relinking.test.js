@@ -7,7 +7,7 @@ import {
   NOT_YET_ON_SALE,
   on,
   openChannelDesk,
-} from "../../support/channelDesk.js";
+} from "../../../standIns/channelDesk.js";
 
 const CODED = on("07-20/07-22", { code: "HMAAAAAAA1" });
 const briefAndAsked = async (desk) => [await desk.brief(), await desk.why()];

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { HOUR_MS } from "../../../rules/dates.js";
 import { CATALOGUE } from "../../../server/channels/catalogue/index.js";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import { FORMS, messageText, STAY } from "../../support/channelMessages.js";
 
 const OTHER_STAY = { checkIn: "2027-09-10", checkOut: "2027-09-12" };

@@ -16,7 +16,7 @@ import {
   freezeClock,
   PASSWORD,
   startServer,
-} from "../../support/desk.js";
+} from "../../../standIns/desk.js";
 import { startDovecot } from "../../support/dovecot.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { temporaryFolder } from "../../support/serverProcess.js";

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import { FORMS, messageText } from "../../support/channelMessages.js";
-import { clientOf } from "../../support/desk.js";
+import { clientOf } from "../../../standIns/desk.js";
 import { KOREAN_FORMS } from "../../support/koreanMessages.js";
 
 const JSON_TYPE = "application/json; charset=utf-8";

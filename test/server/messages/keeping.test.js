@@ -2,9 +2,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { worthKeeping } from "../../../server/channels/sources/messages/keeping.js";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import { FORMS, mailOf, messageText } from "../../support/channelMessages.js";
-import { clientOf } from "../../support/desk.js";
+import { clientOf } from "../../../standIns/desk.js";
 
 const NOL_ID = FORMS.nol.id;
 

@@ -10,7 +10,7 @@ import {
   passFor,
   RECEIVED,
 } from "../../support/channelMessages.js";
-import { clientOf } from "../../support/desk.js";
+import { clientOf } from "../../../standIns/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 
 describe("a mailbox on a real IMAP server", () => {

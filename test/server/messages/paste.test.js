@@ -1,12 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import {
   FORMS,
   messageMail,
   messageText,
 } from "../../support/channelMessages.js";
-import { clientOf } from "../../support/desk.js";
+import { clientOf } from "../../../standIns/desk.js";
 
 const SIGN_IN_CODE = "[Web발신]\n[은행] 인증번호 [482913]을 입력하세요";
 const AS_MAIL = { "content-type": "message/rfc822" };

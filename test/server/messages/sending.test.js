@@ -5,9 +5,9 @@ import { HOUR_MS } from "../../../rules/dates.js";
 import { suggestedSending } from "../../../server/channels/sources/mailbox/sending.js";
 import { smtpOptions } from "../../../server/mail/throughMailbox.js";
 import { transmit } from "../../../server/mail/transmit.js";
-import { on } from "../../support/channelDesk.js";
+import { on } from "../../../standIns/channelDesk.js";
 import { FORMS, messageMail } from "../../support/channelMessages.js";
-import { addOwner, clientOf, startServer } from "../../support/desk.js";
+import { addOwner, clientOf, startServer } from "../../../standIns/desk.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
 import { startMailRelay } from "../../support/mailRelay.js";
 

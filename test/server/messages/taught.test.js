@@ -4,7 +4,7 @@ import { pick } from "es-toolkit";
 import fc from "fast-check";
 import { addDays } from "../../../rules/dates.js";
 import { CATALOGUE } from "../../../server/channels/catalogue/index.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 import { mailOf, passFor } from "../../support/channelMessages.js";
 import { INVENTED_LAYOUTS } from "../../support/inventedLayouts.js";
 import { imapTest, openMailDesk } from "../../support/mailDesk.js";

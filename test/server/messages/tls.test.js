@@ -5,7 +5,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { addDays, todayIn } from "../../../rules/dates.js";
 import { makeCertificate } from "../../support/certificate.js";
 import { FORMS, messageMail, RECEIVED } from "../../support/channelMessages.js";
-import { addOwner } from "../../support/desk.js";
+import { addOwner } from "../../../standIns/desk.js";
 import { startDovecot } from "../../support/dovecot.js";
 import { imapTest } from "../../support/mailDesk.js";
 import { startMailRelay } from "../../support/mailRelay.js";

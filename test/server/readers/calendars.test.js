@@ -6,8 +6,8 @@ import { isDate } from "../../../rules/dates.js";
 import { DIALECTS } from "../../../server/channels/readers/calendar/dialects.js";
 import { readCalendar } from "../../../server/channels/readers/calendar/index.js";
 import { SyncProblem } from "../../../server/net/problem.js";
-import { calendarText } from "../../support/channelCalendars.js";
-import { on, openChannelDesk } from "../../support/channelDesk.js";
+import { calendarText } from "../../../standIns/channelCalendars.js";
+import { on, openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const read = (text, dialect) =>
   readCalendar(text, { dialect, timeZone: "Asia/Seoul", today: "2027-07-01" });

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { addDays, nightsOf } from "../../../rules/dates.js";
 import { readCalendar } from "../../../server/channels/readers/calendar/index.js";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 
 const event = (...lines) => ["BEGIN:VEVENT", ...lines, "END:VEVENT"];
 const calendarOf = (...events) =>

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { PRESET_PROMPTS } from "../../../rules/assistant.js";
-import { addOwner, freezeClock, openDesk } from "../../support/desk.js";
+import { addOwner, freezeClock, openDesk } from "../../../standIns/desk.js";
 import { startStandInModel } from "../../support/standInModel.js";
 
 const WEEK = { prompt: PRESET_PROMPTS.en.week };

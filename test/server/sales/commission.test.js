@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { openChannelDesk } from "../../support/channelDesk.js";
+import { openChannelDesk } from "../../../standIns/channelDesk.js";
 import { startMailRelay } from "../../support/mailRelay.js";
 import { addChannel, liveUntil, sell, sheetsOf } from "../../support/sales.js";
 

@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addOwner, freezeClock, openDesk } from "../../support/desk.js";
+import { addOwner, freezeClock, openDesk } from "../../../standIns/desk.js";
 
 const TEN_OFF = {
   name: "Summer",

@@ -1,8 +1,8 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { setTimeout as pause } from "node:timers/promises";
-import { freezeClock, openDesk } from "../../support/desk.js";
-import { startStandInChannel } from "../../support/standInChannel.js";
+import { freezeClock, openDesk } from "../../../standIns/desk.js";
+import { startStandInChannel } from "../../../standIns/standInChannel.js";
 
 test(
   "pushed rates follow nightly prices, and a discount as it is made, changed and deleted",

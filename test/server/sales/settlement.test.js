@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { addOwner, freezeClock, openDesk } from "../../support/desk.js";
+import { addOwner, freezeClock, openDesk } from "../../../standIns/desk.js";
 import { startMailRelay } from "../../support/mailRelay.js";
 import { addChannel, sell, sheetsOf } from "../../support/sales.js";
 

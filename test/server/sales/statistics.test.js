@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import { addDays, nightsOf } from "../../../rules/dates.js";
-import { freezeClock, openDesk } from "../../support/desk.js";
+import { freezeClock, openDesk } from "../../../standIns/desk.js";
 import { addChannel, sell } from "../../support/sales.js";
 
 async function deskWithRoom(t, details) {

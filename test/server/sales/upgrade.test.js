@@ -8,7 +8,7 @@ import {
   freezeClock,
   PASSWORD,
   startServer,
-} from "../../support/desk.js";
+} from "../../../standIns/desk.js";
 import { temporaryFolder } from "../../support/serverProcess.js";
 
 const FORMAT_5 = path.join(
