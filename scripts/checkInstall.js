@@ -36,9 +36,12 @@ async function requireDesktopApp(origin) {
   const code = await Promise.all(
     scripts.map(async (url) => (await fetch(origin + url)).text()),
   );
-  const font = /"(\/app\/assets\/[^"]+\.ttf)"/.exec(code.join(""))?.[1];
-  assert.ok(font, "the app's code is served, and names its icon font");
-  assert.equal((await fetch(origin + font)).status, 200, font);
+  const part = /"(\/app\/[^"]+ownerScreens[^"]+\.js)"/.exec(code.join(""))?.[1];
+  assert.ok(
+    part,
+    "the app's code is served, and names the part that it loads later",
+  );
+  assert.equal((await fetch(origin + part)).status, 200, part);
 }
 
 function installByNpm(t, source) {

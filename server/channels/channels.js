@@ -104,9 +104,11 @@ export async function connectChannel(app, propertyId, given) {
   const { id: clientId, code, mappings = [], ...details } = given;
   const entry = requireCatalogueEntry(code);
   const identity = { code, displayName: details.displayName ?? entry.name };
+  let isNew;
   const channel = await changeProperty(app, propertyId, async (change) => {
     const { trx, now } = change;
     const earlier = await findEarlier(change, identity, clientId);
+    isNew = !earlier || Boolean(earlier.archivedAt);
     const id = earlier?.id ?? clientId ?? randomUUID();
     if (earlier) {
       await setChannelColumns(trx, id, {
@@ -128,7 +130,7 @@ export async function connectChannel(app, propertyId, given) {
   });
   await claimListedStays(app, channel);
   await reviewWaiting(app, channel);
-  return channel.id;
+  return { id: channel.id, isNew };
 }
 
 const changeChannel = (app, propertyId, id, work) =>

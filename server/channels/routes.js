@@ -54,8 +54,8 @@ export default async function channelRoutes(app) {
     "/channels",
     { schema: { body: newChannelSchema } },
     async ({ caller, body }, reply) => {
-      const id = await connectChannel(app, caller.propertyId, body);
-      reply.code(201);
+      const { id, isNew } = await connectChannel(app, caller.propertyId, body);
+      reply.code(isNew ? 201 : 200);
       return shownChannel(app, caller, id);
     },
   );

@@ -13,8 +13,8 @@ const WORDING = {
   },
   unplaced: {
     subject: "확인할 예약 · A booking needs you",
-    ko: "객실이나 날짜를 정하지 못한 예약이 있습니다. 확인 전에는 그 날짜가 판매 중으로 남습니다.",
-    en: "A booking could not be placed. Its nights stay on sale until you settle it in the Inbox.",
+    ko: "객실이나 날짜를 정하지 못한 예약이 있습니다. 어느 객실인지 모르는 예약은 확인 전까지 그 날짜가 계속 판매됩니다.",
+    en: "A booking could not be placed. Answer it in the Inbox: if its room is not known, its nights are still on sale.",
   },
   channel_error: {
     subject: "채널 오류 · Channel error",
