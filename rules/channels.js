@@ -74,7 +74,7 @@ const commissionPct = z
 
 const bookingFeed = z.object({
   url: link("https:", "http:"),
-  // It goes into a header, which takes nothing else.
+  // The token is sent in an HTTP header, so it must be printable ASCII.
   token: blankAsNull(text(LIMITS.url).regex(/^[ -~]+$/)).optional(),
 });
 

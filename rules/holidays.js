@@ -8,7 +8,7 @@ const SUNDAY = 0;
 const SATURDAY = 6;
 const WEEKEND = [SATURDAY, SUNDAY];
 
-// The names are the gazette's. A holiday is made up for if it falls on one of `madeUpOn`, or on another holiday.
+// Names are as gazetted. A holiday gets a substitute day if it falls on a `madeUpOn` weekday or on another holiday.
 const BY_LAW = [
   { name: "1월 1일", solar: "01-01" },
   { name: "설날 전날", lunar: [1, 1], shift: -1, madeUpOn: [SUNDAY] },

@@ -11,7 +11,7 @@ export const IMPORT_LIMITS = Object.freeze({
   columns: 200,
   readSeconds: 30,
   readMegabytes: 768,
-  // A result lists every row but these, which it only counts past the limit.
+  // An import's result lists only this many created rows, and counts the rest. Other rows are all listed.
   createdRowsListed: 200,
 });
 
@@ -41,7 +41,7 @@ export const STATUS_MEANINGS = [
 /** The status word under which rows that are only partly struck through are asked about. */
 export const PARTLY_STRUCK = "(partly struck through)";
 
-/** How many won a bare 15 in the owner's list can stand for, each. */
+/** A bare 15 in the owner's list may mean 150,000, 15,000 or 15 won. */
 export const AMOUNT_UNITS = [10_000, 1000, 1];
 
 const STAY_COLUMNS = [

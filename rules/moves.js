@@ -15,7 +15,7 @@ const isSamePlace = (a, b) =>
   a.unitNames.length === b.unitNames.length &&
   a.unitNames.every((name) => b.unitNames.includes(name));
 
-/** Its legs with their released nights, which an undo gives back. */
+/** A stay's legs including its released nights, which an undo can give back. */
 export const allLegsOf = (stay) => legsOf({ ...stay, releasedFrom: null });
 
 /** The fields of a stay on `dates` that sleeps in each of `legs` from its `from` on. */
@@ -35,7 +35,7 @@ export function fieldsOfLegs(legs, { checkIn, checkOut }) {
 export const chosenNames = ({ unit, unitNames }) =>
   unitNames ?? (unit === undefined ? undefined : unit ? [unit] : []);
 
-/** `leg` in a room with so many `units`. In its own room it keeps its names, after those that are `chosen`. */
+/** `leg` placed in `roomId` with `units`. `chosen` names come first; in the same room its old names fill the rest. */
 export function placeAfter(leg, { roomId, units = leg.units }, chosen) {
   const isSameRoom = roomId === leg.roomId;
   const names = new Set([
@@ -50,7 +50,6 @@ export function placeAfter(leg, { roomId, units = leg.units }, chosen) {
   };
 }
 
-/** The leg that a move makes. */
 export function legAfterMove(stay, move) {
   const { from = stay.checkIn, to = stay.checkOut } = move;
   const current = allLegsOf(stay).findLast((leg) => leg.from <= from);
@@ -66,7 +65,10 @@ export function fieldsAfterMove(stay, move) {
   return fieldsOfLegs([...before, leg, ...after], stay);
 }
 
-/** An edit's room is for all nights, and so is its count where no move set another. Its names are the first leg's. */
+/**
+ * An edit to another room ends the stay's moves. A new count also applies to moves
+ * that had the old count, and chosen names apply to the first leg.
+ */
 export function fieldsAfterEdit(stay, edit) {
   const { roomId = stay.roomId } = edit;
   const first = placeAfter(stay, { ...edit, roomId }, chosenNames(edit));
@@ -91,11 +93,11 @@ export function fieldsThatFollow(stay, edits) {
   if (after.roomId !== stay.roomId && !edits.unitNames) {
     Object.assign(first, { unitNames: [], unitPinned: false });
   }
-  // A move was made for those nights, and says nothing of wholly other ones.
+  // If the new dates share no night with the old ones, the moves are dropped: they were for the old nights.
   const isPutOff =
     after.checkIn >= stay.checkOut || after.checkOut <= stay.checkIn;
   const legs = [first, ...(isPutOff ? [] : after.moves)];
-  // A guest who is expected again, stays on or now comes on a released night needs the nights.
+  // A release ends if the guest is expected again, stays longer, or now arrives on a released night.
   const isReleased =
     RELEASING_STATUSES.includes(after.status) &&
     after.releasedFrom < after.checkOut &&

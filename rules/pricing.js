@@ -128,7 +128,10 @@ const nightsOfLegs = (legs) =>
     nightsOf(from, to).map((night) => ({ night, roomId, units })),
   );
 
-/** Each night of `stay` with its units' `price` and its `fees`. An amount that was typed leaves the fees whole, if it covers them. */
+/**
+ * Each night of `stay` with its room `price` and extra-guest `fees`. A
+ * typed amount pays the fees first, if it covers them.
+ */
 function agreedByNight(stay) {
   const nights = nightsOfLegs(allLegsOf(stay));
   const isStored = stay.agreedNights?.length === nights.length;
@@ -147,7 +150,7 @@ function agreedByNight(stay) {
   );
 }
 
-/** How many more extra guests the edit has. A room that no longer charges for any can only lose them. */
+/** How many extra guests the edit adds. If the room no longer charges for them, the count can only fall. */
 function moreGuestsIn(room, before, after) {
   if (before.adults === null) return 0;
   return room.extraGuestPrice
@@ -156,7 +159,7 @@ function moreGuestsIn(room, before, after) {
     : Math.min(0, partyOf(after) - partyOf(before));
 }
 
-/** The charges for a night that the stay `had`, now with so many `units` and `moreGuests`. The last guests to be added go first. */
+/** The charges for a night that the stay `had`, with new `units` and `moreGuests`. Fewer guests drop the latest fees first. */
 function keptCharges(had, room, units, moreGuests) {
   const { night } = had;
   const agreed = (price) => ({ night, kind: "agreed", price, count: 1 });
@@ -195,7 +198,7 @@ export function priceEdit({ stay, edit, rooms, discounts, today }) {
   const charges = nightsOfLegs(legs).flatMap(({ night, roomId, units }) => {
     const had = agreed.get(night);
     if (!had) return todaysCharges(roomOf(roomId), night, units, after);
-    // Four beds that become one room are no fewer units.
+    // In another room the count may differ (four beds, one room), so the night keeps its whole price.
     return isSameRoom
       ? keptCharges(had, roomOf(roomId), units, moreGuests)
       : keptCharges(had, room, had.units, 0);

@@ -47,7 +47,7 @@ const details = z.object({
 
 export const staySchema = z.object(stay).superRefine(stayDates);
 
-// Not a field of the stay: it books over an open question's hold, this once.
+// Books over the nights that an open question holds. It is for this request only, and is not stored.
 const despiteDoubt = z.boolean().optional();
 
 // Channels write their numbers in capitals, and "#" is no part of one.

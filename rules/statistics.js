@@ -48,7 +48,6 @@ export function sharesOf(weights) {
 const occupancyOf = (nights, onSale) =>
   nights && Math.round((nights * TENTHS_OF_PERCENT) / (onSale || nights)) / 10;
 
-/** Several buckets as one. */
 export function totalOf(buckets) {
   const nights = sumOf(buckets, "nights");
   const nightsOnSale = sumOf(buckets, "nightsOnSale");

@@ -22,7 +22,10 @@ const inTheWay = (board, name, slot) =>
 const isFree = (board, name, slot) =>
   !board.get(name).some((other) => shareANight(other, slot));
 
-/** Slots keep their names, the fixed and then the earlier booked first. Two fixed ones on a name both keep it, and clash. */
+/**
+ * A slot for each unit of `legs`. If two have one name, a fixed one keeps it, or
+ * else the earlier booked. Two fixed ones both keep it, and clash.
+ */
 function slotsOf(names, legs) {
   const board = boardOf(names, []);
   const slots = [];
