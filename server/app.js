@@ -110,7 +110,7 @@ export async function buildApp(settings, { logStream } = {}) {
     bodyLimit: LIMITS.bodyBytes,
     trustProxy: settings.trustProxy,
     frameworkErrors: answerError,
-    // Loading takes as long as the disk does.
+    // Plugins can load slowly from a slow disk, so there is no time limit.
     pluginTimeout: 0,
   });
   app.decorate("settings", settings);

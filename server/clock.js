@@ -7,7 +7,8 @@ import { LONGEST_RETRY_MS } from "./mail/outbox.js";
 import { announce } from "./properties/change.js";
 import { INVITE_LIFE_MS } from "./staff/members.js";
 
-// Each time that something waits on, with how far ahead it can rightly be. What only records history is left alone.
+// The stored times that something waits on, each with how far ahead of now it
+// can rightly be. Times that are only history are left alone.
 const FURTHEST_AHEAD_MS = {
   channels: { syncDueAt: SYNC_LIMITS.pollEveryMs, echoesLearntAt: 0 },
   sourceStates: { checkedAt: 0, goodAt: 0 },
@@ -20,7 +21,7 @@ const FURTHEST_AHEAD_MS = {
   exportedNights: { readAt: 0, freedAt: 0 },
 };
 
-// These are not brought to an end, but to their full life.
+// An expiry that lies too far ahead is reset to a full life from now, not to now.
 const LONGEST_LIFE_MS = {
   members: { inviteExpiresAt: INVITE_LIFE_MS },
   passwordLinks: { expiresAt: LINK_LIFE_MS },
@@ -42,7 +43,7 @@ async function replaceTimes(trx, limits, timeFor) {
 }
 
 async function bringTimesBack(trx) {
-  // A site may ask for a wait of any length, so these show only by when they were set.
+  // A site may ask for a wait of any length, so a wait is cleared only if it was set in the future.
   await trx
     .updateTable("sourceStates")
     .set({ retryAt: null, quietUntil: null })

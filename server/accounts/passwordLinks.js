@@ -7,7 +7,7 @@ import { hashToken, newToken } from "../secrets.js";
 import { hashPassword, storePassword } from "./passwords.js";
 
 export const LINK_LIFE_MS = HOUR_MS;
-// Anyone can ask for a mail. At this limit its reader still holds a link that works, so nobody is locked out.
+// Anyone can ask for a mail, so they are limited. Those already sent still work, so nobody is locked out.
 const MOST_MAILED_LINKS = 2;
 
 export async function makePasswordLink(db, { userId, email }, base, madeBy) {
@@ -25,7 +25,7 @@ export async function makePasswordLink(db, { userId, email }, base, madeBy) {
   return { token, link: `${base}/app/new-password?${query}`, expiresAt };
 }
 
-/** The same for every address, so it tells nothing of any account. */
+/** The answer is the same for every address, so it does not reveal who has an account. */
 export const canMailLinks = async ({ settings, db }) =>
   Boolean(
     settings.publicUrl &&
@@ -33,8 +33,8 @@ export const canMailLinks = async ({ settings, db }) =>
   );
 
 /**
- * The owner who let a mailbox send can read what it sends. They may make a link for staff anyway,
- * but must not come by another owner's.
+ * The owner who let a mailbox send can read its sent mail, so another owner's link must not
+ * go through it. A staff link may, since an owner can make one anyway.
  */
 async function mayGoByMailbox(db, { userId, propertyId, role }) {
   const mailbox = await sendingMailboxOf(db, propertyId);

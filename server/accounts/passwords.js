@@ -39,14 +39,14 @@ export async function authenticate(db, { email, password }) {
   throw new Refusal(401, "wrong_sign_in", "Wrong e-mail or password");
 }
 
-/** Those for this account, and those that it made as an owner. */
+/** Deletes the links for this account, and those that it made for others as an owner. */
 export const voidPasswordLinks = (db, userId) =>
   db
     .deleteFrom("passwordLinks")
     .where((row) => row.or({ userId, madeBy: userId }))
     .execute();
 
-/** Whatever was got with the old password ends with it: sessions but `keptSession`, and password links. */
+/** A new password ends the account's password links, and all its sessions but `keptSession`. */
 export async function storePassword(
   { live },
   trx,

@@ -54,7 +54,7 @@ export async function findSession(db, token) {
     tokenHash,
     userId,
     email,
-    // Whoever has no property yet is about to own one.
+    // A user with no property yet is about to create one, and will be its owner.
     role: role ?? "owner",
     property: property.id ? property : null,
     propertyId: property.id,

@@ -17,7 +17,7 @@ const ADDRESSED = /^이(?:에게|한테|네)/;
 // These are no names, though there are guests named 손 and 고.
 const ROLE = /^(?:손|고객|사장|선생|대표)님/;
 
-/** Channels hide letters with several signs. This keeps each letter's place. */
+/** Channels mask letters with several signs. Each becomes one "*", so positions stay the same. */
 const withPlainMasks = (text) =>
   text
     .replace(/[○●◯＊]/g, "*")

@@ -11,7 +11,7 @@ import { unreadableAnswer } from "./model.js";
 
 const askedDate = z.string().regex(/^[0-9]{4}-[0-9]{2}-[0-9]{2}$/);
 
-// Only what every endpoint can turn into a grammar. The form's rules are checked afterwards.
+// Kept simple, so that every endpoint can enforce it. The discount form's rules are checked afterwards.
 const askedReply = z.object({
   answer: z.string(),
   suggestedDiscount: z

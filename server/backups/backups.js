@@ -29,7 +29,7 @@ export const newBackupFolder = (settings, kind, parent = backupsIn(settings)) =>
 
 const remove = (folder) => fs.rmSync(folder, { recursive: true, force: true });
 
-/** Those dated after `newest` are from before the clock was put back. They stay, and push none out. */
+/** Backups dated after `newest` were made before the clock was put back. They are kept, and not counted. */
 function removeOld(newest, kind) {
   const { count, key } = KEPT[kind];
   const parent = path.dirname(newest);
@@ -68,7 +68,7 @@ export async function backUp(sqlite, settings, kind, parent) {
   return folder;
 }
 
-/** A file names the last one made, since dates do not tell that once the clock has been put back. */
+/** A file names the last backup, since the newest date is not the last made once the clock has been put back. */
 export async function backUpIfDue({ sqlite, settings }) {
   if (sqlite.memory) return;
   const note = path.join(settings.dataDir, "last-backup");

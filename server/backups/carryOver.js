@@ -11,7 +11,7 @@ const LINK = Object.keys(NO_LINK);
 const ownRows = (trx, table, propertyId) =>
   trx.selectFrom(table).selectAll().where("propertyId", "=", propertyId);
 
-/** A row that stays keeps what refers to it. Columns of another format are left out. */
+/** Updates a row in place, so that rows which refer to it survive. Columns that this format lacks are left out. */
 async function putRows(trx, table, rows) {
   const tables = await trx.introspection.getTables();
   const { columns } = tables.find(({ name }) => name === table);
@@ -40,7 +40,7 @@ async function carryMembers(trx, propertyId, { members, users }) {
     .deleteFrom("members")
     .where("propertyId", "=", propertyId)
     .execute();
-  // One who left another property for this one has a new account under the same address.
+  // Someone who left another property for this one has a new account with the same address, so the old one goes.
   const outdated = trx
     .selectFrom("users")
     .select("id")
@@ -71,7 +71,7 @@ async function carryMembers(trx, propertyId, { members, users }) {
 
 const listingOf = (it) => `${it.channelId} ${it.roomId} ${it.externalRoomCode}`;
 
-/** A mapping that was removed comes back under a new export address, or that of the one made in its place. */
+/** Each mapping takes its later export address. One removed since the backup takes its replacement's, or gets a new one. */
 async function carryExports(trx, mappings, later) {
   const ids = new Set(mappings.map(({ id }) => id));
   const added = later.filter(({ id }) => !ids.has(id));
@@ -102,7 +102,7 @@ async function carryLinks(trx, pairs) {
       return [mapping, taken.includes(mapping.feedUrlHash) ? NO_LINK : mapping];
     })
     .filter(([mapping, link]) => link.feedUrlHash !== mapping.feedUrlHash);
-  // All go first, since two may have been swapped.
+  // Clear all the links first, since two mappings may have swapped theirs.
   for (const [{ id }] of changed) await setMappingColumns(trx, id, NO_LINK);
   for (const [mapping, link] of changed) {
     await trx
@@ -126,7 +126,7 @@ async function carryFeeds(trx, propertyId, later) {
   }
 }
 
-/** Gives whether all of it could be read. */
+/** Gives whether all of `later` could be read. */
 export async function carryOver(trx, propertyId, later) {
   const { members, users, mappings, channels } = later;
   const hasOwner = members?.some(

@@ -11,7 +11,8 @@ import { carryOver } from "./carryOver.js";
 // Each holds a token that may have been spent or withdrawn since.
 const EMPTIED = ["sessions", "setupTokens", "passwordLinks", "outgoingMail"];
 
-// A device tells only of notices past the last position that it saw. This is more than a busy year's changes.
+// Devices alert only for notices past the last position they saw, so a
+// restore skips ahead by more than a busy year's changes.
 const REVISIONS_SKIPPED = 20_000_000;
 
 const placeOf = (stay) =>
@@ -41,8 +42,8 @@ async function lostStaysOf(trx, replaced, changedSince) {
 }
 
 /**
- * Whether the replaced rows are later than the backup's. They are not on a machine that was left behind,
- * nor if they are an older backup's, which was restored with nothing to carry over.
+ * `isLater` if the replaced database is newer than the backup. It is not on an old machine that was left
+ * behind, or if it came from an older backup that was restored with nothing to carry over.
  */
 function judge({ revision, restores }, backupRevision, backupAt) {
   const gap = restores?.find((it) => !it.isCarried && backupAt < it.restoredAt);

@@ -75,7 +75,7 @@ function putCopyInPlace(settings) {
   const replacedFolder = newBackupFolder(settings, "replaced");
   fs.mkdirSync(replacedFolder, { recursive: true, mode: 0o700 });
   const [, ...logs] = withLogs(databaseFile);
-  // Linked and then replaced, so that a crash never leaves the folder without a database.
+  // Hard-link the old files aside, then rename the new ones over them, so that a crash never leaves no database.
   for (const file of [...files, ...logs].filter(fs.existsSync))
     fs.linkSync(file, inFolder(replacedFolder, file));
   for (const file of logs) fs.rmSync(file, { force: true });

@@ -32,8 +32,9 @@ export async function forgetWhatChannelsShow(trx) {
 }
 
 /**
- * `exportedByLink` is what the channels had read of our exports by the time of the restore, if that is known. It tells the
- * echo of a stay that the backup lacks from a guest. Nobody here watched those reads, so each such echo is asked about.
+ * After a restore, an echo of a stay that the backup lacks looks like a guest. `exportedByLink`, if
+ * known, is what the channels had read of our exports by then, and tells the two apart. The restored
+ * data never saw those reads, so the owner is asked about each such echo.
  */
 export async function doubtEchoes(trx, propertyId, exportedByLink) {
   const links = await trx

@@ -17,7 +17,7 @@ import {
   setChannelColumns,
 } from "./stored.js";
 
-// Time to map the rooms, so that a new feed's first bookings do not all land in the Inbox.
+// A new feed's first poll waits for the owner to map the rooms, or its bookings would all land in the Inbox.
 const FIRST_FEED_POLL_MS = 2 * MINUTE_MS;
 
 export function requireCatalogueEntry(code) {
@@ -26,7 +26,7 @@ export function requireCatalogueEntry(code) {
   return entry;
 }
 
-/** A token that is left out is kept, but never for another site. */
+/** An edit that leaves out the token keeps the saved one, unless the address is now another site's. */
 function feedAfter(before, given) {
   if (given === undefined) return before;
   if (given === null) return null;
@@ -69,17 +69,17 @@ async function saveDetails(change, channel, details) {
   await saveFeed(change, channel, { bookingFeed, externalAccount });
   if (status && (status === "paused") !== (channel.status === "paused")) {
     await setChannelColumns(trx, channel.id, { status, syncDueAt: change.now });
-    // An outage from before the pause has had its notice.
+    // No notice on resuming: an outage from before the pause has raised one already.
     await settleStatus(change, channel.id, { notify: false });
   }
   change.touch("channels");
   return findOwned(trx, "channels", property.id, channel.id);
 }
 
-/** The row that this code had before, so that its stays, ids and rates are the same channel's again. */
+/** The channel's row from an earlier connection. Using it again keeps its stays, ids and rates. */
 async function findEarlier(change, { code, displayName }, clientId) {
   const { trx, property } = change;
-  // A try whose reply was lost has made it.
+  // An earlier try made the channel, but its reply was lost.
   if (clientId && (await isIdTaken(change, "channels", clientId))) {
     return findOwned(trx, "channels", property.id, clientId);
   }

@@ -146,7 +146,7 @@ export async function addFirstMappings(change, channel, mappings) {
       await putMapping(change, channel, details);
     } catch (error) {
       if (error instanceof Refusal) {
-        // Only a room that is not found comes without a field.
+        // The only refusal that names no field is a room that is not found.
         const { field = "roomId" } = error.details;
         error.details.field = `mappings.${index}.${field}`;
       }

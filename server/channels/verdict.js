@@ -8,7 +8,7 @@ import { FEED, INVENTORY } from "./health.js";
 import { listingsAmong } from "./outbound/places.js";
 import { takesInventory } from "./stored.js";
 
-// Twelve polls that neither worked nor failed.
+// A source that has not failed is late once its last good poll is this old: twelve polls' time.
 const SYNC_LATE_MS = HOUR_MS;
 // A phone's battery saver stops a forwarding app without a word.
 const FORWARDER_SILENT_MS = 7 * DAY_MS;
@@ -111,7 +111,7 @@ function pushFinding({ problem, goodAt } = {}) {
 function waysOut(channel, { listings, states }) {
   if (listings.length === 0) return [finding("no_rooms")];
   if (takesInventory(channel)) return [pushFinding(states.get(INVENTORY))];
-  // A room with no link either way may have none to offer, so its tasks are all that it has.
+  // A room with no link either way may not be offered one by the channel, so it counts as closed by hand.
   const linked = Object.values(groupBy(listings, (it) => it.roomId)).flatMap(
     (ofRoom) => listingsAmong(ofRoom, ofRoom[0]),
   );

@@ -35,7 +35,7 @@ async function stepsOf(db, propertyId) {
   );
 }
 
-/** For good. Apps learn it with the property, and stop asking. */
+/** Closing is permanent. Apps see it on the property, and stop fetching the list. */
 export const closeChecklist = (app, propertyId) =>
   changeProperty(app, propertyId, async ({ trx, now, touch }) => {
     await trx

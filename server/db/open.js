@@ -4,7 +4,7 @@ import { Kysely, SqliteDialect } from "kysely";
 const KEPT_STATEMENTS = 300;
 const NOTHING_TO_DO = { reader: false, run: () => ({}) };
 
-// The driver's own row objects take half as long again to make and to serialise: 1.3 against 0.8 ms for a month's calendar.
+// The driver's own row objects are slower to make and serialise: 1.3 against 0.8 ms for a month's calendar.
 function withFastRows(statement) {
   if (!statement.reader) return statement;
   const names = statement.columns().map(({ name }) => name);

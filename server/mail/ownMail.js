@@ -4,10 +4,10 @@ import { randomUUID } from "node:crypto";
 const HEADER = "X-Guesthouse-Mail";
 const HEADER_LINE = new RegExp(`^${HEADER}:`, "im");
 
-// A guest who could guess it could hide their booking's mail, by writing it in a request.
+// The mark is secret: a guest who wrote it in a request could get their booking's mail ignored.
 const markOf = (app) => `gh${app.vault.sign("own mail").slice(0, 12)}`;
 
-/** A reply keeps the id, a bounce the headers, and a forwarded mail only the text. */
+/** The mark goes in three places: a reply keeps the id, a bounce the headers, and a forwarded mail only the text. */
 export function markedAsOwn(app, message, domain) {
   const mark = markOf(app);
   return {
@@ -18,7 +18,7 @@ export function markedAsOwn(app, message, domain) {
   };
 }
 
-/** Whether a mail, as `bytes` and as its `text`, is ours or quotes ours. The header also tells that of an earlier install. */
+/** Whether a mail, as `bytes` and as its `text`, is ours or quotes ours. The header also finds an earlier install's mail. */
 export function isOwnMail(app, bytes, text) {
   const mark = markOf(app);
   const source = bytes.toString("latin1");

@@ -32,7 +32,7 @@ async function sendThroughRelay(app, message) {
   try {
     await transmit(app, { url }, { ...message, from });
   } catch (error) {
-    // A refused certificate has only the code of any broken connection.
+    // A refused certificate has no error code of its own, so the message is checked.
     const isUntrusted = /certificate/.test(error.message);
     const reason = error.response ?? (isUntrusted ? error.message : error.code);
     const message = `The mail server did not take the message (${reason})`;

@@ -23,14 +23,14 @@ function problemOf({ code, message, responseCode }) {
   if (code === "unknown_host") return "sending_not_found";
   if (code === "EAUTH" && !(responseCode < 500)) return "sending_sign_in";
   if (code === "EENVELOPE" || code === "EMESSAGE") return "sending_refused";
-  // A failed handshake has only the code of any broken connection.
+  // A failed handshake has no error code of its own, so the message is checked.
   if (/certificate/.test(message)) return "sending_certificate";
   if (code === "ETLS" || /SSL routines/.test(message))
     return "sending_encryption";
   return "sending_unreachable";
 }
 
-/** As for reading it, only on the owner's own network may the password travel unencrypted. */
+/** As with IMAP, the password may travel unencrypted only on the owner's own network. */
 export function smtpOptions(
   { smtpHost, smtpPort, smtpSecure, username, password },
   address,

@@ -28,7 +28,7 @@ async function guardedClient(settings) {
   const dispatcher = new Agent({
     connect(target, done) {
       if (!isIP(target.hostname)) return connect(target, done);
-      // A literal is never looked up, so it is checked here.
+      // An IP address skips the DNS lookup and its check, so it is checked here.
       allowedAddresses(settings, target.hostname).then(
         () => connect(target, done),
         done,
@@ -51,7 +51,7 @@ export async function stopCalls(app) {
   await (await network.client)?.dispatcher.destroy();
 }
 
-/** A call that failed by now says nothing about the channel. */
+/** Once calls are stopped, a failed call is not the channel's fault. */
 export const callsAreStopped = (app) => networkOf(app).isStopped;
 
 /** Retry-After is a number of seconds or a date. */
@@ -77,7 +77,7 @@ async function readBody(response) {
 function redirectTarget(response, from, isPost) {
   const location = response.headers.get("location");
   const target = location && URL.parse(location, from);
-  // A POST that turned into a GET would look taken when it was not.
+  // A redirect that turns a POST into a GET drops the body, yet would look like success.
   const losesBody = isPost && !KEEPS_METHOD.includes(response.status);
   if (losesBody || !/^https?:$/.test(target?.protocol)) {
     throw new SyncProblem("bad_redirect");
@@ -146,7 +146,7 @@ export async function callOut(
       throw problemFor(error);
     }
   }
-  // A slow call gives up its place and goes on, so that those that hang hold up no others.
+  // A slow call keeps running but frees its place in the queue, so that one that hangs holds up no others.
   let answer;
   await network.inHostQueue(
     first.host,

@@ -27,7 +27,7 @@ function collapse(notices) {
   );
 }
 
-/** A notice keeps the names and dates of its moment. */
+/** A notice stores the names and dates as they are now, so later edits do not change it. */
 async function storeNotices(change, notices) {
   for (const notice of collapse(notices)) {
     const { kind, reservationId = null, channelId = null } = notice;

@@ -56,7 +56,7 @@ export const markSeen = (app, { propertyId, userId }, reservationIds) =>
     }
   });
 
-/** A stay that is overbooked anew is news to everybody. */
+/** A stay that is overbooked again must alert everybody again. */
 export async function forgetSeen({ trx }, reservationIds) {
   for (const batch of inBatches(reservationIds)) {
     await trx

@@ -39,7 +39,7 @@ function pageFor({ kind, reservationId, details }) {
   return { channel_error: "channels", test: "settings" }[kind] ?? "inbox";
 }
 
-/** Nights to close end on the last of them, as on a channel's calendar. */
+/** Nights to close end on the last night, not the check-out day, as on a channel's calendar. */
 function datesOf({ kind, details: { checkIn, checkOut } }) {
   const end = kind === "close_by_hand" ? addDays(checkOut, -1) : checkOut;
   return end && end !== checkIn ? `${checkIn} ~ ${end}` : checkIn;

@@ -98,7 +98,7 @@ export async function changeCurrency(change, currency, { keepFigures }) {
   if (!CURRENCIES.includes(currency)) {
     throw invalidInput({ field, problem: "not_a_currency" });
   }
-  // Guests have agreed to amounts in a real currency. A made-up code only misnamed theirs.
+  // Reservations fix a real currency, since guests agreed to those amounts. A made-up code can still be corrected.
   const isReal = CURRENCIES.includes(change.property.currency);
   if (isReal && (await firstOf(rowsOf(change, "reservations")))) {
     throw brokenRule(

@@ -114,7 +114,7 @@ async function withPrice(change, stay, edits, sentAmount) {
   return {
     ...edits,
     ...(isPriced && (await priceFields(change, wanted, sentAmount, stay))),
-    // In another room it is booked anew, not moved.
+    // An edit to another room is a new booking there, not a move, so no sold room is kept.
     ...(edits.roomId && { soldRoomId: null }),
   };
 }

@@ -25,7 +25,7 @@ function withLists(row) {
   return row;
 }
 
-/** Most rows are their stay's only leg as they stand. Others' legs have the whole `stay`. */
+/** A stay with no moves or release is its own only leg, so its row is reused. Other legs carry the whole `stay`. */
 function legsIn(rows, span) {
   const legs = [];
   for (const row of rows) {
@@ -97,7 +97,8 @@ const ofRooms = memoize((count) => {
         stays
           .where(...inRooms("reservations", values))
           .where("moves", "is", null);
-      // Whoever is here and leaves in a later month is in a small index. That halves a quote for a full dormitory.
+      // Stays that span a month's end have a small index of their own. Using
+      // it halves a quote's time for a full dormitory.
       const later = leavingIn(monthEnd, lastCheckOut).where(
         monthOf("checkOut"),
         "!=",
@@ -126,7 +127,10 @@ const OF_PROPERTY = [
   rangesOf(doubtsQuery, "doubts", ofProperty),
 ];
 
-/** A question that may be about a stay takes no second unit on that stay's nights, nor on those of a `returning` one. */
+/**
+ * A doubt that may be about a known stay, or the `returning` one, leaves out
+ * that stay's nights, so that no guest takes two units.
+ */
 async function withoutHeldNights(db, doubts, returning) {
   const ids = doubts.flatMap(({ heldBy }) => JSON.parse(heldBy) ?? []);
   const stays =

@@ -9,7 +9,7 @@ import { jsonOfStays } from "./keptJson.js";
 import { matching } from "./search.js";
 import { monthOf, nightSpan } from "./stored.js";
 
-// The SQL twin of `needsAttention` in rules/reservations.js.
+// The SQL twin of `needsAttention` in rules/status.js.
 const needingAttention = (db, { id, timeZone }) =>
   db
     .selectFrom("reservations")
@@ -26,7 +26,7 @@ const owing = (query) =>
     .where(sql`amount > "paidAmount" - "refundedAmount"`)
     .where("status", "not in", UNSOLD_STATUSES);
 
-// Whoever is here at `from` and came before its month is in a small index.
+// Looks only at stays that span a month's end, which have a small index of their own.
 const readFirstArrival = precompiled((db, { propertyId, from, lastCheckOut }) =>
   db
     .selectFrom("reservations")

@@ -100,7 +100,7 @@ export function obstaclesTo(occupancy, wanted, editing) {
 export async function requireFreeNights(db, room, wanted, options) {
   const { editing, returning, isClosure } = options;
   const occupancy = await occupancyOf(db, room, { ...wanted, returning });
-  // A house can be closed while one of its rooms is, and the other way round.
+  // A whole house and one of its rooms may both be closed on the same night.
   if (isClosure)
     occupancy.closures = occupancy.closures.filter((it) => !it.isShared);
   const { fullOn, doubtOn, doubts } = obstaclesTo(occupancy, wanted, editing);

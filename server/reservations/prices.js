@@ -18,7 +18,7 @@ export async function pricesOf(db, property, wanted, editing) {
     const discount = discounts.find(({ id }) => id === price.discountId);
     return { ...price, discountName: discount?.name ?? null };
   };
-  // A guest who has moved on may stay longer after the first room is deleted.
+  // A moved guest may extend after their first room is deleted, so the stay's own room is read even then.
   const room = await (wanted.roomId === editing?.roomId
     ? readRoom(db, wanted.roomId)
     : findRoom(db, property.id, wanted.roomId));
@@ -36,7 +36,7 @@ const storedNights = (nights) =>
   nights.some((it) => it.length > 1 || it[0] !== nights[0][0]) ? nights : [];
 
 const agreedFields = ({ amount, discountId, agreedNights }, amountIsTyped) => ({
-  // Enough nights and units come to more than can be paid.
+  // Many nights and units can add up to more than the largest amount allowed.
   ...checked(amountSchema, { amount }),
   amountIsTyped,
   discountId,

@@ -10,7 +10,7 @@ import { pricesOf } from "./prices.js";
 import { reservationFromRow } from "./stored.js";
 import { unitChoicesIn } from "./unitChoices.js";
 
-/** The edit of a stay that may have been moved leaves its room alone. A direct stay has a `soldRoomId` only once it is. */
+/** An edit keeps a stay's moves if it keeps its room. A direct stay has a `soldRoomId` only once it has been moved. */
 const keepsMoves = (editing, { roomId }) =>
   roomId === editing.roomId && editing.soldRoomId;
 

@@ -56,7 +56,10 @@ function arrangeIn(room, occupancy, over, today) {
   return new Map(wanted.map((it) => [it.leg, arranged.get(it)]));
 }
 
-/** What a room's holds on some nights say of its stays. Only of a leg that lies within them is it the whole truth. */
+/**
+ * Which of a room's legs are overbooked on `nights`, and their unit
+ * names. It is complete only for legs wholly within them.
+ */
 async function lookAt({ trx, today }, roomId, nights) {
   const room = await readRoom(trx, roomId);
   const occupancy = await occupancyOf(trx, room, nights);
@@ -119,7 +122,7 @@ async function writeFindings(change, row, findings) {
   await updateRow(change, stay.id, { ...edits, updatedAt: change.now });
   change.touch("reservations", stay.id);
 
-  // Getting a unit is routine. Losing one is history.
+  // Being given a unit is routine, so names go into the history only when one is lost.
   const kept = namesIn({ ...stay, ...edits });
   const hasLostAUnit = namesIn(stay).some((name) => !kept.includes(name));
   const told = hasLostAUnit ? edits : pick(edits, ["overbooked", "unitClash"]);

@@ -39,7 +39,7 @@ export async function undoStatusMove(app, caller, id, input) {
     caller.propertyId,
     id,
   );
-  // If the stay changes after this look, its version refuses the undo.
+  // The stay was read before the lock is taken. If it changes meanwhile, the version check refuses the undo.
   const intake = channelId && status === "cancelled" ? app.channelStays : null;
 
   async function undo(change, stay) {

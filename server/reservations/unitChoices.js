@@ -14,7 +14,7 @@ export const holdersIn = ({ stays, closures }, editing, today) =>
     isShared || id === editing?.id ? [] : { unitNames, from, isFixed },
   );
 
-/** Nothing for a room without names. A name that is neither free nor taken has a stay that would give way. */
+/** Nothing for a room without names. A name in neither list is held by a stay that can be given another unit. */
 export function unitChoicesIn(occupancy, { unitNames }, editing, today) {
   if (unitNames.length === 0) return {};
   const isFixedByName = new Map();

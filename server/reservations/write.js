@@ -195,7 +195,7 @@ export async function updateReservation(
     edits.claim = fields.claim ?? change.nextPosition();
   }
   if (edits.status) edits.leftOn = leftEarlyOn(after, change.today);
-  // What was agreed for some nights says nothing of others.
+  // New dates drop the agreed nightly prices, unless the edit brings its own.
   if (edits.checkIn || edits.checkOut)
     edits.agreedNights = fields.agreedNights ?? [];
   if (!holdsNights(after)) Object.assign(edits, NO_FLAGS);
@@ -203,7 +203,7 @@ export async function updateReservation(
   if (before.overbooked || [before, after].some(mayBeAskedAbout)) {
     change.touch("inbox");
   }
-  // Nobody sees these, but what each listing should have closed follows from them.
+  // These fields are not shown, but they decide what each listing closes, so the change is announced.
   if ("linkId" in edits || "soldRoomId" in edits)
     change.touch("reservations", before.id);
   if (Object.keys(changed).length > 0) {
@@ -215,7 +215,7 @@ export async function updateReservation(
   }
   await updateRow(change, before.id, edits);
 
-  // With a status goes the right to keep a unit, which may end a clash.
+  // A new status may let a stay be given another unit, so one with a unit clash is reviewed after any edit.
   if (
     isPlaced ||
     holdsNights(before) !== holdsNights(after) ||

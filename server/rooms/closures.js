@@ -63,7 +63,7 @@ async function deleteClosure(change, closure) {
 const findClosure = ({ trx, property }, id) =>
   findOwned(trx, "closures", property.id, id);
 
-/** One that has begun keeps its past nights, which were off sale. One that is over can only be a mistake, and goes whole. */
+/** A closure that has begun keeps its past nights. One that is over can only be a mistake, and is deleted whole. */
 export async function reopenNights(change, id) {
   const { trx, today } = change;
   const closure = await findClosure(change, id);

@@ -5,7 +5,7 @@ import { listToColumn } from "../db/lists.js";
 
 const SET_UP_DAYS = 30;
 
-/** A new property with no past night sold is still telling what it has always had, so its changes hold for all time. */
+/** A new property with no past stay is still being entered, so its room changes apply to past nights too. */
 async function isBeingSetUp({ trx, property, today }) {
   const startedOn = dateIn(property.timeZone, property.createdAt);
   if (today > addDays(startedOn, SET_UP_DAYS)) return false;
@@ -28,7 +28,7 @@ export const openingNight = async (change) =>
 export async function keepPastNights(change, { id, units, includes }) {
   const { trx, today } = change;
   if (await isBeingSetUp(change)) return;
-  // Those nights are told already after an earlier change today, or once the clock is put back.
+  // The past nights have a row already if the room was changed earlier today, or the clock was put back.
   const told = await trx
     .selectFrom("roomHistory")
     .select("until")

@@ -24,7 +24,7 @@ async function requireNoComingStays(db, room, today) {
   );
 }
 
-/** A guest has their last room until they are checked out, though they may hold no more nights. */
+/** A checked-in guest occupies their last room until they are checked out, even past their last night. */
 async function requireNoGuest(db, room, today) {
   const wholes = await wholeHousesOf(db, room.propertyId);
   const rows = await db

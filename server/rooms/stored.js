@@ -1,4 +1,3 @@
-// Reading rooms.
 import { roomsSharingWith } from "../../rules/rooms.js";
 import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";

@@ -7,7 +7,7 @@ import { comingOccupancyOf } from "../reservations/occupancy.js";
 import { reservationFromRow, updateRow } from "../reservations/stored.js";
 import { holdersIn } from "../reservations/unitChoices.js";
 
-/** `before` with `details`. Names that come without a count are the count. */
+/** `before` with `details`. If names come without a count, their number is the count. */
 export function withUnitCount(before, details) {
   const units = details.units ?? (details.unitNames?.length || before.units);
   const room = { ...before, ...details, units };

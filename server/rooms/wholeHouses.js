@@ -28,7 +28,7 @@ export function requireIncludable(rooms, room) {
   }
 }
 
-/** What a removed room itself included stays part of the larger house. */
+/** If the removed room was itself a whole house, its rooms stay part of the larger one. */
 export async function takeOutOfWholeHouses(change, room) {
   const { trx, property } = change;
   const wholes = (await wholeHousesOf(trx, property.id)).filter(

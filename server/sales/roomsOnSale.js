@@ -60,7 +60,7 @@ async function movesOf(db, propertyId) {
   );
 }
 
-/** A stay that is entered for an earlier night shows that its room was there by then. */
+/** A room opens on `opensOn`, or earlier if a stay was entered or moved there for an earlier night. */
 const openingOf = ({ opensOn, firstStayOn }, moves = []) =>
   opensOn &&
   [opensOn, firstStayOn ?? opensOn, ...moves.map(({ from }) => from)].sort()[0];

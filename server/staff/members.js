@@ -107,7 +107,7 @@ async function keepAnOwner(trx, leaving) {
   }
 }
 
-/** Whoever let their mailbox send can read what it sends, password links included. */
+/** The member who let the mailbox send can read its sent mail, password links included, so sending ends. */
 const endSending = async ({ trx, touch }, { userId }) => {
   await trx
     .updateTable("mailboxes")
@@ -124,7 +124,7 @@ export function changeRole(app, propertyId, id, role) {
       await keepAnOwner(trx, member);
       await endSending({ trx, touch }, member);
     }
-    // Or a link that was made for staff would open an owner's account.
+    // Otherwise a password link made for staff could open what is now an owner's account.
     if (role !== member.role) await voidPasswordLinks(trx, member.userId);
     await trx
       .updateTable("members")

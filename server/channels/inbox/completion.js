@@ -50,7 +50,7 @@ export async function complete(change, owner, question, answer) {
     ));
 
   const id = fingerprint(question.id, change.nextPosition());
-  // An event that could not be read may have had its stay before.
+  // An unreadable event may already have a stay, from when it could be read.
   const [reservationId] = question.linkId ? question.stayIds : [];
   const approved = {
     answer: "apply",

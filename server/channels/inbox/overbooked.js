@@ -26,7 +26,7 @@ import {
 
 const MOST_STAYS_SIDE_BY_SIDE = 4;
 
-/** The first of the stay's legs that is over: its `occupancy`, and those nights as `runs`. */
+/** The stay's first overbooked leg: its `occupancy`, and the overbooked nights as `runs`. */
 async function firstClash(db, stay) {
   for (const leg of legsOf(stay)) {
     const occupancy = await occupancyOf(
@@ -61,7 +61,7 @@ async function describeClash(db, stay) {
   const today = todayIn(property.timeZone);
   for (const leg of legs) {
     const shown = stays.find(({ id }) => id === leg.id);
-    // A guest in the house has slept where they slept.
+    // A guest who has arrived can be moved only from today on.
     const from =
       hasArrived(leg) && leg.to > today ? laterOf(leg.from, today) : leg.from;
     const to = leg.to < heldUntil(leg) ? leg.to : undefined;
@@ -93,7 +93,7 @@ async function describeClash(db, stay) {
   };
 }
 
-/** A link made it from closed nights, and nothing else has told of it. */
+/** A stay may be an own block if a link made it from closed nights and no booking has confirmed it. */
 const mayBeOwnBlock = ({ linkId, bookingId, externalId, status }) =>
   linkId && !bookingId && !externalId && status === "confirmed";
 
@@ -122,7 +122,7 @@ export async function overbookedItems(db, propertyId, today) {
     }));
 }
 
-/** Moving or cancelling a guest is the desk's own edit. That there is no guest is news for intake. */
+/** "Move" and "cancel" are ordinary desk edits. "Own block" (there is no guest) goes through intake. */
 export async function answerOverbooked(change, owner, id, answer) {
   const items = await overbookedItems(
     change.trx,

@@ -144,7 +144,7 @@ export async function questionItems(db, propertyId, today) {
     : items;
 }
 
-/** An item also goes by the id of any of its questions, which is what a doubt names. */
+/** A doubt names a question, not its item, so an item is also found by its questions' ids. */
 export const hasId = (item, id) =>
   item.id === id || Boolean(item.questionIds?.includes(id));
 

@@ -40,7 +40,7 @@ export const knownRoomCodes = async (db, propertyId) => [
   ...(await readMappedCodes(db, { propertyId })),
 ];
 
-/** The owner believes a mail from `sender`, which serves the channel's layouts that were taught by pasting. */
+/** The owner has accepted a mail from `sender`. Layouts taught by pasting have no sender, so they get this one. */
 export const giveSender = (db, channelId, sender) =>
   db
     .updateTable("layouts")

@@ -16,10 +16,13 @@ export const doneRecord = (available, { sold, cancelled }, night) => [
   cancelled[night],
 ];
 
-/** A record that no count of sales matches, so that its night is to be checked again. */
+/** A Done record with sales counts that never match, so that its night is checked again. */
 export const lapsed = ([available]) => [available, -1, -1];
 
-/** A sale may have been on its way, and a cancellation may reopen a night or leave it switched off. */
+/**
+ * Done holds only while the channel's sales are unchanged. A new sale may have been on its
+ * way, and after a cancellation the channel may or may not reopen the night.
+ */
 export const stillHolds = ([, sold, cancelled], sales, night) =>
   sold === sales.sold[night] && cancelled === sales.cancelled[night];
 

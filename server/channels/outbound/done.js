@@ -56,7 +56,7 @@ async function setListing(change, { stock, ahead }, place, listing, nights) {
       read[night] = 0;
     }
   }
-  // What is kept for the room outlives its mapping, and so serves a link that is connected again.
+  // A room's only listing saves under the room, so the record survives if its link is removed and connected again.
   const isOwn = listing.hasOwnDone || place.listings.length > 1;
   await saveDone(change, place, isOwn ? id : WHOLE_ROOM, done);
   const stillRead = runsOf(ahead.dates.filter((_date, night) => read[night]));
@@ -95,7 +95,7 @@ async function placesOfChannel(db, property, channelId, trx) {
   return pending.find((it) => it.channel.id === channelId)?.places ?? [];
 }
 
-/** A link that could not be read just now may have a guest on those nights, so there intake is told of no closing. */
+/** If a link was not read just now, a new guest may have those nights, so intake is not told that the owner closed them. */
 async function tellIntake(change, channelId, listings) {
   const watched = await watchedLinks(change.trx, channelId);
   const propertyId = change.property.id;

@@ -41,7 +41,7 @@ async function closedRanges(db, mapping, today) {
 function calendarText(mapping, ranges) {
   const listed = ranges.length > 0 ? ranges : [OWN_PLACEHOLDER];
   const events = listed.map(({ from, to }) => ({
-    // By its end, which stays the same while a stay's past nights drop off.
+    // The id uses the end date, because the start moves as a stay's nights pass.
     id: hashToken(`${mapping.id} ${to}`).slice(0, 24) + OWN_UID_SUFFIX,
     start: from,
     end: to,
@@ -52,7 +52,7 @@ function calendarText(mapping, ranges) {
   return `${ical({ prodId, events })}\r\n`;
 }
 
-/** From now on these nights in the channel's calendar may be our own coming back. */
+/** The channel has read these nights, so from now on its link may show them as echoes. */
 async function rememberRead(app, mapping, ranges) {
   if (hashOf(ranges) === mapping.exportReadHash) return;
   const isWatched = (await watchedLinks(app.db, mapping.channelId)).has(
@@ -64,7 +64,7 @@ async function rememberRead(app, mapping, ranges) {
   });
 }
 
-/** A read that is news may settle tasks. */
+/** Saves what the channel has read. A changed or overdue read may end close-by-hand tasks, so apps are told. */
 async function rememberShown(app, mapping, ranges) {
   const exportReadRanges = JSON.stringify(ranges);
   await setMappingColumns(app.db, mapping.id, {

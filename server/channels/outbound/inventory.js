@@ -10,7 +10,7 @@ import { stockReader } from "./stock.js";
 
 export const nightKey = ({ available, rate }) => `${available} ${rate}`;
 
-// Equals no night's key, so the night is pushed again. Its count is still the best that is known.
+// Matches no night's real key, so the night is pushed again. It keeps the last known count.
 const unsureKey = (available) => `${available} ?`;
 const availableIn = (key) => Number.parseInt(key, 10);
 

@@ -18,7 +18,10 @@ export const salesOfListing = (stock, { channel, listings }, { linkId }) =>
       (listings.length === 1 || (linkId && sale.linkId === linkId)),
   );
 
-/** A listing is never told of what it brought. A mail that gives only an arrival waits for the link to show its nights. */
+/**
+ * A listing's export leaves out its own stays. So too a mail of its channel
+ * with only an arrival date, until the link shows the nights.
+ */
 function withoutOwn(occupancy, channelId, linkId) {
   const isOthers = (hold) =>
     !(linkId && hold.linkId === linkId) &&
@@ -57,7 +60,10 @@ function viewOf(stock, place, listing, span) {
   };
 }
 
-/** Sales that a listing with no link of its own may have made. Each keeps an open one from selling. */
+/**
+ * Sales that a listing with no link may have made. It looks open but is sold,
+ * so for each such sale one more listing is left open.
+ */
 function unplacedSales({ sales }, { channel, listings }, span) {
   const unplaced = listings.every(({ hasLink }) => hasLink)
     ? []
@@ -93,7 +99,7 @@ export function datesToExport(stock, place, mappingId, span) {
 function taskOn(view, night, cannotWait) {
   const isRecheck = view.isRecheck(night);
   if (view.isSold(night)) return null;
-  // No read of our export opens what a person closed.
+  // The owner closed this night by hand. Reading our export will not reopen it, so they must.
   if (!view.closed[night] && view.isByHand(night))
     return { available: 1, change: "reopen" };
   if (!cannotWait || view.isTaken(night)) return null;

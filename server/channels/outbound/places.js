@@ -61,8 +61,9 @@ async function readRows(db, readers, id) {
 const isLinked = ({ feedUrlHash, exportReadAt }) => feedUrlHash || exportReadAt;
 
 /**
- * Those of a channel's `mappings` of one room that sell a unit each. One with no link either way is only a name that the
- * channel's messages use. A room of several units whose one export is read, and that has no link, is still sold by count.
+ * Those of a channel's `mappings` of one room that each sell one unit. A mapping with no
+ * link either way is only a name used in messages. A room of several units with one
+ * export and no incoming link is sold by count, so it has none.
  */
 export function listingsAmong(mappings, { units }) {
   const linked = mappings.filter(isLinked);
@@ -105,7 +106,7 @@ function placeOf(channel, room, rows, pickListings = listingsAmong) {
   return {
     ...place,
     doneJson: whole?.nights ?? "{}",
-    // The channel could read our export, but has not been given it yet. An export tells no count.
+    // Since when the channel could have had our export. Not for a room of several units: an export has no counts.
     waitingSince:
       units > 1 || isClosedByHand(channel, mappings[0])
         ? undefined
@@ -132,7 +133,7 @@ export async function placeOfMapping(db, { id, channelId, roomId }) {
   return opened(placeOf({ id: channelId }, { id: roomId }, rows, pickListings));
 }
 
-/** An open feed needs a hand only while it is paused, or our pushes fail. */
+/** An open feed has nights to set by hand only while it is paused or our pushes fail. */
 async function feedPlaces(db, channel, roomIds, rows) {
   const isPaused = channel.status === "paused";
   const failure = await db

@@ -23,7 +23,7 @@ import {
 import { keyInFlight, nightKey, owedPushes, saveTaken } from "./inventory.js";
 
 const FIRST_RETRY_MS = 1000;
-// A hiccup is retried in silence; by this many in a row the owner must know.
+// A failed push is retried quietly. After this many in a row, the owner is told.
 const FAILURES_TO_REPORT = 4;
 
 const feedsOf = perServer(() => new Map());

@@ -30,13 +30,13 @@ const remindedRanges = (db, propertyId) =>
     .where("propertyId", "=", propertyId)
     .execute();
 
-/** When a link, or a room that waits for one, is overdue. NaN for what no link tells. */
+/** When the channel is overdue to read our export. NaN where no read is expected. */
 const overdueAt = ({ waitingSince }) =>
   Date.parse(waitingSince) + SYNC_LIMITS.unreadExportMs;
 
 const linksOf = (place) => place.listings ?? [place];
 
-/** A link that is new, or was read lately, will be read in its ordinary course. */
+/** The export is new or was read lately, so the channel should read it soon with no reminder. */
 function mayYetBeRead(place, { targetId }) {
   const link = place.listings?.find(({ id }) => id === targetId) ?? place;
   return overdueAt(link) > Date.now();

@@ -23,7 +23,7 @@ const TASK_TOPICS = [...STOCK_TOPICS, "inbox", "ownBlocks"];
 const LINK_PREVIEW =
   /kakaotalk-scrap|facebookexternalhit|facebot|twitterbot|slackbot|slack-imgproxy|telegrambot|whatsapp|discordbot|line-poker|skypeuripreview|linkedinbot|mattermost-bot|googlemessages|viber/i;
 
-/** Accept tells nothing: Java's default asks for HTML. */
+/** The Accept header cannot tell a browser from a channel: Java's default asks for HTML. */
 const isChannelsRead = ({ method, headers }) =>
   method === "GET" &&
   headers["sec-fetch-mode"] !== "navigate" &&
@@ -54,8 +54,7 @@ export default async function outboundRoutes(app) {
       schema: { params: z.object({ token: z.string() }) },
     },
     async (request, reply) => {
-      // Only misses are counted and refused: a channel that keeps asking for
-      // a renewed link must still be able to read the other rooms.
+      // Only wrong addresses are throttled: a channel that keeps asking for an old one must still read the other rooms.
       const mapping = await findExportedMapping(
         app.db,
         request.params.token,

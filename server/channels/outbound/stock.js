@@ -10,7 +10,7 @@ import { wholeHousesOf } from "../../rooms/stored.js";
 import { spanOf } from "./ranges.js";
 import { salesOf } from "./sales.js";
 
-// An announcement of more stays may not name them all, so every room is read again.
+// With more changed stays than this, an announcement may not name them all, so every room is read again.
 const MOST_FOLLOWED_STAYS = 20;
 
 const boardsByDatabase = new WeakMap();
@@ -37,7 +37,7 @@ function boardOf(db, { id, timeZone }) {
 /** Takes every announced change. */
 export function noteStockChange(db, { propertyId, topics, reservationIds }) {
   const board = boardsByDatabase.get(db)?.get(propertyId);
-  // These do not say which room they are in.
+  // Changes to closures and doubts name no room, so they may concern any.
   const isAnyRoom = topics.includes("closures") || topics.includes("doubts");
   if (!board || !(isAnyRoom || topics.includes("reservations"))) return;
   board.changes++;

@@ -14,7 +14,7 @@ const REFRESH_GAP_MS = MINUTE_MS / 2;
 // After a round that could not even be recorded, as on a full disk.
 const REST_AFTER_CRASH_MS = MINUTE_MS;
 
-// Either way, since the clock may have been put back.
+// The difference may be negative if the clock was put back.
 const isRecent = (at, ms) => Math.abs(Date.now() - at) < ms;
 
 const syncsOf = perServer(() => ({
@@ -57,7 +57,10 @@ function startRound(app, channelId, wanted) {
 export const syncChannel = (app, channel, sources) =>
   startRound(app, channel.id, { sources, isUrgent: true });
 
-/** A channel stays due until its round ends. It is due anew after an edit, or if that round outlasts the interval. */
+/**
+ * A channel stays due until its round ends, so skip it, unless an edit
+ * made it due again or the round outlasts the interval.
+ */
 const isInHand = (begun, { syncDueAt }) =>
   begun?.dueAt === syncDueAt && isRecent(begun.at, SYNC_LIMITS.pollEveryMs);
 

@@ -24,7 +24,7 @@ async function readInWorker(kind, bytes, options) {
 
 export async function readCalendarAnswer(bytes, options) {
   const text = bytes.length <= QUICK_BYTES ? decodeCalendar(bytes) : null;
-  // A few short rules can stand for thousands of events.
+  // A few short repeat rules can make thousands of events, so such a calendar is read on the other thread.
   if (text === null || mayRepeat(text)) {
     return readInWorker("calendar", bytes, options);
   }

@@ -11,7 +11,7 @@ import { pollFeed } from "./feed/pollFeed.js";
 import { recentSyncsAfter } from "./history.js";
 import { pollLinks } from "./links/pollLinks.js";
 
-// Only ever early, so that the interval is a promise.
+// Jitter only makes a poll earlier, so the interval is never exceeded.
 const JITTER = 0.1;
 
 /** An interval after the round began, or when a failed source is to be tried again. */

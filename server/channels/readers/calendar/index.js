@@ -38,7 +38,7 @@ function guestOf(dialect, { summary, description }) {
   };
 }
 
-/** A site that shows our placeholder back must still be seen to list nothing. */
+/** A site may show our placeholder night back. It is dropped, so that such a calendar still counts as empty. */
 const isNoPlaceholder = ({ checkIn, checkOut }) =>
   checkIn !== OWN_PLACEHOLDER.from || checkOut !== OWN_PLACEHOLDER.to;
 

@@ -53,7 +53,7 @@ function propertiesOf(lines) {
     return new Map(
       properties.map(([name, parameters, , value]) => [
         name,
-        // VALUE= can make any property a period or a rule, which none that is read may be.
+        // VALUE= can turn any property into a period or a rule. We read neither, so it counts as blank.
         { parameters, value: typeof value === "object" ? "" : value },
       ]),
     );
@@ -102,7 +102,7 @@ export function parseCalendar(body) {
   const written = unfold(text).split(/[\r\n]+/, MOST_LINES);
   if (written.length === MOST_LINES) throw new SyncProblem("too_many_events");
   const lines = written
-    // A list of dates that was cut would give the wrong nights.
+    // Long lines are cut, but not those about repeats: half a list of dates would give the wrong nights.
     .map((line) =>
       REPEAT_LINE.test(line) ? line : line.slice(0, LONGEST_LINE),
     )

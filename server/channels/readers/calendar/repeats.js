@@ -6,7 +6,7 @@ import { addDays, earlierOf, nightsBetween } from "../../../../rules/dates.js";
 import { momentOf } from "./dates.js";
 import { datesOfRule } from "./rule.js";
 
-// No two zones' dates are further apart.
+// The date in two time zones differs by at most this many days.
 const ZONE_SLACK_DAYS = 2;
 const EDGE_OF_DAY = ["00:00:00", "23:59:59"];
 

@@ -2,7 +2,7 @@
 import { omitBy } from "es-toolkit";
 import ICAL from "ical.js";
 
-// Over 50 years of a daily rule, and 4 years between two of its days.
+// Enough steps for 50 years of a daily rule, and for a gap of 4 years between two of a rule's days.
 const MOST_STEPS = 20_000;
 const MOST_STEPS_TO_NEXT = 1500;
 const LONGEST_INTERVAL = 400;
@@ -65,7 +65,7 @@ function isSupported(parts) {
  * as ical.js parses them, without UNTIL. Throws if the rule cannot be followed.
  */
 export function datesOfRule(written, first, last) {
-  // One time of day changes no date.
+  // A single hour, minute or second does not affect the dates, so it is dropped.
   const parts = omitBy(
     written,
     (value, name) => TIME_PARTS.includes(name) && !Array.isArray(value),

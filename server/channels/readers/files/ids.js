@@ -3,7 +3,7 @@
 const SCIENTIFIC = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const LONG = /^\d{16,}$/;
 const ZEROED = /^\d{15}0+$/;
-// One whole number in ten ends in 0; three out of three is no accident.
+// One real id in ten ends in 0. If three or more long ids all do, they have lost digits.
 const ZEROED_BY_CHANCE = 2;
 
 /** Without the grouping or decimals that a number format adds. */

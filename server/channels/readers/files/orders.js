@@ -107,7 +107,7 @@ function merge(rows) {
     );
     return { kept: rows, dates: areNights ? spanOf(rows) : undefined };
   }
-  // Another room or date may be cancelled alone. The same one both ways is a question.
+  // One room or date of an order may be cancelled alone. If the same one is both booked and cancelled, the owner is asked.
   const liveStays = new Set(live.map(stayOf));
   if (cancelled.some((row) => liveStays.has(stayOf(row)))) {
     return { kept: live, problem: "unknown_status" };

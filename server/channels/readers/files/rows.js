@@ -57,7 +57,7 @@ function readExportRow(record, count, options) {
     rooms,
     option: optionOf(cells, count),
     requests: [
-      // So that the owner sees what the file said, and can move a stay.
+      // The rooms were guessed, so keep what the file said for the owner to check.
       isGuessed && `${cells.roomCode} (${count})`,
       cells.requests && removeCardNumbers(cells.requests),
     ].filter(Boolean),

@@ -76,7 +76,7 @@ export function listStatusOf(record, options) {
   if (struck === "all") return { ...STATUS_FIELDS.cancelled, isStruck: true };
   if (!note) return struck ? meaningOf(PARTLY_STRUCK, null, options) : stated;
 
-  // Against a status that says booked, a note is not enough.
+  // If the status column says booked and only a note says cancelled, the owner is asked.
   const isDisputed = stated !== NO_STATUS && !struck;
   const known = isDisputed ? null : STATUS_FIELDS[note.meaning];
   const status = meaningOf(note.text, known, options);

@@ -39,7 +39,7 @@ export function withoutStruckRuns(cell) {
   if (!cell?.r || !STRIKE.test(cell.r)) return cell?.v;
   let rest = cell.v;
   const kept = cell.r.split(RUN_END).map((run) => {
-    // The value is already decoded, so a run only tells how much of it is its own.
+    // `cell.v` is already decoded, so each run of the XML is used only for its length.
     const { length } = run
       .replace(/<[^<>]*>|(?<=>)\s+(?=<[^/])/g, "")
       .replace(/&#?\w+;/g, "&");

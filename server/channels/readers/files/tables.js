@@ -49,7 +49,7 @@ function layoutOf(keys, below, reader) {
   const signed = own.find(isSigned) ?? LAYOUTS.find(isSigned);
   const shaped = !signed && below && LAYOUTS.find(fitsShape);
   if (shaped) return { ...shaped, isByShape: true };
-  // What an export may lack is known only of an export that is recognised.
+  // The export is not recognised, so it must have a room column.
   return signed ?? { ...own[0], mayLackRoom: false };
 }
 
@@ -58,7 +58,7 @@ function placedColumns({ isByShape, shape, following = {} }, keys, below) {
   if (!isByShape) return [];
   const later = Object.entries(following).flatMap(([field, [name, n]]) => {
     const index = keys.indexOf(headerKey(name)) + n;
-    // Where the column is left out, a count has moved into its place.
+    // If the export leaves this column out, a count stands in its place, so the cell must have letters.
     return index >= n && /\p{L}/u.test(below[index] ?? "")
       ? [[field, index]]
       : [];
@@ -104,7 +104,7 @@ function picksThatFit(names, { columns = {}, among = [] } = {}) {
   const keys = names.map(headerKey);
   const chosen = Object.entries(columns).filter(([, name]) => name);
   if (!chosen.every(([, name]) => keys.includes(headerKey(name)))) return {};
-  // A field that had no column then may have one among the new headers.
+  // If the file has new headers, a field that had no column is looked for again.
   const isAsBefore = names.every((name) => among.includes(name));
   return isAsBefore ? columns : Object.fromEntries(chosen);
 }
@@ -188,7 +188,7 @@ export function tableOf(sheet, options) {
   const notFound = Object.keys(picks).filter(
     (field) => picks[field] && columns[field] === null,
   );
-  // Doing without booking numbers is the owner's decision.
+  // An export with no booking numbers is read only once the owner has picked its columns.
   const lacksId = !options.isList && !("externalId" in columns);
   if (lacksId && !Object.keys(picks).length) missing.push("externalId");
   return {

@@ -28,7 +28,7 @@ function numberText({ v: value, z: code }, date1904) {
     const isWhole = Number.isSafeInteger(value) && value % 10 !== 0;
     return isWhole ? String(value) : value.toExponential();
   }
-  // With four decimals, 1.234 cannot be taken for a thousand and more.
+  // A fraction gets four decimals, or 1.234 could be read as 1,234.
   return mark + (Number.isInteger(value) ? value : value.toFixed(4));
 }
 

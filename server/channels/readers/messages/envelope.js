@@ -64,7 +64,7 @@ function readMailHeader(line, next, isInHeader) {
     FORWARD_PREFIX.test(line) && FORWARD_DIVIDER.test(next);
   if (UNDER_SUBJECT.test(next) || isAboveForward)
     return { isHeader: true, ...subjectLine(line) };
-  // Anywhere else, "Date" and "To" may be the stay's.
+  // Outside a mail's header, "Date" and "To" may label the stay's dates.
   if (!isInHeader) return null;
   if (UNDER_SUBJECT.test(line)) return { isHeader: true };
   if (PAGE_SENDER.test(line)) {

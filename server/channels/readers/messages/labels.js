@@ -95,7 +95,7 @@ export function labelFinder(spellings, { flowing } = {}) {
     const labels = findLabels(body, pattern, fieldOf, flowing);
     addValues(labels, body, flowing);
     if (!flowing) addRows(labels);
-    // Flowing text has no colons of its own, so one in a guest's note must not win.
+    // In flowing text, labels above a guest's note win: a colon in the note would make its words look like a label.
     const noteAt = flowing ? body.search(NOTE) : -1;
     const rank = ({ start, hasColon, startsCell }) =>
       4 * (start < noteAt) + 2 * hasColon + startsCell;

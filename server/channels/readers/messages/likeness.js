@@ -15,7 +15,7 @@ const INVITATION = /(?:받으|참여하|신청하|누리|예약하)세요|[하�
 
 function readsAsBooking({ found, reason }, { layout, channelCode }) {
   const { kind, externalId, roomCode, checkIn, checkOut } = found;
-  // A dentist or a railway cancels by number too.
+  // A dentist or a railway also cancels by number, so a layout, a channel or a date is needed too.
   if (!reason) return Boolean(layout || channelCode || checkIn);
   if (layout) return Boolean(externalId || checkIn || kind);
   const signs = [kind, externalId, roomCode, checkOut].filter(Boolean).length;
@@ -43,7 +43,7 @@ function likenessOfText(message, { found }, { channelCode }, text) {
     STAY_WORD.test(text) ||
     (hasNumber && (channelCode || hasWord)) ||
     (hasDate(text) && (channelCode || hasNumber)) ||
-    // Figures between slashes, in spellings that only the owner can explain.
+    // Long figures between slashes may be a booking in a form that only the owner can explain.
     (/\d{5}/.test(text) && /(?:[/|][^/|]+){2}/.test(text));
   return isPossible ? "perhaps" : "none";
 }
@@ -72,7 +72,7 @@ export function likenessOf(message, reading, source) {
     (!isInItsLayout && isOtherMail(message, reading.found, hasDetails));
   if (isOther) return { likeness: "none", numbers: [] };
 
-  // A number that we know outweighs words that seem to address a traveller.
+  // Keep the numbers even if it reads like the owner's own trip: one of them may be a known booking's.
   const numbers = reading.reason || !layout ? tokensIn(text) : [];
   if (!layout && isOwnTrip(message, source.channelCode)) {
     return { likeness: "none", numbers };

@@ -29,7 +29,7 @@ export function signsOf(line) {
   const text = line.text.replace(LINK, "").slice(0, LINE_CHARS).trim();
   const [opening, bracket = "", name] = TAG.exec(text) ?? [];
   const channelCode = name && channelOfTag(name);
-  // Round and angle brackets have other uses.
+  // Round and angle brackets have other uses, so they are a tag only around a channel's name or "광고".
   const isTag = channelCode || /[[【]/.test(bracket) || name === "광고";
   line.signs = {
     text,
@@ -63,7 +63,7 @@ export function mayOpen(line) {
   if (!hasWord && !((isPersonal() || PRICE.test(text)) && tellsStay(text))) {
     return false;
   }
-  // "Guest Kim booked 19 to 21 Sep" is a sentence.
+  // "Guest Kim booked 19 to 21 Sep" starts with a label, but is a sentence and may open a message.
   const label = labelAtStart(text);
   return (
     !label || (PERSON_LABEL.test(label.name) && hasWord && tellsStay(text))

@@ -117,7 +117,7 @@ function readWith(layout, message, { status, isChange } = {}) {
 
 /** What a channel's own layout missed, the general reader may have found. */
 function completed(own, second, layout) {
-  // Whether a total is the host's or the guest's is only the layout's to say.
+  // Only the layout knows whether a total is the host's or the guest's, so the general reader's may be dropped.
   const { amount, currency, amountIsNet, ...others } = second.found;
   const price =
     layout.hasGuestTotal || own.found.amount !== undefined
@@ -141,7 +141,7 @@ function readingOf(message, { layout, family }) {
   const own = readWith(layout, message, headline);
   if (!own.reason || own.isDoubted) return own;
   const focused = { ...message, body: layout.focus(message.body) };
-  // A layout that turns a headline down has reasons that the general reader does not know.
+  // If the layout refused the headline, the general reader must not use it either.
   const isKindRefused = headline && !own.found.kind;
   const second = readWith(general, focused, isKindRefused ? {} : headline);
   return completed(own, second, layout);

@@ -125,7 +125,7 @@ function isOwnCancellation(piece, text, told) {
   return isBelowBooking && text.includes("취소") && Boolean(isNamed);
 }
 
-/** Without a channel's name, it takes a stay, guest or number that the message so far has not told. */
+/** With no channel's name, a line starts a message only if it brings a new stay, guest or number. */
 function opensAtNews(piece, line, rest) {
   const { text, tag, hasWord } = signsOf(line);
   const block = blockOf(line, rest);
@@ -152,12 +152,12 @@ function opensAtNews(piece, line, rest) {
   if (piece.hasSubject && !piece.headline && !piece.hasBody) return false;
   const hasNewGuest =
     peopleIn(news).some(isNew) || (isNumbered && numbersIn(block).some(isNew));
-  // A change tells two stays of one guest.
+  // A change gives both old and new dates, so new dates alone start no new message.
   const isChange = ["booked", "cancelled"].includes(piece.headline?.says)
     ? false
     : CHANGE_WORD.test(told);
   if (isChange && !hasNewGuest) return false;
-  // A cancellation is whole without any dates.
+  // A cancellation with a number is complete even without dates.
   const isCalledOff =
     piece.id && CANCEL_WORD.test(textOf(piece.lines.slice(0, TOP_LINES)));
   if (tellsStay(text)) {

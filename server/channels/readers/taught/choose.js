@@ -3,7 +3,7 @@ import { minBy, takeWhile } from "es-toolkit";
 import { roomNameKey } from "../../../../rules/rooms.js";
 import { fit, stepsOf } from "./fit.js";
 
-// A message is in a layout's dress if this share of the fixed words is there.
+// A message resembles a layout if it has this share of the layout's fixed words.
 const LEAST_SHARE = 0.55;
 const MOST_DIFFERENCES = 120;
 const NEAREST_TRIED = 3;

@@ -24,12 +24,12 @@ function reasonToAsk(found, isSure) {
   return isSure ? undefined : "confirm_layout";
 }
 
-/** Where its words differ from the layout's, they may be what makes it a cancellation. */
+/** Whether the message is of the layout's kind: a word that differs may be what makes it a cancellation. */
 function keepsItsKind(message, { layout, moves, isWhole }, exact) {
   if (exact.length > 0) {
     return exact.every((it) => it.layout.kind === layout.kind);
   }
-  // One example does not show which of its words are values.
+  // A layout made from one example may have values among its fixed words, so those may differ.
   return (
     !layout.isConfirmed &&
     isWhole &&
@@ -49,15 +49,15 @@ function cutByLayouts(text, layouts, context) {
       pieces.push(line);
     else pieces[pieces.length - 1] += `\n${line}`;
   }
-  // Words that are left over at the end of one may belong to the top of the next.
+  // Cut only if each piece but the last fits exactly: leftover words may belong to the next message.
   const isWhole = (piece) =>
     fitsOf(openMessage(piece), layouts, context).exact().length > 0;
   return pieces.slice(0, -1).every(isWhole) ? pieces : [text];
 }
 
 /**
- * `{ report, taught }` for a message in the dress of one of the prepared `layouts`, or undefined.
- * One that a channel's built-in layout has read whole is left as it is.
+ * `{ report, taught }` for a message that resembles one of the prepared `layouts`, or
+ * undefined. One that a channel's built-in layout has read whole is left as it is.
  */
 export function readByLayouts(
   { report: earlier, channelCode, isBranded },
@@ -112,7 +112,7 @@ export function withLayouts(message, layouts, context) {
       .flatMap((piece) => readMessages(piece, alone))
       .flatMap((it) => withLayouts(it, layouts, alone));
   }
-  // A reminder or an advert may come in the same dress.
+  // A reminder or an advert may resemble a booking's layout.
   const isOtherMail = message.likeness === "none" && !message.numbers.length;
   if (isOtherMail && (!read || reason === "no_kind")) return message;
   if (read) return { ...message, ...read, isTaught: true, likeness: "booking" };

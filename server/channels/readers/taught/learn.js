@@ -12,10 +12,10 @@ import { filledSlots } from "./values.js";
 
 const LEAST_FIXED_TOKENS = 3;
 const MOST_CHOICES = 20;
-// The owner may spell these another way, and the place is still right.
+// The owner may spell these differently from the message, and their slots are still right.
 const KEPT_IF_RETYPED = ["guestName", "guestPhone", "roomCode"];
 
-/** The earlier layout's slots on this message, each with the fields that the owner's values bear out. */
+/** The earlier layout's slots on this message, each with only the fields that agree with the owner's values. */
 function slotsBorneOut(filled, values, { currency, isOtherRoom }) {
   return filled.map(({ slot, ...span }) => {
     const fields = slot.fields.filter((field) =>
@@ -32,7 +32,10 @@ function slotsBorneOut(filled, values, { currency, isOtherRoom }) {
 
 const isParty = (text) => !text || SHAPES.party.cost(text) !== undefined;
 
-/** Any value may stand where two have. Other wordings, and what may yet be the room, must have been seen. */
+/**
+ * The part for words that differ between two examples. If both look like values, it takes any
+ * value. If they are wording, or may be the room, it takes only the forms seen.
+ */
 function varying({ from, to, text, was }, mayBeRoom) {
   const forms = uniq([text, ...was].map((it) => it.trim()));
   if (forms.includes("") && forms.every(isParty))
@@ -59,7 +62,7 @@ function placeValues(places, message, values, context) {
   }
 }
 
-/** A figure that comes and goes, as the end of a one-night stay may, makes a second layout. */
+/** A figure that only some messages have, such as the end date of a one-night stay, needs a second layout. */
 const isVariantBy = (moves, differences) =>
   moves.some(({ differs, step }) => differs && step?.shape) ||
   differences.some(
@@ -75,7 +78,7 @@ function placeTheRest(places, message, { moves, known, differences, kind }) {
     if (fields.length > 0 || slot.shape !== "room") places.add(span, fields);
   }
   const mayBeRoom = kind === "booked" && !places.has("roomCode");
-  // What was taken for the room has not varied, and may be the property's name.
+  // The "room" was the same in both examples, so it may really be the property's name.
   const isRoomUntried = places
     .having("roomCode")
     .every(({ text, slot }) => text === slot?.roomCode);

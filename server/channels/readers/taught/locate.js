@@ -172,14 +172,14 @@ export function findersFor(message, values, { currency, roomCodes }) {
     lastNight(isFree, has) {
       if (has("checkOut") || has("nights")) return [];
       const spans = dates("lastNight")(isFree).sort((a, b) => a.from - b.from);
-      // One night has the same date at both ends.
+      // For one night, the first and last night are the same date, so the first place is left to the check-in.
       return values.nights === 1 && spans.length > 1 ? spans.slice(1) : spans;
     },
     units: counts("units", () => values.units > 1),
   };
 }
 
-// "4인실" is a room.
+// "4인실" names a room for four, not a party of four.
 const partiesIn = (message) =>
   outermost(spansShaped(message, "party")).filter(
     ({ after }) =>

@@ -27,7 +27,7 @@ export function openMessage(stored, { isUnderstood } = {}) {
     .join("\n")
     .replace(NOTE, (all, label, words) => {
       if (/사유|reason/i.test(label)) return "";
-      // These may be the channel's words after all, or the next message.
+      // A note that cancels or gives a stay may be the channel's words or the next message, so it is left in.
       const isDoubtful = UNDOING.test(words) || tellsStay(words);
       if (/\d{5}/.test(words) || (isDoubtful && !isUnderstood)) return all;
       if (!NOTHING.test(words.trim())) notes.push(words.trim());

@@ -4,7 +4,7 @@ import { overlap } from "./locate.js";
 import { traitsOf } from "./slots.js";
 import { textOf } from "./tokens.js";
 
-// Room for longer values before the reader's own limit cuts a long mail.
+// Below MOST_TOKENS, so that a later mail with longer values still has all of these tokens.
 const KEPT_OF_LONG_MAIL = 2000;
 
 function partsOf({ text, tokens, isCut }, spans) {

@@ -11,7 +11,10 @@ export const isLikeRoom = ({ text, was }) =>
 const isWithinCell = ({ tokens }, from, to) =>
   from >= to || tokens[from].cell === tokens[to - 1].cell;
 
-/** A room's name was longer than the part of it that was found. Gives the name as the earlier message had it. */
+/**
+ * Widens the room's slot over differing words that touch it, as they are
+ * part of its name. Gives the earlier message's full name.
+ */
 export function widenRoom(message, room, differences) {
   let code = room.slot.roomCode;
   for (const it of [...differences]) {
@@ -28,7 +31,7 @@ export function widenRoom(message, room, differences) {
   return code.trim();
 }
 
-/** A room that goes by no name that we know shows as words that differ. */
+/** A room whose name we do not know can be found only among the words that differ. */
 export function roomAmong(differences, isAnotherRoom) {
   const names = differences.filter(({ text, was }) =>
     [text, ...was].every(mayBeValue),

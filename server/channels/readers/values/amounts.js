@@ -67,7 +67,7 @@ function plainDecimal(figure, currency, decimalMark) {
   const [, whole, mark, fraction = ""] = /^(.*?)(?:([.,])(\d+))?$/.exec(digits);
   const isWhole = /^\d+$/.test(whole);
   if (!isWhole && (!GROUPED.test(whole) || whole.includes(mark))) return null;
-  // "15,0000" is a slip of the hand, not fifteen.
+  // "15,0000" is a typing slip, and must not be read as 15.
   if (mark === "," && isWhole && fraction.length > 2) return null;
   return `${whole.replace(/[.,]/g, "")}.${fraction}`;
 }

@@ -75,7 +75,7 @@ async function applyPages(app, channel, { pages, cursor, problem }) {
 }
 
 async function readOn(app, round) {
-  // Afresh, for the poll before this one has moved the cursor.
+  // Read the channel again, since the poll before this one may have moved the cursor.
   const channel = await findActiveChannel(app.db, round.channel.id);
   if (!channel?.sealedBookingFeed) return null;
   const fetched = await fetchPages(app, channel, round);

@@ -6,7 +6,7 @@ import { findActiveChannel, inChannelTurn, mappingsOf } from "../../stored.js";
 import { noteOutcome } from "../history.js";
 import { summaryOf } from "./fetchCalendar.js";
 
-/** A link that has another address or room by now has not given this answer. */
+/** Drops the answers of links whose address or room has changed since the fetch. */
 async function stillValid(db, channelId, answers) {
   const placeOf = (link) => `${link.id} ${link.roomId} ${link.sealedFeedUrl}`;
   const ids = answers.map(({ link }) => link.id);

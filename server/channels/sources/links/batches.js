@@ -22,7 +22,7 @@ export function createBatches(apply) {
   function sendWhenDue() {
     clearTimeout(timer);
     const [losses, others] = partition(gathered, (it) => it.answer.isLoss);
-    // Losses are counted apart, so that they go on waiting while a long round fills batches.
+    // Answers that lost a stay fill a batch of their own, so that they keep waiting while others are sent.
     const full = [others, losses].find((it) => it.length >= linksInBatch);
     if (full) {
       send(full);

@@ -50,7 +50,7 @@ async function fetchAnswer(app, round, link, { rank, onLoss, found }) {
 }
 
 function pollLink(app, round, link, options) {
-  // By its address too, so that a new one does not wait for the one that it replaced.
+  // The key has the address, so that a poll of a new address does not wait for one of the old.
   const key = `${link.id} ${link.sealedFeedUrl}`;
   return inSourceTurn(app, key, async (resultBefore) => {
     const found = resultBefore?.found ?? round.states.get(link.id)?.found;
@@ -85,7 +85,7 @@ export async function pollLinks(app, round) {
     links.filter(({ id }) => round.mayCall(id)),
     ({ id }) => round.wants(id),
   );
-  // Only their batch waits for these, and not for long: one of them may hang.
+  // When a link loses a stay, the other links are polled too. They are not awaited here, as one may hang.
   const pollOthers = once(() =>
     pollEach(app, round, others).catch((err) =>
       app.log.error({ err }, "sync failed"),

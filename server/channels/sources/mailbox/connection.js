@@ -78,7 +78,7 @@ export async function openMailbox(app, account, signal) {
   signal.throwIfAborted();
   const client = new ImapFlow(clientOptions(account, address));
   const close = () => client.close();
-  // The command in hand fails too, and is where the error is dealt with.
+  // The running command fails too, and the error is handled there.
   client.on("error", close);
   signal.addEventListener("abort", close);
   try {

@@ -29,7 +29,7 @@ export function sortedFolders(listed, { isGmail }) {
   const others = listed.filter(
     (it) => it.path !== "INBOX" && it.specialUse !== "\\Inbox",
   );
-  // It has the mail of every label, and what a filter archived with none, but no spam or trash.
+  // Gmail's All Mail has every label's mail and what filters archived, but no spam or trash.
   const allMail = isGmail && others.find((it) => hasFlag(it, ["\\all"]));
   if (allMail) return [allMail.path];
 

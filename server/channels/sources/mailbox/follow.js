@@ -77,7 +77,7 @@ export async function follow(app, client, mailbox) {
       await noteLook(app, mailbox, [home, ...paths]);
     }
     if (isFullLook) fullLookAt = performance.now();
-    // Mail that reached home while another folder was open was not announced.
+    // Mail that reached the home folder while another was open was not announced, so look again.
     if (hasMore || hasLeftHome) continue;
 
     const timer = setTimeout(

@@ -10,11 +10,11 @@ const GUEST_RELAY = /^(?:guest|reply|mchat|m)\./;
 const FEWEST_SENDERS_TO_LEARN = 3;
 
 const domainOf = (address = "") => address.split("@").at(-1);
-// A provider that writes both may name itself more loosely in Received-SPF.
+// A provider's name in Received-SPF may be less exact, so it counts for less.
 const weightOf = ({ isSpfOnly }) => (isSpfOnly ? 1 : 2);
 const parentOf = (host) => host.replace(/^[^.]+\.(?=.+\.)/, "");
 
-/** Whether a Received line bears the name out, as "in7.naver.com" does "mx.naver.com". */
+/** Whether a Received line's host confirms the server's name, as "in7.naver.com" does "mx.naver.com". */
 const isBorneOut = (server, hosts) =>
   hosts.some((host) => isWithin(host, server.replace(/^mx\.(?=.+\.)/, "")));
 

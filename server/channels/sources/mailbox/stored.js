@@ -91,7 +91,7 @@ export const saveMailbox = (app, propertyId, { password, ...account }) =>
     const columns = {
       ...account,
       ...HEALTHY,
-      // Learnt again, which is how an owner follows a provider that renames its servers.
+      // Saving makes us learn the name again, in case the provider has renamed its servers.
       serverName: null,
       secure: Number(account.secure),
       sealedPassword: app.vault.seal(password),

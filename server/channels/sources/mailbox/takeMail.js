@@ -94,7 +94,7 @@ async function fetchUntaken(app, client, mailbox, uids) {
 }
 
 async function keptOf(app, mail, { mailbox, folder, property, channels }) {
-  // An old mail that is moved gets a new UID, so its date tells too.
+  // An old mail gets a new UID when it is moved, so its date is checked too.
   const isOld =
     mail.uid <= folder.lastOldUid || mail.sentAt < mailbox.watchedSince;
   const today = todayIn(property.timeZone);

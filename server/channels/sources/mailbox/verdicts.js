@@ -71,7 +71,7 @@ function isInnerHop(hop, next) {
   return hop.isPrivate && (hop.by === "hermes" || hop.from === next?.by);
 }
 
-/** Gmail alone writes below its own line, and does so on all that it takes in. So the first there is its own. */
+/** Only Gmail writes its verdict below its own Received line. It always does, so the first one there is Gmail's. */
 function gmailResults(entry, below) {
   if (entry.by !== "mx.google.com" || isSignedIn(entry)) return [];
   const first = below.find(({ key }) => key !== "received-spf");

@@ -82,7 +82,7 @@ async function pollFirst(app, channel, reports) {
 }
 
 function reportOf({ report, channel, channelCode, sender }) {
-  // Completing it says whose it is, and teaches that.
+  // No channel is known, so the owner completes it, which names the channel and teaches the layout.
   if (!channel && !channelCode && report.kind !== "unreadable") {
     const { text, ...found } = report;
     return { kind: "unreadable", reason: "no_channel", found, text, sender };
@@ -91,7 +91,7 @@ function reportOf({ report, channel, channelCode, sender }) {
   return { ...report, sender, ...(isBrand && { soldVia: channelCode }) };
 }
 
-/** A paste says nothing of whether the next message will come by itself. */
+/** Notes when a message last came by mail or forwarding. A paste does not show that either works. */
 async function noteWayIn({ trx, now }, channel, trust) {
   if (!channel || trust === "owner") return;
   const column = trust === "forwarded" ? "lastForwardedAt" : "lastMailAt";

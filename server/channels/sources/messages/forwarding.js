@@ -88,7 +88,7 @@ export const noText = () =>
 
 async function messagesIn(app, property, channels, post) {
   const { text } = checked(pasteSchema, post);
-  // A text can reach the forwarder hours late, so the time at which it comes is no date of its own.
+  // A text can reach us hours late, so it is dated only by the time that the phone gives.
   const read = await messagesInText(app, property, text, {
     sentAt: post.receivedAt,
   });

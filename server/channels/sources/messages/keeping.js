@@ -35,7 +35,7 @@ async function aboutKnownBookings(db, channels, messages) {
     const its = known.filter((it) => message.numbers.includes(it.externalId));
     const booking =
       its.find(({ channelId }) => channelId === message.channel?.id) ?? its[0];
-    // A text that names no channel and has no sign of a booking has the digits by chance.
+    // In a text with no channel and no sign of a booking, a matching number is chance.
     const isChance = !message.channel && message.likeness === "none";
     if (!booking || isChance) return false;
     const channel = channels.find(({ id }) => id === booking.channelId);

@@ -42,7 +42,7 @@ function timeOf(value) {
   return pasteSchema.shape.receivedAt.safeParse(value).data;
 }
 
-/** For a field that the owner named themselves. */
+/** If the owner gave the text's field a name that we do not know, take the longest sentence. */
 const longestSentence = (named) =>
   [...named]
     .filter(([name, value]) => !NOT_TEXT.includes(name) && isText(value))

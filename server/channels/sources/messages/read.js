@@ -38,7 +38,7 @@ export const openMail = (mail) =>
 
 const reportedAt = (instant) => (message) => {
   const { report } = message;
-  // A message that was passed on by hand is older than the mail that carries it.
+  // A message forwarded by hand is older than the mail that carries it, so it does not take that mail's time.
   if (!instant || message.isPassedOn) return message;
   const dated = { reportedAt: new Date(instant).toISOString() };
   const fields = report.found

@@ -31,7 +31,7 @@ function parseForm(request, body, done) {
 async function forwardingRoutes(app) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser("*", { parseAs: "buffer" }, asItCame);
-  // Fastify would refuse a label that is no media type. Only a multipart one says anything of use.
+  // Fastify refuses a malformed Content-Type, so it is dropped, unless it is multipart.
   app.addHook("onRequest", async ({ headers }) => {
     if (!isMultipart(headers)) delete headers["content-type"];
   });
@@ -69,7 +69,7 @@ export default async function messageRoutes(app) {
     { parseAs: "string" },
     parseForm,
   );
-  // Others give it no label, or a wrong one, and do not send it again.
+  // Some senders give no Content-Type or a wrong one, and never retry, so any body is taken as text.
   app.addContentTypeParser("*", { parseAs: "string" }, asItCame);
 
   app.post(

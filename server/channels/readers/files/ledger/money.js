@@ -7,9 +7,9 @@ import { isYes } from "./marks.js";
 const UNITS = { 만: 10_000, 천: 1000 };
 const UNIT_IN_HEADER = /[([](?:단위\W*)?([만천]) ?원?[)\]]/;
 const UNIT_IN_TITLE = /단위\W*([만천]) ?원/;
-// No night costs less, so such a figure is in thousands or tens of thousands.
+// No night costs less than this, so a smaller figure is in thousands or tens of thousands.
 const LEAST_WON = 1000;
-// Under "(만원)", a figure this large was typed in full.
+// Even under a "(만원)" header, a figure this large is in plain won.
 const LEAST_IN_FULL = 10_000;
 
 const NOT_MONEY = /\d+\/\d+|\d+월 ?\d+일|\d+ ?[박명인](?: ?\d+일)?|\d+ ?%/g;
@@ -41,7 +41,7 @@ function termOf(text, record, field, options) {
   const unit =
     unitOf(record.table, field) ?? (isSmall ? options.amountUnit : 1);
   if (!unit) return { problem: "bad_amount", smallFigure: figure };
-  // As won, 32.5 has lost its fraction.
+  // Read as won, 32.5 was rounded, so a small figure is taken from the text again.
   const size = isSmall ? Number(figure) : money.amount;
   return { ...money, amount: Math.round(size * unit) };
 }
@@ -70,7 +70,7 @@ function isPaidInFull({ amount, paidAmount, balance, payment, status, memo }) {
   const cells = [amount, paidAmount, balance, payment, status, memo];
   if (cells.some((cell) => cell && IN_FULL.test(cell))) return true;
   if (saysReceived(balance)) return true;
-  // Beside a deposit or a balance, "received" may be said of the deposit.
+  // If the row has a deposit or a balance, "received" may mean only the deposit.
   if (paidAmount || /[1-9]/.test(balance ?? "")) return false;
   const isOfAll = (cell) => cell && !OF_A_PART.test(cell);
   return Boolean(

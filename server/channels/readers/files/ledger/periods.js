@@ -10,7 +10,7 @@ const SHORT = /^(?:20)?([2-9]\d)[-._ ]?(0[1-9]|1[0-2])$/;
 // "3월부터 요금 인상" is a note, and begins no new month.
 const HEADING = /^(?:[^\p{L}]|[년월]|예약|장부|현황|내역|손님)+$/u;
 
-/** A title of several years or months names none. */
+/** The number that `pattern` finds, or undefined if a title has several years or months. */
 function theOne(text, pattern) {
   const found = uniq(
     Array.from(text.matchAll(pattern), ([, a, b]) => Number(a ?? b)),

@@ -65,7 +65,7 @@ function spellDates(record) {
     if (lastDay)
       cells.checkOut = cells.checkOut.replace(BARE_DAY, `${lastMonth}월 $1일`);
   }
-  // The owner sees only the month and day, so the year behind them is one clue among others.
+  // Excel added this year and hides it, so the owner may not have meant it. It is kept only as a clue.
   if (row.hidesYears && ISO_DATE.test(cells.checkIn)) {
     record.typedYear = Number(cells.checkIn.slice(0, 4));
     for (const field of ["checkIn", "checkOut"]) {

@@ -5,7 +5,7 @@ import { DAY_MS } from "../../../../../rules/dates.js";
 
 // A list with no other clue is taken to be in use: it reaches this near to today.
 const NEAR_DAYS = 92;
-// A weekday names one year among these.
+// The years to try, from this one, for dates that have none.
 const AROUND = [0, 1, -1, 2, -2];
 
 const dayOf = ({ month, day }, year) => Date.UTC(year, month - 1, day) / DAY_MS;
@@ -20,7 +20,7 @@ function turnsGoingDown(dates) {
   return dates.map((date, i) => {
     const above = dates[i - 1] ?? date;
     if (isLate(above) && isEarly(date) && above.month - date.month > 6) turn++;
-    // A late row among next year's first ones.
+    // A November or December row among January's or February's is still the old year's.
     else if (turn > 0 && above.month <= 2 && date.month >= 11) turn--;
     return turn;
   });
@@ -77,7 +77,7 @@ function yearsUnderTitle(dates, { year, month }, today) {
   );
 }
 
-/** A row whose weekday denies its title is held. Where most do, the title is an old one. */
+/** A row whose weekday does not fit the title's year gets no year. If most do not fit, the title is old and ignored. */
 function fromTitle(dates, period, today) {
   const years = yearsUnderTitle(dates, period, today);
   const denies = dates.map(
@@ -89,7 +89,7 @@ function fromTitle(dates, period, today) {
     date.year = denies[i] ? null : years[i];
 }
 
-/** A mistyped weekday names the next year or the last, so a row that leaves its neighbours is held. */
+/** A mistyped weekday gives the wrong year, so a row whose year differs from both its neighbours' gets none. */
 function fromWeekdays(dates, thisYear) {
   for (const date of dates) {
     date.year = AROUND.map((off) => thisYear + off).find((year) =>

@@ -7,7 +7,7 @@ const ID_WORDS = String.raw`(?:(?:Agoda|아고다) ?(?:Booking|예약|予約|订
 const ID = new RegExp(String.raw`${ID_WORDS}:?\s?(\d{6,12})`, "i");
 // The word must end there: "CANCELLATION FEE WAIVER" cancels nothing.
 const WORD_END = "(?:$|[^a-z가-힣ぁ-ヿ]|Hotel|호텔|숙소|ホテル|Quốc|Check)";
-// The property's name may follow an English participle, which needs no such end.
+// The property's name may follow "CONFIRMED" and the like with no space, so those need no WORD_END.
 const subjectWith = (words) => ({
   source: String.raw`${ID_WORDS.replaceAll(" ?", "")}:?\d{6,12}[-–](?:${words})(?:(?<=[LMDI]ED)|${WORD_END})`,
 });
