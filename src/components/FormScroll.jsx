@@ -16,7 +16,7 @@ async function bringIntoView(scrollView, view) {
   const parts = [scrollView.getNativeScrollRef(), scrollView.getInnerViewRef()];
   const [frame, content, box] = await Promise.all([...parts, view].map(boxOf));
   if (box.top >= frame.top && box.bottom <= frame.bottom) return;
-  // At the top it stays clear of a keyboard. Of a tall field the end shows, where its error is.
+  // Scroll the field to the top, clear of a keyboard. A tall field shows its end, where the error is.
   const top = Math.max(box.top - MARGIN, box.bottom + MARGIN - frame.height);
   // An animation would miss its aim if a price arrived on the way.
   scrollView.scrollTo({ y: Math.max(0, top - content.top), animated: false });

@@ -2,13 +2,10 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
 const DOUBLE_TAP_MS = 600;
-// Quicker than anyone who sees that a tap did nothing and tries again.
+// Taps this close together are one burst, not a person trying again.
 const DRUMMING_MS = 400;
 
-/**
- * Lies over what has just appeared under a finger, and takes the rest of a double tap,
- * however long the drumming goes on. Then it goes, and calls `onGone`.
- */
+/** Covers what has just appeared under a finger, and swallows taps until they pause. Then it goes, and calls `onGone`. */
 export default function TapShield({ onGone }) {
   const [isNew, setNew] = useState(true);
   const [taps, setTaps] = useState(0);

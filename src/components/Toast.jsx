@@ -20,7 +20,7 @@ const ACTION_MS = 12_000;
 const timeToAct = async (ms) =>
   (await AccessibilityInfo.getRecommendedTimeoutMillis?.(ms)) ?? ms;
 
-/** It keeps off the height `clearOf`, where a finger has just tapped and may tap again. */
+/** A toast's `clearOf` is where a finger has just tapped. It stays off that spot, in case of a second tap. */
 export default function Toast({ toast, atTop }) {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
@@ -87,7 +87,7 @@ export default function Toast({ toast, atTop }) {
             onPress={dismissToast}
           />
         )}
-        {/* It may rise where a question's button was. */}
+        {/* The toast may appear where a question's button was just tapped. */}
         {Boolean(action) && <TapShield key={text} />}
       </View>
     </View>

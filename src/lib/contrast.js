@@ -15,6 +15,6 @@ export function contrast(first, second) {
   return Math.max(...levels) / Math.min(...levels);
 }
 
-/** One of the two always reaches 4.5:1. */
+/** White or black text: one of the two always reaches 4.5:1. */
 export const inkOn = (background) =>
   contrast(background, "#ffffff") >= 4.5 ? "#ffffff" : "#000000";

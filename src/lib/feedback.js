@@ -41,7 +41,7 @@ export function confirm(question) {
 
 let waitingToast = null;
 
-/** A toast replaces the one before, unless it `canWait` and that one `isSaidOnce`. */
+/** A toast replaces the one showing. If that one `isSaidOnce`, a toast that `canWait` shows after it. */
 export function toast(text, { tone = "success", canWait, ...more } = {}) {
   const next = { text, tone, ...more };
   if (canWait && getState().toast?.isSaidOnce) waitingToast = next;

@@ -69,7 +69,7 @@ export function useForm({
 }) {
   const form = useHookForm({
     defaultValues,
-    // It would go to the first input, past a choice or a date that is wrong above it.
+    // The library focuses the first text input with an error, and would skip a wrong choice or date above it.
     shouldFocusError: false,
     resolver: (values) => resolve(schema, toInput(values)),
   });
@@ -80,7 +80,8 @@ export function useForm({
   const forgetFailure = useCallback(() => setFailure(null), []);
   const isSending = useRef(false);
   const [opened] = useState(defaultValues);
-  // What tries with no answer sent. It may have been saved, so it is sent again even if it is taken back.
+  // What was sent by tries that got no answer. It may have been saved, so
+  // those fields are sent again even if changed back.
   const unanswered = useRef({});
   const { isDirty, isSubmitting, submitCount } = form.formState;
   const { setFocus } = form;

@@ -1,8 +1,8 @@
 import { lazy } from "react";
 import { loadOwnerScreens, loadStatistics } from "./loadOwnerScreens";
 
-// A screen's code runs when it is first opened. The desk's is always at hand, since a browser on
-// plain HTTP has no service worker to store it. The owner's is fetched then.
+// Screens run when first opened. The desk's are in the main bundle, since plain HTTP has no
+// service worker to store them for offline use. The owner's are fetched on opening.
 const ownersScreen = (load) => ({ ownerOnly: true, component: lazy(load) });
 const forOwner = (name) =>
   ownersScreen(async () => ({ default: (await loadOwnerScreens())[name] }));

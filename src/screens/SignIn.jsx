@@ -24,7 +24,7 @@ export default function SignIn({ navigation, route }) {
     guard: false,
   });
 
-  // A password that was typed for one server must not go to another unseen.
+  // A link to another server clears the password, so that it is not sent there by mistake.
   const linked = CAN_CHOOSE_SERVER ? linkedServer(route.params) : undefined;
   const { setValue } = form;
   useEffect(() => {

@@ -7,7 +7,7 @@ export default StyleSheet.create({
   content: { minHeight: TOUCH },
   label: { fontSize: 14, fontWeight: "800", marginHorizontal: space.lg },
   besideIcon: { marginLeft: 22 },
-  // Filled or outlined, it is as large, so that a row keeps its height when the button changes.
+  // The same size filled or outlined, so that a row keeps its height when the button changes.
   small: {
     minWidth: 80,
     borderWidth: 1,

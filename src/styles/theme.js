@@ -1,4 +1,4 @@
-// By its other name, MD3LightTheme, it would bring every component of Paper along.
+// Importing it as MD3LightTheme would bundle every component of Paper.
 import { DefaultTheme } from "react-native-paper";
 
 export const colors = {

@@ -66,7 +66,7 @@ export default function Bar({ bar, entry, words }) {
   const { stay } = bar;
   const nights = bar.end - bar.start;
   const isLong = nights > 1;
-  // One night has room for a name, or for a warning.
+  // A one-night bar has room for a name or a warning, not both.
   const warns = stay?.overbooked || stay?.unitClash;
   const showsIcon = icon && (isLong || (outline && !shortText) || warns);
   const showsText = isLong || !outline || Boolean(shortText);
@@ -76,7 +76,7 @@ export default function Bar({ bar, entry, words }) {
     maxFontSizeMultiplier: 1.2,
     variant: "label",
   };
-  // One night has room for the name only, and its square end tells of the move.
+  // A one-night bar has no room for this sign, so only its square end shows the move.
   const moveSign = isLong && (
     <Icon
       name="chevron-double-right"

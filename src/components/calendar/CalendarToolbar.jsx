@@ -17,7 +17,7 @@ import Touchable from "../Touchable";
 
 const VIEWS = ["grid", "month"];
 
-/** It names and steps from the date in view: `start`, or as many nights later as the grid has `scrolled`. */
+/** Its title and arrows go by the first date in view: `start` plus the nights that the grid has `scrolled`. */
 export default function CalendarToolbar({
   view,
   start,

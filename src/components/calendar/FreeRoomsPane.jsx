@@ -18,7 +18,7 @@ export default function FreeRoomsPane({ date, onDate, onClose }) {
   const title = t("desk.calendar.freeRooms");
 
   function book(params) {
-    // A dialog would stay on top of the form.
+    // As a dialog it would cover the form, so it closes first.
     if (!isBeside) onClose();
     navigation.navigate("NewReservation", params);
   }

@@ -141,7 +141,7 @@ export default function NightGrid({
 
   const onScroll = ({ nativeEvent }) =>
     setTopLane(Math.round(nativeEvent.contentOffset.y / LANE_HEIGHT));
-  // Its heading has scrolled away, and "12" alone may be a bed of any dormitory.
+  // Find the top lane's room, whose heading may have scrolled away: "12" alone could be a bed of any dormitory.
   const topRow = rows[topLane];
   const isUnderHeading = topRow?.room.unitNames.length > 0 && !topRow.isFirst;
 

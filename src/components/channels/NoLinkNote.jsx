@@ -1,7 +1,10 @@
 import { useTranslation } from "react-i18next";
 import Banner from "../Banner";
 
-/** For `rooms` that the channel may give no calendar link. A form leaves out `onSetUp`, and says what comes after it. */
+/**
+ * For `rooms` that the channel may give no calendar link. Without
+ * `onSetUp`, as in a form, it says what to do after saving.
+ */
 export default function NoLinkNote({ rooms, onSetUp }) {
   const { t } = useTranslation();
   const names = rooms.map((room) => room.name).join(", ");

@@ -43,7 +43,7 @@ export default function SettingsDialog({ channel, onClose }) {
       bookingFeed: hasFeed ? { url, token: token || undefined } : null,
     }),
     changesOnly: true,
-    // A rate and its month go together. Untouched, they would replace a rate that is set for a later month.
+    // The rate and its month are sent only if one changed, or they would replace a rate set for a later month.
     onSubmit(changes) {
       const hasRate = Object.keys(opened).some((field) => field in changes);
       return saveChannel(channel.id, { ...(hasRate && opened), ...changes });

@@ -2,7 +2,6 @@ import { colors } from "../../styles/theme";
 import Card from "../Card";
 import Icon from "../Icon";
 
-/** A card that leads to another screen. */
 export default function WayCard(card) {
   return (
     <Card

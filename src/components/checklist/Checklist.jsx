@@ -3,7 +3,7 @@ import { useChecklist } from "../../lib/api/checklist";
 import Card from "../Card";
 import ChecklistSteps from "./ChecklistSteps";
 
-/** A new owner's first steps. Once there are stays they need the room, and ChecklistButton takes over. */
+/** A new owner's first steps. Once there are stays the list needs the space, and ChecklistButton takes over. */
 export default function Checklist() {
   const { t } = useTranslation();
   const checklist = useChecklist();

@@ -19,7 +19,7 @@ import DiscountClashes from "./DiscountClashes";
 import DiscountConditions from "./DiscountConditions";
 import DiscountOffer from "./DiscountOffer";
 
-// Half of one person's period or value and half of the other's would be something that neither entered.
+// These fields are merged as groups: one person's start with another's end is a period that neither entered.
 const PARTS = fieldParts({
   name: ["name"],
   period: ["kind", "startDate", "endDate"],

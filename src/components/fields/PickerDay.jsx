@@ -45,7 +45,7 @@ export default function PickerDay({ date: { dateString: date, day } }) {
           {note}
         </Text>
       )}
-      {/* Its name has given way to another word, and colour alone must not tell of a holiday. */}
+      {/* Another word has replaced the holiday's name, so a dot marks it: colour alone is not enough. */}
       {holiday && state && (
         <View style={[styles.dot, { backgroundColor: ink.color }]} />
       )}

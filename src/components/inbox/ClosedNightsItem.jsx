@@ -12,7 +12,7 @@ export default function ClosedNightsItem({ item, channel }) {
   const { reason, roomId, roomName: room, from, to } = item.details;
   const [stay] = item.stays;
   const other = stay?.channelCode && nameOf(stay.channelCode, stay.channelName);
-  // A reason has words only where they differ from the usual ones.
+  // Use the reason's own text if it has one, else the general one.
   const say = (key) =>
     t([`inbox.closedNights.${reason}.${key}`, `inbox.closedNights.${key}`], {
       channel,

@@ -8,7 +8,7 @@ import CompletionForm from "./CompletionForm";
 import Original from "./Original";
 import RawText from "./RawText";
 
-/** The form with what it is filled in from: beside it, or above it and again within it. */
+/** The original message and its form: side by side, or on a narrow screen the message above and again inside the form. */
 export default function Completion({ item }) {
   const { t } = useTranslation();
   const isBeside = useWindowDimensions().width >= BESIDE_FROM;

@@ -9,7 +9,7 @@ import RawText from "./RawText";
 import ReportBox from "./ReportBox";
 import StayBox from "./StayBox";
 
-/** A booking that is held beside stays replaces them, which cancels them too. */
+/** A held booking that comes with `stays` replaces them, so applying it cancels them. */
 function answerTo({ report, stays, details }) {
   if (report?.kind === "cancelled") return "applyCancellation";
   if (stays.length > 0) return "applyReplacement";

@@ -11,7 +11,7 @@ export default function MissingItem({ item, channel }) {
   const { t } = useTranslation();
   const { reason } = item.details;
   const count = item.stays.length;
-  // A reason has words only where they differ from the usual ones.
+  // Use the reason's own text if it has one, else the general one.
   const say = (key) =>
     t([`inbox.missing.${reason}.${key}`, `inbox.missing.${key}`], {
       channel,

@@ -18,7 +18,6 @@ import Explained from "./Explained";
 import ItemCard from "./ItemCard";
 import StayBox from "./StayBox";
 
-/** A booking whose date to pay by has passed with nothing paid. */
 export default function UnpaidItem({ item }) {
   const words = useWords();
   const { t, format, today } = words;

@@ -62,7 +62,7 @@ function DateStrip({ picked, onPick }) {
   const format = useFormat();
   const today = useToday();
   const known = useKnownStays();
-  // The calendar takes as long to start as all the rows, so they go first.
+  // The strip takes as long to render as all the rows, so it waits for the first paint.
   const isPainted = useIsPainted();
   const [width, setWidth] = useState(0);
   const [turnedTo, setTurnedTo] = useState(picked);

@@ -44,9 +44,9 @@ function DeskTiles({ selected, onSelect }) {
   );
 
   const urgent = attention.stays.length + (open?.urgent ?? 0);
-  // No zero until the server has said that nothing is open elsewhere.
+  // Show a dash, not 0, until the server has said that nothing is open elsewhere.
   const shown = urgent > 0 || open ? urgent : "–";
-  // With no stay to list, the tile leads to what it counts.
+  // If the count has no stays to list, a tap opens what it counts instead.
   const leadsAway =
     attention.stays.length === 0 && urgent > 0 && selected !== "attention";
 

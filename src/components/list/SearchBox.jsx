@@ -7,7 +7,7 @@ import Input from "../fields/Input";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 
-/** A letter shows at once. The list follows, and gives way to the next letter. */
+/** A typed letter shows at once. The list follows in a transition, which the next letter interrupts. */
 function SearchBox({ value: searched, onChange: onSearch, style }) {
   const { t } = useTranslation();
   const [value, showValue] = useOptimistic(searched);

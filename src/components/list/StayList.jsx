@@ -130,7 +130,7 @@ export default function StayList({
       ref={scroller}
       data={data}
       renderItem={renderItem}
-      // Without it, each change of the head draws every cell again.
+      // Without this, each change to the list's header renders every row again.
       strictMode
       ListHeaderComponent={header}
       ListFooterComponent={<View style={styles.footer}>{footer()}</View>}

@@ -49,7 +49,7 @@ export default function MailboxDialog({ mailbox, onClose }) {
       const passed = t("channels.mailbox.testPassed", {
         count: folders.length,
       });
-      // An alert about the mail that has just been read must not replace it.
+      // Alerts about the mail just read must not replace this toast.
       toast(passed, { isSaidOnce: true });
     }),
   );

@@ -27,7 +27,7 @@ export default function DropDialog({ stay, leg, isInHouse, words, onClose }) {
   const losesGuest = isABed && partyOf(stay) > units && stay.adults > 1;
   const party = losesGuest && { adults: stay.adults - 1 };
   const price = useDropPrice(stay, { units, ...party }, !isInHouse);
-  // Where a unit has no name, that one goes.
+  // If a unit has no name yet, that is the one dropped.
   const names = leg.unitNames.length === leg.units ? leg.unitNames : [];
   const dropped = names.includes(picked) ? picked : names.at(-1);
 

@@ -30,7 +30,7 @@ export default function MoveDialog({ stay, initial = {}, onMoved, onClose }) {
       onClose={onClose}
       actions={
         <>
-          {/* Not in Move's place: a doubt that arrives just as that is pressed must not be moved over. */}
+          {/* A button of its own: a doubt that arrives just as Move is pressed must not be booked over. */}
           {isInDoubt && (
             <Button
               kind="secondary"

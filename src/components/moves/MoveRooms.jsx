@@ -38,7 +38,7 @@ export default function MoveRooms({
 
   function option(choice) {
     const { roomId, name, units, maxGuests, fitsParty, fullOn } = choice;
-    // It may still have room for fewer units.
+    // A room that is full for this many units stays open if fewer would fit.
     const isClosed =
       fullOn && !(choice.left >= choice.counts[0] && choice.counts[0] < units);
     const isPicked = roomId === value;

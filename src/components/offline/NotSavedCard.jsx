@@ -74,7 +74,7 @@ export default function NotSavedCard({ entry }) {
   const navigation = useNavigation();
   const { settle, bookAnyway, discard } = useWriter();
   const { data: current, error } = useStay(entry.isNew ? null : entry.id);
-  // The steps that wait for the move dialog, its own first.
+  // The steps that wait for the move dialog, starting with the move.
   const [moving, setMoving] = useState(null);
   const guest = guestLabel(entry.stay, words);
   const isGone = error?.code === "not_found";
@@ -94,7 +94,7 @@ export default function NotSavedCard({ entry }) {
   }
 
   const applyAgain = useAction(async () => {
-    // The move dialog is question enough, if the stay is as the operator saw it.
+    // If the stay is unchanged, the move dialog is the only question needed.
     const isAsSeen =
       remedy === "moveAgain" && current.version === entry.seen.version;
     const steps = isAsSeen

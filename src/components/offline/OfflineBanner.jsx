@@ -13,7 +13,7 @@ import Icon from "../Icon";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
-// The list shows what was not saved itself, and the forms are where it is put right.
+// No reminder here: the list shows unsaved writes itself, and the forms are where they are put right.
 const SCREENS_WITHOUT_REMINDER = [
   "Reservations",
   "NewReservation",

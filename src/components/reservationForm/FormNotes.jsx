@@ -12,7 +12,7 @@ const fullTitle = ({ fullOn: date, left, units }, { t }) =>
 export default function FormNotes({ form, offer, needsFreeNights, words }) {
   const { t } = words;
   const { code } = form.failure ?? {};
-  // That one is told at the top of the page.
+  // "Changed elsewhere" is shown at the top of the page instead.
   const failed = code !== "changed_elsewhere" && code;
   const { fullThrough } = offer;
   const fullOn = needsFreeNights && offer.fullOn;

@@ -10,7 +10,7 @@ import FieldFrame from "../fields/FieldFrame";
 import Text from "../Text";
 import RoomOption from "./RoomOption";
 
-// So few rooms are always all in view.
+// With no more rooms than this, all are always shown.
 const SHORT_LIST = 4;
 
 export default function RoomChoices({

@@ -17,7 +17,7 @@ export default function SourceFields({ form, values, editing, field, words }) {
   const offersChannel = isChannels || (!editing && channels.length > 0);
   const sources = [...DIRECT_SOURCES, ...(offersChannel ? ["channel"] : [])];
 
-  /** What still stands at one source's default takes the other's. */
+  /** Fields that still have the old source's default take the new source's. */
   function switchDefaults(source) {
     if ((source === "channel") === isChannels) return;
     const [from, to] = isChannels

@@ -58,7 +58,7 @@ export default function StayForm(props) {
   const state = useStayForm(props, words);
   const { form, values, offer, editing } = state;
   const isChannels = values.source === "channel";
-  // Its count and names differ by leg, so Move and "Drop one" change them.
+  // A moved stay has a count and names for each leg, so only Move and "Drop one" change them.
   const hasLegs =
     editing?.moves?.length > 0 && values.roomId === editing.roomId;
   const isEditable = (name) =>

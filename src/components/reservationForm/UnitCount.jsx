@@ -13,7 +13,7 @@ export default function UnitCount({ form, values, offer, editing, words }) {
   const knowsLeft = offer.isComplete && left > 0;
   const isTooFew = Boolean(offer.fullOn);
 
-  // A bed is a guest, until the party is typed otherwise.
+  // The number of adults follows the number of beds, until a different party is typed.
   function followWithParty(count) {
     const isInStep = values.adults === values.units && !values.children;
     if (kind === "bed" && isInStep && count > 0) form.setValue("adults", count);

@@ -31,7 +31,6 @@ const schema = roomSchema.required();
 // Saved as an ordinary room, a whole house would be sold over its rooms.
 const SOUNDS_WHOLE = /독채|전체|whole|entire/i;
 
-/** Adds a room, or edits `room`. */
 export default function RoomDialog({ room, rooms, onClose }) {
   const { t } = useTranslation();
   const queryClient = useQueryClient();

@@ -3,7 +3,6 @@ import MoneyField from "../fields/MoneyField";
 import Row from "../Row";
 import Text from "../Text";
 
-/** The Friday and Saturday prices of a room or a season. */
 export default function WeekendFields({ form, hint }) {
   const { t } = useTranslation();
   return (

@@ -34,7 +34,7 @@ export default function StayDetail({ id, onClose }) {
       <Card>
         <StayHeading stay={stay} words={words} isTitle />
         <StayActions stay={stay} words={words} />
-        {/* On a phone the payment card is out of view. */}
+        {/* Repeated here, since on a phone the payment card is out of view. */}
         {balanceOf(stay) > 0 && (
           <Text variant="heading" tone="accent">
             {t("desk.money.stillOwed", {

@@ -36,7 +36,7 @@ export function useMarkSeen() {
   }).mutate;
 }
 
-/** Opening a stay is seeing its alert. One that comes while the stay is on screen may find nobody there. */
+/** Opening a stay marks its alert as seen. An alert that comes while it is open does not count: nobody may be looking. */
 export function useSeenOnOpening(id) {
   const markSeen = useMarkSeen();
   useEffect(() => {

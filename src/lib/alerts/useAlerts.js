@@ -18,7 +18,7 @@ async function tellOfFresh(session) {
   if (alerts.length > 0) {
     const { kind, title, facts, tone, path } = alerts.at(-1);
     const target = alerts.length === 1 && path ? path : "alerts";
-    // One range of several would pass for all that is to be closed.
+    // A close-by-hand notice names one range of perhaps several, so its dates are left out.
     toast(
       [title, kind !== "close_by_hand" && facts].filter(Boolean).join("\n"),
       {
@@ -42,7 +42,7 @@ export function useAlerts(session) {
     refetchOnMount: "always",
   });
   useEffect(() => {
-    // Settings says when the phone refuses it.
+    // If the phone refuses, Settings shows it.
     startBackgroundCheck().catch(() => {});
     return onNotificationOpened(openPath);
   }, []);

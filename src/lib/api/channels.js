@@ -20,7 +20,6 @@ const CHANNELS = {
 
 export const useChannels = () => useQuery(CHANNELS);
 
-/** What disconnected channels have kept. */
 export const useRemovedChannels = () =>
   useQuery({
     queryKey: ["channels", "removed"],

@@ -4,7 +4,7 @@ import { api } from "./client";
 
 const KEY = ["checklist"];
 
-// The session says so, so that a property past its first steps asks nothing.
+// Read from the session, so that a property past its first steps makes no request.
 function useIsOpen() {
   const { isOwner, property } = useSession();
   return isOwner && property.checklistClosedAt === null;

@@ -41,7 +41,7 @@ async function readBody(response, wantsBytes) {
   const text = await response.text();
   const hasNoBody = text === "" && !response.headers.has("Content-Type");
   if (response.ok && hasNoBody) return null;
-  // A proxy's own page, which stands before our server's limit.
+  // A proxy refused the upload with its own page, before our server saw it.
   if (response.status === 413 && !text.startsWith("{")) {
     return { code: "too_large" };
   }

@@ -42,7 +42,7 @@ export function useResolve(item) {
         layout && t(`inbox.layout.${layout}`),
         reread > 0 && t("inbox.layout.reread", { count: reread }),
       ].filter(Boolean);
-      // The alert for the booking that was just saved must not hide what was learnt.
+      // The toast says what was learnt, so the alert for the new booking must not replace it.
       const isSaidOnce = learnt.length > 0;
       const say = (text, look) =>
         toast([text, ...learnt].join("\n"), { ...look, isSaidOnce });

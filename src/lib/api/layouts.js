@@ -1,7 +1,6 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { api } from "./client";
 
-/** The layouts that the owner has taught for a channel. */
 export const useLayouts = (channelId) =>
   useQuery({
     queryKey: ["layouts", channelId],

@@ -22,7 +22,7 @@ export const useOpenElsewhere = () =>
     queryKey: ["openElsewhere"],
     queryFn: async () => (await api.get("/open-elsewhere")).items,
     select: summaryOf,
-    // A link that is no longer read raises tasks by the clock alone.
+    // Tasks also appear when an export goes unread for too long, which sends no live event.
     refetchInterval: MINUTE_MS,
     meta: {
       topics: ["inbox", "reservations", "rooms", "closures", "channels"],

@@ -35,7 +35,7 @@ export const useStayRecord = (id, enabled) =>
     enabled,
   });
 
-/** Kept only while they are on screen. */
+/** Raw messages are cached only while they are on screen. */
 export const useStayInputs = (id) =>
   useQuery({
     queryKey: ["reservations", "inputs", id],
@@ -56,7 +56,7 @@ export const useDoubts = () =>
   useQuery({
     queryKey: ["doubts"],
     queryFn: async () => (await api.get("/doubts")).items,
-    // A doubt leaves out the nights of a stay that it may be about.
+    // Stays change doubts too: a doubt leaves out the nights of a stay that it may be about.
     meta: { topics: ["reservations", "rooms"] },
     ...KEPT_CURRENT,
   });

@@ -41,7 +41,7 @@ function closureBars(closure, { units, unitNames }, view) {
   if (closure.unit) return [bar(0, { unit: closure.unit })];
   if (closure.units >= units)
     return repeated(units, (at) => bar(at, { unit: unitNames[at] }));
-  // It does not say which units are closed, so it takes the row of none.
+  // The closure names no units, so it is one bar with a count, outside the named lanes.
   if (unitNames.length > 0) return [bar(0, { count: closure.units })];
   return repeated(closure.units, bar);
 }

@@ -5,7 +5,7 @@ import { overlaps } from "./bars.js";
 
 const fits = (lane, bar) => !lane.bars.some((held) => overlaps(held, bar));
 
-/** Placing by start needs the fewest lanes. What has the weaker claim goes later, so that it is the extra. */
+/** Placing bars by start needs the fewest lanes. Weaker claims go later, so that they land in the extra lanes. */
 const inOrder = (bars, weaknessOf) =>
   bars
     .map((bar) => ({ bar, rank: weaknessOf(bar).findLastIndex(Boolean) }))
@@ -40,7 +40,7 @@ function unnamedLanes(room, bars, hasNoPlace) {
   return [...units, ...extras];
 }
 
-/** What has no unit comes first, where a long dormitory does not hide it. */
+/** Bars with no unit get the top lanes, so that a long dormitory does not hide them. */
 function namedLanes(room, bars, hasNoPlace, { today, free }) {
   const units = new Map(
     room.unitNames.map((unit) => [unit, [{ kind: "unit", unit, bars: [] }]]),
@@ -65,7 +65,7 @@ function namedLanes(room, bars, hasNoPlace, { today, free }) {
 
 /** `view` has `today`, and the room's `free` units by night. Own blocks take no unit, and come last. */
 export function lanesOf(room, bars, sharedBars, view) {
-  // An overlapping room has these nights, so the unit's lane shows that one.
+  // Where a sharing room's hold has the nights, the lane shows that hold and not the overbooked stay.
   const takers = sharedBars.filter(
     ({ shared }) => !shared.doubt && !shared.stay?.overbooked,
   );

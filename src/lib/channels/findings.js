@@ -15,7 +15,7 @@ const MOST_ROOMS_NAMED = 3;
 function wayOf({ state, count }, channel) {
   if (ABOUT_MESSAGES.includes(state))
     return { label: "channels.setUpMessages", screen: "MessagesSetup" };
-  // To close and to reopen are one list, which needs one button.
+  // Nights to close and to reopen are in one Inbox item, so only the first finding gets the button.
   const [first] = channel.closuresOut.findings;
   if (!count || first.state !== state) return null;
   const params = { id: `close_by_hand:${channel.id}` };
@@ -31,7 +31,7 @@ function roomsText(rooms = [], channel) {
 }
 
 function lookOf({ state, works }, { closuresOut }) {
-  // Closing by hand is nothing to tick while something is still open.
+  // "By hand" gets no tick while sold nights may still be open.
   if (state === "by_hand" && !closuresOut.works)
     return { icon: "hand-back-right-outline" };
   if (works) return { icon: "check-circle-outline", tone: "success" };

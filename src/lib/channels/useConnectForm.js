@@ -101,7 +101,7 @@ export function useConnectForm({ entry, rooms, removed, onConnected }) {
         form.resetField(field, { defaultValue });
     }
   });
-  // It is known only once the name is typed, or a cached list has been renewed.
+  // `kept` may be known only once the name is typed, or the cached list is refreshed.
   useEffect(() => restartTerms(), [kept]);
 
   return { form, kept };

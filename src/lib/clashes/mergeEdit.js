@@ -3,7 +3,7 @@ import { isEqual, pick } from "es-toolkit";
 import { editableFields } from "../../../rules/reservations.js";
 import { FORM_FIELDS, formValuesOf } from "../reservationForm/stayForm.js";
 
-// Half of one person's and half of the other's would be something that neither entered.
+// These fields are merged as groups: one person's check-in with another's check-out is a stay that neither entered.
 const TOGETHER = {
   dates: ["checkIn", "checkOut"],
   place: ["roomId", "units", "unitNames"],
@@ -107,7 +107,7 @@ export function mergeEdit(seen, edit, current) {
     Object.assign(merged.values, mine);
     const isTheirsToo =
       fields.some((field) => !isEqual(base[field], now[field])) ||
-      // Saving another room would end their move.
+      // They moved the guest, and saving another room would undo that move.
       (part === "place" && "moves" in changes);
     const both = BOTH[part]?.(base, mine, theirs);
     if (isTheirsToo && differing.length > 0) {

@@ -29,7 +29,7 @@ export function moneyText(currency) {
         minimumFractionDigits: digits,
       }),
     read: reader((text, endsInShortGroup) => {
-      // Won has no decimals: there it is "150,000" with a digit just deleted.
+      // Won has no decimals, so "150,00" is "150,000" with a digit just deleted.
       const plain =
         endsInShortGroup && digits === 0 ? text.replaceAll(",", "") : text;
       // "150.000" is not rounded to 150.

@@ -8,7 +8,7 @@ export async function pickFile() {
   const { assets } = await getDocumentAsync({ type: TYPES, base64: false });
   if (!assets) return null;
   const [{ name, size, file }] = assets;
-  // A copy, so that what is imported is what was previewed, even if it is saved again.
+  // A copy, so that the import matches the preview even if the file changes on disk.
   const bytes = await file.slice(0, IMPORT_LIMITS.fileBytes).arrayBuffer();
   return { name, size, content: new Blob([bytes]) };
 }

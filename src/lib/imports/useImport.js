@@ -14,7 +14,7 @@ const union = (earlier, later, key) => [
   ...new Map([...earlier, ...later].map((one) => [one[key], one])).values(),
 ];
 
-/** The server stops asking what is answered, but the owner may still change the answer. */
+/** The server drops answered questions. They are kept here, so that the owner can change an answer. */
 const withEarlier = (questions, earlier = questions) => ({
   ...earlier,
   ...questions,

@@ -32,7 +32,7 @@ async function askRefunds(stays, question, words) {
   return refunds;
 }
 
-/** If the connection drops just now, the refund waits on this device for the version that cancelling makes. */
+/** If the fetch fails, guess the cancelled stay's version, so that the refund can wait on this device. */
 const afterCancelling = (stay) =>
   fetchStay(stay.id).catch(() => ({
     ...stay,
@@ -58,7 +58,7 @@ export function usePaidCancel(item) {
   return async ({ paid, question, action, fields, done }) => {
     const refunds = await askRefunds(paid, question, words);
     if (!refunds) return;
-    // This answer is the desk's own cancellation. As one write, an undo takes the refund back with it.
+    // On an overbooking, cancelling is a desk edit. The refund goes in the same write, so that an undo takes back both.
     if (item.kind === "overbooked" && refunds.length > 0) {
       const [{ stay, refund }] = refunds;
       return record(stay, { status: "cancelled", ...refund });

@@ -4,7 +4,7 @@ import { useWrites } from "../offline/useWrites";
 
 /** The id of the booking last entered on this device, until the person changes `filter` or leaves the screen. */
 export function useJustSaved(filter) {
-  // Every new booking waits in the queue, if only while it is sent.
+  // Every new booking passes through the queue, online too, so its id is found there.
   const { waiting } = useWrites();
   const id = waiting.findLast(({ kind }) => kind === "create")?.reservationId;
   const [last, setLast] = useState({});

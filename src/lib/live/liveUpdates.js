@@ -37,7 +37,7 @@ export function useLiveUpdates({ server, token }) {
       .catch(() => {})
       .then(() => {
         if (!isWanted) return;
-        // An ordinary call tells a lost server from an ended session.
+        // The stream cannot tell a lost server from an ended session, but an ordinary call can.
         refreshSession().catch(() => {});
         reconnect = setTimeout(() => setAttempt(attempt + 1), RECONNECT_MS);
       });

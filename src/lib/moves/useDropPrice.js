@@ -12,7 +12,7 @@ export function useDropPrice(stay, edit, enabled) {
   const today = useToday();
   const discounts = useEstimateDiscounts();
   const { data: rooms = [] } = useRooms();
-  // The server does not know what a waiting write has agreed.
+  // The server's quote would miss the prices in a write that is still waiting.
   const asksServer = useOnline() && enabled && !stay.lastWriteId;
   const wanted = { ...pick(stay, KEPT), ...edit };
   const quote = useQuote({ ...wanted, excludeId: stay.id }, asksServer);

@@ -31,7 +31,7 @@ export default function KeptCurrent({ queue }) {
   useChannelNames();
   useEstimateDiscounts();
 
-  // On a slow line, the list goes first.
+  // Store the app for offline use only after the list has loaded, as the line may be slow.
   useEffect(() => {
     if (hasList) storeApp();
   }, [hasList]);

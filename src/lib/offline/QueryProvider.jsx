@@ -29,7 +29,7 @@ export default function QueryProvider({ children }) {
     <PersistQueryClientProvider
       client={queryClient}
       persistOptions={persistOptions}
-      // No live event has reached a restored cache, however young it is.
+      // A restored cache has missed live events, however recent it is.
       onSuccess={() => void queryClient.invalidateQueries()}
     >
       <QueueContext value={queue}>

@@ -51,7 +51,7 @@ function createQueryClient() {
 }
 
 async function sendAs(scope, write, version) {
-  // A round that outlives its session must not go on under the next user's name.
+  // Sending that outlasts a sign-out must not go on as the next user.
   if (getSession()?.scope !== scope) throw new Error("Signed out");
   const { method, path, body } = writeRequest(write, version);
   const reply = await request(method, path, { body });
@@ -134,7 +134,6 @@ function createAccount({ scope, property }) {
   };
 }
 
-/** The signed-in user's account. */
 export function currentAccount() {
   const session = getSession();
   if (opened?.scope !== session.scope) opened = createAccount(session);

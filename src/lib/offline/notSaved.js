@@ -24,14 +24,14 @@ function typedFields(writes) {
   let all = {};
   for (const typed of writes.map(typedIn)) {
     const { unit, unitNames, ...earlier } = all;
-    // A name belongs to its room, and a later choice replaces it.
+    // Unit names belong to one room, so a later room or choice of names drops the earlier ones.
     const dropsNames = typed.roomId || "unit" in typed || typed.unitNames;
     all = { ...(dropsNames ? earlier : all), ...typed };
   }
   return all;
 }
 
-// The form also sends a price that it only showed.
+// The form also sends a price that it worked out itself, which does not count as typed.
 const typesAmount = ({ fields, preview }) =>
   "amount" in fields && preview?.amountIsTyped !== false;
 
@@ -44,7 +44,7 @@ function typedEdit(writes) {
       part !== "amount" && PARTS[part].some((field) => field in typed);
     const parts = Object.keys(PARTS).filter(isTouched);
     if ("unit" in typed) parts.push("place");
-    // A night that was added to a typed amount is in the amount that showed afterwards.
+    // Once an amount was typed, later writes bring theirs too, since it includes any added nights.
     if (typesAmount(write) || edit.amountIsTyped) parts.push("amount");
     const values = { ...formValuesOf(stayAfter(write)), amountIsTyped: true };
     Object.assign(edit, editOf(values, parts));
@@ -52,11 +52,11 @@ function typedEdit(writes) {
   return edit;
 }
 
-/** A booking that was never saved is simply made in the room that it was moved to. */
+/** Whether a write counts as typed into the form. Moving all of a never-saved booking does: it is made in the new room. */
 const isTyped = ({ kind, fields }, isNew) =>
   kind === "move" ? isNew && !fields.from : kind !== "undo";
 
-/** Not the totals that `write` sent but what it added to them, so that it can go on top of other totals. */
+/** What `write` added to the paid and refunded totals, so that it can be added to newer totals. */
 function moneyIn(write) {
   const { fields, stay } = write;
   const added = (field) =>
@@ -70,13 +70,13 @@ function moneyIn(write) {
 export const moneyOnly = ({ money }) =>
   money ? [{ kind: "edit", fields: {}, money }] : [];
 
-/** A total that was typed later has the step's payment in it. */
+/** A paid total that was typed later already includes the step's payment. */
 function withoutPayment({ money, ...step }) {
   if (money?.refunded) return { ...step, money: { ...money, paid: 0 } };
   return money && !step.fields.status ? [] : step;
 }
 
-/** A slip that was taken back must not be made again, nor its release. Its money goes too, unless more was recorded since. */
+/** Drops an undone status move and its release. Its money is dropped too, unless more was recorded since. */
 function withoutStatusAt(steps, undone) {
   const later = steps.slice(undone + 1);
   const keepsMoney = later.some((step) => step.money);
@@ -87,7 +87,7 @@ function withoutStatusAt(steps, undone) {
   ];
 }
 
-/** A refund that was corrected or taken back comes to one sum, or to none. */
+/** A refund and its corrections are added up into one step, or none if they cancel out. */
 function withRefund(steps, money) {
   const last = steps.at(-1);
   if (!last?.money || last.fields.status)

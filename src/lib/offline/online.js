@@ -7,6 +7,6 @@ export const isOnline = useOnline.getState;
 export const setOnline = useOnline.setState;
 export const onOnlineChange = useOnline.subscribe;
 
-// Told directly: its own listener is dropped while nobody is signed in, and would miss a change.
+// Set directly: the manager drops its own listener while nobody is signed in, and would miss a change.
 onlineManager.setEventListener(() => {});
 onOnlineChange((isUp) => onlineManager.setOnline(isUp));

@@ -3,7 +3,7 @@ import { nightsBetween } from "../../../rules/dates.js";
 import { DIRECT_DEFAULTS } from "../../../rules/reservations.js";
 import { placeAfterMove, placeAfterEdit } from "./placePreview.js";
 
-/** Where a channel's booking, entered by hand, starts otherwise than a direct one. */
+/** The defaults that differ for a channel's booking entered by hand. */
 export const BY_HAND_DEFAULTS = {
   adults: null,
   children: null,

@@ -8,7 +8,7 @@ import {
 } from "../../../rules/status.js";
 import { moneyOnly } from "./notSaved.js";
 
-// Only the server knows of these, and sending the undo again cannot change its answer.
+// Refusals of an undo that the device cannot foresee, and that a retry would only get again.
 const LASTING_REFUSALS = [
   "nothing_to_undo",
   "cancelled_on_channel",
@@ -45,7 +45,7 @@ const hasMoneyChanged = (seen, stay) =>
   stay.paidAmount !== seen.paidAmount ||
   (stay.refundedAmount ?? 0) !== (seen.refundedAmount ?? 0);
 
-/** An undo takes no money back once more was recorded, so later steps must not count on it. */
+/** Once more money was recorded, an undo takes none back, so its preview must not either. */
 const asItGoes = (step, seen, stay) =>
   step.kind === "undo" && hasMoneyChanged(seen, stay)
     ? { ...step, preview: omit(step.preview, PAYMENT_FIELDS) }
@@ -91,7 +91,7 @@ export function moneyFields(money, stay) {
   };
 }
 
-/** `steps` for when the money that `stay` gained since `seen` is the same as theirs: they add only what is more. */
+/** `steps` without the money that `stay` has gained since `seen`, for when that was the same payment or refund. */
 export function countedOnce(steps, seen, stay) {
   const gained = (field) =>
     Math.max(0, (stay[field] ?? 0) - (seen[field] ?? 0));

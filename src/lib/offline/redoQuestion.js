@@ -78,7 +78,8 @@ export async function chooseSteps(entry, { current, edit }, words) {
   const changes = current ? differences(entry.seen, current) : {};
   const changed = changeSentences(changes, words);
 
-  // Whether money that was recorded elsewhere or in the form is the same as the steps' own, only the operator knows.
+  // Money recorded elsewhere or in the form may be the same payment as the
+  // steps'. Only the operator knows, so they are asked.
   const once = countedOnce(
     left,
     entry.seen,

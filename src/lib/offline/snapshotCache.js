@@ -33,7 +33,7 @@ export const snapshotOptions = {
 };
 
 async function reloadSnapshot(queryClient) {
-  // A first load that is under way would otherwise be kept, although it began too early.
+  // Cancel a first load that is under way: it began before the change, and invalidating alone would keep it.
   await queryClient.cancelQueries({ queryKey: SNAPSHOT_KEY });
   await queryClient.invalidateQueries({ queryKey: SNAPSHOT_KEY });
 }
@@ -46,7 +46,7 @@ export function keepRecord(
   const state = queryClient.getQueryState(SNAPSHOT_KEY);
   if (!state?.data) return void reloadSnapshot(queryClient);
   const items = newestOf(state.data.items, [record]);
-  // One new record does not make the others any younger.
+  // Keep the snapshot's age, since only this one record is fresh.
   const age = { updatedAt: state.dataUpdatedAt };
   queryClient.setQueryData(SNAPSHOT_KEY, { ...state.data, items }, age);
 }

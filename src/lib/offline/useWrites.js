@@ -22,7 +22,7 @@ export function useWrites() {
 export function useNotSaved() {
   const { refused } = useWrites();
   const snapshot = useSnapshot();
-  // Reading `data` subscribes to it, which is worth a render only while something was refused.
+  // Reading `data` causes a render on each change, so it is read only while a write is refused.
   const saved = refused.length > 0 ? snapshot.data?.items : undefined;
   return useMemo(() => notSavedEntries(refused, saved), [refused, saved]);
 }
@@ -81,8 +81,8 @@ export function useWriter() {
     }
 
     /**
-     * Sends an entry that doubt held up again. Only the write that met the doubt books over it:
-     * a later one may be for other nights.
+     * Sends an entry again that was refused for a doubt. Only its first write
+     * books over the doubt: later ones may be for other nights.
      */
     async function bookAnyway({ id, writes }) {
       await queue.requeue(writes, { despiteDoubt: true });

@@ -13,7 +13,7 @@ const TRY_AGAIN_STATUSES = [401, 408, 429, 502, 503, 504];
 const isVerdict = ({ status }) =>
   status >= 400 && !TRY_AGAIN_STATUSES.includes(status);
 
-// What is stored stays stored, and the next round takes it up.
+// A storage failure loses nothing that is stored, and the next round tries again.
 function ignoreStorageFailure(error) {
   if (error.code !== "storage") throw error;
 }
@@ -33,7 +33,7 @@ function redirected(write, listedIds) {
   return { ...write, reservationId: id, stay, isRedirected: true };
 }
 
-// The operator may have meant to take back a double entry, not to cancel the guest.
+// The booking was on the list already, so this cancel may mean "remove my duplicate", not "cancel the guest".
 const cancelsUnseen = (write) =>
   write.isRedirected && write.fields.status === "cancelled";
 const CANCEL_UNSURE = { status: 409, code: "cancel_of_listed" };
@@ -172,7 +172,7 @@ export function createWriteQueue({
         withdraw(write.id);
         throw error;
       });
-      // From here a storage failure is not the operator's: told of it, they would enter the booking again.
+      // The write is stored by now. Reporting a storage failure would make the operator enter the booking twice.
       await (sendNow ? flush() : reload().catch(ignoreStorageFailure));
       if (!lastRead.some(({ id }) => id === write.id)) {
         show([...lastRead, write]);

@@ -142,7 +142,7 @@ export function unitProblemOf(values, { units, takenUnits = [] }, editing) {
   if (unitNames.length > units) {
     return { code: "too_many_chosen", details: { units } };
   }
-  // New dates may make a clash, but a stay that fits by count is not refused for it.
+  // An edit that keeps its unit names is not refused for them, even if new dates make them clash.
   if (editing && !changedFields(values, editing).includes("unitNames")) {
     return null;
   }

@@ -97,16 +97,16 @@ export function useOffer(values, editing) {
     asksServer,
   );
   const quote = asksServer ? quoting.data : undefined;
-  // The server does not know what a waiting write has agreed.
+  // The server's quote would miss the prices in a write that is still waiting.
   const isQuoted = quote && !quoting.isPlaceholderData && !editing?.lastWriteId;
 
-  // A booking made on a channel seconds ago then arrives as a live event.
+  // Poll the picked room's channels, so that a booking made there seconds ago arrives as a live event.
   useEffect(() => {
     // The save is checked on the server either way.
     if (roomId && isDirect && isOnline) refreshRoom(roomId).catch(() => {});
   }, [roomId, isDirect, isOnline]);
 
-  // A quote is for all of the nights, also those that were released.
+  // A quote checks released nights too, so a stay with a release uses this device's answer.
   const {
     fullOn,
     doubtOn,

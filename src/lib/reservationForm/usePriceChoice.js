@@ -21,7 +21,7 @@ export function usePriceChoice(form, isTyped, price, editing) {
     ({ amount }) => amount,
   );
 
-  // A pick follows later changes of the dates, and ends with the need for a price.
+  // The picked amount follows later changes of the dates, and is dropped once no price is needed.
   const pickedAmount = amounts[picked];
   useEffect(() => {
     if (!picked) return;

@@ -88,7 +88,7 @@ export function useStayForm({ stay, retry, onSaved }, words) {
   );
   const offer = useOffer(values, editing);
   const isDirect = values.source !== "channel";
-  // A channel's new booking is sold already, so only a later move can be refused.
+  // A channel's new booking is already sold, so it needs no free nights. Moving it later does.
   const needsFreeNights = editing ? isMoved(values, editing) : isDirect;
   const needsPrice = editing
     ? isRepriced({ units: 1, ...editing }, values, offer.room)
@@ -150,7 +150,7 @@ export function useStayForm({ stay, retry, onSaved }, words) {
   }
 
   function takeValues({ amount, ...taken }) {
-    // Any other amount follows the price.
+    // An amount that was not typed follows the price.
     const all = taken.amountIsTyped ? { ...taken, amount } : taken;
     for (const [field, value] of Object.entries(all)) {
       setValue(field, value, { shouldDirty: true });
@@ -158,7 +158,7 @@ export function useStayForm({ stay, retry, onSaved }, words) {
     clearErrors(Object.keys(all));
   }
 
-  // It is a new booking again, so it has the amount that was typed for it and not yet what its steps paid.
+  // Its create was refused, so the form is a new booking again: with the typed amount, and without its steps' payments.
   const startAnew = useEffectEvent(() => {
     const edit = editWith(notSaved, editBetween(seen, form.getValues()));
     takeValues({ ...formValuesOf(notSaved.seen), ...edit });
@@ -178,7 +178,7 @@ export function useStayForm({ stay, retry, onSaved }, words) {
     setElsewhere(hasNews(merged) ? merged : null);
     setSeen(current);
     if (earlier) setIsRetry(true);
-    // The price builds on what the stay has agreed, which may be what changed.
+    // The stay's agreed prices may have changed, so price it again.
     offer.refresh();
     return hasNews(merged);
   }

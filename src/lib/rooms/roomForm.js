@@ -33,7 +33,7 @@ export const typedNames = (text, room, t) =>
 
 export function roomInputOf({ isWholeHouse, ...values }, room, t) {
   if (isWholeHouse) {
-    // Null is refused, where an empty list would make it an ordinary room.
+    // A whole house with no rooms sends null, which is refused. An empty list would make it an ordinary room.
     const includes = values.includes.length > 0 ? values.includes : null;
     return { ...values, includes, units: 1, unitNames: [] };
   }

@@ -5,7 +5,7 @@ import { fieldParts, isAlike } from "../clashes/mergeRecord.js";
 const FIELD_PARTS = fieldParts({
   name: ["name"],
   basePrice: ["basePrice"],
-  // Names are the count, and a whole house has neither.
+  // One part, since the names set the count and a whole house has neither.
   units: ["units", "unitNames", "includes"],
   maxGuests: ["maxGuests"],
   fridayPrice: ["fridayPrice"],
@@ -20,7 +20,7 @@ const overlap = (a, b) => a.from <= b.to && b.from <= a.to;
 const SAME_SEASON = [
   (a, b) => a.from === b.from && a.to === b.to,
   (a, b) => a.name === b.name && overlap(a, b),
-  // Two people may each add a "Holiday", so a name alone tells only of a season that was there.
+  // Two people may each add a "Holiday", so a name alone matches only a season that both started from.
   (a, b, seen) => a.name === b.name && seen.includes(a),
 ];
 

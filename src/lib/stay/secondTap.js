@@ -2,7 +2,7 @@
 // leaves the list and another guest's takes its place. The next tap there may not mean it.
 const BOUNCE_MS = 1000;
 const REPEAT_MS = 15_000;
-// More than a finger strays, and less than the height of a desktop's row.
+// Taps this close are on the same spot: more than a finger strays, less than a desktop row's height.
 const SAME_SPOT = 30;
 
 /** `y` is where on the screen a tap was, which a keyboard, a screen reader and a dialog leave unknown. */
@@ -11,7 +11,7 @@ export function createTapJudge() {
   let wentBackAt = -Infinity;
   return {
     noteMove: (y, at = Date.now()) => void (last = { y, at }),
-    /** A question was closed with a no, which bares the buttons behind it. */
+    /** Answering no closes the question, and a second tap could land on a button behind it. */
     noteGoingBack: (at = Date.now()) => void (wentBackAt = at),
     forget: () => void (last = null),
 
@@ -22,7 +22,7 @@ export function createTapJudge() {
       if (y === undefined || last.y === undefined) return "repeat";
       if (Math.abs(y - last.y) > SAME_SPOT) return "first";
       if (at - last.at > BOUNCE_MS) return "repeat";
-      // Drumming stays a bounce, however long it goes on.
+      // Each quick tap restarts the time, so a long run of them is all ignored.
       last.at = at;
       return "bounce";
     },

@@ -16,7 +16,7 @@ import { guestLabel, placeLabel, sourceLabel } from "./stayWords.js";
 
 export const firstFreedNight = (stay, today) => laterOf(stay.checkIn, today);
 
-// The change may be a check-in, here or on another device, that turned the button just now.
+// A check-in here or on another device may have just turned the button into "Check out".
 const isJustChanged = (stay) =>
   Boolean(stay.lastWriteId) || stay.updatedAt > timestamp(-HOUR_MS);
 
@@ -60,7 +60,7 @@ function releaseWords(stay, words) {
     t("desk.release.means", { date: format.day(from) }),
     stay.source === "channel" &&
       t("desk.release.onChannel", factsOf(stay, words)),
-    // With no booking number it may come from closed nights, where touching guests look like one.
+    // A stay with no booking number may come from closed nights, where back-to-back guests look like one.
     stay.source === "channel" &&
       !stay.externalId &&
       nightsBetween(stay.checkIn, stay.checkOut) > 1 &&

@@ -59,7 +59,7 @@ export function useStayList(filter) {
 
   const stays = useMemo(() => {
     const matching = filterStays(known, filter, today);
-    // Over all dates the snapshot's stays lead, so they wait for no page.
+    // A list of all dates starts with the snapshot's stays, so they need not wait for the server's pages.
     if (!hasMore || !isOnline || spansAllDates(filter)) return matching;
     // Past the last page, the snapshot's stays would show with gaps between them.
     const compare = comparerOf(query);
@@ -78,7 +78,7 @@ export function useStayList(filter) {
   };
 }
 
-/** Only the server knows whether a person set the status. Without its word, only a channel's cancellation is doubted. */
+/** Only the server knows whether a person set the status. Offline, assume so, except for a channel stay's cancellation. */
 function isUndoable(stay, record, isOnline) {
   if (stay.status === "confirmed") return false;
   if (record?.status === stay.status && "undo" in record)

@@ -6,7 +6,7 @@ import { allLegsOf } from "../../../rules/moves.js";
 import { roomsSharingWith } from "../../../rules/rooms.js";
 import { UNSOLD_STATUSES } from "../../../rules/status.js";
 
-/** A check-out from before `leftOn` was kept has a date only if it released the nights. */
+/** Older check-outs have no `leftOn`, so an early one shows only if it released its nights. */
 export const leavesOn = (stay) =>
   stay.status === "checked_out"
     ? earlierOf(stay.leftOn ?? stay.checkOut, heldUntil(stay))
@@ -58,7 +58,7 @@ function jobsIn(room, vacated, taken, sharingIds) {
   );
 }
 
-/** Of a room with several units and no names, any other may be the one that is meant. */
+/** In a room of several unnamed units, nobody is in the way: the guest may get another unit. */
 function isInTheWay(other, leg, rooms) {
   if (other.roomId !== leg.roomId) {
     return roomsSharingWith(rooms, leg.roomId).includes(other.roomId);

@@ -102,7 +102,7 @@ export default function Settlement({ navigation, route }) {
         />
         <QueryState query={query}>{figures}</QueryState>
       </Page>
-      {/* The list comes back after a stay was opened from it, for filling in the next amount. */}
+      {/* This dialog comes back after a stay opened from it is closed, for filling in the next amount. */}
       {openLine && isFocused && (
         <SettledStays
           month={month}

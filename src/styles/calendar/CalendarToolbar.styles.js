@@ -8,7 +8,7 @@ export default StyleSheet.create({
     paddingVertical: space.xs,
     paddingRight: space.sm,
   },
-  // Of one width, so that the arrow after it stays put from month to month.
+  // A fixed width, so that the arrow after it stays put from month to month.
   month: {
     flexBasis: 164,
     flexShrink: 1,

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 import { colors, radius, TOUCH } from "../theme";
 
-// Filled, so that it is not taken for a red day's name.
+// Filled, so that it does not look like a holiday's red name.
 const tag = (backgroundColor) => ({
   paddingHorizontal: 3,
   borderRadius: 4,
