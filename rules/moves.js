@@ -94,9 +94,9 @@ export function fieldsThatFollow(stay, edits) {
     Object.assign(first, { unitNames: [], unitPinned: false });
   }
   // If the new dates share no night with the old ones, the moves are dropped: they were for the old nights.
-  const isPutOff =
+  const sharesNoNight =
     after.checkIn >= stay.checkOut || after.checkOut <= stay.checkIn;
-  const legs = [first, ...(isPutOff ? [] : after.moves)];
+  const legs = [first, ...(sharesNoNight ? [] : after.moves)];
   // A release ends if the guest is expected again, stays longer, or now arrives on a released night.
   const isReleased =
     RELEASING_STATUSES.includes(after.status) &&

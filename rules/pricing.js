@@ -204,10 +204,10 @@ export function priceEdit({ stay, edit, rooms, discounts, today }) {
       : keptCharges(had, room, had.units, 0);
   });
   // A fixed discount is given once a stay, and a typed amount may have it already.
-  const hadOne = stay.discountId || stay.amountIsTyped;
-  const stillOpen = discounts.filter(
-    ({ valueType }) => valueType === "percent" || !hadOne,
+  const mayHaveDiscount = stay.discountId || stay.amountIsTyped;
+  const allowedDiscounts = discounts.filter(
+    ({ valueType }) => valueType === "percent" || !mayHaveDiscount,
   );
-  const price = sumUp(charges, stillOpen, { room, nights, today });
+  const price = sumUp(charges, allowedDiscounts, { room, nights, today });
   return { ...price, discountId: price.discountId ?? stay.discountId ?? null };
 }

@@ -61,7 +61,7 @@ function slotsOf(names, legs) {
  * A Map from each of `movable` to a name, around the `settled` slots; null if one finds none.
  * Going by arrival always succeeds if the count fits and nothing is settled.
  */
-function shuffled(names, settled, movable) {
+function reassigned(names, settled, movable) {
   const board = boardOf(names, settled);
   const waiting = boardOf(names, movable);
   const inOrder = sortBy(movable, ["from", (slot) => !slot.name]);
@@ -94,12 +94,13 @@ function makeRoomFor(slot, names, board) {
     .slice(0, MOST_UNITS_TRIED);
   let found = null;
   for (const { name } of tries) {
-    found ??= shuffled(names, [...settled, { ...slot, name }], movable)?.set(
+    found ??= reassigned(names, [...settled, { ...slot, name }], movable)?.set(
       slot,
       name,
     );
   }
-  if (tries.length > 0) found ??= shuffled(names, settled, [...movable, slot]);
+  if (tries.length > 0)
+    found ??= reassigned(names, settled, [...movable, slot]);
   for (const [moved, name] of found ?? []) moved.name = name;
   return Boolean(found);
 }

@@ -45,7 +45,7 @@ async function lostStaysOf(trx, replaced, changedSince) {
  * `isLater` if the replaced database is newer than the backup. It is not on an old machine that was left
  * behind, or if it came from an older backup that was restored with nothing to carry over.
  */
-function judge({ revision, restores }, backupRevision, backupAt) {
+function compareWithBackup({ revision, restores }, backupRevision, backupAt) {
   const gap = restores?.find((it) => !it.isCarried && backupAt < it.restoredAt);
   return {
     isLater: revision >= backupRevision && !(gap?.backupAt < backupAt),
@@ -54,7 +54,11 @@ function judge({ revision, restores }, backupRevision, backupAt) {
 }
 
 async function catchUpProperty(trx, { id, revision }, replaced = {}, backupAt) {
-  const { isLater, isUnchecked } = judge(replaced, revision, backupAt);
+  const { isLater, isUnchecked } = compareWithBackup(
+    replaced,
+    revision,
+    backupAt,
+  );
   const later = isLater ? replaced : {};
   const isCarried = (await carryOver(trx, id, later)) && !isUnchecked;
   if (!isCarried) {

@@ -6,7 +6,7 @@ import { brokenRule, invalidInput } from "../http/refusal.js";
 import { changeProperty } from "../properties/change.js";
 import { catalogueEntry, OTHER } from "./catalogue/index.js";
 import { changeRate, storeRates } from "./commission.js";
-import { FEED, forgetSource, INVENTORY, settleStatus } from "./health.js";
+import { FEED, forgetSource, INVENTORY, refreshStatus } from "./health.js";
 import { claimListedStays, reviewWaiting } from "./intake/index.js";
 import { addFirstMappings, dropMapping } from "./mappings.js";
 import { forgetPushes } from "./outbound/inventory.js";
@@ -70,7 +70,7 @@ async function saveDetails(change, channel, details) {
   if (status && (status === "paused") !== (channel.status === "paused")) {
     await setChannelColumns(trx, channel.id, { status, syncDueAt: change.now });
     // No notice on resuming: an outage from before the pause has raised one already.
-    await settleStatus(change, channel.id, { notify: false });
+    await refreshStatus(change, channel.id, { notify: false });
   }
   change.touch("channels");
   return findOwned(trx, "channels", property.id, channel.id);

@@ -55,7 +55,7 @@ function stateRow(channelId, { source, found, problem }) {
 }
 
 /** Sets `status` and `lastError` from the sources' states, with one notice for each outage. */
-export async function settleStatus(change, channelId, { notify = true } = {}) {
+export async function refreshStatus(change, channelId, { notify = true } = {}) {
   const { trx } = change;
   const channel = await trx
     .selectFrom("channels")
@@ -104,7 +104,7 @@ export async function recordSources(change, channelId, results) {
       )
       .execute();
   }
-  await settleStatus(change, channelId);
+  await refreshStatus(change, channelId);
 }
 
 /** For a source that is gone, or has a new address. */
@@ -114,5 +114,5 @@ export async function forgetSource(change, channelId, source) {
     .where("channelId", "=", channelId)
     .where("source", "=", source)
     .execute();
-  await settleStatus(change, channelId);
+  await refreshStatus(change, channelId);
 }

@@ -53,8 +53,8 @@ async function requireSoundMapping({ trx, property }, mapping, feedUrl) {
     });
   }
   // The units of one room may share a code, each with its own link.
-  const namesakes = await withSameCode(trx, channelId, externalRoomCode);
-  if (namesakes.some((it) => it.id !== id && it.roomId !== roomId)) {
+  const sameCode = await withSameCode(trx, channelId, externalRoomCode);
+  if (sameCode.some((it) => it.id !== id && it.roomId !== roomId)) {
     throw brokenRule("room_code_taken", "This code is mapped to another room", {
       field: "externalRoomCode",
     });

@@ -17,7 +17,7 @@ export function addLayer(id) {
 }
 
 /** Differs whenever a dialog, a question or a toast has come or gone. */
-export const useCover = () =>
+export const useOverlayKey = () =>
   useFeedback(({ layers, question, toast }) =>
     [layers.length, question?.id, toast?.text].join(),
   );

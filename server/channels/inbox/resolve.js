@@ -9,7 +9,7 @@ import { findReservation } from "../../reservations/write.js";
 import { resultsOf } from "../intake/outcome.js";
 import { reviewAsked } from "../intake/reports.js";
 import { changeByIntake, run } from "../intake/run.js";
-import { giveSender } from "../layouts/stored.js";
+import { fillLayoutSenders } from "../layouts/stored.js";
 import { teach } from "../layouts/teach.js";
 import { addMapping } from "../mappings.js";
 import { markDone } from "../outbound/done.js";
@@ -72,7 +72,7 @@ async function answerQuestions(change, owner, id, answer) {
     }
   }
   if (answer.action === "apply" && question.sender) {
-    await giveSender(change.trx, channelId, question.sender);
+    await fillLayoutSenders(change.trx, channelId, question.sender);
   }
   const questions =
     kind === "missing" ? await chosenAmongMissing(change, all, answer) : all;

@@ -41,7 +41,7 @@ export const knownRoomCodes = async (db, propertyId) => [
 ];
 
 /** The owner has accepted a mail from `sender`. Layouts taught by pasting have no sender, so they get this one. */
-export const giveSender = (db, channelId, sender) =>
+export const fillLayoutSenders = (db, channelId, sender) =>
   db
     .updateTable("layouts")
     .set({ sender })

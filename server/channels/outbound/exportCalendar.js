@@ -53,7 +53,7 @@ function calendarText(mapping, ranges) {
 }
 
 /** The channel has read these nights, so from now on its link may show them as echoes. */
-async function rememberRead(app, mapping, ranges) {
+async function expectEchoes(app, mapping, ranges) {
   if (hashOf(ranges) === mapping.exportReadHash) return;
   const isWatched = (await watchedLinks(app.db, mapping.channelId)).has(
     mapping.id,
@@ -65,7 +65,7 @@ async function rememberRead(app, mapping, ranges) {
 }
 
 /** Saves what the channel has read. A changed or overdue read may end close-by-hand tasks, so apps are told. */
-async function rememberShown(app, mapping, ranges) {
+async function saveReadRanges(app, mapping, ranges) {
   const exportReadRanges = JSON.stringify(ranges);
   await setMappingColumns(app.db, mapping.id, {
     exportReadAt: timestamp(),
@@ -91,12 +91,12 @@ export async function serveExport(app, mapping, { isChannel }) {
   }
   if (latePoll) {
     latePoll
-      .then(() => callsAreStopped(app) || rememberRead(app, mapping, ranges))
+      .then(() => callsAreStopped(app) || expectEchoes(app, mapping, ranges))
       .catch((err) => app.log.error({ err }, "export read not noted"));
   } else {
-    await rememberRead(app, mapping, ranges);
+    await expectEchoes(app, mapping, ranges);
   }
 
-  await rememberShown(app, mapping, ranges);
+  await saveReadRanges(app, mapping, ranges);
   return calendarText(mapping, ranges);
 }

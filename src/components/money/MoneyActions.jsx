@@ -7,7 +7,7 @@ import {
   paymentQuestion,
 } from "../../lib/money/payments";
 import { useMoneyEdit } from "../../lib/money/useMoneyEdit";
-import { confirm, useCover } from "../../lib/feedback";
+import { confirm, useOverlayKey } from "../../lib/feedback";
 import Button from "../Button";
 import Row from "../Row";
 import TapShield from "../TapShield";
@@ -23,7 +23,13 @@ export default function MoneyActions({ stay, words }) {
     stay.refundedAmount ? "desk.money.correctRefund" : "desk.money.refund",
   );
   // Whenever one of these changes, the buttons may have just come to lie under a finger.
-  const scene = [stay.id, stay.status, balance, useCover(), useIsFocused()];
+  const scene = [
+    stay.id,
+    stay.status,
+    balance,
+    useOverlayKey(),
+    useIsFocused(),
+  ];
 
   async function takePart() {
     const part = await confirm(paymentQuestion(stay, words));

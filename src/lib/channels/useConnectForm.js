@@ -27,7 +27,7 @@ function mappingsOf(way, typed, rooms) {
 }
 
 /** An "other" channel is the same one again if it has the same name. */
-const keptBy = (removed, { code }, name) =>
+const findRemoved = (removed, { code }, name) =>
   removed.find(
     (it) =>
       it.code === code &&
@@ -68,7 +68,7 @@ export function useConnectForm({ entry, rooms, removed, onConnected }) {
     defaultValues: {
       way: entry.routes.includes("calendar") ? "calendar" : "message",
       displayName: entry.code === "other" ? "" : undefined,
-      ...startingTerms(entry, keptBy(removed, entry, "")),
+      ...startingTerms(entry, findRemoved(removed, entry, "")),
       bookingFeed: { url: "", token: "" },
       mappings: Object.fromEntries(
         rooms.map((room) => [
@@ -92,7 +92,7 @@ export function useConnectForm({ entry, rooms, removed, onConnected }) {
   });
 
   const name = useWatch({ control: form.control, name: "displayName" });
-  const kept = keptBy(removed, entry, name);
+  const kept = findRemoved(removed, entry, name);
   const restartTerms = useEffectEvent(() => {
     if (form.busy) return;
     const terms = Object.entries(startingTerms(entry, kept));

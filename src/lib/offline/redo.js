@@ -46,7 +46,7 @@ const hasMoneyChanged = (seen, stay) =>
   (stay.refundedAmount ?? 0) !== (seen.refundedAmount ?? 0);
 
 /** Once more money was recorded, an undo takes none back, so its preview must not either. */
-const asItGoes = (step, seen, stay) =>
+const withTruePreview = (step, seen, stay) =>
   step.kind === "undo" && hasMoneyChanged(seen, stay)
     ? { ...step, preview: omit(step.preview, PAYMENT_FIELDS) }
     : step;
@@ -70,7 +70,7 @@ export function planSteps(entry, stay, today) {
     if (isDone || problem) {
       plan.left.push(...moneyOnly(step));
     } else {
-      plan.left.push(asItGoes(step, entry.seen, stay));
+      plan.left.push(withTruePreview(step, entry.seen, stay));
       now = { ...now, status: statusAfter(step) ?? now.status };
       if (step.kind === "undo") now.releasedFrom = null;
     }

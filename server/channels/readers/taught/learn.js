@@ -16,7 +16,7 @@ const MOST_CHOICES = 20;
 const KEPT_IF_RETYPED = ["guestName", "guestPhone", "roomCode"];
 
 /** The earlier layout's slots on this message, each with only the fields that agree with the owner's values. */
-function slotsBorneOut(filled, values, { currency, isOtherRoom }) {
+function slotsThatAgree(filled, values, { currency, isOtherRoom }) {
   return filled.map(({ slot, ...span }) => {
     const fields = slot.fields.filter((field) =>
       field === "roomCode"
@@ -121,7 +121,7 @@ export function learn(lesson, layouts, { roomCodes, currency }) {
 
   const values = valuesOf(report);
   const roomIds = roomIdsFor(roomCodes, lesson.channelId);
-  const known = slotsBorneOut(filledSlots(message, moves), values, {
+  const known = slotsThatAgree(filledSlots(message, moves), values, {
     currency,
     isOtherRoom: (code) =>
       roomId && (roomIds.get(roomNameKey(code)) ?? roomId) !== roomId,

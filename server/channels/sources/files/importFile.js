@@ -65,7 +65,7 @@ async function read(app, upload, choices, rooms) {
 }
 
 /** Saves a channel's chosen rooms as mappings; returns the choices that were not saved so. */
-async function settleRooms(app, { channel, options }, choices) {
+async function saveChosenRooms(app, { channel, options }, choices) {
   if (!channel) return choices.rooms;
   if (options.preview) return options.rooms ?? {};
   for (const [externalRoomCode, roomId] of Object.entries(
@@ -96,7 +96,7 @@ export async function importFile(app, upload) {
     choices.picked = { columns: options.columns, among };
   }
 
-  const unsaved = await settleRooms(app, upload, choices);
+  const unsaved = await saveChosenRooms(app, upload, choices);
   const reports = withRoomNames(file.reports, unsaved, rooms);
   const apply = () =>
     applyReports(app, {

@@ -15,7 +15,7 @@ const weightOf = ({ isSpfOnly }) => (isSpfOnly ? 1 : 2);
 const parentOf = (host) => host.replace(/^[^.]+\.(?=.+\.)/, "");
 
 /** Whether a Received line's host confirms the server's name, as "in7.naver.com" does "mx.naver.com". */
-const isBorneOut = (server, hosts) =>
+const matchesAHost = (server, hosts) =>
   hosts.some((host) => isWithin(host, server.replace(/^mx\.(?=.+\.)/, "")));
 
 /** The name under which the mailbox's provider writes its verdicts, if `mails` show it. */
@@ -36,7 +36,7 @@ export function serverNameIn(mails, { host }) {
   }
   return (
     commonest(([server, seen]) =>
-      seen.some(({ hosts }) => isBorneOut(server, hosts)),
+      seen.some(({ hosts }) => matchesAHost(server, hosts)),
     ) ??
     commonest(
       ([, seen]) =>
