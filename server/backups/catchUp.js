@@ -11,7 +11,8 @@ import { carryOver } from "./carryOver.js";
 // Each holds a token that may have been spent or withdrawn since.
 const EMPTIED = ["sessions", "setupTokens", "passwordLinks", "outgoingMail"];
 
-// A device tells only of notices past the last position that it saw. This is more than a busy year's changes.
+// Devices alert only for notices past the last position they saw, so a
+// restore skips ahead by more than a busy year's changes.
 const REVISIONS_SKIPPED = 20_000_000;
 
 const placeOf = (stay) =>
@@ -41,10 +42,10 @@ async function lostStaysOf(trx, replaced, changedSince) {
 }
 
 /**
- * Whether the replaced rows are later than the backup's. They are not on a machine that was left behind,
- * nor if they are an older backup's, which was restored with nothing to carry over.
+ * `isLater` if the replaced database is newer than the backup. It is not on an old machine that was left
+ * behind, or if it came from an older backup that was restored with nothing to carry over.
  */
-function judge({ revision, restores }, backupRevision, backupAt) {
+function compareWithBackup({ revision, restores }, backupRevision, backupAt) {
   const gap = restores?.find((it) => !it.isCarried && backupAt < it.restoredAt);
   return {
     isLater: revision >= backupRevision && !(gap?.backupAt < backupAt),
@@ -53,7 +54,11 @@ function judge({ revision, restores }, backupRevision, backupAt) {
 }
 
 async function catchUpProperty(trx, { id, revision }, replaced = {}, backupAt) {
-  const { isLater, isUnchecked } = judge(replaced, revision, backupAt);
+  const { isLater, isUnchecked } = compareWithBackup(
+    replaced,
+    revision,
+    backupAt,
+  );
   const later = isLater ? replaced : {};
   const isCarried = (await carryOver(trx, id, later)) && !isUnchecked;
   if (!isCarried) {

@@ -53,8 +53,8 @@ async function requireSoundMapping({ trx, property }, mapping, feedUrl) {
     });
   }
   // The units of one room may share a code, each with its own link.
-  const namesakes = await withSameCode(trx, channelId, externalRoomCode);
-  if (namesakes.some((it) => it.id !== id && it.roomId !== roomId)) {
+  const sameCode = await withSameCode(trx, channelId, externalRoomCode);
+  if (sameCode.some((it) => it.id !== id && it.roomId !== roomId)) {
     throw brokenRule("room_code_taken", "This code is mapped to another room", {
       field: "externalRoomCode",
     });
@@ -146,7 +146,7 @@ export async function addFirstMappings(change, channel, mappings) {
       await putMapping(change, channel, details);
     } catch (error) {
       if (error instanceof Refusal) {
-        // Only a room that is not found comes without a field.
+        // The only refusal that names no field is a room that is not found.
         const { field = "roomId" } = error.details;
         error.details.field = `mappings.${index}.${field}`;
       }

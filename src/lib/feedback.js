@@ -17,7 +17,7 @@ export function addLayer(id) {
 }
 
 /** Differs whenever a dialog, a question or a toast has come or gone. */
-export const useCover = () =>
+export const useOverlayKey = () =>
   useFeedback(({ layers, question, toast }) =>
     [layers.length, question?.id, toast?.text].join(),
   );
@@ -41,7 +41,7 @@ export function confirm(question) {
 
 let waitingToast = null;
 
-/** A toast replaces the one before, unless it `canWait` and that one `isSaidOnce`. */
+/** A toast replaces the one showing. If that one `isSaidOnce`, a toast that `canWait` shows after it. */
 export function toast(text, { tone = "success", canWait, ...more } = {}) {
   const next = { text, tone, ...more };
   if (canWait && getState().toast?.isSaidOnce) waitingToast = next;
