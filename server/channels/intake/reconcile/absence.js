@@ -25,7 +25,7 @@ const FEWEST_IN_A_MASS = 3;
 const TOGETHER = ["feed_emptied", "no_stays", "mass"];
 const BLINK_RETURN_MS = 2 * DAY_MS;
 const BLINK_PATIENCE_MS = DAY_MS;
-// Near nights need the time to be sold again.
+// A stay that arrives soon is asked about sooner, so that its nights can still be sold again.
 const NEAR = { days: 30, patienceMs: 6 * HOUR_MS };
 
 export const canGoMissing = (stay, today) =>
@@ -43,7 +43,7 @@ export function noteReturn(draft, link, stay, goneAt) {
   revive(draft, stay, { note: { code: "returned" } });
 }
 
-/** A stay that has come back before gets time to do so again, and so do the many that went with it. */
+/** A stay that has vanished and returned before is given time to return again, and so are those that vanished with it. */
 function isStillBlinking(draft, { onLink, checkIn }, many) {
   if (![...TOGETHER, "blinking"].includes(onLink.absence)) return false;
   const isWaited = (ms) => isWithin(ms, onLink.goneAt, draft.now);
@@ -61,7 +61,7 @@ export function holdAbsent(draft, link, stay, reason, many) {
   stay.missing = true;
   if (isStillBlinking(draft, stay, many)) return false;
 
-  // "Keep" answers one absence. It is another if the link says more, or the channel sells the nights again.
+  // After "Keep", the owner is asked again only if the reason changes, or the channel sells those nights again.
   const isSoldSince = (at) => (other) =>
     isLive(other) &&
     other.linkId &&
@@ -85,7 +85,7 @@ export function holdAbsent(draft, link, stay, reason, many) {
   return Boolean(answer);
 }
 
-/** Comes before the link is gone over, which may still have some of these stays' nights closed. */
+/** Applies "Cancel" answers before the link is reconciled, since it may still show some of those nights as closed. */
 export function cancelAsAnswered(draft, link, stays) {
   for (const stay of draft.answers.size > 0 ? stays : []) {
     const id = fingerprint(link.id, "missing", stay.id);

@@ -53,7 +53,7 @@ const endsInCommon = ({ short }, { checkIn, checkOut }) =>
   short.some((event) => event.checkIn === checkIn) +
   short.some((event) => event.checkOut === checkOut);
 
-/** A channel cannot sell a one-unit room twice, so on its only link any shared night will do. */
+/** If this is the only link of a one-unit room, one shared night is enough: the channel cannot have sold it twice. */
 function fits(draft, link, stay) {
   const live = staysOn(draft, link).filter(
     (it) => it !== stay && claimsItsNights(it),
@@ -65,7 +65,7 @@ function fits(draft, link, stay) {
       (it) => !hasNight(it, night) || (stay.booking && hides(it, stay)),
     );
   const nights = comingNights(stay, draft.today);
-  // A stay that is over can still lie in what the link showed while it lasted.
+  // A stay that is over is compared with the nights that the link showed while it lasted.
   if (link.isSole) {
     const isHidden = stay.booking && live.some((it) => hides(it, stay));
     return isHidden || nights.some(isOpenToIt);
@@ -77,7 +77,7 @@ function fits(draft, link, stay) {
   return nights.every(isOpenToIt) && nights.some(mayBeGuests);
 }
 
-/** More bookings have the same dates than links show them, so the owner says which a link has. */
+/** Several bookings have these dates and fewer links show them, so the owner says which booking is this link's. */
 function askWhichOne(draft, link, stays) {
   const report = { kind: "booked", ...datesOf(stays[0]) };
   const question = { reason: "which_guest", stays, report };
@@ -112,7 +112,7 @@ function adoptAdrift(draft, links, stays) {
   }
 }
 
-/** No link has it, or only one that is no longer read while another of the room is. */
+/** The stay has no link, or its link is no longer read and the room has another that is. */
 const isWaiting = (draft, links, stay) =>
   isLive(stay) &&
   (!stay.linkId ||

@@ -11,7 +11,7 @@ import { isCancellation, isNews, isOwn, wordOf } from "./word.js";
 const replacedNumberIn = ({ report }) =>
   report.replacesExternalId !== report.externalId && report.replacesExternalId;
 
-/** Cancellations that are no input of their own: a replacing booking's, and those whose text is gone. */
+/** Cancellations that have no input: of a booking that another replaces, and those whose text has been deleted. */
 function impliedCancellations(draft) {
   const cancelling = (externalId, reportedAt) => ({
     bookingId: bookingFor(draft, externalId).id,
@@ -85,7 +85,7 @@ function reconcileBooking(draft, booking, implied) {
   }
   if (order.stays.length === 0) {
     if (!inputs.some((input) => isNews(input, booking))) return;
-    // Its guest went on under the number that replaced it.
+    // A replaced booking has no stay left to cancel: its guest kept the record under the new number.
     if (cancellation && booking.state === "cancelled" && booking.heardAt)
       return markApplied(draft, order);
     const place = cancellation ? cancelUnplaced : placeBooking;

@@ -38,11 +38,11 @@ function cancelStay(draft, { cancellation }, stay) {
       note: externalId && { code: "replaced", externalId },
     });
   }
-  // Now it is cancelled outright, and does not return with its nights.
+  // A stay that had only vanished is now cancelled outright, so it is not revived if its nights close again.
   if (stay.onLink) stay.onLink.absence = null;
 }
 
-/** A number that was put on a stay by its arrival alone goes to the one whose nights reopened. */
+/** The number was matched by arrival alone. If another stay with that arrival has vanished, the number moves there. */
 function correctGuess(draft, booking, stay) {
   const reopened = draft.stays.findLast(
     (it) => hasVanished(it) && !numberOf(it) && it.checkIn === stay.checkIn,
@@ -104,7 +104,7 @@ export function cancelBooking(draft, order) {
   return true;
 }
 
-/** The same room and dates may have been sold again since, so these are too little to cancel on. */
+/** The room may have been sold again on the same dates, so room and dates alone could cancel the wrong guest. */
 const isUnsure = ({ cancellation, report }, stay) =>
   cancellation.trust === "forwarded" ||
   cancellation.route === "file" ||
@@ -145,7 +145,7 @@ export function cancelUnplaced(draft, order) {
   const live = alike.filter(
     (it) => isLive(it) && (chosenId ?? it.id) === it.id,
   );
-  // If a link has already let such a stay go, that is the one. Should it not be, the link will tell.
+  // If a matching stay has vanished already, take it as the cancelled one. If that is wrong, the live stay's link will drop it too.
   const vanished = alike.filter(hasVanished);
   const isExplained =
     vanished.length >= parts.length && live.every(({ linkId }) => linkId);
@@ -179,7 +179,7 @@ export function cancelUnplaced(draft, order) {
   booking.state = "cancelled";
   const isStay = report.checkOut && !datesProblem(report);
   if (!isStay || !parts.every(({ room }) => room)) {
-    // It gets its record once its room and dates are known.
+    // The cancellation came before its booking. A cancelled stay is recorded once the room and dates arrive.
     booking.ignored = "cancelled_before";
     return false;
   }

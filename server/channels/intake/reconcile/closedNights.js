@@ -74,7 +74,7 @@ export function askOfLink(draft, link, kind, about, content, isOutdated) {
   return ask(draft, question, isOutdated);
 }
 
-/** An empty calendar may be a blink, so only the nights that were expected to reopen are forgotten. */
+/** The calendar may be empty only briefly, so only the nights that were expected to reopen are forgotten. */
 export function noteEmptyCalendar(link) {
   link.emptiedAt ??= link.polledAt;
   for (const [night, { takenFor, reason }] of link.nights) {
@@ -83,10 +83,10 @@ export function noteEmptyCalendar(link) {
   }
 }
 
-/** An own block counts for its own range only. On a different one, a guest may have come. */
+/** If an own block's range has changed, a guest may have booked there, so its nights are asked about. */
 function reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent) {
   const { emptiedAt, polledAt } = link;
-  // If it was all that the link listed, an empty calendar may well have been its end.
+  // If the block was all that the link listed, a calendar that stayed empty may mean that the block ended.
   const mayHaveEnded =
     emptiedAt &&
     !isWithin(BLINK_MS, emptiedAt, polledAt) &&
@@ -102,7 +102,7 @@ function reviewOwnBlocks(link, closed, wasBlocked, isInShortEvent) {
   }
 }
 
-/** What the link lists already is somebody else's, and what is reopened should soon be gone from it. */
+/** Marks the nights that the owner closed or reopened on the channel. Those that the link listed before keep their marks. */
 export function markSetByHand(link, closed, reopened, since) {
   mark(link, unmarked(link, closed), "by_hand", { reason: "awaited", since });
   for (const night of reopened) {
@@ -260,7 +260,7 @@ export function takeAnswers(draft, link) {
 
 export function askAboutDoubts(draft, link) {
   for (const { from, to } of runsOf(nightsTakenFor(link, "given_up"))) {
-    // If they stay closed, somebody may have them: at once, if the link has reopened the rest.
+    // Nights that were given up and stay closed may be a new guest's. Ask at once if the link has reopened those beside them.
     const stay = draft.stays.find(
       ({ id }) => id === link.nights.get(from).stayId,
     );

@@ -8,7 +8,7 @@ import { fingerprint } from "../report.js";
 import { UNPLACED } from "./places.js";
 import { datesOf, isLive } from "./stays.js";
 
-/** An earlier row of the file, or one that was imported before, has its stay, which no other row can be. */
+/** The stays that earlier rows, of this file or an earlier import, already stand for. No other row may match them. */
 function claimedStays({ inputs, stays, claimed }) {
   const rows = inputs.filter(
     ({ isRepeat, route }) => isRepeat && (route === "file" || route === "list"),
@@ -43,7 +43,7 @@ export function draftOf(known) {
   };
 }
 
-// These leave the cause as it is, so the answer must last as long as the cause.
+// These answers change nothing about the cause, so they are kept until the cause goes.
 const LASTING_ANSWERS = ["dismiss", "keep", "complete"];
 
 /**

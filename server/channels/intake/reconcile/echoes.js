@@ -4,7 +4,7 @@
 import { addDays, HOUR_MS, nightsOf, runsOf } from "../../../../rules/dates.js";
 import { isWithin } from "./stays.js";
 
-/** By this time a channel's link shows what the channel has read. */
+/** This long after a channel reads our export, its link is taken to show it. */
 export const CATCH_UP_MS = 2 * HOUR_MS;
 // Some channels import no further than a year ahead.
 const SURELY_IMPORTED_DAYS = 300;

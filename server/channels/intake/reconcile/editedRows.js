@@ -50,7 +50,7 @@ function finderAmong(rows) {
   ];
 }
 
-/** The lists of which the import still has a fair share of the rows. Two months' sheets may share one. */
+/** The earlier lists that this import is a new copy of: it still has a fair share of their rows. */
 function listsAmong(kept, gone, today) {
   const lacking = countBy(
     gone.filter(({ report }) => !(report.checkOut < today)),

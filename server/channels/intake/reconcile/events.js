@@ -137,7 +137,7 @@ function followEvent(draft, link, event, stay) {
   if (!before) sellAs(stay, link.roomId);
   const dates = hasMoved && datesFor(event, stay, draft.today);
   const isDone = !dates || changeDates(draft, stay, dates, { linkId: link.id });
-  // While the owner is asked, the change stays news.
+  // Until the owner answers, keep the old dates, so that the next poll sees the change again.
   const remembered = isDone ? event : { ...event, ...datesOf(stay) };
   noteEvent(draft, link, stay, remembered, !before || (hasMoved && isDone));
   stay.onLink.wasChanged ||= hasMoved;
@@ -183,7 +183,7 @@ function followListed(draft, link, event, stay) {
   if (isAdrift(draft, stay) && stay.soldRoomId === link.roomId) {
     noteEvent(draft, link, stay, event, true);
   } else if (stay.linkId === link.id) {
-    // Its UID may be new, and the next run must know it by that.
+    // The event may have a new UID, and the next run must find the stay by it.
     Object.assign(stay.onLink, { key: keyOf(event), uid: event.uid });
   }
   if (!isWithin(LINK_LAG_MS, stay.updatedAt, link.polledAt)) {
@@ -230,7 +230,7 @@ function nightsInSight(draft, events) {
   return nights;
 }
 
-/** Nights are copied once, so of events that overlap only one can be a copy, and rather a nameless one. */
+/** A channel echoes each night once, so a named event that overlaps another is no echo. */
 function mayBeCopies(link, unmatched) {
   const copies = [];
   const uncoded = link.calendar.mayEcho

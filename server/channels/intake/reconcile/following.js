@@ -25,7 +25,7 @@ import { isFirstMessage, isForeign, isNews, timeOf } from "./word.js";
 
 const RETURNED = { note: { code: "returned" } };
 
-/** The number was put on closed nights, which the full booking now shows to be another guest's. */
+/** The number was put on a stay made from closed nights, and the full booking now shows that to be another guest. */
 export function isMisjoined(draft, { booking, word, stays }) {
   const [stay] = stays;
   if (!stay || !isLive(stay) || !isFromNights(stay)) return false;
@@ -47,7 +47,7 @@ export function describe(draft, { booking, word }, part, stay) {
   if (foreign && isNews(foreign, booking)) stay.foreignAmount = foreign.report;
 }
 
-/** An event that changed after the report was written knows the stay better. */
+/** False if the link's event changed after the report was written: then the link's dates count. */
 function isNewerThanLink(input, { onLink }) {
   if (!onLink?.listedAt) return true;
   const { reportedAt } = input.report;
@@ -58,7 +58,7 @@ function isNewerThanLink(input, { onLink }) {
 }
 
 function moveToRoom(draft, stay, roomId) {
-  // Its link has those nights closed, and until they reopen they are somebody's.
+  // The link still shows the nights that the stay gives up, so they are watched until they reopen.
   if (stay.onLink && !stay.onLink.key && !stay.wasCancelled) {
     const left = { ...stay, ...UNPLACED, roomId: stay.soldRoomId };
     addPiece(draft, left, datesOf(stay), TAKEN_OVER);
@@ -69,7 +69,7 @@ function moveToRoom(draft, stay, roomId) {
 }
 
 function setDates(draft, stay, dates, input) {
-  // What a link of closed nights showed of the old dates says nothing of the new.
+  // What the link showed was about the old dates, so the stay must be found on it again.
   if (stay.onLink && !stay.onLink.key && !hasSameDates(stay, dates)) {
     putOnLink(stay, stay.linkId);
   }
@@ -156,7 +156,7 @@ function followCancelled(draft, { booking, word }, part, stay) {
     revive(draft, stay, { ...RETURNED, wasCancelled: true });
     return true;
   }
-  // A code that is gone from its link has left the channel, unless it went to another room.
+  // A link that lists booking codes would still show this one, unless the booking moved to another room.
   const isOutOfItsSight =
     !stay.onLink?.isCode || (part.room && part.room.id !== stay.soldRoomId);
   const isUpdate = isFromFeed || (latest.report.isChange && !wasCalledOff);
@@ -168,7 +168,7 @@ function followCancelled(draft, { booking, word }, part, stay) {
   return !mayBeComing;
 }
 
-/** A stay's link knows its room. Otherwise a code that is new to the booking may mean another room. */
+/** A room code that is new to the booking may mean a change of room, unless the stay's link says where it is. */
 function newCodeAmong(parts, { booking, word, stays }) {
   const earlierCodes = word.inputs
     .filter((input) => !isNews(input, booking))
@@ -181,7 +181,7 @@ function newCodeAmong(parts, { booking, word, stays }) {
   return parts.find((it) => isUnmapped(it) && !isKnown(it.roomCode))?.roomCode;
 }
 
-/** The order seems to have lost a room, which is too little to cancel on. */
+/** A later report lacks one of the order's rooms. It may only be incomplete, so the owner is asked. */
 function askAboutSurplus(draft, stay, input) {
   const answer = ask(draft, {
     id: fingerprint(stay.id, "missing"),

@@ -26,7 +26,7 @@ export function isSameGuest(a, b) {
 export const areDifferentGuests = (a, b) =>
   Boolean(a && b) && !isSameGuest(a, b);
 
-/** A name that the owner typed may be another spelling, so only the channel's own rules a guest out. */
+/** A name that the owner typed may be spelt otherwise, so only a name from the channel can show that it is another guest. */
 export const mayBeGuestOf = (stay, guestName) =>
   !stay.lockedFields.includes("guestName") ||
   !areDifferentGuests(stay.guestName, guestName);

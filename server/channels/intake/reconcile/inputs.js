@@ -69,7 +69,7 @@ export function askForRoom(draft, input, roomCode, more) {
   }
 }
 
-/** An answer about an input is kept on it, and on those that the same question spoke for. */
+/** An answer is stored on its input, and on the booking's other waiting inputs of the same kind. */
 function takeAnswers(draft) {
   for (const input of draft.inputs) {
     const answer = draft.answers.get(input.id);
@@ -77,7 +77,7 @@ function takeAnswers(draft) {
     draft.answers.delete(input.id);
     input.chosen = answer;
     if (answer.action === "apply") {
-      // Believing a message is not yet agreeing to all that it would do.
+      // The first "apply" only accepts the message as real. What it would change may still be asked about.
       input.answer = input.bookingId ? "apply" : "believe";
     }
     if (!isSetAside({ answer: answer.action })) continue;
@@ -120,7 +120,7 @@ export function addBooking(draft) {
   return booking;
 }
 
-/** `stay` is this booking's. If other inputs told of it, they are too. */
+/** Joins `stay` to `booking`. Inputs that told of the stay before now belong to that booking too. */
 export function join(draft, booking, stay) {
   const other = stay.booking;
   booking.externalId ??= numberOf(stay);
@@ -193,7 +193,7 @@ function reasonToIgnore(draft, input, others) {
   );
   const accepted = others.filter(({ bookingId }) => bookingId);
   const later = accepted.filter(({ position }) => position > input.position);
-  // What came after the cancellation and is of no known kind may take it back.
+  // An unread message that came after the cancellation may take it back, so it is not ignored.
   if (booking?.state === "cancelled" && (kind || later.some(isCancellation))) {
     return "cancelled_before";
   }

@@ -86,7 +86,7 @@ export function reconcileLinks(draft) {
     takeAnswers(draft, link);
   }
 
-  // Absences come last in each kind, since a stay may only have moved to another link.
+  // Absences are judged after all listings, since a stay may only have moved to another link.
   const ofBookings = links.filter((link) => !listsNights(link));
   for (const link of ofBookings) followEvents(draft, link);
   for (const link of ofBookings) judgeUnlistedStays(draft, link);

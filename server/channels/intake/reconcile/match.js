@@ -60,7 +60,7 @@ export function indexBy(items, keyOf) {
 
 export const keyOf = (event) => event.code ?? event.uid;
 
-/** No link that is still read has it. */
+/** The stay is on no link that is still read. */
 export const isAdrift = (draft, stay) =>
   !stay.linkId || draft.unfollowedLinkIds.has(stay.linkId);
 

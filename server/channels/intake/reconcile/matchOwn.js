@@ -32,7 +32,7 @@ const mayBeIt = (stay, part) =>
   part.status !== "cancelled" &&
   !(part.externalId && numberOf(stay));
 
-/** A channel cannot sell a one-unit room twice, so on a link of bookings a shared night will do. */
+/** On a link of bookings one shared night is enough: a channel cannot sell a one-unit room twice. */
 const isOnItsLink = (stay, part) =>
   isOfChannel(stay, part) &&
   mayBeIt(stay, part) &&
@@ -49,7 +49,7 @@ const passFor = (draft) => (fits, isSure) => ({
   isSure,
 });
 
-/** Nobody is asked: the form's answer shows the stay that it was taken for. */
+/** Asks no question, since the form shows at once which stay the entry was taken for. */
 export function matchByHand(draft, parts) {
   const pass = passFor(draft);
   // A further unit of the booking is entered under its own guest's name.

@@ -54,7 +54,7 @@ export const staysOn = (draft, link) =>
 const nightsOfAll = (events, today) =>
   new Set(events.flatMap((event) => comingNights(event, today)));
 
-/** Long events that overlap are one, cut off where sight ends: some run "for ever". */
+/** Merges long events that overlap, and cuts them at SIGHT_DAYS, since some run "for ever". */
 function mergedLong(events, today) {
   const end = addDays(today, SIGHT_DAYS + LONGEST_GUEST_RUN);
   const merged = [];
@@ -85,7 +85,7 @@ export function readClosedNights(draft, link) {
   link.closed = new Set([...inShort, ...nightsOfAll(link.long, today)]);
 
   const own = staysOn(draft, link);
-  // If the coming guests have all gone too, the link may only have blinked.
+  // If the future stays went too, the link may be briefly empty, so infer nothing about guests who have left.
   const hasJustGone = ({ checkIn }) =>
     checkIn > today && link.nights.has(checkIn) && !link.closed.has(checkIn);
   const mayBlink =
@@ -134,7 +134,7 @@ function returningStays(draft, link) {
 function reviveReturned(draft, link) {
   const returning = returningStays(draft, link);
   const theirs = nightsOfAll(returning, draft.today);
-  // A longer run than went is more likely one new guest, if the old record has nothing to lose.
+  // More nights closed than the vanished stay had, so it is probably a new guest. Revive only a record that is worth keeping.
   const isInLongerRun = (stay) =>
     !link.short.some((event) => hasSameDates(event, stay)) &&
     [addDays(stay.checkIn, -1), stay.checkOut].some(
@@ -226,7 +226,7 @@ function explainRun(draft, link, range) {
 
 function explainShortEvent(draft, link, event) {
   const nights = comingNights(event, draft.today);
-  // A closure that midnights have worn down to a few nights is still a closure.
+  // A long closure gets shorter each midnight. What is left of it is still a closure, not a guest.
   if (event.checkIn > draft.today || link.reopened.has(event.checkOut)) {
     const isClosure = (night) => {
       const { takenFor, reason } = link.nights.get(night) ?? {};

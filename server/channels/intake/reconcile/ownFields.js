@@ -61,13 +61,13 @@ export function addListedStay(draft, part) {
   return stay;
 }
 
-/** What the desk wrote since the row's last import stays. */
+/** Replaces the row's earlier note in the memo, and keeps what the desk has added. */
 function memoAfter({ memo }, was = "", now = "") {
   if (was && memo.includes(was)) return memo.replace(was, () => now).trim();
   return memo.includes(now) ? memo : `${memo}\n${now}`.trim();
 }
 
-/** Gives `stay` what `part` says otherwise than `earlier`. False if the channel's word overrules some of it. */
+/** Applies the fields in which `part` differs from `earlier`. False if the channel's word overrules some. */
 export function takeChanges(draft, stay, earlier, part) {
   const isChanged = (field) =>
     part[field] !== undefined && part[field] !== earlier[field];
@@ -108,7 +108,7 @@ export function takeChanges(draft, stay, earlier, part) {
   return true;
 }
 
-/** As the earlier row of a stay that no row made, this leaves only its blanks to be filled. */
+/** A stay that no row made has no earlier row to compare with. This stands in for one, so that the row fills only blanks. */
 export function asFilledIn(stay, part) {
   const isBlank = (field) =>
     [null, 0].includes(stay[field]) ||

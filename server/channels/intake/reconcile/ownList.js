@@ -70,7 +70,7 @@ function attach(draft, input, stays) {
     const { booking, channelId } = stay;
     booking.channelId = channelId;
     if (channelId) booking.datesFrom ??= "report";
-    // While the desk can still mend a stay's number, only the stay has it.
+    // The desk can still correct the number, so it is kept on the stay and not yet on the booking.
     if (
       channelId &&
       !stay.byHand &&
@@ -105,7 +105,7 @@ function staysOfRow(draft, earlier) {
   }));
 }
 
-/** A number that a stay on other nights has is a slip. Taking it would make two guests one booking. */
+/** A number that a stay on other nights has is a typing mistake. Using it would make two guests one booking. */
 function withOwnNumber(draft, input, part) {
   const others = draft.stays.filter(
     (it) => hasNumber(it, part) && (isLive(it) || !it.byHand),
@@ -122,7 +122,7 @@ function applyRow(draft, input, parts) {
   const doubted = action !== "new_stay" && rowWithId(input.mayBeEditOf);
   const mayHaveMoved = doubted && !isSetAside(doubted) && doubted;
   if (action === "join" && mayHaveMoved) input.editOf = mayHaveMoved.id;
-  // Only a stay that is still the desk's to move can be the row on quite other nights.
+  // A row on wholly other nights can be an edit only of a stay that the desk may still move.
   const isStillIts = ({ stay }) =>
     overlaps(stay, input.report) ||
     (isTheDesks(stay) && ["confirmed", "cancelled"].includes(stay.status));

@@ -1,4 +1,4 @@
-// Where a guest sleeps is the house's own business, so it goes along when their nights go to another record.
+// When a guest's nights go to another record, the room and unit that the house gave them go along.
 import { allLegsOf, fieldsOfLegs } from "../../../../rules/moves.js";
 
 export const UNPLACED = { unitNames: [], unitPinned: false, moves: [] };
