@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useCatalogueEntry, useChannelName } from "../lib/api/catalogue";
+import { channelNamer, entryFinder, useCatalogue } from "../lib/api/catalogue";
 import { inkOn } from "../lib/contrast";
 import styles from "../styles/ChannelBadge.styles";
 import { colors } from "../styles/theme";
@@ -18,9 +18,10 @@ export default function ChannelBadge({
   showName,
   size = 28,
 }) {
-  const { t } = useTranslation();
-  const entryOf = useCatalogueEntry();
-  const nameOf = useChannelName();
+  const { t, i18n } = useTranslation();
+  const { data: catalogue } = useCatalogue();
+  const entryOf = entryFinder(catalogue);
+  const nameOf = channelNamer(catalogue, i18n.language);
   const brand = code && soldVia !== code && entryOf(soldVia);
   const entry = brand || entryOf(code);
   const ownName = code

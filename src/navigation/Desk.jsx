@@ -12,6 +12,8 @@ import Stack from "./Stack";
 
 const Drawer = createDrawerNavigator();
 
+const DeskStack = () => <Stack screens={SCREENS} />;
+
 /** The signed-in app: one stack of screens inside the drawer. */
 export default function Desk({ session }) {
   const isWide = useIsWide();
@@ -32,9 +34,7 @@ export default function Desk({ session }) {
         swipeEnabled: false,
       }}
     >
-      <Drawer.Screen name="Desk">
-        {() => <Stack screens={SCREENS} />}
-      </Drawer.Screen>
+      <Drawer.Screen name="Desk" component={DeskStack} />
     </Drawer.Navigator>
   );
 }

@@ -13,14 +13,14 @@ export const useCatalogue = () =>
   });
 
 /** Gives `(code) => entry`, which is undefined until the catalogue is known. */
-export function useCatalogueEntry() {
-  const { data: entries } = useCatalogue();
-  return (code) => entries?.find((entry) => entry.code === code);
-}
+export const entryFinder = (entries) => (code) =>
+  entries?.find((entry) => entry.code === code);
+
+export const useCatalogueEntry = () => entryFinder(useCatalogue().data);
 
 /** Gives `(code, displayName?) => name`: the owner's own name for it, else the catalogue's in `language`. */
 export const channelNamer = (entries, language) => (code, displayName) => {
-  const entry = entries?.find((it) => it.code === code);
+  const entry = entryFinder(entries)(code);
   const isOwnName = ![entry?.name, entry?.nameKo].includes(displayName);
   if (!entry || (displayName && isOwnName)) return displayName ?? code;
   return (language === "ko" && entry.nameKo) || entry.name;

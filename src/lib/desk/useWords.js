@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { channelNamer, useCatalogue } from "../api/catalogue";
+import { channelNamer, entryFinder, useCatalogue } from "../api/catalogue";
 import { useRooms } from "../api/rooms";
 import { useFormat } from "../format";
 import { useToday } from "../today";
@@ -20,7 +20,7 @@ export function useWords() {
       format,
       today,
       channelName: channelNamer(catalogue, language),
-      channelOf: (code) => catalogue?.find((entry) => entry.code === code),
+      channelOf: entryFinder(catalogue),
       roomOf,
       roomName: (id) => roomOf(id)?.name,
     };
