@@ -100,7 +100,7 @@ test("a month is settled, downloaded and e-mailed", async ({
   await button(page, "E-mail").click();
   await box(page, "Recipient").fill("tax@example.com");
   await button(page, "Send").click();
-  await expect(words(page, "Mail is not set up")).toBeVisible();
+  await expect(words(page, "Mail cannot be sent yet")).toBeVisible();
   const relay = await startMailRelay(server);
   server.app.settings.smtpUrl = relay.url;
   await button(page, "Send").click();
@@ -215,6 +215,7 @@ test("the assistant shows what it sent, and leaving its draft asks first", async
   ).toBeVisible();
 
   await button(page, "Save as draft").click();
+  await expect(box(page, "Value")).toHaveValue("5");
   await button(page, "Back").click();
   await button(page, "Keep editing").click();
   await expect(box(page, "Value")).toHaveValue("5");
