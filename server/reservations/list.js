@@ -8,7 +8,7 @@ import { pageOf, wholeList } from "../http/schemas.js";
 import { matching } from "./search.js";
 import { shownReservations } from "./stored.js";
 
-// The SQL twin of `needsAttention` in rules/reservations.js.
+// The SQL twin of `needsAttention` in rules/status.js.
 const needingAttention = (db, { id, timeZone }) =>
   db
     .selectFrom("reservations")
