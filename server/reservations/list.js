@@ -17,7 +17,9 @@ const needingAttention = (db, { id, timeZone }) =>
     .where("propertyId", "=", id)
     .where("checkOut", ">=", todayIn(timeZone))
     .where("status", "in", ["confirmed", "checked_in"])
-    .where((row) => row.or(ATTENTION_FLAGS.map((f) => row(f, "=", 1))));
+    .where((row) =>
+      row.or(ATTENTION_FLAGS.map((f) => row(f, "=", sql.lit(1)))),
+    );
 
 // The SQL twin of `balanceOf` in rules/balance.js.
 const owing = (query) =>
@@ -58,15 +60,19 @@ function afterCursor(query, cursor, order) {
 /** A page of the stays that `filter` picks, each only as `{ id, revision }`. */
 async function pickStays(db, property, filter) {
   const { to, channel, roomId, status, q, attention, unpaid } = filter;
-  const { cursor, limit, order } = filter;
-  const from = filter.from ?? (attention && todayIn(property.timeZone));
+  const { from, cursor, limit, order } = filter;
   const term = q && searchTermOf(q);
   if (q && !term) return wholeList([]);
 
   let query = db
     .selectFrom("reservations")
     .select(["id", "revision", "checkIn"])
-    .where("propertyId", "=", property.id);
+    // Those that need attention are few, and are looked up by id.
+    .where(
+      attention ? unindexed("propertyId") : "propertyId",
+      "=",
+      property.id,
+    );
   if (from) {
     query = query
       .where("checkOut", ">=", from)
