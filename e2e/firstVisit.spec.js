@@ -1,5 +1,5 @@
 import { day, goOffline, rows } from "./deskSteps.js";
-import { heading, radio } from "./support/find.js";
+import { button, heading, radio } from "./support/find.js";
 import { expect, goTo, test } from "./support/test.js";
 
 const MOST_BYTES = 700_000;
@@ -34,3 +34,36 @@ test(
     await expect(heading(page, "설정")).toBeVisible();
   },
 );
+
+test("words that fail to load are fetched again, and a failed switch says why @phone-only", async ({
+  page,
+  server,
+}) => {
+  const html = await (await page.request.get(`${server.url}/app/`)).text();
+  const isWords = ({ pathname }) =>
+    pathname.endsWith(".js") && !html.includes(pathname);
+  await page.route(isWords, (route) => route.abort(), { times: 1 });
+  await page.goto(`${server.url}/app/`);
+  await expect(heading(page, "Sign in")).toBeVisible();
+
+  await page.route(isWords, (route) => route.abort());
+  await button(page, "한국어").click();
+  await expect(page.getByText(/^The server cannot be reached/)).toBeVisible();
+});
+
+test("with the live stream blocked, another device's change still shows @phone-only", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await page.clock.install();
+  await page.route("**/events", (route) => route.fulfill({ status: 502 }));
+  await open("rooms");
+  await expect(heading(page, "Ocean A")).toBeVisible();
+  await owner.addRoom({ name: "Pine" });
+  await expect(async () => {
+    await page.clock.runFor(8000);
+    await expect(heading(page, "Pine")).toBeVisible({ timeout: 1000 });
+  }).toPass();
+});

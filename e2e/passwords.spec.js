@@ -38,6 +38,7 @@ test("a forgotten password is replaced through a mailed link, which works once",
 
   await choosePassword(page, link);
   await expect(heading(page, "Reservations")).toBeVisible();
+  await expect(page.getByText(/^Password changed/)).toBeVisible();
   expect((await owner.send("GET", "/auth/me")).status).toBe(401);
 
   await page.goto(`${server.url}/app/settings`);

@@ -1,3 +1,4 @@
+import { retry } from "es-toolkit";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next } from "react-i18next";
@@ -7,6 +8,7 @@ import { formatDate } from "./dateText";
 import AsyncStorage from "./device/asyncStorage";
 
 const KEY = "language";
+const RETRY_MS = 2000;
 
 export const LANGUAGES = [
   { value: "ko", label: "한국어" },
@@ -30,15 +32,19 @@ i18n.services.formatter.add("day", (date, language) =>
 );
 
 async function speak(language) {
-  const { default: words } = await LOAD_WORDS[language]();
+  const { default: words } = await LOAD_WORDS[language]().catch((cause) => {
+    throw Object.assign(new Error("No words", { cause }), {
+      code: "unreachable",
+    });
+  });
   i18n.addResourceBundle(language, "translation", words);
   await i18n.changeLanguage(language);
 }
 
-/** The app has no words until this is done. */
+/** The app has no words until this is done, so it tries until they come. */
 export async function restoreLanguage() {
   const chosen = await AsyncStorage.getItem(KEY).catch(() => null);
-  await speak(chosen ?? i18n.language);
+  await retry(() => speak(chosen ?? i18n.language), { delay: RETRY_MS });
 }
 
 export async function chooseLanguage(language) {

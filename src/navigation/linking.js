@@ -29,6 +29,8 @@ const CONFIGS = {
 
 // A link opened while signed out is followed after signing in.
 let wantedPath = null;
+// The address still has a link's token just after it has signed someone in.
+const usedTokens = new Set();
 // A notification that starts the app is tapped before there is a screen.
 let openWhenReady = null;
 
@@ -45,9 +47,8 @@ export const wantedState = (stage) =>
     : undefined;
 
 /** An invitation, or a link to another server, does nothing while someone is signed in. */
-function explainUnusedLink(path) {
-  const params = getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params;
-  if (!params) return;
+function explainUnusedLink(params) {
+  if (!params || usedTokens.has(params.token)) return;
   const linked = linkedServer(params);
   const { email, server } = getSession();
   const say = (key) =>
@@ -62,8 +63,10 @@ export const linkingFor = (stage) => ({
   getStateFromPath(link, config) {
     const path = underApp(link);
     if (stage !== "desk" && getStateFromPath(path, DESK)) openNext(path);
+    const params = getStateFromPath(path, CONFIGS.signedOut)?.routes[0].params;
+    if (stage === "signedOut" && params?.token) usedTokens.add(params.token);
     // Links are read during a render, where no toast may be opened.
-    if (stage === "desk") setTimeout(() => explainUnusedLink(path));
+    if (stage === "desk") setTimeout(() => explainUnusedLink(params));
     return getStateFromPath(path, config);
   },
 });

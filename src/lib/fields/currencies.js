@@ -1,16 +1,23 @@
 import { union } from "es-toolkit";
 import { CURRENCIES } from "../../../rules/money.js";
-import { i18n, LANGUAGES } from "../i18n";
+import { LANGUAGES } from "../i18n";
 
-// These come first, and have names in our own words: Hermes has no Intl.DisplayNames.
-const COMMON = ["KRW", "USD", "JPY", "EUR", "CNY", "TWD", "THB", "VND"];
+// These come first. Their names are here because Hermes has no Intl.DisplayNames, and a search needs both languages.
+const COMMON = {
+  KRW: { en: "South Korean won", ko: "대한민국 원" },
+  USD: { en: "US dollar", ko: "미국 달러" },
+  JPY: { en: "Japanese yen", ko: "일본 엔" },
+  EUR: { en: "Euro", ko: "유로" },
+  CNY: { en: "Chinese yuan", ko: "중국 위안" },
+  TWD: { en: "New Taiwan dollar", ko: "대만 달러" },
+  THB: { en: "Thai baht", ko: "태국 바트" },
+  VND: { en: "Vietnamese dong", ko: "베트남 동" },
+};
 
 const systemNames = new Map();
 
 function nameOf(code, language) {
-  if (COMMON.includes(code)) {
-    return i18n.t(`account.currency.names.${code}`, { lng: language });
-  }
+  if (COMMON[code]) return COMMON[code][language];
   // eslint-disable-next-line no-restricted-properties -- only used where it exists
   const { DisplayNames } = Intl;
   if (!DisplayNames) return undefined;
@@ -27,7 +34,7 @@ export const currencyLabel = (code, language) =>
 /** The codes whose code or name, in either language, has `query` in it. */
 export function searchCurrencies(query) {
   const wanted = query.trim().toLowerCase();
-  return union(COMMON, CURRENCIES).filter((code) =>
+  return union(Object.keys(COMMON), CURRENCIES).filter((code) =>
     LANGUAGES.some(({ value }) =>
       currencyLabel(code, value).toLowerCase().includes(wanted),
     ),

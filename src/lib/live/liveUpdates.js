@@ -1,5 +1,5 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { createStore } from "zustand";
 import { refreshSession } from "../api/account";
 import { useIsAwake } from "../device/awake";
@@ -8,6 +8,8 @@ import { readEvents } from "./eventStream";
 import { createRefetcher, EVERYTHING } from "./refetcher";
 
 const RECONNECT_MS = 2000;
+// Behind a proxy that blocks the stream, everything is fetched again this often.
+const WITHOUT_STREAM_MS = 30_000;
 
 const lastChange = createStore(() => null);
 
@@ -21,6 +23,16 @@ export function useLiveUpdates({ server, token }) {
   const online = useOnline();
   const isAwake = useIsAwake();
   const [attempt, setAttempt] = useState(0);
+  const isStreaming = useRef(false);
+
+  useEffect(() => {
+    if (!online || !isAwake) return;
+    const timer = setInterval(
+      () => isStreaming.current || refetch([EVERYTHING]),
+      WITHOUT_STREAM_MS,
+    );
+    return () => clearInterval(timer);
+  }, [online, isAwake, refetch]);
 
   useEffect(() => {
     if (!online || !isAwake) return;
@@ -28,6 +40,7 @@ export function useLiveUpdates({ server, token }) {
     let isWanted = true;
     let reconnect;
     readEvents({ server, token }, controller, (name, data) => {
+      isStreaming.current = true;
       // Changes made while no stream was open were never announced.
       if (name === "ready") refetch([EVERYTHING]);
       if (name !== "change") return;
@@ -37,12 +50,13 @@ export function useLiveUpdates({ server, token }) {
       .catch(() => {})
       .then(() => {
         if (!isWanted) return;
+        isStreaming.current = false;
         // The stream cannot tell a lost server from an ended session, but an ordinary call can.
         refreshSession().catch(() => {});
         reconnect = setTimeout(() => setAttempt(attempt + 1), RECONNECT_MS);
       });
     return () => {
-      isWanted = false;
+      isWanted = isStreaming.current = false;
       clearTimeout(reconnect);
       controller.abort();
     };
