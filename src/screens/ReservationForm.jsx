@@ -19,11 +19,11 @@ export default function ReservationForm({ navigation, route }) {
   const today = useToday();
   const { id, after, retry: retryId } = route.params ?? {};
   const rooms = useRooms();
-  const source = useStay(id ?? after);
   const retry = useNotSaved().find((entry) => entry.id === retryId);
 
   // Held from the first moment that all is known: nothing that happens later may reset the form.
   const [start, setStart] = useState(null);
+  const source = useStay(start ? null : (id ?? after));
   const lacksStay = Boolean(id ?? after) && !source.data;
   const lacksRetry = Boolean(retryId) && !retry;
   const hasRooms = rooms.data && (id || rooms.data.length > 0);

@@ -14,7 +14,7 @@ export default function StayDates({ form, values, units, editing }) {
   const [month, setMonth] = useState(`${values.checkIn?.slice(0, 7)}-01`);
   const from = addDays(month, -DAYS_BEFORE);
   const to = addDays(month, DAYS_AFTER);
-  const { rooms } = useRoomNights(from, to);
+  const { rooms } = useRoomNights(from, to, editing?.id);
   const { roomId } = values;
 
   const taken = useMemo(() => {

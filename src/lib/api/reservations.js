@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { isEqual, omit } from "es-toolkit";
+import { useMemo } from "react";
 import { KEPT_CURRENT } from "../live/refetcher";
 import { detailKey, snapshotOptions } from "../offline/snapshotCache";
 import { useSession } from "../account/session";
@@ -10,7 +11,16 @@ const PAGE_SIZE = 100;
 const NO_DISCOUNTS = [];
 const HOLD_TOPICS = ["reservations", "rooms", "closures", "doubts"];
 
-export const useSnapshot = () => useQuery(snapshotOptions);
+/** With `isWanted`, which must keep its identity, `data` has only those stays, and changes only with them. */
+export function useSnapshot(isWanted) {
+  const select = useMemo(
+    () =>
+      isWanted &&
+      ((snapshot) => ({ ...snapshot, items: snapshot.items.filter(isWanted) })),
+    [isWanted],
+  );
+  return useQuery({ ...snapshotOptions, select });
+}
 
 export const useStayPages = (query, enabled) =>
   useInfiniteQuery({

@@ -13,14 +13,18 @@ const byId = (items) => new Map(items.map((item) => [item.id, item]));
 /**
  * Rooms with what holds their nights from `from` up to `to` (see roomNights.js), waiting writes
  * included. `isComplete` is false while some of those nights are unknown to this device, and `knows(night)` says which.
+ * A form that does not count its own stay gives that as `ignoredId`, and so is not drawn again as it is saved.
  */
-export function useRoomNights(from, to) {
+export function useRoomNights(from, to, ignoredId) {
   const today = useToday();
   const roomsQuery = useRooms();
   const { data: comingClosures } = useClosures();
   const { data: comingDoubts } = useDoubts();
-  const { data: snapshot } = useSnapshot();
-  const { waiting } = useWrites();
+  const isCounted = useCallback(({ id }) => id !== ignoredId, [ignoredId]);
+  const { data: snapshot } = useSnapshot(ignoredId ? isCounted : undefined);
+  const waiting = useWrites((writes) =>
+    writes.waiting.filter((write) => write.reservationId !== ignoredId),
+  );
   const range = { from, to: addDays(to, -1) };
   const hasLists = Boolean(comingClosures && comingDoubts);
   const isCovered = hasLists && covers(snapshot, range);
@@ -39,7 +43,7 @@ export function useRoomNights(from, to) {
     const records = byId(withWrites(snapshot?.items ?? [], waiting));
     const isInRange = (stay) => stay.checkIn < to && from < stay.checkOut;
     const stays = [
-      ...fetched("stays").filter(({ id }) => !records.has(id)),
+      ...fetched("stays").filter((it) => isCounted(it) && !records.has(it.id)),
       ...[...records.values()].filter(isInRange).flatMap(legStaysOf),
     ].filter(isInRange);
     const isOver = (hold) => hold.to <= today;
@@ -63,6 +67,7 @@ export function useRoomNights(from, to) {
     comingDoubts,
     roomsQuery.data,
     waiting,
+    isCounted,
     from,
     to,
     today,

@@ -21,7 +21,7 @@ const RETRY_MS = 10_000;
 export default function KeptCurrent({ queue }) {
   const queryClient = useQueryClient();
   const isOnline = useOnline();
-  const hasWaiting = useWrites().waiting.length > 0;
+  const hasWaiting = useWrites(({ waiting }) => waiting.length > 0);
 
   const hasList = !useQuery(snapshotOptions).isPending;
   useRooms();

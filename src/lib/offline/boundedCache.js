@@ -1,3 +1,4 @@
+import { memoize, sumBy } from "es-toolkit";
 import { cutSnapshot } from "./snapshot.js";
 
 // Android reads at most 2 MiB under one key, in UTF-8, where a Korean letter takes three bytes.
@@ -7,22 +8,39 @@ export const CACHE_BYTES = 1_800_000;
 
 const encoder = new TextEncoder();
 
+function measure(value) {
+  const text = JSON.stringify(value);
+  // One more for the comma after it.
+  return { text, bytes: encoder.encode(text).length + 1 };
+}
+
 function measured(query, data = query.state.data) {
   // A refetch that failed must not make good data look failed after a restart.
   const state = { ...query.state, data, status: "success", error: null };
-  const text = JSON.stringify({ ...query, state });
-  // One more for the comma between queries.
-  return { text, bytes: encoder.encode(text).length + 1 };
+  return measure({ ...query, state });
+}
+
+// The cache is stored after each save, and measuring all its stays again took a tenth of a save's time.
+const measureStay = memoize(measure, { cache: new WeakMap() });
+
+function measuredSnapshot(query, snapshot) {
+  const frame = measured(query, { ...snapshot, items: [] });
+  const stays = snapshot.items.map((stay) => measureStay(stay));
+  const items = `"items":[${stays.map(({ text }) => text)}]`;
+  return {
+    text: frame.text.replace('"items":[]', () => items),
+    bytes: frame.bytes + sumBy(stays, ({ bytes }) => bytes),
+  };
 }
 
 /** The desk cannot work offline without stays, so too many are cut to the nearest that fit. */
 function snapshotWithin(query, room, today) {
   const snapshot = query.state.data;
-  let entry = measured(query);
+  let entry = measuredSnapshot(query, snapshot);
   let count = snapshot.items.length;
   while (entry.bytes > room && count > 0) {
     count = Math.floor((count * room) / entry.bytes);
-    entry = measured(query, cutSnapshot(snapshot, today, count));
+    entry = measuredSnapshot(query, cutSnapshot(snapshot, today, count));
   }
   return entry;
 }

@@ -1,7 +1,7 @@
 // The snapshot is the stays around today: { items, from, before }. It holds every stay that ends
 // on or after `from` and starts before `before` (null: however late). Screens draw from it at
 // once, online or not, and ask the server only for what lies outside it.
-import { sortBy } from "es-toolkit";
+import { isEqual, sortBy } from "es-toolkit";
 import { addDays } from "../../../rules/dates.js";
 import { LIMITS } from "../../../rules/limits.js";
 
@@ -57,6 +57,15 @@ export const covers = (snapshot, { from, to }) =>
 const isOlder = (stay, other) =>
   stay.version < other.version ||
   (stay.version === other.version && stay.updatedAt < other.updatedAt);
+
+/** `next`, with the objects of `held` for all that is the same in both, so that their rows are not drawn again. */
+export function reusingUnchanged(held, next) {
+  if (!held) return next;
+  const heldById = new Map(held.items.map((stay) => [stay.id, stay]));
+  const reused = (old, value) => (isEqual(old, value) ? old : value);
+  const items = next.items.map((stay) => reused(heldById.get(stay.id), stay));
+  return reused(held, { ...next, items });
+}
 
 /** Each reservation once, in its newest state; on a tie the later list wins. */
 export function newestOf(...lists) {

@@ -1,9 +1,10 @@
 // Keeps the snapshot (see snapshot.js) current in the query cache.
+import { isEqual } from "es-toolkit";
 import { MINUTE_MS, todayIn } from "../../../rules/dates.js";
 import { api } from "../api/client";
 import { fetchStay } from "../api/stayRecord";
 import { getSession } from "../account/session";
-import { fetchSnapshot, newestOf } from "./snapshot";
+import { fetchSnapshot, newestOf, reusingUnchanged } from "./snapshot";
 
 export const SNAPSHOT_KEY = ["snapshot"];
 export const detailKey = (id) => ["reservations", "detail", id];
@@ -28,7 +29,7 @@ export const snapshotOptions = {
   queryFn: loadSnapshot,
   staleTime: REFRESH_MS,
   refetchInterval: REFRESH_MS,
-  structuralSharing: false,
+  structuralSharing: reusingUnchanged,
   meta: { topics: ["rooms"] },
 };
 
@@ -45,6 +46,9 @@ export function keepRecord(
 ) {
   const state = queryClient.getQueryState(SNAPSHOT_KEY);
   if (!state?.data) return void reloadSnapshot(queryClient);
+  // A saved stay comes twice, as the reply and by its live event. Each change stores the whole cache again.
+  const held = state.data.items.find(({ id }) => id === record.id);
+  if (isEqual(held, record)) return;
   const items = newestOf(state.data.items, [record]);
   // Keep the snapshot's age, since only this one record is fresh.
   const age = { updatedAt: state.dataUpdatedAt };

@@ -1,10 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
-import {
-  createContext,
-  useContext,
-  useMemo,
-  useSyncExternalStore,
-} from "react";
+import { createContext, useContext, useMemo } from "react";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 import { useSnapshot } from "../api/reservations";
 import { isOnline } from "./online";
 import { notSavedEntries } from "./notSaved";
@@ -13,14 +10,15 @@ import { moneyFields } from "./redo";
 
 export const QueueContext = createContext(null);
 
-/** `{ waiting, refused, listedIds }`: the queued writes, oldest first, and the ids that the server replaced. */
-export function useWrites() {
-  const queue = useContext(QueueContext);
-  return useSyncExternalStore(queue.subscribe, queue.getState);
-}
+/**
+ * What `select` takes from `{ waiting, refused, listedIds }`: the queued writes, oldest first, and the
+ * ids that the server replaced. A component is drawn again only when that changes.
+ */
+export const useWrites = (select = (writes) => writes) =>
+  useStore(useContext(QueueContext), useShallow(select));
 
 export function useNotSaved() {
-  const { refused } = useWrites();
+  const refused = useWrites((writes) => writes.refused);
   const snapshot = useSnapshot();
   // Reading `data` causes a render on each change, so it is read only while a write is refused.
   const saved = refused.length > 0 ? snapshot.data?.items : undefined;
@@ -36,12 +34,18 @@ export function useWriter() {
   return useMemo(() => {
     /** Resolves to the stay as saved, or as it will be; throws if the server refuses. */
     async function save(write) {
+      let isSaved = false;
       try {
         const sendNow = isOnline();
         const { writeId, record } = await queue.submit(write, { sendNow });
+        isSaved = Boolean(record);
         return record ?? shownAfter(write, writeId);
       } finally {
-        queryClient.invalidateQueries({ queryKey: ["reservations"] });
+        queryClient.invalidateQueries({
+          queryKey: ["reservations"],
+          // Lists have a saved record from the snapshot, and its live event fetches their pages.
+          predicate: ({ queryKey }) => !isSaved || queryKey[1] !== "list",
+        });
       }
     }
 

@@ -1,6 +1,6 @@
 // Every reservation write goes through here, online too: it is stored, then sent in order.
 // The server knows a create by its id and any other write by its changeId, so sending twice is harmless.
-import { limitAsync } from "es-toolkit";
+import { isEqual, limitAsync, pickBy } from "es-toolkit";
 import { createStore } from "zustand/vanilla";
 import { DAY_MS } from "../../../rules/dates.js";
 import { isReceipt } from "./writeStore.js";
@@ -73,9 +73,10 @@ export function createWriteQueue({
       refused: writes.filter((write) => write.refusal),
       listedIds,
     };
-    if (JSON.stringify(next) !== JSON.stringify(state.getState())) {
-      state.setState(next);
-    }
+    // A part that is the same keeps its identity, so screens that read only it are not drawn again.
+    const shown = state.getState();
+    const changed = pickBy(next, (part, name) => !isEqual(part, shown[name]));
+    if (Object.keys(changed).length > 0) state.setState(changed);
     return writes;
   }
 
@@ -206,6 +207,7 @@ export function createWriteQueue({
     requeue,
     discard,
     getState: state.getState,
+    getInitialState: state.getInitialState,
     subscribe: state.subscribe,
   };
 }

@@ -41,7 +41,7 @@ export function useOffer(values, editing) {
   const [from, to] = hasDates
     ? [checkIn, checkOut]
     : [today, addDays(today, 1)];
-  const { rooms, isComplete } = useRoomNights(from, to);
+  const { rooms, isComplete } = useRoomNights(from, to, editing?.id);
 
   const choices = useMemo(
     () =>

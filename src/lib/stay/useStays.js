@@ -1,5 +1,5 @@
 // Stays as screens show them: the snapshot, then the server's newer word, then waiting writes.
-import { useEffect, useMemo, useState } from "react";
+import { useCallback, useEffect, useMemo, useState } from "react";
 import { useSnapshot, useStayPages, useStayRecord } from "../api/reservations";
 import { withWrites } from "../offline/overlay";
 import { covers, newestOf } from "../offline/snapshot";
@@ -90,25 +90,24 @@ function isUndoable(stay, record, isOnline) {
 
 /** One stay, shaped like a query for `QueryState`. `events` and `hasInputs` are missing until the server sent them. */
 export function useStay(askedId, asksServer = true) {
-  const { data: snapshot } = useSnapshot();
-  const { waiting, listedIds } = useWrites();
   const isOnline = useOnline();
-  const id = listedIds[askedId] ?? askedId;
-  const writes = useMemo(
-    () => waiting.filter((write) => write.reservationId === id),
-    [waiting, id],
+  const id = useWrites(({ listedIds }) => listedIds[askedId] ?? askedId);
+  const isAsked = useCallback((stay) => stay.id === id, [id]);
+  const { data: snapshot } = useSnapshot(isAsked);
+  const writes = useWrites(({ waiting }) =>
+    waiting.filter((write) => write.reservationId === id),
   );
   const isUnsent = writes.some((write) => write.kind === "create");
   const record = useStayRecord(id, asksServer && Boolean(id) && !isUnsent);
 
   const data = useMemo(() => {
-    const cached = snapshot?.items.filter((stay) => stay.id === id) ?? [];
+    const cached = snapshot?.items ?? [];
     const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
     const { events, hasInputs } = record.data ?? {};
     if (!stay) return undefined;
     const canUndo = isUndoable(stay, record.data, isOnline);
     return { ...stay, events, hasInputs, canUndo };
-  }, [snapshot, id, record.data, writes, isOnline]);
+  }, [snapshot, record.data, writes, isOnline]);
 
   return { ...record, data };
 }
