@@ -1,5 +1,7 @@
+import { memo } from "react";
 import { Button as PaperButton } from "react-native-paper";
 import { useOnline } from "../lib/offline/online";
+import { useSteadyHandler } from "../lib/steadyHandler";
 import styles from "../styles/Button.styles";
 import { colors, tones } from "../styles/theme";
 
@@ -25,8 +27,8 @@ const KINDS = {
   },
 };
 
-/** In a list, `size` is "narrow", or also "low". Such a button keeps its width: an icon takes the label's place. */
-export default function Button({
+// Paper's button is a dozen components, so it is drawn again only when its look changes.
+const DrawnButton = memo(function DrawnButton({
   label,
   kind = "primary",
   size,
@@ -66,4 +68,9 @@ export default function Button({
       {size && hasIcon ? "" : label}
     </PaperButton>
   );
+});
+
+/** In a list, `size` is "narrow", or also "low". Such a button keeps its width: an icon takes the label's place. */
+export default function Button({ onPress, ...props }) {
+  return <DrawnButton {...props} onPress={useSteadyHandler(onPress)} />;
 }

@@ -1,9 +1,11 @@
+import { memo } from "react";
 import { TextInput } from "react-native-paper";
+import { useSteadyHandler } from "../../lib/steadyHandler";
 import styles from "../../styles/fields/Input.styles";
 import { colors } from "../../styles/theme";
 
-/** The bare box of the text and number fields. */
-export default function Input({
+// A form renders all its fields at once, and Paper's input is the dearest part of each.
+const DrawnInput = memo(function DrawnInput({
   label,
   error,
   disabled,
@@ -31,6 +33,17 @@ export default function Input({
         contentStyle,
       ]}
       {...props}
+    />
+  );
+});
+
+/** The bare box of the text and number fields. */
+export default function Input({ onChangeText, onBlur, ...props }) {
+  return (
+    <DrawnInput
+      {...props}
+      onChangeText={useSteadyHandler(onChangeText)}
+      onBlur={useSteadyHandler(onBlur)}
     />
   );
 }

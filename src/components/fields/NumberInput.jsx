@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 import styles from "../../styles/fields/NumberInput.styles";
 import Text from "../Text";
@@ -17,6 +17,10 @@ export default function NumberInput({
   const value = field.value ?? null;
   const tidy = typeof value === "number" ? text.show(value) : (value ?? "");
   const isDraftCurrent = draft !== null && text.read(draft) === value;
+  const contentStyle = useMemo(
+    () => [suffix && styles.besideSuffix, centred && styles.narrow],
+    [suffix, centred],
+  );
 
   return (
     <View style={styles.box}>
@@ -36,7 +40,7 @@ export default function NumberInput({
           field.onBlur?.();
         }}
         style={centred && styles.centred}
-        contentStyle={[suffix && styles.besideSuffix, centred && styles.narrow]}
+        contentStyle={contentStyle}
       />
       {Boolean(suffix) && (
         <View style={styles.suffix}>
