@@ -10,18 +10,15 @@ import Text from "./Text";
 const DIRECT_ICONS = { phone: "phone", onsite: "walk" };
 
 /** A stay sold through another brand wears that brand, and names both. Without `code` it is a direct stay. */
-export default function ChannelBadge({
+function Badge({
   code,
   soldVia,
   source,
   name,
   showName,
   size = 28,
+  words: { t, channelOf: entryOf, channelName: nameOf },
 }) {
-  const { t, i18n } = useTranslation();
-  const { data: catalogue } = useCatalogue();
-  const entryOf = entryFinder(catalogue);
-  const nameOf = channelNamer(catalogue, i18n.language);
   const brand = code && soldVia !== code && entryOf(soldVia);
   const entry = brand || entryOf(code);
   const ownName = code
@@ -75,4 +72,17 @@ export default function ChannelBadge({
       )}
     </View>
   );
+}
+
+function WithOwnWords(props) {
+  const { t, i18n } = useTranslation();
+  const { data: catalogue } = useCatalogue();
+  const channelOf = entryFinder(catalogue);
+  const channelName = channelNamer(catalogue, i18n.language);
+  return <Badge {...props} words={{ t, channelOf, channelName }} />;
+}
+
+/** A long list passes its `words`, so that each row need not watch the catalogue. */
+export default function ChannelBadge(props) {
+  return props.words ? <Badge {...props} /> : <WithOwnWords {...props} />;
 }

@@ -1,17 +1,15 @@
 import { useEffect, useId } from "react";
 import { addLayer, useFeedback } from "../lib/feedback";
-import BalanceQuestion from "./money/BalanceQuestion";
-import PaymentQuestion from "./money/PaymentQuestion";
-import RefundQuestion from "./money/RefundQuestion";
-import RedoQuestion from "./offline/RedoQuestion";
-import Question from "./Question";
+import { onFirstUse } from "../lib/onFirstUse";
 import Toast from "./Toast";
 
+const Question = onFirstUse(() => require("./Question"));
+
 const QUESTIONS = {
-  balance: BalanceQuestion,
-  payment: PaymentQuestion,
-  redo: RedoQuestion,
-  refund: RefundQuestion,
+  balance: onFirstUse(() => require("./money/BalanceQuestion")),
+  payment: onFirstUse(() => require("./money/PaymentQuestion")),
+  redo: onFirstUse(() => require("./offline/RedoQuestion")),
+  refund: onFirstUse(() => require("./money/RefundQuestion")),
 };
 
 /**

@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import {
@@ -48,7 +49,9 @@ export function createFormat(language, { currency, timeZone }, today) {
       weekday: formatDate(date, language, "weekday"),
     }).replaceAll(" ", "\u00a0");
   };
-  const nights = (count) => t("common.nights", { count });
+  // A list's rows repeat the same few dates and lengths, and translating is slow.
+  const briefIn = memoize((style) => memoize((date) => brief(date, style)));
+  const nights = memoize((count) => t("common.nights", { count }));
 
   return {
     day,
@@ -60,7 +63,7 @@ export function createFormat(language, { currency, timeZone }, today) {
     briefRange(from, to) {
       const start = isThisYear(from) ? "day" : "withYear";
       const end = from.slice(0, 7) === to.slice(0, 7) ? "inMonth" : "day";
-      return `${brief(from, start)}\u00a0– ${brief(to, end)}`;
+      return `${briefIn(start)(from)}\u00a0– ${briefIn(end)(to)}`;
     },
     range: (from, to) => `${day(from)} – ${day(to)}`,
     /** Nights as a channel's calendar has them: the first to the last, without the check-out day. */

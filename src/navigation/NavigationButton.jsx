@@ -4,7 +4,7 @@ import {
   useNavigationState,
   useRoute,
 } from "@react-navigation/native";
-import { use } from "react";
+import { memo, use } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import IconButton from "../components/IconButton";
@@ -14,7 +14,7 @@ import styles from "../styles/navigation/NavigationButton.styles";
 import { IsMenuScreen } from "./navigator";
 
 /** The header's first button: the menu on a menu screen, else the way back. */
-export default function NavigationButton() {
+function NavigationButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -49,3 +49,5 @@ export default function NavigationButton() {
     </View>
   );
 }
+
+export default memo(NavigationButton);

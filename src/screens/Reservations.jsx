@@ -6,17 +6,19 @@ import Button from "../components/Button";
 import Fab from "../components/Fab";
 import IconButton from "../components/IconButton";
 import ListHead from "../components/list/ListHead";
-import StayDetail from "../components/stay/StayDetail";
 import StayList from "../components/list/StayList";
 import Screen from "../components/Screen";
 import { useSeenOnOpening } from "../lib/alerts/unseen";
 import { filterFromParams, NO_FILTER, pickedDay } from "../lib/list/stayFilter";
 import { useFormat } from "../lib/format";
 import { useToday } from "../lib/propertyTime";
+import { onFirstUse } from "../lib/onFirstUse";
 import styles, {
   DETAIL_BESIDE_FROM,
   rowLayout,
 } from "../styles/Reservations.styles";
+
+const StayDetail = onFirstUse(() => require("../components/stay/StayDetail"));
 
 export default function Reservations({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { describeNotice } from "../../lib/alerts/describe";
@@ -15,7 +16,7 @@ import Text from "../Text";
 import Touchable from "../Touchable";
 
 /** Stands under each screen's header until the person opens or dismisses it, or the clash is gone. */
-export default function OverbookedBar() {
+function OverbookedBar() {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useChannelName();
@@ -61,3 +62,5 @@ export default function OverbookedBar() {
     </View>
   );
 }
+
+export default memo(OverbookedBar);

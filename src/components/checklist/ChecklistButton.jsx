@@ -1,11 +1,13 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useChecklist } from "../../lib/api/checklist";
+import { onFirstUse } from "../../lib/onFirstUse";
 import styles from "../../styles/checklist/ChecklistButton.styles";
-import DialogFrame from "../DialogFrame";
 import Text from "../Text";
 import Touchable from "../Touchable";
-import ChecklistSteps from "./ChecklistSteps";
+
+const DialogFrame = onFirstUse(() => require("../DialogFrame"));
+const ChecklistSteps = onFirstUse(() => require("./ChecklistSteps"));
 
 /** The checklist beside the search box, where it takes no line from the stays. */
 export default function ChecklistButton() {

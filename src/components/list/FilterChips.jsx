@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { STATUSES } from "../../../rules/status.js";
 import { useChannelName } from "../../lib/api/catalogue";
@@ -13,6 +14,12 @@ function rangeLabel({ from, to }, t, format) {
     ? format.day(from)
     : `${format.shortDay(from)} – ${format.shortDay(to)}`;
 }
+
+// A press draws again only the chips that it changes.
+const Choice = memo(function Choice({ field, value, onChange, ...chip }) {
+  const toggle = () => onChange({ [field]: chip.selected ? undefined : value });
+  return <Chip {...chip} onPress={toggle} />;
+});
 
 export default function FilterChips({ filter, onChange, style }) {
   const { from, to, channel, status, unpaid } = filter;
@@ -35,11 +42,10 @@ export default function FilterChips({ filter, onChange, style }) {
 
   const chips = (field, chosen, choices) =>
     choices.map(([value, label]) => ({
-      key: value,
+      field,
+      value,
       label,
       selected: value === chosen,
-      onPress: () =>
-        onChange({ [field]: value === chosen ? undefined : value }),
     }));
   const all = [
     ...chips("unpaid", unpaid, [[true, t("desk.list.unpaid")]]),
@@ -71,8 +77,8 @@ export default function FilterChips({ filter, onChange, style }) {
       {/* Chosen chips lead, so that no filter is at work out of sight. */}
       {all
         .sort((a, b) => b.selected - a.selected)
-        .map(({ key, ...chip }) => (
-          <Chip key={key} {...chip} />
+        .map((chip) => (
+          <Choice key={chip.value} {...chip} onChange={onChange} />
         ))}
     </ChipTray>
   );

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { isDate } from "../../../rules/dates.js";
@@ -11,7 +12,7 @@ import Text from "../Text";
 const NAMED_COLUMNS = ["dates", "size", "channel", "amount", "balance"];
 
 /** The top of a group's card. With `namesColumns` it is the ledger's header too. */
-export default function GroupHeading({ heading, namesColumns }) {
+function GroupHeading({ heading, namesColumns }) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -49,3 +50,5 @@ export default function GroupHeading({ heading, namesColumns }) {
     </Row>
   );
 }
+
+export default memo(GroupHeading);

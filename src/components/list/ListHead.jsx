@@ -1,13 +1,13 @@
-import { useCallback, useState } from "react";
+import { memo, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NO_DATES, NO_FILTER, pickedDay } from "../../lib/list/stayFilter";
 import { useNotSaved } from "../../lib/offline/useWrites";
+import { onFirstUse } from "../../lib/onFirstUse";
 import styles from "../../styles/list/ListHead.styles";
 import Checklist from "../checklist/Checklist";
 import ChecklistButton from "../checklist/ChecklistButton";
 import IconButton from "../IconButton";
-import NotSavedCard from "../offline/NotSavedCard";
 import Row from "../Row";
 import DateStrip from "./DateStrip";
 import DeskCounts from "./DeskCounts";
@@ -15,14 +15,10 @@ import DeskTiles from "./DeskTiles";
 import FilterChips from "./FilterChips";
 import SearchBox from "./SearchBox";
 
+const NotSavedCard = onFirstUse(() => require("../offline/NotSavedCard"));
+
 /** All that narrows the list. The parts share lines where there is room; a search hides the rest, since it ignores them. */
-export default function ListHead({
-  filter,
-  onChange,
-  search,
-  onSearch,
-  isNarrow,
-}) {
+function ListHead({ filter, onChange, search, onSearch, isNarrow }) {
   const { t } = useTranslation();
   const notSaved = useNotSaved();
   const [wantsChips, setWantsChips] = useState(false);
@@ -87,3 +83,5 @@ export default function ListHead({
     </View>
   );
 }
+
+export default memo(ListHead);

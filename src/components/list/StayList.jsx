@@ -13,6 +13,7 @@ import { useJustSaved } from "../../lib/list/useJustSaved";
 import { useKnownStays, useStayList } from "../../lib/stay/useStays";
 import { useWords } from "../../lib/stay/useWords";
 import { useOnline } from "../../lib/offline/online";
+import { useMinute } from "../../lib/propertyTime";
 import styles from "../../styles/list/StayList.styles";
 import Button from "../Button";
 import Failure from "../Failure";
@@ -46,9 +47,11 @@ export default function StayList({
   const isNarrowed = Object.values(filter).some(Boolean);
   const savedId = useJustSaved(filter);
   const saved = savedId && known.find(({ id }) => id === savedId);
+  // "Just added" ends by the clock, also on a desk where nothing changes.
+  const now = useMinute();
   const rows = useMemo(
-    () => listRows(list.stays, { filter, today, saved }),
-    [list.stays, filter, today, saved],
+    () => listRows(list.stays, { filter, today, saved, now }),
+    [list.stays, filter, today, saved, now],
   );
   const scroller = useRef(null);
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import { Pressable } from "react-native";
 import { balanceOf } from "../../../rules/balance.js";
 import { nightsBetween } from "../../../rules/dates.js";
@@ -28,8 +28,7 @@ function moveFromRow({ status, checkIn, checkOut }, today) {
 }
 
 /** A stay's facts as text, and its marks and buttons as elements, for either layout to place. */
-function partsOf(stay, words, layout) {
-  const isLow = layout !== "stacked";
+function partsOf(stay, words, isLow) {
   const { t, format, today } = words;
   const next = moveFromRow(stay, today);
   const isDue =
@@ -51,17 +50,8 @@ function partsOf(stay, words, layout) {
         name={stay.channelName}
         source={stay.source}
         soldVia={stay.soldVia}
+        words={words}
       />
-    ),
-    guest: (
-      <Text
-        variant="heading"
-        muted={!stay.guestName}
-        numberOfLines={layout === "ledger" ? 2 : 1}
-        style={isLow && styles.lowName}
-      >
-        {guestLabel(stay, words)}
-      </Text>
     ),
     status: (
       <Pill
@@ -88,7 +78,13 @@ function partsOf(stay, words, layout) {
 
 /** `layout` is "stacked", "paired" or "ledger". `foundMemo` is the part of the memo that a search found. */
 function StayRow({ stay, words, layout, foundMemo, isLast, isOpen, onOpen }) {
-  const Lines = layout === "stacked" ? StackedLines : LedgerLine;
+  const isLow = layout !== "stacked";
+  const Lines = isLow ? LedgerLine : StackedLines;
+  // A pane that opens changes every row's layout, but none of these.
+  const parts = useMemo(
+    () => partsOf(stay, words, isLow),
+    [stay, words, isLow],
+  );
   const open = () => onOpen(stay.id);
 
   return (
@@ -106,7 +102,17 @@ function StayRow({ stay, words, layout, foundMemo, isLast, isOpen, onOpen }) {
       ]}
     >
       <Lines
-        {...partsOf(stay, words, layout)}
+        {...parts}
+        guest={
+          <Text
+            variant="heading"
+            muted={!stay.guestName}
+            numberOfLines={layout === "ledger" ? 2 : 1}
+            style={isLow && styles.lowName}
+          >
+            {guestLabel(stay, words)}
+          </Text>
+        }
         stay={stay}
         words={words}
         isPaired={layout === "paired"}

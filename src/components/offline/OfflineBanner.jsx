@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useReducer } from "react";
+import { memo, useEffect, useReducer } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { MINUTE_MS } from "../../../rules/dates.js";
@@ -20,7 +20,7 @@ const SCREENS_WITHOUT_REMINDER = [
   "EditReservation",
 ];
 
-export default function OfflineBanner() {
+function OfflineBanner() {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -73,3 +73,5 @@ export default function OfflineBanner() {
     </>
   );
 }
+
+export default memo(OfflineBanner);

@@ -1,12 +1,13 @@
+import { memo } from "react";
 import { balanceOf } from "../../../rules/balance.js";
 import { useStay } from "../../lib/stay/useStays";
 import { useWords } from "../../lib/stay/useWords";
 import { useIsPainted } from "../../lib/layout";
 import { useNotSaved } from "../../lib/offline/useWrites";
+import { onFirstUse } from "../../lib/onFirstUse";
 import Button from "../Button";
 import Card from "../Card";
 import PaymentCard from "../money/PaymentCard";
-import NotSavedCard from "../offline/NotSavedCard";
 import Page from "../Page";
 import QueryState from "../QueryState";
 import Row from "../Row";
@@ -20,16 +21,12 @@ import StayHeading from "./StayHeading";
 import StayHistory from "./StayHistory";
 import StayInputs from "./StayInputs";
 
-/** A screen's body, or with `onClose` the pane beside the list. */
-export default function StayDetail({ id, onClose }) {
-  const words = useWords();
-  const { t, format } = words;
-  // The first two cards nearly fill the screen, and the rest need not hold them up.
-  const isPainted = useIsPainted();
-  const query = useStay(id, isPainted);
-  const notSaved = useNotSaved().find((entry) => entry.id === id);
+const NotSavedCard = onFirstUse(() => require("../offline/NotSavedCard"));
 
-  const guestCards = (stay) => (
+// Not drawn again as a fetch of the record starts and ends.
+const GuestCards = memo(function GuestCards({ stay, words, isPainted }) {
+  const { t, format } = words;
+  return (
     <>
       <Card>
         <StayHeading stay={stay} words={words} isTitle />
@@ -56,6 +53,16 @@ export default function StayDetail({ id, onClose }) {
       )}
     </>
   );
+});
+
+/** A screen's body, or with `onClose` the pane beside the list. */
+export default function StayDetail({ id, onClose }) {
+  const words = useWords();
+  const { t } = words;
+  // The first two cards nearly fill the screen, and the rest need not hold them up.
+  const isPainted = useIsPainted();
+  const query = useStay(id, isPainted);
+  const notSaved = useNotSaved().find((entry) => entry.id === id);
 
   if (notSaved?.isNew) {
     return (
@@ -85,7 +92,7 @@ export default function StayDetail({ id, onClose }) {
             {stay.ownBlock ? (
               <OwnBlockCard stay={stay} words={words} />
             ) : (
-              guestCards(stay)
+              <GuestCards {...{ stay, words, isPainted }} />
             )}
             {isPainted && (
               <StayHistory events={stay.events} query={query} words={words} />

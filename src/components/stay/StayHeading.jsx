@@ -20,6 +20,7 @@ export default function StayHeading({ stay, words, isTitle }) {
         name={stay.channelName}
         source={stay.source}
         soldVia={stay.soldVia}
+        words={words}
       />
       <View style={styles.lines}>
         <Row top>

@@ -2,7 +2,7 @@
 // heading is a date or the name of its words.
 import { groupBy, partition, sortBy } from "es-toolkit";
 import { isOverdue } from "../../../rules/balance.js";
-import { addDays, HOUR_MS, timestamp } from "../../../rules/dates.js";
+import { addDays, HOUR_MS } from "../../../rules/dates.js";
 import { PAST_DAYS } from "../offline/snapshot.js";
 import { spansAllDates } from "./stayFilter.js";
 
@@ -52,8 +52,8 @@ function aroundDay(stays, day, news = []) {
 }
 
 /** Of the stays that begin after today: those that wait to be created, and the few that came in last. */
-function justAdded(stays, today) {
-  const since = timestamp(-JUST_ADDED_MS);
+function justAdded(stays, today, now) {
+  const since = new Date(now - JUST_ADDED_MS).toISOString();
   const coming = stays.filter(
     ({ checkIn, status }) => checkIn > today && status !== "cancelled",
   );
@@ -89,7 +89,7 @@ function byUrgency(stays, today) {
   ];
 }
 
-function groupsOf(stays, filter, today) {
+function groupsOf(stays, filter, today, now) {
   const { from, to, q, tile } = filter;
   if (q) {
     const [past, ahead] = partition(stays, (stay) => stay.checkOut < today);
@@ -105,27 +105,32 @@ function groupsOf(stays, filter, today) {
   return aroundDay(
     stays,
     from ?? today,
-    isNarrowed ? [] : justAdded(stays, today),
+    isNarrowed ? [] : justAdded(stays, today, now),
   );
+}
+
+// The list skips a row whose object is the same as before, so a stay keeps its row.
+const stayRows = new WeakMap();
+
+function rowOf(stay, isLast) {
+  if (stayRows.get(stay)?.isLast !== isLast)
+    stayRows.set(stay, { key: stay.id, stay, isLast });
+  return stayRows.get(stay);
 }
 
 /**
  * The `stays` of a filter under headings, as `{ key, heading }` and `{ key, stay, isLast }`.
  * Only `saved`, the booking that was entered here a moment ago, goes before the day's arrivals.
  */
-export function listRows(stays, { filter, today, saved }) {
+export function listRows(stays, { filter, today, saved, now = Date.now() }) {
   const others = saved ? stays.filter(({ id }) => id !== saved.id) : stays;
   return [
     { heading: "justSaved", stays: saved ? [saved] : [] },
-    ...groupsOf(others, filter, today),
+    ...groupsOf(others, filter, today, now),
   ]
     .filter((group) => group.stays.length > 0)
     .flatMap(({ heading, stays: members }) => [
       { key: heading, heading },
-      ...members.map((stay) => ({
-        key: stay.id,
-        stay,
-        isLast: stay === members.at(-1),
-      })),
+      ...members.map((stay) => rowOf(stay, stay === members.at(-1))),
     ]);
 }
