@@ -10,6 +10,7 @@ import {
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CalendarProvider, WeekCalendar } from "react-native-calendars";
+import { createStore, useStore } from "zustand";
 import {
   addDays,
   earlierOf,
@@ -64,7 +65,9 @@ function DateStrip({ picked, onPick }) {
   const known = useKnownStays();
   // The strip takes as long to render as all the rows, so it waits for the first paint.
   const isPainted = useIsPainted();
-  const [width, setWidth] = useState(0);
+  // The calendar throws if it measures itself while hidden. A store, unlike state, removes it before it can.
+  const [measured] = useState(() => createStore(() => 0));
+  const width = useStore(measured);
   const [turnedTo, setTurnedTo] = useState(picked);
 
   const first = addDays(today, -REACH_DAYS);
@@ -119,7 +122,7 @@ function DateStrip({ picked, onPick }) {
         ref={weeks}
         style={styles.weeks}
         onLayout={({ nativeEvent }) =>
-          setWidth(Math.floor(nativeEvent.layout.width))
+          measured.setState(Math.floor(nativeEvent.layout.width))
         }
       >
         {isPainted && width > 0 && (
