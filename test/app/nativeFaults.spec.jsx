@@ -176,7 +176,9 @@ describe.each(FAULTS)("storage that %s", (name, fault) => {
   test("lets the app start", async () => {
     AsyncStorage.getItem = fault;
     SecureStore.getItemAsync.mockImplementationOnce(fault);
-    for (const restore of [restoreLanguage, restoreServer, restoreSession]) {
+    await outcomeOf(restoreLanguage());
+    expect(errorText({ code: "storage" })).toMatch(/^This device's storage/);
+    for (const restore of [restoreServer, restoreSession]) {
       expect(await outcomeOf(restore())).toMatchObject({
         error: { code: "storage" },
       });

@@ -1,6 +1,7 @@
 import * as fc from "fast-check";
 import { contrast, inkOn } from "../../src/lib/contrast";
 import { createFormat } from "../../src/lib/format";
+import { chooseLanguage } from "../../src/lib/i18n";
 import { moneyText, plainNumberText } from "../../src/lib/fields/numberText";
 import { toProperty } from "../../src/lib/account/propertyInput";
 import {
@@ -80,7 +81,8 @@ test("a server is named by its host or by any link to it", () => {
   expect(linkParameter(invite, "email")).toBe("a+b@example.com");
 });
 
-test("dates and times are the property's, and another year is named", () => {
+test("dates and times are the property's, and another year is named", async () => {
+  await chooseLanguage("en");
   const format = createFormat(
     "en",
     { currency: "KRW", timeZone: "Asia/Seoul" },
