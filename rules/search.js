@@ -1,5 +1,6 @@
 // Search ignores case, spaces, punctuation and how Hangul was composed. Channels hide letters of a
 // name (박*준), so a mask stands for any letters, in the stored name and in what is typed alike.
+import { memoize } from "es-toolkit";
 import { allLegsOf } from "./moves.js";
 
 const fold = (text) =>
@@ -57,9 +58,9 @@ export function stayMatcher(query) {
   const typed = new RegExp(likePattern(term), "u");
   const isMaskedName = (pattern) =>
     pattern !== null && new RegExp(`^${likePattern(pattern)}$`, "u").test(term);
+  const isRoom = memoize((name) => isRoomFound(name, term));
   const isPlace = ({ roomName = "", unitNames }) =>
-    isRoomFound(roomName, term) ||
-    unitNames.some((name) => isUnitFound(name, term));
+    isRoom(roomName) || unitNames.some((name) => isUnitFound(name, term));
   return (stay) => {
     if (!searchTexts.has(stay)) {
       searchTexts.set(stay, [searchTextOf(stay), namePatternOf(stay)]);

@@ -97,17 +97,24 @@ export function useStay(askedId, asksServer = true) {
   const writes = useWrites(({ waiting }) =>
     waiting.filter((write) => write.reservationId === id),
   );
+  // A refusal brings the stay as it was then, and outlasts a reload that the cache may not.
+  const atRefusal = useWrites(({ refused }) =>
+    refused
+      .map(({ refusal }) => refusal.details?.current)
+      .filter((stay) => stay && stay.id === id),
+  );
   const isUnsent = writes.some((write) => write.kind === "create");
   const record = useStayRecord(id, asksServer && Boolean(id) && !isUnsent);
 
   const data = useMemo(() => {
     const cached = snapshot?.items ?? [];
-    const [stay] = withWrites(newestOf(cached, record.data ?? []), writes);
+    const saved = newestOf(atRefusal, cached, record.data ?? []);
+    const [stay] = withWrites(saved, writes);
     const { events, hasInputs } = record.data ?? {};
     if (!stay) return undefined;
     const canUndo = isUndoable(stay, record.data, isOnline);
     return { ...stay, events, hasInputs, canUndo };
-  }, [snapshot, record.data, writes, isOnline]);
+  }, [snapshot, atRefusal, record.data, writes, isOnline]);
 
   return { ...record, data };
 }
