@@ -67,3 +67,16 @@ test("with the live stream blocked, another device's change still shows @phone-o
     await expect(heading(page, "Pine")).toBeVisible({ timeout: 1000 });
   }).toPass();
 });
+
+test("a first screen with many headings is full of stays @phone-only", async ({
+  page,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom();
+  for (let night = 0; night < 12; night++)
+    await owner.book(room, day(night), day(night + 1));
+  await open("reservations");
+  await expect(rows(page).nth(7)).toBeAttached();
+  await expect(button(page, "Show more")).not.toBeInViewport();
+});

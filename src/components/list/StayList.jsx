@@ -28,6 +28,12 @@ const FRAME_HEIGHT = { stacked: 260, paired: 160, ledger: 160 };
 const ROW_HEIGHT = { stacked: 65, paired: 39, ledger: 39 };
 const MORE_ROWS = 30;
 
+/** `rows` as far as their `count`th stay. Headings are low, so counting them would leave the screen part empty. */
+function throughStay(rows, count) {
+  const last = rows.filter(({ stay }) => stay)[count - 1];
+  return last ? rows.slice(0, rows.indexOf(last) + 1) : rows;
+}
+
 export default function StayList({
   filter,
   layout,
@@ -67,7 +73,10 @@ export default function StayList({
   );
   const [drawn, setDrawn] = useState({ filter, count: screenful });
   if (drawn.filter !== filter) setDrawn({ filter, count: screenful });
-  const data = useMemo(() => rows.slice(0, drawn.count), [rows, drawn.count]);
+  const data = useMemo(
+    () => throughStay(rows, drawn.count),
+    [rows, drawn.count],
+  );
   const hasUndrawn = data.length < rows.length;
   function showMore() {
     if (hasUndrawn || list.hasMore)

@@ -58,7 +58,7 @@ export default {
   },
   list: {
     search: "Search by name, phone, booking no., room or memo",
-    searchHint: "Name, phone, room, memo",
+    searchHint: "Name, phone, room…",
     clearSearch: "Clear search",
     filters: "Filters",
     unpaid: "Unpaid",
