@@ -4,7 +4,7 @@ import { settle } from "../../rules/settlement.js";
 import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { spanAround } from "../../rules/statistics.js";
 import { ratesByChannel } from "../channels/commission.js";
-import { shownReservations } from "../reservations/stored.js";
+import { channelsById, shownReservations } from "../reservations/stored.js";
 
 /** The one definition of what a month settles, for its lines, their stays and the spreadsheet. */
 function settledIn(month) {
@@ -13,7 +13,7 @@ function settledIn(month) {
     query
       .where("checkOut", ">=", from)
       .where("checkOut", "<", to)
-      .where("reservations.status", "not in", UNSOLD_STATUSES)
+      .where("status", "not in", UNSOLD_STATUSES)
       .orderBy("checkOut")
       .orderBy("checkIn");
 }
@@ -29,14 +29,20 @@ async function withRates(db, propertyId, month, stays) {
 }
 
 export async function settlementOf(db, propertyId, month) {
-  const stays = await db
+  const rows = await db
     .selectFrom("reservations")
-    .leftJoin("channels", "channels.id", "reservations.channelId")
-    .select(["channelId", "code as channelCode", "displayName as channelName"])
-    .select(["amount", "amountIsNet"])
-    .where("reservations.propertyId", "=", propertyId)
+    .select(["channelId", "amount", "amountIsNet"])
+    .where("propertyId", "=", propertyId)
     .$call(settledIn(month))
     .execute();
+  const channels = await channelsById(db, propertyId);
+  const stays = rows.map(({ channelId, amount, amountIsNet }) => ({
+    channelId,
+    channelCode: channels.get(channelId)?.code ?? null,
+    channelName: channels.get(channelId)?.displayName ?? null,
+    amount,
+    amountIsNet,
+  }));
   return { month, ...settle(await withRates(db, propertyId, month, stays)) };
 }
 
