@@ -407,6 +407,12 @@ test.describe("a refused offline write", { tag: "@phone-only" }, () => {
     await reconnect(page);
     await open("reservations");
 
+    // The form starts from the cache, which may be from before the channel's word.
+    await page.waitForFunction(() =>
+      Object.entries(localStorage).every(
+        ([key, text]) => !(key.startsWith("cache:") && text.includes("byHand")),
+      ),
+    );
     await button(page, "Review and save").click();
     await expect(page.getByText("“Ko Eunhoo” is left out")).toBeVisible();
     await saveAndLeave(page);
