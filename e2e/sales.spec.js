@@ -9,6 +9,13 @@ const button = (page, name) => page.getByRole("button", { name, exact: true });
 const box = (page, name) => page.getByRole("textbox", { name, exact: true });
 const words = (page, text) => page.getByText(text).filter({ visible: true });
 
+const saleOf = (percent) => ({
+  name: "Sale",
+  kind: "permanent",
+  valueType: "percent",
+  value: percent,
+});
+
 test("a period discount made in the form prices a booking, which names it", async ({
   page,
   owner,
@@ -169,13 +176,7 @@ test("a suggested discount opens as an inactive draft; a bad one is refused and 
 
   const model = await startStandInModel(server);
   server.app.settings.assistantUrl = model.url;
-  const suggestedDiscount = {
-    name: "Sale",
-    kind: "permanent",
-    valueType: "percent",
-    value: 95,
-  };
-  model.says({ answer: "Go low.", suggestedDiscount });
+  model.says({ answer: "Go low.", suggestedDiscount: saleOf(95) });
   await open("assistant");
   await box(page, "Your question").fill("How do I fill May?");
   await button(page, "Ask").click();
@@ -200,13 +201,7 @@ test("the assistant shows what it sent, and leaving its draft asks first", async
   });
   const model = await startStandInModel(server);
   server.app.settings.assistantUrl = model.url;
-  const suggestedDiscount = {
-    name: "Sale",
-    kind: "permanent",
-    valueType: "percent",
-    value: 5,
-  };
-  model.says({ answer: "A little.", suggestedDiscount });
+  model.says({ answer: "A little.", suggestedDiscount: saleOf(5) });
   await open("assistant");
   await box(page, "Your question").fill("A discount for Emily?");
   await button(page, "Ask").click();

@@ -77,11 +77,17 @@ test("one backup is made a day, and the last 14 are kept", async (t) => {
   assert.deepEqual([kept.length, kept[0].slice(0, 10)], [14, "2027-07-03"]);
 });
 
-test("an upgrade is backed up first; a newer database or a lost key is refused", async (t) => {
+/** The data folder of a server that ran once, and a way to start it again. */
+async function stoppedServer(t) {
   const dataDir = temporaryFolder(t);
   const open = () =>
     startServer(t, { onDisk: true, environment: { DATA_DIR: dataDir } });
   await (await open()).close();
+  return { dataDir, open };
+}
+
+test("an upgrade is backed up first; a newer database or a lost key is refused", async (t) => {
+  const { dataDir, open } = await stoppedServer(t);
   alterDatabase(
     dataDir,
     "drop table discounts; delete from migrations where name = '005-discounts'",
@@ -96,10 +102,7 @@ test("an upgrade is backed up first; a newer database or a lost key is refused",
 });
 
 test("an upgrade that fails leaves the database as it was", async (t) => {
-  const dataDir = temporaryFolder(t);
-  const open = () =>
-    startServer(t, { onDisk: true, environment: { DATA_DIR: dataDir } });
-  await (await open()).close();
+  const { dataDir, open } = await stoppedServer(t);
   alterDatabase(
     dataDir,
     "drop table discounts; delete from migrations where name in ('005-discounts', '006-notices')",
