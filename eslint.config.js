@@ -75,6 +75,13 @@ export default defineConfig([
     },
   },
 
+  // The desktop's build gives an importer each export's first value only.
+  {
+    files: ["src/**/*.{js,jsx}", "rules/**"],
+    plugins: { import: expo.find((it) => it.plugins?.import).plugins.import },
+    rules: { "import/no-mutable-exports": "error" },
+  },
+
   // Imports run one way.
   forbidImports(
     ["rules/**"],

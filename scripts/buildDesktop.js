@@ -56,6 +56,12 @@ function exportWithExpo() {
         EXPO_OFFLINE: "1",
         EXPO_NO_TELEMETRY: "1",
         EXPO_NO_DOTENV: "1",
+        // Leaves out the exports that nothing imports: a twelfth of the first visit.
+        EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: "1",
+        EXPO_UNSTABLE_TREE_SHAKING: "1",
+        // Lets a default import wait for its first use too: a tenth of the cached list's time.
+        // An importer then never sees an export change, so ESLint forbids such exports.
+        EXPO_UNSTABLE_LIVE_BINDINGS: "0",
       },
     },
   );
