@@ -21,17 +21,13 @@ const KINDS = {
     textColor: colors.text,
   },
   quiet: { mode: "text", textColor: colors.accentText },
-  onDark: {
-    ...filled(colors.glass),
-    theme: { colors: { onSurfaceDisabled: colors.faint } },
-  },
+  onDark: filled(colors.glass),
 };
 
 // Paper's button is a dozen components, so it is drawn again only when its look changes.
 const DrawnButton = memo(function DrawnButton({
   label,
   kind = "primary",
-  size,
   onPress,
   loading,
   disabled,
@@ -41,6 +37,7 @@ const DrawnButton = memo(function DrawnButton({
   ...props
 }) {
   const online = useOnline();
+  const isDisabled = Boolean(disabled || (needsServer && !online));
   const hasIcon = Boolean(props.icon || loading);
   return (
     <PaperButton
@@ -48,29 +45,23 @@ const DrawnButton = memo(function DrawnButton({
       {...props}
       accessibilityLabel={accessibilityLabel}
       loading={loading}
-      disabled={Boolean(disabled || (needsServer && !online))}
+      disabled={isDisabled}
       // Still enabled while it loads, so that it keeps the keyboard's focus.
       onPress={() => loading || onPress()}
       maxFontSizeMultiplier={1.5}
-      style={[
-        styles.button,
-        size && styles.small,
-        kind === "secondary" && styles.outlined,
-        style,
+      style={[styles.button, kind === "secondary" && styles.outlined, style]}
+      contentStyle={styles.content}
+      labelStyle={[
+        styles.label,
+        hasIcon && styles.besideIcon,
+        isDisabled && kind === "onDark" && styles.disabledOnDark,
       ]}
-      contentStyle={styles[size ?? "content"]}
-      labelStyle={
-        size
-          ? [styles.label, styles.smallLabel, hasIcon && styles.iconAlone]
-          : [styles.label, hasIcon && styles.besideIcon]
-      }
     >
-      {size && hasIcon ? "" : label}
+      {label}
     </PaperButton>
   );
 });
 
-/** In a list, `size` is "narrow", or also "low". Such a button keeps its width: an icon takes the label's place. */
 export default function Button({ onPress, ...props }) {
   return <DrawnButton {...props} onPress={useSteadyHandler(onPress)} />;
 }

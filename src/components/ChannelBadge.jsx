@@ -30,46 +30,48 @@ function Badge({
   const initials = entry?.initials ?? ownName.slice(0, 2).toUpperCase();
   const fontSize = size * (initials.length > 2 ? 0.33 : 0.41);
 
-  return (
-    <View style={[styles.badge, showName && styles.named]}>
-      <View
-        {...(showName
-          ? { "aria-hidden": true }
-          : { accessible: true, role: "img", "aria-label": fullName })}
-        style={[
-          styles.mark,
-          {
-            width: size,
-            height: size,
-            borderRadius: size * 0.3,
-            backgroundColor: background,
-          },
-        ]}
-      >
-        {code ? (
-          <Text
-            allowFontScaling={false}
-            numberOfLines={1}
-            style={[
-              styles.initials,
-              { fontSize, lineHeight: size, color: inkOn(background) },
-            ]}
-          >
-            {initials}
-          </Text>
-        ) : (
-          <Icon
-            name={DIRECT_ICONS[source] ?? "home"}
-            size={Math.round(size * 0.6)}
-            color={colors.navy}
-          />
-        )}
-      </View>
-      {Boolean(showName) && (
-        <Text variant="label" numberOfLines={1}>
-          {fullName}
+  const mark = (
+    <View
+      {...(showName
+        ? { "aria-hidden": true }
+        : { accessible: true, role: "img", "aria-label": fullName })}
+      style={[
+        styles.mark,
+        {
+          width: size,
+          height: size,
+          borderRadius: size * 0.3,
+          backgroundColor: background,
+        },
+      ]}
+    >
+      {code ? (
+        <Text
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[
+            styles.initials,
+            { fontSize, lineHeight: size, color: inkOn(background) },
+          ]}
+        >
+          {initials}
         </Text>
+      ) : (
+        <Icon
+          name={DIRECT_ICONS[source] ?? "home"}
+          size={Math.round(size * 0.6)}
+          color={colors.navy}
+        />
       )}
+    </View>
+  );
+  if (!showName) return mark;
+  return (
+    <View style={styles.named}>
+      {mark}
+      <Text variant="label" numberOfLines={1}>
+        {fullName}
+      </Text>
     </View>
   );
 }

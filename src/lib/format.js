@@ -1,5 +1,4 @@
 import { memoize } from "es-toolkit";
-import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import {
   addDays,
@@ -99,12 +98,12 @@ export function createFormat(language, { currency, timeZone }, today) {
   };
 }
 
+// Components share one set of formatters, and with it what they remember.
+const formatOf = memoize((key) => createFormat(...JSON.parse(key)));
+
 export function useFormat() {
   const { language } = useTranslation().i18n;
-  const property = useProperty();
+  const { currency, timeZone } = useProperty();
   const today = useToday();
-  return useMemo(
-    () => createFormat(language, property, today),
-    [language, property, today],
-  );
+  return formatOf(JSON.stringify([language, { currency, timeZone }, today]));
 }

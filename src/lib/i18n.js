@@ -37,7 +37,9 @@ async function speak(language) {
       code: "unreachable",
     });
   });
-  i18n.addResourceBundle(language, "translation", words);
+  i18n.addResourceBundle(language, "translation", words, false, false, {
+    skipCopy: true,
+  });
   await i18n.changeLanguage(language);
 }
 

@@ -1,5 +1,5 @@
 import { useDrawerStatus } from "@react-navigation/drawer";
-import { useCallback } from "react";
+import { memo, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -15,7 +15,7 @@ import { SCREENS } from "./screens";
 
 const section = (name) => PATHS[name].split("/")[0];
 
-export default function Menu({ state, navigation }) {
+const Rows = memo(function Rows({ navigation, current }) {
   const { t } = useTranslation();
   const session = useSession();
   const inboxCount = useInboxCount();
@@ -32,7 +32,6 @@ export default function Menu({ state, navigation }) {
   );
   if (!session || !(isWide || isPainted)) return null;
 
-  const current = state.routes[0].state?.routes.at(-1).name ?? HOME;
   const entries = Object.entries(SCREENS).filter(
     ([, { icon, ownerOnly }]) => icon && (session.isOwner || !ownerOnly),
   );
@@ -62,11 +61,17 @@ export default function Menu({ state, navigation }) {
             key={name}
             {...{ name, icon, startsGroup }}
             count={name === "Inbox" ? inboxCount : 0}
-            isCurrent={section(name) === section(current)}
+            isCurrent={section(name) === current}
             onOpen={open}
           />
         ))}
       </ScrollView>
     </View>
   );
+});
+
+/** The drawer asks for this at each step of the stack, and most stay within one section. */
+export default function Menu({ state, navigation }) {
+  const screen = state.routes[0].state?.routes.at(-1).name ?? HOME;
+  return <Rows navigation={navigation} current={section(screen)} />;
 }

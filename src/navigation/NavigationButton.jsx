@@ -13,30 +13,10 @@ import { useIsWide } from "../lib/layout";
 import styles from "../styles/navigation/NavigationButton.styles";
 import { IsMenuScreen } from "./navigator";
 
-/** The header's first button: the menu on a menu screen, else the way back. */
-function NavigationButton() {
+function MenuButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { key } = useRoute();
-  const depth = useNavigationState(({ routes }) =>
-    routes.findIndex((it) => it.key === key),
-  );
-  const isInMenu = use(IsMenuScreen);
   const count = useInboxCount();
-  const isWide = useIsWide();
-
-  if (depth > (isInMenu ? 1 : 0)) {
-    return (
-      <IconButton
-        onDark
-        icon="arrow-left"
-        label={t("common.back")}
-        onPress={() => navigation.goBack()}
-        style={styles.button}
-      />
-    );
-  }
-  if (isWide) return null;
   return (
     <View style={styles.button}>
       <IconButton
@@ -47,6 +27,29 @@ function NavigationButton() {
       />
       {count > 0 && <View style={styles.dot} />}
     </View>
+  );
+}
+
+/** The header's first button: the menu on a menu screen, else the way back. */
+function NavigationButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { key } = useRoute();
+  const depth = useNavigationState(({ routes }) =>
+    routes.findIndex((it) => it.key === key),
+  );
+  const isInMenu = use(IsMenuScreen);
+  const isWide = useIsWide();
+
+  if (depth <= (isInMenu ? 1 : 0)) return !isWide && <MenuButton />;
+  return (
+    <IconButton
+      onDark
+      icon="arrow-left"
+      label={t("common.back")}
+      onPress={() => navigation.goBack()}
+      style={styles.button}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import Layer, { LAYER_OPTIONS } from "./Layer";
 import { IsMenuScreen } from "./navigator";
 import ScreenGate from "./ScreenGate";
 
@@ -7,15 +8,17 @@ const { Navigator, Screen } = createNativeStackNavigator();
 export default function Stack({ screens }) {
   return (
     <Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, ...LAYER_OPTIONS }}
       screenLayout={({ route, children }) => (
         <IsMenuScreen value={Boolean(screens[route.name].icon)}>
-          <ScreenGate
-            name={route.name}
-            ownerOnly={screens[route.name].ownerOnly}
-          >
-            {children}
-          </ScreenGate>
+          <Layer>
+            <ScreenGate
+              name={route.name}
+              ownerOnly={screens[route.name].ownerOnly}
+            >
+              {children}
+            </ScreenGate>
+          </Layer>
         </IsMenuScreen>
       )}
     >

@@ -55,10 +55,13 @@ export default function Reservations({ navigation, route }) {
     (params) => navigation.setParams(params),
     [navigation],
   );
-  function show(params) {
-    setSearch("");
-    change({ ...NO_FILTER, ...params });
-  }
+  const show = useCallback(
+    (params) => {
+      setSearch("");
+      change({ ...NO_FILTER, ...params });
+    },
+    [change],
+  );
   const shownId = isDesktop ? openId : null;
   const layout = rowLayout(width, Boolean(shownId));
 

@@ -15,16 +15,14 @@ import IconButton from "../IconButton";
 import Text from "../Text";
 import Touchable from "../Touchable";
 
-/** Stands under each screen's header until the person opens or dismisses it, or the clash is gone. */
-function OverbookedBar() {
+function Bar({ reservationIds, notice }) {
   const { t } = useTranslation();
   const format = useFormat();
   const nameOf = useChannelName();
   const { isOwner } = useSession();
-  const { reservationIds, notice } = useUnseen();
   const markSeen = useMarkSeen();
   const isFocused = useIsFocused();
-  if (!notice || !isFocused) return null;
+  if (!isFocused) return null;
 
   const { title, facts, icon, path } = describeNotice(notice, {
     format,
@@ -61,6 +59,12 @@ function OverbookedBar() {
       />
     </View>
   );
+}
+
+/** Stands under each screen's header until the person opens or dismisses it, or the clash is gone. */
+function OverbookedBar() {
+  const unseen = useUnseen();
+  return unseen.notice && <Bar {...unseen} />;
 }
 
 export default memo(OverbookedBar);

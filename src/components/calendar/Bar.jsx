@@ -78,12 +78,9 @@ export default function Bar({ bar, entry, words }) {
   };
   // A one-night bar has no room for this sign, so only its square end shows the move.
   const moveSign = isLong && (
-    <Icon
-      name="chevron-double-right"
-      size={14}
-      color={ink}
-      style={styles.moveSign}
-    />
+    <View style={styles.moveSign}>
+      <Icon name="chevron-double-right" size={14} color={ink} />
+    </View>
   );
   const label = (
     <>

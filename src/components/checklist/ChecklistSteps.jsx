@@ -54,7 +54,6 @@ export default function ChecklistSteps({ items, onLeave }) {
         {isTodo && step !== "rooms" && (
           <Button
             kind="quiet"
-            size="narrow"
             textColor={colors.muted}
             needsServer
             label={t("skip")}

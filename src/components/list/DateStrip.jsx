@@ -2,6 +2,7 @@ import {
   createContext,
   memo,
   use,
+  useDeferredValue,
   useEffect,
   useMemo,
   useRef,
@@ -43,6 +44,10 @@ function CalendarDay({ date: { dateString: date } }) {
   const { today, first, last, week, picked, arrivals, ...shared } =
     use(StripContext);
   const offset = nightsBetween(week, date);
+  const isAside = offset < 0 || offset >= 7;
+  // The calendar draws eleven weeks at once. The ten out of view must not hold up a tap.
+  const isDrawn = useDeferredValue(true, !isAside);
+  if (!isDrawn) return null;
   return (
     <StripDay
       {...shared}
@@ -51,11 +56,28 @@ function CalendarDay({ date: { dateString: date } }) {
       isToday={date === today}
       isPicked={date === picked}
       startsWeek={offset % 7 === 0}
-      isAside={offset < 0 || offset >= 7}
+      isAside={isAside}
       disabled={date < first || date > last}
     />
   );
 }
+
+// The calendar works out a hundred weeks at each render.
+const Weeks = memo(function Weeks({ width, today, shownDay, onTurn }) {
+  return (
+    <CalendarProvider date={shownDay} onDateChanged={onTurn}>
+      <WeekCalendar
+        hideDayNames
+        firstDay={weekdayOf(today)}
+        allowShadow={false}
+        calendarWidth={width}
+        calendarHeight={DAY_HEIGHT}
+        dayComponent={CalendarDay}
+        theme={weekTheme}
+      />
+    </CalendarProvider>
+  );
+});
 
 /** Today and 30 days either way, a week at a time. `onPick` gets a date, or nothing for all coming. */
 function DateStrip({ picked, onPick }) {
@@ -128,21 +150,11 @@ function DateStrip({ picked, onPick }) {
         {isPainted && width > 0 && (
           <StripContext value={days}>
             {/* The calendar reads its width and first day only once. */}
-            <CalendarProvider
+            <Weeks
               key={`${width} ${today}`}
-              date={shownDay}
-              onDateChanged={setTurnedTo}
-            >
-              <WeekCalendar
-                hideDayNames
-                firstDay={weekdayOf(today)}
-                allowShadow={false}
-                calendarWidth={width}
-                calendarHeight={DAY_HEIGHT}
-                dayComponent={CalendarDay}
-                theme={weekTheme}
-              />
-            </CalendarProvider>
+              {...{ width, today, shownDay }}
+              onTurn={setTurnedTo}
+            />
           </StripContext>
         )}
       </View>

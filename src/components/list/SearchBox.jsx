@@ -1,9 +1,9 @@
 import { memo, startTransition, useOptimistic } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { TextInput, View } from "react-native";
 import { LIMITS } from "../../../rules/limits.js";
 import styles from "../../styles/list/SearchBox.styles";
-import Input from "../fields/Input";
+import { colors } from "../../styles/theme";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
 
@@ -18,19 +18,21 @@ function SearchBox({ value: searched, onChange: onSearch, style }) {
     });
   return (
     <View style={style}>
-      <Input
-        label={t("desk.list.search")}
+      {/* It has no label to float, and Paper's input would slow each key. */}
+      <TextInput
+        aria-label={t("desk.list.search")}
         placeholder={t("desk.list.searchHint")}
+        placeholderTextColor={colors.placeholder}
         inputMode="search"
         enterKeyHint="search"
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         maxLength={LIMITS.search}
+        maxFontSizeMultiplier={1.5}
         value={value}
         onChangeText={onChange}
-        style={styles.input}
-        contentStyle={[styles.text, value !== "" && styles.besideClear]}
+        style={[styles.input, value !== "" && styles.besideClear]}
       />
       <View style={[styles.side, styles.start]}>
         <Icon name="magnify" />

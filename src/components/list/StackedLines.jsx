@@ -43,7 +43,7 @@ export default function StackedLines({ stay, words, onOpen, ...parts }) {
               )}
             </Text>
           </View>
-          <View style={styles.call}>{parts.call}</View>
+          {parts.call}
         </Row>
       </View>
       <View style={styles.side}>

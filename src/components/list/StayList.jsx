@@ -1,5 +1,14 @@
 import { useQueryClient } from "@tanstack/react-query";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import {
+  createContext,
+  memo,
+  use,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import {
   FlatList,
   RefreshControl,
@@ -34,14 +43,11 @@ function throughStay(rows, count) {
   return last ? rows.slice(0, rows.indexOf(last) + 1) : rows;
 }
 
-export default function StayList({
-  filter,
-  layout,
-  header,
-  openId,
-  onOpen,
-  onShow,
-}) {
+// The header scrolls with the rows, but a change to it must not render the list again.
+const HeaderContext = createContext(null);
+const Header = () => use(HeaderContext);
+
+const Rows = memo(function Rows({ filter, layout, openId, onOpen, onShow }) {
   const words = useWords();
   const { t, today } = words;
   const isOnline = useOnline();
@@ -142,9 +148,9 @@ export default function StayList({
       ref={scroller}
       data={data}
       renderItem={renderItem}
-      // Without this, each change to the list's header renders every row again.
+      // Without this, each change to the list's footer renders every row again.
       strictMode
-      ListHeaderComponent={header}
+      ListHeaderComponent={Header}
       ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
       contentContainerStyle={[
         styles.content,
@@ -160,5 +166,13 @@ export default function StayList({
         <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
       }
     />
+  );
+});
+
+export default function StayList({ header, ...rows }) {
+  return (
+    <HeaderContext value={header}>
+      <Rows {...rows} />
+    </HeaderContext>
   );
 }

@@ -61,7 +61,11 @@ function partsOf(stay, words, isLow) {
       />
     ),
     call: (
-      <CallButton stay={stay} words={words} style={isLow && styles.lowCall} />
+      <CallButton
+        stay={stay}
+        words={words}
+        style={isLow ? styles.lowCall : styles.call}
+      />
     ),
     move: (
       <StatusButton
@@ -69,8 +73,8 @@ function partsOf(stay, words, isLow) {
         status={next}
         words={words}
         kind={isDue ? "primary" : "secondary"}
-        size={isLow ? "low" : "narrow"}
-        namesGuest
+        isInRow
+        isLow={isLow}
       />
     ),
   };

@@ -3,6 +3,7 @@ import { useJustMoved } from "../../lib/stay/justMoved";
 import { guestLabel } from "../../lib/stay/stayWords";
 import { useStatusMove } from "../../lib/stay/useStatusMove";
 import Button from "../Button";
+import RowButton from "../RowButton";
 
 const ROUTINE = ["checked_in", "checked_out"];
 
@@ -14,7 +15,7 @@ export default function StatusButton({
   stay,
   status,
   words,
-  namesGuest,
+  isInRow,
   ...look
 }) {
   const { t } = words;
@@ -30,13 +31,14 @@ export default function StatusButton({
     tapY.current = undefined;
   }
 
+  const Look = isInRow ? RowButton : Button;
   return (
-    <Button
+    <Look
       {...look}
       {...(isDone && { kind: "secondary", icon: "check" })}
       label={label}
       accessibilityLabel={
-        namesGuest ? `${label}: ${guestLabel(stay, words)}` : label
+        isInRow ? `${label}: ${guestLabel(stay, words)}` : label
       }
       loading={isDone && moved.isSaving}
       onPressIn={({ nativeEvent }) => (tapY.current = nativeEvent.pageY)}

@@ -1,4 +1,5 @@
 import { StyleSheet } from "react-native";
+import { ROW_BUTTON_WIDTH } from "../RowButton.styles";
 import { space } from "../theme";
 import { ROW_INSET } from "./StayRow.styles";
 
@@ -19,7 +20,10 @@ export default StyleSheet.create({
   },
   guest: { maxWidth: "100%" },
   text: { lineHeight: 17 },
-  // The button is taller than the two lines beside it.
-  call: { marginTop: -10, marginLeft: -6 },
-  side: { alignItems: "flex-end", justifyContent: "space-between", gap: 2 },
+  side: {
+    minWidth: ROW_BUTTON_WIDTH,
+    alignItems: "flex-end",
+    justifyContent: "space-between",
+    gap: 2,
+  },
 });

@@ -19,6 +19,8 @@ export default StyleSheet.create({
     backgroundColor: colors.accentSoft,
     boxShadow: `inset 3px 0 0 ${colors.accent}`,
   },
+  // The button is taller than the two lines beside it.
+  call: { marginTop: -10, marginLeft: -6 },
   lowName: { fontSize: 14, lineHeight: 17 },
   lowCall: { width: 32, height: 32 },
 });
