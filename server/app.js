@@ -1,6 +1,7 @@
 import { EventEmitter } from "node:events";
 import fs from "node:fs";
 import autoload from "@fastify/autoload";
+import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
@@ -78,6 +79,13 @@ async function addHttpConventions(app) {
   await app.register(helmet, {
     // A server on the guesthouse's own network has no HTTPS.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+  });
+  // A compressed size can give a secret away only to someone who can make signed-in
+  // requests, and no browser adds a bearer token to another site's request.
+  await app.register(compress, {
+    threshold: 2048,
+    // A small upload could unpack to any size.
+    globalDecompression: false,
   });
   await app.register(rateLimit, { global: false });
   await app.register(swagger, {

@@ -8,7 +8,9 @@ export default async function liveRoutes(app) {
   const streams = new Set();
   app.addHook("preClose", async () => streams.forEach((open) => open.end()));
 
-  app.get("/events", { config: FOR_STAFF }, ({ caller }, reply) => {
+  // A compressor would hold events back until it had enough of them.
+  const options = { config: FOR_STAFF, compress: false };
+  app.get("/events", options, ({ caller }, reply) => {
     const stream = new PassThrough();
     const send = (event, data = {}) =>
       stream.writable &&
