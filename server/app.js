@@ -3,11 +3,11 @@ import fs from "node:fs";
 import autoload from "@fastify/autoload";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
-import helmet from "@fastify/helmet";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import Fastify from "fastify";
 import { jsonSchemaTransform } from "fastify-type-provider-zod";
+import helmet from "helmet";
 import { LIMITS } from "../rules/limits.js";
 import { FOR_ANYONE, guardRoute } from "./accounts/access.js";
 import { backUp } from "./backups/backups.js";
@@ -16,6 +16,7 @@ import { migrate } from "./db/migrate.js";
 import { openDatabase } from "./db/open.js";
 import serveDesktop from "./http/desktop.js";
 import { answerError } from "./http/errors.js";
+import { jsonOf } from "./http/json.js";
 import { notFound } from "./http/refusal.js";
 import { validatorCompiler } from "./http/schemas.js";
 import { createJobs } from "./jobs.js";
@@ -55,8 +56,7 @@ async function addStorage(app) {
 
 async function addHttpConventions(app) {
   app.setValidatorCompiler(validatorCompiler);
-  // As bytes, so that Korean text is not encoded once for its length and again to be sent.
-  app.setReplySerializer((payload) => Buffer.from(JSON.stringify(payload)));
+  app.setReplySerializer(jsonOf);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound();
@@ -76,10 +76,14 @@ async function addHttpConventions(app) {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
     exposedHeaders: ["Content-Disposition", "Saved-Version"],
   });
-  await app.register(helmet, {
+  // Fastify's plugin for Helmet sets it up anew for each request, which is a tenth of a small one's time.
+  const setSafeHeaders = helmet({
     // A server on the guesthouse's own network has no HTTPS.
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  app.addHook("onRequest", (request, reply, done) =>
+    setSafeHeaders(request.raw, reply.raw, done),
+  );
   // A compressed size can give a secret away only to someone who can make signed-in
   // requests, and no browser adds a bearer token to another site's request.
   await app.register(compress, {

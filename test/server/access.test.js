@@ -265,3 +265,13 @@ test("input past a limit, or that is no JSON, is refused with its cause", async 
     assert.match(answer.body.message, cause);
   }
 });
+
+test("every answer has the browser's safety headers, a refusal too", async (t) => {
+  const desk = await openChannelDesk(t);
+  for (const client of [desk, clientOf(desk.app)]) {
+    const { headers } = await client.send("GET", "/rooms");
+    assert.equal(headers["x-content-type-options"], "nosniff");
+    assert.match(headers["content-security-policy"], /script-src 'self'/);
+    assert.doesNotMatch(headers["content-security-policy"], /upgrade-insecure/);
+  }
+});
