@@ -1,8 +1,13 @@
 import { heldUntil } from "../../rules/availability.js";
 import { addDays } from "../../rules/dates.js";
+import { readWhereIn } from "../db/batches.js";
+import { precompiled } from "../db/precompiled.js";
+import { jsonOf, jsonWithList } from "../http/json.js";
 import { listRooms } from "../rooms/rooms.js";
+import { legsOfRow, liveStays } from "./holds.js";
+import { keptByRevision } from "./kept.js";
 import { freeUnitsIn, occupancyOfRooms } from "./occupancy.js";
-import { channelsById } from "./stored.js";
+import { channelsById, propertyStaysIn } from "./stored.js";
 
 /** Only what a leg's bar shows. What is blank or false is left out. */
 const barOf = (leg, channels) => ({
@@ -25,6 +30,31 @@ const barOf = (leg, channels) => ({
   movesOn: leg.to < heldUntil(leg) || undefined,
 });
 
+const readRevisions = precompiled((db, span) =>
+  propertyStaysIn(db, span)
+    .select(["id", "revision"])
+    .where("status", "!=", "cancelled"),
+);
+
+/** A Map from each of `ids` to that stay's legs, each with its `bar`. One that was cancelled just now has none. */
+async function legsById(db, propertyId, ids) {
+  const shown = liveStays(db)
+    .select(["guestName", "source", "channelId", "soldVia"])
+    .select(["pending", "missing"]);
+  const rows = await readWhereIn(shown, "id", ids);
+  const channels = await channelsById(db, propertyId);
+  const withBar = (leg) => {
+    const { id, roomId, from, to, units } = leg;
+    return { id, roomId, from, to, units, bar: jsonOf(barOf(leg, channels)) };
+  };
+  const legs = new Map(ids.map((id) => [id, []]));
+  for (const row of rows) legs.set(row.id, legsOfRow(row).map(withBar));
+  return legs;
+}
+
+// With these kept, a month of 20 rooms takes 1.5 ms; reading every stay's columns each time took 2.6.
+const keptLegs = keptByRevision(10_000);
+
 const own = (holds) => holds.filter(({ isShared }) => !isShared);
 
 const sharedAs = (kind, holds) =>
@@ -38,27 +68,36 @@ const sharedAs = (kind, holds) =>
       to,
     }));
 
-/** Each room's stays, closures, doubts and free units, for the nights `from` to `to`, both included. */
-export async function roomsByNight(db, propertyId, { from, to }) {
-  const rooms = await listRooms(db, propertyId);
-  const channels = await channelsById(db, propertyId);
+function roomJson(room, occupancy) {
+  const { stays, closures, doubts } = occupancy;
+  const bars = own(stays).map(({ bar }) => bar);
+  return jsonWithList(
+    "stays",
+    bars,
+    Object.assign(room, {
+      closures: own(closures),
+      doubts: own(doubts),
+      shared: [
+        ...sharedAs("stay", stays),
+        ...sharedAs("closure", closures),
+        ...sharedAs("doubt", doubts),
+      ],
+      free: freeUnitsIn(occupancy),
+    }),
+  );
+}
+
+/** As JSON, each room's stays, closures, doubts and free units, for the nights `from` to `to`, both included. */
+export async function roomsByNight(app, propertyId, { from, to }) {
+  const rooms = await listRooms(app.db, propertyId);
   const range = { from, to: addDays(to, 1) };
-  const occupancies = await occupancyOfRooms(db, propertyId, rooms, range);
-  return {
-    from,
-    to,
-    rooms: occupancies.map((occupancy, index) =>
-      Object.assign(rooms[index], {
-        stays: own(occupancy.stays).map((leg) => barOf(leg, channels)),
-        closures: own(occupancy.closures),
-        doubts: own(occupancy.doubts),
-        shared: [
-          ...sharedAs("stay", occupancy.stays),
-          ...sharedAs("closure", occupancy.closures),
-          ...sharedAs("doubt", occupancy.doubts),
-        ],
-        free: freeUnitsIn(occupancy),
-      }),
-    ),
-  };
+  const stays = async (db, span) =>
+    keptLegs(app, await readRevisions(db, span), (ids) =>
+      legsById(db, propertyId, ids),
+    );
+  const occupancies = await occupancyOfRooms(app.db, propertyId, rooms, range, {
+    stays,
+  });
+  const items = rooms.map((room, at) => roomJson(room, occupancies[at]));
+  return jsonWithList("rooms", items, { from, to });
 }

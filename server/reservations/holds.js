@@ -7,17 +7,16 @@ import { allLegsOf } from "../../rules/moves.js";
 import { readWhereIn } from "../db/batches.js";
 import { listFromColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
-import { monthOf, nightSpan, withNightsIn } from "./stored.js";
+import { monthOf, nightSpan, propertyStaysIn, withNightsIn } from "./stored.js";
 
-const liveStays = (db) =>
-  db
-    .selectFrom("reservations")
+const asHolds = (stays) =>
+  stays
     .select(["id", "roomId", "checkIn", "checkOut", "status"])
     .select(["moves", "releasedFrom"])
     .select(["units", "unitNames", "unitPinned", "unitClash", "overbooked"])
     .where("status", "!=", "cancelled");
 
-const staysQuery = (db, span) => liveStays(db).$call(withNightsIn(span));
+export const liveStays = (db) => asHolds(db.selectFrom("reservations"));
 
 function withLists(row) {
   row.unitNames = listFromColumn(row.unitNames);
@@ -25,20 +24,19 @@ function withLists(row) {
   return row;
 }
 
-/** A stay with no moves or release is its own only leg, so its row is reused. Other legs carry the whole `stay`. */
-function legsIn(rows, span) {
-  const legs = [];
-  for (const row of rows) {
-    if (withLists(row).moves.length === 0 && !row.releasedFrom) {
-      row.from = row.checkIn;
-      row.to = row.checkOut;
-      legs.push(row);
-    } else {
-      const inSpan = legsOf(row).filter((leg) => shareANight(leg, span));
-      legs.push(...inSpan.map((leg) => ({ ...row, ...leg, stay: row })));
-    }
-  }
-  return legs;
+/** For a row of `liveStays`. With no moves or release it is its own only leg, and is reused. Other legs carry the whole `stay`. */
+export function legsOfRow(row) {
+  if (withLists(row).moves.length > 0 || row.releasedFrom)
+    return legsOf(row).map((leg) => ({ ...row, ...leg, stay: row }));
+  row.from = row.checkIn;
+  row.to = row.checkOut;
+  return [row];
+}
+
+/** Reads the stays that `build` picks, each as its legs. */
+function legsReader(build) {
+  const readRows = precompiled(build);
+  return async (db, span) => (await readRows(db, span)).map(legsOfRow);
 }
 
 export const stayOfLeg = (leg) => leg.stay ?? leg;
@@ -85,14 +83,13 @@ const ofRooms = memoize((count) => {
     "in",
     upTo(count).map((at) => values[at]),
   ];
-  return [
-    precompiled((db, values) => {
+  return {
+    stays: legsReader((db, values) => {
       const { from, to, monthEnd, lastCheckOut } = values;
       const leavingIn = (after, until) =>
-        staysQuery(db, { from: after, to, lastCheckOut: until }).select([
-          "linkId",
-          "claim",
-        ]);
+        liveStays(db)
+          .select(["linkId", "claim"])
+          .$call(withNightsIn({ from: after, to, lastCheckOut: until }));
       const unmoved = (stays) =>
         stays
           .where(...inRooms("reservations", values))
@@ -111,21 +108,16 @@ const ofRooms = memoize((count) => {
         .unionAll(unmoved(later))
         .unionAll(moved);
     }),
-    rangesOf(closuresQuery, "closures", inRooms),
-    rangesOf(doubtsQuery, "doubts", inRooms),
-  ];
+    closures: rangesOf(closuresQuery, "closures", inRooms),
+    doubts: rangesOf(doubtsQuery, "doubts", inRooms),
+  };
 });
 
-const OF_PROPERTY = [
-  precompiled((db, span) =>
-    staysQuery(db, span)
-      .select(["guestName", "source", "channelId", "soldVia"])
-      .select(["pending", "missing"])
-      .where("propertyId", "=", span.propertyId),
-  ),
-  rangesOf(closuresQuery, "closures", ofProperty),
-  rangesOf(doubtsQuery, "doubts", ofProperty),
-];
+const OF_PROPERTY = {
+  stays: legsReader((db, span) => asHolds(propertyStaysIn(db, span))),
+  closures: rangesOf(closuresQuery, "closures", ofProperty),
+  doubts: rangesOf(doubtsQuery, "doubts", ofProperty),
+};
 
 /**
  * A doubt that may be about a known stay, or the `returning` one, leaves out
@@ -150,41 +142,35 @@ async function withoutHeldNights(db, doubts, returning) {
 }
 
 /** A Map from each of `roomIds` to its own holds. */
-async function read(db, [stays, closures, doubts], propertyId, roomIds, range) {
+async function read(db, readers, propertyId, roomIds, range) {
   const { from, to, returning } = range;
-  const monthEnd = `${to.slice(0, 7)}-31`;
-  const span = {
-    ...roomIds,
-    propertyId,
-    monthEnd,
-    ...nightSpan(from, to),
-  };
-  const all = {
-    stays: legsIn(await stays(db, span), span),
-    closures: await closures(db, span),
-    doubts: await withoutHeldNights(db, await doubts(db, span), returning),
-  };
+  const span = { ...roomIds, propertyId, ...nightSpan(from, to) };
   const byRoom = new Map(
     roomIds.map((id) => [id, { stays: [], closures: [], doubts: [] }]),
   );
-  for (const [kind, holds] of Object.entries(all)) {
-    for (const hold of holds) byRoom.get(hold.roomId)?.[kind].push(hold);
+  for (const legs of await readers.stays(db, span)) {
+    for (const leg of legs)
+      if (shareANight(leg, span)) byRoom.get(leg.roomId)?.stays.push(leg);
   }
+  for (const closure of await readers.closures(db, span))
+    byRoom.get(closure.roomId)?.closures.push(closure);
+  const doubts = await readers.doubts(db, span);
+  for (const doubt of await withoutHeldNights(db, doubts, returning))
+    byRoom.get(doubt.roomId)?.doubts.push(doubt);
   return byRoom;
 }
 
 export const holdsOfRooms = (db, propertyId, roomIds, range) =>
   read(db, ofRooms(roomIds.length), propertyId, roomIds, range);
 
-/** For all of a property's rooms. Its stays have what a calendar shows. */
-export const holdsOfProperty = (db, propertyId, roomIds, range) =>
-  read(db, OF_PROPERTY, propertyId, roomIds, range);
+/** For all of a property's rooms. `readers.stays(db, span)` may give each stay's legs in place of the usual query. */
+export const holdsOfProperty = (db, propertyId, roomIds, range, readers) =>
+  read(db, { ...OF_PROPERTY, ...readers }, propertyId, roomIds, range);
 
 /** The property's doubts with a night from `today` on, soonest first. */
 export async function doubtsFrom(db, propertyId, today) {
-  const [, , readDoubts] = OF_PROPERTY;
   const all = { propertyId, from: today, to: LIMITS.lastDate };
-  return (await withoutHeldNights(db, await readDoubts(db, all)))
+  return (await withoutHeldNights(db, await OF_PROPERTY.doubts(db, all)))
     .filter(({ to }) => to > today)
     .sort((a, b) => a.from.localeCompare(b.from));
 }

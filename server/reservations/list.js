@@ -2,12 +2,21 @@ import { sql } from "kysely";
 import { earlierOf, todayIn } from "../../rules/dates.js";
 import { searchTermOf } from "../../rules/search.js";
 import { ATTENTION_FLAGS, UNSOLD_STATUSES } from "../../rules/status.js";
+import { readWhereIn } from "../db/batches.js";
 import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
+import { jsonOf, jsonWithList } from "../http/json.js";
 import { pageOf, wholeList } from "../http/schemas.js";
-import { jsonOfStays } from "./keptJson.js";
+import { keptByRevision } from "./kept.js";
 import { matching } from "./search.js";
-import { monthOf, nightSpan } from "./stored.js";
+import {
+  isSet,
+  monthOf,
+  namesIn,
+  nightSpan,
+  recordsOf,
+  shownRows,
+} from "./stored.js";
 
 // The SQL twin of `needsAttention` in rules/status.js.
 const needingAttention = (db, { id, timeZone }) =>
@@ -17,9 +26,7 @@ const needingAttention = (db, { id, timeZone }) =>
     .where("propertyId", "=", id)
     .where("checkOut", ">=", todayIn(timeZone))
     .where("status", "in", ["confirmed", "checked_in"])
-    .where((row) =>
-      row.or(ATTENTION_FLAGS.map((f) => row(f, "=", sql.lit(1)))),
-    );
+    .where((row) => row.or(ATTENTION_FLAGS.map(isSet)));
 
 // The SQL twin of `balanceOf` in rules/balance.js.
 const owing = (query) =>
@@ -97,20 +104,28 @@ async function pickStays(db, property, filter) {
     .where("ownBlock", "=", 0)
     .orderBy("checkIn", order)
     .orderBy("id", order)
-    .limit(limit + 1)
+    // With the limit as a parameter, SQLite would plan the query again at each run.
+    .limit(sql.lit(limit + 1))
     .execute();
   return pageOf(rows, limit, (last) => `${last.checkIn}_${last.id}`);
 }
 
-const COMMA = Buffer.from(",");
+// With these kept, a month of 20 rooms takes 1.8 ms; reading each stay's forty columns and writing them as JSON makes it 6.
+const keptJson = keptByRevision(5000);
 
-/** `{ items, next }`, as the bytes of its JSON. */
-export async function listReservations(app, property, filter) {
-  const { items, next } = await pickStays(app.db, property, filter);
-  const stays = await jsonOfStays(app, property.id, items);
-  return Buffer.concat([
-    Buffer.from('{"items":['),
-    ...stays.flatMap((json) => [COMMA, json]).slice(1),
-    Buffer.from(`],"next":${JSON.stringify(next)}}`),
-  ]);
+async function jsonById(db, names, ids) {
+  const rows = await readWhereIn(shownRows(db), "id", ids);
+  return new Map(recordsOf(rows, names).map((it) => [it.id, jsonOf(it)]));
 }
+
+/** `{ items, next }`, as the bytes of its JSON. It is one transaction, so that no stay is in a room newer than the names. */
+export const listReservations = (app, property, filter) =>
+  app.db.transaction().execute(async (trx) => {
+    const { items, next } = await pickStays(trx, property, filter);
+    const names = await namesIn(trx, property.id);
+    const { rooms, channels } = names;
+    const basis = JSON.stringify([...rooms.values(), ...channels.values()]);
+    const make = (ids) => jsonById(trx, names, ids);
+    const stays = await keptJson(app, items, make, basis);
+    return jsonWithList("items", stays, { next });
+  });

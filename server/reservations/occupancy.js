@@ -52,10 +52,10 @@ export async function comingOccupancyOf(db, room, today) {
   return { ...occupancy, to: ends.reduce(laterOf, today) };
 }
 
-/** The occupancy of each of `rooms`, which are all the property's, in their order. */
-export async function occupancyOfRooms(db, propertyId, rooms, range) {
+/** The occupancy of each of `rooms`, which are all the property's, in their order. `readers` are for `holdsOfProperty`. */
+export async function occupancyOfRooms(db, propertyId, rooms, range, readers) {
   const ids = rooms.map(({ id }) => id);
-  const byRoom = await holdsOfProperty(db, propertyId, ids, range);
+  const byRoom = await holdsOfProperty(db, propertyId, ids, range, readers);
   return rooms.map((room) =>
     assemble(room, roomsSharingWith(rooms, room.id), range, byRoom),
   );

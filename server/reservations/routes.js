@@ -11,6 +11,7 @@ import {
 } from "../../rules/reservations.js";
 import { STATUSES } from "../../rules/status.js";
 import { FOR_STAFF } from "../accounts/access.js";
+import { JSON_TYPE } from "../http/json.js";
 import { idParams, pageQuery, wholeList } from "../http/schemas.js";
 import { roomsByNight } from "./calendar.js";
 import { createReservation, editReservation } from "./desk.js";
@@ -65,7 +66,7 @@ export default async function reservationRoutes(app) {
     "/reservations",
     { config, schema: { querystring: listQuery } },
     ({ caller, query }, reply) => {
-      reply.type("application/json; charset=utf-8");
+      reply.type(JSON_TYPE);
       return listReservations(app, caller.property, query);
     },
   );
@@ -133,6 +134,9 @@ export default async function reservationRoutes(app) {
   app.get(
     "/calendar",
     { config, schema: { querystring: calendarQuery } },
-    ({ caller, query }) => roomsByNight(app.db, caller.propertyId, query),
+    ({ caller, query }, reply) => {
+      reply.type(JSON_TYPE);
+      return roomsByNight(app, caller.propertyId, query);
+    },
   );
 }

@@ -1,11 +1,17 @@
 // A reservation as a table row, as the server works with it, and as the API shows it.
 import { sql } from "kysely";
-import { addDays, earlierOf, nightsBetween } from "../../rules/dates.js";
+import {
+  addDays,
+  earlierOf,
+  laterOf,
+  nightsBetween,
+} from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { listFromColumn, listToColumn } from "../db/lists.js";
 import { precompiled } from "../db/precompiled.js";
 import { unindexed } from "../db/unindexed.js";
 import { notFound } from "../http/refusal.js";
+import { readRoom } from "../rooms/stored.js";
 
 const FLAGS = [
   "amountIsNet",
@@ -19,13 +25,17 @@ const FLAGS = [
   "unitClash",
 ];
 
+// With the 1 as a parameter, SQLite would plan the query again at each run to see if a partial index fits.
+export const isSet = (flag) => sql`${sql.ref(flag)} = 1`;
+
 // The partial indexes by month serve only this expression, with checkOut on the left.
 export const monthOf = (column) => sql`substr(${sql.ref(column)}, 1, 7)`;
 
-/** The longest stay bounds the check-outs, which ends the index scan early. */
+/** The longest stay bounds the check-outs, which ends the index scan early. `monthEnd` ends the last night's month. */
 export const nightSpan = (from, to) => ({
   from,
   to,
+  monthEnd: `${laterOf(from, addDays(to, -1)).slice(0, 7)}-31`,
   lastCheckOut: addDays(earlierOf(to, LIMITS.lastDate), LIMITS.stayNights),
 });
 
@@ -37,6 +47,23 @@ export const withNightsIn =
       .where("checkOut", ">", from)
       .where("checkOut", "<=", lastCheckOut)
       .where("checkIn", "<", to);
+
+/**
+ * The reservations of `span.propertyId` with a night in that `nightSpan`. The scan ends at their last check-out,
+ * found in the small index of stays that span a month's end, and so passes over the rest of the coming year.
+ */
+export function propertyStaysIn(db, span) {
+  const own = db
+    .selectFrom("reservations")
+    .where("propertyId", "=", span.propertyId);
+  const lastCheckOut = own
+    .select(({ fn, val }) =>
+      fn.coalesce(fn.max("checkOut"), val(span.monthEnd)).as("last"),
+    )
+    .where(monthOf("checkOut"), "!=", monthOf("checkIn"))
+    .$call(withNightsIn({ ...span, from: span.monthEnd }));
+  return own.$call(withNightsIn({ ...span, lastCheckOut }));
+}
 
 /** A whole row, converted in place. */
 export function reservationFromRow(row) {
@@ -187,8 +214,15 @@ const readShown = precompiled((db, { propertyId, id }) =>
   shownRows(db).where("id", "=", id).where("propertyId", "=", propertyId),
 );
 
+/** It reads only its own names: those of 200 rooms took a tenth of a save. */
 export async function shownReservation(db, propertyId, id) {
-  const rows = await readShown(db, { propertyId, id });
-  if (rows.length === 0) throw notFound();
-  return recordsOf(rows, await namesIn(db, propertyId))[0];
+  const [row] = await readShown(db, { propertyId, id });
+  if (!row) throw notFound();
+  const rooms = new Map();
+  for (const { roomId } of [row, ...listFromColumn(row.moves)])
+    rooms.set(roomId, await readRoom(db, roomId));
+  const channels = row.channelId
+    ? await channelsById(db, propertyId)
+    : new Map();
+  return recordsOf([row], { propertyId, rooms, channels })[0];
 }
