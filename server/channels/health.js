@@ -2,6 +2,7 @@
 import { SYNC_LIMITS } from "../../rules/channels.js";
 import { timestamp } from "../../rules/dates.js";
 import { inBatches } from "../db/batches.js";
+import { precompiled } from "../db/precompiled.js";
 import { SyncProblem } from "../net/problem.js";
 import { raiseNotice } from "../notices/raise.js";
 import { setChannelColumns } from "./stored.js";
@@ -9,13 +10,13 @@ import { setChannelColumns } from "./stored.js";
 export const FEED = "feed";
 export const INVENTORY = "inventory";
 
+const readStates = precompiled((db, { channelId }) =>
+  db.selectFrom("sourceStates").selectAll().where("channelId", "=", channelId),
+);
+
 /** A Map from a source (a mapping's id, FEED or INVENTORY) to its state. */
 export async function sourceStatesOf(db, channelId) {
-  const rows = await db
-    .selectFrom("sourceStates")
-    .selectAll()
-    .where("channelId", "=", channelId)
-    .execute();
+  const rows = await readStates(db, { channelId });
   return new Map(
     rows.map((row) => [
       row.source,

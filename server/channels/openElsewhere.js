@@ -1,23 +1,16 @@
 // What may still be on sale on the channels although it is sold here.
 import { todayIn } from "../../rules/dates.js";
-import { closeByHandItems } from "./outbound/closeByHand.js";
-import { liveChannels, mappingsOf } from "./stored.js";
+import { countTasks, pendingByHand } from "./outbound/closeByHand.js";
+import { readSetUp } from "./outbound/places.js";
 
-/** Gives `(channelId) => { toClose, toReopen }`, the counts of a channel's ranges to set by hand. */
-export async function taskCounter(db, property) {
-  const items = await closeByHandItems(db, property);
+/** Gives `(channelId) => { toClose, toReopen }`, the counts of ranges to set by hand on a channel of `setUp`. */
+export async function taskCounter(db, property, setUp) {
+  const pending = await pendingByHand(db, property, { setUp });
   return (channelId) => {
-    const item = items.find((it) => it.channelId === channelId);
-    const { toClose = 0, toReopen = 0 } = item?.details ?? {};
-    return { toClose, toReopen };
+    const { places } = pending.find(({ channel }) => channel.id === channelId);
+    return countTasks(places.flatMap(({ ranges }) => ranges));
   };
 }
-
-const firstListing = (db, channelId) =>
-  mappingsOf(db, channelId)
-    .where("roomId", "is not", null)
-    .limit(1)
-    .executeTakeFirst();
 
 const comingStayOfOthers = (db, property, channelId) =>
   db
@@ -32,18 +25,14 @@ const comingStayOfOthers = (db, property, channelId) =>
 
 /** The channels that have ranges to close or reopen, and the `unmapped` ones, for which no sale can raise a task. */
 export async function openElsewhere(db, property) {
-  const tasksOf = await taskCounter(db, property);
-  const channels = await liveChannels(db)
-    .where("propertyId", "=", property.id)
-    .orderBy("createdAt")
-    .orderBy("code")
-    .execute();
+  const setUp = await readSetUp(db, property.id);
+  const tasksOf = await taskCounter(db, property, setUp);
   const open = [];
-  for (const channel of channels) {
+  for (const channel of setUp.channels) {
     const { id: channelId, code: channelCode, displayName } = channel;
     const { toClose, toReopen } = tasksOf(channelId);
     const unmapped =
-      !(await firstListing(db, channelId)) &&
+      !setUp.mappings[channelId]?.some(({ roomId }) => roomId) &&
       Boolean(await comingStayOfOthers(db, property, channelId));
     if (toClose + toReopen === 0 && !unmapped) continue;
     open.push({

@@ -1,21 +1,22 @@
 // Channels and mappings as the API gives them.
+import { pick } from "es-toolkit";
 import { rateIn } from "../../rules/commission.js";
 import { todayIn } from "../../rules/dates.js";
 import { linkBase } from "../http/links.js";
 import { notFound } from "../http/refusal.js";
 import { isLocalHostname } from "../net/guard.js";
-import { listRooms } from "../rooms/rooms.js";
 import { catalogueEntry } from "./catalogue/index.js";
 import { ratesByChannel } from "./commission.js";
 import { FEED, INVENTORY, sourceStatesOf } from "./health.js";
 import { taskCounter } from "./openElsewhere.js";
 import { isClosedByHand } from "./outbound/byHand.js";
 import { exportPath, withExportToken } from "./outbound/exportLink.js";
+import { readSetUp } from "./outbound/places.js";
 import { messageWaysOf } from "./sources/messages/ways.js";
 import {
   bookingFeedOf,
+  listChannels,
   liveChannels,
-  mappingsOf,
   takesInventory,
 } from "./stored.js";
 import { exportStateOf, verdictOf } from "./verdict.js";
@@ -63,14 +64,14 @@ async function commissionsOf(db, property) {
 }
 
 async function ownersView(app, stored, around) {
-  const { ways, roomFacts, tasksOf, commissionOf } = around;
+  const { setUp, ways, roomFacts, tasksOf, commissionOf } = around;
   const channel = withMailboxFailure(stored, ways.mailbox);
-  const mappings = await mappingsOf(app.db, channel.id).execute();
+  const mappings = setUp.mappings[channel.id] ?? [];
   const states = await sourceStatesOf(app.db, channel.id);
   const links = mappings.filter((mapping) => mapping.sealedFeedUrl);
   const listings = mappings
     .filter((mapping) => mapping.roomId)
-    .map((it) => ({ ...it, ...roomFacts.get(it.roomId) }));
+    .map((it) => Object.assign(it, roomFacts.get(it.roomId)));
   const tasks = tasksOf(channel.id);
   const feed = bookingFeedOf(app, channel);
   const problems = [...states.values()].flatMap((it) => it.problem ?? []);
@@ -113,30 +114,26 @@ async function ownersView(app, stored, around) {
 
 /** The property's channels, or the one with `id`. Staff get no commission, link or health. */
 export async function shownChannels(app, { propertyId, property, role }, id) {
-  const channels = await liveChannels(app.db)
-    .where("propertyId", "=", propertyId)
-    .$if(Boolean(id), (query) => query.where("id", "=", id))
-    .orderBy("createdAt")
-    .orderBy("code")
-    .execute();
-  if (role === "owner") {
-    const rooms = await listRooms(app.db, propertyId);
-    const around = {
-      ways: await messageWaysOf(app.db, propertyId),
-      roomFacts: new Map(
-        rooms.map(({ id, name, units }) => [id, { roomName: name, units }]),
-      ),
-      tasksOf: await taskCounter(app.db, property),
-      commissionOf: await commissionsOf(app.db, property),
-    };
-    return Promise.all(channels.map((it) => ownersView(app, it, around)));
+  const isWanted = (channel) => !id || channel.id === id;
+  if (role !== "owner") {
+    return (await listChannels(app.db, propertyId))
+      .filter(isWanted)
+      .map((it) => pick(it, ["id", "code", "displayName", "status"]));
   }
-  return channels.map(({ id, code, displayName, status }) => ({
-    id,
-    code,
-    displayName,
-    status,
-  }));
+  const setUp = await readSetUp(app.db, propertyId);
+  const around = {
+    setUp,
+    ways: await messageWaysOf(app.db, propertyId),
+    roomFacts: new Map(
+      setUp.rooms.map(({ id, name, units }) => [id, { roomName: name, units }]),
+    ),
+    tasksOf: await taskCounter(app.db, property, setUp),
+    commissionOf: await commissionsOf(app.db, property),
+  };
+  const shown = [];
+  for (const channel of setUp.channels.filter(isWanted))
+    shown.push(await ownersView(app, channel, around));
+  return shown;
 }
 
 /** What each removed channel has kept for when it is connected again. */

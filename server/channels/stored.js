@@ -1,9 +1,20 @@
 // Reading channels and mappings, and the secrets that are sealed in them.
+import { precompiled } from "../db/precompiled.js";
 import { perServer } from "../net/perServer.js";
 import { queuesByKey } from "../net/queues.js";
 
 export const liveChannels = (db) =>
   db.selectFrom("channels").selectAll().where("archivedAt", "is", null);
+
+const readChannels = precompiled((db, { propertyId }) =>
+  liveChannels(db)
+    .where("propertyId", "=", propertyId)
+    .orderBy("createdAt")
+    .orderBy("code"),
+);
+
+export const listChannels = (db, propertyId) =>
+  readChannels(db, { propertyId });
 
 export const activeChannels = (db) =>
   liveChannels(db).where("status", "!=", "paused");

@@ -27,7 +27,10 @@ const roomsOf = (listings) => uniq(listings.map(({ roomName }) => roomName));
 
 /** One finding for each state that listings are in, as of the one that has waited longest. */
 function byState(listings, findingOf) {
-  const found = listings.map((it) => ({ ...it, finding: findingOf(it) }));
+  const found = listings.map((it) => ({
+    roomName: it.roomName,
+    finding: findingOf(it),
+  }));
   const groups = Object.values(groupBy(found, (it) => it.finding.state));
   return groups.map((some) => ({
     ...some[0].finding,

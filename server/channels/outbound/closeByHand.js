@@ -2,10 +2,9 @@
 import { setImmediate as yieldToOthers } from "node:timers/promises";
 import { groupBy } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
-import { listRooms } from "../../rooms/rooms.js";
 import { countsToSet } from "./byHand.js";
 import { listingsToSet } from "./listings.js";
-import { opened, placesByChannel } from "./places.js";
+import { opened, placesByChannel, readSetUp } from "./places.js";
 import { idOfRange, rangesOf } from "./ranges.js";
 import { countSales } from "./sales.js";
 import { stockReader } from "./stock.js";
@@ -72,10 +71,10 @@ async function rangesIn({ ahead, stockOf }, place) {
 }
 
 /** `[{ channel, places }]` for every channel. Each place has the `ranges` that are to be set there. */
-export async function pendingByHand(db, property, trx = db) {
+export async function pendingByHand(db, property, { trx = db, setUp } = {}) {
   const reader = stockReader(db, property, trx);
-  const rooms = await listRooms(trx, property.id);
-  const pending = await placesByChannel(trx, property.id, rooms);
+  setUp ??= await readSetUp(trx, property.id);
+  const pending = await placesByChannel(trx, property.id, setUp);
   for (const place of pending.flatMap(({ places }) => places))
     place.ranges = await rangesIn(reader, place);
   return pending;
@@ -110,11 +109,15 @@ function reasonOf(places) {
   return isLinked ? "link" : "by_hand";
 }
 
+export function countTasks(ranges) {
+  const toClose = ranges.filter(({ change }) => change === "close").length;
+  return { toClose, toReopen: ranges.length - toClose };
+}
+
 /** An item lists the nearest ranges, and counts the later ones. */
 function itemOf(channel, places) {
   const ranges = places.flatMap((place) => place.ranges);
   const listed = nearest(ranges, SYNC_LIMITS.listedRanges);
-  const toClose = ranges.filter(({ change }) => change === "close").length;
   return {
     id: `close_by_hand:${channel.id}`,
     kind: "close_by_hand",
@@ -134,8 +137,7 @@ function itemOf(channel, places) {
         ...range,
       })),
       laterRanges: ranges.length - listed.length,
-      toClose,
-      toReopen: ranges.length - toClose,
+      ...countTasks(ranges),
     },
   };
 }

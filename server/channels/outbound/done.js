@@ -91,7 +91,7 @@ async function recordNights(change, places, nightsFor) {
 }
 
 async function placesOfChannel(db, property, channelId, trx) {
-  const pending = await pendingByHand(db, property, trx);
+  const pending = await pendingByHand(db, property, { trx });
   return pending.find((it) => it.channel.id === channelId)?.places ?? [];
 }
 
@@ -149,7 +149,7 @@ export async function markDone(app, property, channelId, rangeIds) {
 /** Takes the nights that these stays hold as closed already, on every channel. */
 export async function markStaysClosed(change, stayIds) {
   const { app, trx, property } = change;
-  const pending = await pendingByHand(app.db, property, trx);
+  const pending = await pendingByHand(app.db, property, { trx });
   const places = pending
     .flatMap((it) => it.places)
     .filter(({ ranges }) => ranges.length > 0);

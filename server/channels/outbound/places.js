@@ -4,8 +4,9 @@ import { groupBy } from "es-toolkit";
 import { SYNC_LIMITS } from "../../../rules/channels.js";
 import { timestamp } from "../../../rules/dates.js";
 import { precompiled } from "../../db/precompiled.js";
+import { listRooms } from "../../rooms/rooms.js";
 import { INVENTORY } from "../health.js";
-import { liveChannels, takesInventory } from "../stored.js";
+import { listChannels, takesInventory } from "../stored.js";
 import { isClosedByHand } from "./byHand.js";
 import { shownCounts } from "./inventory.js";
 
@@ -21,8 +22,8 @@ const readersBy = (scope) => ({
       .select(["mappings.id", "mappings.channelId", "mappings.roomId"])
       .select(["externalRoomCode", "feedUrlHash", "mappings.createdAt"])
       .select(["exportReadAt", "exportReadRanges", "links.id as linkId"])
+      .select("sealedFeedUrl")
       .where(`mappings.${scope}`, "=", id)
-      .where("mappings.roomId", "is not", null)
       .orderBy("mappings.createdAt")
       .orderBy("externalRoomCode")
       .orderBy("mappings.id"),
@@ -47,15 +48,30 @@ const readersBy = (scope) => ({
 const OF_PROPERTY = readersBy("propertyId");
 const OF_ROOM = readersBy("roomId");
 
-const keyOf = ({ channelId, roomId }) => `${channelId} ${roomId}`;
+const byChannel = (rows) => groupBy(rows, (it) => it.channelId);
+const byRoom = (rows = []) => groupBy(rows, (it) => it.roomId);
 
-async function readRows(db, readers, id) {
-  return {
-    mappings: groupBy(await readers.mappings(db, { id }), keyOf),
-    done: groupBy(await readers.done(db, { id }), keyOf),
-    blocks: groupBy(await readers.blocks(db, { id }), (it) => it.mappingId),
-    readSince: timestamp(-SYNC_LIMITS.unreadExportMs),
-  };
+/** What a property sells where: its `rooms`, its `channels`, and their `mappings` by channel id. */
+export const readSetUp = async (db, id) => ({
+  rooms: await listRooms(db, id),
+  channels: await listChannels(db, id),
+  mappings: byChannel(await OF_PROPERTY.mappings(db, { id })),
+});
+
+/** Gives `(channelId) => rows`, where that channel's `mappings` and `done` are by room id. */
+async function readRows(db, readers, id, mappings) {
+  const done = byChannel(await readers.done(db, { id }));
+  const blocks = groupBy(
+    await readers.blocks(db, { id }),
+    (it) => it.mappingId,
+  );
+  const readSince = timestamp(-SYNC_LIMITS.unreadExportMs);
+  return (channelId) => ({
+    mappings: byRoom(mappings[channelId]),
+    done: byRoom(done[channelId]),
+    blocks,
+    readSince,
+  });
 }
 
 const isLinked = ({ feedUrlHash, exportReadAt }) => feedUrlHash || exportReadAt;
@@ -93,18 +109,20 @@ function listingOf(mapping, doneRows, rows) {
 /** Its stored nights are still JSON, since most places are unchanged and need no second look. See `opened`. */
 function placeOf(channel, room, rows, pickListings = listingsAmong) {
   const { id: roomId, units } = room;
-  const key = keyOf({ channelId: channel.id, roomId });
-  const mappings = rows.mappings[key];
-  const doneRows = rows.done[key] ?? [];
+  const mappings = rows.mappings[roomId];
+  const doneRows = rows.done[roomId] ?? [];
   const linked = pickListings(mappings, room);
-  const place = { channel, roomId, isPaused: channel.status === "paused" };
+  const isPaused = channel.status === "paused";
   if (linked.length > 0) {
     const listings = linked.map((it) => listingOf(it, doneRows, rows));
-    return { ...place, listings };
+    return { channel, room, roomId, isPaused, listings };
   }
   const whole = doneRows.find(({ listingId }) => listingId === WHOLE_ROOM);
   return {
-    ...place,
+    channel,
+    room,
+    roomId,
+    isPaused,
     doneJson: whole?.nights ?? "{}",
     // Since when the channel could have had our export. Not for a room of several units: an export has no counts.
     waitingSince:
@@ -127,14 +145,15 @@ export const opened = (place) => ({
 
 /** The place of a mapping whose export is asked for, which makes that mapping a listing. */
 export async function placeOfMapping(db, { id, channelId, roomId }) {
-  const rows = await readRows(db, OF_ROOM, roomId);
+  const ofRoom = byChannel(await OF_ROOM.mappings(db, { id: roomId }));
+  const rows = (await readRows(db, OF_ROOM, roomId, ofRoom))(channelId);
   const pickListings = (mappings) =>
     mappings.filter((it) => it.id === id || isLinked(it));
   return opened(placeOf({ id: channelId }, { id: roomId }, rows, pickListings));
 }
 
 /** An open feed has nights to set by hand only while it is paused or our pushes fail. */
-async function feedPlaces(db, channel, roomIds, rows) {
+async function feedPlaces(db, channel, rooms, rows) {
   const isPaused = channel.status === "paused";
   const failure = await db
     .selectFrom("sourceStates")
@@ -145,12 +164,12 @@ async function feedPlaces(db, channel, roomIds, rows) {
     .executeTakeFirst();
   if (!isPaused && !failure) return [];
   const countsOf = await shownCounts(db, channel.id);
-  return roomIds.map((roomId) => {
-    const mappings = rows.mappings[keyOf({ channelId: channel.id, roomId })];
-    const roomCodes = mappings.map((it) => it.externalRoomCode);
+  return rooms.map((room) => {
+    const roomCodes = rows.mappings[room.id].map((it) => it.externalRoomCode);
     return {
       channel,
-      roomId,
+      room,
+      roomId: room.id,
       isPaused,
       roomCodes,
       pushed: countsOf(roomCodes),
@@ -158,26 +177,18 @@ async function feedPlaces(db, channel, roomIds, rows) {
   });
 }
 
-/** `[{ channel, places }]`, with the places in the order of `rooms`, each with its `room`. */
-export async function placesByChannel(db, propertyId, rooms) {
-  const channels = await liveChannels(db)
-    .where("propertyId", "=", propertyId)
-    .orderBy("createdAt")
-    .execute();
-  const rows = await readRows(db, OF_PROPERTY, propertyId);
+/** `[{ channel, places }]`, with the places in the order of the rooms. */
+export async function placesByChannel(db, propertyId, setUp) {
+  const { rooms, channels, mappings } = setUp;
+  const rowsOf = await readRows(db, OF_PROPERTY, propertyId, mappings);
   const found = [];
   for (const channel of channels) {
-    const sold = rooms.filter(
-      ({ id }) => rows.mappings[keyOf({ channelId: channel.id, roomId: id })],
-    );
-    const roomIds = sold.map(({ id }) => id);
+    const rows = rowsOf(channel.id);
+    const sold = rooms.filter(({ id }) => rows.mappings[id]);
     const places = takesInventory(channel)
-      ? await feedPlaces(db, channel, roomIds, rows)
+      ? await feedPlaces(db, channel, sold, rows)
       : sold.map((room) => placeOf(channel, room, rows));
-    found.push({
-      channel,
-      places: places.map((place, index) => ({ ...place, room: sold[index] })),
-    });
+    found.push({ channel, places });
   }
   return found;
 }
