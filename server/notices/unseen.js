@@ -4,6 +4,7 @@ import { todayIn } from "../../rules/dates.js";
 import { LIMITS } from "../../rules/limits.js";
 import { inBatches } from "../db/batches.js";
 import { changeProperty } from "../properties/change.js";
+import { isSet } from "../reservations/stored.js";
 import { factsAbout } from "./facts.js";
 import { preferencesOf } from "./notices.js";
 
@@ -12,7 +13,7 @@ const overbookedStays = (db, propertyId) =>
     .selectFrom("reservations")
     .select(["id", "channelId"])
     .where("propertyId", "=", propertyId)
-    .where("overbooked", "=", 1);
+    .where(isSet("overbooked"));
 
 /** The coming overbooked stays that the caller has not seen, soonest first, and one notice for them all. */
 export async function unseenOverbookings(db, caller) {

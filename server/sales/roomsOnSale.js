@@ -1,4 +1,5 @@
 import { groupBy } from "es-toolkit";
+import { sql } from "kysely";
 import { dateIn } from "../../rules/dates.js";
 import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { listFromColumn } from "../db/lists.js";
@@ -15,7 +16,7 @@ const readRooms = precompiled((db, { propertyId }) =>
         .whereRef("roomId", "=", "rooms.id")
         .where("status", "not in", UNSOLD_STATUSES)
         .orderBy("checkOut")
-        .limit(1)
+        .limit(sql.lit(1))
         .as("firstStayOn"),
     )
     .where("propertyId", "=", propertyId),

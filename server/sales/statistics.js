@@ -6,7 +6,14 @@ import { UNSOLD_STATUSES } from "../../rules/status.js";
 import { SPAN_OF, spanAround, tally } from "../../rules/statistics.js";
 import { readWhereIn } from "../db/batches.js";
 import { listFromColumn } from "../db/lists.js";
-import { monthOf, nightSpan, withNightsIn } from "../reservations/stored.js";
+import { precompiled } from "../db/precompiled.js";
+import {
+  channelsById,
+  monthOf,
+  nightSpan,
+  propertyStaysIn,
+  withNightsIn,
+} from "../reservations/stored.js";
 import { roomsOnSale } from "./roomsOnSale.js";
 
 const dayOf = (column) =>
@@ -19,8 +26,8 @@ const soldStays = (db, propertyId) =>
     .where("status", "not in", UNSOLD_STATUSES);
 
 // Most stays begin and end in one month. They need no spreading, so the database adds them up.
-const subtotalsByMonth = (stays, { from, to }) =>
-  stays
+const readSubtotals = precompiled((db, { propertyId, from, to }) =>
+  soldStays(db, propertyId)
     .select(({ fn }) => [
       "channelId",
       fn.min("checkIn").as("date"),
@@ -30,10 +37,10 @@ const subtotalsByMonth = (stays, { from, to }) =>
       sql`count(*) - count(amount)`.as("unknownAmounts"),
     ])
     .where(monthOf("checkOut"), "=", monthOf("checkIn"))
-    .where(monthOf("checkOut"), ">=", from.slice(0, 7))
-    .where(monthOf("checkOut"), "<", to.slice(0, 7))
-    .groupBy([monthOf("checkOut"), "channelId"])
-    .execute();
+    .where(monthOf("checkOut"), ">=", from)
+    .where(monthOf("checkOut"), "<", to)
+    .groupBy([monthOf("checkOut"), "channelId"]),
+);
 
 // The same expression as in the partial index that serves it.
 const IS_UNEVEN = sql`(units > 1 or moves is not null or "releasedFrom" is not null)`;
@@ -60,28 +67,38 @@ async function unevenStaysIn(db, propertyId, eras, { from, to }) {
   ].map((row) => ({ ...row, moves: listFromColumn(row.moves) }));
 }
 
-async function salesIn(db, propertyId, period, span) {
-  const sold = soldStays(db, propertyId);
-  const each = sold
+const soldNightsIn = (stays) =>
+  stays
     .select(["channelId", "checkIn", "checkOut", "amount"])
-    .$call(withNightsIn(nightSpan(span.from, span.to)));
-  if (period === "day") return { stays: await each.execute(), subtotals: [] };
-  const crossing = each.where(monthOf("checkOut"), "!=", monthOf("checkIn"));
+    .where("status", "not in", UNSOLD_STATUSES);
+
+const readStays = precompiled((db, span) =>
+  soldNightsIn(propertyStaysIn(db, span)),
+);
+
+const readStaysAcrossMonths = precompiled((db, span) =>
+  soldNightsIn(db.selectFrom("reservations"))
+    .where("propertyId", "=", span.propertyId)
+    .where(monthOf("checkOut"), "!=", monthOf("checkIn"))
+    .$call(withNightsIn(span)),
+);
+
+async function salesIn(db, propertyId, period, { from, to }) {
+  const span = { propertyId, ...nightSpan(from, to) };
+  if (period === "day")
+    return { stays: await readStays(db, span), subtotals: [] };
+  const months = { propertyId, from: from.slice(0, 7), to: to.slice(0, 7) };
   return {
-    stays: await crossing.execute(),
-    subtotals: await subtotalsByMonth(sold, span),
+    stays: await readStaysAcrossMonths(db, span),
+    subtotals: await readSubtotals(db, months),
   };
 }
 
 /** Archived channels too. Direct stays have no channel, and null for its code and name. */
 async function withNames(db, propertyId, figures) {
-  const channels = await db
-    .selectFrom("channels")
-    .select(["id", "code", "displayName"])
-    .where("propertyId", "=", propertyId)
-    .execute();
+  const channels = await channelsById(db, propertyId);
   return figures.map((row) => {
-    const channel = channels.find(({ id }) => id === row.channelId);
+    const channel = channels.get(row.channelId);
     return {
       ...row,
       channelCode: channel?.code ?? null,

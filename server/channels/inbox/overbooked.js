@@ -3,11 +3,13 @@ import { uniq, uniqBy } from "es-toolkit";
 import { heldUntil, legsOf, shareANight } from "../../../rules/availability.js";
 import { addDays, laterOf, runsOf, todayIn } from "../../../rules/dates.js";
 import { hasArrived } from "../../../rules/status.js";
+import { precompiled } from "../../db/precompiled.js";
 import { checked } from "../../http/schemas.js";
 import { findProperty } from "../../properties/properties.js";
 import { moveChoices, moveStay } from "../../reservations/moves.js";
 import { freeUnitsIn, occupancyOf } from "../../reservations/occupancy.js";
 import {
+  isSet,
   shownReservationsById,
   reservationFromRow,
 } from "../../reservations/stored.js";
@@ -97,15 +99,18 @@ async function describeClash(db, stay) {
 const mayBeOwnBlock = ({ linkId, bookingId, externalId, status }) =>
   linkId && !bookingId && !externalId && status === "confirmed";
 
-export async function overbookedItems(db, propertyId, today) {
-  const stays = await db
+const readOverbooked = precompiled((db, { propertyId, today }) =>
+  db
     .selectFrom("reservations")
     .selectAll()
     .where("propertyId", "=", propertyId)
     .where("checkOut", ">", today)
-    .where("overbooked", "=", 1)
-    .where("releasedFrom", "is", null)
-    .execute();
+    .where(isSet("overbooked"))
+    .where("releasedFrom", "is", null),
+);
+
+export async function overbookedItems(db, propertyId, today) {
+  const stays = await readOverbooked(db, { propertyId, today });
   return stays
     .map(reservationFromRow)
     .sort((a, b) => a.checkIn.localeCompare(b.checkIn) || a.claim - b.claim)

@@ -1,6 +1,7 @@
 // Inbox items for the questions that intake stored.
 import { groupBy, isEqual, uniqWith } from "es-toolkit";
 import { precompiled } from "../../db/precompiled.js";
+import { isSet } from "../../reservations/stored.js";
 import { listRooms } from "../../rooms/rooms.js";
 import { questionFromRow } from "../intake/tables.js";
 
@@ -49,7 +50,7 @@ const readMissingStays = precompiled((db, { propertyId, today }) =>
     .select(["id", "checkIn"])
     .where("propertyId", "=", propertyId)
     .where("checkOut", ">", today)
-    .where("missing", "=", 1)
+    .where(isSet("missing"))
     .where("status", "in", ["confirmed", "checked_in"]),
 );
 
