@@ -26,6 +26,12 @@ export function useIsPainted() {
   return isPainted;
 }
 
+/** Gives `(items) => items`, which for the first paint are only the `screenful` that can be in view. */
+export function useScreenfulFirst(screenful) {
+  const isPainted = useIsPainted();
+  return (items) => (isPainted ? items : items.slice(0, screenful));
+}
+
 /** The content style of a scrolling column that stays clear of the home bar. */
 export function useListStyle({ width = PAGE_WIDTH } = {}) {
   const { bottom } = useSafeAreaInsets();

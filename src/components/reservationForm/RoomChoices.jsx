@@ -1,7 +1,7 @@
 import { useContext, useEffect, useRef, useState } from "react";
 import { View } from "react-native";
 import { inOfferOrder, vacancyOf } from "../../lib/reservationForm/roomOrder";
-import { useIsWide } from "../../lib/layout";
+import { useIsWide, useScreenfulFirst } from "../../lib/layout";
 import { useOnline } from "../../lib/offline/online";
 import { ScrollContext } from "../../lib/fields/shownErrors";
 import styles from "../../styles/reservationForm/RoomChoices.styles";
@@ -12,6 +12,7 @@ import RoomOption from "./RoomOption";
 
 // With no more rooms than this, all are always shown.
 const SHORT_LIST = 4;
+const SCREENFUL = 10;
 
 export default function RoomChoices({
   field: { value, onChange, error },
@@ -22,6 +23,7 @@ export default function RoomChoices({
   const { t } = words;
   const isOnline = useOnline();
   const isWide = useIsWide();
+  const drawn = useScreenfulFirst(isWide ? 2 * SCREENFUL : SCREENFUL);
   // What the operator asked to see since the last pick: the "others" that are not full, or "all".
   const [asked, setAsked] = useState(null);
   const { isComplete } = offer;
@@ -71,7 +73,7 @@ export default function RoomChoices({
         aria-label={t("desk.field.roomId")}
         style={styles.options}
       >
-        {shown.map((choice) => (
+        {drawn(shown).map((choice) => (
           <View
             key={choice.room.id}
             style={[styles.slot, isWide && styles.halfSlot]}

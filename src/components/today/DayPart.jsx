@@ -8,6 +8,7 @@ import {
   freeKindsIn,
   freeWords,
 } from "../../lib/calendar/freeCounts";
+import { useScreenfulFirst } from "../../lib/layout";
 import styles from "../../styles/today/DayPart.styles";
 import FreeRoomRow from "../calendar/FreeRoomRow";
 import Card from "../Card";
@@ -16,6 +17,7 @@ import Row from "../Row";
 import Text from "../Text";
 import GuestLine from "./GuestLine";
 
+const SCREENFUL = 14;
 const DUE = { arriving: "checked_in", leaving: "checked_out" };
 
 /** Free rooms and free beds are counted apart: "3+12". */
@@ -35,6 +37,7 @@ export default function DayPart({ part, plan, day, words }) {
   const { t, today } = words;
   const navigation = useNavigation();
   const items = plan[part];
+  const drawn = useScreenfulFirst(SCREENFUL);
   const dates = { checkIn: day, checkOut: addDays(day, 1) };
 
   const guest = (leg) => (
@@ -86,7 +89,7 @@ export default function DayPart({ part, plan, day, words }) {
       }
     >
       {items.length > 0 ? (
-        <View style={isFree && styles.offers}>{items.map(line)}</View>
+        <View style={isFree && styles.offers}>{drawn(items).map(line)}</View>
       ) : (
         <Text muted>{t(`today.none.${part}`)}</Text>
       )}

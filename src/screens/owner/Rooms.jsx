@@ -10,12 +10,16 @@ import RoomCard from "../../components/rooms/RoomCard";
 import RoomDialog from "../../components/rooms/RoomDialog";
 import Screen from "../../components/Screen";
 import { useClosures, useRooms } from "../../lib/api/rooms";
+import { useScreenfulFirst } from "../../lib/layout";
+
+const SCREENFUL = 8;
 
 export default function Rooms() {
   const { t } = useTranslation();
   const rooms = useRooms();
   const closures = useClosures();
   const [dialog, setDialog] = useState(null);
+  const drawn = useScreenfulFirst(SCREENFUL);
   const addButton = (kind) => (
     <Button
       kind={kind}
@@ -28,7 +32,7 @@ export default function Rooms() {
 
   const list = (allRooms, allClosures) => (
     <>
-      {allRooms.map((room) => (
+      {drawn(allRooms).map((room) => (
         <RoomCard
           key={room.id}
           room={room}
