@@ -1,14 +1,7 @@
 import assert from "node:assert/strict";
-import fs from "node:fs";
-import path from "node:path";
 import { test } from "node:test";
-import {
-  addOwner,
-  freezeClock,
-  openDesk,
-  startServer,
-} from "../../standIns/desk.js";
-import { temporaryFolder } from "../support/serverProcess.js";
+import { addOwner, freezeClock, openDesk } from "../../standIns/desk.js";
+import { copyRelease, openCopy } from "../support/releases.js";
 
 const statesOf = async (owner) =>
   (await owner.get("/checklist")).items.map(
@@ -57,16 +50,7 @@ test("an unfinished checklist closes after 30 days", async (t) => {
 });
 
 test("a property from an earlier release has none", async (t) => {
-  const folder = temporaryFolder(t);
-  const release = path.join(
-    import.meta.dirname,
-    "../fixtures/releases/format-5",
-  );
-  fs.cpSync(release, folder, { recursive: true });
-  const app = await startServer(t, {
-    onDisk: true,
-    environment: { DATA_DIR: folder },
-  });
+  const { app } = await openCopy(t, copyRelease(t, "format-5"));
   const [property] = await app.db
     .selectFrom("properties")
     .selectAll()

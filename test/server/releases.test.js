@@ -1,4 +1,4 @@
-// Each folder is a made-up property as a released format stored it, with what that release answered.
+// Each release's fixture has what that release answered.
 import assert from "node:assert/strict";
 import fs from "node:fs";
 import path from "node:path";
@@ -8,16 +8,9 @@ import { restore } from "../../server/backups/restore.js";
 import { applyReports } from "../../server/channels/intake/index.js";
 import { readSettings } from "../../server/settings.js";
 import { on } from "../../standIns/channelDesk.js";
-import {
-  clientOf,
-  freezeClock,
-  PASSWORD,
-  startServer,
-} from "../../standIns/desk.js";
-import { temporaryFolder } from "../support/serverProcess.js";
+import { freezeClock } from "../../standIns/desk.js";
+import { copyRelease, openCopy, RELEASES } from "../support/releases.js";
 import { startStandInChannel } from "../../standIns/standInChannel.js";
-
-const RELEASES = path.join(import.meta.dirname, "../fixtures/releases");
 
 /** `actual` without the fields that later releases have added. */
 function asKnownTo(expected, actual) {
@@ -48,8 +41,7 @@ const comparableInbox = ({ items }) => ({
 });
 
 async function openRelease(t, format, { asBackup } = {}) {
-  const dataDir = temporaryFolder(t);
-  fs.cpSync(path.join(RELEASES, format), dataDir, { recursive: true });
+  const dataDir = copyRelease(t, format);
   const release = JSON.parse(
     fs.readFileSync(path.join(dataDir, "answers.json")),
   );
@@ -60,15 +52,7 @@ async function openRelease(t, format, { asBackup } = {}) {
       path.join(RELEASES, format),
     );
   }
-  const app = await startServer(t, {
-    onDisk: true,
-    environment: { DATA_DIR: dataDir },
-  });
-  const { token } = await clientOf(app).post("/auth/sign-in", {
-    email: "owner@example.com",
-    password: PASSWORD,
-  });
-  return { ...release, app, clock, owner: clientOf(app, token) };
+  return { ...release, clock, ...(await openCopy(t, dataDir)) };
 }
 
 for (const format of fs.readdirSync(RELEASES)) {

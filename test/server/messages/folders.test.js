@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import fs from "node:fs";
 import path from "node:path";
 import { describe, test } from "node:test";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -11,15 +10,10 @@ import {
 } from "../../../server/channels/sources/mailbox/folders.js";
 import { openVault } from "../../../server/secrets.js";
 import { FORMS } from "../../support/channelMessages.js";
-import {
-  clientOf,
-  freezeClock,
-  PASSWORD,
-  startServer,
-} from "../../../standIns/desk.js";
+import { freezeClock } from "../../../standIns/desk.js";
 import { startDovecot } from "../../support/dovecot.js";
 import { imapTest, naverMail, openMailDesk } from "../../support/mailDesk.js";
-import { temporaryFolder } from "../../support/serverProcess.js";
+import { copyRelease, openCopy } from "../../support/releases.js";
 
 const mailOfPastStay = (n, more) => {
   const text = FORMS.naver
@@ -187,12 +181,7 @@ test("Gmail's labels are read through All Mail, without what the owner wrote", (
 
 /** The format-2 database with a mailbox that had read `folder` up to its first mail, opened by today's server. */
 async function upgradeWithMailbox(t, dovecot, folder) {
-  const dataDir = temporaryFolder(t);
-  const release = path.join(
-    import.meta.dirname,
-    "../../fixtures/releases/format-2",
-  );
-  fs.cpSync(release, dataDir, { recursive: true });
+  const dataDir = copyRelease(t, "format-2");
   const { uidValidity } = await dovecot.withClient((imap) =>
     imap.status(folder, { uidValidity: true }),
   );
@@ -215,15 +204,7 @@ async function upgradeWithMailbox(t, dovecot, folder) {
     );
   sqlite.close();
 
-  const app = await startServer(t, {
-    onDisk: true,
-    environment: { DATA_DIR: dataDir },
-  });
-  const { token } = await clientOf(app).post("/auth/sign-in", {
-    email: "owner@example.com",
-    password: PASSWORD,
-  });
-  const owner = clientOf(app, token);
+  const { app, owner } = await openCopy(t, dataDir);
   const numbers = async () =>
     (await owner.get("/reservations?q=12345000")).items
       .map(({ externalId }) => Number(externalId.at(-1)))

@@ -1,25 +1,13 @@
 import assert from "node:assert/strict";
-import fs from "node:fs";
 import path from "node:path";
 import { test } from "node:test";
 import Database from "better-sqlite3";
-import {
-  clientOf,
-  freezeClock,
-  PASSWORD,
-  startServer,
-} from "../../../standIns/desk.js";
-import { temporaryFolder } from "../../support/serverProcess.js";
-
-const FORMAT_5 = path.join(
-  import.meta.dirname,
-  "../../fixtures/releases/format-5",
-);
+import { freezeClock } from "../../../standIns/desk.js";
+import { copyRelease, openCopy } from "../../support/releases.js";
 
 /** Opens format 5's property, of July 2027, with Agoda at 12.5% and further `rooms` as that format stored them. */
 async function upgraded(t, rooms) {
-  const dataDir = temporaryFolder(t);
-  fs.cpSync(FORMAT_5, dataDir, { recursive: true });
+  const dataDir = copyRelease(t, "format-5");
   const old = new Database(path.join(dataDir, "guesthouse.db"));
   const insert = old.prepare(`
     insert into rooms (id, propertyId, name, units, basePrice, maxGuests, position, createdAt, archivedAt)
@@ -29,15 +17,7 @@ async function upgraded(t, rooms) {
     insert into channels (id, propertyId, code, displayName, commissionPct, createdAt)
     select 'agoda', id, 'agoda', 'Agoda', 12.5, createdAt from properties`);
   old.close();
-  const app = await startServer(t, {
-    onDisk: true,
-    environment: { DATA_DIR: dataDir },
-  });
-  const { token } = await clientOf(app).post("/auth/sign-in", {
-    email: "owner@example.com",
-    password: PASSWORD,
-  });
-  return clientOf(app, token);
+  return (await openCopy(t, dataDir)).owner;
 }
 
 test("an upgrade gives past months today's rates and units, and counts the rooms that were counted before", async (t) => {
