@@ -1,5 +1,6 @@
 // Takes what readers made of messages, files and the open feed through intake.
 import { chunk, partition } from "es-toolkit";
+import { sql } from "kysely";
 import { precompiled } from "../../db/precompiled.js";
 import { unindexed } from "../../db/unindexed.js";
 import { setChannelColumns } from "../stored.js";
@@ -145,7 +146,7 @@ const readUnclaimed = precompiled((db, { propertyId }) =>
     .selectAll("inputs")
     .where(unindexed("questions.propertyId"), "=", propertyId)
     .where("questions.channelId", "is", null)
-    .where("route", "=", "message"),
+    .where("route", "=", sql.lit("message")),
 );
 
 /** The owner has pasted `reports` as `channel`'s. The same texts may have been waiting as nobody's. */
