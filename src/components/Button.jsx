@@ -1,33 +1,21 @@
-import { memo } from "react";
-import { Button as PaperButton } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
+import { TouchableRipple } from "react-native-paper";
 import { useOnline } from "../lib/offline/online";
-import { useSteadyHandler } from "../lib/steadyHandler";
-import styles from "../styles/Button.styles";
-import { colors, tones } from "../styles/theme";
+import styles, { INKS } from "../styles/Button.styles";
+import Icon from "./Icon";
+import Text from "./Text";
 
-const filled = (buttonColor) => ({
-  mode: "contained",
-  buttonColor,
-  textColor: colors.white,
-});
+const ICON_SIZE = 16;
 
-const KINDS = {
-  primary: filled(colors.navy),
-  accent: filled(colors.accentText),
-  danger: filled(tones.danger.solid),
-  secondary: {
-    mode: "outlined",
-    buttonColor: colors.card,
-    textColor: colors.text,
-  },
-  quiet: { mode: "text", textColor: colors.accentText },
-  onDark: filled(colors.glass),
-};
-
-// Paper's button is a dozen components, so it is drawn again only when its look changes.
-const DrawnButton = memo(function DrawnButton({
+/**
+ * It stands on Paper's ripple, since Paper's whole button copies the theme and animates a shadow, and five were a
+ * fifth of opening a stay. In a list, `size` is "narrow" or "low": an icon then takes the label's place, to keep the width.
+ */
+export default function Button({
   label,
   kind = "primary",
+  size,
+  icon,
   onPress,
   loading,
   disabled,
@@ -38,30 +26,44 @@ const DrawnButton = memo(function DrawnButton({
 }) {
   const online = useOnline();
   const isDisabled = Boolean(disabled || (needsServer && !online));
-  const hasIcon = Boolean(props.icon || loading);
+  const { color, ripple } = INKS[kind];
+  const sign = loading ? (
+    <ActivityIndicator size={ICON_SIZE} color={color} />
+  ) : (
+    Boolean(icon) && <Icon name={icon} size={ICON_SIZE} color={color} />
+  );
   return (
-    <PaperButton
-      {...KINDS[kind]}
-      {...props}
-      accessibilityLabel={accessibilityLabel}
-      loading={loading}
-      disabled={isDisabled}
-      // Still enabled while it loads, so that it keeps the keyboard's focus.
-      onPress={() => loading || onPress()}
-      maxFontSizeMultiplier={1.5}
-      style={[styles.button, kind === "secondary" && styles.outlined, style]}
-      contentStyle={styles.content}
-      labelStyle={[
-        styles.label,
-        hasIcon && styles.besideIcon,
-        isDisabled && kind === "onDark" && styles.disabledOnDark,
+    <View
+      style={[
+        styles.button,
+        styles[kind],
+        size && styles.small,
+        isDisabled && styles.disabled,
+        style,
       ]}
     >
-      {label}
-    </PaperButton>
+      <TouchableRipple
+        {...props}
+        role="button"
+        aria-label={accessibilityLabel}
+        disabled={isDisabled}
+        // Still enabled while it loads, so that it keeps the keyboard's focus.
+        onPress={() => loading || onPress()}
+        rippleColor={ripple}
+      >
+        <View style={[styles.content, styles[size]]}>
+          {sign}
+          {!(size && sign) && (
+            <Text
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={[styles.label, size && styles.smallLabel, { color }]}
+            >
+              {label}
+            </Text>
+          )}
+        </View>
+      </TouchableRipple>
+    </View>
   );
-});
-
-export default function Button({ onPress, ...props }) {
-  return <DrawnButton {...props} onPress={useSteadyHandler(onPress)} />;
 }

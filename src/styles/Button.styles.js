@@ -1,11 +1,50 @@
 import { StyleSheet } from "react-native";
-import { colors, radius, space, TOUCH } from "./theme";
+import { colors, radius, space, tones, TOUCH } from "./theme";
+
+export const SMALL_BUTTON_WIDTH = 80;
+
+const ON_FILL = { color: colors.white, ripple: "rgba(255, 255, 255, 0.2)" };
+const onLight = (color) => ({ color, ripple: "rgba(15, 23, 42, 0.12)" });
+
+/** For each kind, the colours of its label and of a press. */
+export const INKS = {
+  primary: ON_FILL,
+  accent: ON_FILL,
+  danger: ON_FILL,
+  onDark: ON_FILL,
+  secondary: onLight(colors.text),
+  quiet: onLight(colors.accentText),
+  muted: onLight(colors.muted),
+};
 
 export default StyleSheet.create({
-  button: { borderRadius: radius.md, maxWidth: "100%" },
-  outlined: { borderColor: colors.line },
-  content: { minHeight: TOUCH },
-  label: { fontSize: 14, fontWeight: "800", marginHorizontal: space.lg },
-  besideIcon: { marginLeft: 22 },
-  disabledOnDark: { color: colors.faint },
+  button: {
+    minWidth: 64,
+    maxWidth: "100%",
+    borderRadius: radius.md,
+    overflow: "hidden",
+  },
+  primary: { backgroundColor: colors.navy },
+  accent: { backgroundColor: colors.accentText },
+  danger: { backgroundColor: tones.danger.solid },
+  onDark: { backgroundColor: colors.glass },
+  // Inside the edge, so that a row keeps its height when its button changes kind.
+  secondary: {
+    backgroundColor: colors.card,
+    boxShadow: `inset 0 0 0 1px ${colors.line}`,
+  },
+  disabled: { opacity: 0.45 },
+  content: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    minHeight: TOUCH,
+    paddingHorizontal: space.lg,
+  },
+  label: { fontWeight: "800", userSelect: "none" },
+  small: { minWidth: SMALL_BUTTON_WIDTH, borderRadius: radius.sm },
+  narrow: { paddingHorizontal: 7 },
+  low: { minHeight: 32, paddingHorizontal: 7 },
+  smallLabel: { fontSize: 13 },
 });

@@ -53,8 +53,8 @@ export default function ChecklistSteps({ items, onLeave }) {
         </Touchable>
         {isTodo && step !== "rooms" && (
           <Button
-            kind="quiet"
-            textColor={colors.muted}
+            kind="muted"
+            size="narrow"
             needsServer
             label={t("skip")}
             accessibilityLabel={t("skipNamed", { title })}

@@ -73,8 +73,8 @@ function partsOf(stay, words, isLow) {
         status={next}
         words={words}
         kind={isDue ? "primary" : "secondary"}
-        isInRow
-        isLow={isLow}
+        size={isLow ? "low" : "narrow"}
+        namesGuest
       />
     ),
   };

@@ -3,7 +3,6 @@ import { useJustMoved } from "../../lib/stay/justMoved";
 import { guestLabel } from "../../lib/stay/stayWords";
 import { useStatusMove } from "../../lib/stay/useStatusMove";
 import Button from "../Button";
-import RowButton from "../RowButton";
 
 const ROUTINE = ["checked_in", "checked_out"];
 
@@ -15,7 +14,7 @@ export default function StatusButton({
   stay,
   status,
   words,
-  isInRow,
+  namesGuest,
   ...look
 }) {
   const { t } = words;
@@ -31,14 +30,13 @@ export default function StatusButton({
     tapY.current = undefined;
   }
 
-  const Look = isInRow ? RowButton : Button;
   return (
-    <Look
+    <Button
       {...look}
       {...(isDone && { kind: "secondary", icon: "check" })}
       label={label}
       accessibilityLabel={
-        isInRow ? `${label}: ${guestLabel(stay, words)}` : label
+        namesGuest ? `${label}: ${guestLabel(stay, words)}` : label
       }
       loading={isDone && moved.isSaving}
       onPressIn={({ nativeEvent }) => (tapY.current = nativeEvent.pageY)}

@@ -52,7 +52,7 @@ export default function GuestLine({ leg, due, words }) {
           stay={stay}
           status={STATUS_BEFORE[due] === stay.status ? due : null}
           words={words}
-          isInRow
+          namesGuest
         />
       )}
     </Row>

@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { ROW_BUTTON_WIDTH } from "../RowButton.styles";
+import { SMALL_BUTTON_WIDTH } from "../Button.styles";
 import { space } from "../theme";
 import { ROW_INSET } from "./StayRow.styles";
 
@@ -21,7 +21,7 @@ export default StyleSheet.create({
   guest: { maxWidth: "100%" },
   text: { lineHeight: 17 },
   side: {
-    minWidth: ROW_BUTTON_WIDTH,
+    minWidth: SMALL_BUTTON_WIDTH,
     alignItems: "flex-end",
     justifyContent: "space-between",
     gap: 2,
