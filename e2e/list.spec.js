@@ -258,3 +258,43 @@ test("the home screen leads to Today, and to the free rooms of tonight or of a p
   await button(page, "Today").last().click();
   await expect(page).toHaveURL(/\/today$/);
 });
+
+test("a covered list cannot be reached, and comes back where it was left @phone-only", async ({
+  page,
+  owner,
+  open,
+}) => {
+  const room = await owner.addRoom({ units: 20 });
+  for (let n = 0; n < 20; n++) await owner.book(room, day(0), day(1));
+  await open("reservations");
+  const row = rows(page).nth(15);
+  await row.scrollIntoViewIfNeeded();
+  const place = await row.boundingBox();
+
+  await row.getByRole("button").first().click();
+  await expect(button(page, "Edit")).toBeVisible();
+  await expect(rows(page)).toHaveCount(0);
+  for (let n = 0; n < 20; n++) {
+    await page.keyboard.press("Tab");
+    await expect(page.locator("[data-testid=stay] :focus")).toHaveCount(0);
+  }
+
+  await button(page, "Back").click();
+  await expect(row).toBeInViewport();
+  expect(await row.boundingBox()).toEqual(place);
+});
+
+test("more rooms than fill a screen all show in Rooms, Today and the form @phone-only", async ({
+  page,
+  owner,
+  open,
+}) => {
+  for (let n = 1; n <= 16; n++) await owner.addRoom({ name: `Room ${n}` });
+  await open("rooms");
+  await expect(heading(page, "Room 16")).toBeVisible();
+  await goTo(page, "Today");
+  await expect(page.getByTestId("room-offer")).toHaveCount(16);
+  await goTo(page, "Reservations");
+  await button(page, "New Reservation").click();
+  await expect(page.getByRole("radio", { name: /^Room \d/ })).toHaveCount(16);
+});
