@@ -22,6 +22,31 @@ async function bookOffline(page, guest, checkIn, checkOut) {
   await expect(rowOf(page, guest)).toContainText("Not confirmed yet");
 }
 
+test("a booking saved just before the app is closed is there when it opens offline", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await page.clock.install();
+  await open("reservations");
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await goOffline(page);
+  await reconnect(page);
+  await fillBooking(page, "Last Minute", day(1), day(2));
+  // With no time passing, only closing the page can store the booking.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 1000));
+  await button(page, "Save").click();
+  await expect(shown(page, "Saved")).toBeVisible();
+
+  await page.goto("about:blank");
+  await page.clock.resume();
+  await page.context().setOffline(true);
+  await page.goBack();
+  await expect(shown(page, "Offline")).toBeVisible();
+  await expect(rowOf(page, "Last Minute")).toBeVisible();
+});
+
 test("a booking made in airplane mode is sent once, and the banner clears", async ({
   page,
   owner,

@@ -1,6 +1,7 @@
 import { IsRestoringProvider, useIsRestoring } from "@tanstack/react-query";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import { useEffect, useState } from "react";
+import { AppState } from "react-native";
 import { useIsPainted } from "../layout";
 import { getSession } from "../account/session";
 import { currentAccount } from "./account";
@@ -16,8 +17,13 @@ const PaintedFirst = ({ children }) => (
 );
 
 export default function QueryProvider({ children }) {
-  const [{ scope, queryClient, persistOptions, queue, forgetCache }] =
-    useState(currentAccount);
+  const [account] = useState(currentAccount);
+  const { scope, queryClient, persistOptions, queue, forgetCache } = account;
+  // The app may be closed right after a save, and next opened offline, where that room must not look free.
+  useEffect(() => {
+    const leaving = AppState.addEventListener("change", account.storeCacheNow);
+    return () => leaving.remove();
+  }, [account]);
   // However the session ends, the cache goes with it. Unsent writes stay.
   useEffect(
     () => () => {

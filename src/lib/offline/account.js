@@ -1,6 +1,7 @@
 // What this device keeps for one user of one server: the query cache and the write queue.
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { QueryClient } from "@tanstack/react-query";
+import { debounce } from "es-toolkit";
 import { DAY_MS, todayIn } from "../../../rules/dates.js";
 import { request } from "../api/client";
 import { announceAlreadyListed } from "./alreadyListed";
@@ -15,6 +16,7 @@ import { openWriteStore, writeRequest } from "./writeStore";
 // Raise this when a cached reply changes shape; the old cache is then dropped.
 const CACHE_FORMAT = "1";
 const CACHE_PREFIX = "cache:";
+const PAUSE_MS = 500;
 const EXTRAS_LIFE_MS = 14 * DAY_MS;
 
 // Nothing else is stored: other replies may hold secret links or raw messages.
@@ -63,8 +65,12 @@ async function sendAs(scope, write, version) {
 
 let opened = null;
 
-/** The persister is called for any event in the cache, and most change nothing that is stored. */
-function skippingRepeats(persister) {
+/**
+ * Storing the cache holds up the screen, so it waits for a pause in the changes, or for `flush`.
+ * The persister is called for any event in the cache, and most change nothing that is stored.
+ */
+function storingAtPauses(persister) {
+  const store = debounce(persister.persistClient, PAUSE_MS);
   let last;
   return {
     ...persister,
@@ -72,9 +78,10 @@ function skippingRepeats(persister) {
       const stamp = saved.clientState.queries
         .map(({ queryHash, state }) => queryHash + state.dataUpdateCount)
         .join();
-      if (stamp !== last) persister.persistClient(saved);
+      if (stamp !== last) store(saved);
       last = stamp;
     },
+    flush: store.flush,
   };
 }
 
@@ -93,28 +100,32 @@ function createAccount({ scope, property }) {
   const queryClient = createQueryClient();
   let isClosed = false;
 
-  const persister = createAsyncStoragePersister({
-    key: cacheKey,
-    storage: {
-      getItem: (key) =>
-        dropCachesBut(key).then(() => AsyncStorage.getItem(key)),
-      // A throttled save may come due after sign-out.
-      setItem: async (key, text) => isClosed || AsyncStorage.setItem(key, text),
-      removeItem: dropCache,
-    },
-    serialize: (saved) =>
-      boundedCacheText(saved, {
-        isEssential: (query) => isUnder(ESSENTIAL_KEYS, query),
-        isSnapshot: (query) => isUnder([SNAPSHOT_KEY], query),
-        today: todayIn(property.timeZone),
-      }),
-  });
+  const persister = storingAtPauses(
+    createAsyncStoragePersister({
+      key: cacheKey,
+      storage: {
+        getItem: (key) =>
+          dropCachesBut(key).then(() => AsyncStorage.getItem(key)),
+        // A waiting save may come due after sign-out.
+        setItem: async (key, text) =>
+          isClosed || AsyncStorage.setItem(key, text),
+        removeItem: dropCache,
+      },
+      serialize: (saved) =>
+        boundedCacheText(saved, {
+          isEssential: (query) => isUnder(ESSENTIAL_KEYS, query),
+          isSnapshot: (query) => isUnder([SNAPSHOT_KEY], query),
+          today: todayIn(property.timeZone),
+        }),
+      throttleTime: 0,
+    }),
+  );
 
   return {
     scope,
     queryClient,
     persistOptions: {
-      persister: skippingRepeats(persister),
+      persister,
       buster: CACHE_FORMAT,
       maxAge: Infinity,
       dehydrateOptions: { shouldDehydrateQuery: isStored },
@@ -126,6 +137,7 @@ function createAccount({ scope, property }) {
       onAlreadyListed: announceAlreadyListed,
       newId,
     }),
+    storeCacheNow: persister.flush,
     forgetCache() {
       isClosed = true;
       if (opened?.scope === scope) opened = null;
