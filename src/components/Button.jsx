@@ -8,8 +8,8 @@ import Text from "./Text";
 const ICON_SIZE = 16;
 
 /**
- * It stands on Paper's ripple, since Paper's whole button copies the theme and animates a shadow, and five were a
- * fifth of opening a stay. In a list, `size` is "narrow" or "low": an icon then takes the label's place, to keep the width.
+ * Built on Paper's ripple: its whole button copies the theme and animates a shadow, which was an eighth of opening a stay.
+ * In a list, `size` is "narrow" or "low". Such a button keeps its width: an icon takes the label's place.
  */
 export default function Button({
   label,
@@ -50,8 +50,13 @@ export default function Button({
         // Still enabled while it loads, so that it keeps the keyboard's focus.
         onPress={() => loading || onPress()}
         rippleColor={ripple}
+        style={[
+          styles.target,
+          styles[size],
+          kind === "secondary" && styles.outline,
+        ]}
       >
-        <View style={[styles.content, styles[size]]}>
+        <View style={styles.content}>
           {sign}
           {!(size && sign) && (
             <Text

@@ -3,6 +3,8 @@ import { colors, radius, space, tones, TOUCH } from "./theme";
 
 export const SMALL_BUTTON_WIDTH = 80;
 
+const SMALL = { paddingHorizontal: 6, borderRadius: radius.sm };
+
 const ON_FILL = { color: colors.white, ripple: "rgba(255, 255, 255, 0.2)" };
 const onLight = (color) => ({ color, ripple: "rgba(15, 23, 42, 0.12)" });
 
@@ -28,23 +30,24 @@ export default StyleSheet.create({
   accent: { backgroundColor: colors.accentText },
   danger: { backgroundColor: tones.danger.solid },
   onDark: { backgroundColor: colors.glass },
-  // Inside the edge, so that a row keeps its height when its button changes kind.
-  secondary: {
-    backgroundColor: colors.card,
-    boxShadow: `inset 0 0 0 1px ${colors.line}`,
-  },
+  secondary: { backgroundColor: colors.card },
+  outline: { borderWidth: 1, borderColor: colors.line },
   disabled: { opacity: 0.45 },
+  target: {
+    minHeight: TOUCH,
+    justifyContent: "center",
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
   content: {
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
-    minHeight: TOUCH,
-    paddingHorizontal: space.lg,
   },
   label: { fontWeight: "800", userSelect: "none" },
   small: { minWidth: SMALL_BUTTON_WIDTH, borderRadius: radius.sm },
-  narrow: { paddingHorizontal: 7 },
-  low: { minHeight: 32, paddingHorizontal: 7 },
+  narrow: SMALL,
+  low: { ...SMALL, minHeight: 32 },
   smallLabel: { fontSize: 13 },
 });
