@@ -4,15 +4,12 @@ import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import FeedbackLayer from "./src/components/FeedbackLayer";
 import GestureRoot from "./src/components/GestureRoot";
-import Icon from "./src/components/Icon";
 import { restoreServer } from "./src/lib/device/server";
 import { restoreLanguage } from "./src/lib/i18n";
 import { restoreSession } from "./src/lib/account/session";
 import Root from "./src/navigation/Root";
 import styles from "./src/styles/App.styles";
 import { paperTheme } from "./src/styles/theme";
-
-const paperSettings = { icon: (props) => <Icon {...props} /> };
 
 export default function App() {
   const [isRestored, setRestored] = useState(false);
@@ -27,7 +24,7 @@ export default function App() {
   return (
     <GestureRoot style={styles.root}>
       <SafeAreaProvider>
-        <PaperProvider theme={paperTheme} settings={paperSettings}>
+        <PaperProvider theme={paperTheme}>
           <StatusBar style="light" />
           {isRestored && <Root />}
           <FeedbackLayer />

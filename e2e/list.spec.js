@@ -284,6 +284,29 @@ test("a covered list cannot be reached, and comes back where it was left @phone-
   expect(await row.boundingBox()).toEqual(place);
 });
 
+test("the date strip follows midnight and a wider window while the list is covered @phone-only", async ({
+  page,
+  owner,
+  open,
+}) => {
+  await owner.addRoom();
+  await page.clock.install({ time: NOW });
+  await open("reservations");
+  const today = page.getByRole("button", { name: /^Today, / });
+  await expect(today).toHaveAccessibleName(/Fri, Jul 31/);
+
+  for (const change of [
+    () => page.clock.fastForward("24:00:00"),
+    () => page.setViewportSize({ width: 700, height: 844 }),
+  ]) {
+    await goTo(page, "Settings");
+    await change();
+    await goTo(page, "Reservations");
+    await expect(today).toHaveAccessibleName(/Sat, Aug 1/);
+    await expect(today).toBeInViewport({ ratio: 0.9 });
+  }
+});
+
 test("more rooms than fill a screen all show in Rooms, Today and the form @phone-only", async ({
   page,
   owner,

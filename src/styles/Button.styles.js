@@ -34,6 +34,7 @@ export default StyleSheet.create({
   outline: { borderWidth: 1, borderColor: colors.line },
   disabled: { opacity: 0.45 },
   target: {
+    flexGrow: 1,
     minHeight: TOUCH,
     justifyContent: "center",
     paddingHorizontal: space.lg,

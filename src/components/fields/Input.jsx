@@ -1,6 +1,5 @@
-import { memo } from "react";
+import { memo, useCallback, useInsertionEffect, useRef } from "react";
 import { TextInput } from "react-native-paper";
-import { useSteadyHandler } from "../../lib/steadyHandler";
 import styles from "../../styles/fields/Input.styles";
 import { colors } from "../../styles/theme";
 
@@ -36,6 +35,15 @@ const DrawnInput = memo(function DrawnInput({
     />
   );
 });
+
+/** A function that keeps its identity and calls the latest `handler`, so that a memoized child can skip a render. */
+function useSteadyHandler(handler) {
+  const latest = useRef(handler);
+  useInsertionEffect(() => {
+    latest.current = handler;
+  });
+  return useCallback((...args) => latest.current?.(...args), []);
+}
 
 /** The bare box of the text and number fields. */
 export default function Input({ onChangeText, onBlur, ...props }) {
